@@ -1,0 +1,27 @@
+/**
+ * Runs compare only within one version. Raise it with any change to scoring or
+ * difficulty. Version 1 stands for runs in which caller speeds did not vary.
+ */
+export const ALGO_VERSION = 2;
+
+export interface Span {
+  min: number;
+  max: number;
+}
+
+export const CALLER_WPM: Span = { min: 5, max: 60 };
+export const WPM_VARIATION = 10;
+export const CALLER_GAIN_DB: Span = { min: -20, max: 0 };
+export const PITCH_HZ: Span = { min: 500, max: 1000 };
+export const PITCH_SEPARATION_HZ = 30;
+export const WIDEST_PAN = 0.9;
+
+/** Silence at each audio start, in which Bluetooth earphones wake. */
+export const LEAD_IN_MS = 150;
+export const FIRST_SENDS_WITHIN_MS = 1500;
+export const LISTENING_PAUSE_MS: Span = { min: 1000, max: 2500 };
+export const LAST_PAUSE_MS = 4000;
+export const REPLACEMENT_GAP_MS: Span = { min: 1000, max: 3000 };
+
+export const MAX_ENTRY_LENGTH = 20;
+export const NEAR_MISS_DISTANCE = 2;

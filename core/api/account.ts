@@ -1,0 +1,46 @@
+import * as z from 'zod';
+
+import { tidyCall } from '@/core/callsign';
+
+const OWN_CALLSIGN =
+  /^(?=.{3,10}$)[A-Z0-9]{1,3}[0-9][A-Z0-9]{0,4}(\/[A-Z0-9]{1,4})?$/;
+
+export const profileSchema = z.object({
+  callsign: z
+    .string('Enter a callsign.')
+    .overwrite(tidyCall)
+    .regex(
+      OWN_CALLSIGN,
+      'A callsign has 3 to 10 characters and a digit after its prefix, such as K1ABC or DL1XY/P.',
+    ),
+});
+
+const username = z.string('Enter a username.').trim().normalize().toLowerCase();
+const password = z
+  .string('Enter a password.')
+  .normalize()
+  .max(200, 'A password has at most 200 characters.');
+
+export const signInSchema = z.object({
+  username: username
+    .min(1, 'Enter a username.')
+    .max(64, 'A username has at most 64 characters.')
+    .regex(/^[^\p{C}]*$/u, 'A username cannot hold control characters.'),
+  password: password.min(1, 'Enter a password.'),
+});
+
+export const signUpSchema = z.object({
+  username: signInSchema.shape.username.min(
+    3,
+    'A username has at least 3 characters.',
+  ),
+  password: password.min(8, 'A password has at least 8 characters.'),
+});
+export type Credentials = z.infer<typeof signInSchema>;
+
+export const signedInSchema = z.object({
+  token: z.string(),
+  userId: z.string(),
+  callsign: z.string().nullable(),
+});
+export type SignedIn = z.infer<typeof signedInSchema>;

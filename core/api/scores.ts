@@ -1,0 +1,54 @@
+import * as z from 'zod';
+
+import { setupSchema } from '@/core/settings';
+
+export const WPM_BANDS = ['10-19', '20-29', '30-39', '40-50'] as const;
+export type WpmBand = (typeof WPM_BANDS)[number];
+
+export const wpmBandOf = (baseWpm: number): WpmBand =>
+  WPM_BANDS[Math.floor(baseWpm / 10) - 1] ?? '40-50';
+
+export const PAGE_SIZE = { initial: 50, max: 200 } as const;
+
+/** The body of `POST /scores`. */
+export const submissionSchema = z.object({
+  runId: z.string().regex(/^[\w-]{1,64}$/),
+  setupSignature: z.string().regex(/^[0-9a-f]{64}$/),
+  algoVersion: z.int().min(1),
+  callers: setupSchema.shape.callers,
+  baseWpm: setupSchema.shape.baseWpm,
+  total: z.int().min(0),
+  setup: setupSchema.optional(),
+});
+export type Submission = z.infer<typeof submissionSchema>;
+
+export const acceptedSchema = z.object({ id: z.string() });
+
+/** A row of `GET /scores` and of `GET /me/scores`. */
+export const scoreSchema = z.object({
+  id: z.string(),
+  userId: z.string(),
+  callsign: z.string(),
+  total: z.int(),
+  callers: z.int(),
+  baseWpm: z.int(),
+  /** Null when the score was posted without its setup. */
+  runLengthSec: z.int().nullable(),
+  algoVersion: z.int(),
+  createdAt: z.iso.datetime(),
+});
+export type Score = z.infer<typeof scoreSchema>;
+
+/** `GET /me/scores` also says which run each score came from. */
+export const ownScoreSchema = scoreSchema.extend({
+  runId: z.string(),
+  setupSignature: z.string(),
+});
+export type OwnScore = z.infer<typeof ownScoreSchema>;
+
+/** The filters of `GET /scores`. One that is left out matches every score. */
+export interface ScoreFilter {
+  callers?: number;
+  wpmBand?: WpmBand;
+  runLengthSec?: number;
+}

@@ -1,0 +1,14 @@
+import { IMPAIRMENTS } from '@/constants/settings';
+import type { Setup } from '@/core/settings';
+
+const FIELDS = [
+  'callers',
+  'baseWpm',
+  'runLengthSec',
+  'repeats',
+  ...IMPAIRMENTS,
+] as const;
+
+/** The text whose lowercase hex SHA-256 is a setup's signature. */
+export const signatureText = (setup: Setup): string =>
+  FIELDS.map((name) => `${name}=${setup[name] ?? 'unlimited'}`).join(';');

@@ -1,0 +1,34 @@
+import { impairmentSum, type Levels } from '@/core/settings';
+
+const WRONG_ATTEMPT_COST = 2;
+
+export interface Copy {
+  wpm: number;
+  gainDb: number;
+  /** The active count on screen, the copied caller included. */
+  activeCallers: number;
+  wrongAttempts: number;
+}
+
+/** `points` is `base + challenge`, less what wrong attempts cost. */
+export interface Award {
+  base: number;
+  challenge: number;
+  points: number;
+}
+
+/** Works in hundredths: with floats some halves would round down. */
+export function awardFor(copy: Copy, levels: Levels): Award {
+  const base = 10 + (copy.wpm - 10);
+  const hundredths =
+    100 +
+    10 * (copy.activeCallers - 1) +
+    5 * impairmentSum(levels) +
+    2 * Math.max(0, -copy.gainDb);
+  const rounded = Math.floor((base * hundredths + 50) / 100);
+  return {
+    base,
+    challenge: rounded - base,
+    points: Math.max(1, rounded - WRONG_ATTEMPT_COST * copy.wrongAttempts),
+  };
+}

@@ -1,0 +1,60 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+const globals = require('globals');
+
+const TESTS = ['**/*.test.*', '**/testing/**', 'tests/**', 'e2e/**'];
+
+/** Top to bottom. A folder imports only from its own layer and those below. */
+const LAYERS = [
+  ['tools'],
+  ['app'],
+  ['components', 'hooks'],
+  ['store'],
+  ['services'],
+  ['theme', 'i18n', 'data'],
+  ['core'],
+  ['constants'],
+];
+const folders = (names) => names.map((name) => `./${name}`);
+const zones = [
+  ...LAYERS.slice(1).map((layer, above) => ({
+    target: folders(layer),
+    from: folders([...LAYERS.slice(0, above + 1).flat(), 'server']),
+  })),
+  { target: './server', from: folders(LAYERS.slice(0, -2).flat()) },
+];
+
+module.exports = defineConfig([
+  { ignores: ['dist', '.cache', '.expo', 'android', 'ios'] },
+  expo,
+  {
+    settings: { 'import/resolver': { typescript: true } },
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
+  },
+  {
+    files: ['**/*.{js,mjs}'],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    files: ['**/*.{ts,tsx,mts}'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      'import/no-restricted-paths': ['error', { zones }],
+    },
+  },
+  {
+    files: ['core/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': ['error', { patterns: ['react*', 'expo*'] }],
+      'no-restricted-globals': ['error', 'setTimeout', 'performance'],
+      'no-restricted-properties': [
+        'error',
+        { object: 'Math', property: 'random' },
+        { object: 'Date', property: 'now' },
+      ],
+    },
+  },
+]);

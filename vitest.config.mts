@@ -1,0 +1,40 @@
+import { defineConfig } from 'vitest/config';
+
+const SOUND = 'tests/sound/**/*.test.ts';
+const RELEASE = 'tests/release/**/*.test.ts';
+
+export default defineConfig({
+  resolve: { alias: { '@': import.meta.dirname } },
+  test: {
+    setupFiles: ['tests/seedProperties.ts'],
+    testTimeout: 60_000,
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'unit',
+          include: ['**/*.test.ts'],
+          exclude: ['node_modules', '.cache', SOUND, RELEASE],
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'sound',
+          include: [SOUND],
+          testTimeout: 300_000,
+          execArgv: ['--expose-gc'],
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'release',
+          include: [RELEASE],
+          testTimeout: 900_000,
+          hookTimeout: 900_000,
+        },
+      },
+    ],
+  },
+});
