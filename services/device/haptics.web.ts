@@ -1,0 +1,5 @@
+// The web app does not vibrate.
+
+export function buzzRight(): void {}
+
+export function buzzWrong(): void {}
