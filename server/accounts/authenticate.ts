@@ -1,0 +1,25 @@
+import type { FastifyRequest } from 'fastify';
+
+import type { Database } from '../db/tables';
+import { Refusal } from '../http/refusal';
+import { findUserByToken } from './sessions';
+import type { User } from './users';
+
+export const unauthorised = (message: string): Refusal =>
+  new Refusal(401, message, { 'www-authenticate': 'Bearer' });
+
+export function bearerTokenOf(request: FastifyRequest): string {
+  const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+  if (!token) throw unauthorised('Sign in first.');
+  return token;
+}
+
+/** The user who sent the request. Refuses anyone who is not signed in. */
+export async function authenticate(
+  db: Database,
+  request: FastifyRequest,
+): Promise<User> {
+  const user = await findUserByToken(db, bearerTokenOf(request));
+  if (!user) throw unauthorised('You have been signed out. Sign in again.');
+  return user;
+}

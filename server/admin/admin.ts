@@ -1,0 +1,68 @@
+import { signInSchema, signUpSchema } from '@/core/api/account';
+
+import { findUser, removeUser, resetPassword } from '../accounts/users';
+import type { Config } from '../config';
+import { openDatabase } from '../db/open';
+import type { Database } from '../db/tables';
+import { parseOrRefuse } from '../http/refusal';
+import { removeScore } from '../scores/scores';
+import { askSecret } from './askSecret';
+
+export const ADMIN_USAGE = `The operator's commands:
+  admin reset-password ACCOUNT   reads the new password from standard input
+  admin remove-account ACCOUNT   removes its scores too
+  admin remove-score SCORE_ID
+ACCOUNT is a username or a user id.`;
+
+/** The id comes first, since anyone can take another's id as a username. */
+async function findAccount(db: Database, account: string) {
+  const name = parseOrRefuse(signInSchema.shape.username, account);
+  const user =
+    (await findUser(db, 'id', name)) ?? (await findUser(db, 'username', name));
+  if (!user) throw new Error(`There is no account ${name}.`);
+  return user;
+}
+
+type Command = (db: Database, target: string) => Promise<string>;
+
+const resetAccountPassword: Command = async (db, account) => {
+  const { id, username } = await findAccount(db, account);
+  const typed = await askSecret(`New password for ${username}: `);
+  const password = parseOrRefuse(signUpSchema.shape.password, typed);
+  await resetPassword(db, id, password);
+  return `Reset the password of ${username}, who is now signed out everywhere.`;
+};
+
+const removeAccount: Command = async (db, account) => {
+  const { id, username } = await findAccount(db, account);
+  await removeUser(db, id);
+  return `Removed the account ${username} and its scores.`;
+};
+
+const removeAnyScore: Command = async (db, id) => {
+  const removed = await removeScore(db, { id });
+  if (!removed) throw new Error(`There is no score ${id}.`);
+  return `Removed the score ${id}.`;
+};
+
+const COMMANDS = new Map([
+  ['reset-password', resetAccountPassword],
+  ['remove-account', removeAccount],
+  ['remove-score', removeAnyScore],
+]);
+
+/** Runs one of the operator's commands, and returns what it did. */
+export async function runAdmin(
+  config: Config,
+  [name = '', target, ...surplus]: string[],
+): Promise<string> {
+  const command = COMMANDS.get(name);
+  if (!command || !target || surplus.length > 0) throw new Error(ADMIN_USAGE);
+
+  const db = await openDatabase(config);
+  try {
+    return await command(db, target);
+  } finally {
+    await db.destroy();
+  }
+}

@@ -1,0 +1,55 @@
+import type { Writable } from 'node:stream';
+
+import { fastify, type FastifyInstance } from 'fastify';
+
+import { addAccountRoutes } from './accounts/routes';
+import type { Config } from './config';
+import type { Database } from './db/tables';
+import { addHealthRoute } from './health';
+import { keepHouse } from './housekeeping';
+import { acceptOnlyJson, MAX_BODY_BYTES } from './http/bodies';
+import { replyNotFound, replyWithError } from './http/errors';
+import { addHeaders } from './http/headers';
+import { loggerOptions } from './http/logging';
+import { serveWebApp } from './http/webApp';
+import { createLimits } from './limits/limits';
+import { addScoreRoutes } from './scores/routes';
+
+const REQUEST_TIMEOUT_MS = 30_000;
+
+export interface AppOptions {
+  /** Stays open when the app closes. */
+  db: Database;
+  config: Config;
+  /** The web build. Without one, only the API is served. */
+  webDir?: string;
+  logStream?: Writable;
+}
+
+export async function buildApp({
+  db,
+  config,
+  webDir,
+  logStream = process.stderr,
+}: AppOptions): Promise<FastifyInstance> {
+  const app = fastify({
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: config.TRUST_PROXY,
+    logger: loggerOptions(config.LOG_LEVEL, logStream),
+    frameworkErrors: replyWithError,
+  });
+  app.setErrorHandler(replyWithError);
+  acceptOnlyJson(app);
+  await addHeaders(app, config.CORS_ORIGIN);
+
+  const limits = await createLimits(app, db, config);
+  addHealthRoute(app, db);
+  addAccountRoutes(app, db, limits);
+  addScoreRoutes(app, db, limits);
+  keepHouse(app, db);
+
+  if (webDir) await serveWebApp(app, webDir);
+  else app.setNotFoundHandler(replyNotFound);
+  return app;
+}

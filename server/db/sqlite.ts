@@ -1,0 +1,22 @@
+import Sqlite from 'better-sqlite3';
+import { Kysely, SqliteDialect } from 'kysely';
+
+import { migrate } from './migrate';
+import type { Database, Tables } from './tables';
+
+export async function openSqlite(file: string): Promise<Database> {
+  const connection = new Sqlite(file);
+  connection.pragma('journal_mode = WAL');
+  // A commit reaches the disk before it is acknowledged.
+  connection.pragma('synchronous = FULL');
+  connection.pragma('foreign_keys = ON');
+  const db = new Kysely<Tables>({
+    dialect: new SqliteDialect({ database: connection }),
+  });
+
+  // On SQLite, Kysely's migrator neither locks nor opens a transaction.
+  connection.exec('begin immediate');
+  await migrate(db, 'sqlite');
+  connection.exec('commit');
+  return db;
+}

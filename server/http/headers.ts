@@ -1,0 +1,37 @@
+import { fastifyCors } from '@fastify/cors';
+import { fastifyHelmet } from '@fastify/helmet';
+import type { FastifyInstance } from 'fastify';
+
+/** Changes to Helmet's default policy. */
+const CONTENT_POLICY = {
+  // An AudioWorklet that records the output is loaded from a blob.
+  scriptSrc: ["'self'", 'blob:'],
+  // react-native-web writes its styles into the page.
+  styleSrc: ["'self'", "'unsafe-inline'"],
+  fontSrc: ["'self'"],
+  // Safari would apply this to http://localhost too.
+  upgradeInsecureRequests: null,
+};
+
+/** The headers of every reply: security, cross-origin access and caching. */
+export async function addHeaders(
+  app: FastifyInstance,
+  corsOrigin: string | undefined,
+): Promise<void> {
+  await app.register(fastifyHelmet, {
+    contentSecurityPolicy: { directives: CONTENT_POLICY },
+    strictTransportSecurity: { includeSubDomains: false },
+  });
+  if (corsOrigin) {
+    await app.register(fastifyCors, {
+      origin: [corsOrigin],
+      methods: ['GET', 'POST', 'PUT', 'DELETE'],
+      exposedHeaders: ['Retry-After'],
+    });
+  }
+  app.addHook('onSend', async (_request, reply) => {
+    if (!reply.hasHeader('cache-control')) {
+      reply.header('cache-control', 'no-store');
+    }
+  });
+}

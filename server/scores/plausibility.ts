@@ -1,0 +1,40 @@
+import { ALGO_VERSION } from '@/constants/rules';
+import { IMPAIRMENTS, RANGES } from '@/constants/settings';
+import type { Submission } from '@/core/api/scores';
+import { signatureText } from '@/core/bests/signature';
+import { highestPossibleTotal } from '@/core/scoring/ceiling';
+import type { Levels, Setup } from '@/core/settings';
+
+import { sha256 } from '../sha256';
+
+const HARSHEST = Object.fromEntries(
+  IMPAIRMENTS.map((name) => [name, RANGES.level.max]),
+) as Levels;
+
+const mostGenerousSetup = ({ callers, baseWpm }: Submission): Setup => ({
+  callers,
+  baseWpm,
+  runLengthSec: RANGES.runLengthSec.max,
+  repeats: null,
+  ...HARSHEST,
+});
+
+const describes = (setup: Setup, submission: Submission): boolean =>
+  setup.callers === submission.callers &&
+  setup.baseWpm === submission.baseWpm &&
+  sha256(signatureText(setup)) === submission.setupSignature;
+
+/** Why no real run could have given this score; undefined if one could. */
+export function objectionTo(submission: Submission): string | undefined {
+  const { algoVersion, setup, total } = submission;
+  if (algoVersion > ALGO_VERSION) {
+    return 'This server does not know the scoring rules of your version of the app yet.';
+  }
+  if (setup && !describes(setup, submission)) {
+    return 'This score does not match the setup sent with it.';
+  }
+  if (total > highestPossibleTotal(setup ?? mostGenerousSetup(submission))) {
+    return 'This score is higher than any run of its setup could reach.';
+  }
+  return undefined;
+}

@@ -1,0 +1,34 @@
+import * as z from 'zod';
+
+import { ALGO_VERSION } from '@/constants/rules';
+import { PAGE_SIZE, WPM_BANDS } from '@/core/api/scores';
+import { setupSchema } from '@/core/settings';
+
+import { withoutBlanks } from '../withoutBlanks';
+
+const numeric = (schema: z.ZodType<number, number>) =>
+  z.coerce.number().pipe(schema);
+
+const querySchema = <Shape extends z.ZodRawShape>(shape: Shape) =>
+  z.preprocess(withoutBlanks, z.object(shape));
+
+const page = {
+  limit: numeric(z.int().min(1))
+    .transform((limit) => Math.min(limit, PAGE_SIZE.max))
+    .default(PAGE_SIZE.initial),
+  offset: numeric(z.int32().min(0)).default(0),
+};
+
+/** The query string of `GET /me/scores`. */
+export const pageSchema = querySchema(page);
+export type Page = z.infer<typeof pageSchema>;
+
+/** The query string of `GET /scores`. */
+export const leaderboardQuerySchema = querySchema({
+  ...page,
+  algoVersion: numeric(z.int32().min(1)).default(ALGO_VERSION),
+  callers: numeric(setupSchema.shape.callers).optional(),
+  wpmBand: z.enum(WPM_BANDS).optional(),
+  runLengthSec: numeric(setupSchema.shape.runLengthSec).optional(),
+});
+export type LeaderboardQuery = z.infer<typeof leaderboardQuerySchema>;

@@ -1,0 +1,89 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import type { FastifyRequest } from 'fastify';
+
+import { buildApp } from '../app';
+import { readConfig } from '../config';
+import { openSqlite } from '../db/sqlite';
+
+export type Misbehaviour = {
+  /** As the server declares it: `POST /scores`, `DELETE /scores/:id`. */
+  route: string;
+  /** How many requests it applies to. By default all, until `behave()`. */
+  times?: number;
+} & (
+  | {
+      /** The request is handled, and then its reply is held this long. */
+      delayMs: number;
+    }
+  | { status: number; message?: string; retryAfterSec?: number }
+  | {
+      /** Sent with status 200, as by a captive portal. */
+      html: string;
+    }
+);
+
+export interface StandIn {
+  url: string;
+  /** Rules for one route apply in the order given, each until it is used up. */
+  misbehave(rule: Misbehaviour): void;
+  behave(): void;
+  /** The route of every request so far, in order. */
+  requests: string[];
+  close(): Promise<void>;
+}
+
+const routeOf = ({ method, routeOptions, url }: FastifyRequest): string =>
+  `${method} ${routeOptions.url ?? url}`;
+
+/** The real app on an in-memory database, with controls to make it fail. */
+export async function startStandIn(): Promise<StandIn> {
+  const db = await openSqlite(':memory:');
+  const app = await buildApp({ db, config: readConfig({}) });
+  const requests: string[] = [];
+  const delays = new WeakMap<FastifyRequest, number>();
+  const closing = new AbortController();
+  let rules: (Misbehaviour & { times: number })[] = [];
+
+  app.addHook('onRequest', async (request, reply) => {
+    const route = routeOf(request);
+    requests.push(route);
+    const rule = rules.find((each) => each.route === route && each.times > 0);
+    if (!rule) return;
+    rule.times -= 1;
+
+    if ('html' in rule) return reply.type('text/html').send(rule.html);
+    if ('status' in rule) {
+      const { status, retryAfterSec, message = `Error ${status}.` } = rule;
+      if (retryAfterSec !== undefined) {
+        reply.header('retry-after', retryAfterSec);
+      }
+      return reply.code(status).send({ message });
+    }
+    delays.set(request, rule.delayMs);
+  });
+
+  app.addHook('onSend', async (request) => {
+    const delayMs = delays.get(request);
+    if (delayMs === undefined) return;
+    // Closing cuts the wait short, which is no error.
+    await sleep(delayMs, undefined, { signal: closing.signal }).catch(() => {});
+  });
+
+  return {
+    url: await app.listen({ host: '127.0.0.1', port: 0 }),
+    requests,
+    misbehave(rule) {
+      rules.push({ ...rule, times: rule.times ?? Infinity });
+    },
+    behave() {
+      rules = [];
+    },
+    async close() {
+      closing.abort();
+      app.server.closeAllConnections();
+      await app.close();
+      await db.destroy();
+    },
+  };
+}
