@@ -1,5 +1,3 @@
-import { clearInterval, setInterval } from 'node:timers';
-
 import type { FastifyInstance } from 'fastify';
 
 import { removeExpiredSessions } from './accounts/sessions';
@@ -10,8 +8,6 @@ const EVERY_MS = 60 * 60 * 1000;
 
 /** Clears expired rows at start-up and hourly. Queries already ignore them. */
 export function keepHouse(app: FastifyInstance, db: Database): void {
-  let timer: NodeJS.Timeout | undefined;
-
   async function sweep(): Promise<void> {
     try {
       await removeExpiredSessions(db);
@@ -21,9 +17,7 @@ export function keepHouse(app: FastifyInstance, db: Database): void {
     }
   }
 
-  app.addHook('onReady', async () => {
-    await sweep();
-    timer = setInterval(sweep, EVERY_MS);
-  });
+  const timer = setInterval(sweep, EVERY_MS);
+  app.addHook('onReady', sweep);
   app.addHook('onClose', async () => clearInterval(timer));
 }

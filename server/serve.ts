@@ -1,12 +1,10 @@
 import type { AddressInfo } from 'node:net';
 
-import closeWithGrace from 'close-with-grace';
-
 import { buildApp } from './app';
 import type { Config } from './config';
 import { openDatabase } from './db/open';
+import { shutDownOnSignal } from './shutdown';
 
-const SHUTDOWN_GRACE_MS = 10_000;
 const ANSWERS_AT_LOCALHOST = ['127.0.0.1', '::1', '0.0.0.0', '::'];
 
 function addressToOpen({ address, family, port }: AddressInfo): string {
@@ -14,16 +12,10 @@ function addressToOpen({ address, family, port }: AddressInfo): string {
   return `http://${ANSWERS_AT_LOCALHOST.includes(address) ? 'localhost' : host}:${port}`;
 }
 
-/** Serves until a signal comes, then finishes the requests under way. */
 export async function serve(config: Config, webDir: string): Promise<void> {
   const db = await openDatabase(config);
   const app = await buildApp({ db, config, webDir });
-
-  closeWithGrace({ delay: SHUTDOWN_GRACE_MS }, async ({ err }) => {
-    if (err) app.log.fatal({ err }, 'stopping after an uncaught error');
-    await app.close();
-    await db.destroy();
-  });
+  shutDownOnSignal(app, db);
 
   await app.listen({ host: config.HOST, port: config.PORT });
   const address = addressToOpen(app.server.address() as AddressInfo);

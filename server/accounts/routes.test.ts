@@ -1,0 +1,125 @@
+import { describe, expect, test } from 'vitest';
+
+import { clientOf, PASSWORD, signIn, signUp } from '../testing/client';
+import { skipAhead } from '../testing/clock';
+import { dump, startServer } from '../testing/server';
+import { emptyStorage, ENGINES } from '../testing/storage';
+import { SESSION_LIFETIME_MS } from './sessions';
+
+describe.each(ENGINES)('accounts on %s', (engine) => {
+  const start = async () => startServer(await emptyStorage(engine));
+
+  test('the callsign is null until set, and is saved tidied', async () => {
+    const { url } = await start();
+    const ann = await signUp(url, 'ann', null);
+    expect((await signIn(url, 'ann')).data).toEqual({
+      token: expect.any(String),
+      userId: ann.userId,
+      callsign: null,
+    });
+
+    const saved = await ann.api.put('/profile', { callsign: 'k1abc ' });
+    expect(saved.data).toEqual({ callsign: 'K1ABC' });
+    expect((await signIn(url, 'ann')).data.callsign).toBe('K1ABC');
+  });
+
+  test('an invalid callsign is refused and saves nothing', async () => {
+    const { url } = await start();
+    const ann = await signUp(url);
+    const reply = await ann.api.put('/profile', { callsign: 'ABC' });
+    expect(reply.status).toBe(400);
+    expect(reply.data.message).toContain('such as K1ABC');
+    expect((await signIn(url, 'ann')).data.callsign).toBe('K1ABC');
+  });
+
+  test('a callsign is not reserved by whoever declares it first', async () => {
+    const { url } = await start();
+    await signUp(url, 'ann', 'K1ABC');
+    await signUp(url, 'bob', 'K1ABC');
+    expect((await signIn(url, 'bob')).data.callsign).toBe('K1ABC');
+  });
+
+  test('usernames ignore case and outer spaces', async () => {
+    const { url, guest } = await start();
+    const { userId } = await signUp(url, ' Änne ');
+    expect((await signIn(url, 'ÄNNE')).data.userId).toBe(userId);
+    expect(
+      await guest.post('/auth/signup', {
+        username: 'änne',
+        password: PASSWORD,
+      }),
+    ).toMatchObject({
+      status: 409,
+      data: { message: 'That username is taken.' },
+    });
+  });
+
+  test('of simultaneous sign-ups for a username, one succeeds', async () => {
+    const { guest } = await start();
+    const replies = await Promise.all(
+      [1, 2, 3].map(() =>
+        guest.post('/auth/signup', { username: 'ann', password: PASSWORD }),
+      ),
+    );
+    expect(replies.map(({ status }) => status).sort()).toEqual([200, 409, 409]);
+  });
+
+  test('a username that looks like SQL is only text', async () => {
+    const { url } = await start();
+    const username = `x'; drop table "users"; --`;
+    const { userId } = await signUp(url, username);
+    expect((await signIn(url, username)).data.userId).toBe(userId);
+    expect((await signIn(url, `' or 1=1 --`)).status).toBe(401);
+  });
+
+  test('a wrong password and an unknown username get the same 401', async () => {
+    const { url } = await start();
+    await signUp(url);
+    const refusal = {
+      status: 401,
+      data: { message: 'Wrong username or password.' },
+    };
+    expect(await signIn(url, 'ann', 'not the password')).toMatchObject(refusal);
+    expect(await signIn(url, 'nobody')).toMatchObject(refusal);
+  });
+
+  test('signing out ends that session and no other', async () => {
+    const { url } = await start();
+    const phone = (await signUp(url)).api;
+    const tablet = clientOf(url, (await signIn(url, 'ann')).data.token);
+
+    expect((await phone.post('/auth/signout')).status).toBe(204);
+    expect((await phone.get('/me/scores')).status).toBe(401);
+    expect((await tablet.get('/me/scores')).status).toBe(200);
+  });
+
+  test('a token expires', async () => {
+    const { url } = await start();
+    const { api } = await signUp(url);
+    skipAhead(SESSION_LIFETIME_MS - 60_000);
+    expect((await api.get('/me/scores')).status).toBe(200);
+    skipAhead(60_000);
+    expect((await api.get('/me/scores')).status).toBe(401);
+  });
+
+  test('the database holds no password or token', async () => {
+    const { url, db } = await start();
+    const { token } = await signUp(url);
+    const rows = await dump(db);
+    expect(rows).toContain('scrypt$131072$8$1$');
+    expect(rows).not.toContain(PASSWORD);
+    expect(rows).not.toContain(token);
+  });
+
+  test('deleting an account removes all that is its own and no more', async () => {
+    const { url, db } = await start();
+    await (await signUp(url, 'bob')).publish();
+    const before = await dump(db);
+    const ann = await signUp(url, 'ann');
+    await ann.publish();
+
+    expect((await ann.api.delete('/me')).status).toBe(204);
+    expect(await dump(db)).toBe(before);
+    expect((await ann.api.get('/me/scores')).status).toBe(401);
+  });
+});
