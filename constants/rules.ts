@@ -18,6 +18,10 @@ export const WIDEST_PAN = 0.9;
 
 /** Silence at each audio start, in which Bluetooth earphones wake. */
 export const LEAD_IN_MS = 150;
+/** The first key-down: once the output has faded in, with room for its edge. */
+export const FIRST_KEY_DOWN_MS = LEAD_IN_MS + 16;
+/** A send due this soon is beyond recall, so it counts as begun. */
+export const BEGUN_WITHIN_MS = 50;
 export const FIRST_SENDS_WITHIN_MS = 1500;
 export const LISTENING_PAUSE_MS: Span = { min: 1000, max: 2500 };
 export const LAST_PAUSE_MS = 4000;

@@ -1,0 +1,13 @@
+import type { Span } from '@/constants/rules';
+
+export const clamp = (value: number, { min, max }: Span): number =>
+  Math.min(max, Math.max(min, value));
+
+export const sum = (values: readonly number[]): number =>
+  values.reduce((total, value) => total + value, 0);
+
+export const amplitudeOf = (decibels: number): number => 10 ** (decibels / 20);
+
+/** The integers from 0 up to but not including `count`. */
+export const upTo = (count: number): number[] =>
+  Array.from({ length: count }, (_, index) => index);

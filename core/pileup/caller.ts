@@ -1,0 +1,63 @@
+import {
+  CALLER_GAIN_DB,
+  CALLER_WPM,
+  LAST_PAUSE_MS,
+  LISTENING_PAUSE_MS,
+  REPLACEMENT_GAP_MS,
+  WPM_VARIATION,
+} from '@/constants/rules';
+import { clamp } from '@/core/numbers';
+import { Dice } from '@/core/random';
+import type { Award } from '@/core/scoring/points';
+import type { Setup } from '@/core/settings';
+
+import type { Entrant } from './pool';
+import type { Station } from './send';
+
+export interface Caller extends Station {
+  /** Its turn in the order of joining. */
+  id: number;
+  state: 'waiting' | 'sending' | 'finishing' | 'done';
+  /** Drops when the pause after a send ends; null is unlimited. */
+  sendsLeft: number | null;
+  /** When each send began. Replaced, never changed: forecasts share it. */
+  sends: number[];
+  wrongTexts: string[];
+  copiedAtMs: number | null;
+  award: Award | null;
+}
+
+export function newCaller(
+  runSeed: number,
+  id: number,
+  setup: Setup,
+  entrant: Entrant,
+  spot: Pick<Station, 'place' | 'pitchHz' | 'pan'>,
+): Caller {
+  const dice = new Dice(runSeed, 'caller', id);
+  const offset = dice.integer({ min: -WPM_VARIATION, max: WPM_VARIATION });
+  return {
+    wpm: clamp(setup.baseWpm + offset, CALLER_WPM),
+    gainDb: dice.integer(CALLER_GAIN_DB),
+    seed: dice.seed(),
+    ...spot,
+    ...entrant,
+    id,
+    state: 'waiting',
+    sendsLeft: setup.repeats,
+    sends: [],
+    wrongTexts: [],
+    copiedAtMs: null,
+    award: null,
+  };
+}
+
+/** How long it listens after the send that it has just ended. */
+export const pauseMs = ({ seed, sends, sendsLeft }: Caller): number =>
+  sendsLeft === 1
+    ? LAST_PAUSE_MS
+    : new Dice(seed, 'pause', sends.length).integer(LISTENING_PAUSE_MS);
+
+/** How long its place stays empty once it is done. */
+export const vacancyMs = ({ seed }: Caller): number =>
+  new Dice(seed, 'vacancy').integer(REPLACEMENT_GAP_MS);

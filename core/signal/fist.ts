@@ -1,0 +1,96 @@
+import type { Span } from '@/constants/rules';
+import { ditMs, PARIS, strokesOf, type Stroke } from '@/core/morse/timing';
+import { clamp, sum } from '@/core/numbers';
+import type { Send } from '@/core/pileup/send';
+import { Dice } from '@/core/random';
+
+import { atLevel, type ByLevel } from './curve';
+
+interface Key {
+  /** Log-normal sigma of each length, as in VE3NEA's DeepCW. */
+  jitter: Record<Stroke, number>;
+  /** Its operator's lasting dah length, in dits. */
+  dahRatio: Span;
+  /** Its operator's lasting weight: dits moved from gaps into elements. */
+  weight: Span;
+}
+
+const KEYS = {
+  paddle: {
+    jitter: { dit: 0.05, dah: 0.016, elementGap: 0.05, letterGap: 0.2 },
+    dahRatio: { min: 2.5, max: 3.6 },
+    weight: { min: -0.2, max: 0.25 },
+  },
+  bug: {
+    jitter: { dit: 0.05, dah: 0.2, elementGap: 0.05, letterGap: 0.2 },
+    dahRatio: { min: 3.5, max: 5 },
+    weight: { min: -0.25, max: 0.1 },
+  },
+  straight: {
+    jitter: { dit: 0.15, dah: 0.3, elementGap: 0.2, letterGap: 0.3 },
+    dahRatio: { min: 2.5, max: 4.2 },
+    weight: { min: -0.15, max: 0.25 },
+  },
+} satisfies Record<string, Key>;
+const KEY_KINDS = Object.values<Key>(KEYS);
+
+/** How much of its key's habits and jitter a caller shows. */
+const STRAY: ByLevel = [
+  { min: 0.25, max: 0.35 },
+  { min: 0.5, max: 0.65 },
+  { min: 0.8, max: 1 },
+];
+
+/** In dits. Short and long stay well apart, so a call reads as itself. */
+const SHORT: Span = { min: 0.55, max: 1.5 };
+const LONG: Span = { min: 2.3, max: 5 };
+const boundsOf = (stroke: Stroke): Span => (PARIS[stroke] > 1 ? LONG : SHORT);
+
+/** Brings lengths within bounds and back to PARIS's total, so the WPM holds. */
+function atSpeed(strokes: Stroke[], lengths: number[]): number[] {
+  const total = sum(strokes.map((stroke) => PARIS[stroke]));
+  const scale = total / sum(lengths);
+  const bounds = strokes.map(boundsOf);
+  const bounded = lengths.map((each, i) => clamp(each * scale, bounds[i]!));
+  const missing = total - sum(bounded);
+  const side = missing > 0 ? 'max' : 'min';
+  const room = bounded.map((each, i) => bounds[i]![side] - each);
+  const share = missing / sum(room);
+  return bounded.map((each, i) => each + room[i]! * share);
+}
+
+function lengthsInDits({ station, startMs }: Send, level: number): number[] {
+  const strokes = strokesOf(station.call);
+  const range = atLevel(STRAY, level);
+  if (!range) return strokes.map((stroke) => PARIS[stroke]);
+
+  const habits = new Dice(station.seed, 'fist');
+  const key = KEY_KINDS[habits.integer({ min: 0, max: 2 })]!;
+  const stray = habits.between(range);
+  const weight = stray * habits.between(key.weight);
+  const longer = stray * (habits.between(key.dahRatio) - PARIS.dah);
+  const usual = {
+    dit: PARIS.dit + weight,
+    dah: PARIS.dah + weight + longer,
+    elementGap: PARIS.elementGap - weight,
+    letterGap: PARIS.letterGap - weight,
+  };
+  const hand = new Dice(station.seed, 'hand', startMs);
+  const lengths = strokes.map(
+    (stroke) =>
+      usual[stroke] * Math.exp(stray * key.jitter[stroke] * hand.gaussian()),
+  );
+  return atSpeed(strokes, lengths);
+}
+
+/** When the key goes down and up in turn, on the run's clock. */
+export function keyTimesMs(send: Send, level: number): number[] {
+  const dit = ditMs(send.station.wpm);
+  const times = [send.startMs];
+  let dits = 0;
+  for (const length of lengthsInDits(send, level)) {
+    dits += length;
+    times.push(send.startMs + dits * dit);
+  }
+  return times;
+}

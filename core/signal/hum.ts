@@ -1,0 +1,42 @@
+import { amplitudeOf } from '@/core/numbers';
+import { Dice } from '@/core/random';
+
+import { atLevel, type ByLevel, type Curve } from './curve';
+
+/** Depth of the amplitude modulation by a caller's power supply. */
+const DEPTH: ByLevel = [
+  { min: 0.1, max: 0.14 },
+  { min: 0.17, max: 0.22 },
+  { min: 0.25, max: 0.3 },
+];
+
+/** Holds whole cycles of both 100 and 120 Hz. */
+const PATTERN_MS = 50;
+
+/** Rectified 50 or 60 Hz mains. */
+export const rippleHz = (seed: number): number =>
+  new Dice(seed, 'mains').chance(0.5) ? 100 : 120;
+
+/** Roughens a caller's tone. Its crests stay at the level that it had. */
+export function applyHum(gain: Curve, seed: number, level: number): void {
+  const range = atLevel(DEPTH, level);
+  if (!range) return;
+  const depth = new Dice(seed, 'hum').between(range);
+  const turnPerMs = (2 * Math.PI * rippleHz(seed)) / 1000;
+  const { startMs, stepMs, values } = gain;
+  const [period, length] = [PATTERN_MS / stepMs, values.length];
+  for (let phase = 0; phase < period; phase++) {
+    const swing = Math.cos(turnPerMs * (startMs + phase * stepMs));
+    const ripple = (1 + depth * swing) / (1 + depth);
+    for (let i = phase; i < length; i += period) values[i]! *= ripple;
+  }
+}
+
+/** The receiver's own buzz: harmonics of the ripple, all below the callers. */
+export const BUZZ_HARMONICS = [1, 0.7, 0.6, 0.4] as const;
+
+/** Its peak, against a full-strength caller's. */
+const BUZZ_DB: ByLevel<number> = [-42, -36, -30];
+
+export const buzzAmplitude = (level: number): number =>
+  amplitudeOf(atLevel(BUZZ_DB, level) ?? -Infinity);

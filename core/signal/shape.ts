@@ -1,0 +1,39 @@
+import { amplitudeOf } from '@/core/numbers';
+import type { Send } from '@/core/pileup/send';
+import type { Levels } from '@/core/settings';
+
+import { chirpCurve } from './chirp';
+import { edgeLengthMs } from './clicks';
+import { blankCurve, type Curve } from './curve';
+import { applyFading } from './fading';
+import { keyTimesMs } from './fist';
+import { applyHum } from './hum';
+import { drawKeying } from './keying';
+
+const GAIN_STEP_MS = 0.5;
+
+/** A send's curves reach this far either side of it, to hold its edges. */
+export const SEND_MARGIN_MS = 8;
+
+export interface ShapedSend {
+  /** Keying, strength, hum and fading in one; 1 is a full-strength caller. */
+  gain: Curve;
+  /** Null when the pitch is steady. */
+  frequency: Curve | null;
+}
+
+/** Depends only on the send and the levels, so a replay is the same signal. */
+export function shapeSend(send: Send, levels: Levels): ShapedSend {
+  const { station, startMs, endMs } = send;
+  const times = keyTimesMs(send, levels.fist);
+  const gain = blankCurve(
+    startMs - SEND_MARGIN_MS,
+    Math.ceil(endMs - startMs) + 2 * SEND_MARGIN_MS,
+    GAIN_STEP_MS,
+  );
+  const edgeMs = edgeLengthMs(station.seed, levels.clicks);
+  drawKeying(gain, times, edgeMs, amplitudeOf(station.gainDb));
+  applyHum(gain, station.seed, levels.hum);
+  applyFading(gain, station.seed, levels.qsb);
+  return { gain, frequency: chirpCurve(station, levels.chirp, times, gain) };
+}

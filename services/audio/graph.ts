@@ -1,0 +1,65 @@
+import type {
+  AudioContext,
+  AudioParam,
+  GainNode,
+} from 'react-native-audio-api';
+
+import { curveFrom, curveLengthMs, type Curve } from '@/core/signal/curve';
+
+import type { AudioKit } from './host';
+
+/** The least notice that the audio thread needs. */
+const NOTICE_MS = 12;
+
+/** One context on the run's clock, and the safe ways to build on it. */
+export class Graph {
+  private zeroTime = 0;
+  private opensAtMs = 0;
+
+  constructor(
+    readonly kit: AudioKit,
+    readonly context: AudioContext,
+  ) {}
+
+  /** Sets the clock so that sound may begin at `fromMs`, after a silence. */
+  startClock(fromMs: number, silenceMs: number): void {
+    const { currentTime, sampleRate } = this.context;
+    // Half a sample off the grid: phones read past a curve that ends on it.
+    const offGrid = currentTime + 0.5 / sampleRate;
+    this.zeroTime = offGrid - (fromMs - silenceMs) / 1000;
+    this.opensAtMs = fromMs;
+  }
+
+  get nowMs(): number {
+    return (this.context.currentTime - this.zeroTime) * 1000;
+  }
+
+  /** The first moment that can still be scheduled. */
+  get soonestMs(): number {
+    return Math.max(this.opensAtMs, Math.ceil(this.nowMs) + NOTICE_MS);
+  }
+
+  timeAt(ms: number): number {
+    return this.zeroTime + ms / 1000;
+  }
+
+  /** Phones make a default gain node stereo, which upsets a panner after it. */
+  gainNode(gain: number, channelCount: 1 | 2): GainNode {
+    return new this.kit.GainNode(this.context, {
+      gain,
+      channelCount,
+      channelCountMode: 'explicit',
+    });
+  }
+
+  /** Plays what is left of a curve at `fromMs`. Phones throw after a late one. */
+  follow(param: AudioParam, curve: Curve, fromMs: number): void {
+    const rest = curveFrom(curve, fromMs);
+    if (!rest) return;
+    param.setValueCurveAtTime(
+      rest.values,
+      this.timeAt(rest.startMs),
+      curveLengthMs(rest) / 1000,
+    );
+  }
+}

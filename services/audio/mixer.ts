@@ -1,0 +1,102 @@
+import type { AudioNode } from 'react-native-audio-api';
+
+import { LEAD_IN_MS } from '@/constants/rules';
+import type { Send } from '@/core/pileup/send';
+import type { Programme } from '@/core/programme/programme';
+import { shapeSend } from '@/core/signal/shape';
+
+import { BandNoise } from './bandNoise';
+import { startBuzz } from './buzz';
+import type { Graph } from './graph';
+import { FADE_MS, Master } from './master';
+import { Voice } from './voice';
+
+/** Lets the fade leave the device's buffers before the context closes. */
+const TAIL_MS = 60;
+
+/** Everything that sounds in one context: voices and the band, into a master. */
+export class Mixer {
+  private readonly master: Master;
+  private readonly voices = new Map<string, Voice>();
+  private readonly noise: BandNoise | undefined;
+  /** Held so that no node is collected while it plays. */
+  private readonly held: AudioNode[] = [];
+
+  constructor(
+    private readonly graph: Graph,
+    private readonly programme: Programme,
+  ) {
+    const { conditions, bandSeed } = programme;
+    this.master = new Master(graph, conditions);
+    const { input } = this.master;
+    if (bandSeed === null) return;
+    if (conditions.noise > 0) {
+      this.noise = new BandNoise(graph, conditions, bandSeed, input);
+    }
+    if (conditions.hum > 0) {
+      this.held.push(...startBuzz(graph, conditions.hum, bandSeed, input));
+    }
+  }
+
+  get nowMs(): number {
+    return this.graph.nowMs;
+  }
+
+  /** Starts the lead-in, after which the programme is heard from `fromMs`. */
+  open(fromMs: number, sends: readonly Send[], untilMs: number): void {
+    // The slow work comes first, so that it cannot eat into the first dit.
+    const queueAll = this.prepare(sends);
+    this.graph.startClock(fromMs, LEAD_IN_MS);
+    this.master.openAt(fromMs);
+    this.master.closeAt(this.programme.toMs - FADE_MS);
+    queueAll();
+    this.noise?.start(fromMs);
+    this.noise?.scheduleUntil(untilMs);
+  }
+
+  /** Makes what is queued match these sends, leaving alone what has begun. */
+  update(sends: readonly Send[], untilMs: number): void {
+    this.voices.forEach((voice) => voice.keepOnly(sends));
+    this.prepare(sends)();
+    this.noise?.scheduleUntil(untilMs);
+  }
+
+  /**
+   * Resolves once silent. The audio thread says when, because Android runs no
+   * JavaScript timer in the background.
+   */
+  fadeOut(): Promise<void> {
+    const { graph } = this;
+    const fromMs = graph.soonestMs;
+    this.master.closeAt(fromMs);
+    const alarm = new graph.kit.OscillatorNode(graph.context, { frequency: 0 });
+    alarm.connect(this.master.input);
+    this.held.push(alarm);
+    return new Promise((resolve) => {
+      alarm.onEnded = () => resolve();
+      alarm.start();
+      alarm.stop(graph.timeAt(fromMs + FADE_MS + TAIL_MS));
+    });
+  }
+
+  /** Shapes the sends that are new, and returns the step that queues them. */
+  private prepare(sends: readonly Send[]): () => void {
+    const fresh = sends
+      .map((send) => ({ send, voice: this.voiceFor(send) }))
+      .filter(({ send, voice }) => !voice.has(send))
+      .map((each) => ({
+        ...each,
+        shape: shapeSend(each.send, this.programme.conditions),
+      }));
+    return () =>
+      fresh.forEach(({ voice, send, shape }) => voice.queue(send, shape));
+  }
+
+  private voiceFor({ station: { place, pan } }: Send): Voice {
+    const key = `${place}@${pan}`;
+    const voice =
+      this.voices.get(key) ?? new Voice(this.graph, pan, this.master.input);
+    this.voices.set(key, voice);
+    return voice;
+  }
+}

@@ -1,0 +1,70 @@
+import type { AudioContext } from 'react-native-audio-api';
+
+import { START_TIMEOUT_MS } from '@/constants/audio';
+import type { Programme } from '@/core/programme/programme';
+
+import { loopAt } from './bandNoise';
+import { Graph } from './graph';
+import type { AudioHost } from './host';
+import { Mixer } from './mixer';
+
+const POLL_MS = 4;
+/** A frozen device answers nothing, so no step of closing waits for longer. */
+const PATIENCE_MS = 250;
+
+/** The audio device gave no error, but its clock never moved. */
+export class SilentDeviceError extends Error {}
+
+/** One audio context, from waking the device to closing it. */
+export class Output {
+  private readonly context: AudioContext;
+  private mixer: Mixer | undefined;
+  private closing: Promise<void> | undefined;
+
+  constructor(private readonly host: AudioHost) {
+    this.context = new host.kit.AudioContext({ sampleRate: host.sampleRate });
+  }
+
+  /** Resolves once the device's clock moves; with nothing, if closed first. */
+  async wake(programme: Programme): Promise<Mixer | undefined> {
+    const { host, context } = this;
+    let refusal: unknown;
+    let resumed = false;
+    context.resume().then(
+      () => (resumed = true),
+      (error: unknown) => (refusal = error),
+    );
+    // Done here so that it overlaps the device's own start.
+    if (programme.conditions.noise > 0) loopAt(context.sampleRate);
+
+    // Counted, not timed, so that a JavaScript stall is not held against it.
+    for (let waitedMs = 0; !this.closing; waitedMs += POLL_MS) {
+      if (refusal) throw refusal;
+      if (resumed && context.currentTime > 0) {
+        this.mixer = new Mixer(new Graph(host.kit, context), programme);
+        return this.mixer;
+      }
+      if (waitedMs >= START_TIMEOUT_MS) throw new SilentDeviceError();
+      await host.sleep(POLL_MS);
+    }
+    return undefined;
+  }
+
+  /** Asks a device that has stopped to go on. Its clock shows whether it did. */
+  nudge(): void {
+    this.context.resume().catch(() => undefined);
+  }
+
+  /** Fades out and closes. It never fails: nothing more could be done. */
+  close(): Promise<void> {
+    this.closing ??= this.briefly(async () => this.mixer?.fadeOut()).then(() =>
+      this.briefly(() => this.context.close()),
+    );
+    return this.closing;
+  }
+
+  private briefly(step: () => Promise<void>): Promise<void> {
+    const done = step().catch(() => undefined);
+    return Promise.race([done, this.host.sleep(PATIENCE_MS)]);
+  }
+}

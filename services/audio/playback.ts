@@ -1,0 +1,133 @@
+import { LOOKAHEAD_MS, PASS_MS, TICK_MS } from '@/constants/audio';
+import { LEAD_IN_MS } from '@/constants/rules';
+import type { Programme } from '@/core/programme/programme';
+
+import type { AudioHost, Loss } from './host';
+import type { Mixer } from './mixer';
+import { Output, SilentDeviceError } from './output';
+import { Watchdog } from './watchdog';
+
+/** The time left to shape and queue sends when a stall has used up the rest. */
+const CATCH_UP_MS = 150;
+
+export type PlaybackEnd =
+  | { why: Loss | 'finished' }
+  /** `detail` is the system's own words; null if the device never answered. */
+  | { why: 'audioLost'; detail: string | null };
+
+export interface PlaybackListener {
+  /** The device is running and the lead-in has begun. */
+  onStart?(): void;
+  onTick?(): void;
+  /** Called once, also if it never started. */
+  onEnd(end: PlaybackEnd): void;
+}
+
+/** Plays a programme by the audio clock, keeping a few seconds queued ahead. */
+export class Playback {
+  private readonly claim: Promise<() => void>;
+  private output: Output | undefined;
+  private mixer: Mixer | undefined;
+  private clockMs: number;
+  private queuedUntilMs = 0;
+  private ended = false;
+
+  constructor(
+    private readonly host: AudioHost,
+    private readonly programme: Programme,
+    private readonly listener: PlaybackListener,
+  ) {
+    this.clockMs = programme.fromMs - LEAD_IN_MS;
+    this.claim = host.claim((why) => this.end({ why }));
+    this.play().catch((error: unknown) => {
+      const silent = error instanceof SilentDeviceError;
+      this.end({ why: 'audioLost', detail: silent ? null : String(error) });
+    });
+  }
+
+  /**
+   * The programme's time. If a stall outlasted the queue, the programme hears
+   * of it here, before anyone can count its unplayed sends as sent.
+   */
+  now(): number {
+    if (!this.mixer) return this.clockMs;
+    this.clockMs = Math.max(this.clockMs, this.mixer.nowMs);
+    const safeMs = Math.ceil(this.clockMs) + CATCH_UP_MS;
+    if (safeMs > this.queuedUntilMs) {
+      this.programme.postpone?.(this.queuedUntilMs, safeMs);
+      this.queuedUntilMs = safeMs;
+    }
+    return this.clockMs;
+  }
+
+  /** One scheduling pass. Call it as well when the programme has changed. */
+  reschedule(): void {
+    if (!this.mixer || this.ended) return;
+    const sends = this.lookAhead(this.now());
+    this.mixer.update(sends, this.queuedUntilMs);
+  }
+
+  stop(): void {
+    this.end({ why: 'stopped' });
+  }
+
+  private async play(): Promise<void> {
+    await this.claim;
+    await this.open();
+    if (!this.ended) this.listener.onStart?.();
+    const watchdog = new Watchdog();
+    while (!this.ended) {
+      const remedy = watchdog.check(this.mixer!.nowMs, this.host.wallMs());
+      if (remedy === 'nudge') this.output!.nudge();
+      if (remedy === 'rebuild') await this.rebuild();
+      if (remedy === 'giveUp') throw new SilentDeviceError();
+      this.tick();
+      await this.host.sleep(TICK_MS);
+    }
+  }
+
+  private tick(): void {
+    if (this.ended) return;
+    const nowMs = this.now();
+    if (this.queuedUntilMs - nowMs <= LOOKAHEAD_MS - PASS_MS) this.reschedule();
+    this.listener.onTick?.();
+    if (nowMs >= this.programme.toMs) this.end({ why: 'finished' });
+  }
+
+  private async open(): Promise<void> {
+    if (this.ended) return;
+    this.output = new Output(this.host);
+    const mixer = await this.output.wake(this.programme);
+    if (!mixer || this.ended) return;
+    const fromMs = Math.max(this.programme.fromMs, Math.ceil(this.clockMs));
+    const sends = this.lookAhead(this.clockMs);
+    mixer.open(fromMs, sends, this.queuedUntilMs);
+    this.mixer = mixer;
+  }
+
+  /** Carries on in a new context, from the very point where sound stopped. */
+  private async rebuild(): Promise<void> {
+    this.now();
+    this.mixer = undefined;
+    await this.output!.close();
+    await this.open();
+  }
+
+  private lookAhead(nowMs: number): ReturnType<Programme['sendsDue']> {
+    this.queuedUntilMs = Math.ceil(nowMs) + LOOKAHEAD_MS;
+    return this.programme.sendsDue(nowMs, this.queuedUntilMs);
+  }
+
+  private end(end: PlaybackEnd): void {
+    if (this.ended) return;
+    this.now();
+    this.ended = true;
+    this.mixer = undefined;
+    void Promise.all([this.claim, this.output?.close()]).then(
+      ([release]) => release(),
+      // A claim that failed holds nothing, and `play` has reported it.
+      () => undefined,
+    );
+    this.listener.onEnd(end);
+  }
+}

@@ -1,0 +1,77 @@
+import { createHash, randomUUID } from 'node:crypto';
+
+import { START_TIMEOUT_MS } from '@/constants/audio';
+import { signatureText } from '@/core/bests/signature';
+import type { Run } from '@/core/run';
+import { LiveRun, type Readout } from '@/services/audio/liveRun';
+import type { PlaybackEnd } from '@/services/audio/playback';
+import { bundledPool } from '@/services/callsigns';
+
+import type { Scene } from './scene';
+import type { Recording } from './soundCard';
+import type { Studio } from './studio';
+
+/** What a card must hold beyond a scene: the device's start and its close. */
+export const OVERHEAD_MS = 1000;
+
+/** A scene's run under way, with what it has reported so far. */
+export interface Take {
+  live: LiveRun;
+  /** The studio's time at the start of the lead-in. */
+  zeroMs: number;
+  readout?: Readout;
+  run?: Run;
+  abort?: PlaybackEnd;
+}
+
+/** Presses Start, and waits until the lead-in begins or audio fails. */
+export async function startTake(studio: Studio, scene: Scene): Promise<Take> {
+  const { settings, seed, callers } = scene;
+  const heading = {
+    id: randomUUID(),
+    startedAt: new Date().toISOString(),
+    setup: settings,
+    setupSignature: createHash('sha256')
+      .update(signatureText(settings))
+      .digest('hex'),
+    seed,
+  };
+  const pool = callers ? (turn: number) => callers[turn] : bundledPool(seed);
+  const take: Take = {
+    zeroMs: 0,
+    live: new LiveRun(studio, heading, pool, {
+      onReadout: (readout) => (take.readout = readout),
+      onFinish: (run) => (take.run = run),
+      onAbort: (end) => (take.abort = end),
+    }),
+  };
+  await studio.runFor(4 * START_TIMEOUT_MS, () =>
+    Boolean(take.readout ?? take.abort),
+  );
+  take.zeroMs = studio.wallMs();
+  return take;
+}
+
+/** Plays a scene through the app's own run and engine code. */
+export async function perform(
+  studio: Studio,
+  scene: Scene,
+): Promise<Recording & { run: Run }> {
+  const take = await startTake(studio, scene);
+  const lengthMs = scene.seconds * 1000;
+  const entries = scene.entries.filter(({ atMs }) => atMs <= lengthMs);
+  for (const { atMs, text } of entries.sort((a, b) => a.atMs - b.atMs)) {
+    await studio.runUntil(take.zeroMs + atMs);
+    if (take.run) break;
+    take.live.refresh();
+    take.live.enter(text);
+  }
+  await studio.runUntil(take.zeroMs + lengthMs);
+  take.live.stop();
+  await studio.runFor(OVERHEAD_MS / 2);
+  if (!take.run) throw new Error(`No audio: ${JSON.stringify(take.abort)}`);
+  return {
+    ...(await studio.card.recording(take.zeroMs, lengthMs)),
+    run: take.run,
+  };
+}
