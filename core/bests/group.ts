@@ -1,0 +1,72 @@
+import type { GroupRef, Run } from '@/core/run';
+import type { Setup } from '@/core/settings';
+
+/** What a list of runs needs. No checkpoint of a run changes it. */
+export interface RunSummary {
+  id: string;
+  startedAt: string;
+  /** Null for an incomplete run, which counts for nothing. */
+  total: number | null;
+  binaural: boolean;
+  pitchSpreadHz: number;
+}
+export type Scored = RunSummary & { total: number };
+
+/** Stored runs that cannot be opened, and are left as they are. */
+export interface Unreadable {
+  damaged: number;
+  newer: number;
+}
+
+/** The runs of one signature and version, oldest first. */
+export interface Ledger extends GroupRef, Unreadable {
+  /** Null when no run can be read. */
+  setup: Setup | null;
+  runs: RunSummary[];
+}
+
+/** A ledger in brief: the personal best, and what stands beside it. */
+export interface Standing extends Omit<Ledger, 'runs'> {
+  best: Scored | null;
+  runCount: number;
+  lastPlayedAt: string | null;
+}
+
+export const summaryOf = (run: Run): RunSummary => ({
+  id: run.id,
+  startedAt: run.startedAt,
+  total: run.complete ? run.total : null,
+  binaural: run.setup.binaural,
+  pitchSpreadHz: run.setup.pitchSpreadHz,
+});
+
+export const compareText = (a: string, b: string): number =>
+  a < b ? -1 : Number(a > b);
+
+export const oldestFirst = (a: RunSummary, b: RunSummary): number =>
+  compareText(a.startedAt, b.startedAt) || compareText(a.id, b.id);
+
+export const scoredRuns = (runs: readonly RunSummary[]): Scored[] =>
+  runs.filter((run): run is Scored => run.total !== null);
+
+/** The highest complete run of a ledger's. On a tie the earlier stays. */
+export const bestOf = (runs: readonly RunSummary[]): Scored | null =>
+  scoredRuns(runs).reduce<Scored | null>(
+    (best, run) => (best && best.total >= run.total ? best : run),
+    null,
+  );
+
+export const withoutRun = (
+  runs: readonly RunSummary[],
+  id: string,
+): RunSummary[] => runs.filter((run) => run.id !== id);
+
+export const withRun = (runs: readonly RunSummary[], run: Run): RunSummary[] =>
+  [...withoutRun(runs, run.id), summaryOf(run)].sort(oldestFirst);
+
+export const standingOf = ({ runs, ...group }: Ledger): Standing => ({
+  ...group,
+  best: bestOf(runs),
+  runCount: runs.length,
+  lastPlayedAt: runs[runs.length - 1]?.startedAt ?? null,
+});

@@ -1,0 +1,34 @@
+import type { Setup } from '@/core/settings';
+
+import { compareText, type Standing } from './group';
+
+export const BESTS_ORDERS = ['recent', 'score'] as const;
+export type BestsOrder = (typeof BESTS_ORDERS)[number];
+
+export type Listed = Standing & { setup: Setup; lastPlayedAt: string };
+
+const byRecency = (a: Listed, b: Listed): number =>
+  compareText(b.lastPlayedAt, a.lastPlayedAt);
+
+const byScore = (a: Listed, b: Listed): number =>
+  (b.best?.total ?? -1) - (a.best?.total ?? -1) || byRecency(a, b);
+
+export const isListed = (standing: Standing): standing is Listed =>
+  standing.runCount > 0;
+
+/** Sorts each version apart, so that no score is ranked against another's. */
+export function arrangeBests(
+  standings: readonly Standing[],
+  view: { order: BestsOrder; callers: number | undefined },
+  algoVersion: number,
+): { current: Listed[]; notComparable: Listed[] } {
+  const within = view.order === 'score' ? byScore : byRecency;
+  const shown = standings
+    .filter(isListed)
+    .filter(({ setup }) => setup.callers === (view.callers ?? setup.callers))
+    .sort((a, b) => b.algoVersion - a.algoVersion || within(a, b));
+  return {
+    current: shown.filter((each) => each.algoVersion === algoVersion),
+    notComparable: shown.filter((each) => each.algoVersion !== algoVersion),
+  };
+}

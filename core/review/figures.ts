@@ -1,0 +1,23 @@
+import type { CallerResult, Tally } from '@/core/run';
+
+export interface CopyRate {
+  copied: number;
+  /** Leaves out callers cut off in their first send. */
+  heard: number;
+  /** Null when nobody was heard. */
+  percent: number | null;
+}
+
+export function copyRate(results: readonly CallerResult[]): CopyRate {
+  const copied = results.filter(({ status }) => status === 'copied').length;
+  const heard = results.filter(({ cutOff }) => !cutOff).length;
+  const percent = heard > 0 ? Math.round((100 * copied) / heard) : null;
+  return { copied, heard, percent };
+}
+
+export const callsPerMinute = ({ results, durationSec }: Tally): number =>
+  durationSec > 0 ? (60 * copyRate(results).copied) / durationSec : 0;
+
+/** What wrong attempts cost: base and challenge, less this, is the total. */
+export const deductions = (tally: Tally): number =>
+  tally.basePoints + tally.challengePoints - tally.total;

@@ -1,0 +1,37 @@
+import { isAxiosError } from 'axios';
+
+import { refusalSchema } from '@/core/api/refusal';
+
+/** Our server answered, and said no. */
+export class Refusal extends Error {
+  constructor(
+    message: string,
+    readonly status: number,
+    readonly retryAfterMs: number | null,
+  ) {
+    super(message);
+  }
+}
+
+/** No answer came in time, or one that is not ours, such as a portal's page. */
+export class Unreachable extends Error {}
+
+/** Retry-After is a number of seconds or a date. */
+function waitIn(header: unknown): number | null {
+  if (typeof header !== 'string') return null;
+  const waitMs = /^\d+$/.test(header)
+    ? Number(header) * 1000
+    : Date.parse(header) - Date.now();
+  return Number.isNaN(waitMs) ? null : Math.max(0, waitMs);
+}
+
+export function failureOf(error: unknown): Refusal | Unreachable {
+  const reply = isAxiosError(error) ? error.response : undefined;
+  if (!reply) return new Unreachable();
+  const retryAfterMs = waitIn(reply.headers['retry-after']);
+  const { data } = refusalSchema.safeParse(reply.data);
+  // A proxy before our server may ask us to wait in words of its own.
+  if (!data && retryAfterMs === null) return new Unreachable();
+  const status = data ? reply.status : 503;
+  return new Refusal(data?.message ?? reply.statusText, status, retryAfterMs);
+}

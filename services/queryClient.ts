@@ -1,0 +1,44 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+
+import { cacheFile } from './storage/cacheFile';
+
+const WEEK_MS = 7 * 24 * 3600_000;
+
+/** Runs and bests are read through queries too, so that every list follows. */
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // A failure is shown at once, with Retry. Storage needs no network.
+    queries: { retry: false, networkMode: 'always' },
+    mutations: { networkMode: 'always' },
+  },
+});
+queryClient.setQueryDefaults(['leaderboard'], { gcTime: WEEK_MS });
+
+export const leaderboardCache: Omit<PersistQueryClientOptions, 'queryClient'> =
+  {
+    persister: createAsyncStoragePersister({
+      storage: cacheFile,
+      key: 'leaderboard',
+    }),
+    maxAge: WEEK_MS,
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ queryKey, state }) =>
+        queryKey[0] === 'leaderboard' && state.data !== undefined,
+      shouldDehydrateMutation: () => false,
+    },
+  };
+
+/** Has every screen read these again. */
+export function outdate(topic: 'history' | 'leaderboard' | 'ownScores'): void {
+  const queryKey = [topic];
+  // Local data is quick to read, so a stale copy need never be shown first.
+  if (topic === 'history')
+    queryClient.removeQueries({
+      queryKey,
+      type: 'inactive',
+      predicate: (query) => query.getObserversCount() === 0,
+    });
+  void queryClient.invalidateQueries({ queryKey });
+}

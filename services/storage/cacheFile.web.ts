@@ -1,0 +1,3 @@
+import type { AsyncStorage } from '@tanstack/react-query-persist-client';
+
+export const cacheFile: AsyncStorage<string> = sessionStorage;
