@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { fileURLToPath } from 'node:url';
 
 import { ADMIN_USAGE, runAdmin } from './admin/admin';

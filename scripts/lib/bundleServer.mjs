@@ -16,6 +16,5 @@ export async function bundleServer(outfile) {
     platform: 'node',
     format: 'esm',
     target: 'node20',
-    banner: { js: '#!/usr/bin/env node' },
   });
 }
