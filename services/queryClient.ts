@@ -14,6 +14,8 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always' },
   },
 });
+// Local data is quick to read, so no screen need open on a stale copy.
+queryClient.setQueryDefaults(['history'], { gcTime: 0 });
 queryClient.setQueryDefaults(['leaderboard'], { gcTime: WEEK_MS });
 
 export const leaderboardCache: Omit<PersistQueryClientOptions, 'queryClient'> =
@@ -31,14 +33,10 @@ export const leaderboardCache: Omit<PersistQueryClientOptions, 'queryClient'> =
   };
 
 /** Has every screen read these again. */
-export function outdate(topic: 'history' | 'leaderboard' | 'ownScores'): void {
-  const queryKey = [topic];
-  // Local data is quick to read, so a stale copy need never be shown first.
-  if (topic === 'history')
-    queryClient.removeQueries({
-      queryKey,
-      type: 'inactive',
-      predicate: (query) => query.getObserversCount() === 0,
-    });
-  void queryClient.invalidateQueries({ queryKey });
+export function outdate(
+  ...topics: ('history' | 'leaderboard' | 'ownScores')[]
+): void {
+  for (const topic of topics) {
+    void queryClient.invalidateQueries({ queryKey: [topic] });
+  }
 }

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { setupSchema } from '@/core/settings';
+import { setupSchema, type Setup } from '@/core/settings';
 
 export const WPM_BANDS = ['10-19', '20-29', '30-39', '40-50'] as const;
 export type WpmBand = (typeof WPM_BANDS)[number];
@@ -47,8 +47,15 @@ export const ownScoreSchema = scoreSchema.extend({
 export type OwnScore = z.infer<typeof ownScoreSchema>;
 
 /** The filters of `GET /scores`. One that is left out matches every score. */
-export interface ScoreFilter {
+export type ScoreFilter = {
   callers?: number;
   wpmBand?: WpmBand;
   runLengthSec?: number;
-}
+};
+
+/** The leaderboard on which a run of this setup appears. */
+export const filterFor = (setup: Setup): ScoreFilter => ({
+  callers: setup.callers,
+  wpmBand: wpmBandOf(setup.baseWpm),
+  runLengthSec: setup.runLengthSec,
+});

@@ -60,6 +60,11 @@ export class Publisher {
     onChange();
   }
 
+  /** Flushes in the background. If storage fails, the entries stay queued. */
+  wake(): void {
+    this.flush().catch(() => undefined);
+  }
+
   flush(): Promise<void> {
     return this.sending.runExclusive(async () => {
       clearTimeout(this.alarm);
@@ -138,10 +143,6 @@ export class Publisher {
   }
 
   private flushAt(time: number): void {
-    this.alarm = setTimeout(
-      // If storage fails, the entries stay queued for the next flush.
-      () => void this.flush().catch(() => undefined),
-      time - Date.now(),
-    );
+    this.alarm = setTimeout(() => this.wake(), time - Date.now());
   }
 }

@@ -1,0 +1,50 @@
+import { useState, type ReactElement } from 'react';
+
+import { BestsList } from '@/components/bests/BestsList';
+import { Confirm } from '@/components/common/Confirm';
+import { Page } from '@/components/common/Page';
+import { RoundButton } from '@/components/common/RoundButton';
+import { Waiting } from '@/components/common/Waiting';
+import { sum } from '@/core/numbers';
+import { useStandings } from '@/hooks/useHistory';
+import { t } from '@/i18n';
+import { useRecords } from '@/store/useRecords';
+
+export function BestsScreen(): ReactElement {
+  const query = useStandings();
+  const deleteAll = useRecords((state) => state.deleteAll);
+  const [clearing, setClearing] = useState(false);
+  const count = sum(
+    (query.data ?? []).map((each) => each.runCount + each.damaged),
+  );
+  return (
+    <Page
+      tab
+      label={t('bests.label')}
+      title={t('bests.title')}
+      right={
+        count > 0 && (
+          <RoundButton
+            icon="trash-outline"
+            label={t('bests.clear')}
+            onPress={() => setClearing(true)}
+          />
+        )
+      }
+    >
+      {query.data ? (
+        <BestsList standings={query.data} />
+      ) : (
+        <Waiting query={query} />
+      )}
+      {clearing && (
+        <Confirm
+          title={t('bests.clearTitle')}
+          body={t('bests.clearBody', { runs: t('common.runs', { count }) })}
+          onConfirm={deleteAll}
+          onClose={() => setClearing(false)}
+        />
+      )}
+    </Page>
+  );
+}

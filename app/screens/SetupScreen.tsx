@@ -1,0 +1,81 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+
+import { Confirm } from '@/components/common/Confirm';
+import { Page } from '@/components/common/Page';
+import { Pill } from '@/components/common/Pill';
+import { RoundButton } from '@/components/common/RoundButton';
+import { Scroll } from '@/components/common/Scroll';
+import { UnreadableNotices } from '@/components/common/UnreadableNotices';
+import { Waiting } from '@/components/common/Waiting';
+import { Words } from '@/components/common/Words';
+import { SetupHistory } from '@/components/setup/SetupHistory';
+import type { GroupRef } from '@/core/run';
+import { useGoToTab } from '@/hooks/routes';
+import { useStudy } from '@/hooks/useHistory';
+import { t } from '@/i18n';
+import { setupTitle } from '@/i18n/format';
+import { usePreferences } from '@/store/usePreferences';
+import { useRecords } from '@/store/useRecords';
+
+export function SetupScreen({
+  route: { params },
+}: StaticScreenProps<GroupRef>): ReactElement {
+  const goToTab = useGoToTab();
+  const change = usePreferences((state) => state.change);
+  const deleteGroup = useRecords((state) => state.deleteGroup);
+  const query = useStudy(params);
+  const [deleting, setDeleting] = useState(false);
+
+  const ledger = query.data?.ledger;
+  if (!query.data || !ledger?.setup || ledger.runs.length === 0) {
+    return (
+      <Page title={t('setup.title')}>
+        {ledger ? (
+          <Scroll>
+            <UnreadableNotices groups={[ledger]} />
+            <Words tone="secondary">{t('setup.gone')}</Words>
+          </Scroll>
+        ) : (
+          <Waiting query={query} />
+        )}
+      </Page>
+    );
+  }
+
+  const { setup } = ledger;
+  const runs = t('common.runs', { count: ledger.runs.length + ledger.damaged });
+  return (
+    <Page
+      title={t('setup.title')}
+      right={
+        <RoundButton
+          icon="trash-outline"
+          label={t('setup.delete')}
+          onPress={() => setDeleting(true)}
+        />
+      }
+      footer={
+        <Pill
+          label={t('setup.use')}
+          onPress={() => {
+            change(setup);
+            goToTab('Home');
+          }}
+          filled
+          large
+        />
+      }
+    >
+      <SetupHistory setup={setup} {...query.data} />
+      {deleting && (
+        <Confirm
+          title={t('setup.deleteTitle')}
+          body={t('setup.deleteBody', { runs, setup: setupTitle(setup) })}
+          onConfirm={() => deleteGroup(params).then(() => goToTab('Bests'))}
+          onClose={() => setDeleting(false)}
+        />
+      )}
+    </Page>
+  );
+}

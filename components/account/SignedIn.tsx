@@ -1,0 +1,86 @@
+import { useState, type ReactElement } from 'react';
+
+import { AutoPausedNotice } from '@/components/common/AutoPublishing';
+import { Confirm } from '@/components/common/Confirm';
+import { Pill } from '@/components/common/Pill';
+import { PillRow } from '@/components/common/PillRow';
+import { RoundButton } from '@/components/common/RoundButton';
+import { ScoreList } from '@/components/common/ScoreList';
+import { ScoreRow } from '@/components/common/ScoreRow';
+import { SectionLabel } from '@/components/common/SectionLabel';
+import { Words } from '@/components/common/Words';
+import type { OwnScore } from '@/core/api/scores';
+import { useOwnScores } from '@/hooks/useScores';
+import { t } from '@/i18n';
+import { dayText } from '@/i18n/format';
+import { withdrawAllBy, withdrawScore } from '@/services/api/withdraw';
+import type { Profile } from '@/services/storage/signInRecord';
+import { useAccount } from '@/store/useAccount';
+
+import { CallsignForm } from './CallsignForm';
+
+export function SignedIn({
+  userId,
+  username,
+  callsign,
+}: Profile): ReactElement {
+  const { signOut, deleteAccount } = useAccount();
+  const pages = useOwnScores(userId);
+  const [doomed, setDoomed] = useState<OwnScore | 'account' | null>(null);
+  const close = (): void => setDoomed(null);
+  return (
+    <>
+      <ScoreList
+        pages={pages}
+        emptyText={t('account.noScores')}
+        above={
+          <>
+            <Words as="heading">{t('account.signedInAs', { username })}</Words>
+            <AutoPausedNotice />
+            <CallsignForm saved={callsign} />
+            <PillRow>
+              <Pill label={t('account.signOut')} onPress={signOut} />
+              <Pill
+                label={t('account.delete')}
+                tone="wrong"
+                onPress={() => setDoomed('account')}
+              />
+            </PillRow>
+            <SectionLabel>{t('account.scores')}</SectionLabel>
+          </>
+        }
+        renderRow={(score) => (
+          <ScoreRow
+            score={score}
+            after={
+              <RoundButton
+                icon="trash-outline"
+                label={t('account.deleteScore', {
+                  total: score.total,
+                  date: dayText(score.createdAt),
+                })}
+                onPress={() => setDoomed(score)}
+              />
+            }
+          />
+        )}
+      />
+      {doomed === 'account' && (
+        <Confirm
+          title={t('account.deleteTitle')}
+          body={t('account.deleteBody', { username })}
+          onConfirm={() => withdrawAllBy(deleteAccount)}
+          onClose={close}
+        />
+      )}
+      {doomed && doomed !== 'account' && (
+        <Confirm
+          title={t('account.deleteScoreTitle')}
+          body={t('account.deleteScoreBody', { total: doomed.total })}
+          onConfirm={() => withdrawScore(doomed)}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}

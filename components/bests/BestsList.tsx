@@ -1,0 +1,115 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/common/Card';
+import { Choices } from '@/components/common/Choices';
+import { CALLER_OPTIONS, Filter } from '@/components/common/Filter';
+import { Icon } from '@/components/common/Icon';
+import { List } from '@/components/common/List';
+import { SectionLabel } from '@/components/common/SectionLabel';
+import { UnreadableNotices } from '@/components/common/UnreadableNotices';
+import { Words } from '@/components/common/Words';
+import { ALGO_VERSION } from '@/constants/rules';
+import type { Standing } from '@/core/bests/group';
+import {
+  arrangeBests,
+  BESTS_ORDERS,
+  isListed,
+  type BestsOrder,
+} from '@/core/bests/listing';
+import { t } from '@/i18n';
+import { layout, space } from '@/theme/look';
+
+import { SetupRow } from './SetupRow';
+
+const ORDERS = BESTS_ORDERS.map((value) => ({
+  value,
+  label: t(`bests.order.${value}`),
+}));
+
+function NoRuns(): ReactElement {
+  return (
+    <Card style={[layout.centre, styles.empty]}>
+      <Icon name="trophy-outline" tone="gold" size={48} />
+      <Words as="heading">{t('bests.empty')}</Words>
+      <Words tone="secondary" centred>
+        {t('bests.emptyHint')}
+      </Words>
+    </Card>
+  );
+}
+
+function NotComparable(): ReactElement {
+  return (
+    <View style={[layout.tight, styles.divider]}>
+      <SectionLabel>{t('common.notComparable')}</SectionLabel>
+      <Words as="small" tone="muted">
+        {t('common.notComparableWhy')}
+      </Words>
+    </View>
+  );
+}
+
+export function BestsList({
+  standings,
+}: {
+  standings: Standing[];
+}): ReactElement {
+  const [order, setOrder] = useState<BestsOrder>('recent');
+  const [callers, setCallers] = useState<number>();
+  const { current, notComparable } = arrangeBests(
+    standings,
+    { order, callers },
+    ALGO_VERSION,
+  );
+  const rows = [...current, ...notComparable];
+  const any = standings.some(isListed);
+  return (
+    <List
+      data={rows}
+      keyExtractor={(row) => `${row.algoVersion}:${row.setupSignature}`}
+      renderItem={({ item }) => (
+        <>
+          {item === notComparable[0] && <NotComparable />}
+          <SetupRow standing={item} />
+        </>
+      )}
+      above={
+        <>
+          <UnreadableNotices groups={standings} />
+          {any ? (
+            <View style={layout.row}>
+              <View style={styles.order}>
+                <Choices
+                  name={t('bests.sort')}
+                  options={ORDERS}
+                  value={order}
+                  onChange={setOrder}
+                />
+              </View>
+              <View style={layout.fill}>
+                <Filter
+                  name={t('bests.callers')}
+                  options={CALLER_OPTIONS}
+                  value={callers}
+                  onChange={setCallers}
+                />
+              </View>
+            </View>
+          ) : (
+            <NoRuns />
+          )}
+          {any && rows.length === 0 && (
+            <Words tone="secondary">{t('bests.noneMatch')}</Words>
+          )}
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  order: { flex: 2 },
+  empty: { paddingVertical: space(10) },
+  divider: { paddingVertical: space(2) },
+});

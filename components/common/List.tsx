@@ -1,0 +1,28 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { layout, space } from '@/theme/look';
+
+interface Props<Row> extends FlashListProps<Row> {
+  /** Cards that scroll away above the rows. */
+  above?: ReactNode;
+}
+
+export function List<Row>({ above, ...rest }: Props<Row>): ReactElement {
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={layout.content}
+      // Rows are re-sorted and deleted here, never streamed in above.
+      maintainVisibleContentPosition={{ disabled: true }}
+      drawDistance={1000}
+      ListHeaderComponent={
+        <View style={[layout.stack, styles.above]}>{above}</View>
+      }
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ above: { paddingBottom: space(3) } });

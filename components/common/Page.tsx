@@ -1,0 +1,72 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useStack } from '@/hooks/routes';
+import { t } from '@/i18n';
+import { layout, space } from '@/theme/look';
+
+import { Column } from './Column';
+import { RoundButton } from './RoundButton';
+import { TitleCard } from './TitleCard';
+import { Words } from './Words';
+
+interface Props {
+  title: string;
+  label?: string;
+  /** A tab has no way back, and the tab bar below it. */
+  tab?: boolean;
+  left?: ReactNode;
+  right?: ReactNode;
+  /** Pinned at the bottom. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Page({
+  title,
+  label,
+  tab,
+  left,
+  right,
+  footer,
+  children,
+}: Props): ReactElement {
+  const stack = useStack();
+  const back = (
+    <RoundButton
+      icon="chevron-back"
+      label={t('common.back')}
+      onPress={stack.goBack}
+      filled
+    />
+  );
+  return (
+    <Column clearsBottom={!tab}>
+      <TitleCard left={tab ? left : back} right={right}>
+        {label && (
+          <Words as="small" tone="muted" centred>
+            {label}
+          </Words>
+        )}
+        <Words as="title" role="heading" centred>
+          {title}
+        </Words>
+      </TitleCard>
+      {/* Reversed, so that Tab reaches the main actions before a long list. */}
+      <View style={styles.body}>
+        {footer && <View style={styles.footer}>{footer}</View>}
+        <View style={layout.fill}>{children}</View>
+      </View>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1, flexDirection: 'column-reverse', marginTop: space(1) },
+  footer: {
+    paddingHorizontal: space(4),
+    paddingTop: space(2),
+    paddingBottom: space(3),
+    gap: space(2),
+  },
+});

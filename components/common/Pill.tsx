@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { corner, layout, space, tint } from '@/theme/look';
+
+import { Icon, type IconName } from './Icon';
+import { Tap, type TapProps } from './Tap';
+import { Words } from './Words';
+
+interface Props extends TapProps {
+  label: string;
+  icon?: IconName;
+  filled?: boolean;
+  tone?: 'action' | 'wrong' | 'warning';
+  large?: boolean;
+}
+
+export function Pill({
+  label,
+  icon,
+  filled,
+  tone = 'action',
+  large,
+  style,
+  ...rest
+}: Props): ReactElement {
+  const ink = filled ? 'ground' : tone;
+  return (
+    <Tap
+      style={[
+        layout.row,
+        styles.pill,
+        { borderColor: tint[tone] },
+        filled && { backgroundColor: tint[tone] },
+        large && styles.large,
+        style,
+      ]}
+      {...rest}
+    >
+      {icon && <Icon name={icon} tone={ink} size={large ? 22 : 18} />}
+      <Words
+        as={large ? 'heading' : 'strong'}
+        tone={ink}
+        centred
+        style={styles.label}
+      >
+        {label}
+      </Words>
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderRadius: corner.pill,
+    paddingHorizontal: space(3),
+    paddingVertical: space(2),
+  },
+  large: { minHeight: 56 },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,16 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+
+import { layout } from '@/theme/look';
+
+/** A page's cards, one under another. */
+export function Scroll({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[layout.content, layout.stack]}
+    >
+      {children}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '@/theme/look';
+
+import { Words } from './Words';
+
+interface Props {
+  stats: { label: string; value: string | number }[];
+}
+
+/** A few large figures in a row, each over its label. */
+export function Stats({ stats }: Props): ReactElement {
+  return (
+    <View style={styles.row}>
+      {stats.map(({ label, value }) => (
+        <View key={label} accessible style={styles.stat}>
+          <Words as="title">{value}</Words>
+          <Words as="caption" tone="muted">
+            {label}
+          </Words>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space(2) },
+  stat: { flexGrow: 1, alignItems: 'center' },
+});

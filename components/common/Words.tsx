@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import { lettering, tint, type Tint } from '@/theme/look';
+
+interface Props extends TextProps {
+  as?: keyof typeof lettering;
+  tone?: Tint;
+  centred?: boolean;
+}
+
+/** Figures that start large grow less with the system's text size. */
+const GROWTH: Partial<Record<keyof typeof lettering, number>> = {
+  hero: 1.2,
+  display: 1.4,
+  title: 1.5,
+};
+
+export function Words({
+  as = 'body',
+  tone = 'text',
+  centred,
+  style,
+  ...rest
+}: Props): ReactElement {
+  return (
+    <Text
+      maxFontSizeMultiplier={GROWTH[as] ?? 2}
+      style={[
+        lettering[as],
+        { color: tint[tone] },
+        centred && { textAlign: 'center' },
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}

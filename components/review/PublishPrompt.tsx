@@ -1,0 +1,26 @@
+import { useEffect, type ReactElement } from 'react';
+
+import { Confirm } from '@/components/common/Confirm';
+import type { Run } from '@/core/run';
+import { t } from '@/i18n';
+import { useAccount } from '@/store/useAccount';
+import { usePublishing } from '@/store/usePublishing';
+
+/** The "Publish?" sheet, for the run that has just ended in prompt mode. */
+export function PublishPrompt({ run }: { run: Run }): ReactElement | null {
+  const { askingAbout, publish, stopAsking } = usePublishing();
+  const callsign = useAccount(({ profile }) => profile?.callsign);
+  useEffect(() => stopAsking, [stopAsking]);
+  if (askingAbout !== run.id || !callsign) return null;
+  const points = t('common.points', { count: run.total });
+  return (
+    <Confirm
+      title={t('publish.askTitle')}
+      body={t('publish.askBody', { points, callsign })}
+      confirmLabel={t('publish.publish')}
+      cancelLabel={t('publish.notNow')}
+      onConfirm={() => publish(run)}
+      onClose={stopAsking}
+    />
+  );
+}

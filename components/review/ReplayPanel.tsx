@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+
+import { Choices } from '@/components/common/Choices';
+import { Pill } from '@/components/common/Pill';
+import { PillRow } from '@/components/common/PillRow';
+import { AuditionNotices } from '@/components/common/SoundNotices';
+import { Words } from '@/components/common/Words';
+import { REPLAY_MODES } from '@/core/programme/replay';
+import type { Replay } from '@/hooks/useReplay';
+import { t } from '@/i18n';
+
+const MODES = REPLAY_MODES.map((value) => ({
+  value,
+  label: t(`review.mode.${value}`),
+}));
+
+export function ReplayPanel({
+  choice,
+  audition,
+  play,
+}: Replay): ReactElement | null {
+  if (!choice) return null;
+  const count = choice.caller.sends.length;
+  if (count === 0) return <Words tone="muted">{t('review.neverSent')}</Words>;
+  const playing = audition.playing !== null;
+  return (
+    <>
+      <Choices
+        name={t('review.replayMode')}
+        options={MODES}
+        value={choice.mode}
+        onChange={(mode) => play({ ...choice, mode })}
+      />
+      <PillRow>
+        <Pill
+          label={t(playing ? 'review.stop' : 'review.play')}
+          icon={playing ? 'stop' : 'play'}
+          onPress={() => (playing ? audition.stop() : play(choice))}
+        />
+        {count > 1 && (
+          <Pill
+            label={t('review.send', { number: choice.send + 1, count })}
+            accessibilityHint={t('review.nextSend')}
+            onPress={() => play({ ...choice, send: (choice.send + 1) % count })}
+          />
+        )}
+      </PillRow>
+      <AuditionNotices {...audition} />
+    </>
+  );
+}

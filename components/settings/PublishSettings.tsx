@@ -1,0 +1,45 @@
+import { useState, type ReactElement } from 'react';
+
+import {
+  AutoPausedNotice,
+  ConfirmAuto,
+} from '@/components/common/AutoPublishing';
+import { Card } from '@/components/common/Card';
+import { Choices } from '@/components/common/Choices';
+import { SectionLabel } from '@/components/common/SectionLabel';
+import { PUBLISH_MODES } from '@/constants/settings';
+import type { Settings } from '@/core/settings';
+import { t } from '@/i18n';
+import { usePreferences } from '@/store/usePreferences';
+
+import { Caption } from './Caption';
+
+const MODES = PUBLISH_MODES.map((value) => ({
+  value,
+  label: t(`settings.mode.${value}`),
+}));
+
+export function PublishSettings(): ReactElement {
+  const mode = usePreferences(({ settings }) => settings.publishMode);
+  const change = usePreferences((state) => state.change);
+  const [asking, setAsking] = useState(false);
+  const name = t('settings.publishMode');
+
+  function choose(publishMode: Settings['publishMode']): void {
+    if (publishMode === mode) return;
+    if (publishMode === 'auto') setAsking(true);
+    else change({ publishMode, autoConfirmedAt: null, autoConfirmedFor: null });
+  }
+
+  return (
+    <>
+      <SectionLabel>{t('settings.publishing')}</SectionLabel>
+      <Card>
+        <Caption name={name} hint={t(`settings.modeHint.${mode}`)} />
+        <Choices name={name} options={MODES} value={mode} onChange={choose} />
+      </Card>
+      <AutoPausedNotice />
+      {asking && <ConfirmAuto onClose={() => setAsking(false)} />}
+    </>
+  );
+}

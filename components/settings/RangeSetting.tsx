@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+
+import { Card } from '@/components/common/Card';
+import { RANGES } from '@/constants/settings';
+import { usePreferences } from '@/store/usePreferences';
+
+import { Caption } from './Caption';
+import { Dial } from './Dial';
+
+interface Props {
+  field: 'callers' | 'baseWpm' | 'runLengthSec' | 'pitchSpreadHz';
+  name: string;
+  textOf: (value: number) => string;
+  hintOf?: (value: number) => string;
+}
+
+export function RangeSetting({
+  field,
+  name,
+  textOf,
+  hintOf,
+}: Props): ReactElement {
+  const value = usePreferences(({ settings }) => settings[field]);
+  const change = usePreferences((state) => state.change);
+  const valueText = textOf(value);
+  return (
+    <Card>
+      <Caption name={name} hint={hintOf?.(value)} valueText={valueText} />
+      <Dial
+        name={name}
+        range={RANGES[field]}
+        value={value}
+        valueText={valueText}
+        onChange={(next) => change({ [field]: next })}
+      />
+    </Card>
+  );
+}

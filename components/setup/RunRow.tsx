@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Card, cardStyles } from '@/components/common/Card';
+import { RoundButton } from '@/components/common/RoundButton';
+import { Tap } from '@/components/common/Tap';
+import { Words } from '@/components/common/Words';
+import type { RunSummary } from '@/core/bests/group';
+import { t } from '@/i18n';
+import { dotted, listeningText, momentText } from '@/i18n/format';
+import { layout } from '@/theme/look';
+
+interface Props {
+  run: RunSummary;
+  best: boolean;
+  onOpen: () => void;
+  onDelete: () => void;
+}
+
+export function RunRow({ run, best, onOpen, onDelete }: Props): ReactElement {
+  const date = momentText(run.startedAt);
+  const plain = run.total === null ? 'muted' : 'text';
+  return (
+    <Card
+      style={[cardStyles.listed, layout.row, best && cardStyles.gold]}
+      testID="run-row"
+    >
+      <Tap onPress={onOpen} style={layout.fill}>
+        <View style={layout.spread}>
+          <Words as="heading" tone={best ? 'gold' : plain}>
+            {dotted(
+              String(run.total ?? t('setup.incomplete')),
+              best && t('setup.bestMark'),
+            )}
+          </Words>
+          <Words as="small" tone="secondary">
+            {date}
+          </Words>
+        </View>
+        <Words as="small" tone="muted">
+          {listeningText(run)}
+        </Words>
+      </Tap>
+      <RoundButton
+        icon="trash-outline"
+        label={t('setup.deleteRun', { date })}
+        onPress={onDelete}
+      />
+    </Card>
+  );
+}

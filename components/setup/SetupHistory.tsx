@@ -1,0 +1,100 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { BestFigure } from '@/components/common/BestFigure';
+import { Card, cardStyles } from '@/components/common/Card';
+import { List } from '@/components/common/List';
+import { Notice } from '@/components/common/Notice';
+import { SectionLabel } from '@/components/common/SectionLabel';
+import { UnreadableNotices } from '@/components/common/UnreadableNotices';
+import { Words } from '@/components/common/Words';
+import { ALGO_VERSION } from '@/constants/rules';
+import {
+  bestOf,
+  scoredRuns,
+  type Ledger,
+  type RunSummary,
+} from '@/core/bests/group';
+import type { Insights } from '@/core/bests/insights';
+import { refOf } from '@/core/run';
+import type { Setup } from '@/core/settings';
+import { useStack } from '@/hooks/routes';
+import { STUDIED_RUNS } from '@/hooks/useHistory';
+import { t } from '@/i18n';
+import { setupDetail, setupTitle } from '@/i18n/format';
+
+import { ConfirmDeleteRun } from './ConfirmDeleteRun';
+import { InsightCards } from './InsightCards';
+import { RunRow } from './RunRow';
+import { TotalsChart } from './TotalsChart';
+
+interface Props {
+  setup: Setup;
+  ledger: Ledger;
+  insights: Insights;
+}
+
+export function SetupHistory({ setup, ledger, insights }: Props): ReactElement {
+  const stack = useStack();
+  const [doomed, setDoomed] = useState<RunSummary | null>(null);
+  const { runs } = ledger;
+  const best = bestOf(runs);
+  const overview = (
+    <>
+      <UnreadableNotices groups={[ledger]} />
+      {ledger.algoVersion !== ALGO_VERSION && (
+        <Notice
+          title={t('common.notComparable')}
+          text={t('common.notComparableWhy')}
+        />
+      )}
+      <Card style={best && cardStyles.gold}>
+        <View>
+          <Words as="heading">{setupTitle(setup)}</Words>
+          <Words as="small" tone="secondary">
+            {setupDetail(setup)}
+          </Words>
+        </View>
+        <BestFigure
+          label={t('setup.best')}
+          best={best}
+          runCount={runs.length}
+        />
+      </Card>
+      {best && <TotalsChart runs={scoredRuns(runs)} best={best} />}
+      <InsightCards {...insights} />
+      {runs.length > STUDIED_RUNS && (
+        <Words as="caption" tone="muted">
+          {t('setup.basis', { count: STUDIED_RUNS })}
+        </Words>
+      )}
+      <SectionLabel>{t('setup.runs')}</SectionLabel>
+    </>
+  );
+  return (
+    <>
+      <List
+        above={overview}
+        data={[...runs].reverse()}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <RunRow
+            run={item}
+            best={item.id === best?.id}
+            onOpen={() =>
+              stack.navigate('Review', refOf({ ...ledger, id: item.id }))
+            }
+            onDelete={() => setDoomed(item)}
+          />
+        )}
+      />
+      {doomed && (
+        <ConfirmDeleteRun
+          ledger={ledger}
+          run={doomed}
+          onClose={() => setDoomed(null)}
+        />
+      )}
+    </>
+  );
+}

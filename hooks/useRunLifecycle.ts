@@ -1,0 +1,25 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { holdScreenAwake } from '@/services/device/screenAwake';
+import { useRun } from '@/store/useRun';
+
+import { useStack } from './routes';
+
+/** Ties the Run screen to the run: leaving is Stop, and the end is Review. */
+export function useRunLifecycle(): void {
+  const stack = useStack();
+  const stage = useRun((state) => state.stage);
+  const stop = useRun((state) => state.stop);
+  const playing = stage.name === 'playing';
+
+  usePreventRemove(playing, stop);
+  useEffect(() => stop, [stop]);
+  useEffect(() => (playing ? holdScreenAwake() : undefined), [playing]);
+
+  useEffect(() => {
+    if (stage.name === 'ended') stack.replace('Review', stage.run);
+    // A reloaded page, or a retry that was interrupted: there is no run.
+    if (stage.name === 'idle') stack.popToTop();
+  }, [stack, stage]);
+}

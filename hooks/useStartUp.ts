@@ -1,0 +1,33 @@
+import { SpaceMono_700Bold } from '@expo-google-fonts/space-mono/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { loadAsync } from 'expo-font';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+
+import { useAccount } from '@/store/useAccount';
+import { usePreferences } from '@/store/usePreferences';
+import { usePublishing } from '@/store/usePublishing';
+import { CALL_FONT } from '@/theme/look';
+
+void preventAutoHideAsync();
+
+/** Loads what the first screen needs. Whatever fails keeps its default. */
+export function useStartUp(): boolean {
+  const [ready, setReady] = useState(false);
+
+  useEffect(() => {
+    void Promise.allSettled([
+      loadAsync({ ...Ionicons.font, [CALL_FONT]: SpaceMono_700Bold }),
+      usePreferences.getState().load(),
+      useAccount.getState().load(),
+    ]).then(() => setReady(true));
+  }, []);
+
+  useEffect(() => {
+    if (!ready) return;
+    hide();
+    return usePublishing.getState().watch();
+  }, [ready]);
+
+  return ready;
+}

@@ -1,0 +1,45 @@
+import { createInstance } from 'i18next';
+
+import about from './en/about.json';
+import account from './en/account.json';
+import bests from './en/bests.json';
+import common from './en/common.json';
+import home from './en/home.json';
+import leaderboard from './en/leaderboard.json';
+import publish from './en/publish.json';
+import review from './en/review.json';
+import run from './en/run.json';
+import settings from './en/settings.json';
+import setup from './en/setup.json';
+
+const translation = {
+  about,
+  account,
+  bests,
+  common,
+  home,
+  leaderboard,
+  publish,
+  review,
+  run,
+  settings,
+  setup,
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof translation };
+  }
+}
+
+/** There is one language, so text is looked up directly and never changes. */
+const i18n = createInstance({
+  lng: 'en',
+  resources: { en: { translation } },
+  initAsync: false,
+  // React Native shows every string as text.
+  interpolation: { escapeValue: false },
+});
+void i18n.init();
+
+export const t = i18n.t;

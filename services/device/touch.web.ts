@@ -1,0 +1,2 @@
+export const isTouchDevice = (): boolean =>
+  window.matchMedia('(pointer: coarse)').matches;

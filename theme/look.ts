@@ -1,0 +1,73 @@
+import { StyleSheet } from 'react-native';
+
+export const tint = {
+  ground: '#0D0D0D',
+  card: '#121417',
+  sunken: '#0F151D',
+  hairline: '#1E2430',
+  track: '#2A2F36',
+  text: '#EAEAEA',
+  secondary: '#B9C0C7',
+  muted: '#9BA0A6',
+  action: '#00E5FF',
+  actionEdge: '#00E5FF66',
+  actionWash: '#00E5FF1A',
+  gold: '#FFD700',
+  goldEdge: '#FFD70066',
+  deepBlue: '#0A84FF',
+  deepGold: '#B8860B',
+  right: '#39FF14',
+  rightWash: '#39FF1433',
+  wrong: '#FF6B6B',
+  wrongWash: '#FF6B6B29',
+  warning: '#FF9F1C',
+  scrim: '#000000B3',
+} as const;
+export type Tint = keyof typeof tint;
+
+export const space = (steps: number): number => 4 * steps;
+
+export const corner = { small: 12, card: 20, pill: 999 } as const;
+
+/** The least height of anything that can be pressed. */
+export const THUMB = 44;
+/** On a tablet or desktop, content keeps to a column this wide. */
+export const COLUMN = 560;
+
+export const CALL_FONT = 'SpaceMono-Bold';
+
+export const lettering = StyleSheet.create({
+  hero: { fontSize: 48, fontWeight: '900', fontVariant: ['tabular-nums'] },
+  display: { fontSize: 30, fontWeight: '800', fontVariant: ['tabular-nums'] },
+  title: { fontSize: 24, fontWeight: '800', fontVariant: ['tabular-nums'] },
+  heading: { fontSize: 18, fontWeight: '800' },
+  strong: { fontSize: 16, fontWeight: '700' },
+  body: { fontSize: 16 },
+  small: { fontSize: 14 },
+  caption: { fontSize: 12 },
+  label: {
+    fontSize: 12,
+    fontWeight: '700',
+    letterSpacing: 0.8,
+    textTransform: 'uppercase',
+  },
+  call: { fontSize: 18, fontFamily: CALL_FONT },
+});
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space(2) },
+  /** Wraps rather than clips when text is large. */
+  spread: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space(2),
+  },
+  stack: { gap: space(3) },
+  tight: { gap: space(1) },
+  centre: { alignItems: 'center', justifyContent: 'center' },
+  /** The padding of whatever scrolls under a page's title. */
+  content: { paddingHorizontal: space(4), paddingVertical: space(3) },
+});
