@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/common/Icon';
 import type { TabRoutes } from '@/hooks/routes';
@@ -29,6 +30,7 @@ const TABS = [
 ] as const;
 
 export function Tabs(): ReactElement {
+  const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
       screenOptions={{
@@ -36,6 +38,8 @@ export function Tabs(): ReactElement {
         animation: 'fade',
         tabBarActiveTintColor: tint.action,
         tabBarInactiveTintColor: tint.secondary,
+        tabBarStyle: { height: 58 + bottom },
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: { fontSize: 12, fontWeight: '700' },
       }}
     >

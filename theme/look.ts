@@ -51,7 +51,7 @@ export const lettering = StyleSheet.create({
     letterSpacing: 0.8,
     textTransform: 'uppercase',
   },
-  call: { fontSize: 18, fontFamily: CALL_FONT },
+  call: { fontSize: 18, fontFamily: CALL_FONT, letterSpacing: 1 },
 });
 
 export const layout = StyleSheet.create({
@@ -65,6 +65,14 @@ export const layout = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space(2),
   },
+  wrap: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: space(2),
+  },
+  grow: { flexGrow: 1 },
   stack: { gap: space(3) },
   tight: { gap: space(1) },
   centre: { alignItems: 'center', justifyContent: 'center' },

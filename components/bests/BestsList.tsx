@@ -78,7 +78,7 @@ export function BestsList({
         <>
           <UnreadableNotices groups={standings} />
           {any ? (
-            <View style={layout.row}>
+            <View style={layout.wrap}>
               <View style={styles.order}>
                 <Choices
                   name={t('bests.sort')}
@@ -87,14 +87,12 @@ export function BestsList({
                   onChange={setOrder}
                 />
               </View>
-              <View style={layout.fill}>
-                <Filter
-                  name={t('bests.callers')}
-                  options={CALLER_OPTIONS}
-                  value={callers}
-                  onChange={setCallers}
-                />
-              </View>
+              <Filter
+                name={t('bests.callers')}
+                options={CALLER_OPTIONS}
+                value={callers}
+                onChange={setCallers}
+              />
             </View>
           ) : (
             <NoRuns />
@@ -109,7 +107,7 @@ export function BestsList({
 }
 
 const styles = StyleSheet.create({
-  order: { flex: 2 },
+  order: { flexGrow: 2 },
   empty: { paddingVertical: space(10) },
   divider: { paddingVertical: space(2) },
 });

@@ -39,9 +39,9 @@ export function Filter<Value>({
       <Tap
         aria-label={`${name}: ${shown}`}
         onPress={() => setOpen(true)}
-        style={[layout.row, styles.filter]}
+        style={[layout.row, layout.grow, styles.filter]}
       >
-        <View style={layout.fill}>
+        <View style={layout.grow}>
           <Words as="caption" tone="muted">
             {name}
           </Words>

@@ -48,7 +48,13 @@ export function Page({
             {label}
           </Words>
         )}
-        <Words as="title" role="heading" centred>
+        <Words
+          as="title"
+          role="heading"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          centred
+        >
           {title}
         </Words>
       </TitleCard>

@@ -27,7 +27,7 @@ export function ScoreRow({ score, own, before, after }: Props): ReactElement {
       {before}
       <View accessible style={layout.fill}>
         <View style={layout.spread}>
-          <View style={layout.row}>
+          <View style={layout.wrap}>
             <Words as="call">{callsign}</Words>
             {own && (
               <Words as="label" tone="gold">

@@ -14,6 +14,8 @@ const GROWTH: Partial<Record<keyof typeof lettering, number>> = {
   hero: 1.2,
   display: 1.4,
   title: 1.5,
+  heading: 1.6,
+  call: 1.6,
 };
 
 export function Words({

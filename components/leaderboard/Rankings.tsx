@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { CALLER_OPTIONS, Filter, optionsIn } from '@/components/common/Filter';
-import { PillRow } from '@/components/common/PillRow';
 import { ScoreList } from '@/components/common/ScoreList';
 import { ScoreRow } from '@/components/common/ScoreRow';
 import { Words } from '@/components/common/Words';
@@ -11,7 +11,7 @@ import { useLeaderboard } from '@/hooks/useScores';
 import { t } from '@/i18n';
 import { clockText } from '@/i18n/format';
 import { useAccount } from '@/store/useAccount';
-import { space } from '@/theme/look';
+import { layout, space } from '@/theme/look';
 
 const BANDS = WPM_BANDS.map((value) => ({ value, label: value }));
 const LENGTHS = optionsIn(RANGES.runLengthSec, clockText);
@@ -27,7 +27,7 @@ export function Rankings({ initial }: { initial: ScoreFilter }): ReactElement {
       emptyText={t('leaderboard.empty')}
       above={
         <>
-          <PillRow>
+          <View style={layout.wrap}>
             <Filter
               name={t('leaderboard.callers')}
               options={CALLER_OPTIONS}
@@ -46,7 +46,7 @@ export function Rankings({ initial }: { initial: ScoreFilter }): ReactElement {
               value={filter.runLengthSec}
               onChange={(runLengthSec) => narrow({ runLengthSec })}
             />
-          </PillRow>
+          </View>
           <Words as="caption" tone="muted">
             {t('leaderboard.selfDeclared')}
           </Words>

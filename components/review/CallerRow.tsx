@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Card, cardStyles } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
@@ -39,7 +39,10 @@ export function CallerRow({ caller, replay }: Props): ReactElement {
       testID="review-row"
     >
       <Tap
-        aria-label={`${spelled(call)}, ${result}, ${signal}`}
+        // In a browser a control's name must hold its visible words.
+        aria-label={Platform.select({
+          native: `${spelled(call)}, ${result}, ${signal}`,
+        })}
         aria-expanded={open}
         onPress={() => replay.toggle(caller)}
         style={layout.row}

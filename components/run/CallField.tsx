@@ -1,10 +1,4 @@
-import {
-  useCallback,
-  useEffect,
-  useRef,
-  useState,
-  type ReactElement,
-} from 'react';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -15,8 +9,8 @@ import Animated, {
 
 import { CALLSIGN_INPUT } from '@/components/common/callsignInput';
 import { RoundButton } from '@/components/common/RoundButton';
-import { MAX_ENTRY_LENGTH } from '@/constants/rules';
 import type { Feedback } from '@/hooks/useEntry';
+import { useTyping } from '@/hooks/useTyping';
 import { t } from '@/i18n';
 import { isTouchDevice } from '@/services/device/touch';
 import { CALL_FONT, corner, layout, space, tint } from '@/theme/look';
@@ -53,23 +47,20 @@ export function CallField({
   onEscape,
 }: Props): ReactElement {
   const input = useRef<TextInput>(null);
-  const selection = useRef({ start: 0, end: 0 });
-  const [text, setText] = useState('');
+  const { field, insert, clear } = useTyping();
   const shaking = useShake(feedback);
 
-  const insert = useCallback((key: string) => {
-    const { start, end } = selection.current;
-    selection.current = { start: start + 1, end: start + 1 };
-    setText((now) =>
-      (now.slice(0, start) + key + now.slice(end)).slice(0, MAX_ENTRY_LENGTH),
-    );
-    input.current?.focus();
-  }, []);
+  const onKey = useCallback(
+    (key: string) => {
+      insert(key);
+      input.current?.focus();
+    },
+    [insert],
+  );
 
   function submit(typed: string): void {
     onSubmit(typed);
-    setText('');
-    selection.current = { start: 0, end: 0 };
+    clear();
     input.current?.focus();
   }
 
@@ -79,11 +70,7 @@ export function CallField({
         <TextInput
           {...CALLSIGN_INPUT}
           ref={input}
-          value={text}
-          onChangeText={setText}
-          onSelectionChange={({ nativeEvent }) =>
-            (selection.current = nativeEvent.selection)
-          }
+          {...field}
           onSubmitEditing={({ nativeEvent }) => submit(nativeEvent.text)}
           onKeyPress={({ nativeEvent }) =>
             nativeEvent.key === 'Escape' && onEscape()
@@ -105,11 +92,11 @@ export function CallField({
         <RoundButton
           icon="return-down-back"
           label={t('run.submit')}
-          onPress={() => submit(text)}
+          onPress={() => submit(field.value)}
           filled
         />
       </Animated.View>
-      {isTouchDevice() && <DigitRow onKey={insert} />}
+      {isTouchDevice() && <DigitRow onKey={onKey} />}
     </View>
   );
 }
@@ -132,7 +119,7 @@ const styles = StyleSheet.create({
     letterSpacing: 2,
     // Phones get capitals from the keyboard; this style confuses Android's.
     ...Platform.select({
-      web: { textTransform: 'uppercase', outlineWidth: 0 },
+      web: { textTransform: 'uppercase', outlineColor: tint.action },
     }),
   },
 });

@@ -35,6 +35,7 @@ export function Exercise({ setup }: { setup: Setup }): ReactElement {
 const styles = StyleSheet.create({
   centre: {
     flex: 1,
+    justifyContent: 'center',
     gap: space(2),
     paddingHorizontal: space(3),
     paddingVertical: space(2),

@@ -90,6 +90,7 @@ export function ScoreCard({ setup, feedback }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   card: {
+    maxHeight: 300,
     alignItems: 'center',
     justifyContent: 'center',
     paddingVertical: 0,

@@ -12,14 +12,14 @@ const RESONATORS = [
   { hz: 697, q: 1.106 },
   { hz: 1030, q: 2.38 },
 ];
-const NOISE_BANDWIDTH_HZ = 660;
+const NOISE_BANDWIDTH_HZ = 675;
 
 /** Far longer than the few seconds in which an ear notices repeated noise. */
 const LOOP_SEC = 17;
 /** The filter passes nothing above half this, so it is white enough. */
 const IMPULSES_PER_SEC = 3000;
 /** No sample lies beyond this many standard deviations. */
-export const NOISE_CREST = 4;
+export const NOISE_CREST = 5;
 
 /** The RMS in each ear, where a full-strength caller has amplitude 1. */
 export function noiseRms(level: number): number {
@@ -50,7 +50,7 @@ function resonate(loop: Float32Array, turn: number, q: number): void {
 export function noiseLoop(sampleRate: number): Float32Array<ArrayBuffer> {
   const length = LOOP_SEC * sampleRate;
   const loop = new Float32Array(length);
-  const dice = new Dice(0, 'noise');
+  const dice = new Dice(2, 'noise');
   const stride = Math.floor(sampleRate / IMPULSES_PER_SEC);
   for (let i = 0; i < length; i += stride) loop[i] = dice.gaussian();
   for (const { hz, q } of RESONATORS) {
@@ -58,16 +58,16 @@ export function noiseLoop(sampleRate: number): Float32Array<ArrayBuffer> {
   }
 
   let energy = 0;
-  for (let i = 0; i < length; i++) energy += loop[i]! * loop[i]!;
-  const scale = Math.sqrt(length / energy);
+  let highest = 0;
   for (let i = 0; i < length; i++) {
-    const sample = loop[i]! * scale;
-    loop[i] =
-      sample > NOISE_CREST
-        ? NOISE_CREST
-        : sample < -NOISE_CREST
-          ? -NOISE_CREST
-          : sample;
+    const power = loop[i]! * loop[i]!;
+    energy += power;
+    if (power > highest) highest = power;
   }
+  const scale = Math.min(
+    Math.sqrt(length / energy),
+    NOISE_CREST / Math.sqrt(highest),
+  );
+  for (let i = 0; i < length; i++) loop[i]! *= scale;
   return loop;
 }

@@ -33,7 +33,8 @@ export function crashIn(
   const lift = (storm.crest - 1) * dice.between({ min: 0.6, max: 1 });
   const last = crash.values.length - 1;
   crash.values.fill(quiet);
-  for (let i = 1; i < last; i++) {
+  // The first step is flat: node-web-audio-api leaks it into the time before.
+  for (let i = 2; i < last; i++) {
     const crackle = dice.between({ min: 0.35, max: 1 });
     crash.values[i] = quiet * (1 + lift * crackle * (1 - i / last));
   }

@@ -62,21 +62,21 @@ export class Mixer {
   }
 
   /**
-   * Resolves once silent. The audio thread says when, because Android runs no
-   * JavaScript timer in the background.
+   * Resolves once silent, or at the deadline. The audio thread says when,
+   * because Android runs no JavaScript timer in the background.
    */
-  fadeOut(): Promise<void> {
+  async fadeOut(deadline: Promise<void>): Promise<void> {
     const { graph } = this;
     const fromMs = graph.soonestMs;
     this.master.closeAt(fromMs);
     const alarm = new graph.kit.OscillatorNode(graph.context, { frequency: 0 });
+    const silence = new Promise((resolve) => (alarm.onEnded = resolve));
     alarm.connect(this.master.input);
-    this.held.push(alarm);
-    return new Promise((resolve) => {
-      alarm.onEnded = () => resolve();
-      alarm.start();
-      alarm.stop(graph.timeAt(fromMs + FADE_MS + TAIL_MS));
-    });
+    alarm.start();
+    alarm.stop(graph.timeAt(fromMs + FADE_MS + TAIL_MS));
+    await Promise.race([silence, deadline]);
+    // On phones a listener that is left in place keeps its context for ever.
+    alarm.onEnded = null;
   }
 
   /** Shapes the sends that are new, and returns the step that queues them. */

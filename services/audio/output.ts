@@ -57,14 +57,10 @@ export class Output {
 
   /** Fades out and closes. It never fails: nothing more could be done. */
   close(): Promise<void> {
-    this.closing ??= this.briefly(async () => this.mixer?.fadeOut()).then(() =>
-      this.briefly(() => this.context.close()),
-    );
+    const deadline = (): Promise<void> => this.host.sleep(PATIENCE_MS);
+    this.closing ??= Promise.allSettled([this.mixer?.fadeOut(deadline())])
+      .then(() => Promise.race([this.context.close(), deadline()]))
+      .catch(() => undefined);
     return this.closing;
-  }
-
-  private briefly(step: () => Promise<void>): Promise<void> {
-    const done = step().catch(() => undefined);
-    return Promise.race([done, this.host.sleep(PATIENCE_MS)]);
   }
 }

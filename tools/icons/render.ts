@@ -1,11 +1,11 @@
 // Renders the icons in assets/ from assets/mark.svg, with Chromium on PATH:
 //   npx tsx tools/icons/render.ts
 import { chromium } from '@playwright/test';
-import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import config from '@/app.config';
+import { chromiumOptions } from '@/tools/simulation/chromium';
 
 const ASSETS = path.resolve(__dirname, '../../assets');
 
@@ -45,9 +45,7 @@ function pageFor(mark: string, { scale, ground = '' }: Icon): string {
 
 async function main(): Promise<void> {
   const mark = readFileSync(path.join(ASSETS, 'mark.svg'), 'utf8');
-  const browser = await chromium.launch({
-    executablePath: execFileSync('which', ['chromium']).toString().trim(),
-  });
+  const browser = await chromium.launch(chromiumOptions());
   try {
     const page = await browser.newPage();
     for (const icon of ICONS) {

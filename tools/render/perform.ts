@@ -1,11 +1,9 @@
-import { createHash, randomUUID } from 'node:crypto';
-
 import { START_TIMEOUT_MS } from '@/constants/audio';
-import { signatureText } from '@/core/bests/signature';
 import type { Run } from '@/core/run';
 import { LiveRun, type Readout } from '@/services/audio/liveRun';
 import type { PlaybackEnd } from '@/services/audio/playback';
 import { bundledPool } from '@/services/callsigns';
+import { headingFor } from '@/tools/simulation/heading';
 
 import type { Scene } from './scene';
 import type { Recording } from './soundCard';
@@ -27,15 +25,7 @@ export interface Take {
 /** Presses Start, and waits until the lead-in begins or audio fails. */
 export async function startTake(studio: Studio, scene: Scene): Promise<Take> {
   const { settings, seed, callers } = scene;
-  const heading = {
-    id: randomUUID(),
-    startedAt: new Date().toISOString(),
-    setup: settings,
-    setupSignature: createHash('sha256')
-      .update(signatureText(settings))
-      .digest('hex'),
-    seed,
-  };
+  const heading = headingFor(settings, seed);
   const pool = callers ? (turn: number) => callers[turn] : bundledPool(seed);
   const take: Take = {
     zeroMs: 0,

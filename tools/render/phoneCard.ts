@@ -10,7 +10,9 @@ export function phoneCard(maxMs: number): SoundCard {
   const engine = loadPhoneEngine();
   const sampleRate = PHONE_SAMPLE_RATE;
   const frames = blocksIn(maxMs, sampleRate) * BLOCK_FRAMES;
-  const [left, right] = [new Float32Array(frames), new Float32Array(frames)];
+  // Filled, so that recording claims no memory as it goes.
+  const left = new Float32Array(frames).fill(0);
+  const right = left.slice();
   let blocks = 0;
 
   // The engine answers these on threads of its own, in no time on our clock.

@@ -1,0 +1,192 @@
+import { phone } from './testing/phone';
+
+import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen } from '@testing-library/react-native';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import {
+  AccessibilityInfo,
+  AppState,
+  BackHandler,
+  Platform,
+} from 'react-native';
+
+import { bundledPool } from '@/services/callsigns';
+
+import {
+  chooseFromMenu,
+  enter,
+  launchFresh,
+  openTab,
+  pass,
+  press,
+  pressButton,
+  pressId,
+  shutDown,
+  text,
+} from './testing/operate';
+
+const [FIRST, SECOND] = [0, 1].map((turn) => bundledPool(122)(turn).call);
+
+/** Spies on a listener registry, and returns a way to fire its listeners. */
+function listenersOf(registry, wanted) {
+  const listeners = new Set();
+  jest
+    .spyOn(registry, 'addEventListener')
+    .mockImplementation((name, listener) => {
+      if (name === wanted) listeners.add(listener);
+      return { remove: () => listeners.delete(listener) };
+    });
+  return async (value) => {
+    act(
+      () =>
+        void [...listeners]
+          .reverse()
+          .some((listener) => listener(value) === true),
+    );
+    await pass(500);
+  };
+}
+const appBecomes = listenersOf(AppState, 'change');
+const pressBack = listenersOf(BackHandler, 'hardwareBackPress');
+
+beforeEach(launchFresh);
+afterEach(shutDown);
+
+test('acceptance 1 and 3: a default run is played, scored, reviewed and kept as the best', async () => {
+  await pressId('start-run');
+  expect([text('time-left'), text('active-count')]).toEqual(['2:00', '3']);
+  expect(screen.getByTestId('call-input').props).toMatchObject({
+    autoFocus: true,
+    autoCorrect: false,
+    autoComplete: 'off',
+    submitBehavior: 'submit',
+  });
+  expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
+
+  enter(`${SECOND}X`);
+  expect(screen.getByText('No match')).toBeOnTheScreen();
+  enter(FIRST.toLowerCase());
+  // 18 WPM, among three callers, at -12 dB.
+  expect([text('score'), screen.getByTestId('call-input').props.value]).toEqual(
+    ['26', ''],
+  );
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Copied, 26',
+  );
+
+  await pass(120_000);
+  await pass(500);
+  expect(text('review-total')).toBe('26');
+  expect(screen.getByText('First run of this setup')).toBeOnTheScreen();
+  expect(screen.getAllByTestId('review-row')[1]).toHaveTextContent(
+    new RegExp(`${SECOND}Missed.*1 wrong attempt`),
+  );
+  expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
+
+  await press(screen.getAllByRole('button', { name: /Copied/ })[0]);
+  expect(phone.openContexts).toBe(1);
+  await pressId('go-home');
+  await pass(500);
+  expect([text('home-best'), phone.openContexts]).toEqual(['26', 0]);
+
+  await openTab('Bests');
+  await pressId('bests-row');
+  expect(screen.getByText('Copy rate by speed')).toBeOnTheScreen();
+});
+
+test('acceptance 11: the session is set for playback before each context is made', async () => {
+  const claim = Platform.OS === 'ios' ? ['playback category'] : [];
+  const once = [...claim, 'focus true', 'context at 12000', 'focus false'];
+  for (const button of ['start-run', 'run-again']) {
+    await pressId(button);
+    await pressId('stop-run');
+  }
+  expect(phone.log).toEqual([...once, ...once]);
+});
+
+test('acceptance 6: the background ends the run with no best, but inactive does not', async () => {
+  await pressId('start-run');
+  enter(FIRST);
+  await appBecomes('inactive');
+  expect(screen.getByTestId('call-input')).toBeOnTheScreen();
+  await appBecomes('background');
+  expect(screen.getByTestId('review-incomplete')).toHaveTextContent(
+    /background/,
+  );
+  expect(phone.openContexts).toBe(0);
+  await pressId('go-home');
+  expect(text('home-best')).toBe('No best yet');
+});
+
+test('a phone call ends the run', async () => {
+  await pressId('start-run');
+  act(() =>
+    phone.interruptions.forEach((listener) => listener({ type: 'began' })),
+  );
+  await pass(500);
+  expect(screen.getByTestId('review-incomplete')).toHaveTextContent(/A call/);
+});
+
+test('the back button is Stop', async () => {
+  await pressId('start-run');
+  await pressBack();
+  expect(screen.getByTestId('review-incomplete')).toHaveTextContent(
+    /You stopped it/,
+  );
+});
+
+test('the volume banner is right at the start and after a change', async () => {
+  phone.volume = 0;
+  await pressId('start-run');
+  await pass(600);
+  expect(screen.getByText(/volume is at zero/)).toBeOnTheScreen();
+  act(() =>
+    phone.volumeListeners.forEach((listener) => listener({ volume: 0.2 })),
+  );
+  expect(screen.queryByText(/volume is at zero/)).toBeNull();
+});
+
+test('the digit row types into the field', async () => {
+  await pressId('start-run');
+  for (const name of ['9', 'Slash', '0']) await pressButton(name);
+  expect(screen.getByTestId('call-input').props.value).toBe('9/0');
+});
+
+test('audio that cannot start is explained, and Retry starts the run', async () => {
+  phone.broken = true;
+  await pressId('start-run');
+  expect(screen.getByText(/Session is busy/)).toBeOnTheScreen();
+  expect(screen.queryByTestId('time-left')).toBeNull();
+  phone.broken = false;
+  await pressButton('Retry');
+  expect(text('time-left')).toBe('2:00');
+});
+
+test('settings are saved at once, and the band is said to be full', async () => {
+  await openTab('Settings');
+  expect(screen.getByText(/The band is already full/)).toBeOnTheScreen();
+  await pressButton('Decrease Pitch spread');
+  expect(
+    screen.getByText('Callers lie between 525 and 975 Hz'),
+  ).toBeOnTheScreen();
+  await press(screen.getByRole('switch', { name: 'Chirp' }));
+  await press(screen.getByRole('radio', { name: 'Unlimited' }));
+  expect(JSON.parse(await AsyncStorage.getItem('settings'))).toMatchObject({
+    pitchSpreadHz: 450,
+    chirp: 1,
+    repeats: null,
+  });
+});
+
+test.each([
+  ['Leaderboard', /no leaderboard server/],
+  ['Account', /no leaderboard server/],
+  ['About', /How scoring works/],
+])(
+  'with no server address, the menu’s %s works offline',
+  async (name, words) => {
+    await chooseFromMenu(name);
+    expect(screen.getByText(words)).toBeOnTheScreen();
+  },
+);

@@ -1,0 +1,97 @@
+import { describe, expect, test } from 'vitest';
+
+import { DEFAULT_SETTINGS } from '@/core/settings';
+
+import { compareRun } from './comparison';
+import { bestOf, summaryOf } from './group';
+import { insightsFrom } from './insights';
+import { arrangeBests } from './listing';
+
+/** Runs in order; null is an incomplete one with a huge total. */
+const runsOf = (...totals) =>
+  totals.map((total, i) => ({
+    id: `run${i}`,
+    startedAt: `2027-01-0${i + 1}T00:00:00.000Z`,
+    setup: DEFAULT_SETTINGS,
+    complete: total !== null,
+    total: total ?? 9999,
+  }));
+
+describe('a run against its group', () => {
+  const runs = runsOf(null, 200, 250, 250, 180);
+  test.each([
+    [0, null],
+    [1, { outcome: 'first', margin: 0, earlierBest: null, rank: 3, outOf: 4 }],
+    [
+      2,
+      { outcome: 'newBest', margin: 50, earlierBest: 200, rank: 1, outOf: 4 },
+    ],
+    [3, { outcome: 'tie', margin: 0, earlierBest: 250, rank: 2, outOf: 4 }],
+    [4, { outcome: 'short', margin: 70, earlierBest: 250, rank: 4, outOf: 4 }],
+  ])('run %i is %j', (index, expected) => {
+    expect(compareRun(runs[index], runs.map(summaryOf))).toEqual(expected);
+  });
+
+  test('on a tie the earlier stays best', () => {
+    expect(bestOf(runs.map(summaryOf)).id).toBe('run2');
+  });
+
+  test('a run that is not yet stored is compared all the same', () => {
+    expect(compareRun(runs[2], [summaryOf(runs[1])])).toMatchObject({
+      outcome: 'newBest',
+      outOf: 2,
+    });
+  });
+});
+
+test('the list sorts and filters, with other versions apart', () => {
+  const standing = (name, algoVersion, callers, total, day) => ({
+    setupSignature: name,
+    algoVersion,
+    setup: { callers },
+    best: { total },
+    runCount: 1,
+    lastPlayedAt: `2027-01-0${day}`,
+  });
+  const all = [
+    standing('old', 1, 3, 900, 9),
+    standing('high', 2, 3, 500, 1),
+    standing('late', 2, 6, 100, 2),
+  ];
+  const names = (view) =>
+    Object.values(arrangeBests(all, view, 2)).map((list) =>
+      list.map((each) => each.setupSignature),
+    );
+  expect(names({ order: 'recent' })).toEqual([['late', 'high'], ['old']]);
+  expect(names({ order: 'score' })).toEqual([['high', 'late'], ['old']]);
+  expect(names({ order: 'score', callers: 6 })).toEqual([['late'], []]);
+});
+
+test('insights band the copy rate, and count a confusion once for a caller', () => {
+  const caller = (call, wpm, gainDb, status, wrongTexts, cutOff = false) => ({
+    call,
+    wpm,
+    gainDb,
+    status,
+    wrongTexts,
+    cutOff,
+  });
+  const { bySpeed, byStrength, confusions } = insightsFrom([
+    caller('K1SH', 20, 0, 'copied', ['K1HH', 'K1HH', 'K1S']),
+    caller('W5SB', 24, -5, 'missed', ['W5H6']),
+    caller('G3X', 25, -20, 'missed', []),
+    caller('F5Y', 40, -6, 'missed', [], true),
+  ]);
+  expect(bySpeed).toMatchObject([
+    { min: 20, max: 24, percent: 50 },
+    { min: 25, max: 29, percent: 0 },
+  ]);
+  expect(byStrength).toMatchObject([
+    { min: -5, max: 0, heard: 2 },
+    { min: -20, max: -16, heard: 1 },
+  ]);
+  expect(confusions).toEqual([
+    { sent: 'S', typed: 'H', count: 2 },
+    { sent: 'B', typed: '6', count: 1 },
+  ]);
+});

@@ -1,0 +1,152 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+
+import { sendLengthMs } from '@/core/morse/timing';
+import { copyRate } from '@/core/review/figures';
+import { scripted } from '@/core/testing/scripted';
+
+const FIRST_MS = 166;
+const endOfFirst = (call) => FIRST_MS + sendLengthMs(call, 20);
+
+function at(pileup, ms) {
+  pileup.advanceTo(ms);
+  return pileup;
+}
+
+describe('a copy', () => {
+  test('acceptance 3: scores at once, and the caller finishes its send and no more', () => {
+    const pileup = at(scripted(['K1ABC'], { repeats: null }), 500);
+    expect(pileup.enter('K1ABC')).toEqual({ kind: 'copied', points: 20 });
+    expect(at(pileup, endOfFirst('K1ABC') - 1).active).toMatchObject([
+      { state: 'finishing' },
+    ]);
+    expect(pileup.forecast(60_000)).toHaveLength(1);
+    expect(at(pileup, endOfFirst('K1ABC')).completion).toBe('poolExhausted');
+  });
+
+  test('of a waiting caller ends it at once', () => {
+    const pileup = at(scripted(['K1ABC']), endOfFirst('K1ABC') + 100);
+    pileup.enter('K1ABC');
+    expect([pileup.active, pileup.forecast(60_000)]).toEqual([[], []]);
+  });
+
+  test('leaves a send that is due within 50 ms to play', () => {
+    const second = scripted(['K1ABC']).forecast(10_000)[1];
+    const pileup = at(scripted(['K1ABC']), second.startMs - 40);
+    pileup.enter('K1ABC');
+    expect(pileup.forecast(60_000)).toMatchObject([
+      { startMs: second.startMs },
+    ]);
+  });
+
+  test('is possible for 4 s after a single send, and then too late', () => {
+    const late = (ms) =>
+      at(
+        scripted(['K1ABC', 'W9XYZ/QRP'], { repeats: 1 }),
+        endOfFirst('K1ABC') + ms,
+      ).enter('K1ABC');
+    expect([late(3999).kind, late(4000).kind]).toEqual(['copied', 'tooLate']);
+  });
+
+  test('counts once', () => {
+    const pileup = at(scripted(['K1ABC', 'W9XYZ']), 500);
+    pileup.enter('K1ABC');
+    expect(pileup.enter('K1ABC')).toEqual({ kind: 'alreadyCopied' });
+    expect(at(pileup, 9000).enter('K1ABC')).toEqual({ kind: 'alreadyCopied' });
+    expect(pileup.score).toBe(22);
+  });
+
+  test('is multiplied by the active count that was on screen', () => {
+    expect(at(scripted(['K1ABC', 'W9XYZ']), 500).enter('K1ABC', 6).points).toBe(
+      30,
+    );
+  });
+});
+
+describe('typing', () => {
+  test.each([
+    ' ea8/dk0ax ',
+    'EA8 / DK 0AX',
+    'ea8/dkøax',
+    'EA8/DKØAX\n',
+    'ＥＡ８／ＤＫ０ＡＸ',
+  ])('%j copies EA8/DK0AX', (typed) =>
+    expect(scripted(['EA8/DK0AX']).enter(typed).kind).toBe('copied'),
+  );
+
+  test('the letter O is not zero', () => {
+    expect(scripted(['DK0AX']).enter('DKOAX').kind).toBe('noMatch');
+  });
+
+  test('an empty entry does nothing', () => {
+    expect(scripted(['K1A']).enter('  ')).toBeNull();
+  });
+
+  test.each([
+    ['K1ABD', [1, 0]],
+    ['K1ABX', [1, 0]],
+    ['K1AXE', [0, 1]],
+    ['K1A', [1, 0]],
+    ['K1', [0, 0]],
+  ])(
+    '%s is a wrong attempt on the closest caller within 2, the lowest id on a tie',
+    (typed, attempts) => {
+      const pileup = at(scripted(['K1ABC', 'K1ABE']), 2000);
+      expect(pileup.enter(typed)).toEqual({ kind: 'noMatch' });
+      expect(pileup.tally().results.map((each) => each.wrongAttempts)).toEqual(
+        attempts,
+      );
+    },
+  );
+
+  test('a copied call is never a wrong attempt on its neighbour', () => {
+    const pileup = at(scripted(['K1ABC', 'K1ABE']), 2000);
+    ['K1ABC', 'K1ABC'].forEach((text) => pileup.enter(text));
+    expect(pileup.tally().results[1].wrongAttempts).toBe(0);
+  });
+
+  test('anything at all leaves the run going', () => {
+    fc.assert(
+      fc.property(fc.string({ unit: 'binary', maxLength: 200 }), (typed) => {
+        const pileup = at(scripted(['K1ABC']), 500);
+        pileup.enter(typed);
+        expect([pileup.completion, pileup.score]).toEqual([null, 0]);
+      }),
+    );
+  });
+});
+
+describe('the end of a run', () => {
+  test('time-out stops input', () => {
+    const pileup = at(
+      scripted(['K1ABC'], { repeats: null, runLengthSec: 60 }),
+      70_000,
+    );
+    expect([pileup.completion, pileup.enter('K1ABC')]).toEqual([
+      'timeUp',
+      null,
+    ]);
+    expect(pileup.tally()).toMatchObject({
+      durationSec: 60,
+      results: [{ status: 'missed', points: 0, cutOff: false }],
+    });
+  });
+
+  test('callers never heard are left out, and one cut off costs no accuracy', () => {
+    const { results } = at(scripted(['K1ABC', 'W9XYZ']), FIRST_MS + 1).tally();
+    expect(results).toMatchObject([
+      { call: 'K1ABC', status: 'missed', cutOff: true },
+    ]);
+    expect(copyRate(results)).toEqual({ copied: 0, heard: 0, percent: null });
+  });
+});
+
+test('a send that the audio was too late for moves whole, in the record too', () => {
+  const planned = scripted(['K1ABC']).forecast(10_000)[1].startMs;
+  const pileup = scripted(['K1ABC']);
+  pileup.postpone(planned - 100, planned + 400);
+  expect(at(pileup, planned + 600).tally().results[0].sends).toEqual([
+    FIRST_MS,
+    planned + 500,
+  ]);
+});

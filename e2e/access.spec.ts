@@ -1,0 +1,142 @@
+import axe from 'axe-core';
+
+import { practice, rowsFor } from '@/tools/simulation/practice';
+
+import { callNumber, expect, test } from './support/app';
+
+/** Visits every screen, sheet and state, and calls `inspect` at each. */
+async function tour(app, inspect) {
+  const at = async (name, landmark) => {
+    await expect(landmark).toBeVisible();
+    // Fades change colours and positions until they end.
+    await app.page.waitForTimeout(450);
+    await test.step(name, inspect);
+  };
+  await app.open({ qsb: 1 }, {}, '/bests');
+  await at('Bests, empty', app.text('No runs yet'));
+  await app.open({}, await rowsFor(practice(12, 2)));
+  await at('Home', app.id('home-best'));
+  await app.button('Open menu').click();
+  await at('the menu', app.button('About'));
+  await app.button('About').click();
+  await at('About', app.text('How scoring works'));
+  await app.button('Back').click();
+  await app.menu('Account');
+  await app.button('Sign in').click();
+  await at('signing in', app.text('Enter a username'));
+  await app.button('Back').click();
+  await app.signUp();
+  await app.start();
+  await app.type(`${callNumber(0)}X`);
+  await app.type(callNumber(0));
+  await at('Run', app.id('score'));
+  await app.runOutTheClock();
+  await app.button('Publish').click();
+  await app.id('review-row').first().getByRole('button').click();
+  await at('Review', app.button('Leaderboard'));
+  await app.button('Leaderboard').click();
+  await at('Leaderboard', app.id('score-row').first());
+  await app.button('Length: 2:00').click();
+  await at('a filter', app.page.getByRole('dialog'));
+  await app.page.goto('/account');
+  await at('Account', app.id('score-row'));
+  await app.page.goto('/settings');
+  await at('Settings', app.button('Listen'));
+  await app.tab('Bests');
+  await at('Bests', app.id('bests-row').first());
+  await app.id('bests-row').first().click();
+  await at('a setup', app.button('Use this setup'));
+  await app.button('Delete this setup').click();
+  await at('a confirmation', app.page.getByRole('dialog'));
+}
+
+test('axe-core finds nothing serious, and every target is 44 px', async ({
+  app,
+  page,
+}) => {
+  await tour(app, async () => {
+    await page.evaluate(axe.source);
+    const { violations } = await page.evaluate(() => window.axe.run());
+    const serious = violations.filter(({ impact }) =>
+      ['serious', 'critical'].includes(impact),
+    );
+    expect
+      .soft(
+        serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`),
+      )
+      .toEqual([]);
+
+    const small = await page
+      .locator(
+        'button, a, input, [role=radio], [role=switch], [role=slider], [role=tab]',
+      )
+      .filter({ visible: true })
+      .evaluateAll((all) =>
+        all
+          .filter((it) => Math.min(it.offsetWidth, it.offsetHeight) < 44)
+          .map((it) => it.outerHTML.slice(0, 200)),
+      );
+    expect.soft(small).toEqual([]);
+  });
+});
+
+test.describe('on a small phone', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  test('no text runs off the screen at 200%', async ({ app, page }, info) => {
+    await tour(app, async () => {
+      const clipped = await page.evaluate(() => {
+        const texts = [...document.querySelectorAll('[dir=auto]')].filter(
+          (it) =>
+            it.checkVisibility() &&
+            !it.closest('[aria-hidden=true], [role=tablist], h1'),
+        );
+        // As on phones, large type grows less (see Words), and titles fit.
+        const sizes = texts.map((it) =>
+          parseFloat(getComputedStyle(it).fontSize),
+        );
+        texts.forEach(
+          (it, i) =>
+            (it.style.fontSize = `${sizes[i] * ({ 18: 1.6, 24: 1.5, 30: 1.4, 48: 1.2 }[sizes[i]] ?? 2)}px`),
+        );
+        window.shrink = () => texts.forEach((it) => (it.style.fontSize = ''));
+        return texts
+          .filter(
+            (it) =>
+              it.getBoundingClientRect().right > innerWidth ||
+              it.scrollWidth > it.clientWidth + 1,
+          )
+          .map((it) => it.textContent);
+      });
+      await page.screenshot({ path: info.outputPath(`${Date.now()}.png`) });
+      await page.evaluate(() => window.shrink());
+      expect.soft(clipped).toEqual([]);
+    });
+  });
+});
+
+for (const [reducedMotion, shakes] of [
+  ['no-preference', true],
+  ['reduce', false],
+]) {
+  test(`with motion set to ${reducedMotion}, a wrong entry ${shakes ? 'shakes' : 'is told without a shake'}`, async ({
+    app,
+    page,
+  }) => {
+    await page.emulateMedia({ reducedMotion });
+    await app.open();
+    await app.start();
+    await app.id('call-input').evaluate((input) => {
+      window.places = new Set();
+      const note = () => window.places.add(input.getBoundingClientRect().x);
+      note();
+      new MutationObserver(note).observe(input.parentElement, {
+        attributes: true,
+      });
+    });
+    await app.type('ZZZZZZZZZ');
+    await expect(page.getByRole('status')).toContainText('No match');
+    await expect(page.getByRole('status')).toBeEmpty();
+    expect(await page.evaluate(() => window.places.size > 1)).toBe(shakes);
+  });
+}

@@ -1,0 +1,271 @@
+import { peak } from '@/tests/sound/measure';
+
+import { callNumber, expect, PATIENT, test } from './support/app';
+import { decodePileup } from './support/decode';
+
+test('acceptance 1 and 3: offline, a default run is copied by ear and scored', async ({
+  app,
+  page,
+  context,
+}) => {
+  await page.goto('/');
+  await expect(app.id('home-best')).toHaveText('No best yet');
+  const requests = [];
+  page.on(
+    'request',
+    (request) =>
+      request.url().startsWith('http') && requests.push(request.url()),
+  );
+  await context.setOffline(true);
+
+  await app.start();
+  const copies = [];
+  for (const call of decodePileup(await app.listenFor(7), 3)) {
+    await expect(page.locator('body')).not.toContainText(call);
+    await page.keyboard.type(call.toLowerCase());
+    // Read as Enter goes down, because the count can change at any moment.
+    const shown = page.evaluate(
+      () =>
+        new Promise((resolve) =>
+          addEventListener(
+            'keydown',
+            () =>
+              resolve(
+                document.querySelector('[data-testid=active-count]')
+                  .textContent,
+              ),
+            { capture: true, once: true },
+          ),
+        ),
+    );
+    await expect(app.id('call-input')).toHaveValue(call.toLowerCase());
+    await page.keyboard.press('Enter');
+    await expect(app.id('verdict')).toContainText('+');
+    await expect(app.id('call-input')).toHaveValue('');
+    copies.push({
+      call,
+      active: Number(await shown),
+      score: Number(await app.id('score').innerText()),
+    });
+  }
+  await app.runOutTheClock();
+
+  let total = 0;
+  for (const { call, active, score } of copies) {
+    const row = await app
+      .id('review-row')
+      .filter({ hasText: call })
+      .innerText();
+    const [, wpm, weakness] = /(\d+) WPM.* −?(\d+) dB/.exec(row);
+    total += Math.round(
+      wpm * (1 + 0.1 * (active - 1) + 0.02 * weakness) + 1e-9,
+    );
+    expect(score).toBe(total);
+  }
+  await expect(app.id('review-total')).toHaveText(String(total));
+  await expect(app.id('review-incomplete')).toHaveCount(0);
+  expect(requests).toEqual([]);
+});
+
+test('acceptance 2 and 4: six callers at base 25 WPM, set in Settings', async ({
+  app,
+  page,
+}) => {
+  await page.goto('/settings');
+  for (let i = 0; i < 3; i++) await app.button('Increase Callers').click();
+  for (let i = 0; i < 5; i++)
+    await page.getByRole('slider', { name: 'Base speed' }).press('ArrowRight');
+  await page.goto('/');
+  await app.start();
+  await expect(app.id('active-count')).toHaveText('6');
+  await app.listenFor(2.5);
+  await app.id('stop-run').click();
+  await expect(app.id('review-row')).toHaveCount(6);
+  await expect(app.text('6 callers · 25 WPM')).toBeVisible();
+  for (const row of await app.id('review-row').allInnerTexts()) {
+    expect(Math.abs(/(\d+) WPM/.exec(row)[1] - 25)).toBeLessThanOrEqual(10);
+  }
+});
+
+test('acceptance 5: with binaural off, left and right are identical', async ({
+  app,
+  page,
+}) => {
+  await app.open({ noise: 3, hum: 3 }, {}, '/settings');
+  await page.getByRole('switch', { name: 'Binaural stereo' }).press('Space');
+  await app.tab('Home');
+  await app.start();
+  const { left, right } = await app.listenFor(2);
+  expect(peak(left)).toBeGreaterThan(0.02);
+  expect(peak(left.map((v, i) => v - right[i]))).toBe(0);
+});
+
+test('acceptance 6: hiding the page stops the sound, and saves the run with no best', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await app.start();
+  await app.type(callNumber(0));
+  await page.evaluate(() => {
+    Object.defineProperty(document, 'hidden', { value: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+  await expect(app.id('review-incomplete')).toContainText('background');
+  await expect.poll(app.playingCount).toBe(0);
+  await page.goto('/bests');
+  await expect(app.id('bests-row')).toContainText('No complete run yet');
+});
+
+test('nothing typed or pasted stops the run', async ({ app }) => {
+  await app.open(PATIENT);
+  await app.start();
+  for (const text of [
+    '',
+    '<img src=x>',
+    '💥'.repeat(500),
+    'a\u0000b',
+    '{{x}}$t(run.stop)',
+  ])
+    await app.type(text);
+  await expect(app.id('verdict')).toContainText('No match');
+  await app.type(` ${callNumber(0).toLowerCase()} `);
+  await app.type(callNumber(0));
+  await expect(app.id('verdict')).toContainText('Already copied');
+  await expect(app.id('call-input')).toBeFocused();
+});
+
+test('if audio cannot start, the screen says why and Retry works', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await page.evaluate(() => (window.probe.broken = true));
+  await app.id('start-run').click();
+  await expect(page.getByRole('alert')).toContainText('No audio device');
+  await expect(app.id('time-left')).toHaveCount(0);
+  await page.evaluate(() => (window.probe.broken = false));
+  await app.button('Retry').click();
+  await expect(app.id('time-left')).toHaveText('1:59');
+});
+
+test('damaged settings fall back field by field', async ({ app }) => {
+  await app.open({ callers: 99, baseWpm: 33, hum: 'loud', qsb: 2 });
+  await app.start();
+  await app.id('stop-run').click();
+  await expect(
+    app.text(/3 callers · 33 WPM · 2 min\s+3 repeats · QSB 2$/),
+  ).toBeVisible();
+});
+
+test("a double tap starts one run, and the browser's Back is Stop", async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await app
+    .id('start-run')
+    .evaluate((button) => [button.click(), button.click()]);
+  await expect(app.id('call-input')).toBeFocused();
+  expect(await page.evaluate(() => window.probe.contexts.length)).toBe(1);
+  await page.goBack();
+  await expect(app.id('review-incomplete')).toContainText('You stopped it');
+  await expect.poll(app.playingCount).toBe(0);
+  await app.id('go-home').click();
+  await expect(app.id('start-run')).toBeVisible();
+});
+
+test('a reload in mid-run goes Home, and keeps the run as incomplete', async ({
+  app,
+  page,
+}) => {
+  await app.open(PATIENT);
+  await app.start();
+  await app.type(callNumber(0));
+  const score = await app.id('score').innerText();
+  await app.listenFor(4);
+  await page.reload();
+  await app.tab('Bests');
+  await app.id('bests-row').click();
+  await app
+    .id('run-row')
+    .getByRole('button', { name: /Incomplete/ })
+    .click();
+  await expect(app.id('review-total')).toHaveText(score);
+});
+
+test('ten runs in a row on the keyboard alone', async ({ app, page }) => {
+  async function tabTo(testId) {
+    await expect(app.id(testId)).toBeVisible();
+    for (let i = 0; i < 8; i++) {
+      await page.keyboard.press('Tab');
+      if (await app.id(testId).evaluate((it) => it === document.activeElement))
+        break;
+    }
+    await page.keyboard.press('Enter');
+  }
+  await app.open({
+    callers: 10,
+    baseWpm: 50,
+    pitchSpreadHz: 300,
+    fist: 3,
+    chirp: 3,
+    clicks: 3,
+    hum: 3,
+    qsb: 3,
+    noise: 3,
+  });
+  for (let run = 0; run < 10; run++) {
+    await tabTo(run ? 'run-again' : 'start-run');
+    await expect(app.id('call-input')).toBeFocused();
+    await app.type(callNumber(run));
+    await expect(app.id('score')).not.toHaveText('0');
+    await (run % 2 ? app.skip(600) : page.keyboard.press('Escape'));
+  }
+  await expect(app.id('review-comparison')).toContainText(
+    'of 5 comparable runs',
+  );
+  await expect.poll(app.playingCount).toBe(0);
+});
+
+test.describe('on a touch screen with 300 px above its keyboard', () => {
+  test.use({
+    hasTouch: true,
+    isMobile: true,
+    viewport: { width: 320, height: 300 },
+  });
+
+  test('ten runs in a row by touch, with the digit row', async ({
+    app,
+    page,
+  }) => {
+    await app.open({ callers: 10 });
+    for (let run = 0; run < 10; run++) {
+      await app.id(run ? 'run-again' : 'start-run').tap();
+      for (const id of ['stop-run', 'time-left', 'score', 'call-input']) {
+        await expect(app.id(id)).toBeInViewport({ ratio: 1 });
+      }
+      for (const key of callNumber(run)) {
+        if (/[A-Z]/.test(key)) await page.keyboard.type(key);
+        else await app.button(key === '/' ? 'Slash' : key).tap();
+      }
+      await expect(app.id('call-input')).toHaveValue(callNumber(run));
+      await app.button('Enter').tap();
+      await expect(app.id('score')).not.toHaveText('0');
+      await expect(app.id('call-input')).toBeFocused();
+      await app.id('stop-run').tap();
+    }
+    await expect(app.id('review-total')).not.toHaveText('0');
+  });
+
+  test('a digit goes in at the caret', async ({ app, page }) => {
+    await app.open();
+    await app.start();
+    await page.keyboard.type('DLX');
+    await page.keyboard.press('ArrowLeft');
+    await app.button('1').tap();
+    await app.button('0').tap();
+    await page.keyboard.type('A');
+    await expect(app.id('call-input')).toHaveValue('DL10AX');
+  });
+});

@@ -1,0 +1,22 @@
+/** Libraries that ship as source or as ES modules. */
+const UNCOMPILED = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  '@expo',
+  '@shopify/flash-list',
+];
+
+/** The screens and the device services, once as each phone runs them. */
+module.exports = {
+  testTimeout: 60_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.tsx'],
+    modulePathIgnorePatterns: ['<rootDir>/.cache', '<rootDir>/dist'],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+    transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
+  })),
+};

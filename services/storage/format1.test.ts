@@ -1,0 +1,55 @@
+import { expect, test } from 'vitest';
+
+import { replayProgramme } from '@/core/programme/replay';
+import { historyOn, MemoryStore, rowsOn } from '@/tools/simulation/memoryStore';
+import { busiestRun, simulatedRun } from '@/tools/simulation/operator';
+
+import { PublishQueue } from './publishQueue';
+import { loadSettings, saveSettings } from './settingsRow';
+import sample from './testing/format1.json';
+
+// Users have this on their devices. Every later release must open it whole, so
+// neither the sample nor what is expected of it may be edited.
+const stored = () =>
+  new MemoryStore(
+    new Map(
+      Object.entries(sample.rows).map(([key, row]) => [
+        key,
+        JSON.stringify(row),
+      ]),
+    ),
+  );
+
+test('a device that holds format 1 opens whole', async () => {
+  const store = stored();
+  const history = historyOn(store);
+  expect(await loadSettings(rowsOn(store))).toMatchObject(sample.settings);
+  expect(await history.standings()).toMatchObject(sample.standings);
+  for (const run of sample.runs) {
+    const { value } = await history.load(run);
+    expect(value).toMatchObject(run);
+    const [caller] = value.results;
+    const replay = replayProgramme(value, caller, caller.sends[0], 'alone');
+    expect(replay.sendsDue(0, Infinity)).toMatchObject([
+      { station: { call: caller.call } },
+    ]);
+  }
+  expect(
+    await new PublishQueue(rowsOn(store)).entriesOf('user-1'),
+  ).toMatchObject(sample.queue);
+});
+
+test.each([simulatedRun(1), busiestRun(2)])(
+  'a run of $durationSec s comes back as it was saved',
+  async (run) => {
+    const history = historyOn(new MemoryStore());
+    await history.save(run);
+    expect((await history.load(run)).value).toEqual(run);
+  },
+);
+
+test('settings from a newer format are not overwritten', async () => {
+  const store = new MemoryStore(new Map([['settings', '{"format":2}']]));
+  await expect(saveSettings(rowsOn(store), sample.settings)).rejects.toThrow();
+  expect(store.texts.get('settings')).toBe('{"format":2}');
+});

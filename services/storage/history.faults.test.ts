@@ -1,0 +1,203 @@
+import { describe, expect, test } from 'vitest';
+
+import { historyOn, MemoryStore } from '@/tools/simulation/memoryStore';
+import { rowsFor } from '@/tools/simulation/practice';
+
+import { runKey } from './keys';
+import { plainRun, recomputed, shown } from './testing/runs';
+
+const [LOW, BEST] = [plainRun(1, { total: 200 }), plainRun(2, { total: 250 })];
+const OTHER = plainRun(3, { total: 90, callers: 6 });
+const KEPT = [LOW, BEST, OTHER];
+const BEGUN = plainRun(4, { ending: 'unfinished', durationSec: 0 });
+const CHECKPOINT = plainRun(4, {
+  ending: 'unfinished',
+  total: 280,
+  durationSec: 117,
+});
+const FINISHED = plainRun(4, { total: 300 });
+
+const storeWith = async (runs) =>
+  new MemoryStore(new Map(Object.entries(await rowsFor(runs))));
+
+/** What each action starts from, and the runs that it adds or takes away. */
+const ACTIONS = {
+  'starting a run': {
+    before: KEPT,
+    act: (h) => h.save(BEGUN),
+    after: [...KEPT, BEGUN],
+  },
+  'a checkpoint': {
+    before: [...KEPT, BEGUN],
+    act: (h) => h.checkpoint(CHECKPOINT),
+    after: [...KEPT, CHECKPOINT],
+  },
+  'finishing a run': {
+    before: [...KEPT, CHECKPOINT],
+    act: (h) => h.save(FINISHED),
+    after: [...KEPT, FINISHED],
+  },
+  'saving a first run': {
+    before: [OTHER],
+    act: (h) => h.save(FINISHED),
+    after: [OTHER, FINISHED],
+  },
+  'deleting the best': {
+    before: KEPT,
+    act: (h) => h.deleteRun(BEST),
+    after: [LOW, OTHER],
+  },
+  'deleting an only run': {
+    before: KEPT,
+    act: (h) => h.deleteRun(OTHER),
+    after: [LOW, BEST],
+  },
+  'deleting a setup': {
+    before: KEPT,
+    act: (h) => h.deleteGroup(BEST),
+    after: [OTHER],
+  },
+  'deleting everything': { before: KEPT, act: (h) => h.deleteAll(), after: [] },
+};
+
+/** Whether the nth storage call fails, when the fault strikes at call `at`. */
+const FAULTS = {
+  'the app is killed': (n, at) => n >= at,
+  'one call fails': (n, at) => n === at,
+  'storage fills up': (n, at, call) => n >= at && call === 'write',
+};
+
+async function expectSound(store, { before, after }, acknowledged) {
+  for (const [key, text] of store.texts) {
+    const best = key.startsWith('best:') && JSON.parse(text).best;
+    if (best)
+      expect(store.texts.has(`${key.replace('best', 'run')}:${best.id}`)).toBe(
+        true,
+      );
+  }
+  const history = historyOn(store);
+  const survivors = [];
+  for (const ref of new Map(
+    [...before, ...after].map((run) => [run.id, run]),
+  ).values()) {
+    const text = store.texts.get(runKey('run', ref));
+    const found =
+      text &&
+      (await historyOn(new MemoryStore(new Map(store.texts))).load(ref)).value;
+    const versionIn = (runs) => runs.find(({ id }) => id === ref.id);
+    expect(
+      acknowledged ? [versionIn(after)] : [versionIn(before), versionIn(after)],
+    ).toContainEqual(found);
+    if (found) survivors.push(found);
+  }
+  const oneByOne = await Promise.all(
+    survivors.map((run) => history.standing(run)),
+  );
+  expect(shown(oneByOne)).toEqual(recomputed(survivors));
+  expect(shown(await history.standings())).toEqual(recomputed(survivors));
+}
+
+describe.each(Object.entries(FAULTS))(
+  'when %s at each storage call in turn',
+  (_, fails) => {
+    test.each(Object.entries(ACTIONS))(
+      '%s loses nothing',
+      async (_name, action) => {
+        let calls = 1;
+        for (let at = 0; at <= calls; at++) {
+          const store = await storeWith(action.before);
+          let n = 0;
+          store.spy = (call) => {
+            if (fails(n++, at, call)) throw new Error('storage fault');
+          };
+          const acknowledged = await action.act(historyOn(store)).then(
+            () => true,
+            () => false,
+          );
+          calls = Math.max(calls, n);
+          await expectSound(new MemoryStore(store.texts), action, acknowledged);
+        }
+        expect(calls).toBeGreaterThan(1);
+      },
+    );
+  },
+);
+
+describe('a late checkpoint', () => {
+  test('never overwrites a finished run', async () => {
+    const history = historyOn(await storeWith([BEGUN, FINISHED]));
+    await history.checkpoint(CHECKPOINT);
+    expect((await history.load(FINISHED)).value).toEqual(FINISHED);
+  });
+
+  test('never brings back a deleted run', async () => {
+    const store = await storeWith([BEGUN]);
+    await historyOn(store).deleteRun(BEGUN);
+    await historyOn(store).checkpoint(CHECKPOINT);
+    expect(store.texts.size).toBe(0);
+  });
+});
+
+test('with storage full, bests are still shown', async () => {
+  const store = await storeWith(KEPT);
+  store.spy = (call) => {
+    if (call === 'write') throw new Error('full');
+  };
+  await expect(historyOn(store).save(FINISHED)).rejects.toThrow('full');
+  expect(shown(await historyOn(store).standings())).toEqual(recomputed(KEPT));
+});
+
+describe.each([
+  ['damaged', '{"format":1,"id":'],
+  ['damaged', '{"format":1,"results":"none"}'],
+  ['damaged', 'null'],
+  ['newer', '{"format":2,"anything":true}'],
+])('a %s record, %s', (kind, text) => {
+  test('is left in place and reported, and the next highest run is the best', async () => {
+    const store = await storeWith(KEPT);
+    store.texts.set(runKey('run', BEST), text);
+    const history = historyOn(store);
+    const { ledger, recent } = await history.study(BEST, 100);
+    expect([ledger[kind], recent]).toEqual([1, [LOW]]);
+    expect(await history.load(BEST)).toEqual({ state: kind });
+    await history.save(plainRun(5, { total: 1 }));
+    expect(await history.standing(BEST)).toMatchObject({
+      [kind]: 1,
+      runCount: 2,
+      best: { total: 200 },
+    });
+    expect(store.texts.get(runKey('run', BEST))).toBe(text);
+  });
+});
+
+test('nothing overwrites or deletes rows of a newer format', async () => {
+  const store = await storeWith([LOW]);
+  const newer = new Map(
+    [...store.texts.keys()].map((key) => [key, '{"format":2}']),
+  );
+  newer.forEach((text, key) => store.texts.set(key, text));
+  const history = historyOn(store);
+  await expect(history.save(LOW)).rejects.toThrow();
+  await history.save(BEST);
+  expect(await history.standing(BEST)).toMatchObject({
+    newer: 1,
+    best: { total: 250 },
+  });
+  await history.deleteAll();
+  expect(store.texts).toEqual(newer);
+});
+
+test('Home and Bests read no run, and saving touches only its own setup', async () => {
+  const store = await storeWith(KEPT);
+  const touched = [];
+  store.spy = (_call, key) => touched.push(key);
+  await historyOn(store).standing(BEST);
+  await historyOn(store).standings();
+  expect(touched.filter((key) => key.startsWith('run:'))).toEqual([]);
+  touched.length = 0;
+  await historyOn(store).save(FINISHED);
+  expect(
+    touched.filter((key) => !key.includes(FINISHED.setupSignature)),
+  ).toEqual([]);
+  expect(new Set(touched).size).toBe(3);
+});

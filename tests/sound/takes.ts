@@ -1,0 +1,44 @@
+import { Playback } from '@/services/audio/playback';
+import { openStudio } from '@/tools/render/engines';
+import { perform } from '@/tools/render/perform';
+import { sceneSchema } from '@/tools/render/scene';
+
+import { idealMiddles } from './measure';
+
+export { WORST } from '@/tools/simulation/worst';
+
+export const render = async (engine, scene) =>
+  perform(await openStudio(engine, scene.seconds), sceneSchema.parse(scene));
+
+/** One centred, full-strength caller that sends once, unless told otherwise. */
+export async function solo(engine, given = {}, settings = {}, scene = {}) {
+  const caller = {
+    call: 'LQ5FY/CB7X',
+    wpm: 25,
+    pitchHz: 700,
+    gainDb: 0,
+    pan: 0,
+    ...given,
+  };
+  const take = await render(engine, {
+    seconds:
+      Math.ceil(idealMiddles(caller.call, caller.wpm).at(-1) / 1000) + 1.5,
+    callers: [caller],
+    settings: { callers: 1, repeats: 1, ...settings },
+    ...scene,
+  });
+  return { ...caller, ...take, sends: take.run.results[0].sends };
+}
+
+/** Plays a sample or a replay to its end. Time 0 is the start of its lead-in. */
+export async function audition(engine, programme) {
+  const lengthMs = programme.toMs - programme.fromMs + 250;
+  const studio = await openStudio(engine, lengthMs / 1000);
+  let zeroMs, end;
+  new Playback(studio, programme, {
+    onStart: () => (zeroMs = studio.wallMs()),
+    onEnd: (how) => (end = how),
+  });
+  await studio.runFor(lengthMs + 500);
+  return { end, ...(await studio.card.recording(zeroMs, lengthMs)) };
+}

@@ -1,0 +1,26 @@
+import { createHash } from 'node:crypto';
+
+import { signatureText } from '@/core/bests/signature';
+import type { RunHeading } from '@/core/run';
+import type { Settings } from '@/core/settings';
+
+const sha256 = (text: string): string =>
+  createHash('sha256').update(text).digest('hex');
+
+const FIRST_RUN_MS = Date.UTC(2025, 0, 1, 18);
+const BETWEEN_RUNS_MS = 5 * 3600_000;
+
+/** A run's heading in Node. A higher seed is a later run, with another id. */
+export function headingFor(setup: Settings, seed: number): RunHeading {
+  const laterMs = (Math.abs(seed) % 100_000) * BETWEEN_RUNS_MS;
+  return {
+    id: sha256(`${seed}`).replace(
+      /^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/,
+      '$1-$2-4$3-8$4-$5',
+    ),
+    startedAt: new Date(FIRST_RUN_MS + laterMs).toISOString(),
+    setup,
+    setupSignature: sha256(signatureText(setup)),
+    seed,
+  };
+}

@@ -1,0 +1,26 @@
+import type { Run } from '@/core/run';
+import type { Settings } from '@/core/settings';
+
+import { historyOn, MemoryStore } from './memoryStore';
+import { simulatedRun } from './operator';
+
+/** Up to 210 different setups. The first is the default one. */
+const setupNumber = (n: number): Partial<Settings> => ({
+  callers: 1 + ((n + 2) % 10),
+  baseWpm: 20 + Math.floor(n / 10),
+  qsb: n % 4,
+  noise: n % 3,
+});
+
+/** Runs spread evenly over setups, by an operator who slowly improves. */
+export const practice = (runs: number, setups: number): Run[] =>
+  Array.from({ length: runs }, (_, n) =>
+    simulatedRun(n + 1, setupNumber(n % setups), 0.3 + (0.5 * n) / runs),
+  );
+
+/** The rows that the app stores for these runs. */
+export async function rowsFor(runs: Run[]): Promise<Record<string, string>> {
+  const store = new MemoryStore();
+  for (const run of runs) await historyOn(store).save(run);
+  return Object.fromEntries(store.texts);
+}
