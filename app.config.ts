@@ -20,6 +20,8 @@ const config: ExpoConfig = {
   backgroundColor: GROUND,
   icon: './assets/icon.png',
   updates: { enabled: false },
+  // Memoises every component, so that an entry draws only what it changes.
+  experiments: { reactCompiler: true },
   ios: {
     bundleIdentifier: APP_ID,
     buildNumber: BUILD_NUMBER,

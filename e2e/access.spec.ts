@@ -130,7 +130,8 @@ for (const [reducedMotion, shakes] of [
       window.places = new Set();
       const note = () => window.places.add(input.getBoundingClientRect().x);
       note();
-      new MutationObserver(note).observe(input.parentElement, {
+      new MutationObserver(note).observe(document.body, {
+        subtree: true,
         attributes: true,
       });
     });

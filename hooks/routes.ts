@@ -2,7 +2,10 @@ import {
   useNavigation,
   type NavigatorScreenParams,
 } from '@react-navigation/native';
-import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
 
 import type { ScoreFilter } from '@/core/api/scores';
 import type { GroupRef, RunRef } from '@/core/run';
@@ -25,6 +28,9 @@ export type StackRoutes = {
   Account: undefined;
   About: undefined;
 };
+
+export type ScreenProps<Name extends keyof StackRoutes> =
+  NativeStackScreenProps<StackRoutes, Name>;
 
 export const useStack = (): NativeStackNavigationProp<StackRoutes> =>
   useNavigation<NativeStackNavigationProp<StackRoutes>>();

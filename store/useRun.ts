@@ -6,6 +6,7 @@ import type { Settings } from '@/core/settings';
 import { deviceHost } from '@/services/audio/deviceHost';
 import { LiveRun, type Readout } from '@/services/audio/liveRun';
 import { bundledPool } from '@/services/callsigns';
+import { buzzRight, buzzWrong } from '@/services/device/haptics';
 import { newHeading } from '@/services/identity';
 import { keepCheckpoints } from '@/services/storage/checkpoints';
 import { history } from '@/services/storage/device';
@@ -23,9 +24,11 @@ type Stage =
 interface RunState {
   stage: Stage;
   readout: Readout;
+  /** The last entry's. It is numbered, so that the same twice shows twice. */
+  verdict: (Verdict & { serial: number }) | null;
   /** Resolves, once sound has started or failed, to whether to show Run. */
   start(setup: Settings): Promise<boolean>;
-  enter(typed: string): Verdict | null;
+  enter(typed: string): void;
   stop(): void;
 }
 
@@ -67,10 +70,11 @@ export const useRun = create<RunState>((set, get) => {
   return {
     stage: { name: 'idle' },
     readout: { secondsLeft: 0, score: 0, activeCount: 0 },
+    verdict: null,
 
     async start(setup) {
       if (live || get().stage.name === 'starting') return false;
-      set({ stage: { name: 'starting' } });
+      set({ stage: { name: 'starting' }, verdict: null });
       try {
         const heading = await newHeading(setup);
         await new Promise<void>((settled) => (live = play(heading, settled)));
@@ -80,7 +84,15 @@ export const useRun = create<RunState>((set, get) => {
       return get().stage.name !== 'idle';
     },
 
-    enter: (typed) => live?.enter(typed) ?? null,
+    enter(typed) {
+      const verdict = live?.enter(typed);
+      if (!verdict) return;
+      (verdict.kind === 'copied' ? buzzRight : buzzWrong)();
+      set({
+        verdict: { ...verdict, serial: (get().verdict?.serial ?? 0) + 1 },
+      });
+    },
+
     stop: () => live?.stop(),
   };
 });

@@ -3,13 +3,12 @@ import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/common/Notice';
 import { Page } from '@/components/common/Page';
-import { Pill } from '@/components/common/Pill';
 import { RoundButton } from '@/components/common/RoundButton';
 import { Scroll } from '@/components/common/Scroll';
+import { StartButton } from '@/components/common/StartButton';
 import { CurrentBest } from '@/components/home/CurrentBest';
 import { SetupCard } from '@/components/home/SetupCard';
 import { useStack } from '@/hooks/routes';
-import { useStartRun } from '@/hooks/useStartRun';
 import { t } from '@/i18n';
 import { usePreferences } from '@/store/usePreferences';
 import { useRecords } from '@/store/useRecords';
@@ -19,7 +18,6 @@ export function HomeScreen(): ReactElement {
   const settings = usePreferences((state) => state.settings);
   const count = useRecords(({ unsaved }) => unsaved.length);
   const retrySaving = useRecords((state) => state.retrySaving);
-  const { starting, startRun } = useStartRun();
   return (
     <Page
       tab
@@ -41,13 +39,12 @@ export function HomeScreen(): ReactElement {
         />
       }
       footer={
-        <Pill
-          label={t(starting ? 'home.starting' : 'home.start')}
+        <StartButton
+          setup={settings}
+          label={t('home.start')}
           icon="play"
-          onPress={() => startRun(settings)}
           testID="start-run"
           filled
-          large
         />
       }
     >

@@ -1,17 +1,17 @@
-import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { NoServer } from '@/components/common/NoServer';
 import { Page } from '@/components/common/Page';
 import { Rankings } from '@/components/leaderboard/Rankings';
-import { filterFor, type ScoreFilter } from '@/core/api/scores';
+import { filterFor } from '@/core/api/scores';
+import type { ScreenProps } from '@/hooks/routes';
 import { t } from '@/i18n';
 import { hasServer } from '@/services/api/server';
 import { usePreferences } from '@/store/usePreferences';
 
 export function LeaderboardScreen({
   route,
-}: StaticScreenProps<ScoreFilter | undefined>): ReactElement {
+}: ScreenProps<'Leaderboard'>): ReactElement {
   const settings = usePreferences((state) => state.settings);
   return (
     <Page label={t('leaderboard.label')} title={t('leaderboard.title')}>

@@ -1,4 +1,3 @@
-import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/common/Notice';
@@ -6,21 +5,19 @@ import { Page } from '@/components/common/Page';
 import { Pill } from '@/components/common/Pill';
 import { PillRow } from '@/components/common/PillRow';
 import { Scroll } from '@/components/common/Scroll';
+import { StartButton } from '@/components/common/StartButton';
 import { Waiting } from '@/components/common/Waiting';
 import { RunReview } from '@/components/review/RunReview';
-import type { RunRef } from '@/core/run';
-import { useGoToTab } from '@/hooks/routes';
+import { useGoToTab, type ScreenProps } from '@/hooks/routes';
 import { useStoredRun } from '@/hooks/useHistory';
-import { useStartRun } from '@/hooks/useStartRun';
 import { t } from '@/i18n';
 import { momentText } from '@/i18n/format';
 import { useRecords } from '@/store/useRecords';
 
 export function ReviewScreen({
   route: { params },
-}: StaticScreenProps<RunRef>): ReactElement {
+}: ScreenProps<'Review'>): ReactElement {
   const goToTab = useGoToTab();
-  const { starting, startRun } = useStartRun();
   const query = useStoredRun(params);
   const unsaved = useRecords(
     (state) => state.unsaved.find(({ run }) => run.id === params.id)?.run,
@@ -41,11 +38,10 @@ export function ReviewScreen({
       footer={
         <PillRow>
           {run && (
-            <Pill
-              label={t(starting ? 'home.starting' : 'review.again')}
-              onPress={() => startRun(run.setup)}
+            <StartButton
+              setup={run.setup}
+              label={t('review.again')}
               testID="run-again"
-              large
             />
           )}
           <Pill

@@ -1,4 +1,3 @@
-import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { Confirm } from '@/components/common/Confirm';
@@ -10,8 +9,7 @@ import { UnreadableNotices } from '@/components/common/UnreadableNotices';
 import { Waiting } from '@/components/common/Waiting';
 import { Words } from '@/components/common/Words';
 import { SetupHistory } from '@/components/setup/SetupHistory';
-import type { GroupRef } from '@/core/run';
-import { useGoToTab } from '@/hooks/routes';
+import { useGoToTab, type ScreenProps } from '@/hooks/routes';
 import { useStudy } from '@/hooks/useHistory';
 import { t } from '@/i18n';
 import { setupTitle } from '@/i18n/format';
@@ -20,7 +18,7 @@ import { useRecords } from '@/store/useRecords';
 
 export function SetupScreen({
   route: { params },
-}: StaticScreenProps<GroupRef>): ReactElement {
+}: ScreenProps<'Setup'>): ReactElement {
   const goToTab = useGoToTab();
   const change = usePreferences((state) => state.change);
   const deleteGroup = useRecords((state) => state.deleteGroup);

@@ -53,7 +53,5 @@ export async function shutDown() {
 export async function chooseFromMenu(name) {
   await pressButton('Open menu');
   // The drawer unhides itself by animated props, which Jest does not apply.
-  await press(
-    screen.getByRole('button', { name, includeHiddenElements: true }),
-  );
+  await press(screen.getByText(name, { includeHiddenElements: true }));
 }

@@ -7,7 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { Tap, type TapProps } from './Tap';
 import { Words } from './Words';
 
-interface Props extends TapProps {
+export interface PillProps extends TapProps {
   label: string;
   icon?: IconName;
   filled?: boolean;
@@ -23,7 +23,7 @@ export function Pill({
   large,
   style,
   ...rest
-}: Props): ReactElement {
+}: PillProps): ReactElement {
   const ink = filled ? 'ground' : tone;
   return (
     <Tap

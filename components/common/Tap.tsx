@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import {
   Pressable,
+  StyleSheet,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -29,12 +30,17 @@ export function Tap({
       role={role}
       onPress={() => onPress()}
       style={({ pressed }) => [
-        { minHeight: THUMB },
+        styles.target,
         style,
-        (pressed || rest.disabled) && { opacity: 0.6 },
+        (pressed || rest.disabled) && styles.dimmed,
       ]}
       {...(space && onWebKeys({ ' ': onPress }))}
       {...rest}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  target: { minHeight: THUMB },
+  dimmed: { opacity: 0.6 },
+});

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { lettering, tint, type Tint } from '@/theme/look';
 
@@ -18,6 +18,13 @@ const GROWTH: Partial<Record<keyof typeof lettering, number>> = {
   call: 1.6,
 };
 
+/** Registered styles, which the web resolves far faster than inline ones. */
+const TONES = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(tint).map(([name, color]) => [name, { color }]),
+  ),
+);
+
 export function Words({
   as = 'body',
   tone = 'text',
@@ -28,13 +35,10 @@ export function Words({
   return (
     <Text
       maxFontSizeMultiplier={GROWTH[as] ?? 2}
-      style={[
-        lettering[as],
-        { color: tint[tone] },
-        centred && { textAlign: 'center' },
-        style,
-      ]}
+      style={[lettering[as], TONES[tone], centred && styles.centred, style]}
       {...rest}
     />
   );
 }
+
+const styles = StyleSheet.create({ centred: { textAlign: 'center' } });

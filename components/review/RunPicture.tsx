@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Line, Path } from 'react-native-svg';
 
@@ -22,11 +22,7 @@ const KINDS = [
 ] as const;
 
 /** Each caller as a bar from its first send to its last, at its pitch. */
-export const RunPicture = memo(function RunPicture({
-  run,
-}: {
-  run: Run;
-}): ReactElement {
+export function RunPicture({ run }: { run: Run }): ReactElement {
   const { min, max } = pitchBand(run.setup.pitchSpreadHz);
   const lengthMs = Math.max(1, run.durationSec) * 1000;
   const yOf = (hz: number): number =>
@@ -100,4 +96,4 @@ export const RunPicture = memo(function RunPicture({
       </View>
     </Card>
   );
-});
+}

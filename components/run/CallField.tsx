@@ -1,79 +1,42 @@
-import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withTiming,
-} from 'react-native-reanimated';
 
 import { CALLSIGN_INPUT } from '@/components/common/callsignInput';
 import { RoundButton } from '@/components/common/RoundButton';
-import type { Feedback } from '@/hooks/useEntry';
 import { useTyping } from '@/hooks/useTyping';
 import { t } from '@/i18n';
 import { isTouchDevice } from '@/services/device/touch';
+import { useRun } from '@/store/useRun';
 import { CALL_FONT, corner, layout, space, tint } from '@/theme/look';
 
 import { DigitRow } from './DigitRow';
 
-const SHAKE = [-9, 9, -6, 6, 0];
-
-/** Shakes at a wrong entry, unless the system asks for reduced motion. */
-function useShake(
-  feedback: Feedback | null,
-): ReturnType<typeof useAnimatedStyle> {
-  const offset = useSharedValue(0);
-  useEffect(() => {
-    if (!feedback || feedback.kind === 'copied') return;
-    offset.set(
-      withSequence(...SHAKE.map((x) => withTiming(x, { duration: 50 }))),
-    );
-  }, [feedback, offset]);
-  return useAnimatedStyle(() => ({
-    transform: [{ translateX: offset.get() }],
-  }));
-}
-
-interface Props {
-  feedback: Feedback | null;
-  onSubmit: (typed: string) => void;
-  onEscape: () => void;
-}
-
-export function CallField({
-  feedback,
-  onSubmit,
-  onEscape,
-}: Props): ReactElement {
+export function CallField(): ReactElement {
+  const enter = useRun((state) => state.enter);
+  const stop = useRun((state) => state.stop);
   const input = useRef<TextInput>(null);
-  const { field, insert, clear } = useTyping();
-  const shaking = useShake(feedback);
+  const { field, insert, take } = useTyping();
 
-  const onKey = useCallback(
-    (key: string) => {
-      insert(key);
-      input.current?.focus();
-    },
-    [insert],
-  );
+  function onKey(key: string): void {
+    insert(key);
+    input.current?.focus();
+  }
 
-  function submit(typed: string): void {
-    onSubmit(typed);
-    clear();
+  function submit(): void {
+    enter(take());
     input.current?.focus();
   }
 
   return (
     <View style={styles.zone}>
-      <Animated.View style={[layout.row, styles.entry, shaking]}>
+      <View style={[layout.row, styles.entry]}>
         <TextInput
           {...CALLSIGN_INPUT}
           ref={input}
           {...field}
-          onSubmitEditing={({ nativeEvent }) => submit(nativeEvent.text)}
+          onSubmitEditing={submit}
           onKeyPress={({ nativeEvent }) =>
-            nativeEvent.key === 'Escape' && onEscape()
+            nativeEvent.key === 'Escape' && stop()
           }
           autoFocus
           // Phones read the first of these two, and the web the second.
@@ -92,10 +55,10 @@ export function CallField({
         <RoundButton
           icon="return-down-back"
           label={t('run.submit')}
-          onPress={() => submit(field.value)}
+          onPress={submit}
           filled
         />
-      </Animated.View>
+      </View>
       {isTouchDevice() && <DigitRow onKey={onKey} />}
     </View>
   );

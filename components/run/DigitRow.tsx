@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Tap } from '@/components/common/Tap';
@@ -9,7 +9,7 @@ import { layout, space, tint } from '@/theme/look';
 const KEYS = [...'0123456789/'];
 
 /** Sits above the soft keyboard, so that no call needs a switch of layer. */
-export const DigitRow = memo(function DigitRow({
+export function DigitRow({
   onKey,
 }: {
   onKey: (key: string) => void;
@@ -31,7 +31,7 @@ export const DigitRow = memo(function DigitRow({
       ))}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 2, paddingHorizontal: space(1) },

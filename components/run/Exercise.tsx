@@ -5,28 +5,27 @@ import { Column } from '@/components/common/Column';
 import { MutedNotice } from '@/components/common/SoundNotices';
 import { KEEPS_FOCUS } from '@/components/common/webProps';
 import type { Setup } from '@/core/settings';
-import { useEntry } from '@/hooks/useEntry';
 import { useKeyboardShown } from '@/hooks/useKeyboardShown';
-import { useRun } from '@/store/useRun';
 import { layout, space } from '@/theme/look';
 
 import { CallField } from './CallField';
 import { RunHeader } from './RunHeader';
 import { ScoreCard } from './ScoreCard';
+import { Shake } from './VerdictEffects';
 
 /** A run in progress: header, score and input, each pinned in its zone. */
 export function Exercise({ setup }: { setup: Setup }): ReactElement {
-  const { feedback, submit } = useEntry();
-  const stop = useRun((state) => state.stop);
   return (
     <View style={layout.fill} {...KEEPS_FOCUS}>
       <Column clearsBottom={!useKeyboardShown()}>
         <RunHeader lengthSec={setup.runLengthSec} />
         <View style={styles.centre}>
           <MutedNotice />
-          <ScoreCard setup={setup} feedback={feedback} />
+          <ScoreCard setup={setup} />
         </View>
-        <CallField feedback={feedback} onSubmit={submit} onEscape={stop} />
+        <Shake>
+          <CallField />
+        </Shake>
       </Column>
     </View>
   );

@@ -1,60 +1,55 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/common/Icon';
 import { Words } from '@/components/common/Words';
-import type { Feedback } from '@/hooks/useEntry';
+import type { Verdict } from '@/core/pileup/pileup';
 import { t } from '@/i18n';
+import { useRun } from '@/store/useRun';
 import { layout } from '@/theme/look';
 
 const SHOWN_MS = 1800;
 
 /** Brief, because speech covers the callers. */
-const spoken = (feedback: Feedback): string =>
-  feedback.kind === 'copied'
-    ? t('run.copiedSpoken', { points: feedback.points })
-    : t(`run.${feedback.kind}`);
+const spoken = (verdict: Verdict): string =>
+  verdict.kind === 'copied'
+    ? t('run.copiedSpoken', { points: verdict.points })
+    : t(`run.${verdict.kind}`);
 
-/** What the last entry came to, in words and by sign as well as by colour. */
-export function VerdictLine({
-  feedback,
-}: {
-  feedback: Feedback | null;
-}): ReactElement {
-  const [expired, setExpired] = useState<Feedback | null>(null);
+/** What the last entry came to, in words as well as by colour. */
+export function VerdictLine(): ReactElement {
+  const verdict = useRun((state) => state.verdict);
+  const [expired, setExpired] = useState<Verdict | null>(null);
 
   useEffect(() => {
-    if (!feedback) return;
+    if (!verdict) return;
     // A browser reads the live region instead.
     if (Platform.OS !== 'web') {
-      AccessibilityInfo.announceForAccessibility(spoken(feedback));
+      AccessibilityInfo.announceForAccessibility(spoken(verdict));
     }
-    const timer = setTimeout(() => setExpired(feedback), SHOWN_MS);
+    const timer = setTimeout(() => setExpired(verdict), SHOWN_MS);
     return () => clearTimeout(timer);
-  }, [feedback]);
+  }, [verdict]);
 
-  const copied = feedback?.kind === 'copied';
-  const tone = copied ? 'right' : 'wrong';
+  const copied = verdict?.kind === 'copied';
   return (
     <View style={[layout.centre, styles.line]}>
-      {!feedback && (
+      {!verdict && (
         <Words as="small" tone="muted" centred>
           {t('run.hint')}
         </Words>
       )}
       <View role="status" testID="verdict">
-        {feedback && feedback !== expired && (
-          <View key={feedback.serial} style={layout.row}>
-            <Icon
-              name={copied ? 'checkmark-circle' : 'close-circle'}
-              tone={tone}
-            />
-            <Words as={copied ? 'title' : 'heading'} tone={tone}>
-              {feedback.kind === 'copied'
-                ? t('run.copied', { points: feedback.points })
-                : spoken(feedback)}
-            </Words>
-          </View>
+        {verdict && verdict !== expired && (
+          <Words
+            key={verdict.serial}
+            as={copied ? 'title' : 'heading'}
+            tone={copied ? 'right' : 'wrong'}
+            centred
+          >
+            {copied
+              ? t('run.copied', { points: verdict.points })
+              : spoken(verdict)}
+          </Words>
         )}
       </View>
     </View>

@@ -31,7 +31,16 @@ export function strokesOf(call: string): Stroke[] {
   return strokes;
 }
 
+const CHARACTER_DITS = new Map(
+  Object.keys(CODES).map((character) => [
+    character,
+    strokesOf(character).reduce((dits, stroke) => dits + PARIS[stroke], 0),
+  ]),
+);
+
 /** From the first key-down to the last key-up. No fist changes it. */
-export const sendLengthMs = (call: string, wpm: number): number =>
-  strokesOf(call).reduce((dits, stroke) => dits + PARIS[stroke], 0) *
-  ditMs(wpm);
+export function sendLengthMs(call: string, wpm: number): number {
+  let dits = PARIS.letterGap * (call.length - 1);
+  for (const character of call) dits += CHARACTER_DITS.get(character)!;
+  return dits * ditMs(wpm);
+}

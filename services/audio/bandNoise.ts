@@ -4,6 +4,7 @@ import type {
   GainNode,
 } from 'react-native-audio-api';
 
+import { PHONE_SAMPLE_RATE } from '@/constants/audio';
 import { Dice } from '@/core/random';
 import type { Conditions } from '@/core/signal/loudness';
 import { noiseLoop, noiseRms } from '@/core/signal/noise';
@@ -14,14 +15,11 @@ import type { Graph } from './graph';
 /** The right ear hears the loop this far on, so the ears share nothing. */
 const EAR_OFFSET = 0.43;
 
-const loops = new Map<number, Float32Array<ArrayBuffer>>();
+let madeLoop: Float32Array<ArrayBuffer> | undefined;
 
-/** Phones do not resample a buffer, so each rate has its own loop. */
-export function loopAt(sampleRate: number): Float32Array<ArrayBuffer> {
-  const loop = loops.get(sampleRate) ?? noiseLoop(sampleRate);
-  loops.set(sampleRate, loop);
-  return loop;
-}
+/** At the phones' rate: they do not resample a buffer, and browsers do. */
+export const sharedLoop = (): Float32Array<ArrayBuffer> =>
+  (madeLoop ??= noiseLoop(PHONE_SAMPLE_RATE));
 
 /** The band's hiss, and the static crashes that lift it. */
 export class BandNoise {
@@ -38,11 +36,11 @@ export class BandNoise {
   ) {
     const { kit, context } = graph;
     const channels = conditions.binaural ? 2 : 1;
-    const loop = loopAt(context.sampleRate);
+    const loop = sharedLoop();
     const buffer = context.createBuffer(
       channels,
       loop.length,
-      context.sampleRate,
+      PHONE_SAMPLE_RATE,
     );
     buffer.copyToChannel(loop, 0);
     if (channels === 2) {

@@ -6,6 +6,7 @@ import type {
 
 import { curveFrom, curveLengthMs, type Curve } from '@/core/signal/curve';
 
+import { curveValues } from './curveValues';
 import type { AudioKit } from './host';
 
 /** The least notice that the audio thread needs. */
@@ -57,7 +58,7 @@ export class Graph {
     const rest = curveFrom(curve, fromMs);
     if (!rest) return;
     param.setValueCurveAtTime(
-      rest.values,
+      curveValues(rest.values),
       this.timeAt(rest.startMs),
       curveLengthMs(rest) / 1000,
     );

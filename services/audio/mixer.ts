@@ -18,7 +18,7 @@ const TAIL_MS = 60;
 export class Mixer {
   private readonly master: Master;
   private readonly voices = new Map<string, Voice>();
-  private readonly noise: BandNoise | undefined;
+  private noise: BandNoise | undefined;
   /** Held so that no node is collected while it plays. */
   private readonly held: AudioNode[] = [];
 
@@ -26,16 +26,7 @@ export class Mixer {
     private readonly graph: Graph,
     private readonly programme: Programme,
   ) {
-    const { conditions, bandSeed } = programme;
-    this.master = new Master(graph, conditions);
-    const { input } = this.master;
-    if (bandSeed === null) return;
-    if (conditions.noise > 0) {
-      this.noise = new BandNoise(graph, conditions, bandSeed, input);
-    }
-    if (conditions.hum > 0) {
-      this.held.push(...startBuzz(graph, conditions.hum, bandSeed, input));
-    }
+    this.master = new Master(graph, programme.conditions);
   }
 
   get nowMs(): number {
@@ -44,13 +35,13 @@ export class Mixer {
 
   /** Starts the lead-in, after which the programme is heard from `fromMs`. */
   open(fromMs: number, sends: readonly Send[], untilMs: number): void {
-    // The slow work comes first, so that it cannot eat into the first dit.
+    // Shaping comes first, so that it cannot eat into the first dit.
     const queueAll = this.prepare(sends);
     this.graph.startClock(fromMs, LEAD_IN_MS);
     this.master.openAt(fromMs);
     this.master.closeAt(this.programme.toMs - FADE_MS);
     queueAll();
-    this.noise?.start(fromMs);
+    this.startBand(fromMs);
     this.noise?.scheduleUntil(untilMs);
   }
 
@@ -77,6 +68,21 @@ export class Mixer {
     await Promise.race([silence, deadline]);
     // On phones a listener that is left in place keeps its context for ever.
     alarm.onEnded = null;
+  }
+
+  private startBand(fromMs: number): void {
+    const { graph, master } = this;
+    const { conditions, bandSeed } = this.programme;
+    if (bandSeed === null) return;
+    if (conditions.noise > 0) {
+      this.noise = new BandNoise(graph, conditions, bandSeed, master.input);
+      this.noise.start(fromMs);
+    }
+    if (conditions.hum > 0) {
+      this.held.push(
+        ...startBuzz(graph, conditions.hum, bandSeed, master.input),
+      );
+    }
   }
 
   /** Shapes the sends that are new, and returns the step that queues them. */

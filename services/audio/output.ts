@@ -3,7 +3,7 @@ import type { AudioContext } from 'react-native-audio-api';
 import { START_TIMEOUT_MS } from '@/constants/audio';
 import type { Programme } from '@/core/programme/programme';
 
-import { loopAt } from './bandNoise';
+import { sharedLoop } from './bandNoise';
 import { Graph } from './graph';
 import type { AudioHost } from './host';
 import { Mixer } from './mixer';
@@ -35,7 +35,7 @@ export class Output {
       (error: unknown) => (refusal = error),
     );
     // Done here so that it overlaps the device's own start.
-    if (programme.conditions.noise > 0) loopAt(context.sampleRate);
+    if (programme.conditions.noise > 0) sharedLoop();
 
     // Counted, not timed, so that a JavaScript stall is not held against it.
     for (let waitedMs = 0; !this.closing; waitedMs += POLL_MS) {

@@ -1,5 +1,6 @@
 import { LOOKAHEAD_MS, PASS_MS, TICK_MS } from '@/constants/audio';
 import { LEAD_IN_MS } from '@/constants/rules';
+import type { Send } from '@/core/pileup/send';
 import type { Programme } from '@/core/programme/programme';
 
 import type { AudioHost, Loss } from './host';
@@ -9,6 +10,9 @@ import { Watchdog } from './watchdog';
 
 /** The time left to shape and queue sends when a stall has used up the rest. */
 const CATCH_UP_MS = 150;
+
+/** Only sends this near are shaped before the lead-in; the rest, during it. */
+const OPENING_MS = 400;
 
 export type PlaybackEnd =
   | { why: Loss | 'finished' }
@@ -63,7 +67,7 @@ export class Playback {
   /** One scheduling pass. Call it as well when the programme has changed. */
   reschedule(): void {
     if (!this.mixer || this.ended) return;
-    const sends = this.lookAhead(this.now());
+    const sends = this.lookAhead(this.now(), LOOKAHEAD_MS);
     this.mixer.update(sends, this.queuedUntilMs);
   }
 
@@ -100,9 +104,10 @@ export class Playback {
     const mixer = await this.output.wake(this.programme);
     if (!mixer || this.ended) return;
     const fromMs = Math.max(this.programme.fromMs, Math.ceil(this.clockMs));
-    const sends = this.lookAhead(this.clockMs);
+    const sends = this.lookAhead(this.clockMs, OPENING_MS);
     mixer.open(fromMs, sends, this.queuedUntilMs);
     this.mixer = mixer;
+    this.reschedule();
   }
 
   /** Carries on in a new context, from the very point where sound stopped. */
@@ -113,8 +118,8 @@ export class Playback {
     await this.open();
   }
 
-  private lookAhead(nowMs: number): ReturnType<Programme['sendsDue']> {
-    this.queuedUntilMs = Math.ceil(nowMs) + LOOKAHEAD_MS;
+  private lookAhead(nowMs: number, aheadMs: number): Send[] {
+    this.queuedUntilMs = Math.ceil(nowMs) + aheadMs;
     return this.programme.sendsDue(nowMs, this.queuedUntilMs);
   }
 

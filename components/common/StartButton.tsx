@@ -1,0 +1,53 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+
+import type { Settings } from '@/core/settings';
+import { useGoToTab, useStack } from '@/hooks/routes';
+import { t } from '@/i18n';
+import { sharedLoop } from '@/services/audio/bandNoise';
+import { useRun } from '@/store/useRun';
+
+import { Pill, type PillProps } from './Pill';
+
+const SETTLED_MS = 300;
+/** Only a start that takes longer, as Bluetooth may, is worth drawing. */
+const SLOW_MS = 250;
+
+interface Props extends Omit<PillProps, 'onPress'> {
+  setup: Settings;
+}
+
+/** Starts a run. Sound comes first, so that drawing Run overlaps the lead-in. */
+export function StartButton({ setup, label, ...pill }: Props): ReactElement {
+  const stack = useStack();
+  const goToTab = useGoToTab();
+  const [slow, setSlow] = useState(false);
+
+  // Noise is the slowest part of a first start, so it is made beforehand.
+  const noisy = setup.noise > 0;
+  useEffect(() => {
+    const timer = noisy ? setTimeout(sharedLoop, SETTLED_MS) : undefined;
+    return () => clearTimeout(timer);
+  }, [noisy]);
+
+  async function start(): Promise<void> {
+    // Run makes room only for a keyboard that opens after it does.
+    Keyboard.dismiss();
+    const patience = setTimeout(() => setSlow(true), SLOW_MS);
+    const started = await useRun.getState().start(setup);
+    clearTimeout(patience);
+    setSlow(false);
+    if (!started) return;
+    goToTab('Home');
+    stack.navigate('Run');
+  }
+
+  return (
+    <Pill
+      label={slow ? t('home.starting') : label}
+      onPress={start}
+      large
+      {...pill}
+    />
+  );
+}
