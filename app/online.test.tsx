@@ -17,13 +17,6 @@ import {
 } from './testing/operate';
 
 jest.mock('expo-secure-store');
-jest.mock('@react-native-community/netinfo', () => ({
-  configure() {},
-  addEventListener(listener) {
-    listener({ isConnected: true });
-    return () => {};
-  },
-}));
 // The client itself is tested against the server; here it only has to answer.
 jest.mock('@/services/api/server', () => {
   const scores = [];

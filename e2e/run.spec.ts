@@ -175,6 +175,19 @@ test("a double tap starts one run, and the browser's Back is Stop", async ({
   await expect(app.id('start-run')).toBeVisible();
 });
 
+test('a double tap on Stop stays on Review, whose title takes the focus', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await app.start();
+  const { x, y } = await app.id('stop-run').boundingBox();
+  await page.mouse.click(x + 20, y + 20);
+  await expect(page.getByRole('heading', { name: 'Review' })).toBeFocused();
+  await page.mouse.click(x + 20, y + 20);
+  await expect(app.id('review-incomplete')).toBeVisible();
+});
+
 test('a reload in mid-run goes Home, and keeps the run as incomplete', async ({
   app,
   page,

@@ -3,39 +3,49 @@ import { useCallback, useRef, useState } from 'react';
 
 import type { Programme } from '@/core/programme/programme';
 import { deviceHost } from '@/services/audio/deviceHost';
-import { Playback } from '@/services/audio/playback';
+import { Playback, type PlaybackEnd } from '@/services/audio/playback';
 
 export interface Audition<Name> {
   /** The name given to what is playing. */
   playing: Name | null;
   /** Why the last one gave no sound, and a way to try it again. */
   failure: { detail: string | null; retry: () => void } | null;
-  play(name: Name, programme: Programme): void;
+  play(name: Name, make: () => Programme): void;
   stop(): void;
+}
+
+interface Attempt<Name> {
+  name: Name;
+  make: () => Programme;
+  end?: PlaybackEnd;
 }
 
 /** Plays samples and replays for a screen. Leaving it silences them. */
 export function useAudition<Name>(): Audition<Name> {
   const playback = useRef<Playback>(null);
-  const [playing, setPlaying] = useState<Name | null>(null);
-  const [failure, setFailure] = useState<Audition<Name>['failure']>(null);
+  const [last, setLast] = useState<Attempt<Name>>();
 
   const stop = useCallback(() => playback.current?.stop(), []);
   useFocusEffect(useCallback(() => stop, [stop]));
 
-  function play(name: Name, programme: Programme): void {
+  const play = (name: Name, make: () => Programme): void => {
     stop();
-    setPlaying(name);
-    setFailure(null);
-    playback.current = new Playback(deviceHost, programme, {
+    setLast({ name, make });
+    playback.current = new Playback(deviceHost, make(), {
       onEnd(end) {
         playback.current = null;
-        setPlaying(null);
-        if (end.why !== 'audioLost') return;
-        setFailure({ detail: end.detail, retry: () => play(name, programme) });
+        setLast({ name, make, end });
       },
     });
-  }
+  };
 
-  return { playing, failure, play, stop };
+  return {
+    playing: last && !last.end ? last.name : null,
+    failure:
+      last?.end?.why === 'audioLost'
+        ? { detail: last.end.detail, retry: () => play(last.name, last.make) }
+        : null,
+    play,
+    stop,
+  };
 }

@@ -31,8 +31,7 @@ export function useReplay(run: Run): Replay {
     setMode(next.mode);
     const startMs = next.caller.sends[next.send];
     if (startMs === undefined) return audition.stop();
-    audition.play(
-      'replay',
+    audition.play('replay', () =>
       replayProgramme(run, next.caller, startMs, next.mode),
     );
   }

@@ -1,7 +1,6 @@
 import { create } from 'zustand';
 
-import { publishModeFor } from '@/core/publishing';
-import type { Run, RunRef } from '@/core/run';
+import type { RunRef } from '@/core/run';
 import { Publisher } from '@/services/api/publisher';
 import { api } from '@/services/api/server';
 import { watchOnline } from '@/services/device/connectivity';
@@ -9,7 +8,6 @@ import { outdate } from '@/services/queryClient';
 import { history, publishQueue } from '@/services/storage/device';
 
 import { useAccount } from './useAccount';
-import { usePreferences } from './usePreferences';
 
 interface Publishing {
   /** False until the device has said otherwise. */
@@ -19,9 +17,7 @@ interface Publishing {
   /** Sends the queue now, on each sign-in, and whenever the network returns. */
   watch(): () => void;
   publish(run: RunRef): Promise<void>;
-  /** Acts on the publish mode, once, for a run that this account has just made. */
-  offer(run: Run, userId: string | undefined): Promise<void>;
-  stopAsking(): void;
+  askAbout(runId: string | null): void;
 }
 
 export const usePublishing = create<Publishing>((set, get) => {
@@ -60,16 +56,6 @@ export const usePublishing = create<Publishing>((set, get) => {
       publisher.wake();
     },
 
-    async offer(run, userId) {
-      const { profile } = useAccount.getState();
-      if (!run.complete || !profile?.callsign || profile.userId !== userId) {
-        return;
-      }
-      const mode = publishModeFor(usePreferences.getState().settings, userId);
-      if (mode === 'prompt') set({ askingAbout: run.id });
-      if (mode === 'auto') await get().publish(run);
-    },
-
-    stopAsking: () => set({ askingAbout: null }),
+    askAbout: (askingAbout) => set({ askingAbout }),
   };
 });

@@ -1,9 +1,13 @@
 import { create } from 'zustand';
 
+import { publishModeFor } from '@/core/publishing';
 import type { GroupRef, Run, RunRef } from '@/core/run';
+import type { Settings } from '@/core/settings';
 import { outdate } from '@/services/queryClient';
 import { history } from '@/services/storage/device';
 
+import { useAccount } from './useAccount';
+import { usePreferences } from './usePreferences';
 import { usePublishing } from './usePublishing';
 
 interface Ended {
@@ -24,6 +28,14 @@ interface Records {
   deleteAll(): Promise<void>;
 }
 
+/** Only a complete run, made by the account now signed in, is ever offered. */
+function modeFor({ run, userId }: Ended): Settings['publishMode'] {
+  const { profile } = useAccount.getState();
+  return run.complete && profile?.callsign && profile.userId === userId
+    ? publishModeFor(usePreferences.getState().settings, userId)
+    : 'manual';
+}
+
 export const useRecords = create<Records>((set, get) => {
   async function save(ended: Ended): Promise<void> {
     const saved = await history.save(ended.run).then(
@@ -33,10 +45,10 @@ export const useRecords = create<Records>((set, get) => {
     const others = get().unsaved.filter((each) => each !== ended);
     set({ unsaved: saved ? others : [...others, ended] });
     outdate('history');
-    if (!saved) return;
-    const offered = usePublishing.getState().offer(ended.run, ended.userId);
+    if (!saved || modeFor(ended) !== 'auto') return;
+    const queued = usePublishing.getState().publish(ended.run);
     // A run that could not be queued shows Publish, as in manual mode.
-    await offered.catch(() => undefined);
+    await queued.catch(() => undefined);
   }
 
   function afterDeleting(deletion: Promise<void>): Promise<void> {
@@ -50,6 +62,9 @@ export const useRecords = create<Records>((set, get) => {
 
     keep(ended) {
       set({ latest: ended.run });
+      if (modeFor(ended) === 'prompt') {
+        usePublishing.getState().askAbout(ended.run.id);
+      }
       return save(ended);
     },
 

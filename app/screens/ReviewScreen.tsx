@@ -9,32 +9,26 @@ import { StartButton } from '@/components/common/StartButton';
 import { Waiting } from '@/components/common/Waiting';
 import { RunReview } from '@/components/review/RunReview';
 import { useGoToTab, type ScreenProps } from '@/hooks/routes';
-import { useStoredRun } from '@/hooks/useHistory';
+import { useReviewedRun } from '@/hooks/useReviewedRun';
 import { t } from '@/i18n';
 import { momentText } from '@/i18n/format';
-import { useRecords } from '@/store/useRecords';
 
 export function ReviewScreen({
   route: { params },
+  navigation,
 }: ScreenProps<'Review'>): ReactElement {
   const goToTab = useGoToTab();
-  const query = useStoredRun(params);
-  const unsaved = useRecords(
-    (state) => state.unsaved.find(({ run }) => run.id === params.id)?.run,
-  );
-  const latest = useRecords((state) =>
-    state.latest?.id === params.id ? state.latest : undefined,
-  );
-  // Storage holds only a checkpoint of a run that it has not yet taken whole.
-  const stored = query.data?.value;
-  const run =
-    unsaved ??
-    (stored?.ending === 'unfinished' ? (latest ?? stored) : (stored ?? latest));
+  const { run, unsaved, query } = useReviewedRun(params);
+  // After a run there is no Back, which a double tap on Stop would press.
+  const fromSetup = navigation
+    .getState()
+    .routes.some(({ name }) => name === 'Setup');
 
   return (
     <Page
       title={t('review.title')}
       label={run && momentText(run.startedAt)}
+      left={fromSetup ? undefined : null}
       footer={
         <PillRow>
           {run && (
@@ -55,7 +49,7 @@ export function ReviewScreen({
       }
     >
       {run ? (
-        <RunReview run={run} unsaved={unsaved !== undefined} />
+        <RunReview run={run} unsaved={unsaved} />
       ) : query.data && query.data.state !== 'ok' ? (
         <Scroll>
           <Notice text={t(`review.gone.${query.data.state}`)} />

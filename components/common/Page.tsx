@@ -8,6 +8,7 @@ import { layout, space } from '@/theme/look';
 import { Column } from './Column';
 import { RoundButton } from './RoundButton';
 import { TitleCard } from './TitleCard';
+import { TAKES_FOCUS } from './webProps';
 import { Words } from './Words';
 
 interface Props {
@@ -15,6 +16,7 @@ interface Props {
   label?: string;
   /** A tab has no way back, and the tab bar below it. */
   tab?: boolean;
+  /** Takes the place of the Back button. */
   left?: ReactNode;
   right?: ReactNode;
   /** Pinned at the bottom. */
@@ -42,7 +44,7 @@ export function Page({
   );
   return (
     <Column clearsBottom={!tab}>
-      <TitleCard left={tab ? left : back} right={right}>
+      <TitleCard left={tab || left !== undefined ? left : back} right={right}>
         {label && (
           <Words as="small" tone="muted" centred>
             {label}
@@ -53,6 +55,7 @@ export function Page({
           role="heading"
           numberOfLines={1}
           adjustsFontSizeToFit
+          {...(!tab && TAKES_FOCUS)}
           centred
         >
           {title}

@@ -23,3 +23,14 @@ export const KEEPS_FOCUS: object = Platform.select({
   },
   default: {},
 });
+
+/** In a browser, focuses this as it appears, so that a screen reader says it. */
+export const TAKES_FOCUS: object = Platform.select({
+  web: {
+    tabIndex: -1,
+    ref: (element: HTMLElement | null) =>
+      element?.focus({ preventScroll: true }),
+    style: { outlineStyle: 'none' },
+  },
+  default: {},
+});

@@ -7,11 +7,17 @@ import { useAccount } from '@/store/useAccount';
 import { usePublishing } from '@/store/usePublishing';
 
 /** The "Publish?" sheet, for the run that has just ended in prompt mode. */
-export function PublishPrompt({ run }: { run: Run }): ReactElement | null {
-  const { askingAbout, publish, stopAsking } = usePublishing();
+export function PublishPrompt({
+  run,
+  unsaved,
+}: {
+  run: Run;
+  unsaved: boolean;
+}): ReactElement | null {
+  const { askingAbout, publish, askAbout } = usePublishing();
   const callsign = useAccount(({ profile }) => profile?.callsign);
-  useEffect(() => stopAsking, [stopAsking]);
-  if (askingAbout !== run.id || !callsign) return null;
+  useEffect(() => () => askAbout(null), [askAbout]);
+  if (askingAbout !== run.id || !callsign || unsaved) return null;
   const points = t('common.points', { count: run.total });
   return (
     <Confirm
@@ -20,7 +26,7 @@ export function PublishPrompt({ run }: { run: Run }): ReactElement | null {
       confirmLabel={t('publish.publish')}
       cancelLabel={t('publish.notNow')}
       onConfirm={() => publish(run)}
-      onClose={stopAsking}
+      onClose={() => askAbout(null)}
     />
   );
 }

@@ -49,7 +49,7 @@ export function RunReview({
           </>
         }
       />
-      <PublishPrompt run={run} />
+      <PublishPrompt run={run} unsaved={unsaved} />
     </>
   );
 }

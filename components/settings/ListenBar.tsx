@@ -44,7 +44,7 @@ export function ListenBar(): ReactElement {
               icon={playing ? 'stop' : icon}
               filled={name === 'listen'}
               onPress={() =>
-                playing ? audition.stop() : audition.play(name, make())
+                playing ? audition.stop() : audition.play(name, make)
               }
             />
           );

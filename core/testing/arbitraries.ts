@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { IMPAIRMENTS, RANGES } from '@/constants/settings';
 import { DEFAULT_SETTINGS } from '@/core/settings';

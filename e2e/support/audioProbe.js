@@ -1,6 +1,5 @@
 // Runs in the page before the app. It records what reaches the speaker, and
 // lets a test move the audio clock on so that a run need not take a minute.
-/* global window, AudioNode, AudioDestinationNode, AudioWorkletNode, BaseAudioContext */
 {
   const RECORDER = `registerProcessor('recorder', class extends AudioWorkletProcessor {
     process([[left = new Float32Array(128), right = left]]) {

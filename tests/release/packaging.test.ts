@@ -1,7 +1,6 @@
 import { execFile } from 'node:child_process';
-import { existsSync } from 'node:fs';
 import { readdir, writeFile } from 'node:fs/promises';
-import { delimiter, join } from 'node:path';
+import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
 
@@ -13,6 +12,7 @@ import { ROOT } from '@/scripts/lib/paths.mjs';
 import { clientOf, idsIn, signUp } from '@/server/testing/client';
 import { launchServer } from '@/server/testing/process';
 import { temporaryFolder } from '@/server/testing/storage';
+import { chromiumOptions } from '@/tools/simulation/chromium';
 
 /** Where SQLite has to be compiled, this takes seconds instead of minutes. */
 const UNOPTIMISED = { CFLAGS: '-O0', CXXFLAGS: '-O0', JOBS: 'max' };
@@ -32,16 +32,8 @@ async function tarball(): Promise<string> {
 
 const gitUrl = async (): Promise<string> => `git+${pathToFileURL(ROOT)}`;
 
-function chromiumOnPath(): string {
-  const found = process.env.PATH?.split(delimiter)
-    .map((folder) => join(folder, 'chromium'))
-    .find(existsSync);
-  if (!found) throw new Error('chromium is not on PATH.');
-  return found;
-}
-
 async function playRun(url: string): Promise<void> {
-  const browser = await chromium.launch({ executablePath: chromiumOnPath() });
+  const browser = await chromium.launch(chromiumOptions());
   onTestFinished(() => browser.close());
   const page = await browser.newPage();
   const problems: string[] = [];

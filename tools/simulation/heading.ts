@@ -1,11 +1,7 @@
-import { createHash } from 'node:crypto';
-
 import { signatureText } from '@/core/bests/signature';
 import type { RunHeading } from '@/core/run';
 import type { Settings } from '@/core/settings';
-
-const sha256 = (text: string): string =>
-  createHash('sha256').update(text).digest('hex');
+import { sha256 } from '@/server/sha256';
 
 const FIRST_RUN_MS = Date.UTC(2025, 0, 1, 18);
 const BETWEEN_RUNS_MS = 5 * 3600_000;
