@@ -1,4 +1,5 @@
 import { peak } from '@/tests/sound/measure';
+import { HEAVIEST } from '@/tools/simulation/worst';
 
 import { callNumber, expect, PATIENT, test } from './support/app';
 import { decodePileup } from './support/decode';
@@ -129,7 +130,14 @@ test('nothing typed or pasted stops the run', async ({ app }) => {
   ])
     await app.type(text);
   await expect(app.id('verdict')).toContainText('No match');
+  await expect(app.id('flash')).toHaveCSS(
+    'background-color',
+    /^rgba\(255, 107/,
+  );
   await app.type(` ${callNumber(0).toLowerCase()} `);
+  await expect(app.id('flash')).toHaveCSS('background-color', /^rgba\(57, 255/);
+  await expect(app.id('flash')).toHaveCSS('animation-duration', /^0\.45s/);
+  await expect(app.id('flash')).toHaveCSS('opacity', '0');
   await app.type(callNumber(0));
   await expect(app.id('verdict')).toContainText('Already copied');
   await expect(app.id('call-input')).toBeFocused();
@@ -217,17 +225,7 @@ test('ten runs in a row on the keyboard alone', async ({ app, page }) => {
     }
     await page.keyboard.press('Enter');
   }
-  await app.open({
-    callers: 10,
-    baseWpm: 50,
-    pitchSpreadHz: 300,
-    fist: 3,
-    chirp: 3,
-    clicks: 3,
-    hum: 3,
-    qsb: 3,
-    noise: 3,
-  });
+  await app.open({ ...HEAVIEST, pitchSpreadHz: 300 });
   for (let run = 0; run < 10; run++) {
     await tabTo(run ? 'run-again' : 'start-run');
     await expect(app.id('call-input')).toBeFocused();

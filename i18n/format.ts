@@ -40,7 +40,7 @@ export const setupTitle = (setup: Setup): string =>
     lengthText(setup.runLengthSec),
   );
 
-export const impairmentsText = (levels: Levels): string =>
+const impairmentsText = (levels: Levels): string =>
   IMPAIRMENTS.filter((name) => levels[name] > 0)
     .map((name) => `${t(`settings.impairment.${name}.short`)} ${levels[name]}`)
     .join(', ') || t('common.noImpairments');

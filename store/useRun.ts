@@ -55,11 +55,11 @@ export const useRun = create<RunState>((set, get) => {
       },
       onAbort(end) {
         live = undefined;
+        // Android reports a call in progress as an interruption at the start.
+        const failed = end.why === 'audioLost' || end.why === 'interrupted';
+        const detail = end.why === 'audioLost' ? end.detail : null;
         set({
-          stage:
-            end.why === 'audioLost'
-              ? { name: 'silent', setup, detail: end.detail }
-              : { name: 'idle' },
+          stage: failed ? { name: 'silent', setup, detail } : { name: 'idle' },
         });
         settled();
       },

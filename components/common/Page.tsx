@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { useStack } from '@/hooks/routes';
 import { t } from '@/i18n';
@@ -53,7 +53,8 @@ export function Page({
         <Words
           as="title"
           role="heading"
-          numberOfLines={1}
+          // Phones shrink a title to fit; a browser can only wrap it.
+          numberOfLines={Platform.select({ native: 1 })}
           adjustsFontSizeToFit
           {...(!tab && TAKES_FOCUS)}
           centred

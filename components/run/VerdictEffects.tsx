@@ -30,6 +30,7 @@ export function Flash(): ReactElement | null {
   return (
     <Animated.View
       key={verdict.serial}
+      testID="flash"
       style={[StyleSheet.absoluteFill, styles.fading, wash]}
     />
   );

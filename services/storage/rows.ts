@@ -2,7 +2,7 @@ import type { AsyncStorageStatic } from '@react-native-async-storage/async-stora
 import type * as z from 'zod';
 
 /** Every stored row is a JSON object that carries this as `format`. */
-export const STORED_FORMAT = 1;
+const STORED_FORMAT = 1;
 
 export type KeyValueStore = Pick<
   AsyncStorageStatic,
@@ -15,8 +15,6 @@ export type Exclusive = <T>(task: () => Promise<T>) => Promise<T>;
 export type Reading<T> =
   | { state: 'ok'; value: T }
   | { state: 'missing' | 'damaged' | 'newer'; value?: undefined };
-
-export class NewerFormatError extends Error {}
 
 /** Keeps a long history from being in memory all at once. */
 const BATCH = 250;
@@ -65,7 +63,8 @@ export class Rows {
     when: (present: object | undefined) => boolean = () => true,
   ): Promise<boolean> {
     const [present] = await this.scan([key], (row) => row);
-    if (present?.state === 'newer') throw new NewerFormatError(key);
+    if (present?.state === 'newer')
+      throw new Error(`${key} has a newer format`);
     if (!when(present?.value)) return false;
     const row = { format: STORED_FORMAT, ...value };
     await this.store.setItem(key, JSON.stringify(row));

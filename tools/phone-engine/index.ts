@@ -1,7 +1,8 @@
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import type * as AudioLibrary from 'react-native-audio-api';
+
+import type { AudioKit } from '@/services/audio/host';
 
 import { loadAddon, type SoundCard } from './addon';
 import { compileEngine } from './compile';
@@ -11,14 +12,7 @@ export const QUANTUM = 128;
 
 export interface PhoneEngine extends SoundCard {
   /** The library's own phone-side classes. */
-  api: Pick<
-    typeof AudioLibrary,
-    | 'AudioBufferSourceNode'
-    | 'AudioContext'
-    | 'GainNode'
-    | 'OscillatorNode'
-    | 'StereoPannerNode'
-  >;
+  api: AudioKit;
   /** Delivers the promise results and events that are ready to JavaScript. */
   pump(): void;
   /** Pumps until the promise settles. The audio clock stands still. */

@@ -1,5 +1,5 @@
 // Renders the icons in assets/ from assets/mark.svg, with Chromium on PATH:
-//   npx tsx tools/icons/render.ts
+//   npx tsx tools/pictures/icons.ts
 import { chromium } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
