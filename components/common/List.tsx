@@ -9,22 +9,27 @@ import { StyleSheet, View } from 'react-native';
 
 import { layout, space } from '@/theme/look';
 
+/** More than fill any screen. */
+const FIRST_ROWS = 30;
+
 interface Props<Row> extends FlashListProps<Row> {
+  data: readonly Row[];
   /** Cards that scroll away above the rows. */
   above?: ReactNode;
 }
 
-export function List<Row>({ above, ...rest }: Props<Row>): ReactElement {
-  // Rows beyond the screen are drawn only once those on it have been.
-  const [drawDistance, setDrawDistance] = useState(0);
+export function List<Row>({ above, data, ...rest }: Props<Row>): ReactElement {
+  // Rows beyond the screen are laid out only once those on it have been drawn.
+  const [shown, setShown] = useState(false);
   return (
     <FlashList
+      data={shown ? data : data.slice(0, FIRST_ROWS)}
+      drawDistance={shown ? 1000 : 0}
+      onLoad={() => startTransition(() => setShown(true))}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={layout.content}
       // Rows are re-sorted and deleted here, never streamed in above.
       maintainVisibleContentPosition={{ disabled: true }}
-      drawDistance={drawDistance}
-      onLoad={() => startTransition(() => setDrawDistance(1000))}
       ListHeaderComponent={
         <View style={[layout.stack, styles.above]}>{above}</View>
       }

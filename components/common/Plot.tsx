@@ -1,4 +1,9 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import {
+  startTransition,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
@@ -18,7 +23,10 @@ export function Plot({ height, description, children }: Props): ReactElement {
       role="img"
       aria-label={description}
       style={{ height }}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      // A transition, so that a long drawing holds up nothing else.
+      onLayout={({ nativeEvent: { layout } }) =>
+        startTransition(() => setWidth(layout.width))
+      }
     >
       {width > 0 && (
         <Svg width={width} height={height}>

@@ -1,11 +1,13 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { t } from '@/i18n';
 import { layout, tint } from '@/theme/look';
 
 import { Notice } from './Notice';
+
+const SLOW_MS = 400;
 
 export function Spinner(): ReactElement {
   return (
@@ -18,8 +20,18 @@ export function Spinner(): ReactElement {
 }
 
 /** Stands in for what storage has not yet given, or could not give. */
-export function Waiting({ query }: { query: UseQueryResult }): ReactElement {
-  if (!query.isError) return <Spinner />;
+export function Waiting({
+  query,
+}: {
+  query: UseQueryResult;
+}): ReactElement | null {
+  // Storage mostly answers sooner than a spinner could be seen.
+  const [slow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), SLOW_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  if (!query.isError) return slow ? <Spinner /> : null;
   return (
     <View style={layout.content}>
       <Notice text={t('common.unreadable')} onAction={query.refetch} />

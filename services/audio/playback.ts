@@ -12,7 +12,7 @@ import { Watchdog } from './watchdog';
 const CATCH_UP_MS = 150;
 
 /** Only sends this near are shaped before the lead-in; the rest, during it. */
-const OPENING_MS = 400;
+const OPENING_MS = 300;
 
 export type PlaybackEnd =
   | { why: Loss | 'finished' }
