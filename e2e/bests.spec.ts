@@ -128,7 +128,9 @@ test("two tabs do not erase each other's runs", async ({ app, context }) => {
   for (const button of ['start-run', 'run-again', 'run-again']) {
     await Promise.all([app.playRun(button), other.playRun(button)]);
   }
-  await expect(other.id('review-comparison')).toBeVisible();
+  // A comparison is read only after its run has been stored.
+  for (const tab of [app, other])
+    await expect(tab.id('review-comparison')).toBeVisible();
   await app.page.goto('/bests');
   await app.id('bests-row').click();
   await expect(app.id('run-row')).toHaveCount(6);

@@ -76,6 +76,9 @@ test('acceptance 2 and 4: six callers at base 25 WPM, set in Settings', async ({
   for (let i = 0; i < 3; i++) await app.button('Increase Callers').click();
   for (let i = 0; i < 5; i++)
     await page.getByRole('slider', { name: 'Base speed' }).press('ArrowRight');
+  await page.waitForFunction(() =>
+    localStorage.settings?.includes('"baseWpm":25'),
+  );
   await page.goto('/');
   await app.start();
   await expect(app.id('active-count')).toHaveText('6');

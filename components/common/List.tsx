@@ -1,10 +1,5 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import {
-  startTransition,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { layout, space } from '@/theme/look';
@@ -25,7 +20,10 @@ export function List<Row>({ above, data, ...rest }: Props<Row>): ReactElement {
     <FlashList
       data={shown ? data : data.slice(0, FIRST_ROWS)}
       drawDistance={shown ? 1000 : 0}
-      onLoad={() => startTransition(() => setShown(true))}
+      // Not a transition: FlashList changes its own state while it renders.
+      onLoad={() =>
+        requestAnimationFrame(() => setTimeout(() => setShown(true)))
+      }
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={layout.content}
       // Rows are re-sorted and deleted here, never streamed in above.

@@ -80,7 +80,7 @@ export class Ledgers {
   }
 
   async rebuild(group: GroupRef, allKeys?: string[]): Promise<Ledger> {
-    const prefix = groupKey('run', group);
+    const prefix = `${groupKey('run', group)}:`;
     const keys = (allKeys ?? (await this.rows.keys())).filter((key) =>
       key.startsWith(prefix),
     );

@@ -253,7 +253,7 @@ describe.each(ENGINES)('on the %s engine', (engine) => {
     expect(mean(left.map((v) => (v / level) ** 4))).toBeCloseTo(3, 0);
     const { powerIn } = spectrumOf(left, sampleRate);
     expect(powerIn(400, 1200) / level ** 2).toBeGreaterThan(0.9);
-    const treble = demodulate(left, sampleRate, 4000).envelope.subarray(
+    const treble = demodulate(left, sampleRate, 4000, 6000).envelope.subarray(
       sampleRate,
       -sampleRate,
     );
