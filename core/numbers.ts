@@ -11,3 +11,6 @@ export const amplitudeOf = (decibels: number): number => 10 ** (decibels / 20);
 /** The integers from 0 up to but not including `count`. */
 export const upTo = (count: number): number[] =>
   Array.from({ length: count }, (_, index) => index);
+
+/** A frequency in radians a millisecond. */
+export const turnPerMs = (hz: number): number => (2 * Math.PI * hz) / 1000;

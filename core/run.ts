@@ -15,7 +15,9 @@ export const ENDINGS = [
 ] as const;
 export type Ending = (typeof ENDINGS)[number];
 
-export const isComplete = (ending: Ending): boolean =>
+export type Completion = 'timeUp' | 'poolExhausted';
+
+export const isComplete = (ending: Ending): ending is Completion =>
   ending === 'timeUp' || ending === 'poolExhausted';
 
 export interface CallerResult extends Station {

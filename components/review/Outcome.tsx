@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Notice } from '@/components/common/Notice';
+import { VersionNotice } from '@/components/common/VersionNotice';
 import { Words } from '@/components/common/Words';
-import { ALGO_VERSION } from '@/constants/rules';
 import type { Comparison } from '@/core/bests/comparison';
 import { copyRate } from '@/core/review/figures';
-import type { Run } from '@/core/run';
+import { isComplete, type Run } from '@/core/run';
 import { useComparison } from '@/hooks/useHistory';
 import { t } from '@/i18n';
 import { dotted, setupDetail, setupTitle } from '@/i18n/format';
@@ -59,19 +59,14 @@ export function Outcome({ run }: { run: Run }): ReactElement {
       <Words as="small" tone="muted" centred>
         {`${setupTitle(run.setup)}\n${setupDetail(run.setup)}`}
       </Words>
-      {ending !== 'timeUp' && ending !== 'poolExhausted' && (
+      {!isComplete(ending) && (
         <Notice
           title={t('review.incomplete')}
           text={`${t(`review.why.${ending}`)} ${t('review.doesNotCount')}`}
           testID="review-incomplete"
         />
       )}
-      {run.algoVersion !== ALGO_VERSION && (
-        <Notice
-          title={t('common.notComparable')}
-          text={t('common.notComparableWhy')}
-        />
-      )}
+      <VersionNotice algoVersion={run.algoVersion} />
     </>
   );
 }

@@ -4,11 +4,10 @@ import { View } from 'react-native';
 import { BestFigure } from '@/components/common/BestFigure';
 import { Card, cardStyles } from '@/components/common/Card';
 import { List } from '@/components/common/List';
-import { Notice } from '@/components/common/Notice';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { UnreadableNotices } from '@/components/common/UnreadableNotices';
+import { VersionNotice } from '@/components/common/VersionNotice';
 import { Words } from '@/components/common/Words';
-import { ALGO_VERSION } from '@/constants/rules';
 import {
   bestOf,
   scoredRuns,
@@ -42,12 +41,7 @@ export function SetupHistory({ setup, ledger, insights }: Props): ReactElement {
   const overview = (
     <>
       <UnreadableNotices groups={[ledger]} />
-      {ledger.algoVersion !== ALGO_VERSION && (
-        <Notice
-          title={t('common.notComparable')}
-          text={t('common.notComparableWhy')}
-        />
-      )}
+      <VersionNotice algoVersion={ledger.algoVersion} />
       <Card style={best && cardStyles.gold}>
         <View>
           <Words as="heading">{setupTitle(setup)}</Words>

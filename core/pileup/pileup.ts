@@ -1,6 +1,6 @@
 import { tidyCall } from '@/core/callsign';
 import { sum } from '@/core/numbers';
-import type { CallerResult, Tally } from '@/core/run';
+import type { CallerResult, Completion, Tally } from '@/core/run';
 import { awardFor } from '@/core/scoring/points';
 
 import type { Caller } from './caller';
@@ -38,7 +38,7 @@ export class Pileup {
   }
 
   /** Why the run is complete, or null while it goes on. */
-  get completion(): 'timeUp' | 'poolExhausted' | null {
+  get completion(): Completion | null {
     if (this.nowMs >= this.lengthMs) return 'timeUp';
     return this.timeline.exhausted ? 'poolExhausted' : null;
   }

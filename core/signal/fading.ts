@@ -1,4 +1,4 @@
-import { upTo } from '@/core/numbers';
+import { turnPerMs, upTo } from '@/core/numbers';
 import { Dice } from '@/core/random';
 
 import { atLevel, modulate, type ByLevel, type Curve } from './curve';
@@ -25,8 +25,6 @@ const FLUTTER = {
   depth: { min: 0.4, max: 0.7 },
   stepMs: 4,
 };
-
-const turnPerMs = (hz: number): number => (2 * Math.PI * hz) / 1000;
 
 /** A steady path, and scattered ones that each have their own Doppler shift. */
 function pathGain(dice: Dice, scattered: number): (ms: number) => number {

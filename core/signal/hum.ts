@@ -1,4 +1,4 @@
-import { amplitudeOf } from '@/core/numbers';
+import { amplitudeOf, turnPerMs } from '@/core/numbers';
 import { Dice } from '@/core/random';
 
 import { atLevel, type ByLevel, type Curve } from './curve';
@@ -22,11 +22,11 @@ export function applyHum(gain: Curve, seed: number, level: number): void {
   const range = atLevel(DEPTH, level);
   if (!range) return;
   const depth = new Dice(seed, 'hum').between(range);
-  const turnPerMs = (2 * Math.PI * rippleHz(seed)) / 1000;
+  const speed = turnPerMs(rippleHz(seed));
   const { startMs, stepMs, values } = gain;
   const [period, length] = [PATTERN_MS / stepMs, values.length];
   for (let phase = 0; phase < period; phase++) {
-    const swing = Math.cos(turnPerMs * (startMs + phase * stepMs));
+    const swing = Math.cos(speed * (startMs + phase * stepMs));
     const ripple = (1 + depth * swing) / (1 + depth);
     for (let i = phase; i < length; i += period) values[i]! *= ripple;
   }
