@@ -11,7 +11,8 @@ const LAYERS = [
   ['components', 'hooks'],
   ['store'],
   ['services'],
-  ['theme', 'i18n', 'data'],
+  ['theme', 'i18n'],
+  ['data'],
   ['core'],
   ['constants'],
 ];
@@ -21,7 +22,7 @@ const zones = [
     target: folders(layer),
     from: folders([...LAYERS.slice(0, above + 1).flat(), 'server']),
   })),
-  { target: './server', from: folders(LAYERS.slice(0, -2).flat()) },
+  { target: './server', from: folders(LAYERS.slice(0, -3).flat()) },
 ];
 
 module.exports = defineConfig([

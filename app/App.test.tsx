@@ -11,7 +11,7 @@ import {
   Platform,
 } from 'react-native';
 
-import { bundledPool } from '@/services/callsigns';
+import { bundledPool } from '@/data/bundledList';
 
 import {
   chooseFromMenu,

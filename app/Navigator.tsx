@@ -15,10 +15,13 @@ import { linking } from './linking';
 import { Menu } from './Menu';
 import { AboutScreen } from './screens/AboutScreen';
 import { AccountScreen } from './screens/AccountScreen';
+import { BackupScreen } from './screens/BackupScreen';
+import { CallListsScreen } from './screens/CallListsScreen';
 import { LeaderboardScreen } from './screens/LeaderboardScreen';
 import { ReviewScreen } from './screens/ReviewScreen';
 import { RunScreen } from './screens/RunScreen';
 import { SetupScreen } from './screens/SetupScreen';
+import { TapeScreen } from './screens/TapeScreen';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -55,6 +58,9 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="Review" component={ReviewScreen} />
         <Stack.Screen name="Setup" component={SetupScreen} />
         <Stack.Screen name="Leaderboard" component={LeaderboardScreen} />
+        <Stack.Screen name="Tape" component={TapeScreen} />
+        <Stack.Screen name="CallLists" component={CallListsScreen} />
+        <Stack.Screen name="Backup" component={BackupScreen} />
         <Stack.Screen name="Account" component={AccountScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>

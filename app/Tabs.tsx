@@ -9,7 +9,8 @@ import { tint } from '@/theme/look';
 
 import { BestsScreen } from './screens/BestsScreen';
 import { HomeScreen } from './screens/HomeScreen';
-import { PreferencesScreen } from './screens/PreferencesScreen';
+import { ProgressScreen } from './screens/ProgressScreen';
+import { SettingsTab } from './screens/SettingsTab';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -22,8 +23,14 @@ const TABS = [
     icon: 'trophy',
   },
   {
+    name: 'Progress',
+    screen: ProgressScreen,
+    title: t('progress.title'),
+    icon: 'stats-chart',
+  },
+  {
     name: 'Settings',
-    screen: PreferencesScreen,
+    screen: SettingsTab,
     title: t('settings.title'),
     icon: 'settings',
   },

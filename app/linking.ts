@@ -14,7 +14,14 @@ export const linking: LinkingOptions<StackRoutes> = {
     screens: {
       Main: {
         screens: {
-          Tabs: { screens: { Home: '', Bests: 'bests', Settings: 'settings' } },
+          Tabs: {
+            screens: {
+              Home: '',
+              Bests: 'bests',
+              Progress: 'progress',
+              Settings: 'settings',
+            },
+          },
         },
       },
       Run: 'run',
@@ -24,6 +31,9 @@ export const linking: LinkingOptions<StackRoutes> = {
         path: 'leaderboard',
         parse: { callers: Number, runLengthSec: Number },
       },
+      Tape: 'tape/:code',
+      CallLists: 'lists',
+      Backup: 'backup',
       Account: 'account',
       About: 'about',
     },

@@ -4,6 +4,12 @@
  */
 export const ALGO_VERSION = 2;
 
+/**
+ * The start of the SHA-256 of the bundled list's groups, as JSON. Records and
+ * tapes name the list by it, so that list is never changed in place.
+ */
+export const BUNDLED_LIST_ID = '3d8020ad';
+
 export interface Span {
   min: number;
   max: number;
@@ -27,5 +33,13 @@ export const LISTENING_PAUSE_MS: Span = { min: 1000, max: 2500 };
 export const LAST_PAUSE_MS = 4000;
 export const REPLACEMENT_GAP_MS: Span = { min: 1000, max: 3000 };
 
-export const MAX_ENTRY_LENGTH = 20;
+/** A first send that ends this near the end of a run leaves no time to type. */
+export const CUT_OFF_WITHIN_MS = 3000;
+/** Entries are still taken for this long after a tape's sound has ended. */
+export const AFTER_TAPE_MS = 5000;
+
+export const CALL_LENGTH: Span = { min: 3, max: 20 };
+export const MAX_ENTRY_LENGTH = CALL_LENGTH.max;
+/** A run takes no more entries than this: eight a second for ten minutes. */
+export const MAX_ENTRIES = 5000;
 export const NEAR_MISS_DISTANCE = 2;

@@ -1,7 +1,10 @@
 import { ALGO_VERSION } from '@/constants/rules';
 
+import type { Hold } from './pileup/holds';
+import type { Rung } from './pileup/ladder';
+import type { MatchKind } from './pileup/matching';
 import type { Station } from './pileup/send';
-import type { Settings } from './settings';
+import { isDrill, isStandard, type RunSettings } from './settings';
 
 export const ENDINGS = [
   'timeUp',
@@ -22,7 +25,7 @@ export const isComplete = (ending: Ending): ending is Completion =>
 
 export interface CallerResult extends Station {
   status: 'copied' | 'missed';
-  /** Missed because the run ended during its first send. */
+  /** Missed, but its first send ended too near the run's end to be typed. */
   cutOff: boolean;
   /** When each send really began. */
   sends: number[];
@@ -32,22 +35,52 @@ export interface CallerResult extends Station {
   points: number;
 }
 
+/** One call as it was entered and tidied, at a whole millisecond of the run. */
+export interface Entry {
+  atMs: number;
+  text: string;
+}
+
+/** All that comes from outside the rules: an entry, or a stall's hold. */
+export type RunEvent = Entry | Hold;
+
+export const isEntry = (event: RunEvent): event is Entry => 'text' in event;
+
+export interface JudgedEntry extends Entry {
+  match: MatchKind;
+  /** The caller that it named or was near; null if it was near nobody. */
+  call: string | null;
+}
+
 export interface Tally {
   durationSec: number;
+  endedAtMs: number;
   results: CallerResult[];
+  /** The events in the order of their coming; null in a run of format 1. */
+  log: RunEvent[] | null;
+  /** What each entry of the log came to. */
+  entries: JudgedEntry[];
+  /** Each rung that a Ladder stood on. Other modes have none. */
+  rungs: Rung[];
   basePoints: number;
   challengePoints: number;
   total: number;
 }
 
 /** What is known of a run when it starts. */
-export interface RunHeading {
+export interface RunStart {
   id: string;
   startedAt: string;
-  setup: Settings;
+  setup: RunSettings;
   setupSignature: string;
-  /** Fixes the band noise and the static in a replay. */
+  /** With the call list and the log, this reproduces the whole run. */
   seed: number;
+  /** The id of its call list; null in a run of format 1. */
+  listId: string | null;
+  /** The account that was signed in at its start; null for a guest. */
+  owner: string | null;
+  /** It is a tape that this device had played before. */
+  heardBefore: boolean;
 }
 
 /** Why a run that was sent is not on the leaderboard. */
@@ -60,11 +93,19 @@ export interface Publication {
   unlisted: Unlisted | null;
 }
 
-export interface Run extends RunHeading, Tally, Publication {
+export interface Run extends RunStart, Tally, Publication {
   algoVersion: number;
   ending: Ending;
   complete: boolean;
 }
+
+/** Whether a run can be a personal best, and has a rank among others. */
+export const isRanked = (run: Run): boolean =>
+  run.complete && run.total > 0 && !isDrill(run.setup) && !run.heardBefore;
+
+/** Whether a run is of a kind that a leaderboard or a tape's board takes. */
+export const isPublishable = (run: Run): boolean =>
+  isRanked(run) && (isStandard(run.setup) || run.setup.tape !== null);
 
 /** Runs compare only with those of the same group. */
 export type GroupRef = Pick<Run, 'algoVersion' | 'setupSignature'>;
@@ -77,11 +118,11 @@ export const refOf = ({ algoVersion, setupSignature, id }: RunRef): RunRef => ({
 });
 
 export const runFrom = (
-  heading: RunHeading,
+  start: RunStart,
   tally: Tally,
   ending: Ending,
 ): Run => ({
-  ...heading,
+  ...start,
   ...tally,
   algoVersion: ALGO_VERSION,
   ending,

@@ -13,6 +13,7 @@ import type { GroupRef, RunRef } from '@/core/run';
 export type TabRoutes = {
   Home: undefined;
   Bests: undefined;
+  Progress: undefined;
   Settings: undefined;
 };
 
@@ -25,6 +26,9 @@ export type StackRoutes = {
   Setup: GroupRef;
   /** Opens at the current setup unless it is given filters. */
   Leaderboard: ScoreFilter | undefined;
+  Tape: { code: string };
+  CallLists: undefined;
+  Backup: undefined;
   Account: undefined;
   About: undefined;
 };

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { replayProgramme, type ReplayMode } from '@/core/programme/replay';
+import { replayTrack, type ReplayMode } from '@/core/track/replay';
 import type { CallerResult, Run } from '@/core/run';
 
-import { useAudition, type Audition } from './useAudition';
+import { usePlayer, type Player } from './usePlayer';
 
 interface Choice {
   caller: CallerResult;
@@ -15,14 +15,14 @@ interface Choice {
 export interface Replay {
   /** The caller whose row is open. */
   choice: Choice | null;
-  audition: Audition<'replay'>;
+  player: Player<'replay'>;
   /** Opens a caller and plays it, or closes it if it is open. */
   toggle(caller: CallerResult): void;
   play(choice: Choice): void;
 }
 
 export function useReplay(run: Run): Replay {
-  const audition = useAudition<'replay'>();
+  const player = usePlayer<'replay'>();
   const [choice, setChoice] = useState<Choice | null>(null);
   const [mode, setMode] = useState<ReplayMode>('pileup');
 
@@ -30,9 +30,9 @@ export function useReplay(run: Run): Replay {
     setChoice(next);
     setMode(next.mode);
     const startMs = next.caller.sends[next.send];
-    if (startMs === undefined) return audition.stop();
-    audition.play('replay', () =>
-      replayProgramme(run, next.caller, startMs, next.mode),
+    if (startMs === undefined) return player.stop();
+    player.play('replay', () =>
+      replayTrack(run, next.caller, startMs, next.mode),
     );
   }
 
@@ -40,9 +40,9 @@ export function useReplay(run: Run): Replay {
     if (choice?.caller.call !== caller.call) {
       return play({ caller, mode, send: 0 });
     }
-    audition.stop();
+    player.stop();
     setChoice(null);
   }
 
-  return { choice, audition, toggle, play };
+  return { choice, player, toggle, play };
 }

@@ -1,7 +1,7 @@
 import type { Run, RunRef } from '@/core/run';
-import { useRecords } from '@/store/useRecords';
+import { useHistory } from '@/store/useHistory';
 
-import { useStoredRun } from './useHistory';
+import { useStoredRun } from './historyQueries';
 
 interface Reviewed {
   run: Run | undefined;
@@ -13,10 +13,10 @@ interface Reviewed {
 /** A run from storage, or from memory until storage has taken it whole. */
 export function useReviewedRun(ref: RunRef): Reviewed {
   const query = useStoredRun(ref);
-  const refused = useRecords(
-    ({ unsaved }) => unsaved.find(({ run }) => run.id === ref.id)?.run,
+  const refused = useHistory(({ unsaved }) =>
+    unsaved.find(({ id }) => id === ref.id),
   );
-  const justEnded = useRecords(({ latest }) =>
+  const justEnded = useHistory(({ latest }) =>
     latest?.id === ref.id ? latest : undefined,
   );
   const stored = query.data?.value;

@@ -5,7 +5,7 @@ import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
 import { useAccount } from '@/store/useAccount';
-import { usePreferences } from '@/store/usePreferences';
+import { useSettings } from '@/store/useSettings';
 import { usePublishing } from '@/store/usePublishing';
 import { CALL_FONT } from '@/theme/look';
 
@@ -18,7 +18,7 @@ export function useStartUp(): boolean {
   useEffect(() => {
     void Promise.allSettled([
       loadAsync({ ...Ionicons.font, [CALL_FONT]: SpaceMono_700Bold }),
-      usePreferences.getState().load(),
+      useSettings.getState().load(),
       useAccount.getState().load(),
     ]).then(() => setReady(true));
   }, []);

@@ -2,28 +2,38 @@ import { createInstance } from 'i18next';
 
 import about from './en/about.json';
 import account from './en/account.json';
+import backup from './en/backup.json';
 import bests from './en/bests.json';
 import common from './en/common.json';
 import home from './en/home.json';
 import leaderboard from './en/leaderboard.json';
+import lists from './en/lists.json';
+import progress from './en/progress.json';
 import publish from './en/publish.json';
 import review from './en/review.json';
 import run from './en/run.json';
 import settings from './en/settings.json';
 import setup from './en/setup.json';
+import storage from './en/storage.json';
+import tape from './en/tape.json';
 
 const translation = {
   about,
   account,
+  backup,
   bests,
   common,
   home,
   leaderboard,
+  lists,
+  progress,
   publish,
   review,
   run,
   settings,
   setup,
+  storage,
+  tape,
 };
 
 declare module 'i18next' {

@@ -2,7 +2,7 @@ import type { AxiosRequestConfig, AxiosResponse } from 'axios';
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
-import { refusalSchema } from '@/core/api/refusal';
+import { errorBodySchema } from '@/core/api/errorBody';
 
 import { SESSION_LIFETIME_MS } from './accounts/sessions';
 import { MAX_BODY_BYTES } from './http/bodies';
@@ -34,7 +34,7 @@ const ROUTES_WITH_BODY = [
 function expectRefusal(reply: AxiosResponse, status: number): void {
   const { method, url, data = '' } = reply.config;
   expect(reply.status, `${method} ${url} ${data.slice(0, 200)}`).toBe(status);
-  expect(refusalSchema.strict().parse(reply.data).message).toMatch(
+  expect(errorBodySchema.strict().parse(reply.data).message).toMatch(
     /^[A-Z].*\.$/,
   );
 }

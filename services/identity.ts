@@ -6,18 +6,23 @@ import {
 } from 'expo-crypto';
 
 import { signatureText } from '@/core/bests/signature';
-import type { RunHeading } from '@/core/run';
-import type { Settings, Setup } from '@/core/settings';
+import type { RunStart } from '@/core/run';
+import type { FullSetup } from '@/core/settings';
 
-export const signatureOf = (setup: Setup): Promise<string> =>
-  digestStringAsync(CryptoDigestAlgorithm.SHA256, signatureText(setup));
+export const sha256Of = (text: string): Promise<string> =>
+  digestStringAsync(CryptoDigestAlgorithm.SHA256, text);
+
+export const signatureOf = (setup: FullSetup): Promise<string> =>
+  sha256Of(signatureText(setup));
 
 export const newSeed = (): number => getRandomValues(new Uint32Array(1))[0]!;
 
-export const newHeading = async (setup: Settings): Promise<RunHeading> => ({
+/** Gives a run that starts now its id, its date and its signature. */
+export const newRunStart = async (
+  chosen: Omit<RunStart, 'id' | 'startedAt' | 'setupSignature'>,
+): Promise<RunStart> => ({
+  ...chosen,
   id: randomUUID(),
   startedAt: new Date().toISOString(),
-  setup,
-  setupSignature: await signatureOf(setup),
-  seed: newSeed(),
+  setupSignature: await signatureOf(chosen.setup),
 });

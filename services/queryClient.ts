@@ -3,6 +3,7 @@ import { QueryClient } from '@tanstack/react-query';
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 
 import { cacheFile } from './storage/cacheFile';
+import { history } from './storage/device';
 
 const WEEK_MS = 7 * 24 * 3600_000;
 
@@ -32,8 +33,10 @@ export const leaderboardCache: Omit<PersistQueryClientOptions, 'queryClient'> =
     },
   };
 
+history.subscribe(() => refetch('history'));
+
 /** Has every screen read these again. */
-export function outdate(
+export function refetch(
   ...topics: ('history' | 'leaderboard' | 'ownScores')[]
 ): void {
   for (const topic of topics) {

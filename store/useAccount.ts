@@ -12,7 +12,7 @@ import {
   type Profile,
 } from '@/services/storage/signInRecord';
 
-import { usePreferences } from './usePreferences';
+import { useSettings } from './useSettings';
 
 interface Account {
   /** Null for a guest. */
@@ -28,7 +28,7 @@ interface Account {
 
 /** Auto that was confirmed as a guest belongs to the first account to sign in. */
 function adoptAutoPublishing(userId: string): void {
-  const { settings, change } = usePreferences.getState();
+  const { settings, change } = useSettings.getState();
   if (settings.publishMode === 'auto' && settings.autoConfirmedFor === null) {
     change({ autoConfirmedFor: userId });
   }

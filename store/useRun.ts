@@ -1,24 +1,28 @@
 import { create } from 'zustand';
 
+import type { CallList } from '@/core/calls/callList';
+import type { Pool } from '@/core/pileup/pool';
 import type { Verdict } from '@/core/pileup/pileup';
-import { refOf, type RunHeading, type RunRef } from '@/core/run';
-import type { Settings } from '@/core/settings';
+import { refOf, type RunStart, type RunRef } from '@/core/run';
+import type { RunSettings } from '@/core/settings';
 import { deviceHost } from '@/services/audio/deviceHost';
-import { LiveRun, type Readout } from '@/services/audio/liveRun';
-import { bundledPool } from '@/services/callsigns';
-import { buzzRight, buzzWrong } from '@/services/device/haptics';
-import { newHeading } from '@/services/identity';
-import { keepCheckpoints } from '@/services/storage/checkpoints';
+import { LiveRun, type Readout } from '@/services/game/liveRun';
+import { vibrateRight, vibrateWrong } from '@/services/device/haptics';
+import { prepareRun } from '@/services/game/prepareRun';
+import {
+  keepCheckpoints,
+  type Checkpoints,
+} from '@/services/storage/checkpoints';
 import { history } from '@/services/storage/device';
 
+import { endRun } from './endRun';
 import { useAccount } from './useAccount';
-import { useRecords } from './useRecords';
 
 type Stage =
   | { name: 'idle' | 'starting' }
-  | { name: 'playing'; setup: Settings }
+  | { name: 'playing'; setup: RunSettings }
   /** `detail` is the system's own words; null if the device never answered. */
-  | { name: 'silent'; setup: Settings; detail: string | null }
+  | { name: 'silent'; setup: RunSettings; detail: string | null }
   | { name: 'ended'; run: RunRef };
 
 interface RunState {
@@ -27,30 +31,29 @@ interface RunState {
   /** The last entry's. It is numbered, so that the same twice shows twice. */
   verdict: (Verdict & { serial: number }) | null;
   /** Resolves, once sound has started or failed, to whether to show Run. */
-  start(setup: Settings): Promise<boolean>;
+  start(setup: RunSettings, list?: CallList): Promise<boolean>;
   enter(typed: string): void;
   stop(): void;
 }
 
 export const useRun = create<RunState>((set, get) => {
   let live: LiveRun | undefined;
+  let checkpoints: Checkpoints | undefined;
 
-  function play(heading: RunHeading, settled: () => void): LiveRun {
-    const { setup } = heading;
-    const userId = useAccount.getState().profile?.userId;
-    let stopCheckpoints: (() => void) | undefined;
-    const run = new LiveRun(deviceHost, heading, bundledPool(heading.seed), {
+  function play(start: RunStart, pool: Pool, settled: () => void): LiveRun {
+    const { setup } = start;
+    const run = new LiveRun(deviceHost, start, pool, {
       onReadout(readout) {
         set({ readout });
-        if (stopCheckpoints) return;
-        stopCheckpoints = keepCheckpoints(history, () => run.checkpoint());
+        if (checkpoints) return;
+        checkpoints = keepCheckpoints(history, () => run.checkpoint());
         set({ stage: { name: 'playing', setup } });
         settled();
       },
       onFinish(ended) {
-        stopCheckpoints?.();
-        live = undefined;
-        void useRecords.getState().keep({ run: ended, userId });
+        checkpoints?.stop();
+        live = checkpoints = undefined;
+        void endRun(ended);
         set({ stage: { name: 'ended', run: refOf(ended) } });
       },
       onAbort(end) {
@@ -69,15 +72,18 @@ export const useRun = create<RunState>((set, get) => {
 
   return {
     stage: { name: 'idle' },
-    readout: { secondsLeft: 0, score: 0, activeCount: 0 },
+    readout: { secondsLeft: 0, score: 0, activeCount: 0, rungWpm: null },
     verdict: null,
 
-    async start(setup) {
+    async start(setup, list) {
       if (live || get().stage.name === 'starting') return false;
       set({ stage: { name: 'starting' }, verdict: null });
       try {
-        const heading = await newHeading(setup);
-        await new Promise<void>((settled) => (live = play(heading, settled)));
+        const owner = useAccount.getState().profile?.userId ?? null;
+        const { start, pool } = await prepareRun(setup, owner, list);
+        await new Promise<void>(
+          (settled) => (live = play(start, pool, settled)),
+        );
       } catch (error) {
         set({ stage: { name: 'silent', setup, detail: String(error) } });
       }
@@ -85,9 +91,10 @@ export const useRun = create<RunState>((set, get) => {
     },
 
     enter(typed) {
-      const verdict = live?.enter(typed);
+      const verdict = live?.enter(typed).pop();
       if (!verdict) return;
-      (verdict.kind === 'copied' ? buzzRight : buzzWrong)();
+      checkpoints?.write();
+      (verdict.kind === 'copied' ? vibrateRight : vibrateWrong)();
       set({
         verdict: { ...verdict, serial: (get().verdict?.serial ?? 0) + 1 },
       });

@@ -6,13 +6,13 @@ import { Page } from '@/components/common/Page';
 import { RoundButton } from '@/components/common/RoundButton';
 import { Waiting } from '@/components/common/Waiting';
 import { sum } from '@/core/numbers';
-import { useStandings } from '@/hooks/useHistory';
+import { useGroupSummaries } from '@/hooks/historyQueries';
 import { t } from '@/i18n';
-import { useRecords } from '@/store/useRecords';
+import { useHistory } from '@/store/useHistory';
 
 export function BestsScreen(): ReactElement {
-  const query = useStandings();
-  const deleteAll = useRecords((state) => state.deleteAll);
+  const query = useGroupSummaries();
+  const deleteAll = useHistory((state) => state.deleteAll);
   const [clearing, setClearing] = useState(false);
   const count = sum(
     (query.data ?? []).map((each) => each.runCount + each.damaged),
@@ -33,7 +33,7 @@ export function BestsScreen(): ReactElement {
       }
     >
       {query.data ? (
-        <BestsList standings={query.data} />
+        <BestsList summaries={query.data} />
       ) : (
         <Waiting query={query} />
       )}

@@ -1,23 +1,22 @@
 import { DrawerActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Notice } from '@/components/common/Notice';
 import { Page } from '@/components/common/Page';
 import { RoundButton } from '@/components/common/RoundButton';
 import { Scroll } from '@/components/common/Scroll';
 import { StartButton } from '@/components/common/StartButton';
 import { CurrentBest } from '@/components/home/CurrentBest';
 import { SetupCard } from '@/components/home/SetupCard';
+import { HomeProgress } from '@/components/progress/HomeProgress';
+import { QueueNotice } from '@/components/publish/QueueNotice';
+import { StorageNotices } from '@/components/storage/StorageNotices';
 import { useStack } from '@/hooks/routes';
 import { t } from '@/i18n';
-import { usePreferences } from '@/store/usePreferences';
-import { useRecords } from '@/store/useRecords';
+import { useSettings } from '@/store/useSettings';
 
 export function HomeScreen(): ReactElement {
   const stack = useStack();
-  const settings = usePreferences((state) => state.settings);
-  const count = useRecords(({ unsaved }) => unsaved.length);
-  const retrySaving = useRecords((state) => state.retrySaving);
+  const settings = useSettings((state) => state.settings);
   return (
     <Page
       tab
@@ -49,11 +48,11 @@ export function HomeScreen(): ReactElement {
       }
     >
       <Scroll>
-        {count > 0 && (
-          <Notice text={t('home.unsaved', { count })} onAction={retrySaving} />
-        )}
+        <StorageNotices />
+        <QueueNotice />
         <CurrentBest setup={settings} />
         <SetupCard settings={settings} />
+        <HomeProgress />
       </Scroll>
     </Page>
   );

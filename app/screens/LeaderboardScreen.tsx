@@ -7,12 +7,12 @@ import { filterFor } from '@/core/api/scores';
 import type { ScreenProps } from '@/hooks/routes';
 import { t } from '@/i18n';
 import { hasServer } from '@/services/api/server';
-import { usePreferences } from '@/store/usePreferences';
+import { useSettings } from '@/store/useSettings';
 
 export function LeaderboardScreen({
   route,
 }: ScreenProps<'Leaderboard'>): ReactElement {
-  const settings = usePreferences((state) => state.settings);
+  const settings = useSettings((state) => state.settings);
   return (
     <Page label={t('leaderboard.label')} title={t('leaderboard.title')}>
       {hasServer ? (

@@ -10,28 +10,28 @@ import { Waiting } from '@/components/common/Waiting';
 import { Words } from '@/components/common/Words';
 import { SetupHistory } from '@/components/setup/SetupHistory';
 import { useGoToTab, type ScreenProps } from '@/hooks/routes';
-import { useStudy } from '@/hooks/useHistory';
+import { useStudy } from '@/hooks/historyQueries';
 import { t } from '@/i18n';
 import { setupTitle } from '@/i18n/format';
-import { usePreferences } from '@/store/usePreferences';
-import { useRecords } from '@/store/useRecords';
+import { useSettings } from '@/store/useSettings';
+import { useHistory } from '@/store/useHistory';
 
 export function SetupScreen({
   route: { params },
 }: ScreenProps<'Setup'>): ReactElement {
   const goToTab = useGoToTab();
-  const change = usePreferences((state) => state.change);
-  const deleteGroup = useRecords((state) => state.deleteGroup);
+  const change = useSettings((state) => state.change);
+  const deleteGroup = useHistory((state) => state.deleteGroup);
   const query = useStudy(params);
   const [deleting, setDeleting] = useState(false);
 
-  const ledger = query.data?.ledger;
-  if (!query.data || !ledger?.setup || ledger.runs.length === 0) {
+  const index = query.data?.index;
+  if (!query.data || !index?.setup || index.runs.length === 0) {
     return (
       <Page title={t('setup.title')}>
-        {ledger ? (
+        {index ? (
           <Scroll>
-            <UnreadableNotices groups={[ledger]} />
+            <UnreadableNotices groups={[index]} />
             <Words tone="secondary">{t('setup.gone')}</Words>
           </Scroll>
         ) : (
@@ -41,8 +41,8 @@ export function SetupScreen({
     );
   }
 
-  const { setup } = ledger;
-  const runs = t('common.runs', { count: ledger.runs.length + ledger.damaged });
+  const { setup } = index;
+  const runs = t('common.runs', { count: index.runs.length + index.damaged });
   return (
     <Page
       title={t('setup.title')}

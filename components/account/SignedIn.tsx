@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 
-import { AutoPausedNotice } from '@/components/common/AutoPublishing';
+import { AutoPausedNotice } from '@/components/publish/AutoPublishing';
 import { Confirm } from '@/components/common/Confirm';
 import { Pill } from '@/components/common/Pill';
 import { PillRow } from '@/components/common/PillRow';
 import { RoundButton } from '@/components/common/RoundButton';
-import { ScoreList } from '@/components/common/ScoreList';
-import { ScoreRow } from '@/components/common/ScoreRow';
+import { ScoreList } from '@/components/publish/ScoreList';
+import { ScoreRow } from '@/components/publish/ScoreRow';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { Words } from '@/components/common/Words';
 import type { OwnScore } from '@/core/api/scores';

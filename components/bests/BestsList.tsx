@@ -10,7 +10,7 @@ import { SectionLabel } from '@/components/common/SectionLabel';
 import { UnreadableNotices } from '@/components/common/UnreadableNotices';
 import { Words } from '@/components/common/Words';
 import { ALGO_VERSION } from '@/constants/rules';
-import type { Standing } from '@/core/bests/group';
+import type { GroupSummary } from '@/core/bests/group';
 import {
   arrangeBests,
   BESTS_ORDERS,
@@ -51,19 +51,19 @@ function NotComparable(): ReactElement {
 }
 
 export function BestsList({
-  standings,
+  summaries,
 }: {
-  standings: Standing[];
+  summaries: GroupSummary[];
 }): ReactElement {
   const [order, setOrder] = useState<BestsOrder>('recent');
   const [callers, setCallers] = useState<number>();
   const { current, notComparable } = arrangeBests(
-    standings,
+    summaries,
     { order, callers },
     ALGO_VERSION,
   );
   const rows = [...current, ...notComparable];
-  const any = standings.some(isListed);
+  const any = summaries.some(isListed);
   return (
     <List
       data={rows}
@@ -71,12 +71,12 @@ export function BestsList({
       renderItem={({ item }) => (
         <>
           {item === notComparable[0] && <NotComparable />}
-          <SetupRow standing={item} />
+          <SetupRow summary={item} />
         </>
       )}
       above={
         <>
-          <UnreadableNotices groups={standings} />
+          <UnreadableNotices groups={summaries} />
           {any ? (
             <View style={layout.wrap}>
               <View style={styles.order}>

@@ -18,9 +18,9 @@ import {
 } from '@/i18n/format';
 import { layout } from '@/theme/look';
 
-export function SetupRow({ standing }: { standing: Listed }): ReactElement {
+export function SetupRow({ summary }: { summary: Listed }): ReactElement {
   const stack = useStack();
-  const { algoVersion, setupSignature, setup, best, runCount } = standing;
+  const { algoVersion, setupSignature, setup, best, runCount } = summary;
   const comparable = algoVersion === ALGO_VERSION;
   return (
     <Tap
@@ -38,7 +38,7 @@ export function SetupRow({ standing }: { standing: Listed }): ReactElement {
           </Words>
           <Words as="small" tone="muted">
             {dotted(
-              dayText(best?.startedAt ?? standing.lastPlayedAt),
+              dayText(best?.startedAt ?? summary.lastPlayedAt),
               t('common.runs', { count: runCount }),
             )}
           </Words>

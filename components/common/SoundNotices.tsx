@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
-import type { Audition } from '@/hooks/useAudition';
+import type { Player } from '@/hooks/usePlayer';
 import { t } from '@/i18n';
 import { watchMuted } from '@/services/device/volume';
 
@@ -16,7 +16,7 @@ export function MutedNotice(): ReactElement | null {
 export function NoSoundNotice({
   detail,
   retry,
-}: NonNullable<Audition<unknown>['failure']>): ReactElement {
+}: NonNullable<Player<unknown>['failure']>): ReactElement {
   return (
     <Notice
       title={t('common.noSound')}
@@ -30,10 +30,10 @@ export function NoSoundNotice({
   );
 }
 
-export function AuditionNotices({
+export function PlayerNotices({
   playing,
   failure,
-}: Pick<Audition<unknown>, 'playing' | 'failure'>): ReactElement | null {
+}: Pick<Player<unknown>, 'playing' | 'failure'>): ReactElement | null {
   if (failure) return <NoSoundNotice {...failure} />;
   return playing === null ? null : <MutedNotice />;
 }

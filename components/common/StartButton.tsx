@@ -1,7 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
-import type { Settings } from '@/core/settings';
+import type { CallList } from '@/core/calls/callList';
+import type { RunSettings } from '@/core/settings';
 import { useGoToTab, useStack } from '@/hooks/routes';
 import { t } from '@/i18n';
 import { sharedLoop } from '@/services/audio/bandNoise';
@@ -14,11 +15,18 @@ const SETTLED_MS = 300;
 const SLOW_MS = 250;
 
 interface Props extends Omit<PillProps, 'onPress'> {
-  setup: Settings;
+  setup: RunSettings;
+  /** Takes the place of the setup's call source, as in a drill of one run. */
+  list?: CallList;
 }
 
 /** Starts a run. Sound comes first, so that drawing Run overlaps the lead-in. */
-export function StartButton({ setup, label, ...pill }: Props): ReactElement {
+export function StartButton({
+  setup,
+  list,
+  label,
+  ...pill
+}: Props): ReactElement {
   const stack = useStack();
   const goToTab = useGoToTab();
   const [slow, setSlow] = useState(false);
@@ -34,7 +42,7 @@ export function StartButton({ setup, label, ...pill }: Props): ReactElement {
     // Run makes room only for a keyboard that opens after it does.
     Keyboard.dismiss();
     const patience = setTimeout(() => setSlow(true), SLOW_MS);
-    const started = await useRun.getState().start(setup);
+    const started = await useRun.getState().start(setup, list);
     clearTimeout(patience);
     setSlow(false);
     if (!started) return;

@@ -5,14 +5,14 @@ import { Card, cardStyles } from '@/components/common/Card';
 import { Tap } from '@/components/common/Tap';
 import { UnreadableNotices } from '@/components/common/UnreadableNotices';
 import { Waiting } from '@/components/common/Waiting';
-import type { Setup } from '@/core/settings';
+import type { FullSetup } from '@/core/settings';
 import { useStack } from '@/hooks/routes';
-import { useStanding } from '@/hooks/useHistory';
+import { useGroupSummary } from '@/hooks/historyQueries';
 import { t } from '@/i18n';
 
-export function CurrentBest({ setup }: { setup: Setup }): ReactElement {
+export function CurrentBest({ setup }: { setup: FullSetup }): ReactElement {
   const stack = useStack();
-  const query = useStanding(setup);
+  const query = useGroupSummary(setup);
   if (!query.data) return <Waiting query={query} />;
 
   const { algoVersion, setupSignature, best, runCount } = query.data;

@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CALLER_OPTIONS, Filter, optionsIn } from '@/components/common/Filter';
-import { ScoreList } from '@/components/common/ScoreList';
-import { ScoreRow } from '@/components/common/ScoreRow';
+import { ScoreList } from '@/components/publish/ScoreList';
+import { ScoreRow } from '@/components/publish/ScoreRow';
 import { Words } from '@/components/common/Words';
 import { RANGES } from '@/constants/settings';
 import { WPM_BANDS, type ScoreFilter } from '@/core/api/scores';

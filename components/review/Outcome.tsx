@@ -7,7 +7,7 @@ import { Words } from '@/components/common/Words';
 import type { Comparison } from '@/core/bests/comparison';
 import { copyRate } from '@/core/review/figures';
 import { isComplete, type Run } from '@/core/run';
-import { useComparison } from '@/hooks/useHistory';
+import { useComparison } from '@/hooks/historyQueries';
 import { t } from '@/i18n';
 import { dotted, setupDetail, setupTitle } from '@/i18n/format';
 
@@ -16,7 +16,7 @@ import { TotalRing } from './TotalRing';
 const isRecord = ({ outcome }: Comparison): boolean =>
   outcome === 'newBest' || outcome === 'first';
 
-function Standing({
+function Ranking({
   comparison,
   gold,
 }: {
@@ -55,7 +55,7 @@ export function Outcome({ run }: { run: Run }): ReactElement {
         share={(copyRate(run.results).percent ?? 0) / 100}
         gold={gold}
       />
-      {comparison && <Standing comparison={comparison} gold={gold} />}
+      {comparison && <Ranking comparison={comparison} gold={gold} />}
       <Words as="small" tone="muted" centred>
         {`${setupTitle(run.setup)}\n${setupDetail(run.setup)}`}
       </Words>

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { Choices } from '@/components/common/Choices';
 import { Pill } from '@/components/common/Pill';
 import { PillRow } from '@/components/common/PillRow';
-import { AuditionNotices } from '@/components/common/SoundNotices';
+import { PlayerNotices } from '@/components/common/SoundNotices';
 import { Words } from '@/components/common/Words';
-import { REPLAY_MODES } from '@/core/programme/replay';
+import { REPLAY_MODES } from '@/core/track/replay';
 import type { Replay } from '@/hooks/useReplay';
 import { t } from '@/i18n';
 
@@ -16,13 +16,13 @@ const MODES = REPLAY_MODES.map((value) => ({
 
 export function ReplayPanel({
   choice,
-  audition,
+  player,
   play,
 }: Replay): ReactElement | null {
   if (!choice) return null;
   const count = choice.caller.sends.length;
   if (count === 0) return <Words tone="muted">{t('review.neverSent')}</Words>;
-  const playing = audition.playing !== null;
+  const playing = player.playing !== null;
   return (
     <>
       <Choices
@@ -35,7 +35,7 @@ export function ReplayPanel({
         <Pill
           label={t(playing ? 'review.stop' : 'review.play')}
           icon={playing ? 'stop' : 'play'}
-          onPress={() => (playing ? audition.stop() : play(choice))}
+          onPress={() => (playing ? player.stop() : play(choice))}
         />
         {count > 1 && (
           <Pill
@@ -45,7 +45,7 @@ export function ReplayPanel({
           />
         )}
       </PillRow>
-      <AuditionNotices {...audition} />
+      <PlayerNotices {...player} />
     </>
   );
 }

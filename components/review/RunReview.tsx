@@ -1,20 +1,22 @@
 import type { ReactElement } from 'react';
 
 import { List } from '@/components/common/List';
-import { Notice } from '@/components/common/Notice';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { Words } from '@/components/common/Words';
+import { LadderCard } from '@/components/progress/LadderCard';
+import { PractiseThese } from '@/components/progress/PractiseThese';
+import { PublishCard } from '@/components/publish/PublishCard';
+import { PublishPrompt } from '@/components/publish/PublishPrompt';
+import { UnsavedNotice } from '@/components/storage/UnsavedNotice';
+import { TapeResult } from '@/components/tape/TapeResult';
 import type { Run } from '@/core/run';
 import { useReplay } from '@/hooks/useReplay';
 import { t } from '@/i18n';
 import { hasServer } from '@/services/api/server';
-import { useRecords } from '@/store/useRecords';
 
 import { Breakdown } from './Breakdown';
 import { CallerRow } from './CallerRow';
 import { Outcome } from './Outcome';
-import { PublishCard } from './PublishCard';
-import { PublishPrompt } from './PublishPrompt';
 import { RunPicture } from './RunPicture';
 
 export function RunReview({
@@ -25,7 +27,6 @@ export function RunReview({
   unsaved: boolean;
 }): ReactElement {
   const replay = useReplay(run);
-  const retrySaving = useRecords((state) => state.retrySaving);
   const anyone = run.results.length > 0;
   return (
     <>
@@ -35,11 +36,12 @@ export function RunReview({
         renderItem={({ item }) => <CallerRow caller={item} replay={replay} />}
         above={
           <>
-            {unsaved && (
-              <Notice text={t('review.notSaved')} onAction={retrySaving} />
-            )}
+            {unsaved && <UnsavedNotice />}
             <Outcome run={run} />
+            <LadderCard run={run} />
+            <TapeResult run={run} />
             <Breakdown tally={run} />
+            <PractiseThese run={run} />
             {hasServer && run.complete && !unsaved && <PublishCard run={run} />}
             {anyone && <RunPicture run={run} />}
             <SectionLabel>{t('review.callers')}</SectionLabel>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Column } from '@/components/common/Column';
 import { MutedNotice } from '@/components/common/SoundNotices';
 import { KEEPS_FOCUS } from '@/components/common/webProps';
-import type { Setup } from '@/core/settings';
+import type { FullSetup } from '@/core/settings';
 import { useKeyboardShown } from '@/hooks/useKeyboardShown';
 import { layout, space } from '@/theme/look';
 
@@ -14,7 +14,7 @@ import { ScoreCard } from './ScoreCard';
 import { Shake } from './VerdictEffects';
 
 /** A run in progress: header, score and input, each pinned in its zone. */
-export function Exercise({ setup }: { setup: Setup }): ReactElement {
+export function Exercise({ setup }: { setup: FullSetup }): ReactElement {
   return (
     <View style={layout.fill} {...KEEPS_FOCUS}>
       <Column clearsBottom={!useKeyboardShown()}>

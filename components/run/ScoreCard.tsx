@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { Words } from '@/components/common/Words';
-import type { Setup } from '@/core/settings';
-import { useStanding } from '@/hooks/useHistory';
+import type { FullSetup } from '@/core/settings';
+import { useGroupSummary } from '@/hooks/historyQueries';
 import { t } from '@/i18n';
 import { useRun } from '@/store/useRun';
 import { layout } from '@/theme/look';
@@ -46,8 +46,8 @@ function Score({ best, roomy }: ScoreProps): ReactElement {
   );
 }
 
-export function ScoreCard({ setup }: { setup: Setup }): ReactElement {
-  const best = useStanding(setup).data?.best?.total;
+export function ScoreCard({ setup }: { setup: FullSetup }): ReactElement {
+  const best = useGroupSummary(setup).data?.best?.total;
   const [roomy, setRoomy] = useState(true);
   return (
     <Card

@@ -4,14 +4,14 @@ import { Card } from '@/components/common/Card';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { IMPAIRMENTS, RANGES, type Impairment } from '@/constants/settings';
 import { t } from '@/i18n';
-import { usePreferences } from '@/store/usePreferences';
+import { useSettings } from '@/store/useSettings';
 
 import { Dial } from './Dial';
 import { Toggle } from './Toggle';
 
 function ImpairmentSetting({ field }: { field: Impairment }): ReactElement {
-  const level = usePreferences(({ settings }) => settings[field]);
-  const change = usePreferences((state) => state.change);
+  const level = useSettings(({ settings }) => settings[field]);
+  const change = useSettings((state) => state.change);
   const [lastLevel, setLastLevel] = useState(1);
   const name = t(`settings.impairment.${field}.name`);
   const valueText = t('settings.levelValue', { level, max: RANGES.level.max });

@@ -3,40 +3,40 @@ import type { ReactElement } from 'react';
 import type { IconName } from '@/components/common/Icon';
 import { Pill } from '@/components/common/Pill';
 import { PillRow } from '@/components/common/PillRow';
-import { AuditionNotices } from '@/components/common/SoundNotices';
+import { PlayerNotices } from '@/components/common/SoundNotices';
 import { Words } from '@/components/common/Words';
-import { earCheckProgramme, sampleProgramme } from '@/core/programme/listen';
-import type { Programme } from '@/core/programme/programme';
-import { useAudition } from '@/hooks/useAudition';
+import { earCheckTrack, sampleTrack } from '@/core/track/listen';
+import type { Track } from '@/core/track/track';
+import { usePlayer } from '@/hooks/usePlayer';
 import { t } from '@/i18n';
-import { bundledPool } from '@/services/callsigns';
+import { bundledPool } from '@/data/bundledList';
 import { newSeed } from '@/services/identity';
-import { usePreferences } from '@/store/usePreferences';
+import { useSettings } from '@/store/useSettings';
 
-function currentSample(): Programme {
-  const { settings } = usePreferences.getState();
+function currentSample(): Track {
+  const { settings } = useSettings.getState();
   const seed = newSeed();
-  return sampleProgramme({ settings, seed, pool: bundledPool(seed) });
+  return sampleTrack({ settings, seed, pool: bundledPool(seed) });
 }
 
 const SOUNDS = [
-  { name: 'earCheck', icon: 'headset-outline', make: earCheckProgramme },
+  { name: 'earCheck', icon: 'headset-outline', make: earCheckTrack },
   { name: 'listen', icon: 'play', make: currentSample },
-] as const satisfies { name: string; icon: IconName; make: () => Programme }[];
+] as const satisfies { name: string; icon: IconName; make: () => Track }[];
 
 export function ListenBar(): ReactElement {
-  const audition = useAudition<(typeof SOUNDS)[number]['name']>();
+  const player = usePlayer<(typeof SOUNDS)[number]['name']>();
   return (
     <>
-      <AuditionNotices {...audition} />
-      {audition.playing === 'earCheck' && (
+      <PlayerNotices {...player} />
+      {player.playing === 'earCheck' && (
         <Words as="small" tone="secondary" centred role="alert">
           {t('settings.earCheckHint')}
         </Words>
       )}
       <PillRow>
         {SOUNDS.map(({ name, icon, make }) => {
-          const playing = audition.playing === name;
+          const playing = player.playing === name;
           return (
             <Pill
               key={name}
@@ -44,7 +44,7 @@ export function ListenBar(): ReactElement {
               icon={playing ? 'stop' : icon}
               filled={name === 'listen'}
               onPress={() =>
-                playing ? audition.stop() : audition.play(name, make)
+                playing ? player.stop() : player.play(name, make)
               }
             />
           );

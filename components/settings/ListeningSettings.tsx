@@ -5,7 +5,7 @@ import { SectionLabel } from '@/components/common/SectionLabel';
 import { PITCH_HZ } from '@/constants/rules';
 import { pitchBand } from '@/core/pileup/pitch';
 import { t } from '@/i18n';
-import { usePreferences } from '@/store/usePreferences';
+import { useSettings } from '@/store/useSettings';
 
 import { RangeSetting } from './RangeSetting';
 import { Toggle } from './Toggle';
@@ -17,8 +17,8 @@ function bandHint(spreadHz: number): string {
 }
 
 export function ListeningSettings(): ReactElement {
-  const on = usePreferences(({ settings }) => settings.binaural);
-  const change = usePreferences((state) => state.change);
+  const on = useSettings(({ settings }) => settings.binaural);
+  const change = useSettings((state) => state.change);
   return (
     <>
       <SectionLabel>{t('settings.listening')}</SectionLabel>

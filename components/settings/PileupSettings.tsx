@@ -9,7 +9,7 @@ import { RANGES } from '@/constants/settings';
 import { clamp } from '@/core/numbers';
 import { t } from '@/i18n';
 import { lengthText } from '@/i18n/format';
-import { usePreferences } from '@/store/usePreferences';
+import { useSettings } from '@/store/useSettings';
 
 import { Caption } from './Caption';
 import { RangeSetting } from './RangeSetting';
@@ -26,8 +26,8 @@ const REPEATS = [
 ];
 
 function RepeatsSetting(): ReactElement {
-  const value = usePreferences(({ settings }) => settings.repeats);
-  const change = usePreferences((state) => state.change);
+  const value = useSettings(({ settings }) => settings.repeats);
+  const change = useSettings((state) => state.change);
   const name = t('settings.repeats');
   return (
     <Card>

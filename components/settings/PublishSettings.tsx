@@ -3,14 +3,14 @@ import { useState, type ReactElement } from 'react';
 import {
   AutoPausedNotice,
   ConfirmAuto,
-} from '@/components/common/AutoPublishing';
+} from '@/components/publish/AutoPublishing';
 import { Card } from '@/components/common/Card';
 import { Choices } from '@/components/common/Choices';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { PUBLISH_MODES } from '@/constants/settings';
 import type { Settings } from '@/core/settings';
 import { t } from '@/i18n';
-import { usePreferences } from '@/store/usePreferences';
+import { useSettings } from '@/store/useSettings';
 
 import { Caption } from './Caption';
 
@@ -20,8 +20,8 @@ const MODES = PUBLISH_MODES.map((value) => ({
 }));
 
 export function PublishSettings(): ReactElement {
-  const mode = usePreferences(({ settings }) => settings.publishMode);
-  const change = usePreferences((state) => state.change);
+  const mode = useSettings(({ settings }) => settings.publishMode);
+  const change = useSettings((state) => state.change);
   const [asking, setAsking] = useState(false);
   const name = t('settings.publishMode');
 

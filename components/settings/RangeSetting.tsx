@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Card } from '@/components/common/Card';
 import { RANGES } from '@/constants/settings';
-import { usePreferences } from '@/store/usePreferences';
+import { useSettings } from '@/store/useSettings';
 
 import { Caption } from './Caption';
 import { Dial } from './Dial';
@@ -20,8 +20,8 @@ export function RangeSetting({
   textOf,
   hintOf,
 }: Props): ReactElement {
-  const value = usePreferences(({ settings }) => settings[field]);
-  const change = usePreferences((state) => state.change);
+  const value = useSettings(({ settings }) => settings[field]);
+  const change = useSettings((state) => state.change);
   const valueText = textOf(value);
   return (
     <Card>

@@ -4,20 +4,20 @@ import { Confirm } from '@/components/common/Confirm';
 import {
   bestOf,
   withoutRun,
-  type Ledger,
+  type GroupIndex,
   type RunSummary,
 } from '@/core/bests/group';
 import { t } from '@/i18n';
 import { momentText } from '@/i18n/format';
-import { useRecords } from '@/store/useRecords';
+import { useHistory } from '@/store/useHistory';
 
 interface Props {
-  ledger: Ledger;
+  index: GroupIndex;
   run: RunSummary;
   onClose: () => void;
 }
 
-function consequence({ runs }: Ledger, id: string): string {
+function consequence({ runs }: GroupIndex, id: string): string {
   if (bestOf(runs)?.id !== id) return '';
   const next = bestOf(withoutRun(runs, id));
   return next
@@ -25,18 +25,14 @@ function consequence({ runs }: Ledger, id: string): string {
     : t('setup.lastBest');
 }
 
-export function ConfirmDeleteRun({
-  ledger,
-  run,
-  onClose,
-}: Props): ReactElement {
-  const deleteRun = useRecords((state) => state.deleteRun);
+export function ConfirmDeleteRun({ index, run, onClose }: Props): ReactElement {
+  const deleteRun = useHistory((state) => state.deleteRun);
   const what = t('setup.deleteRunBody', { date: momentText(run.startedAt) });
   return (
     <Confirm
       title={t('setup.deleteRunTitle')}
-      body={`${what} ${consequence(ledger, run.id)}`}
-      onConfirm={() => deleteRun({ ...ledger, id: run.id })}
+      body={`${what} ${consequence(index, run.id)}`}
+      onConfirm={() => deleteRun({ ...index, id: run.id })}
       onClose={onClose}
     />
   );

@@ -11,14 +11,14 @@ import { Words } from '@/components/common/Words';
 import {
   bestOf,
   scoredRuns,
-  type Ledger,
+  type GroupIndex,
   type RunSummary,
 } from '@/core/bests/group';
 import type { Insights } from '@/core/bests/insights';
 import { refOf } from '@/core/run';
 import type { Setup } from '@/core/settings';
 import { useStack } from '@/hooks/routes';
-import { STUDIED_RUNS } from '@/hooks/useHistory';
+import { STUDIED_RUNS } from '@/hooks/historyQueries';
 import { t } from '@/i18n';
 import { setupDetail, setupTitle } from '@/i18n/format';
 
@@ -29,19 +29,19 @@ import { TotalsChart } from './TotalsChart';
 
 interface Props {
   setup: Setup;
-  ledger: Ledger;
+  index: GroupIndex;
   insights: Insights;
 }
 
-export function SetupHistory({ setup, ledger, insights }: Props): ReactElement {
+export function SetupHistory({ setup, index, insights }: Props): ReactElement {
   const stack = useStack();
   const [doomed, setDoomed] = useState<RunSummary | null>(null);
-  const { runs } = ledger;
+  const { runs } = index;
   const best = bestOf(runs);
   const overview = (
     <>
-      <UnreadableNotices groups={[ledger]} />
-      <VersionNotice algoVersion={ledger.algoVersion} />
+      <UnreadableNotices groups={[index]} />
+      <VersionNotice algoVersion={index.algoVersion} />
       <Card style={best && cardStyles.gold}>
         <View>
           <Words as="heading">{setupTitle(setup)}</Words>
@@ -76,7 +76,7 @@ export function SetupHistory({ setup, ledger, insights }: Props): ReactElement {
             run={item}
             best={item.id === best?.id}
             onOpen={() =>
-              stack.navigate('Review', refOf({ ...ledger, id: item.id }))
+              stack.navigate('Review', refOf({ ...index, id: item.id }))
             }
             onDelete={() => setDoomed(item)}
           />
@@ -84,7 +84,7 @@ export function SetupHistory({ setup, ledger, insights }: Props): ReactElement {
       />
       {doomed && (
         <ConfirmDeleteRun
-          ledger={ledger}
+          index={index}
           run={doomed}
           onClose={() => setDoomed(null)}
         />

@@ -1,6 +1,8 @@
 import * as z from 'zod';
 
-import { setupSchema, type Setup } from '@/core/settings';
+import { MAX_ENTRY_LENGTH } from '@/constants/rules';
+import { isPublishable, type Run } from '@/core/run';
+import { setupOf, setupSchema, type Setup } from '@/core/settings';
 
 export const WPM_BANDS = ['10-19', '20-29', '30-39', '40-50'] as const;
 export type WpmBand = (typeof WPM_BANDS)[number];
@@ -9,6 +11,23 @@ export const wpmBandOf = (baseWpm: number): WpmBand =>
   WPM_BANDS[Math.floor(baseWpm / 10) - 1] ?? '40-50';
 
 export const PAGE_SIZE = { initial: 50, max: 200 } as const;
+
+const wholeMs = z.int().min(0);
+
+/** With its setup, this is all that the server needs to re-run a run. */
+const recordSchema = z.object({
+  seed: z.int(),
+  listId: z.string().max(64),
+  log: z.array(
+    z.union([
+      z.object({
+        atMs: wholeMs,
+        text: z.string().min(1).max(MAX_ENTRY_LENGTH),
+      }),
+      z.object({ fromMs: wholeMs, toMs: wholeMs }),
+    ]),
+  ),
+});
 
 /** The body of `POST /scores`. */
 export const submissionSchema = z.object({
@@ -19,8 +38,25 @@ export const submissionSchema = z.object({
   baseWpm: setupSchema.shape.baseWpm,
   total: z.int().min(0),
   setup: setupSchema.optional(),
+  record: recordSchema.optional(),
+  /** The code of the tape on whose board the score belongs. */
+  tape: z.string().max(40).optional(),
 });
 export type Submission = z.infer<typeof submissionSchema>;
+
+/** What the app posts for a run; null if no board takes it. */
+export function submissionFor(run: Run): Submission | null {
+  if (!isPublishable(run)) return null;
+  const { id: runId, setupSignature, algoVersion, total } = run;
+  const { seed, listId, log } = run;
+  const { callers, baseWpm, tape } = run.setup;
+  return {
+    ...{ runId, setupSignature, algoVersion, callers, baseWpm, total },
+    setup: setupOf(run.setup),
+    ...(listId !== null && log !== null && { record: { seed, listId, log } }),
+    ...(tape !== null && { tape }),
+  };
+}
 
 export const acceptedSchema = z.object({ id: z.string() });
 

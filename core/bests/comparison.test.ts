@@ -45,7 +45,7 @@ describe('a run against its group', () => {
 });
 
 test('the list sorts and filters, with other versions apart', () => {
-  const standing = (name, algoVersion, callers, total, day) => ({
+  const summary = (name, algoVersion, callers, total, day) => ({
     setupSignature: name,
     algoVersion,
     setup: { callers },
@@ -54,9 +54,9 @@ test('the list sorts and filters, with other versions apart', () => {
     lastPlayedAt: `2027-01-0${day}`,
   });
   const all = [
-    standing('old', 1, 3, 900, 9),
-    standing('high', 2, 3, 500, 1),
-    standing('late', 2, 6, 100, 2),
+    summary('old', 1, 3, 900, 9),
+    summary('high', 2, 3, 500, 1),
+    summary('late', 2, 6, 100, 2),
   ];
   const names = (view) =>
     Object.values(arrangeBests(all, view, 2)).map((list) =>

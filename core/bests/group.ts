@@ -1,5 +1,5 @@
 import type { GroupRef, Run } from '@/core/run';
-import type { Setup } from '@/core/settings';
+import type { FullSetup } from '@/core/settings';
 
 /** What a list of runs needs. No checkpoint of a run changes it. */
 export interface RunSummary {
@@ -19,14 +19,14 @@ export interface Unreadable {
 }
 
 /** The runs of one signature and version, oldest first. */
-export interface Ledger extends GroupRef, Unreadable {
+export interface GroupIndex extends GroupRef, Unreadable {
   /** Null when no run can be read. */
-  setup: Setup | null;
+  setup: FullSetup | null;
   runs: RunSummary[];
 }
 
-/** A ledger in brief: the personal best, and what stands beside it. */
-export interface Standing extends Omit<Ledger, 'runs'> {
+/** An index in brief: the personal best, and what stands beside it. */
+export interface GroupSummary extends Omit<GroupIndex, 'runs'> {
   best: Scored | null;
   runCount: number;
   lastPlayedAt: string | null;
@@ -49,7 +49,7 @@ export const oldestFirst = (a: RunSummary, b: RunSummary): number =>
 export const scoredRuns = (runs: readonly RunSummary[]): Scored[] =>
   runs.filter((run): run is Scored => run.total !== null);
 
-/** The highest complete run of a ledger's. On a tie the earlier stays. */
+/** The highest complete run of an index's. On a tie the earlier stays. */
 export const bestOf = (runs: readonly RunSummary[]): Scored | null =>
   scoredRuns(runs).reduce<Scored | null>(
     (best, run) => (best && best.total >= run.total ? best : run),
@@ -64,7 +64,10 @@ export const withoutRun = (
 export const withRun = (runs: readonly RunSummary[], run: Run): RunSummary[] =>
   [...withoutRun(runs, run.id), summaryOf(run)].sort(oldestFirst);
 
-export const standingOf = ({ runs, ...group }: Ledger): Standing => ({
+export const summariseGroup = ({
+  runs,
+  ...group
+}: GroupIndex): GroupSummary => ({
   ...group,
   best: bestOf(runs),
   runCount: runs.length,

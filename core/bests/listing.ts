@@ -1,11 +1,11 @@
-import type { Setup } from '@/core/settings';
+import type { FullSetup } from '@/core/settings';
 
-import { compareText, type Standing } from './group';
+import { compareText, type GroupSummary } from './group';
 
 export const BESTS_ORDERS = ['recent', 'score'] as const;
 export type BestsOrder = (typeof BESTS_ORDERS)[number];
 
-export type Listed = Standing & { setup: Setup; lastPlayedAt: string };
+export type Listed = GroupSummary & { setup: FullSetup; lastPlayedAt: string };
 
 const byRecency = (a: Listed, b: Listed): number =>
   compareText(b.lastPlayedAt, a.lastPlayedAt);
@@ -13,17 +13,17 @@ const byRecency = (a: Listed, b: Listed): number =>
 const byScore = (a: Listed, b: Listed): number =>
   (b.best?.total ?? -1) - (a.best?.total ?? -1) || byRecency(a, b);
 
-export const isListed = (standing: Standing): standing is Listed =>
-  standing.runCount > 0;
+export const isListed = (summary: GroupSummary): summary is Listed =>
+  summary.runCount > 0;
 
 /** Sorts each version apart, so that no score is ranked against another's. */
 export function arrangeBests(
-  standings: readonly Standing[],
+  summaries: readonly GroupSummary[],
   view: { order: BestsOrder; callers: number | undefined },
   algoVersion: number,
 ): { current: Listed[]; notComparable: Listed[] } {
   const within = view.order === 'score' ? byScore : byRecency;
-  const shown = standings
+  const shown = summaries
     .filter(isListed)
     .filter(({ setup }) => setup.callers === (view.callers ?? setup.callers))
     .sort((a, b) => b.algoVersion - a.algoVersion || within(a, b));

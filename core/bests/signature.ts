@@ -1,5 +1,9 @@
 import { IMPAIRMENTS } from '@/constants/settings';
-import type { Setup } from '@/core/settings';
+import {
+  changedOptions,
+  type PracticeOptions,
+  type Setup,
+} from '@/core/settings';
 
 const FIELDS = [
   'callers',
@@ -10,5 +14,9 @@ const FIELDS = [
 ] as const;
 
 /** The text whose lowercase hex SHA-256 is a setup's signature. */
-export const signatureText = (setup: Setup): string =>
-  FIELDS.map((name) => `${name}=${setup[name] ?? 'unlimited'}`).join(';');
+export const signatureText = (
+  setup: Setup & Partial<PracticeOptions>,
+): string =>
+  [...FIELDS, ...changedOptions(setup)]
+    .map((name) => `${name}=${setup[name] ?? 'unlimited'}`)
+    .join(';');

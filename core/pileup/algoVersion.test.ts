@@ -39,7 +39,9 @@ function describeRun(seed, changes) {
     const call = pileup.active[0]?.call ?? '';
     pileup.enter(turn % 3 ? call : call.slice(1));
   }
-  const { results, ...totals } = pileup.tally();
+  const { results, durationSec, basePoints, challengePoints, total } =
+    pileup.tally();
+  const totals = { durationSec, basePoints, challengePoints, total };
   const lines = results.map((caller) => {
     const { gain, frequency } = shapeSend(sendsOf(caller)[0], settings);
     const rounded = [...gain.values, ...(frequency?.values ?? [])].map((v) =>

@@ -1,15 +1,13 @@
 import {
-  CALLER_GAIN_DB,
   CALLER_WPM,
   LAST_PAUSE_MS,
   LISTENING_PAUSE_MS,
   REPLACEMENT_GAP_MS,
-  WPM_VARIATION,
 } from '@/constants/rules';
 import { clamp } from '@/core/numbers';
 import { Dice } from '@/core/random';
 import type { Award } from '@/core/scoring/points';
-import type { Setup } from '@/core/settings';
+import type { FullSetup } from '@/core/settings';
 
 import type { Entrant } from './pool';
 import type { Station } from './send';
@@ -30,15 +28,17 @@ export interface Caller extends Station {
 export function newCaller(
   runSeed: number,
   id: number,
-  setup: Setup,
+  setup: FullSetup,
   entrant: Entrant,
   spot: Pick<Station, 'place' | 'pitchHz' | 'pan'>,
 ): Caller {
   const dice = new Dice(runSeed, 'caller', id);
-  const offset = dice.integer({ min: -WPM_VARIATION, max: WPM_VARIATION });
+  const { speedSpread, strengthSpreadDb, farnsworthWpm } = setup;
+  const offset = dice.integer({ min: -speedSpread, max: speedSpread });
   return {
     wpm: clamp(setup.baseWpm + offset, CALLER_WPM),
-    gainDb: dice.integer(CALLER_GAIN_DB),
+    farnsworthWpm,
+    gainDb: dice.integer({ min: -strengthSpreadDb, max: 0 }),
     seed: dice.seed(),
     ...spot,
     ...entrant,

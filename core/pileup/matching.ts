@@ -1,25 +1,58 @@
 import { distance } from 'fastest-levenshtein';
 
-import { NEAR_MISS_DISTANCE } from '@/constants/rules';
+import {
+  CALL_LENGTH,
+  MAX_ENTRY_LENGTH,
+  NEAR_MISS_DISTANCE,
+} from '@/constants/rules';
+import { tidyCall } from '@/core/callsign';
 
 import type { Caller } from './caller';
+import type { Field } from './field';
+
+export const MATCH_KINDS = [
+  'copied',
+  'near',
+  'unknown',
+  'alreadyCopied',
+  'tooLate',
+] as const;
+export type MatchKind = (typeof MATCH_KINDS)[number];
 
 export type Match =
-  | { kind: 'exact' | 'near'; caller: Caller }
-  | { kind: 'alreadyCopied' | 'tooLate' | 'unknown' };
+  | { kind: Exclude<MatchKind, 'unknown'>; caller: Caller }
+  | { kind: 'unknown'; caller?: undefined };
 
-const isCopyable = ({ state }: Caller): boolean =>
-  state === 'waiting' || state === 'sending';
+/**
+ * The calls in what was typed. Spaces are dropped, unless that names nobody
+ * and every word is long enough to be a call of its own.
+ */
+export function callsTyped(typed: string, field: Field): string[] {
+  const joined = tidyCall(typed);
+  const words = typed.split(/\s/).map(tidyCall).filter(Boolean);
+  const several =
+    !field.named(joined) &&
+    words.every(({ length }) => length >= CALL_LENGTH.min);
+  return (several ? words : [joined]).map((text) =>
+    text.slice(0, MAX_ENTRY_LENGTH),
+  );
+}
 
-/** What a tidied entry means, given everyone who has joined, in order of id. */
-export function matchEntry(text: string, callers: readonly Caller[]): Match {
-  const named = callers.find(({ call }) => call === text);
-  if (named && isCopyable(named)) return { kind: 'exact', caller: named };
-  if (named) return { kind: named.award ? 'alreadyCopied' : 'tooLate' };
+/** What one tidied call means. */
+export function matchEntry(text: string, field: Field): Match {
+  const named = field.named(text);
+  if (named?.award) return { kind: 'alreadyCopied', caller: named };
+  if (named) {
+    return {
+      kind: field.canBeCopied(named) ? 'copied' : 'tooLate',
+      caller: named,
+    };
+  }
 
   let match: Match = { kind: 'unknown' };
   let closest = NEAR_MISS_DISTANCE + 1;
-  for (const caller of callers.filter(isCopyable)) {
+  for (const caller of field.nearby()) {
+    if (caller.award || !field.canBeCopied(caller)) continue;
     const edits = distance(text, caller.call);
     if (edits < closest) [closest, match] = [edits, { kind: 'near', caller }];
   }

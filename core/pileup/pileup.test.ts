@@ -16,7 +16,9 @@ function at(pileup, ms) {
 describe('a copy', () => {
   test('acceptance 3: scores at once, and the caller finishes its send and no more', () => {
     const pileup = at(scripted(['K1ABC'], { repeats: null }), 500);
-    expect(pileup.enter('K1ABC')).toEqual({ kind: 'copied', points: 20 });
+    expect(pileup.enter('K1ABC')).toEqual([
+      { text: 'K1ABC', kind: 'copied', points: 20 },
+    ]);
     expect(at(pileup, endOfFirst('K1ABC') - 1).active).toMatchObject([
       { state: 'finishing' },
     ]);
@@ -44,22 +46,24 @@ describe('a copy', () => {
       at(
         scripted(['K1ABC', 'W9XYZ/QRP'], { repeats: 1 }),
         endOfFirst('K1ABC') + ms,
-      ).enter('K1ABC');
+      ).enter('K1ABC')[0];
     expect([late(3999).kind, late(4000).kind]).toEqual(['copied', 'tooLate']);
   });
 
   test('counts once', () => {
     const pileup = at(scripted(['K1ABC', 'W9XYZ']), 500);
     pileup.enter('K1ABC');
-    expect(pileup.enter('K1ABC')).toEqual({ kind: 'alreadyCopied' });
-    expect(at(pileup, 9000).enter('K1ABC')).toEqual({ kind: 'alreadyCopied' });
+    expect(pileup.enter('K1ABC')).toMatchObject([{ kind: 'alreadyCopied' }]);
+    expect(at(pileup, 9000).enter('K1ABC')).toMatchObject([
+      { kind: 'alreadyCopied' },
+    ]);
     expect(pileup.score).toBe(22);
   });
 
-  test('is multiplied by the active count that was on screen', () => {
-    expect(at(scripted(['K1ABC', 'W9XYZ']), 500).enter('K1ABC', 6).points).toBe(
-      30,
-    );
+  test("is multiplied by the pileup's own active count, itself included", () => {
+    const pileup = at(scripted(['K1ABC', 'W9XYZ', 'G4XX']), FIRST_MS - 60);
+    const points = pileup.enter('K1ABC W9XYZ G4XX').map((each) => each.points);
+    expect(points).toEqual([24, 22, 20]);
   });
 });
 
@@ -71,15 +75,15 @@ describe('typing', () => {
     'EA8/DKØAX\n',
     'ＥＡ８／ＤＫ０ＡＸ',
   ])('%j copies EA8/DK0AX', (typed) =>
-    expect(scripted(['EA8/DK0AX']).enter(typed).kind).toBe('copied'),
+    expect(scripted(['EA8/DK0AX']).enter(typed)[0].kind).toBe('copied'),
   );
 
   test('the letter O is not zero', () => {
-    expect(scripted(['DK0AX']).enter('DKOAX').kind).toBe('noMatch');
+    expect(scripted(['DK0AX']).enter('DKOAX')[0].kind).toBe('noMatch');
   });
 
   test('an empty entry does nothing', () => {
-    expect(scripted(['K1A']).enter('  ')).toBeNull();
+    expect(scripted(['K1A']).enter('  ')).toEqual([]);
   });
 
   test.each([
@@ -92,7 +96,7 @@ describe('typing', () => {
     '%s is a wrong attempt on the closest caller within 2, the lowest id on a tie',
     (typed, attempts) => {
       const pileup = at(scripted(['K1ABC', 'K1ABE']), 2000);
-      expect(pileup.enter(typed)).toEqual({ kind: 'noMatch' });
+      expect(pileup.enter(typed)).toMatchObject([{ kind: 'noMatch' }]);
       expect(pileup.tally().results.map((each) => each.wrongAttempts)).toEqual(
         attempts,
       );
@@ -122,10 +126,7 @@ describe('the end of a run', () => {
       scripted(['K1ABC'], { repeats: null, runLengthSec: 60 }),
       70_000,
     );
-    expect([pileup.completion, pileup.enter('K1ABC')]).toEqual([
-      'timeUp',
-      null,
-    ]);
+    expect([pileup.completion, pileup.enter('K1ABC')]).toEqual(['timeUp', []]);
     expect(pileup.tally()).toMatchObject({
       durationSec: 60,
       results: [{ status: 'missed', points: 0, cutOff: false }],
@@ -144,7 +145,7 @@ describe('the end of a run', () => {
 test('a send that the audio was too late for moves whole, in the record too', () => {
   const planned = scripted(['K1ABC']).forecast(10_000)[1].startMs;
   const pileup = scripted(['K1ABC']);
-  pileup.postpone(planned - 100, planned + 400);
+  pileup.apply({ fromMs: planned - 100, toMs: planned + 400 });
   expect(at(pileup, planned + 600).tally().results[0].sends).toEqual([
     FIRST_MS,
     planned + 500,

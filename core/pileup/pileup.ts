@@ -1,28 +1,52 @@
-import { tidyCall } from '@/core/callsign';
+import { CUT_OFF_WITHIN_MS, MAX_ENTRIES } from '@/constants/rules';
 import { sum } from '@/core/numbers';
-import type { CallerResult, Completion, Tally } from '@/core/run';
-import { awardFor } from '@/core/scoring/points';
+import {
+  isEntry,
+  type CallerResult,
+  type Completion,
+  type Entry,
+  type JudgedEntry,
+  type RunEvent,
+  type Tally,
+} from '@/core/run';
 
 import type { Caller } from './caller';
-import { matchEntry } from './matching';
+import { liveField, tapeField, type Field } from './field';
+import { callsTyped, matchEntry } from './matching';
+import { MODES, type Mode } from './modes';
 import { sendAt, type Send } from './send';
 import { Timeline, type Scenario } from './timeline';
 
 /** What the operator is told. A near miss is not told apart: it would hint. */
-export type Verdict =
+export type Verdict = { text: string } & (
   | { kind: 'copied'; points: number }
-  | { kind: 'noMatch' | 'alreadyCopied' | 'tooLate' };
+  | { kind: 'noMatch' | 'alreadyCopied' | 'tooLate' }
+);
 
-/** One run's rules. A seed and timed entries reproduce it exactly. */
+/** One run's rules. Its scenario and its log reproduce it exactly. */
 export class Pileup {
-  readonly lengthMs: number;
+  private readonly mode: Mode;
   private readonly timeline: Timeline;
+  private readonly field: Field;
+  private readonly log: RunEvent[] = [];
+  private readonly entries: JudgedEntry[] = [];
   private nowMs = 0;
   private points = 0;
 
   constructor(readonly scenario: Scenario) {
-    this.lengthMs = scenario.settings.runLengthSec * 1000;
+    this.mode = MODES[scenario.settings.mode];
     this.timeline = Timeline.open(scenario);
+    this.field = (this.mode.recorded ? tapeField : liveField)(this.timeline);
+  }
+
+  get soundEndMs(): number {
+    return this.timeline.heardAt(this.scenario.settings.runLengthSec * 1000);
+  }
+
+  /** When the run ends, unless its calls run out first. */
+  get lengthMs(): number {
+    const soundMs = this.scenario.settings.runLengthSec * 1000;
+    return this.timeline.heardAt(soundMs + this.mode.afterSoundMs);
   }
 
   get elapsedMs(): number {
@@ -37,83 +61,123 @@ export class Pileup {
     return this.timeline.active;
   }
 
+  /** The speed at which a Ladder's next caller joins; null in other modes. */
+  get rungWpm(): number | null {
+    const { rungs } = this.timeline;
+    return rungs[rungs.length - 1]?.wpm ?? null;
+  }
+
   /** Why the run is complete, or null while it goes on. */
   get completion(): Completion | null {
     if (this.nowMs >= this.lengthMs) return 'timeUp';
-    return this.timeline.exhausted ? 'poolExhausted' : null;
+    const exhausted = !this.mode.recorded && this.timeline.exhausted;
+    return exhausted ? 'poolExhausted' : null;
   }
 
-  advanceTo(nowMs: number): void {
+  /** The rules count whole milliseconds, so that a log can name each moment. */
+  advanceTo(clockMs: number): void {
     if (this.completion) return;
-    this.nowMs = Math.max(this.nowMs, Math.min(nowMs, this.lengthMs));
+    const nextMs = Math.min(Math.ceil(clockMs), this.lengthMs);
+    this.nowMs = Math.max(this.nowMs, nextMs);
     this.timeline.advanceTo(this.nowMs);
   }
 
   /** The sends in progress, and those that begin by then if nobody is copied. */
   forecast(untilMs: number): Send[] {
-    return this.timeline.forecast(Math.min(untilMs, this.lengthMs));
+    return this.timeline
+      .forecast(Math.min(untilMs, this.lengthMs))
+      .filter(({ endMs }) => endMs > this.nowMs);
   }
 
-  /** Delays what would begin in this time, which the audio was too late for. */
-  postpone(fromMs: number, toMs: number): void {
-    this.timeline.postpone(fromMs, toMs);
+  /** Judges each call in what was typed, now. An empty entry has no verdict. */
+  enter(typed: string): Verdict[] {
+    return callsTyped(typed, this.field).flatMap(
+      (text) => this.apply({ atMs: this.nowMs, text }) ?? [],
+    );
   }
 
-  /** Judges an entry now. Null if it is empty or the run is over. */
-  enter(typed: string, activeShown = this.active.length): Verdict | null {
-    const text = tidyCall(typed);
-    if (text === '' || this.completion) return null;
-    const match = matchEntry(text, this.timeline.joined);
-    switch (match.kind) {
-      case 'exact':
-        return this.copy(match.caller, Math.max(1, activeShown));
-      case 'near':
-        match.caller.wrongTexts = [...match.caller.wrongTexts, text];
-        return { kind: 'noMatch' };
-      case 'unknown':
-        return { kind: 'noMatch' };
-      default:
-        return { kind: match.kind };
+  /**
+   * The one way in which anything from outside changes a run, in live play and
+   * in a re-run alike. An event that comes after the run's end is ignored.
+   */
+  apply(event: RunEvent): Verdict | null {
+    if (isEntry(event)) {
+      this.advanceTo(event.atMs);
+      if (this.completion || this.entries.length >= MAX_ENTRIES) return null;
+      this.log.push(event);
+      return this.judge(event);
     }
+    if (event.fromMs < this.lengthMs && !this.completion) {
+      this.log.push(event);
+      this.timeline.hold(event);
+    }
+    return null;
   }
 
   /** The results as they stand if the run ends now. */
   tally(): Tally {
-    const callers = this.timeline.joined.filter(
+    const callers = Array.from(this.timeline.joined.values()).filter(
       ({ sends, award }) => sends.length > 0 || award,
     );
     const awards = callers.flatMap(({ award }) => award ?? []);
     return {
       durationSec: Math.ceil(this.nowMs / 1000),
+      endedAtMs: this.nowMs,
       results: callers.map((caller) => this.resultOf(caller)),
+      log: [...this.log],
+      entries: [...this.entries],
+      rungs: [...this.timeline.rungs],
       basePoints: sum(awards.map(({ base }) => base)),
       challengePoints: sum(awards.map(({ challenge }) => challenge)),
       total: this.points,
     };
   }
 
-  private copy(caller: Caller, activeCallers: number): Verdict {
-    const wrongAttempts = caller.wrongTexts.length;
-    const { settings } = this.scenario;
-    caller.award = awardFor(
-      { ...caller, activeCallers, wrongAttempts },
-      settings,
+  private judge({ atMs, text }: Entry): Verdict {
+    const { kind, caller } = matchEntry(text, this.field);
+    this.entries.push({ atMs, text, match: kind, call: caller?.call ?? null });
+    switch (kind) {
+      case 'copied':
+        return { text, kind, points: this.copy(caller) };
+      case 'near':
+        caller.wrongTexts = [...caller.wrongTexts, text];
+        return { text, kind: 'noMatch' };
+      case 'unknown':
+        return { text, kind: 'noMatch' };
+      default:
+        return { text, kind };
+    }
+  }
+
+  private copy(caller: Caller): number {
+    const { wpm, gainDb, wrongTexts } = caller;
+    const activeCallers = this.active.length;
+    caller.award = this.mode.award(
+      { wpm, gainDb, activeCallers, wrongAttempts: wrongTexts.length },
+      this.scenario.settings,
     );
-    caller.copiedAtMs = Math.round(this.nowMs);
+    caller.copiedAtMs = this.nowMs;
     this.points += caller.award.points;
     this.timeline.dismiss(caller, this.nowMs);
-    return { kind: 'copied', points: caller.award.points };
+    return caller.award.points;
   }
 
   private resultOf(caller: Caller): CallerResult {
-    const { call, wpm, pitchHz, gainDb, pan, place, seed, award } = caller;
-    const sends = caller.sends.filter((startMs) => startMs <= this.nowMs);
+    const { call, wpm, farnsworthWpm, pitchHz, gainDb, pan, award } = caller;
     return {
-      ...{ call, wpm, pitchHz, gainDb, pan, place, seed, sends },
+      call,
+      wpm,
+      farnsworthWpm,
+      pitchHz,
+      gainDb,
+      pan,
+      place: caller.place,
+      seed: caller.seed,
+      sends: caller.sends.filter((startMs) => startMs <= this.nowMs),
       status: award ? 'copied' : 'missed',
       cutOff:
-        caller.state === 'sending' &&
-        sendAt(caller, caller.sends[0]!).endMs > this.nowMs,
+        !award &&
+        sendAt(caller, caller.sends[0]!).endMs > this.nowMs - CUT_OFF_WITHIN_MS,
       copiedAtMs: caller.copiedAtMs,
       wrongAttempts: caller.wrongTexts.length,
       wrongTexts: caller.wrongTexts,

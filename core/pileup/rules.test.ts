@@ -7,7 +7,7 @@ import { deductions } from '@/core/review/figures';
 import { highestPossibleTotal } from '@/core/scoring/ceiling';
 import { DEFAULT_SETTINGS } from '@/core/settings';
 import { anySeed, anySettings } from '@/core/testing/arbitraries';
-import { bundledPool } from '@/services/callsigns';
+import { bundledPool } from '@/data/bundledList';
 
 import { Pileup } from './pileup';
 import { sendsOf } from './send';
@@ -24,7 +24,7 @@ function play(settings, seed, look = () => {}) {
     const [target] = dice.shuffled(pileup.active);
     if (target && dice.chance(0.5)) {
       const text = dice.chance(0.6) ? target.call : target.call.slice(1);
-      const verdict = pileup.enter(text);
+      const [verdict] = pileup.enter(text);
       if (verdict?.kind === 'copied') awarded.push(verdict.points);
     }
     look(pileup);

@@ -4,6 +4,8 @@ import { sendLengthMs } from '@/core/morse/timing';
 export interface Station {
   call: string;
   wpm: number;
+  /** Stretches its letter gaps to this overall speed, if that is slower. */
+  farnsworthWpm: number | null;
   pitchHz: number;
   gainDb: number;
   pan: number;
@@ -25,7 +27,8 @@ export interface Send {
 export const sendAt = (station: Station, startMs: number): Send => ({
   station,
   startMs,
-  endMs: startMs + sendLengthMs(station.call, station.wpm),
+  endMs:
+    startMs + sendLengthMs(station.call, station.wpm, station.farnsworthWpm),
 });
 
 /** Each send of a caller that began, in order. */

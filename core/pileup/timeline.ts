@@ -4,16 +4,23 @@ import {
   FIRST_SENDS_WITHIN_MS,
 } from '@/constants/rules';
 import { Dice } from '@/core/random';
-import type { Settings } from '@/core/settings';
+import type { RunSettings } from '@/core/settings';
 
+import { busyTime } from './busy';
 import { newCaller, pauseMs, vacancyMs, type Caller } from './caller';
+import { clearOfHolds, runTimeOf, tapeTimeOf, type Hold } from './holds';
+import { Ladder, type Rung } from './ladder';
+import { MODES, type Mode } from './modes';
 import { placePans } from './pan';
 import { freePitch, openingPitches, pitchBand } from './pitch';
 import type { Pool } from './pool';
-import { sendAt, type Send } from './send';
+import { sendAt, sendsOf, type Send } from './send';
+
+/** A tape's last send ends this early, so that the fade out leaves it whole. */
+const CLEAR_OF_THE_END_MS = 20;
 
 export interface Scenario {
-  settings: Settings;
+  settings: RunSettings;
   seed: number;
   pool: Pool;
 }
@@ -25,7 +32,7 @@ interface Place {
   pitchHz: number;
   caller: Caller | null;
   send: Send | null;
-  /** When the next thing happens here. */
+  /** When the next thing happens here. On a tape, holds are not counted. */
   dueMs: number;
 }
 
@@ -35,15 +42,19 @@ interface Place {
  */
 export class Timeline {
   /** Those who have joined, and the sends begun, since it was made or forked. */
-  readonly joined: Caller[] = [];
-  private readonly begun: Send[] = [];
+  readonly joined = new Map<string, Caller>();
+  readonly begun: Send[] = [];
+  private readonly mode: Mode;
 
   private constructor(
     private readonly scenario: Scenario,
     private readonly places: Place[],
+    private ladder: Ladder | undefined,
     private turn = 0,
-    private hold = { fromMs: 0, toMs: 0 },
-  ) {}
+    private readonly holds: Hold[] = [],
+  ) {
+    this.mode = MODES[scenario.settings.mode];
+  }
 
   static open(scenario: Scenario): Timeline {
     const { settings, seed } = scenario;
@@ -59,7 +70,10 @@ export class Timeline {
       send: null,
       dueMs: FIRST_KEY_DOWN_MS + (turn === 0 ? 0 : dice.integer(stagger)),
     }));
-    const timeline = new Timeline(scenario, places);
+    const ladder = MODES[settings.mode].climbs
+      ? Ladder.startingAt(settings.baseWpm)
+      : undefined;
+    const timeline = new Timeline(scenario, places, ladder);
     places.forEach((place) => timeline.seat(place));
     return timeline;
   }
@@ -69,36 +83,54 @@ export class Timeline {
     return this.places.flatMap(({ caller }) => caller ?? []);
   }
 
+  /** Nobody is calling, and nobody is left to join. */
   get exhausted(): boolean {
-    return this.active.length === 0 && !this.scenario.pool(this.turn);
+    return (
+      this.places.every(({ caller }) => !caller) &&
+      !this.scenario.pool(this.turn)
+    );
+  }
+
+  get rungs(): readonly Rung[] {
+    return this.ladder?.rungs ?? [];
+  }
+
+  /** When a planned moment really comes. Only on a tape can the two differ. */
+  heardAt(plannedMs: number): number {
+    return this.mode.recorded ? runTimeOf(plannedMs, this.holds) : plannedMs;
   }
 
   advanceTo(nowMs: number): void {
+    const untilMs = this.mode.recorded ? tapeTimeOf(nowMs, this.holds) : nowMs;
     for (;;) {
       const next = this.places.reduce((a, b) => (b.dueMs < a.dueMs ? b : a));
-      if (next.dueMs > nowMs) return;
+      this.ladder = this.ladder?.at(Math.min(next.dueMs, untilMs));
+      if (next.dueMs > untilMs) return;
       this.step(next);
     }
   }
 
   /** The sends in progress, and those that begin by then if nobody is copied. */
   forecast(untilMs: number): Send[] {
+    const { scenario, ladder, turn, holds } = this;
     const places = this.places.map((place) => ({
       ...place,
       caller: place.caller && { ...place.caller },
     }));
-    const fork = new Timeline(this.scenario, places, this.turn, this.hold);
+    const fork = new Timeline(scenario, places, ladder, turn, holds);
     fork.advanceTo(untilMs);
     return [...this.places.flatMap(({ send }) => send ?? []), ...fork.begun];
   }
 
-  /** Moves the sends that would begin after `fromMs`, up to `toMs`, past it. */
-  postpone(fromMs: number, toMs: number): void {
-    this.hold = { fromMs, toMs };
+  /** Lets no send begin during a hold. Each must lie after those before it. */
+  hold(hold: Hold): void {
+    this.holds.push(hold);
   }
 
   /** A copied caller plays out the send that it is in, and no other. */
   dismiss(caller: Caller, nowMs: number): void {
+    if (this.mode.recorded) return;
+    this.ladder = this.ladder?.afterCopy(busyTime(sendsOf(caller), nowMs));
     const place = this.places.find((each) => each.caller === caller)!;
     if (caller.state === 'waiting' && place.dueMs <= nowMs + BEGUN_WITHIN_MS) {
       const onLastPause = caller.sendsLeft === 1 && caller.sends.length > 0;
@@ -110,23 +142,34 @@ export class Timeline {
 
   private step(place: Place): void {
     const { caller, dueMs } = place;
-    const { fromMs, toMs } = this.hold;
+    const clearMs = this.mode.recorded
+      ? dueMs
+      : clearOfHolds(dueMs, this.holds);
     if (caller?.state === 'finishing') {
       this.vacate(place, caller, dueMs);
     } else if (caller?.state === 'sending') {
       caller.state = 'waiting';
       place.send = null;
       place.dueMs += pauseMs(caller);
-    } else if (dueMs > fromMs && dueMs <= toMs) {
-      place.dueMs += toMs - fromMs;
+    } else if (clearMs > dueMs) {
+      place.dueMs = clearMs;
     } else if (!caller) {
       this.retune(place);
       this.seat(place);
     } else {
       if (caller.sends.length > 0 && caller.sendsLeft) caller.sendsLeft--;
-      if (caller.sendsLeft === 0) this.vacate(place, caller, dueMs);
-      else this.begin(place, caller);
+      if (this.sendsAgain(caller, dueMs)) return this.begin(place, caller);
+      this.ladder = this.ladder?.afterMiss(sendsOf(caller), dueMs);
+      this.vacate(place, caller, dueMs);
     }
+  }
+
+  /** On a tape, a send that the end would cut off is never begun. */
+  private sendsAgain(caller: Caller, atMs: number): boolean {
+    if (caller.sendsLeft === 0) return false;
+    if (!this.mode.recorded) return true;
+    const lengthMs = this.scenario.settings.runLengthSec * 1000;
+    return sendAt(caller, atMs).endMs <= lengthMs - CLEAR_OF_THE_END_MS;
   }
 
   private retune(place: Place): void {
@@ -142,22 +185,24 @@ export class Timeline {
 
   private seat(place: Place): void {
     const { settings, seed, pool } = this.scenario;
-    const entrant = pool(this.turn);
-    if (!entrant) {
+    const drawn = pool(this.turn);
+    if (!drawn) {
       place.dueMs = Infinity;
       return;
     }
+    const entrant = this.ladder ? { ...drawn, wpm: this.ladder.wpm } : drawn;
     const spot = { place: place.index, pitchHz: place.pitchHz, pan: place.pan };
     place.caller = newCaller(seed, this.turn++, settings, entrant, spot);
     place.pitchHz = place.caller.pitchHz;
-    this.joined.push(place.caller);
+    this.joined.set(entrant.call, place.caller);
   }
 
   private begin(place: Place, caller: Caller): void {
+    const startMs = this.heardAt(place.dueMs);
     caller.state = 'sending';
-    caller.sends = [...caller.sends, place.dueMs];
-    place.send = sendAt(caller, place.dueMs);
-    place.dueMs = Math.ceil(place.send.endMs);
+    caller.sends = [...caller.sends, startMs];
+    place.send = sendAt(caller, startMs);
+    place.dueMs = Math.ceil(sendAt(caller, place.dueMs).endMs);
     this.begun.push(place.send);
   }
 
@@ -165,6 +210,6 @@ export class Timeline {
     caller.state = 'done';
     place.caller = null;
     place.send = null;
-    place.dueMs = Math.ceil(atMs) + vacancyMs(caller);
+    place.dueMs = atMs + vacancyMs(caller);
   }
 }

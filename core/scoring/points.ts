@@ -5,7 +5,7 @@ const WRONG_ATTEMPT_COST = 2;
 export interface Copy {
   wpm: number;
   gainDb: number;
-  /** The active count on screen, the copied caller included. */
+  /** The pileup's active count at the entry, the copied caller included. */
   activeCallers: number;
   wrongAttempts: number;
 }

@@ -32,11 +32,11 @@ export function applyHum(gain: Curve, seed: number, level: number): void {
   }
 }
 
-/** The receiver's own buzz: harmonics of the ripple, all below the callers. */
-export const BUZZ_HARMONICS = [1, 0.7, 0.6, 0.4] as const;
+/** The receiver's own mains hum: harmonics of the ripple, all below the callers. */
+export const MAINS_HARMONICS = [1, 0.7, 0.6, 0.4] as const;
 
 /** Its peak, against a full-strength caller's. */
-const BUZZ_DB: ByLevel<number> = [-42, -36, -30];
+const MAINS_DB: ByLevel<number> = [-42, -36, -30];
 
-export const buzzAmplitude = (level: number): number =>
-  amplitudeOf(atLevel(BUZZ_DB, level) ?? -Infinity);
+export const mainsAmplitude = (level: number): number =>
+  amplitudeOf(atLevel(MAINS_DB, level) ?? -Infinity);

@@ -3,7 +3,7 @@ import { placePans } from '@/core/pileup/pan';
 import type { Levels, Settings } from '@/core/settings';
 
 import { FADING_CREST } from './fading';
-import { buzzAmplitude } from './hum';
+import { mainsAmplitude } from './hum';
 import { NOISE_CREST, noiseRms } from './noise';
 import { staticCrest } from './static';
 
@@ -25,6 +25,6 @@ export function fullStrength(conditions: Conditions): number {
   const worstPeak =
     sum(inOneEar) * (conditions.qsb > 0 ? FADING_CREST : 1) +
     noiseRms(conditions.noise) * NOISE_CREST * staticCrest(conditions.noise) +
-    buzzAmplitude(conditions.hum);
+    mainsAmplitude(conditions.hum);
   return Math.min(LOUDEST_CALLER, CEILING / worstPeak);
 }

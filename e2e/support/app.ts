@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { Pileup } from '@/core/pileup/pileup';
 import { DEFAULT_SETTINGS } from '@/core/settings';
-import { bundledPool } from '@/services/callsigns';
+import { bundledPool } from '@/data/bundledList';
 import { fixSeed, openWith, settingsRow } from '@/tools/simulation/page';
 
 /** Its first three callers are far enough apart for a plain decoder. */

@@ -1,12 +1,12 @@
 import type { FastifyRequest } from 'fastify';
 
 import type { Database } from '../db/tables';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/httpError';
 import { findUserByToken } from './sessions';
 import type { User } from './users';
 
-export const unauthorised = (message: string): Refusal =>
-  new Refusal(401, message, { 'www-authenticate': 'Bearer' });
+export const unauthorised = (message: string): HttpError =>
+  new HttpError(401, message, { 'www-authenticate': 'Bearer' });
 
 export function bearerTokenOf(request: FastifyRequest): string {
   const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];

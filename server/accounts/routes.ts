@@ -8,7 +8,7 @@ import {
 } from '@/core/api/account';
 
 import type { Database } from '../db/tables';
-import { parseOrRefuse, Refusal } from '../http/refusal';
+import { parseOrRefuse, HttpError } from '../http/httpError';
 import type { Limits } from '../limits/limits';
 import { authenticate, bearerTokenOf, unauthorised } from './authenticate';
 import { endSession, startSession } from './sessions';
@@ -35,7 +35,7 @@ export function addAccountRoutes(
     const credentials = parseOrRefuse(signUpSchema, request.body);
     await limits.countSignUp(request);
     const user = await createUser(db, credentials);
-    if (!user) throw new Refusal(409, 'That username is taken.');
+    if (!user) throw new HttpError(409, 'That username is taken.');
     return signIn(user);
   });
 

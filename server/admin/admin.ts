@@ -4,7 +4,7 @@ import { findUser, removeUser, resetPassword } from '../accounts/users';
 import type { Config } from '../config';
 import { openDatabase } from '../db/open';
 import type { Database } from '../db/tables';
-import { parseOrRefuse } from '../http/refusal';
+import { parseOrRefuse } from '../http/httpError';
 import { removeScore } from '../scores/scores';
 import { askSecret } from './askSecret';
 

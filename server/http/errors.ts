@@ -1,6 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
-import { Refusal } from './refusal';
+import { HttpError } from './httpError';
 
 const UNREADABLE = 'The server could not read the request.';
 const NOT_FOUND = 'There is nothing at this address.';
@@ -14,11 +14,11 @@ const WORDS_FOR_STATUS: Record<number, string> = {
 
 /** Gives every error the body `{message}`, and logs those that are ours. */
 export function replyWithError(
-  error: FastifyError | Refusal,
+  error: FastifyError | HttpError,
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  if (error instanceof Refusal) {
+  if (error instanceof HttpError) {
     reply.code(error.status).headers(error.headers);
     reply.send({ message: error.message });
   } else if (error.statusCode && error.statusCode < 500) {

@@ -3,7 +3,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import type { Config } from '../config';
 import type { Database } from '../db/tables';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/httpError';
 import { counterStore } from './counters';
 
 /** Each `count` refuses with 429 once its allowance is used up. */
@@ -38,10 +38,10 @@ const guessCounters = (
   ['RATE_LIMIT_GUESSES_ANYWHERE', username],
 ];
 
-function tooManyRequests(waitSec: number): Refusal {
+function tooManyRequests(waitSec: number): HttpError {
   const minutes = Math.ceil(waitSec / 60);
   const wait = minutes > 1 ? `${minutes} minutes` : 'a minute';
-  return new Refusal(429, `Too many attempts. Try again in ${wait}.`, {
+  return new HttpError(429, `Too many attempts. Try again in ${wait}.`, {
     'retry-after': Math.max(1, waitSec),
   });
 }

@@ -5,7 +5,7 @@ import { submissionSchema } from '@/core/api/scores';
 
 import { authenticate } from '../accounts/authenticate';
 import type { Database } from '../db/tables';
-import { parseOrRefuse, Refusal } from '../http/refusal';
+import { parseOrRefuse, HttpError } from '../http/httpError';
 import type { Limits } from '../limits/limits';
 import { objectionTo } from './plausibility';
 import { leaderboardQuerySchema, pageSchema } from './queries';
@@ -37,14 +37,14 @@ export function addScoreRoutes(
     await limits.countScore(request, userId);
     const submission = parseOrRefuse(submissionSchema, request.body);
     if (!callsign) {
-      throw new Refusal(422, 'Set your callsign before you publish a score.');
+      throw new HttpError(422, 'Set your callsign before you publish a score.');
     }
     const objection = objectionTo(submission);
-    if (objection) throw new Refusal(422, objection);
+    if (objection) throw new HttpError(422, objection);
 
     const accepted = await publishScore(db, { userId, callsign }, submission);
     if (!accepted) {
-      throw new Refusal(410, 'This score was removed from the leaderboard.');
+      throw new HttpError(410, 'This score was removed from the leaderboard.');
     }
     return accepted;
   });
@@ -53,7 +53,7 @@ export function addScoreRoutes(
     const user = await authenticate(db, request);
     const id = scorePathSchema.safeParse(request.params).data?.id;
     const removed = id && (await removeScore(db, { id, userId: user.id }));
-    if (!removed) throw new Refusal(404, 'You have no such score.');
+    if (!removed) throw new HttpError(404, 'You have no such score.');
     return reply.code(204).send();
   });
 }

@@ -1,6 +1,6 @@
 import { isAxiosError } from 'axios';
 
-import { refusalSchema } from '@/core/api/refusal';
+import { errorBodySchema } from '@/core/api/errorBody';
 
 /** Our server answered, and said no. */
 export class Refusal extends Error {
@@ -29,7 +29,7 @@ export function failureOf(error: unknown): Refusal | Unreachable {
   const reply = isAxiosError(error) ? error.response : undefined;
   if (!reply) return new Unreachable();
   const retryAfterMs = waitIn(reply.headers['retry-after']);
-  const { data } = refusalSchema.safeParse(reply.data);
+  const { data } = errorBodySchema.safeParse(reply.data);
   // A proxy before our server may ask us to wait in words of its own.
   if (!data && retryAfterMs === null) return new Unreachable();
   const status = data ? reply.status : 503;

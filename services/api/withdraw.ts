@@ -1,5 +1,5 @@
 import { PAGE_SIZE, type OwnScore } from '@/core/api/scores';
-import { outdate, queryClient } from '@/services/queryClient';
+import { refetch, queryClient } from '@/services/queryClient';
 import { history } from '@/services/storage/device';
 
 import { unlistedAs } from './publisher';
@@ -8,12 +8,11 @@ import { api } from './server';
 /** Marks these scores' runs as removed, where this device has them. */
 async function noteRemoved(scores: OwnScore[]): Promise<void> {
   queryClient.removeQueries({ queryKey: ['leaderboard'], type: 'inactive' });
-  outdate('leaderboard', 'ownScores');
+  refetch('leaderboard', 'ownScores');
   for (const score of scores) {
     const run = { ...score, id: score.runId };
     await history.notePublication(run, unlistedAs({ reason: 'removed' }));
   }
-  outdate('history');
 }
 
 export async function withdrawScore(score: OwnScore): Promise<void> {

@@ -2,11 +2,11 @@ import type { AudioNode } from 'react-native-audio-api';
 
 import { LEAD_IN_MS } from '@/constants/rules';
 import type { Send } from '@/core/pileup/send';
-import type { Programme } from '@/core/programme/programme';
+import type { Track } from '@/core/track/track';
 import { shapeSend } from '@/core/signal/shape';
 
 import { BandNoise } from './bandNoise';
-import { startBuzz } from './buzz';
+import { startMainsHum } from './mainsHum';
 import type { Graph } from './graph';
 import { FADE_MS, Master } from './master';
 import { Voice } from './voice';
@@ -24,32 +24,31 @@ export class Mixer {
 
   constructor(
     private readonly graph: Graph,
-    private readonly programme: Programme,
+    private readonly track: Track,
   ) {
-    this.master = new Master(graph, programme.conditions);
+    this.master = new Master(graph, track.conditions);
   }
 
   get nowMs(): number {
     return this.graph.nowMs;
   }
 
-  /** Starts the lead-in, after which the programme is heard from `fromMs`. */
+  /** Starts the lead-in, after which the track is heard from `fromMs`. */
   open(fromMs: number, sends: readonly Send[], untilMs: number): void {
     // Shaping comes first, so that it cannot eat into the first dit.
     const queueAll = this.prepare(sends);
     this.graph.startClock(fromMs, LEAD_IN_MS);
     this.master.openAt(fromMs);
-    this.master.closeAt(this.programme.toMs - FADE_MS);
     queueAll();
     this.startBand(fromMs);
-    this.noise?.scheduleUntil(untilMs);
+    this.scheduleUntil(untilMs);
   }
 
   /** Makes what is queued match these sends, leaving alone what has begun. */
   update(sends: readonly Send[], untilMs: number): void {
     this.voices.forEach((voice) => voice.keepOnly(sends));
     this.prepare(sends)();
-    this.noise?.scheduleUntil(untilMs);
+    this.scheduleUntil(untilMs);
   }
 
   /**
@@ -70,9 +69,17 @@ export class Mixer {
     alarm.onEnded = null;
   }
 
+  /** The end is queued only once it is near, since a stall can put it back. */
+  private scheduleUntil(untilMs: number): void {
+    this.noise?.scheduleUntil(untilMs);
+    const silentFromMs = this.track.silentFromMs ?? this.track.toMs;
+    if (silentFromMs > untilMs) return;
+    this.master.closeAt(Math.max(silentFromMs - FADE_MS, this.graph.soonestMs));
+  }
+
   private startBand(fromMs: number): void {
     const { graph, master } = this;
-    const { conditions, bandSeed } = this.programme;
+    const { conditions, bandSeed } = this.track;
     if (bandSeed === null) return;
     if (conditions.noise > 0) {
       this.noise = new BandNoise(graph, conditions, bandSeed, master.input);
@@ -80,7 +87,7 @@ export class Mixer {
     }
     if (conditions.hum > 0) {
       this.held.push(
-        ...startBuzz(graph, conditions.hum, bandSeed, master.input),
+        ...startMainsHum(graph, conditions.hum, bandSeed, master.input),
       );
     }
   }
@@ -92,7 +99,7 @@ export class Mixer {
       .filter(({ send, voice }) => !voice.has(send))
       .map((each) => ({
         ...each,
-        shape: shapeSend(each.send, this.programme.conditions),
+        shape: shapeSend(each.send, this.track.conditions),
       }));
     return () =>
       fresh.forEach(({ voice, send, shape }) => voice.queue(send, shape));

@@ -1,7 +1,7 @@
 import type { AudioContext } from 'react-native-audio-api';
 
 import { START_TIMEOUT_MS } from '@/constants/audio';
-import type { Programme } from '@/core/programme/programme';
+import type { Track } from '@/core/track/track';
 
 import { sharedLoop } from './bandNoise';
 import { Graph } from './graph';
@@ -26,7 +26,7 @@ export class Output {
   }
 
   /** Resolves once the device's clock moves; with nothing, if closed first. */
-  async wake(programme: Programme): Promise<Mixer | undefined> {
+  async wake(track: Track): Promise<Mixer | undefined> {
     const { host, context } = this;
     let refusal: unknown;
     let resumed = false;
@@ -35,13 +35,13 @@ export class Output {
       (error: unknown) => (refusal = error),
     );
     // Done here so that it overlaps the device's own start.
-    if (programme.conditions.noise > 0) sharedLoop();
+    if (track.conditions.noise > 0) sharedLoop();
 
     // Counted, not timed, so that a JavaScript stall is not held against it.
     for (let waitedMs = 0; !this.closing; waitedMs += POLL_MS) {
       if (refusal) throw refusal;
       if (resumed && context.currentTime > 0) {
-        this.mixer = new Mixer(new Graph(host.kit, context), programme);
+        this.mixer = new Mixer(new Graph(host.kit, context), track);
         return this.mixer;
       }
       if (waitedMs >= START_TIMEOUT_MS) throw new SilentDeviceError();

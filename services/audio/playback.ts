@@ -1,7 +1,7 @@
 import { LOOKAHEAD_MS, PASS_MS, TICK_MS } from '@/constants/audio';
 import { LEAD_IN_MS } from '@/constants/rules';
 import type { Send } from '@/core/pileup/send';
-import type { Programme } from '@/core/programme/programme';
+import type { Track } from '@/core/track/track';
 
 import type { AudioHost, Loss } from './host';
 import type { Mixer } from './mixer';
@@ -22,12 +22,12 @@ export type PlaybackEnd =
 export interface PlaybackListener {
   /** The device is running and the lead-in has begun. */
   onStart?(): void;
-  onTick?(): void;
+  onTick?(nowMs: number): void;
   /** Called once, also if it never started. */
   onEnd(end: PlaybackEnd): void;
 }
 
-/** Plays a programme by the audio clock, keeping a few seconds queued ahead. */
+/** Plays a track by the audio clock, keeping a few seconds queued ahead. */
 export class Playback {
   private readonly claim: Promise<() => void>;
   private output: Output | undefined;
@@ -38,10 +38,10 @@ export class Playback {
 
   constructor(
     private readonly host: AudioHost,
-    private readonly programme: Programme,
+    private readonly track: Track,
     private readonly listener: PlaybackListener,
   ) {
-    this.clockMs = programme.fromMs - LEAD_IN_MS;
+    this.clockMs = track.fromMs - LEAD_IN_MS;
     this.claim = host.claim((why) => this.end({ why }));
     this.play().catch((error: unknown) => {
       const silent = error instanceof SilentDeviceError;
@@ -50,7 +50,7 @@ export class Playback {
   }
 
   /**
-   * The programme's time. If a stall outlasted the queue, the programme hears
+   * The track's time. If a stall outlasted the queue, the track hears
    * of it here, before anyone can count its unplayed sends as sent.
    */
   now(): number {
@@ -58,16 +58,19 @@ export class Playback {
     this.clockMs = Math.max(this.clockMs, this.mixer.nowMs);
     const safeMs = Math.ceil(this.clockMs) + CATCH_UP_MS;
     if (safeMs > this.queuedUntilMs) {
-      this.programme.postpone?.(this.queuedUntilMs, safeMs);
+      this.track.hold?.({ fromMs: this.queuedUntilMs, toMs: safeMs });
       this.queuedUntilMs = safeMs;
     }
     return this.clockMs;
   }
 
-  /** One scheduling pass. Call it as well when the programme has changed. */
-  reschedule(): void {
+  /**
+   * One scheduling pass, at a time that `now` has just given. Call it as well
+   * when the track has changed.
+   */
+  reschedule(nowMs: number): void {
     if (!this.mixer || this.ended) return;
-    const sends = this.lookAhead(this.now(), LOOKAHEAD_MS);
+    const sends = this.lookAhead(nowMs, LOOKAHEAD_MS);
     this.mixer.update(sends, this.queuedUntilMs);
   }
 
@@ -93,21 +96,22 @@ export class Playback {
   private tick(): void {
     if (this.ended) return;
     const nowMs = this.now();
-    if (this.queuedUntilMs - nowMs <= LOOKAHEAD_MS - PASS_MS) this.reschedule();
-    this.listener.onTick?.();
-    if (nowMs >= this.programme.toMs) this.end({ why: 'finished' });
+    if (this.queuedUntilMs - nowMs <= LOOKAHEAD_MS - PASS_MS)
+      this.reschedule(nowMs);
+    this.listener.onTick?.(nowMs);
+    if (nowMs >= this.track.toMs) this.end({ why: 'finished' });
   }
 
   private async open(): Promise<void> {
     if (this.ended) return;
     this.output = new Output(this.host);
-    const mixer = await this.output.wake(this.programme);
+    const mixer = await this.output.wake(this.track);
     if (!mixer || this.ended) return;
-    const fromMs = Math.max(this.programme.fromMs, Math.ceil(this.clockMs));
+    const fromMs = Math.max(this.track.fromMs, Math.ceil(this.clockMs));
     const sends = this.lookAhead(this.clockMs, OPENING_MS);
     mixer.open(fromMs, sends, this.queuedUntilMs);
     this.mixer = mixer;
-    this.reschedule();
+    this.reschedule(this.now());
   }
 
   /** Carries on in a new context, from the very point where sound stopped. */
@@ -120,7 +124,7 @@ export class Playback {
 
   private lookAhead(nowMs: number, aheadMs: number): Send[] {
     this.queuedUntilMs = Math.ceil(nowMs) + aheadMs;
-    return this.programme.sendsDue(nowMs, this.queuedUntilMs);
+    return this.track.sendsDue(nowMs, this.queuedUntilMs);
   }
 
   private end(end: PlaybackEnd): void {

@@ -1,7 +1,7 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
 import { notificationAsync } from 'expo-haptics';
 
-import { buzzRight, buzzWrong } from './haptics';
+import { vibrateRight, vibrateWrong } from './haptics';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual<object>('expo-haptics'),
@@ -13,16 +13,16 @@ beforeEach(() => void notify.mockReset());
 
 test('right and wrong feel different', () => {
   notify.mockResolvedValue();
-  buzzRight();
-  buzzWrong();
+  vibrateRight();
+  vibrateWrong();
   expect(notify.mock.calls).toEqual([['success'], ['error']]);
 });
 
-test('a phone that cannot buzz leaves no unhandled rejection', () => {
+test('a phone that cannot vibrate leaves no unhandled rejection', () => {
   const refusal = Promise.reject(new Error('No vibrator'));
   const handle = jest.spyOn(refusal, 'catch');
   notify.mockReturnValue(refusal);
 
-  buzzWrong();
+  vibrateWrong();
   return expect(handle.mock.results[0]?.value).resolves.toBeUndefined();
 });

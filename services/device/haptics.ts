@@ -1,14 +1,14 @@
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 
-function buzz(type: NotificationFeedbackType): void {
-  // The screen shows the same news, so a phone that cannot buzz loses nothing.
+function vibrate(type: NotificationFeedbackType): void {
+  // The screen shows the same news, so a phone that cannot vibrate loses nothing.
   notificationAsync(type).catch(() => {});
 }
 
-export function buzzRight(): void {
-  buzz(NotificationFeedbackType.Success);
+export function vibrateRight(): void {
+  vibrate(NotificationFeedbackType.Success);
 }
 
-export function buzzWrong(): void {
-  buzz(NotificationFeedbackType.Error);
+export function vibrateWrong(): void {
+  vibrate(NotificationFeedbackType.Error);
 }

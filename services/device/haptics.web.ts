@@ -1,5 +1,5 @@
 // The web app does not vibrate.
 
-export function buzzRight(): void {}
+export function vibrateRight(): void {}
 
-export function buzzWrong(): void {}
+export function vibrateWrong(): void {}

@@ -4,11 +4,17 @@ import type { History } from './history';
 
 const CHECKPOINT_MS = 3000;
 
+export interface Checkpoints {
+  /** Stores the run at once, as after an entry. */
+  write(): void;
+  stop(): void;
+}
+
 /** Stores a run in progress now and every few seconds, until told to stop. */
 export function keepCheckpoints(
   history: History,
   snapshot: () => Run,
-): () => void {
+): Checkpoints {
   let listed = false;
   function write(): void {
     const run = snapshot();
@@ -20,5 +26,5 @@ export function keepCheckpoints(
   }
   write();
   const timer = setInterval(write, CHECKPOINT_MS);
-  return () => clearInterval(timer);
+  return { write, stop: () => clearInterval(timer) };
 }

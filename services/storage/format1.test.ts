@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { replayProgramme } from '@/core/programme/replay';
+import { replayTrack } from '@/core/track/replay';
 import { historyOn, MemoryStore, rowsOn } from '@/tools/simulation/memoryStore';
 import { busiestRun, simulatedRun } from '@/tools/simulation/operator';
 
@@ -24,12 +24,12 @@ test('a device that holds format 1 opens whole', async () => {
   const store = stored();
   const history = historyOn(store);
   expect(await loadSettings(rowsOn(store))).toMatchObject(sample.settings);
-  expect(await history.standings()).toMatchObject(sample.standings);
+  expect(await history.summaries()).toMatchObject(sample.standings);
   for (const run of sample.runs) {
     const { value } = await history.load(run);
     expect(value).toMatchObject(run);
     const [caller] = value.results;
-    const replay = replayProgramme(value, caller, caller.sends[0], 'alone');
+    const replay = replayTrack(value, caller, caller.sends[0], 'alone');
     expect(replay.sendsDue(0, Infinity)).toMatchObject([
       { station: { call: caller.call } },
     ]);

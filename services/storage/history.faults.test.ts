@@ -91,10 +91,10 @@ async function expectSound(store, { before, after }, acknowledged) {
     if (found) survivors.push(found);
   }
   const oneByOne = await Promise.all(
-    survivors.map((run) => history.standing(run)),
+    survivors.map((run) => history.summary(run)),
   );
   expect(shown(oneByOne)).toEqual(recomputed(survivors));
-  expect(shown(await history.standings())).toEqual(recomputed(survivors));
+  expect(shown(await history.summaries())).toEqual(recomputed(survivors));
 }
 
 describe.each(Object.entries(FAULTS))(
@@ -144,7 +144,7 @@ test('with storage full, bests are still shown', async () => {
     if (call === 'write') throw new Error('full');
   };
   await expect(historyOn(store).save(FINISHED)).rejects.toThrow('full');
-  expect(shown(await historyOn(store).standings())).toEqual(recomputed(KEPT));
+  expect(shown(await historyOn(store).summaries())).toEqual(recomputed(KEPT));
 });
 
 describe.each([
@@ -157,11 +157,11 @@ describe.each([
     const store = await storeWith(KEPT);
     store.texts.set(runKey('run', BEST), text);
     const history = historyOn(store);
-    const { ledger, recent } = await history.study(BEST, 100);
-    expect([ledger[kind], recent]).toEqual([1, [LOW]]);
+    const { index, recent } = await history.study(BEST, 100);
+    expect([index[kind], recent]).toEqual([1, [LOW]]);
     expect(await history.load(BEST)).toEqual({ state: kind });
     await history.save(plainRun(5, { total: 1 }));
-    expect(await history.standing(BEST)).toMatchObject({
+    expect(await history.summary(BEST)).toMatchObject({
       [kind]: 1,
       runCount: 2,
       best: { total: 200 },
@@ -179,7 +179,7 @@ test('nothing overwrites or deletes rows of a newer format', async () => {
   const history = historyOn(store);
   await expect(history.save(LOW)).rejects.toThrow();
   await history.save(BEST);
-  expect(await history.standing(BEST)).toMatchObject({
+  expect(await history.summary(BEST)).toMatchObject({
     newer: 1,
     best: { total: 250 },
   });
@@ -191,8 +191,8 @@ test('Home and Bests read no run, and saving touches only its own setup', async 
   const store = await storeWith(KEPT);
   const touched = [];
   store.spy = (_call, key) => touched.push(key);
-  await historyOn(store).standing(BEST);
-  await historyOn(store).standings();
+  await historyOn(store).summary(BEST);
+  await historyOn(store).summaries();
   expect(touched.filter((key) => key.startsWith('run:'))).toEqual([]);
   touched.length = 0;
   await historyOn(store).save(FINISHED);

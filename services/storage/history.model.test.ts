@@ -91,10 +91,10 @@ test('bests always agree with a plain recomputation from the runs', async () => 
           if (!look && n < steps.length - 1) continue;
           const expected = recomputed(world.runs);
           const oneByOne = await Promise.all(
-            world.runs.map((run) => world.history.standing(run)),
+            world.runs.map((run) => world.history.summary(run)),
           );
           expect(shown(oneByOne)).toEqual(expected);
-          expect(shown(await world.history.standings())).toEqual(expected);
+          expect(shown(await world.history.summaries())).toEqual(expected);
         }
         for (const run of world.runs)
           expect((await world.history.load(run)).value).toEqual(run);

@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { SENDABLE } from '@/core/morse/timing';
 import { ENDINGS, isComplete, type CallerResult, type Run } from '@/core/run';
-import { settingsSchema } from '@/core/settings';
+import { DEFAULT_RUN_SETTINGS, runSettingsSchema } from '@/core/settings';
 
 /** A caller is a tuple: field names would be most of a run's size. */
 const resultRow = z.tuple([
@@ -36,7 +36,11 @@ const packResult = (result: CallerResult): ResultRow => [
   result.cutOff ? 1 : 0,
 ];
 
-const unpackResult = (row: ResultRow): CallerResult => ({
+const unpackResult = (
+  row: ResultRow,
+  farnsworthWpm: number | null,
+): CallerResult => ({
+  farnsworthWpm,
   call: row[0],
   wpm: row[1],
   pitchHz: row[2],
@@ -59,7 +63,18 @@ export const runRow: z.ZodType<Run> = z
   .object({
     id: z.string(),
     startedAt: z.iso.datetime(),
-    setup: settingsSchema,
+    setup: z.preprocess(
+      (setup) => ({ ...DEFAULT_RUN_SETTINGS, ...(setup as object) }),
+      runSettingsSchema,
+    ),
+    // SLOT: format 2 replaces these.
+    listId: z.string().nullable().default(null),
+    owner: z.string().nullable().default(null),
+    heardBefore: z.boolean().default(false),
+    endedAtMs: z.number().optional(),
+    log: z.custom<Run['log']>().default(null),
+    entries: z.custom<Run['entries']>().default([]),
+    rungs: z.custom<Run['rungs']>().default([]),
     setupSignature: z.string(),
     seed: z.int(),
     algoVersion: count,
@@ -81,7 +96,10 @@ export const runRow: z.ZodType<Run> = z
   .transform((row) => ({
     ...row,
     complete: isComplete(row.ending),
-    results: row.results.map(unpackResult),
+    results: row.results.map((each) =>
+      unpackResult(each, row.setup.farnsworthWpm),
+    ),
+    endedAtMs: row.endedAtMs ?? row.durationSec * 1000,
   }));
 
 export const packRun = (run: Run): object => ({

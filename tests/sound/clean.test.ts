@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { earCheckProgramme } from '@/core/programme/listen';
+import { earCheckTrack } from '@/core/track/listen';
 import { ENGINES } from '@/tools/render/engines';
 
 import {
@@ -15,7 +15,7 @@ import {
   spectrumOf,
   worstJolt,
 } from './measure';
-import { audition, render, solo, WORST } from './takes';
+import { playTrack, render, solo, WORST } from './takes';
 
 const keyTimes = ({ left, sampleRate }) =>
   demodulate(left, sampleRate).crossings();
@@ -160,9 +160,9 @@ describe.each(ENGINES)('on the %s engine', (engine) => {
   });
 
   test('the ear check sends L to the left alone, then R to the right', async () => {
-    const { left, right, sampleRate, end } = await audition(
+    const { left, right, sampleRate, end } = await playTrack(
       engine,
-      earCheckProgramme(),
+      earCheckTrack(),
     );
     const [l, r] = [left, right].map((ear) =>
       demodulate(ear, sampleRate).crossings(0.01),

@@ -113,13 +113,13 @@ describe.each(ENGINES)('on the %s engine', (engine) => {
     [3, 0.25, 0.3, -30],
   ])(
     'hum %i is %f to %f deep, over a buzz at %i dB',
-    async (hum, min, max, buzzDb) => {
+    async (hum, min, max, mainsDb) => {
       const depths = await callers(
         4,
         ({ left, sampleRate }) => {
           const { peakIn } = spectrumOf(left, sampleRate);
           const buzz = peak(left.subarray(-sampleRate / 2));
-          expect(decibels(buzz / 0.45)).toBeCloseTo(buzzDb, 0);
+          expect(decibels(buzz / 0.45)).toBeCloseTo(mainsDb, 0);
           return 2 * Math.sqrt(peakIn(795, 825) / peakIn(695, 705));
         },
         { call: '00', wpm: 10 },

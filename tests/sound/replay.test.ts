@@ -1,30 +1,25 @@
 import { describe, expect, test } from 'vitest';
 
 import { upTo } from '@/core/numbers';
-import { replayProgramme } from '@/core/programme/replay';
+import { replayTrack } from '@/core/track/replay';
 import { ENGINES } from '@/tools/render/engines';
 import { historyOn, MemoryStore } from '@/tools/simulation/memoryStore';
 
 import { demodulate, idealLengths, lengthsBetween, peak, rms } from './measure';
-import { audition, render, solo, WORST } from './takes';
+import { playTrack, render, solo, WORST } from './takes';
 
 /** Replays a caller's second send from storage, on the run's own clock. */
 async function replay(engine, played, mode) {
   const history = historyOn(new MemoryStore());
   await history.save(played);
   const { value: run } = await history.load(played);
-  const programme = replayProgramme(
-    run,
-    run.results[0],
-    run.results[0].sends[1],
-    mode,
-  );
-  const take = await audition(engine, programme);
+  const track = replayTrack(run, run.results[0], run.results[0].sends[1], mode);
+  const take = await playTrack(engine, track);
   expect(peak(take.left.subarray(0, 0.15 * take.sampleRate))).toBe(0);
-  const times = upTo(programme.toMs - programme.fromMs - 30).map(
-    (ms) => programme.fromMs + 15 + ms,
+  const times = upTo(track.toMs - track.fromMs - 30).map(
+    (ms) => track.fromMs + 15 + ms,
   );
-  return { ...take, times, zeroMs: programme.fromMs - 150 };
+  return { ...take, times, zeroMs: track.fromMs - 150 };
 }
 
 /** The worst difference of two envelopes in a band, as a share of the peak. */

@@ -31,11 +31,11 @@ export async function solo(engine, given = {}, settings = {}, scene = {}) {
 }
 
 /** Plays a sample or a replay to its end. Time 0 is the start of its lead-in. */
-export async function audition(engine, programme) {
-  const lengthMs = programme.toMs - programme.fromMs + 250;
+export async function playTrack(engine, track) {
+  const lengthMs = track.toMs - track.fromMs + 250;
   const studio = await openStudio(engine, lengthMs / 1000);
   let zeroMs, end;
-  new Playback(studio, programme, {
+  new Playback(studio, track, {
     onStart: () => (zeroMs = studio.wallMs()),
     onEnd: (how) => (end = how),
   });

@@ -3,7 +3,7 @@
 import { chromium } from '@playwright/test';
 import path from 'node:path';
 
-import { bundledPool } from '@/services/callsigns';
+import { bundledPool } from '@/data/bundledList';
 import { chromiumOptions } from '@/tools/simulation/chromium';
 import { fixSeed, openWith } from '@/tools/simulation/page';
 import { practice, rowsFor } from '@/tools/simulation/practice';

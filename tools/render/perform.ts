@@ -1,9 +1,9 @@
 import { START_TIMEOUT_MS } from '@/constants/audio';
 import type { Run } from '@/core/run';
-import { LiveRun, type Readout } from '@/services/audio/liveRun';
+import { LiveRun, type Readout } from '@/services/game/liveRun';
 import type { PlaybackEnd } from '@/services/audio/playback';
-import { bundledPool } from '@/services/callsigns';
-import { headingFor } from '@/tools/simulation/heading';
+import { bundledPool } from '@/data/bundledList';
+import { runStartFor } from '@/tools/simulation/runStart';
 
 import type { Scene } from './scene';
 import type { Recording } from './soundCard';
@@ -25,11 +25,11 @@ export interface Take {
 /** Presses Start, and waits until the lead-in begins or audio fails. */
 export async function startTake(studio: Studio, scene: Scene): Promise<Take> {
   const { settings, seed, callers } = scene;
-  const heading = headingFor(settings, seed);
+  const start = runStartFor(settings, seed);
   const pool = callers ? (turn: number) => callers[turn] : bundledPool(seed);
   const take: Take = {
     zeroMs: 0,
-    live: new LiveRun(studio, heading, pool, {
+    live: new LiveRun(studio, start, pool, {
       onReadout: (readout) => (take.readout = readout),
       onFinish: (run) => (take.run = run),
       onAbort: (end) => (take.abort = end),
@@ -53,7 +53,6 @@ export async function perform(
   for (const { atMs, text } of entries.sort((a, b) => a.atMs - b.atMs)) {
     await studio.runUntil(take.zeroMs + atMs);
     if (take.run) break;
-    take.live.refresh();
     take.live.enter(text);
   }
   await studio.runUntil(take.zeroMs + lengthMs);

@@ -2,10 +2,14 @@ import type { Caller } from '@/core/pileup/caller';
 import { Pileup } from '@/core/pileup/pileup';
 import { Dice } from '@/core/random';
 import { runFrom, type Run } from '@/core/run';
-import { DEFAULT_SETTINGS, type Settings } from '@/core/settings';
-import { bundledPool } from '@/services/callsigns';
+import {
+  DEFAULT_RUN_SETTINGS,
+  runSettingsOf,
+  type RunSettings,
+} from '@/core/settings';
+import { bundledPool } from '@/data/bundledList';
 
-import { headingFor } from './heading';
+import { runStartFor } from './runStart';
 
 const MISHEARD: Record<string, string> = {
   H: '5',
@@ -25,10 +29,10 @@ const ease = ({ wpm, gainDb }: Caller): number => 1.2 - wpm / 60 + gainDb / 50;
 /** A whole run by a model operator, for tests, benchmarks and screenshots. */
 export function simulatedRun(
   seed: number,
-  changes: Partial<Settings> = {},
+  changes: Partial<RunSettings> = {},
   skill = 0.5,
 ): Run {
-  const settings = { ...DEFAULT_SETTINGS, ...changes };
+  const settings = runSettingsOf({ ...DEFAULT_RUN_SETTINGS, ...changes });
   const pileup = new Pileup({ settings, seed, pool: bundledPool(seed) });
   const dice = new Dice(seed, 'operator');
   while (!pileup.completion) {
@@ -39,13 +43,17 @@ export function simulatedRun(
       pileup.enter(dice.chance(0.3) ? mishear(caller.call) : caller.call);
     }
   }
-  return runFrom(headingFor(settings, seed), pileup.tally(), pileup.completion);
+  return runFrom(
+    runStartFor(settings, seed),
+    pileup.tally(),
+    pileup.completion,
+  );
 }
 
 /** The most callers that a run can hold: each is copied as it starts. */
 export function busiestRun(seed: number): Run {
   const settings = {
-    ...DEFAULT_SETTINGS,
+    ...DEFAULT_RUN_SETTINGS,
     callers: 10,
     baseWpm: 50,
     runLengthSec: 600,
@@ -57,5 +65,9 @@ export function busiestRun(seed: number): Run {
       if (state === 'sending') pileup.enter(call);
     }
   }
-  return runFrom(headingFor(settings, seed), pileup.tally(), pileup.completion);
+  return runFrom(
+    runStartFor(settings, seed),
+    pileup.tally(),
+    pileup.completion,
+  );
 }

@@ -1,6 +1,6 @@
 import { runFrom } from '@/core/run';
 import { DEFAULT_SETTINGS } from '@/core/settings';
-import { headingFor } from '@/tools/simulation/heading';
+import { runStartFor } from '@/tools/simulation/runStart';
 
 /** A run with no callers. `n` gives its id and its place in time. */
 export function plainRun(
@@ -15,13 +15,17 @@ export function plainRun(
 ) {
   const tally = {
     durationSec,
+    endedAtMs: durationSec * 1000,
+    log: [],
+    entries: [],
+    rungs: [],
     results: [],
     basePoints: total,
     challengePoints: 0,
     total,
   };
-  const heading = headingFor({ ...DEFAULT_SETTINGS, callers }, n);
-  return { ...runFrom(heading, tally, ending), algoVersion };
+  const start = runStartFor({ ...DEFAULT_SETTINGS, callers }, n);
+  return { ...runFrom(start, tally, ending), algoVersion };
 }
 
 const nameOf = (group) => `${group.algoVersion}:${group.setupSignature}`;
@@ -39,9 +43,9 @@ export function recomputed(runs) {
   return groups;
 }
 
-export const shown = (standings) =>
+export const shown = (summaries) =>
   Object.fromEntries(
-    standings.map(({ runCount, best, ...group }) => [
+    summaries.map(({ runCount, best, ...group }) => [
       nameOf(group),
       { runCount, best: best && { id: best.id, total: best.total } },
     ]),

@@ -1,0 +1,55 @@
+import { useState, type ReactElement } from 'react';
+
+import { autoNeedsConfirming } from '@/core/publishing';
+import { t } from '@/i18n';
+import { useAccount } from '@/store/useAccount';
+import { useSettings } from '@/store/useSettings';
+
+import { Confirm } from '@/components/common/Confirm';
+import { Notice } from '@/components/common/Notice';
+
+/** The only way that automatic publishing is turned on. */
+export function ConfirmAuto({
+  onClose,
+}: {
+  onClose: () => void;
+}): ReactElement {
+  const change = useSettings((state) => state.change);
+  const userId = useAccount(({ profile }) => profile?.userId ?? null);
+  return (
+    <Confirm
+      title={t('publish.autoTitle')}
+      body={t('publish.autoBody')}
+      confirmLabel={t('publish.autoConfirm')}
+      onConfirm={() =>
+        change({
+          publishMode: 'auto',
+          autoConfirmedAt: new Date().toISOString(),
+          autoConfirmedFor: userId,
+        })
+      }
+      onClose={onClose}
+    />
+  );
+}
+
+export function AutoPausedNotice(): ReactElement | null {
+  const userId = useAccount(({ profile }) => profile?.userId);
+  const paused = useSettings(
+    ({ settings }) =>
+      userId !== undefined && autoNeedsConfirming(settings, userId),
+  );
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      {paused && (
+        <Notice
+          text={t('publish.autoOtherAccount')}
+          actionLabel={t('publish.autoAgain')}
+          onAction={() => setAsking(true)}
+        />
+      )}
+      {asking && <ConfirmAuto onClose={() => setAsking(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+
+import type { Run } from '@/core/run';
+
+// SLOT: its owner replaces this.
+export function TapeResult(_: { run: Run }): ReactElement | null {
+  return null;
+}

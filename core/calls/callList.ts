@@ -1,0 +1,53 @@
+import { sum } from '@/core/numbers';
+import { weightedPool, type CallGroup, type Pool } from '@/core/pileup/pool';
+import type { PracticeOptions } from '@/core/settings';
+
+export type CallFilters = Pick<PracticeOptions, 'longestCall' | 'noPortables'>;
+
+/** Where a run's calls come from: the bundled list, an own list or a drill. */
+export interface CallList {
+  /** Names its content, so that a run's record can say what it drew from. */
+  id: string;
+  /** How many calls pass these filters. */
+  count(filters: CallFilters): number;
+  /** Those calls, in the order in which this seed draws them. */
+  pool(seed: number, filters: CallFilters): Pool;
+}
+
+/** Cuts from slash to slash, so that the other calls are never split apart. */
+function withoutPortables(group: CallGroup): CallGroup {
+  const { calls, callLength } = group;
+  const kept: string[] = [];
+  let from = 0;
+  for (let at = calls.indexOf('/'); at >= 0; at = calls.indexOf('/', from)) {
+    const portable = at - (at % callLength);
+    kept.push(calls.slice(from, portable));
+    from = portable + callLength;
+  }
+  return { ...group, calls: kept.join('') + calls.slice(from) };
+}
+
+export function filterGroups(
+  groups: readonly CallGroup[],
+  { longestCall, noPortables }: CallFilters,
+): CallGroup[] {
+  const short = groups.filter(
+    ({ callLength }) => callLength <= (longestCall ?? Infinity),
+  );
+  return noPortables ? short.map(withoutPortables) : short;
+}
+
+/** The groups must hold only sendable calls, and none of them twice. */
+export const listOfGroups = (
+  id: string,
+  groups: readonly CallGroup[],
+): CallList => ({
+  id,
+  count: (filters) =>
+    sum(
+      filterGroups(groups, filters).map(
+        ({ calls, callLength }) => calls.length / callLength,
+      ),
+    ),
+  pool: (seed, filters) => weightedPool(filterGroups(groups, filters), seed),
+});

@@ -1,0 +1,43 @@
+import { MAX_ENTRIES } from '@/constants/rules';
+import { isEntry, type RunEvent, type Tally } from '@/core/run';
+
+import { Pileup } from './pileup';
+import type { Scenario } from './timeline';
+
+/** Far more stalls than a run can have: a new one needs the queue to run dry. */
+export const MAX_HOLDS = 1000;
+
+/** Entries never go back in time, and a hold lies after all that came before. */
+function isInOrder(log: readonly RunEvent[]): boolean {
+  let enteredAtMs = 0;
+  let heldUntilMs = 0;
+  return log.every((event) => {
+    if (isEntry(event)) {
+      const inOrder = event.atMs >= enteredAtMs;
+      enteredAtMs = event.atMs;
+      return inOrder;
+    }
+    const inOrder = event.fromMs >= Math.max(enteredAtMs, heldUntilMs);
+    heldUntilMs = event.toMs;
+    return inOrder && event.toMs > event.fromMs;
+  });
+}
+
+/**
+ * Plays a run again from its record, up to `endedAtMs` or else to its end. The
+ * result is null if no run could have had this log.
+ */
+export function rerun(
+  scenario: Scenario,
+  log: readonly RunEvent[],
+  endedAtMs = Infinity,
+): Tally | null {
+  const entries = log.filter(isEntry).length;
+  const possible = entries <= MAX_ENTRIES && log.length - entries <= MAX_HOLDS;
+  if (!possible || !isInOrder(log)) return null;
+  const pileup = new Pileup(scenario);
+  log.forEach((event) => pileup.apply(event));
+  pileup.advanceTo(endedAtMs);
+  const tally = pileup.tally();
+  return tally.log?.length === log.length ? tally : null;
+}

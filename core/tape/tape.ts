@@ -1,0 +1,44 @@
+import {
+  DEFAULT_OPTIONS,
+  earsOf,
+  type Ears,
+  type Listening,
+  type PracticeOptions,
+  type RunSettings,
+  type Setup,
+} from '@/core/settings';
+
+/** The settings that a tape fixes for everyone who plays it. */
+export type Recipe = Setup &
+  Omit<PracticeOptions, 'mode' | 'callSource' | 'tape'> &
+  Pick<Listening, 'pitchSpreadHz'>;
+
+export const DAILY_SPEEDS = ['slow', 'medium', 'fast'] as const;
+export type DailySpeed = (typeof DAILY_SPEEDS)[number];
+
+/** One pileup that is the same for everyone. Its calls are the bundled ones. */
+export interface Tape {
+  /** The one spelling under which it is stored, shared and ranked. */
+  code: string;
+  seed: number;
+  recipe: Recipe;
+  /** A daily tape's UTC date, such as 2027-03-01; null for a made tape. */
+  daily: { day: string; speed: DailySpeed } | null;
+}
+
+/** What a tape is played with: its own recipe, through the listener's ears. */
+export const tapeSettings = (tape: Tape, listener: Ears): RunSettings => ({
+  ...DEFAULT_OPTIONS,
+  ...tape.recipe,
+  ...earsOf(listener),
+  mode: 'tape',
+  tape: tape.code,
+});
+
+/** The UTC date of a moment, as daily tapes are named. */
+export const dayOf = (moment: Date): string =>
+  moment.toISOString().slice(0, 10);
+
+/** A daily tape may not be played or published before its day has begun. */
+export const isFutureTape = ({ daily }: Tape, now: Date): boolean =>
+  daily !== null && daily.day > dayOf(now);

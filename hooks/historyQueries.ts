@@ -1,0 +1,64 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { ALGO_VERSION } from '@/constants/rules';
+import { compareRun, type Comparison } from '@/core/bests/comparison';
+import type { GroupIndex, GroupSummary } from '@/core/bests/group';
+import { insightsFrom, type Insights } from '@/core/bests/insights';
+import { signatureText } from '@/core/bests/signature';
+import type { GroupRef, Run, RunRef } from '@/core/run';
+import type { FullSetup } from '@/core/settings';
+import { signatureOf } from '@/services/identity';
+import { history, publishQueue } from '@/services/storage/device';
+import type { PendingPublish } from '@/services/storage/publishQueue';
+import type { Reading } from '@/services/storage/rows';
+
+/** What to practise depends on recent runs, and reading them stays quick. */
+export const STUDIED_RUNS = 100;
+
+/** Reads from storage, while the screen is in view and when it returns. */
+function useStored<T>(
+  key: unknown[],
+  read: () => Promise<T>,
+): UseQueryResult<T> {
+  return useQuery({
+    queryKey: ['history', ...key],
+    queryFn: read,
+    enabled: useIsFocused(),
+  });
+}
+
+export const useGroupSummary = (
+  setup: FullSetup,
+): UseQueryResult<GroupSummary> =>
+  useStored(['summary', signatureText(setup)], async () =>
+    history.summary({
+      algoVersion: ALGO_VERSION,
+      setupSignature: await signatureOf(setup),
+    }),
+  );
+
+export const useGroupSummaries = (): UseQueryResult<GroupSummary[]> =>
+  useStored(['summaries'], () => history.summaries());
+
+export const useStudy = (
+  group: GroupRef,
+): UseQueryResult<{ index: GroupIndex; insights: Insights }> =>
+  useStored(['study', group], async () => {
+    const { index, recent } = await history.study(group, STUDIED_RUNS);
+    const results = recent.flatMap((run) => run.results);
+    return { index, insights: insightsFrom(results) };
+  });
+
+export const useStoredRun = (run: RunRef): UseQueryResult<Reading<Run>> =>
+  useStored(['run', run.id], () => history.load(run));
+
+export const useComparison = (run: Run): UseQueryResult<Comparison | null> =>
+  useStored(['comparison', run.id], async () =>
+    compareRun(run, (await history.index(run)).runs),
+  );
+
+export const usePending = (
+  run: RunRef,
+): UseQueryResult<PendingPublish | null> =>
+  useStored(['pending', run.id], () => publishQueue.find(run));

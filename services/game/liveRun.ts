@@ -1,0 +1,96 @@
+import { Pileup, type Verdict } from '@/core/pileup/pileup';
+import type { Pool } from '@/core/pileup/pool';
+import { runFrom, type Run, type RunStart } from '@/core/run';
+import { pileupTrack } from '@/core/track/track';
+import type { AudioHost } from '@/services/audio/host';
+import { Playback, type PlaybackEnd } from '@/services/audio/playback';
+
+/** All that may be shown during a run: nothing here reveals a callsign. */
+export interface Readout {
+  secondsLeft: number;
+  score: number;
+  activeCount: number;
+  /** The speed at which a Ladder's next caller joins; null in other modes. */
+  rungWpm: number | null;
+}
+
+export interface LiveRunListener {
+  /** Called when sound has started, and then whenever a figure changes. */
+  onReadout(readout: Readout): void;
+  onFinish(run: Run): void;
+  /** It ended before any sound, so there is no run. */
+  onAbort(end: PlaybackEnd): void;
+}
+
+/** A pileup played in real time: the audio clock drives it, and entries. */
+export class LiveRun {
+  private readonly pileup: Pileup;
+  private readonly playback: Playback;
+  private shown: Readout | undefined;
+  private over = false;
+
+  constructor(
+    host: AudioHost,
+    private readonly start: RunStart,
+    pool: Pool,
+    private readonly listener: LiveRunListener,
+  ) {
+    const { setup: settings, seed } = start;
+    this.pileup = new Pileup({ settings, seed, pool });
+    this.playback = new Playback(host, pileupTrack(this.pileup), {
+      onStart: () => this.show(0),
+      onTick: (nowMs) => this.show(nowMs),
+      onEnd: (end) => this.finish(end),
+    });
+  }
+
+  /** Judges each call in what was typed. */
+  enter(typed: string): Verdict[] {
+    if (!this.shown || this.over) return [];
+    const nowMs = this.playback.now();
+    this.pileup.advanceTo(nowMs);
+    const verdicts = this.pileup.enter(typed);
+    if (verdicts.some(({ kind }) => kind === 'copied')) {
+      this.playback.reschedule(nowMs);
+    }
+    this.show(nowMs);
+    return verdicts;
+  }
+
+  /** The run as it should be found if the app is killed now. */
+  checkpoint(): Run {
+    return runFrom(this.start, this.pileup.tally(), 'unfinished');
+  }
+
+  stop(): void {
+    this.playback.stop();
+  }
+
+  /** Brings the pileup, and then the readout, up to this time. */
+  private show(nowMs: number): void {
+    const { pileup, shown } = this;
+    pileup.advanceTo(nowMs);
+    const readout: Readout = {
+      secondsLeft: Math.ceil((pileup.lengthMs - pileup.elapsedMs) / 1000),
+      score: pileup.score,
+      activeCount: pileup.active.length,
+      rungWpm: pileup.rungWpm,
+    };
+    const figures = Object.keys(readout) as (keyof Readout)[];
+    if (figures.some((name) => readout[name] !== shown?.[name])) {
+      this.shown = readout;
+      this.listener.onReadout(readout);
+    }
+    if (pileup.completion) this.playback.stop();
+  }
+
+  private finish(end: PlaybackEnd): void {
+    this.over = true;
+    if (!this.shown) return this.listener.onAbort(end);
+    const { pileup } = this;
+    pileup.advanceTo(this.playback.now());
+    const ending =
+      pileup.completion ?? (end.why === 'finished' ? 'timeUp' : end.why);
+    this.listener.onFinish(runFrom(this.start, pileup.tally(), ending));
+  }
+}

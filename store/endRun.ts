@@ -1,0 +1,17 @@
+import type { Run } from '@/core/run';
+
+import { useHistory } from './useHistory';
+import { usePublishing } from './usePublishing';
+
+/**
+ * The one way from a run's end to the history, and then to publishing. A run
+ * that storage refuses waits in memory, and Retry brings it here again.
+ */
+export async function endRun(run: Run): Promise<void> {
+  const saved = await useHistory.getState().save(run);
+  if (saved) await usePublishing.getState().offer(run);
+}
+
+export async function retrySaving(): Promise<void> {
+  for (const run of useHistory.getState().unsaved) await endRun(run);
+}
