@@ -5,14 +5,21 @@ import { tidyCall } from '@/core/callsign';
 const OWN_CALLSIGN =
   /^(?=.{3,10}$)[A-Z0-9]{1,3}[0-9][A-Z0-9]{0,4}(\/[A-Z0-9]{1,4})?$/;
 
+/** A call with another country's prefix before it, such as EA8/DK1AX. */
+const CALL_ABROAD = /^[A-Z0-9]{1,4}\/[A-Z0-9]*[0-9][A-Z]+(\/[A-Z0-9]+)?$/;
+
+const callsignProblem = (callsign: string): string =>
+  CALL_ABROAD.test(callsign)
+    ? `Enter your home call, ${callsign.split('/')[1]}, without the prefix before the slash.`
+    : 'A callsign has 3 to 10 characters and a digit after its prefix, such as K1ABC or DL1XY/P.';
+
 export const profileSchema = z.object({
   callsign: z
     .string('Enter a callsign.')
     .overwrite(tidyCall)
-    .regex(
-      OWN_CALLSIGN,
-      'A callsign has 3 to 10 characters and a digit after its prefix, such as K1ABC or DL1XY/P.',
-    ),
+    .regex(OWN_CALLSIGN, {
+      error: ({ input }) => callsignProblem(input ?? ''),
+    }),
 });
 
 const username = z.string('Enter a username.').trim().normalize().toLowerCase();
@@ -38,9 +45,21 @@ export const signUpSchema = z.object({
 });
 export type Credentials = z.infer<typeof signInSchema>;
 
-export const signedInSchema = z.object({
-  token: z.string(),
+/**
+ * Passwords are hashed a few at a time, so a sign-up or sign-in may wait this
+ * long for its turn. After that the reply is 503, and nothing has been done.
+ */
+export const PASSWORD_WAIT_MS = 45_000;
+
+/** The reply of `GET /me`. */
+export const accountSchema = z.object({
   userId: z.string(),
   callsign: z.string().nullable(),
 });
+export type Account = z.infer<typeof accountSchema>;
+
+export const signedInSchema = accountSchema.extend({ token: z.string() });
 export type SignedIn = z.infer<typeof signedInSchema>;
+
+/** `GET /accounts/:userId` tells a deleted account from an expired sign-in. */
+export const existenceSchema = z.object({ exists: z.boolean() });

@@ -70,6 +70,10 @@ export const scoreSchema = z.object({
   baseWpm: z.int(),
   /** Null when the score was posted without its setup. */
   runLengthSec: z.int().nullable(),
+  /** Null for such a score too, and for one that release 1.0's server stored. */
+  setup: setupSchema.nullable(),
+  /** The server played the run's record again, and reached the same total. */
+  replayed: z.boolean(),
   algoVersion: z.int(),
   createdAt: z.iso.datetime(),
 });
@@ -79,14 +83,41 @@ export type Score = z.infer<typeof scoreSchema>;
 export const ownScoreSchema = scoreSchema.extend({
   runId: z.string(),
   setupSignature: z.string(),
+  /** The code of the tape on whose board it stands, if it does. */
+  tape: z.string().nullable(),
 });
 export type OwnScore = z.infer<typeof ownScoreSchema>;
+
+/**
+ * `GET /me/rank`: the user's highest matching score, and its place, counted
+ * from 1, in the list that `GET /scores` gives for the same filters.
+ */
+export const ownRankSchema = z.object({
+  own: z.object({ rank: z.int(), score: scoreSchema }).nullable(),
+});
+export type OwnRank = z.infer<typeof ownRankSchema>;
+
+/** `GET /me/runs` takes at most this many ids, which keeps its address short. */
+export const MAX_RUN_IDS = 100;
+
+/** A row of `GET /me/runs`. A run that the user never published has none. */
+export const runStateSchema = z.object({
+  runId: z.string(),
+  /** Null once the score has been removed. */
+  score: scoreSchema.pick({ id: true, replayed: true }).nullable(),
+});
+export type RunState = z.infer<typeof runStateSchema>;
 
 /** The filters of `GET /scores`. One that is left out matches every score. */
 export type ScoreFilter = {
   callers?: number;
   wpmBand?: WpmBand;
   runLengthSec?: number;
+  setupSignature?: string;
+  /** Lists only the scores that the server has replayed. */
+  replayed?: boolean;
+  /** Lists only each operator's highest matching score. */
+  best?: boolean;
 };
 
 /** The leaderboard on which a run of this setup appears. */

@@ -15,7 +15,7 @@ export interface Tables {
   sessions: { tokenHash: string; userId: string; expiresAt: Timestamp };
   /** Outlives its score, so that a late retry cannot bring that score back. */
   publishedRuns: { userId: string; runId: string };
-  scores: OwnScore & {
+  scores: Omit<OwnScore, 'setup' | 'replayed' | 'tape'> & {
     /** The order of arrival, which settles ties. */
     arrival: Generated<number>;
     wpmBand: WpmBand;

@@ -13,8 +13,12 @@ import type { Database } from '../db/tables';
 import { now } from '../db/timestamp';
 import type { LeaderboardQuery, Page } from './queries';
 
-const PUBLIC_COLUMNS = scoreSchema.keyof().options;
-const OWN_COLUMNS = ownScoreSchema.keyof().options;
+const PUBLIC_COLUMNS = scoreSchema
+  .omit({ setup: true, replayed: true })
+  .keyof().options;
+const OWN_COLUMNS = ownScoreSchema
+  .omit({ setup: true, replayed: true, tape: true })
+  .keyof().options;
 
 /**
  * Stores a run's score once, however often and however concurrently it is
@@ -23,7 +27,7 @@ const OWN_COLUMNS = ownScoreSchema.keyof().options;
 export function publishScore(
   db: Database,
   author: { userId: string; callsign: string },
-  { setup, ...submission }: Submission,
+  { setup, record: _record, tape: _tape, ...submission }: Submission,
 ): Promise<{ id: string } | undefined> {
   const run = { userId: author.userId, runId: submission.runId };
   return db.transaction().execute(async (trx) => {
@@ -67,7 +71,10 @@ export function listLeaderboard(
     .orderBy('arrival')
     .limit(limit)
     .offset(offset)
-    .execute();
+    .execute()
+    .then((rows) =>
+      rows.map((row) => ({ ...row, setup: null, replayed: false })),
+    );
 }
 
 export function listOwnScores(
@@ -82,7 +89,10 @@ export function listOwnScores(
     .orderBy('arrival', 'desc')
     .limit(limit)
     .offset(offset)
-    .execute();
+    .execute()
+    .then((rows) =>
+      rows.map((row) => ({ ...row, setup: null, replayed: false, tape: null })),
+    );
 }
 
 /** Whether there was such a score. Only the operator omits `userId`. */
