@@ -151,3 +151,45 @@ test('a send that the audio was too late for moves whole, in the record too', ()
     planned + 500,
   ]);
 });
+
+test.each([
+  [2999, true],
+  [3001, false],
+])(
+  'a caller whose first send ended %i ms before the run is cut off: %s',
+  (ms, cutOff) => {
+    const pileup = at(scripted(['K1ABC']), endOfFirst('K1ABC') + ms);
+    expect(pileup.tally().results).toMatchObject([
+      { status: 'missed', cutOff },
+    ]);
+  },
+);
+
+test.each([
+  ['k1abc w2xyz', ['K1ABC', 'W2XYZ']],
+  ['K1A BC', ['K1ABC']],
+  ['DL1 ABC', ['DL1ABC']],
+  ['K1ABC QRZ', ['K1ABC', 'QRZ']],
+  ['K1ABC K', ['K1ABCK']],
+])('%j is entered as %j', (typed, texts) => {
+  const pileup = at(scripted(['K1ABC', 'W2XYZ', 'DL1ABC']), 2000);
+  expect(pileup.enter(typed).map(({ text }) => text)).toEqual(texts);
+});
+
+test('every entry is kept, with what it came to', () => {
+  const pileup = at(
+    scripted(['K1ABC', 'W9XYZ/QRP', 'G4XX'], { repeats: 1 }),
+    2000,
+  );
+  pileup.enter('G4XY G4XX G4XX QRZ');
+  at(pileup, endOfFirst('K1ABC') + 4000).enter('K1ABC');
+  expect(
+    pileup.tally().entries.map(({ text, match, call }) => [text, match, call]),
+  ).toEqual([
+    ['G4XY', 'near', 'G4XX'],
+    ['G4XX', 'copied', 'G4XX'],
+    ['G4XX', 'alreadyCopied', 'G4XX'],
+    ['QRZ', 'unknown', null],
+    ['K1ABC', 'tooLate', 'K1ABC'],
+  ]);
+});

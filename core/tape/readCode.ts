@@ -14,11 +14,17 @@ export const CODE_PROBLEMS: Record<CodeProblem | 'future', string> = {
   future: 'This daily tape is for a day that has not yet begun in UTC.',
 };
 
+/** A link's code ends at a space. A shared message has it on a labelled line. */
+const WITHIN_TEXT = /\/TAPE\/([^?#\s]*)|TAPE CODE:(.*)/;
+
 /** The code in a link, a shared message or a bare code, in capitals. */
 function codeIn(pasted: string): string {
-  const text = pasted.normalize('NFKC').toUpperCase().replace(/%20/g, ' ');
-  const linked = /(?:^|\/)TAPE\/([^?#\n]*)/.exec(text)?.[1];
-  return (linked ?? text).replace(/[^\p{L}\p{N}]/gu, '');
+  const text = pasted.normalize('NFKC').toUpperCase();
+  const [, linked, labelled] = WITHIN_TEXT.exec(text) ?? [];
+  return (linked ?? labelled ?? text).replace(
+    /%20|[\s!-/:-@[-`{-~\u2000-\u206F]/g,
+    '',
+  );
 }
 
 function readDailyCode(code: string): Tape | CodeProblem {

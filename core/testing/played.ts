@@ -1,0 +1,75 @@
+import * as fc from 'fast-check';
+
+import { RANGES } from '@/constants/settings';
+import { Pileup } from '@/core/pileup/pileup';
+import { Dice } from '@/core/random';
+import { runSettingsOf } from '@/core/settings';
+import { bundledList } from '@/data/bundledList';
+
+import { anySettings, within } from './arbitraries';
+
+export const anyOptions = fc.record({
+  speedSpread: within(RANGES.speedSpread),
+  strengthSpreadDb: within(RANGES.strengthSpreadDb),
+  farnsworthWpm: fc.option(within(RANGES.farnsworthWpm)),
+  longestCall: fc.option(within(RANGES.longestCall)),
+  noPortables: fc.boolean(),
+});
+
+export const anyEars = fc.record({
+  binaural: fc.boolean(),
+  toneCentreHz: within(RANGES.toneCentreHz),
+  resultTones: fc.boolean(),
+  keepEarphonesAwake: fc.boolean(),
+});
+
+/** Any setup with any practice options, in one of these modes. */
+export const anyRunSettings = (...modes) =>
+  fc
+    .tuple(anySettings, anyOptions, fc.constantFrom(...modes))
+    .map(([settings, options, mode]) =>
+      runSettingsOf({ ...settings, ...options, mode }),
+    );
+
+export const scenarioOf = (settings, seed) => ({
+  settings,
+  seed,
+  pool: bundledList.pool(seed, settings),
+});
+
+/**
+ * Plays a run as the app does, with a queue of 3 s that stalls can outlast, and
+ * with right, near and stray entries. `queued` has every send given to audio.
+ */
+export function playLive(
+  scenario,
+  { handSeed = 1, stalls = true, stopAtMs = Infinity } = {},
+) {
+  const pileup = new Pileup(scenario);
+  const dice = new Dice(handSeed, 'hand');
+  const queued = [];
+  let clockMs = 0;
+  let queuedUntilMs = 0;
+  function reschedule() {
+    queuedUntilMs = Math.ceil(clockMs) + 3000;
+    queued.push(...pileup.forecast(queuedUntilMs));
+  }
+
+  reschedule();
+  while (!pileup.completion && clockMs < stopAtMs) {
+    const stalled = stalls && dice.chance(0.03);
+    clockMs += dice.between({ min: 0, max: stalled ? 12_000 : 1200 });
+    const safeMs = Math.ceil(clockMs) + 150;
+    if (safeMs > queuedUntilMs) {
+      pileup.apply({ fromMs: queuedUntilMs, toMs: safeMs });
+    }
+    pileup.advanceTo(clockMs);
+    const [first, second] = dice
+      .shuffled(pileup.active)
+      .map(({ call }) => call);
+    const typed = [first, first, first?.slice(1), `${first} ${second}`, 'QRZ?'];
+    if (dice.chance(0.5)) pileup.enter(dice.shuffled(typed)[0] ?? '');
+    reschedule();
+  }
+  return { tally: pileup.tally(), queued, pileup };
+}
