@@ -23,7 +23,7 @@ const SETTLING_MS = { min: 30, max: 100 };
 
 /** The frequency through a send, or null when the pitch is steady. */
 export function chirpCurve(
-  { seed, pitchHz }: Station,
+  { seed, pitchHz }: Pick<Station, 'seed' | 'pitchHz'>,
   level: number,
   keyTimesMs: readonly number[],
   gain: Curve,

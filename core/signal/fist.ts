@@ -1,7 +1,13 @@
 import type { Span } from '@/constants/rules';
-import { ditMs, PARIS, strokesOf, type Stroke } from '@/core/morse/timing';
+import {
+  ditMs,
+  letterGapDits,
+  PARIS,
+  strokesOf,
+  type Stroke,
+} from '@/core/morse/timing';
 import { clamp, sum } from '@/core/numbers';
-import type { Send } from '@/core/pileup/send';
+import type { Send, Station } from '@/core/pileup/send';
 import { Dice } from '@/core/random';
 
 import { atLevel, type ByLevel } from './curve';
@@ -59,8 +65,11 @@ function atSpeed(strokes: Stroke[], lengths: number[]): number[] {
   return bounded.map((each, i) => each + room[i]! * share);
 }
 
-function lengthsInDits({ station, startMs }: Send, level: number): number[] {
-  const strokes = strokesOf(station.call);
+function lengthsInDits(
+  strokes: Stroke[],
+  { station, startMs }: Send,
+  level: number,
+): number[] {
   const range = atLevel(STRAY, level);
   if (!range) return strokes.map((stroke) => PARIS[stroke]);
 
@@ -83,12 +92,31 @@ function lengthsInDits({ station, startMs }: Send, level: number): number[] {
   return atSpeed(strokes, lengths);
 }
 
+/**
+ * Farnsworth spacing stretches all the letter gaps of a send by one factor. The
+ * characters stay as they were keyed, and uneven gaps stay as uneven.
+ */
+function withSpacing(
+  strokes: Stroke[],
+  lengths: number[],
+  { wpm, farnsworthWpm }: Station,
+): number[] {
+  const extraDits = letterGapDits(wpm, farnsworthWpm) - PARIS.letterGap;
+  if (extraDits === 0) return lengths;
+  const isGap = (i: number): boolean => strokes[i] === 'letterGap';
+  const gaps = lengths.filter((_, i) => isGap(i));
+  const stretch = 1 + (extraDits * gaps.length) / sum(gaps);
+  return lengths.map((length, i) => (isGap(i) ? length * stretch : length));
+}
+
 /** When the key goes down and up in turn, on the run's clock. */
 export function keyTimesMs(send: Send, level: number): number[] {
   const dit = ditMs(send.station.wpm);
+  const strokes = strokesOf(send.station.call);
+  const keyed = lengthsInDits(strokes, send, level);
   const times = [send.startMs];
   let dits = 0;
-  for (const length of lengthsInDits(send, level)) {
+  for (const length of withSpacing(strokes, keyed, send.station)) {
     dits += length;
     times.push(send.startMs + dits * dit);
   }

@@ -1,7 +1,9 @@
+import { PITCH_HZ } from '@/constants/rules';
 import { amplitudeOf, turnPerMs } from '@/core/numbers';
 import { Dice } from '@/core/random';
 
 import { atLevel, type ByLevel, type Curve } from './curve';
+import { heardHz, type Tuning } from './toneCentre';
 
 /** Depth of the amplitude modulation by a caller's power supply. */
 const DEPTH: ByLevel = [
@@ -32,8 +34,18 @@ export function applyHum(gain: Curve, seed: number, level: number): void {
   }
 }
 
-/** The receiver's own mains hum: harmonics of the ripple, all below the callers. */
-export const MAINS_HARMONICS = [1, 0.7, 0.6, 0.4] as const;
+const MAINS_HARMONICS = [1, 0.7, 0.6, 0.4];
+const CLEAR_OF_CALLERS_HZ = 20;
+
+/**
+ * The receiver's own mains hum, as the strength of each harmonic of the ripple.
+ * No pitch control moves the mains, so at a low tone centre the harmonics that
+ * would lie among the callers, and pass for steady carriers, are left out.
+ */
+export function mainsHarmonics(seed: number, tuning: Tuning): number[] {
+  const highestHz = heardHz(PITCH_HZ.min, tuning) - CLEAR_OF_CALLERS_HZ;
+  return MAINS_HARMONICS.slice(0, Math.floor(highestHz / rippleHz(seed)));
+}
 
 /** Its peak, against a full-strength caller's. */
 const MAINS_DB: ByLevel<number> = [-42, -36, -30];

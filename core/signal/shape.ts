@@ -9,6 +9,7 @@ import { applyFading } from './fading';
 import { keyTimesMs } from './fist';
 import { applyHum } from './hum';
 import { drawKeying } from './keying';
+import { heardHz, type Tuning } from './toneCentre';
 
 const GAIN_STEP_MS = 0.5;
 
@@ -18,12 +19,14 @@ export const SEND_MARGIN_MS = 8;
 export interface ShapedSend {
   /** Keying, strength, hum and fading in one; 1 is a full-strength caller. */
   gain: Curve;
+  /** The pitch that is heard, once any chirp has settled. */
+  pitchHz: number;
   /** Null when the pitch is steady. */
   frequency: Curve | null;
 }
 
-/** Depends only on the send and the levels, so a replay is the same signal. */
-export function shapeSend(send: Send, levels: Levels): ShapedSend {
+/** Depends on nothing but its arguments, so a replay is the same signal. */
+export function shapeSend(send: Send, levels: Levels & Tuning): ShapedSend {
   const { station, startMs, endMs } = send;
   const times = keyTimesMs(send, levels.fist);
   const gain = blankCurve(
@@ -35,5 +38,8 @@ export function shapeSend(send: Send, levels: Levels): ShapedSend {
   drawKeying(gain, times, edgeMs, amplitudeOf(station.gainDb));
   applyHum(gain, station.seed, levels.hum);
   applyFading(gain, station.seed, levels.qsb);
-  return { gain, frequency: chirpCurve(station, levels.chirp, times, gain) };
+  const pitchHz = heardHz(station.pitchHz, levels);
+  const heard = { seed: station.seed, pitchHz };
+  const frequency = chirpCurve(heard, levels.chirp, times, gain);
+  return { gain, pitchHz, frequency };
 }

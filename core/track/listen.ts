@@ -1,44 +1,71 @@
 import { FIRST_KEY_DOWN_MS, LEAD_IN_MS } from '@/constants/rules';
+import { ditMs } from '@/core/morse/timing';
 import { Pileup } from '@/core/pileup/pileup';
-import { sendAt, type Send } from '@/core/pileup/send';
+import { sendAt, type Send, type Station } from '@/core/pileup/send';
 import type { Scenario } from '@/core/pileup/timeline';
-import { NO_IMPAIRMENTS } from '@/core/settings';
+import {
+  DEFAULT_SETTINGS,
+  earsOf,
+  NO_IMPAIRMENTS,
+  type Ears,
+} from '@/core/settings';
+import { PLAIN_STATION } from '@/core/signal/plainStation';
 
 import { fixedSends, pileupTrack, type Track } from './track';
 
 const SAMPLE_MS = 7000;
 
-/** The first seconds of a run with these settings. */
+/** The first seconds of a run with these settings, and each result tone. */
 export const sampleTrack = (scenario: Scenario): Track => ({
   ...pileupTrack(new Pileup(scenario)),
   toMs: SAMPLE_MS,
   silentFromMs: SAMPLE_MS,
+  tones: [
+    { atMs: 2500, tone: 'copy' },
+    { atMs: 4500, tone: 'miss' },
+    { atMs: SAMPLE_MS, tone: 'end' },
+  ],
 });
 
-const inEar = (call: string, pan: number, startMs: number): Send =>
-  sendAt(
-    {
-      call,
-      pan,
-      wpm: 18,
-      farnsworthWpm: null,
-      pitchHz: 700,
-      gainDb: -4,
-      place: 0,
-      seed: 0,
-    },
-    startMs,
-  );
+type Turn = Pick<Station, 'call' | 'wpm'> & Partial<Station>;
 
-/** The letter L twice in the left ear, then R twice in the right. */
-export function earCheckTrack(): Track {
-  const left = inEar('LL', -1, FIRST_KEY_DOWN_MS);
-  const right = inEar('RR', 1, Math.ceil(left.endMs) + 600);
+/** Clean sends, one after another, with nothing else on the band. */
+function inTurn(turns: readonly Turn[], gapMs: number, ears: Ears): Track {
+  const sends: Send[] = [];
+  let startMs = FIRST_KEY_DOWN_MS;
+  for (const turn of turns) {
+    const send = sendAt({ ...PLAIN_STATION, gainDb: -4, ...turn }, startMs);
+    sends.push(send);
+    startMs = Math.ceil(send.endMs + gapMs);
+  }
   return {
-    conditions: { ...NO_IMPAIRMENTS, callers: 1, binaural: true },
+    conditions: { ...NO_IMPAIRMENTS, ...earsOf(ears), callers: 1 },
     bandSeed: null,
     fromMs: LEAD_IN_MS,
-    toMs: Math.ceil(right.endMs) + 50,
-    sendsDue: fixedSends([left, right]),
+    toMs: Math.ceil(startMs - gapMs) + 50,
+    sendsDue: fixedSends(sends),
   };
 }
+
+/** The letter L twice in the left ear, then R twice in the right. */
+export const earCheckTrack = (ears: Ears = DEFAULT_SETTINGS): Track =>
+  inTurn(
+    [
+      { call: 'LL', wpm: 18, pan: -1 },
+      { call: 'RR', wpm: 18, pan: 1 },
+    ],
+    600,
+    { ...ears, binaural: true },
+  );
+
+/** The characters in turn, twice over, so that they can be told apart. */
+export const charactersTrack = (
+  characters: readonly string[],
+  wpm: number,
+  ears: Ears,
+): Track =>
+  inTurn(
+    [...characters, ...characters].map((call) => ({ call, wpm })),
+    Math.max(500, 7 * ditMs(wpm)),
+    ears,
+  );

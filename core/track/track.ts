@@ -3,6 +3,7 @@ import type { Hold } from '@/core/pileup/holds';
 import type { Pileup } from '@/core/pileup/pileup';
 import type { Send } from '@/core/pileup/send';
 import type { Conditions } from '@/core/signal/loudness';
+import type { ResultTone } from '@/core/signal/resultTones';
 
 /** Something to play: a run, a sample of a setup or a replay. */
 export interface Track {
@@ -14,6 +15,8 @@ export interface Track {
   toMs: number;
   /** When sound stops, if the clock is to run on in silence until `toMs`. */
   silentFromMs?: number;
+  /** Result tones that are played at set times, in order, as examples. */
+  tones?: readonly { atMs: number; tone: ResultTone }[];
   /** In order within each place: the sends in progress and those due by then. */
   sendsDue(nowMs: number, untilMs: number): Send[];
   /** Hears that nothing was scheduled for this time, and may move its sends. */

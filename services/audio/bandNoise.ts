@@ -9,17 +9,28 @@ import { Dice } from '@/core/random';
 import type { Conditions } from '@/core/signal/loudness';
 import { noiseLoop, noiseRms } from '@/core/signal/noise';
 import { crashIn, STATIC_SLOT_MS } from '@/core/signal/static';
+import type { Tuning } from '@/core/signal/toneCentre';
 
 import type { Graph } from './graph';
 
 /** The right ear hears the loop this far on, so the ears share nothing. */
 const EAR_OFFSET = 0.43;
 
-let madeLoop: Float32Array<ArrayBuffer> | undefined;
+let made: (Tuning & { loop: Float32Array<ArrayBuffer> }) | undefined;
 
-/** At the phones' rate: they do not resample a buffer, and browsers do. */
-export const sharedLoop = (): Float32Array<ArrayBuffer> =>
-  (madeLoop ??= noiseLoop(PHONE_SAMPLE_RATE));
+/**
+ * The loop for this tone centre, which is kept for the next run. It is made at
+ * the phones' rate, because they do not resample a buffer and browsers do.
+ */
+export function sharedLoop({
+  toneCentreHz,
+}: Tuning): Float32Array<ArrayBuffer> {
+  if (made?.toneCentreHz !== toneCentreHz) {
+    const loop = noiseLoop(PHONE_SAMPLE_RATE, { toneCentreHz });
+    made = { toneCentreHz, loop };
+  }
+  return made.loop;
+}
 
 /** The band's hiss, and the static crashes that lift it. */
 export class BandNoise {
@@ -36,7 +47,7 @@ export class BandNoise {
   ) {
     const { kit, context } = graph;
     const channels = conditions.binaural ? 2 : 1;
-    const loop = sharedLoop();
+    const loop = sharedLoop(conditions);
     const buffer = context.createBuffer(
       channels,
       loop.length,

@@ -1,7 +1,5 @@
 import type { GainNode } from 'react-native-audio-api';
 
-import { fullStrength, type Conditions } from '@/core/signal/loudness';
-
 import type { Graph } from './graph';
 
 export const FADE_MS = 8;
@@ -9,16 +7,15 @@ export const FADE_MS = 8;
 /** The last gain before the speaker. It holds the lead-in silent, and fades. */
 export class Master {
   readonly input: GainNode;
-  private readonly level: number;
   private opensMs = Infinity;
   private closesMs = Infinity;
 
   constructor(
     private readonly graph: Graph,
-    conditions: Conditions,
+    private readonly level: number,
+    channelCount: 1 | 2,
   ) {
-    this.level = fullStrength(conditions);
-    this.input = graph.gainNode(0, conditions.binaural ? 2 : 1);
+    this.input = graph.gainNode(0, channelCount);
     this.input.connect(graph.context.destination);
   }
 

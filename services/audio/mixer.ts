@@ -2,12 +2,15 @@ import type { AudioNode } from 'react-native-audio-api';
 
 import { LEAD_IN_MS } from '@/constants/rules';
 import type { Send } from '@/core/pileup/send';
-import type { Track } from '@/core/track/track';
+import { fullStrength } from '@/core/signal/loudness';
+import type { ResultTone } from '@/core/signal/resultTones';
 import { shapeSend } from '@/core/signal/shape';
+import type { Track } from '@/core/track/track';
 
 import { BandNoise } from './bandNoise';
-import { startMainsHum } from './mainsHum';
 import type { Graph } from './graph';
+import { ListeningAids } from './listeningAids';
+import { startMainsHum } from './mainsHum';
 import { FADE_MS, Master } from './master';
 import { Voice } from './voice';
 
@@ -18,6 +21,7 @@ const TAIL_MS = 60;
 export class Mixer {
   private readonly master: Master;
   private readonly voices = new Map<string, Voice>();
+  private readonly aids: ListeningAids | undefined;
   private noise: BandNoise | undefined;
   /** Held so that no node is collected while it plays. */
   private readonly held: AudioNode[] = [];
@@ -26,7 +30,12 @@ export class Mixer {
     private readonly graph: Graph,
     private readonly track: Track,
   ) {
-    this.master = new Master(graph, track.conditions);
+    const { conditions } = track;
+    const channelCount = conditions.binaural ? 2 : 1;
+    this.master = new Master(graph, fullStrength(conditions), channelCount);
+    if (conditions.resultTones || conditions.keepEarphonesAwake) {
+      this.aids = new ListeningAids(graph, conditions);
+    }
   }
 
   get nowMs(): number {
@@ -39,6 +48,7 @@ export class Mixer {
     const queueAll = this.prepare(sends);
     this.graph.startClock(fromMs, LEAD_IN_MS);
     this.master.openAt(fromMs);
+    this.aids?.openAt(fromMs);
     queueAll();
     this.startBand(fromMs);
     this.scheduleUntil(untilMs);
@@ -51,20 +61,26 @@ export class Mixer {
     this.scheduleUntil(untilMs);
   }
 
+  playTone(tone: ResultTone): void {
+    this.aids?.play(tone);
+  }
+
   /**
-   * Resolves once silent, or at the deadline. The audio thread says when,
-   * because Android runs no JavaScript timer in the background.
+   * Fades the pileup at once, and lets a result tone play out. It resolves once
+   * all is silent, or when `overdue` does. The audio thread says when, because
+   * Android runs no JavaScript timer in the background.
    */
-  async fadeOut(deadline: Promise<void>): Promise<void> {
+  async fadeOut(overdue: (dueInMs: number) => Promise<void>): Promise<void> {
     const { graph } = this;
     const fromMs = graph.soonestMs;
     this.master.closeAt(fromMs);
+    const lastFadeMs = this.aids?.closeAt(fromMs) ?? fromMs;
     const alarm = new graph.kit.OscillatorNode(graph.context, { frequency: 0 });
     const silence = new Promise((resolve) => (alarm.onEnded = resolve));
     alarm.connect(this.master.input);
     alarm.start();
-    alarm.stop(graph.timeAt(fromMs + FADE_MS + TAIL_MS));
-    await Promise.race([silence, deadline]);
+    alarm.stop(graph.timeAt(lastFadeMs + FADE_MS + TAIL_MS));
+    await Promise.race([silence, overdue(lastFadeMs - fromMs)]);
     // On phones a listener that is left in place keeps its context for ever.
     alarm.onEnded = null;
   }
@@ -87,7 +103,7 @@ export class Mixer {
     }
     if (conditions.hum > 0) {
       this.held.push(
-        ...startMainsHum(graph, conditions.hum, bandSeed, master.input),
+        ...startMainsHum(graph, conditions, bandSeed, master.input),
       );
     }
   }

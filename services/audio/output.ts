@@ -35,7 +35,7 @@ export class Output {
       (error: unknown) => (refusal = error),
     );
     // Done here so that it overlaps the device's own start.
-    if (track.conditions.noise > 0) sharedLoop();
+    if (track.conditions.noise > 0) sharedLoop(track.conditions);
 
     // Counted, not timed, so that a JavaScript stall is not held against it.
     for (let waitedMs = 0; !this.closing; waitedMs += POLL_MS) {
@@ -57,9 +57,10 @@ export class Output {
 
   /** Fades out and closes. It never fails: nothing more could be done. */
   close(): Promise<void> {
-    const deadline = (): Promise<void> => this.host.sleep(PATIENCE_MS);
-    this.closing ??= Promise.allSettled([this.mixer?.fadeOut(deadline())])
-      .then(() => Promise.race([this.context.close(), deadline()]))
+    const overdue = (dueInMs: number): Promise<void> =>
+      this.host.sleep(dueInMs + PATIENCE_MS);
+    this.closing ??= Promise.allSettled([this.mixer?.fadeOut(overdue)])
+      .then(() => Promise.race([this.context.close(), overdue(0)]))
       .catch(() => undefined);
     return this.closing;
   }

@@ -1,6 +1,7 @@
 import { LOOKAHEAD_MS, PASS_MS, TICK_MS } from '@/constants/audio';
 import { LEAD_IN_MS } from '@/constants/rules';
 import type { Send } from '@/core/pileup/send';
+import type { ResultTone } from '@/core/signal/resultTones';
 import type { Track } from '@/core/track/track';
 
 import type { AudioHost, Loss } from './host';
@@ -34,6 +35,7 @@ export class Playback {
   private mixer: Mixer | undefined;
   private clockMs: number;
   private queuedUntilMs = 0;
+  private tonesPlayed = 0;
   private ended = false;
 
   constructor(
@@ -74,6 +76,14 @@ export class Playback {
     this.mixer.update(sends, this.queuedUntilMs);
   }
 
+  /**
+   * Plays a result tone now, if the listener has them on. It is heard whole even
+   * if `stop` follows at once.
+   */
+  playTone(tone: ResultTone): void {
+    this.mixer?.playTone(tone);
+  }
+
   stop(): void {
     this.end({ why: 'stopped' });
   }
@@ -98,6 +108,11 @@ export class Playback {
     const nowMs = this.now();
     if (this.queuedUntilMs - nowMs <= LOOKAHEAD_MS - PASS_MS)
       this.reschedule(nowMs);
+    const next = this.track.tones?.[this.tonesPlayed];
+    if (next && next.atMs <= nowMs) {
+      this.playTone(next.tone);
+      this.tonesPlayed++;
+    }
     this.listener.onTick?.(nowMs);
     if (nowMs >= this.track.toMs) this.end({ why: 'finished' });
   }

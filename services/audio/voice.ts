@@ -4,15 +4,27 @@ import type {
   OscillatorNode,
 } from 'react-native-audio-api';
 
-import type { Send } from '@/core/pileup/send';
+import type { Send, Station } from '@/core/pileup/send';
 import { SEND_MARGIN_MS, type ShapedSend } from '@/core/signal/shape';
 
 import type { Graph } from './graph';
 
+/** Typed so that a field added to a station cannot be left out here. */
+const STATION_FIELDS = Object.keys({
+  call: true,
+  wpm: true,
+  farnsworthWpm: true,
+  pitchHz: true,
+  gainDb: true,
+  pan: true,
+  place: true,
+  seed: true,
+} satisfies Record<keyof Station, true>) as (keyof Station)[];
+
+/** A copy can change any of a queued send, such as its speed in a Ladder. */
 const isSame = (a: Send, b: Send): boolean =>
   a.startMs === b.startMs &&
-  a.station.call === b.station.call &&
-  a.station.pitchHz === b.station.pitchHz;
+  STATION_FIELDS.every((name) => a.station[name] === b.station[name]);
 
 const firstMs = (send: Send): number => send.startMs - SEND_MARGIN_MS;
 const clearMs = (send: Send): number =>
@@ -48,8 +60,7 @@ export class Voice {
 
   /** Cancels from the first send that is unwanted and has not yet begun. */
   keepOnly(wanted: readonly Send[]): void {
-    const { nowMs, soonestMs } = this.graph;
-    this.queued = this.queued.filter((send) => clearMs(send) > nowMs);
+    const { soonestMs } = this.graph;
     const stale = this.queued.find(
       (send) =>
         firstMs(send) > soonestMs && !wanted.some((each) => isSame(each, send)),
@@ -61,16 +72,17 @@ export class Voice {
     this.queued.splice(this.queued.indexOf(stale));
   }
 
-  queue(send: Send, { gain, frequency }: ShapedSend): void {
+  queue(send: Send, { gain, pitchHz, frequency }: ShapedSend): void {
     const { graph, tone } = this;
+    const { nowMs, soonestMs } = graph;
+    this.queued = this.queued.filter((each) => clearMs(each) > nowMs);
     const fromMs = Math.max(
       firstMs(send),
-      graph.soonestMs,
+      soonestMs,
       ...this.queued.map(clearMs),
     );
     if (frequency) graph.follow(tone.frequency, frequency, fromMs);
-    else
-      tone.frequency.setValueAtTime(send.station.pitchHz, graph.timeAt(fromMs));
+    else tone.frequency.setValueAtTime(pitchHz, graph.timeAt(fromMs));
     graph.follow(this.key.gain, gain, fromMs);
     this.queued.push(send);
   }
