@@ -1,5 +1,12 @@
-import { IMPAIRMENTS } from '@/constants/settings';
-import type { Levels, Settings, Setup } from '@/core/settings';
+import { IMPAIRMENTS, RANGES } from '@/constants/settings';
+import {
+  changedOptions,
+  DEFAULT_OPTIONS,
+  type Levels,
+  type Listening,
+  type PracticeOptions,
+  type Setup,
+} from '@/core/settings';
 
 import { t } from '.';
 
@@ -45,23 +52,70 @@ const impairmentsText = (levels: Levels): string =>
     .map((name) => `${t(`settings.impairment.${name}.short`)} ${levels[name]}`)
     .join(', ') || t('common.noImpairments');
 
+/** An own list goes by its name for as long as it is on the device. */
+function sourceText(
+  source: PracticeOptions['callSource'],
+  listName?: string,
+): string {
+  if (source === 'bundled' || source === 'weakSpots') {
+    return t(`settings.source.${source}`);
+  }
+  return listName === undefined
+    ? t('settings.changed.ownList')
+    : t('settings.changed.namedList', { name: listName });
+}
+
+/** Names each practice option that is not standard. A standard run has none. */
+export function optionsText(
+  given: Partial<PracticeOptions>,
+  listName?: string,
+): string {
+  const options = { ...DEFAULT_OPTIONS, ...given };
+  const { speedSpread: wpm, strengthSpreadDb: db, tape } = options;
+  const texts: Record<keyof PracticeOptions, () => string | false> = {
+    mode: () => tape === null && t(`home.mode.${options.mode}`),
+    speedSpread: () => t('settings.changed.speedSpread', { count: wpm }),
+    strengthSpreadDb: () => t('settings.changed.strengthSpread', { count: db }),
+    farnsworthWpm: () =>
+      t('settings.changed.farnsworth', { wpm: options.farnsworthWpm }),
+    callSource: () => sourceText(options.callSource, listName),
+    longestCall: () =>
+      t('settings.changed.longestCall', { length: options.longestCall }),
+    noPortables: () => t('settings.noPortables'),
+    tape: () => t('settings.changed.tape', { code: tape }),
+  };
+  return dotted(...changedOptions(given).map((name) => texts[name]()));
+}
+
 /** With its title, this names every field of a setup's signature. */
-export const setupDetail = (setup: Setup): string =>
+export const setupDetail = (
+  setup: Setup & Partial<PracticeOptions>,
+  listName?: string,
+): string =>
   dotted(
     setup.repeats === null
       ? t('common.unlimitedRepeats')
       : t('common.repeats', { count: setup.repeats }),
     impairmentsText(setup),
+    optionsText(setup, listName),
   );
 
-/** The two listening settings that are not in the signature. */
+/** The listening settings, which are not in the signature. */
 export const listeningText = ({
   binaural,
   pitchSpreadHz,
-}: Pick<Settings, 'binaural' | 'pitchSpreadHz'>): string =>
+  toneCentreHz = RANGES.toneCentreHz.initial,
+  resultTones = false,
+  keepEarphonesAwake = false,
+}: Pick<Listening, 'binaural' | 'pitchSpreadHz'> &
+  Partial<Listening>): string =>
   dotted(
     t(binaural ? 'common.binaural' : 'common.mono'),
     t('common.spread', { hz: pitchSpreadHz }),
+    toneCentreHz !== RANGES.toneCentreHz.initial &&
+      t('settings.changed.toneCentre', { hz: toneCentreHz }),
+    resultTones && t('settings.resultTones'),
+    keepEarphonesAwake && t('settings.changed.earphonesAwake'),
   );
 
 /** A callsign letter by letter, so that a screen reader does not pronounce it. */

@@ -1,14 +1,37 @@
-import type { CallList } from '@/core/calls/callList';
+import type { CallFilters, CallList } from '@/core/calls/callList';
+import { listIdOf } from '@/core/calls/ownList';
 import type { PracticeOptions } from '@/core/settings';
-import { bundledList } from '@/data/bundledList';
+import { t } from '@/i18n';
+
+import { sha256Of } from './identity';
+import { listFiles } from './lists/listFiles';
+import { OwnLists } from './lists/ownLists';
 
 /** These options give no calls to send. The message says why, for the user. */
 export class NoCalls extends Error {}
 
-/** The list that a run with these options draws from. */
-export async function openCallList({
-  callSource,
-}: PracticeOptions): Promise<CallList> {
-  if (callSource === 'bundled') return bundledList;
-  throw new NoCalls(`There is no call list ${callSource}`);
+export const ownLists = new OwnLists(listFiles, sha256Of);
+
+/** The bundled list is large, so a browser fetches it after the first screen. */
+export const loadBundledList = (): Promise<
+  typeof import('@/data/bundledList')
+> => import('@/data/bundledList');
+
+type CallChoice = CallFilters & Pick<PracticeOptions, 'callSource'>;
+
+async function listFor({ callSource }: CallChoice): Promise<CallList | null> {
+  const id = listIdOf(callSource);
+  if (id !== null) return ownLists.open(id);
+  return (await loadBundledList()).bundledList;
+}
+
+/**
+ * The list that a run with these options draws from. Home opens it ahead of
+ * time, so that Start finds it in memory.
+ */
+export async function openCallList(choice: CallChoice): Promise<CallList> {
+  const list = await listFor(choice);
+  if (!list) throw new NoCalls(t('lists.noCalls.missing'));
+  if (list.count(choice) === 0) throw new NoCalls(t('lists.noCalls.filtered'));
+  return list;
 }

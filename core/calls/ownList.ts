@@ -1,0 +1,80 @@
+import * as z from 'zod';
+
+import { CALL_LENGTH } from '@/constants/rules';
+import { tidyCall } from '@/core/callsign';
+import { SENDABLE } from '@/core/morse/timing';
+import type { CallGroup } from '@/core/pileup/pool';
+import type { PracticeOptions } from '@/core/settings';
+
+import { inSteps, type Steps } from './steps';
+
+export const MAX_LIST_BYTES = 20 * 1024 * 1024;
+export const MAX_LIST_CALLS = 200_000;
+export const MAX_LIST_NAME_LENGTH = 40;
+
+/** Why calls could not be made into a list. */
+export type Refusal = 'noCalls' | 'binary' | 'tooLarge' | 'tooManyCalls';
+
+export class ListRefused extends Error {
+  constructor(readonly reason: Refusal) {
+    super(`The call list was refused: ${reason}`);
+  }
+}
+
+export const listNameSchema = z
+  .string()
+  .trim()
+  .min(1)
+  .max(MAX_LIST_NAME_LENGTH);
+
+/** An own list as a backup holds it. Spaces separate its calls. */
+export const listCopySchema = z.object({
+  name: listNameSchema,
+  calls: z.string(),
+});
+export type ListCopy = z.infer<typeof listCopySchema>;
+
+type CallSource = PracticeOptions['callSource'];
+const OWN_SOURCE = 'list:';
+
+export const sourceOfList = (id: string): CallSource => `${OWN_SOURCE}${id}`;
+
+/** The id of the own list that a call source names, if it names one. */
+export const listIdOf = (source: CallSource): string | null =>
+  source.startsWith(OWN_SOURCE) ? source.slice(OWN_SOURCE.length) : null;
+
+const isSendable = (call: string): boolean =>
+  call.length >= CALL_LENGTH.min &&
+  call.length <= CALL_LENGTH.max &&
+  SENDABLE.test(call);
+
+/**
+ * The one door through which outside calls reach a pileup. A call that cannot
+ * be sent would stop the run, and one that is listed twice would hang the draw,
+ * so each is tidied, and kept only if it is sendable and new.
+ */
+export function* groupCalls(calls: readonly string[]): Steps<CallGroup[]> {
+  const seen = new Set<string>();
+  const byLength: string[][] = [];
+  yield* inSteps(calls, (given) => {
+    const call = SENDABLE.test(given) ? given : tidyCall(given);
+    if (!isSendable(call) || seen.has(call)) return;
+    if (seen.add(call).size > MAX_LIST_CALLS) {
+      throw new ListRefused('tooManyCalls');
+    }
+    (byLength[call.length] ??= []).push(call);
+  });
+  if (seen.size === 0) throw new ListRefused('noCalls');
+  return byLength.flatMap((same, callLength) => ({
+    weight: 1,
+    callLength,
+    calls: same.join(''),
+  }));
+}
+
+/** Every call of these groups. Grouping them again gives the same groups. */
+export const callsIn = (groups: readonly CallGroup[]): string[] =>
+  groups.flatMap(
+    ({ calls, callLength }) =>
+      calls.match(new RegExp(`.{${callLength}}`, 'g')) ?? [],
+  );

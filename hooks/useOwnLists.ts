@@ -1,0 +1,24 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { listIdOf } from '@/core/calls/ownList';
+import type { PracticeOptions } from '@/core/settings';
+import { ownLists } from '@/services/callLists';
+import type { OwnList } from '@/services/lists/ownLists';
+import { queryClient } from '@/services/queryClient';
+
+ownLists.subscribe(
+  () => void queryClient.invalidateQueries({ queryKey: ['calls'] }),
+);
+
+const ALL = { queryKey: ['calls', 'lists'], queryFn: () => ownLists.all() };
+
+export const useOwnLists = (): UseQueryResult<OwnList[]> => useQuery(ALL);
+
+/** The name of the own list that a setup uses, while it is on this device. */
+export function useListName({
+  callSource = 'bundled',
+}: Partial<PracticeOptions>): string | undefined {
+  const id = listIdOf(callSource);
+  const { data } = useQuery({ ...ALL, enabled: id !== null });
+  return data?.find((list) => list.id === id)?.name;
+}
