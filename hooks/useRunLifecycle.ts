@@ -3,8 +3,12 @@ import { useEffect } from 'react';
 
 import { holdScreenAwake } from '@/services/device/screenAwake';
 import { useRun } from '@/store/useRun';
+import { letSettle } from '@/store/useSettling';
 
 import { useStack } from './routes';
+
+/** An operator who is not looking goes on typing for a moment after the end. */
+const TYPING_ON_MS = 1000;
 
 /** Ties the Run screen to the run: leaving is Stop, and the end is Review. */
 export function useRunLifecycle(): void {
@@ -18,7 +22,10 @@ export function useRunLifecycle(): void {
   useEffect(() => (playing ? holdScreenAwake() : undefined), [playing]);
 
   useEffect(() => {
-    if (stage.name === 'ended') stack.replace('Review', stage.run);
+    if (stage.name === 'ended') {
+      if (!stage.stopped) letSettle(TYPING_ON_MS);
+      stack.replace('Review', stage.run);
+    }
     // A reloaded page, or a retry that was interrupted: there is no run.
     if (stage.name === 'idle') stack.popToTop();
   }, [stack, stage]);

@@ -23,7 +23,7 @@ type Stage =
   | { name: 'playing'; setup: RunSettings }
   /** `detail` is the system's own words; null if the device never answered. */
   | { name: 'silent'; setup: RunSettings; detail: string | null }
-  | { name: 'ended'; run: RunRef };
+  | { name: 'ended'; run: RunRef; stopped: boolean };
 
 interface RunState {
   stage: Stage;
@@ -54,7 +54,8 @@ export const useRun = create<RunState>((set, get) => {
         checkpoints?.stop();
         live = checkpoints = undefined;
         void endRun(ended);
-        set({ stage: { name: 'ended', run: refOf(ended) } });
+        const stopped = ended.ending === 'stopped';
+        set({ stage: { name: 'ended', run: refOf(ended), stopped } });
       },
       onAbort(end) {
         live = undefined;

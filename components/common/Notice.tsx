@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 
 import { t } from '@/i18n';
@@ -7,14 +7,20 @@ import { layout, space, tint } from '@/theme/look';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { Pill } from './Pill';
+import { problemText } from './problemText';
 import { Words } from './Words';
 
 interface Props {
   title?: string;
   text: string;
-  /** Shown as Retry unless it has a label of its own. */
-  onAction?: () => void;
+  /**
+   * Shown as Retry unless it has a label of its own. If it returns a promise,
+   * the button is busy until that settles, and a rejection is explained.
+   */
+  onAction?: () => unknown;
   actionLabel?: string;
+  /** The action is under way, though it was not begun here. */
+  busy?: boolean;
   testID?: string;
 }
 
@@ -24,12 +30,27 @@ export function Notice({
   text,
   onAction,
   actionLabel = t('common.retry'),
+  busy,
   testID,
 }: Props): ReactElement {
+  const [working, setWorking] = useState(false);
+  const [failure, setFailure] = useState<string | null>(null);
+
+  function act(): void {
+    setFailure(null);
+    const work = onAction?.();
+    if (!(work instanceof Promise)) return;
+    setWorking(true);
+    void work
+      .catch((error: Error) => setFailure(problemText(error)))
+      .then(() => setWorking(false));
+  }
+
   // A browser announces an alert by itself.
+  const news = failure ?? text;
   useEffect(() => {
-    if (Platform.OS !== 'web') AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+    if (Platform.OS !== 'web') AccessibilityInfo.announceForAccessibility(news);
+  }, [news]);
 
   return (
     <Card style={styles.notice} testID={testID}>
@@ -42,10 +63,20 @@ export function Notice({
             </Words>
           )}
           <Words as="small">{text}</Words>
+          {failure && (
+            <Words as="small" tone="wrong">
+              {t('common.failedAgain', { why: failure })}
+            </Words>
+          )}
         </View>
       </View>
       {onAction && (
-        <Pill label={actionLabel} onPress={onAction} tone="warning" />
+        <Pill
+          label={actionLabel}
+          onPress={act}
+          busy={busy || working}
+          tone="warning"
+        />
       )}
     </Card>
   );

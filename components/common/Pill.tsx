@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { corner, layout, space, tint } from '@/theme/look';
 
@@ -13,6 +13,8 @@ export interface PillProps extends TapProps {
   filled?: boolean;
   tone?: 'action' | 'wrong' | 'warning';
   large?: boolean;
+  /** Its action is under way: it shows a spinner, and cannot be pressed. */
+  busy?: boolean;
 }
 
 export function Pill({
@@ -21,6 +23,8 @@ export function Pill({
   filled,
   tone = 'action',
   large,
+  busy,
+  disabled,
   style,
   ...rest
 }: PillProps): ReactElement {
@@ -35,9 +39,15 @@ export function Pill({
         large && styles.large,
         style,
       ]}
+      aria-busy={busy}
+      disabled={busy || disabled}
       {...rest}
     >
-      {icon && <Icon name={icon} tone={ink} size={large ? 22 : 18} />}
+      {busy ? (
+        <ActivityIndicator color={tint[ink]} aria-hidden />
+      ) : (
+        icon && <Icon name={icon} tone={ink} size={large ? 22 : 18} />
+      )}
       <Words
         as={large ? 'heading' : 'strong'}
         tone={ink}

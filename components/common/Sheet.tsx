@@ -1,10 +1,25 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  useLayoutEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import {
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { isSettled, letSettle, useSettling } from '@/store/useSettling';
 import { COLUMN, layout, space, tint } from '@/theme/look';
 
 import { Card, cardStyles } from './Card';
+import { PressGuard } from './PressGuard';
+import { HOLDS_FOCUS } from './webProps';
 import { Words } from './Words';
 
 interface Props {
@@ -13,13 +28,29 @@ interface Props {
   children: ReactNode;
 }
 
-/** A dialog at the bottom of the screen. It is open while it is mounted. */
-export function Sheet({ title, onClose, children }: Props): ReactElement {
+/**
+ * A dialog at the bottom of the screen. It is open while it is mounted, but
+ * first waits for the screen to settle: iOS can freeze if it is asked to
+ * present one thing while it is still animating another.
+ */
+export function Sheet(props: Props): ReactElement | null {
+  const [open, setOpen] = useState(false);
+  const mayOpen = useSettling((state) => open || isSettled(state));
+  if (mayOpen && !open) setOpen(true);
+  return open ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet({ title, onClose, children }: Props): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
+  useLayoutEffect(() => {
+    letSettle();
+    return () => letSettle();
+  }, []);
   return (
     <Modal
       transparent
-      animationType="fade"
+      // iOS does not report the end of an unmounted sheet's fade, so it has none.
+      animationType={Platform.OS === 'ios' ? 'none' : 'fade'}
       onRequestClose={onClose}
       aria-label={title}
     >
@@ -31,7 +62,8 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
       >
         <Card style={[cardStyles.neon, styles.sheet]}>
           <ScrollView contentContainerStyle={layout.stack}>
-            <Words as="heading" role="heading" aria-level={2}>
+            {/* The focus starts here, so that a stray Enter presses nothing. */}
+            <Words as="heading" role="heading" aria-level={2} {...HOLDS_FOCUS}>
               {title}
             </Words>
             {children}
@@ -44,6 +76,7 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
           style={layout.fill}
         />
       </View>
+      <PressGuard />
     </Modal>
   );
 }

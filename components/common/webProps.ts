@@ -24,13 +24,28 @@ export const KEEPS_FOCUS: object = Platform.select({
   default: {},
 });
 
+const preventDefault = (event: Event): void => event.preventDefault();
+
+/** In a browser, a press on this view neither clicks nor moves the focus. */
+export const ABSORBS_PRESSES: object = Platform.select({
+  web: { onMouseDown: preventDefault, onTouchEnd: preventDefault },
+  default: {},
+});
+
+const FOCUSABLE: object = { tabIndex: -1, style: { outlineStyle: 'none' } };
+
+/** In a browser, this can be given the focus, though Tab passes it by. */
+export const HOLDS_FOCUS: object = Platform.select({
+  web: FOCUSABLE,
+  default: {},
+});
+
 /** In a browser, focuses this as it appears, so that a screen reader says it. */
 export const TAKES_FOCUS: object = Platform.select({
   web: {
-    tabIndex: -1,
+    ...FOCUSABLE,
     ref: (element: HTMLElement | null) =>
       element?.focus({ preventScroll: true }),
-    style: { outlineStyle: 'none' },
   },
   default: {},
 });

@@ -1,15 +1,11 @@
 import { CALLER_GAIN_DB, type Span } from '@/constants/rules';
-import { alignCalls } from '@/core/review/alignment';
+import { confusionsIn, type Confusion } from '@/core/review/confusions';
 import { copyRate, type CopyRate } from '@/core/review/figures';
 import type { CallerResult } from '@/core/run';
 
-export type BandRate = Span & CopyRate;
+export type { Confusion };
 
-export interface Confusion {
-  sent: string;
-  typed: string;
-  count: number;
-}
+export type BandRate = Span & CopyRate;
 
 export interface Insights {
   /** Slowest first. */
@@ -48,27 +44,6 @@ function ratesBy(
     .map(({ band, members }) => ({ ...band, ...copyRate(members) }))
     .filter(({ heard }) => heard > 0)
     .sort((a, b) => a.min - b.min);
-}
-
-/** One character read as another. Each counts once for a caller. */
-function confusionsIn(results: readonly CallerResult[]): Confusion[] {
-  const tally = new Map<string, Confusion>();
-  for (const { call, wrongTexts } of results) {
-    const counted = new Set<string>();
-    for (const { sent, typed } of wrongTexts.flatMap((text) =>
-      alignCalls(call, text),
-    )) {
-      const pair = sent + typed;
-      if (!sent || !typed || sent === typed || counted.has(pair)) continue;
-      counted.add(pair);
-      tally.set(pair, {
-        sent,
-        typed,
-        count: (tally.get(pair)?.count ?? 0) + 1,
-      });
-    }
-  }
-  return [...tally.values()].sort((a, b) => b.count - a.count);
 }
 
 export const insightsFrom = (results: readonly CallerResult[]): Insights => ({

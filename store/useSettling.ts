@@ -1,0 +1,45 @@
+import { create } from 'zustand';
+
+/** Longer than the gap in a double tap, and shorter than reading a screen. */
+const SETTLE_MS = 400;
+
+interface Settling {
+  /** A screen or sheet has just come or gone, so a press may be a stray one. */
+  changed: boolean;
+  /** A phone is animating one screen into another. */
+  moving: boolean;
+}
+
+/** Whether what is on screen has been there long enough to be pressed. */
+export const useSettling = create<Settling>(() => ({
+  changed: false,
+  moving: false,
+}));
+
+export const isSettled = ({ changed, moving }: Settling): boolean =>
+  !changed && !moving;
+
+let waits = 0;
+
+/** Keeps presses off the screen for a moment, because it has just changed. */
+export function letSettle(ms = SETTLE_MS): void {
+  waits++;
+  useSettling.setState({ changed: true });
+  setTimeout(() => useSettling.setState({ changed: --waits > 0 }), ms);
+}
+
+/** Acts once the change that is being made now has settled. */
+export function afterSettling(act: () => void): void {
+  letSettle();
+  const unsubscribe = useSettling.subscribe((state) => {
+    if (!isSettled(state)) return;
+    unsubscribe();
+    act();
+  });
+}
+
+/** The stack's `screenListeners`. Browsers do not animate, and send neither. */
+export const TRANSITION_LISTENERS = {
+  transitionStart: (): void => useSettling.setState({ moving: true }),
+  transitionEnd: (): void => useSettling.setState({ moving: false }),
+};
