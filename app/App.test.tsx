@@ -4,51 +4,28 @@ import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import {
-  AccessibilityInfo,
-  AppState,
-  BackHandler,
-  Platform,
-} from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { bundledPool } from '@/data/bundledList';
 
 import {
+  appBecomes,
   chooseFromMenu,
   enter,
+  interrupt,
   launchFresh,
   openTab,
   pass,
   press,
+  pressBack,
   pressButton,
   pressId,
+  restart,
   shutDown,
   text,
 } from './testing/operate';
 
 const [FIRST, SECOND] = [0, 1].map((turn) => bundledPool(122)(turn).call);
-
-/** Spies on a listener registry, and returns a way to fire its listeners. */
-function listenersOf(registry, wanted) {
-  const listeners = new Set();
-  jest
-    .spyOn(registry, 'addEventListener')
-    .mockImplementation((name, listener) => {
-      if (name === wanted) listeners.add(listener);
-      return { remove: () => listeners.delete(listener) };
-    });
-  return async (value) => {
-    act(
-      () =>
-        void [...listeners]
-          .reverse()
-          .some((listener) => listener(value) === true),
-    );
-    await pass(500);
-  };
-}
-const appBecomes = listenersOf(AppState, 'change');
-const pressBack = listenersOf(BackHandler, 'hardwareBackPress');
 
 beforeEach(launchFresh);
 afterEach(shutDown);
@@ -121,10 +98,7 @@ test('acceptance 6: the background ends the run with no best, but inactive does 
 
 test('a phone call ends the run', async () => {
   await pressId('start-run');
-  act(() =>
-    phone.interruptions.forEach((listener) => listener({ type: 'began' })),
-  );
-  await pass(500);
+  await interrupt();
   expect(screen.getByTestId('review-incomplete')).toHaveTextContent(/A call/);
 });
 
@@ -190,3 +164,20 @@ test.each([
     expect(screen.getByText(words)).toBeOnTheScreen();
   },
 );
+
+test('a restart keeps the best and the files', async () => {
+  await pressId('start-run');
+  enter(FIRST);
+  await pass(120_000);
+  await pass(500);
+  const total = text('review-total');
+  const note = () => {
+    const { File, Paths } = jest.requireMock('expo-file-system');
+    return new File(Paths.document, 'note.txt');
+  };
+  note().write('kept');
+
+  await restart();
+  expect(text('home-best')).toBe(total);
+  expect(await note().text()).toBe('kept');
+});

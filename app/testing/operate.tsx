@@ -2,16 +2,16 @@ import { expect, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
   act,
-  cleanup,
+  cleanupAsync,
   fireEvent,
   render,
   screen,
 } from '@testing-library/react-native';
 
-import { App } from '@/app/App';
-import { queryClient } from '@/services/queryClient';
+import { phone, wipePhone } from './phone';
 
-import { phone } from './phone';
+// Loaded here, so that the first test's time does not include compiling it.
+import '@/app/App';
 
 export const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 export const text = (testId) =>
@@ -33,21 +33,60 @@ export function enter(typed) {
   });
 }
 
-export async function launchFresh() {
-  jest.useFakeTimers();
-  jest.clearAllMocks();
-  Object.assign(phone, { log: [], volume: 1, broken: false });
-  await AsyncStorage.clear();
+/** Sends a system event to its listeners, newest first, until one takes it. */
+async function tell(listeners, event) {
+  act(
+    () =>
+      void [...listeners]
+        .reverse()
+        .some((listener) => listener(event) === true),
+  );
+  await pass(500);
+}
+export const appBecomes = (state) => tell(phone.appStateListeners, state);
+export const pressBack = () => tell(phone.backListeners);
+export const openLink = (url) => tell(phone.linkListeners, { url });
+export const interrupt = () => tell(phone.interruptions, { type: 'began' });
+export function setOnline(isConnected) {
+  phone.online = isConnected;
+  return tell(phone.networkListeners, { isConnected });
+}
+
+async function launch() {
+  const { App } = jest.requireActual('@/app/App');
   render(<App />);
   await pass(500);
   await pass(500);
 }
 
+export async function launchFresh() {
+  jest.useFakeTimers();
+  jest.clearAllMocks();
+  await wipePhone();
+  await launch();
+}
+
 export async function shutDown() {
-  cleanup();
+  await cleanupAsync();
   await pass(1000);
-  queryClient.clear();
+  jest.requireActual('@/services/queryClient').queryClient.clear();
   expect(phone.openContexts).toBe(0);
+}
+
+/**
+ * Kills the app and launches it again with every module loaded anew, so that
+ * only the phone's storage, keystore and files are left. From then on, a module
+ * of the app that a test file imported is no longer the one that the app uses.
+ */
+export async function restart() {
+  const rows = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  await shutDown();
+  // A killed app writes nothing on its way out.
+  await AsyncStorage.clear();
+  await AsyncStorage.multiSet(rows);
+  jest.clearAllTimers();
+  jest.resetModules();
+  await launch();
 }
 
 export async function chooseFromMenu(name) {

@@ -1,18 +1,123 @@
 // Stands in for a phone's native modules. Everything above them is the real app.
 import { jest } from '@jest/globals';
-import 'react-native-gesture-handler/jestSetup';
 
-const mockPhone = {
+const asNew = () => ({
   /** The calls that reached the audio system, in order. */
   log: [],
   volume: 1,
   broken: false,
+  online: true,
+  keystore: new Map(),
+  clipboard: '',
+  /** The file that the document picker returns, or null if it is cancelled. */
+  pickedUri: null,
+  /** The files that were handed to the share sheet. */
+  sharedUris: [],
+  /** The link that launched the app, if one did. */
+  launchUrl: null,
+});
+
+const mockPhone = {
+  ...asNew(),
   openContexts: 0,
   interruptions: new Set(),
   volumeListeners: new Set(),
+  networkListeners: new Set(),
+  appStateListeners: new Set(),
+  backListeners: new Set(),
+  linkListeners: new Set(),
+  /** The stand-ins that outlive a restart of the app, by name. */
+  lasting: {},
 };
 export const phone = mockPhone;
 
+/** Empties the phone, as if the app had just been installed. */
+export async function wipePhone() {
+  Object.assign(phone, asNew());
+  const { Paths } = jest.requireMock('expo-file-system');
+  for (const entry of [...Paths.document.list(), ...Paths.cache.list()])
+    entry.delete();
+  await jest.requireMock('@react-native-async-storage/async-storage').clear();
+}
+
+function mockLasting(name) {
+  return (mockPhone.lasting[name] ??= jest.requireActual(name));
+}
+
+function mockSubscribe(listeners, listener) {
+  listeners.add(listener);
+  return { remove: () => listeners.delete(listener) };
+}
+
+// The test renderer is not loaded again at a restart, so React must not be.
+jest.mock('react', () => mockLasting('react'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  mockLasting(
+    '@react-native-async-storage/async-storage/jest/async-storage-mock',
+  ),
+);
+// Expo's own mock keeps the files in memory.
+jest.mock('expo-file-system', () => mockLasting('expo-file-system'));
+jest.mock('expo-secure-store', () => ({
+  getItemAsync: jest.fn(async (key) => mockPhone.keystore.get(key) ?? null),
+  setItemAsync: jest.fn(
+    async (key, text) => void mockPhone.keystore.set(key, text),
+  ),
+  deleteItemAsync: jest.fn(async (key) => void mockPhone.keystore.delete(key)),
+}));
+jest.mock('expo-document-picker', () => ({
+  getDocumentAsync: jest.fn(async () => {
+    const uri = mockPhone.pickedUri;
+    if (!uri) return { canceled: true, assets: null };
+    const { File } = jest.requireMock('expo-file-system');
+    const { name, size } = new File(uri);
+    return { canceled: false, assets: [{ uri, name, size }] };
+  }),
+}));
+jest.mock('expo-sharing', () => ({
+  isAvailableAsync: async () => true,
+  shareAsync: jest.fn(async (uri) => void mockPhone.sharedUris.push(uri)),
+}));
+jest.mock('expo-clipboard', () => ({
+  getStringAsync: async () => mockPhone.clipboard,
+  setStringAsync: async (text) => {
+    mockPhone.clipboard = text;
+    return true;
+  },
+}));
+jest.mock('react-native/Libraries/AppState/AppState', () => ({
+  __esModule: true,
+  default: {
+    currentState: 'active',
+    addEventListener: (name, listener) =>
+      mockSubscribe(
+        name === 'change' ? mockPhone.appStateListeners : new Set(),
+        listener,
+      ),
+  },
+}));
+jest.mock('react-native/Libraries/Utilities/BackHandler', () => ({
+  __esModule: true,
+  default: {
+    addEventListener: (_name, listener) =>
+      mockSubscribe(mockPhone.backListeners, listener),
+  },
+}));
+jest.mock('react-native/Libraries/Linking/Linking', () => ({
+  __esModule: true,
+  default: {
+    openURL: jest.fn(async () => {}),
+    getInitialURL: async () => mockPhone.launchUrl,
+    addEventListener: (_name, listener) =>
+      mockSubscribe(mockPhone.linkListeners, listener),
+  },
+}));
+// Under Jest React Native calls itself version 1000, so the drawer would use
+// this deprecated API, which it leaves alone on a phone.
+jest.mock(
+  '@/node_modules/react-native-drawer-layout/lib/module/views/InteractionManager',
+  () => ({}),
+);
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
 );
@@ -20,16 +125,11 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual(
-    '@react-native-async-storage/async-storage/jest/async-storage-mock',
-  ),
-);
 jest.mock('@react-native-community/netinfo', () => ({
   configure() {},
   addEventListener(listener) {
-    listener({ isConnected: true });
-    return () => {};
+    listener({ isConnected: mockPhone.online });
+    return mockSubscribe(mockPhone.networkListeners, listener).remove;
   },
 }));
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
@@ -71,11 +171,6 @@ jest.mock('expo-audio', () => ({
   },
 }));
 
-function mockSubscribe(listeners, listener) {
-  listeners.add(listener);
-  return { remove: () => listeners.delete(listener) };
-}
-
 jest.mock('react-native-volume-manager', () => ({
   getVolume: async () => ({ volume: mockPhone.volume }),
   addVolumeListener: (listener) =>
@@ -110,3 +205,5 @@ jest.mock('react-native-audio-api', () => {
   };
   return { ...library, AudioContext, AudioManager };
 });
+
+jest.requireActual('react-native-gesture-handler/jestSetup');
