@@ -7,12 +7,12 @@ import { fullStrength } from '@/core/signal/loudness';
 import { shapeSend } from '@/core/signal/shape';
 import { openStudio } from '@/tools/render/engines';
 import { perform, startTake } from '@/tools/render/perform';
-import { sceneSchema } from '@/tools/render/scene';
+import { readScene } from '@/tools/render/scene';
 
 import { peak } from './measure';
 import { WORST } from './takes';
 
-const SCENE = sceneSchema.parse({
+const SCENE = readScene({
   seconds: 600,
   settings: { callers: 10, baseWpm: 50, runLengthSec: 600, ...WORST },
 });

@@ -4,7 +4,7 @@ import { upTo } from '@/core/numbers';
 import { loadPhoneEngine } from '@/tools/phone-engine';
 import { openStudio } from '@/tools/render/engines';
 import { startTake } from '@/tools/render/perform';
-import { sceneSchema } from '@/tools/render/scene';
+import { readScene } from '@/tools/render/scene';
 
 import {
   demodulate,
@@ -21,7 +21,7 @@ afterEach(() => phone.setDeviceAvailable(true));
 /** Plays a scene on the phone engine while `script` makes things happen. */
 async function live(scene, script) {
   const studio = await openStudio('phone', scene.seconds + 10);
-  const take = await startTake(studio, sceneSchema.parse(scene));
+  const take = await startTake(studio, readScene(scene));
   const until = (ms) => studio.runUntil(take.zeroMs + ms);
   await script({ studio, take, until });
   await until(scene.seconds * 1000);

@@ -1,14 +1,14 @@
 import { Playback } from '@/services/audio/playback';
 import { openStudio } from '@/tools/render/engines';
 import { perform } from '@/tools/render/perform';
-import { sceneSchema } from '@/tools/render/scene';
+import { readScene } from '@/tools/render/scene';
 
 import { idealMiddles } from './measure';
 
 export { WORST } from '@/tools/simulation/worst';
 
 export const render = async (engine, scene) =>
-  perform(await openStudio(engine, scene.seconds), sceneSchema.parse(scene));
+  perform(await openStudio(engine, scene.seconds), readScene(scene));
 
 /** One centred, full-strength caller that sends once, unless told otherwise. */
 export async function solo(engine, given = {}, settings = {}, scene = {}) {

@@ -4,14 +4,14 @@ import path from 'node:path';
 /** The phone's output device, driven by hand. */
 export interface SoundCard {
   /**
-   * The newest open context renders `quanta` quanta into the arrays, from
+   * The newest open context renders this many blocks into the arrays, from
    * `firstFrame` on. Silence if it is stopped or there is none.
    */
   pull(
     left: Float32Array,
     right: Float32Array,
     firstFrame: number,
-    quanta: number,
+    blocks: number,
   ): void;
   /** False stops the newest open context's clock, as a lost route does. */
   setDeviceRunning(running: boolean): void;

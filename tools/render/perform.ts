@@ -2,7 +2,8 @@ import { START_TIMEOUT_MS } from '@/constants/audio';
 import type { Run } from '@/core/run';
 import { LiveRun, type Readout } from '@/services/game/liveRun';
 import type { PlaybackEnd } from '@/services/audio/playback';
-import { bundledPool } from '@/data/bundledList';
+import { sha256 } from '@/server/sha256';
+import { bundledList } from '@/data/bundledList';
 import { runStartFor } from '@/tools/simulation/runStart';
 
 import type { Scene } from './scene';
@@ -25,8 +26,13 @@ export interface Take {
 /** Presses Start, and waits until the lead-in begins or audio fails. */
 export async function startTake(studio: Studio, scene: Scene): Promise<Take> {
   const { settings, seed, callers } = scene;
-  const start = runStartFor(settings, seed);
-  const pool = callers ? (turn: number) => callers[turn] : bundledPool(seed);
+  const listId = callers
+    ? sha256(JSON.stringify(callers)).slice(0, bundledList.id.length)
+    : bundledList.id;
+  const start = { ...runStartFor(settings, seed), listId };
+  const pool = callers
+    ? (turn: number) => callers[turn]
+    : bundledList.pool(seed, settings);
   const take: Take = {
     zeroMs: 0,
     live: new LiveRun(studio, start, pool, {

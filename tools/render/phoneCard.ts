@@ -1,9 +1,9 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { PHONE_SAMPLE_RATE } from '@/constants/audio';
-import { loadPhoneEngine } from '@/tools/phone-engine';
+import { BLOCK_FRAMES, loadPhoneEngine } from '@/tools/phone-engine';
 
-import { BLOCK_FRAMES, blocksIn, excerpt, type SoundCard } from './soundCard';
+import { blocksIn, excerpt, type SoundCard } from './soundCard';
 
 /** The engine that phones run, at their rate, with room to record `maxMs`. */
 export function phoneCard(maxMs: number): SoundCard {

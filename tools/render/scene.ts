@@ -1,32 +1,48 @@
 import * as z from 'zod';
 
-import { CALLER_GAIN_DB, CALLER_WPM } from '@/constants/rules';
+import {
+  AFTER_TAPE_MS,
+  CALL_LENGTH,
+  CALLER_GAIN_DB,
+  CALLER_WPM,
+} from '@/constants/rules';
+import { listOfGroups } from '@/core/calls/callList';
 import { tidyCall } from '@/core/callsign';
 import { SENDABLE } from '@/core/morse/timing';
-import { DEFAULT_SETTINGS, settingsSchema } from '@/core/settings';
+import {
+  DEFAULT_SETTINGS,
+  settingsSchema,
+  type RunSettings,
+} from '@/core/settings';
+import { heardHz } from '@/core/signal/toneCentre';
+import { makeTape } from '@/core/tape/madeCode';
+import { CODE_PROBLEMS, readTapeCode } from '@/core/tape/readCode';
+import { tapeSettings, type Tape } from '@/core/tape/tape';
 
 const MAX_SECONDS = 900;
+const LOWEST_HZ = 100;
 
 const callerSchema = z.strictObject({
   call: z
     .string()
     .overwrite(tidyCall)
-    .max(20)
+    .max(CALL_LENGTH.max)
     .regex(SENDABLE, 'A call holds only A-Z, 0-9 and /'),
   wpm: z.number().min(CALLER_WPM.min).max(CALLER_WPM.max).exactOptional(),
-  pitchHz: z.number().min(100).max(3000).exactOptional(),
+  pitchHz: z.number().min(LOWEST_HZ).max(3000).exactOptional(),
   gainDb: z.number().min(-60).max(CALLER_GAIN_DB.max).exactOptional(),
   pan: z.number().min(-1).max(1).exactOptional(),
 });
 
-export const sceneSchema = z.strictObject({
-  seconds: z.number().positive().max(MAX_SECONDS),
+const writtenSchema = z.strictObject({
+  seconds: z.number().positive().max(MAX_SECONDS).optional(),
   seed: z.int().default(1),
+  tape: z.string().nullish(),
   settings: z
     .strictObject(settingsSchema.shape)
     .partial()
     .default({})
-    .transform((given) => ({ ...DEFAULT_SETTINGS, ...given })),
+    .transform((given): RunSettings => ({ ...DEFAULT_SETTINGS, ...given })),
   callers: z
     .array(callerSchema)
     .refine(
@@ -38,4 +54,66 @@ export const sceneSchema = z.strictObject({
     .array(z.strictObject({ atMs: z.number().min(0), text: z.string() }))
     .default([]),
 });
-export type Scene = z.output<typeof sceneSchema>;
+type Written = z.output<typeof writtenSchema>;
+
+/** A scene that is ready to play. A tape has become its settings and seed. */
+export type Scene = Omit<Written, 'seconds' | 'tape'> & { seconds: number };
+
+function refuse(message: string): never {
+  throw new Error(message);
+}
+
+/** The tape that a scene names, or that its settings and seed make. */
+function tapeOf(written: Written): Tape | undefined {
+  const { settings, seed, callers } = written;
+  const code = written.tape ?? settings.tape;
+  if (code !== null) {
+    if (callers) refuse('A tape has its own callers. Leave out "callers".');
+    const { tape, problem } = readTapeCode(code);
+    return tape ?? refuse(CODE_PROBLEMS[problem]);
+  }
+  if (settings.callSource !== 'bundled') {
+    refuse(
+      `The call source "${settings.callSource}" exists only in the app. Use "bundled", or list the calls in "callers".`,
+    );
+  }
+  // No code can name a scene's own callers.
+  return settings.mode === 'tape' && !callers
+    ? makeTape(settings, seed)
+    : undefined;
+}
+
+/** A scene's own callers pass through the filters as any call list does. */
+function callersOf({ settings, callers }: Written): Scene['callers'] {
+  const kept = callers?.filter(({ call }) => {
+    const alone = { weight: 1, callLength: call.length, calls: call };
+    return listOfGroups(call, [alone]).count(settings) > 0;
+  });
+  if (callers?.length && !kept?.length) {
+    refuse('"longestCall" and "noPortables" leave no calls to send.');
+  }
+  for (const { call, pitchHz } of kept ?? []) {
+    if (pitchHz && heardHz(pitchHz, settings) < LOWEST_HZ) {
+      refuse(`At this tone centre, ${call} would be below ${LOWEST_HZ} Hz.`);
+    }
+  }
+  return kept;
+}
+
+/** Reads a scene as it was written, and throws an error that says what is wrong. */
+export function readScene(json: unknown): Scene {
+  const { data: written, error } = writtenSchema.safeParse(json);
+  if (error) refuse(z.prettifyError(error));
+  const tape = tapeOf(written);
+  const wholeTapeSec = tape && tape.recipe.runLengthSec + AFTER_TAPE_MS / 1000;
+  return {
+    seconds:
+      written.seconds ??
+      wholeTapeSec ??
+      refuse('A scene that is not a tape needs "seconds".'),
+    seed: tape?.seed ?? written.seed,
+    settings: tape ? tapeSettings(tape, written.settings) : written.settings,
+    callers: callersOf(written),
+    entries: written.entries,
+  };
+}

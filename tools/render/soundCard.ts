@@ -1,4 +1,5 @@
 import type { AudioKit } from '@/services/audio/host';
+import { BLOCK_FRAMES } from '@/tools/phone-engine';
 
 export interface Recording {
   sampleRate: number;
@@ -19,8 +20,6 @@ export interface SoundCard {
   /** What was played in this span; silence beyond what was rendered. */
   recording(fromMs: number, lengthMs: number): Promise<Recording>;
 }
-
-export const BLOCK_FRAMES = 128;
 
 export const blocksIn = (ms: number, sampleRate: number): number =>
   Math.ceil((ms * sampleRate) / 1000 / BLOCK_FRAMES - 1e-9);

@@ -1,8 +1,9 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import type { AudioKit } from '@/services/audio/host';
+import { BLOCK_FRAMES } from '@/tools/phone-engine';
 
-import { BLOCK_FRAMES, blocksIn, excerpt, type SoundCard } from './soundCard';
+import { blocksIn, excerpt, type SoundCard } from './soundCard';
 
 const SAMPLE_RATE = 48_000;
 

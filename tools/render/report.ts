@@ -1,0 +1,45 @@
+import Papa from 'papaparse';
+
+import { submissionFor } from '@/core/api/scores';
+import { sendsOf } from '@/core/pileup/send';
+import type { Run } from '@/core/run';
+import { heardHz } from '@/core/signal/toneCentre';
+
+import type { Scene } from './scene';
+
+/** What `render` prints about the run that it played. */
+export function reportOf(run: Run, scene: Scene): object {
+  const callers = run.results.map((caller) => {
+    const { call, wpm, pitchHz, gainDb, pan } = caller;
+    const sends = sendsOf(caller).map(({ startMs, endMs }) => ({
+      startMs,
+      endMs,
+    }));
+    return { call, wpm, pitchHz, gainDb, pan, sends };
+  });
+  const entries = run.entries.map(({ atMs, text }) => ({ atMs, text }));
+  return {
+    callers,
+    run: { ...run, entries },
+    // The server could not play a scene's own callers again.
+    publish: scene.callers ? null : submissionFor(run),
+    tape: run.setup.tape,
+  };
+}
+
+/** A CSV file with a row for each call, in the order in which they are heard. */
+export function answerKey({ results, setup }: Run): string {
+  const data = results
+    .filter(({ sends }) => sends.length > 0)
+    .sort((a, b) => a.sends[0]! - b.sends[0]!)
+    .map(({ call, sends, wpm, pitchHz }, i) => [
+      i + 1,
+      call,
+      (sends[0]! / 1000).toFixed(1),
+      sends.length,
+      wpm,
+      heardHz(pitchHz, setup),
+    ]);
+  const fields = ['Number', 'Call', 'First heard (s)', 'Sends', 'WPM', 'Hz'];
+  return `${Papa.unparse({ fields, data })}\r\n`;
+}
