@@ -5,11 +5,12 @@ import { AudioManager } from 'react-native-audio-api';
 // claim sets Playback.
 import 'react-native-volume-manager';
 
-const claims = new Set<object>();
-
 /**
  * Readies the phone to play. Await it before each audio start, and call the
- * result once that context has closed. Claims may overlap.
+ * result once that context has closed.
+ *
+ * Android's refusal of audio focus never reaches JavaScript, so a call that is
+ * already in progress goes unnoticed there. A call that begins later does not.
  */
 export async function claimAudioSession(
   onInterrupted: () => void,
@@ -23,19 +24,17 @@ export async function claimAudioSession(
     });
   }
 
-  const claim = AudioManager.addSystemEventListener(
+  const listener = AudioManager.addSystemEventListener(
     'interruption',
     ({ type }) => {
       if (type === 'began') onInterrupted();
     },
   );
-  claims.add(claim);
-  // On Android this takes audio focus, which an earlier claim may have lost.
+  // On Android this takes audio focus.
   AudioManager.observeAudioInterruptions(true);
 
   return () => {
-    if (!claims.delete(claim)) return;
-    claim.remove();
-    if (claims.size === 0) AudioManager.observeAudioInterruptions(false);
+    listener.remove();
+    AudioManager.observeAudioInterruptions(false);
   };
 }
