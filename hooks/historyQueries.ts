@@ -17,7 +17,7 @@ import type { Reading } from '@/services/storage/rows';
 export const STUDIED_RUNS = 100;
 
 /** Reads from storage, while the screen is in view and when it returns. */
-function useStored<T>(
+export function useStored<T>(
   key: unknown[],
   read: () => Promise<T>,
 ): UseQueryResult<T> {
@@ -40,6 +40,11 @@ export const useGroupSummary = (
 
 export const useGroupSummaries = (): UseQueryResult<GroupSummary[]> =>
   useStored(['summaries'], () => history.summaries());
+
+export const useGroupIndex = (group: GroupRef): UseQueryResult<GroupIndex> =>
+  useStored(['index', group.algoVersion, group.setupSignature], () =>
+    history.index(group),
+  );
 
 export const useStudy = (
   group: GroupRef,

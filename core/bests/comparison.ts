@@ -1,11 +1,13 @@
-import type { Run } from '@/core/run';
+import { isRanked, type Run } from '@/core/run';
 
-import { bestOf, scoredRuns, withRun, type RunSummary } from './group';
+import { bestOf, rankedRuns, withRun, type RunSummary } from './group';
 
 export interface Comparison {
   /** Against the best of the comparable runs that came before it. */
   outcome: 'first' | 'newBest' | 'tie' | 'short';
   earlierBest: number | null;
+  /** Today's best. A later run may have beaten both this run and that best. */
+  best: number;
   /** Points above or below that best. */
   margin: number;
   /** Among all comparable runs kept now. The earlier wins a tie. */
@@ -13,13 +15,13 @@ export interface Comparison {
   outOf: number;
 }
 
-/** Where a run stands in its group's runs; null if it is incomplete. */
+/** Where a run stands in its group's runs; null if it is not ranked. */
 export function compareRun(
   run: Run,
   group: readonly RunSummary[],
 ): Comparison | null {
-  if (!run.complete) return null;
-  const runs = scoredRuns(withRun(group, run));
+  if (!isRanked(run)) return null;
+  const runs = rankedRuns(withRun(group, run));
   const position = runs.findIndex(({ id }) => id === run.id);
   const earlierBest = bestOf(runs.slice(0, position))?.total ?? null;
   const lead = run.total - (earlierBest ?? run.total);
@@ -31,6 +33,7 @@ export function compareRun(
   return {
     outcome: earlierBest === null ? 'first' : against,
     earlierBest,
+    best: bestOf(runs)!.total,
     margin: Math.abs(lead),
     rank: ahead.length + 1,
     outOf: runs.length,

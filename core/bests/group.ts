@@ -1,5 +1,5 @@
-import type { GroupRef, Run } from '@/core/run';
-import type { FullSetup } from '@/core/settings';
+import { isRanked, type GroupRef, type Run } from '@/core/run';
+import { fullSetupOf, type FullSetup } from '@/core/settings';
 
 /** What a list of runs needs. No checkpoint of a run changes it. */
 export interface RunSummary {
@@ -7,6 +7,8 @@ export interface RunSummary {
   startedAt: string;
   /** Null for an incomplete run, which counts for nothing. */
   total: number | null;
+  /** It can be a best, which a drill or a run with no copy cannot. */
+  ranked: boolean;
   binaural: boolean;
   pitchSpreadHz: number;
 }
@@ -36,6 +38,7 @@ export const summaryOf = (run: Run): RunSummary => ({
   id: run.id,
   startedAt: run.startedAt,
   total: run.complete ? run.total : null,
+  ranked: isRanked(run),
   binaural: run.setup.binaural,
   pitchSpreadHz: run.setup.pitchSpreadHz,
 });
@@ -49,9 +52,12 @@ export const oldestFirst = (a: RunSummary, b: RunSummary): number =>
 export const scoredRuns = (runs: readonly RunSummary[]): Scored[] =>
   runs.filter((run): run is Scored => run.total !== null);
 
-/** The highest complete run of an index's. On a tie the earlier stays. */
+export const rankedRuns = (runs: readonly RunSummary[]): Scored[] =>
+  runs.filter((run): run is Scored => run.ranked);
+
+/** The highest ranked run of an index's. On a tie the earlier stays. */
 export const bestOf = (runs: readonly RunSummary[]): Scored | null =>
-  scoredRuns(runs).reduce<Scored | null>(
+  rankedRuns(runs).reduce<Scored | null>(
     (best, run) => (best && best.total >= run.total ? best : run),
     null,
   );
@@ -72,4 +78,17 @@ export const summariseGroup = ({
   best: bestOf(runs),
   runCount: runs.length,
   lastPlayedAt: runs[runs.length - 1]?.startedAt ?? null,
+});
+
+/** A summary once a run that was not its best has been added, or has ended. */
+export const summaryWith = (
+  summary: GroupSummary,
+  run: Run,
+  runCount: number,
+): GroupSummary => ({
+  ...summary,
+  setup: fullSetupOf(run.setup),
+  best: bestOf(withRun(summary.best ? [summary.best] : [], run)),
+  runCount,
+  lastPlayedAt: [summary.lastPlayedAt ?? '', run.startedAt].sort()[1]!,
 });

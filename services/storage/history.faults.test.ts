@@ -151,7 +151,7 @@ describe.each([
   ['damaged', '{"format":1,"id":'],
   ['damaged', '{"format":1,"results":"none"}'],
   ['damaged', 'null'],
-  ['newer', '{"format":2,"anything":true}'],
+  ['newer', '{"format":3,"anything":true}'],
 ])('a %s record, %s', (kind, text) => {
   test('is left in place and reported, and the next highest run is the best', async () => {
     const store = await storeWith(KEPT);
@@ -173,7 +173,7 @@ describe.each([
 test('nothing overwrites or deletes rows of a newer format', async () => {
   const store = await storeWith([LOW]);
   const newer = new Map(
-    [...store.texts.keys()].map((key) => [key, '{"format":2}']),
+    [...store.texts.keys()].map((key) => [key, '{"format":3}']),
   );
   newer.forEach((text, key) => store.texts.set(key, text));
   const history = historyOn(store);
@@ -187,13 +187,13 @@ test('nothing overwrites or deletes rows of a newer format', async () => {
   expect(store.texts).toEqual(newer);
 });
 
-test('Home and Bests read no run, and saving touches only its own setup', async () => {
+test('Home and Bests read no run but the bests, and saving touches only its own setup', async () => {
   const store = await storeWith(KEPT);
   const touched = [];
   store.spy = (_call, key) => touched.push(key);
   await historyOn(store).summary(BEST);
   await historyOn(store).summaries();
-  expect(touched.filter((key) => key.startsWith('run:'))).toEqual([]);
+  expect(touched).not.toContain(runKey('run', LOW));
   touched.length = 0;
   await historyOn(store).save(FINISHED);
   expect(

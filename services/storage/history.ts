@@ -1,71 +1,154 @@
 import {
-  bestOf,
-  withoutRun,
-  withRun,
+  oldestFirst,
+  summaryOf,
   type GroupIndex,
   type GroupSummary,
 } from '@/core/bests/group';
-import type { GroupRef, Publication, Run, RunRef } from '@/core/run';
+import {
+  refOf,
+  type GroupRef,
+  type Publication,
+  type Run,
+  type RunRef,
+} from '@/core/run';
 import { fullSetupOf } from '@/core/settings';
 
-import { groupKey, HISTORY_KINDS, runKey } from './keys';
-import { Indexes } from './indexes';
-import type { Reading, Rows } from './rows';
-import { isCheckpoint, packRun, runRow } from './runRow';
+import type { Row } from './formats';
+import { Indexes, runIn } from './indexes';
+import { byGroup, GROUP_KINDS, groupKey, refIn, runKey } from './keys';
+import type { Tabs } from './otherTabs';
+import { inBatches, type Reading, type Rows } from './rows';
+import { isCheckpoint, packRun } from './runRow';
+
+export type HistoryChange =
+  | { kind: 'saved'; run: RunRef }
+  /** An amendment changes only whose a run is, or whether it is published. */
+  | { kind: 'amended' | 'added' | 'removed' };
+
+type Amendment = Partial<Publication & Pick<Run, 'owner'>>;
+
+/** A run from elsewhere, with its row, which may have fields unknown here. */
+export interface Arrival {
+  run: Run;
+  row: Row;
+}
+
+const keyOf = (run: RunRef): string => runKey('run', run);
+
+/** Only a missing or damaged run, or an earlier checkpoint, is ever replaced. */
+const improves = (run: Run, kept: Reading<Run>): boolean =>
+  kept.value
+    ? kept.value.ending === 'unfinished' &&
+      (run.ending !== 'unfinished' || run.endedAtMs > kept.value.endedAtMs)
+    : kept.state !== 'newer';
 
 /** The stored runs, one key each, and the bests that follow from them. */
 export class History {
   private readonly indexes: Indexes;
+  private readonly listeners = new Set<(change: HistoryChange) => void>();
 
-  private readonly listeners = new Set<() => void>();
-
-  constructor(private readonly rows: Rows) {
+  constructor(
+    private readonly rows: Rows,
+    private readonly otherTabs?: Tabs,
+  ) {
     this.indexes = new Indexes(rows);
+    otherTabs?.listen('history', (change) =>
+      this.announce(change as HistoryChange),
+    );
   }
 
-  /** Calls back after each change but a checkpoint, until told to stop. */
-  subscribe(listener: () => void): () => void {
+  /** Calls back after each change but a checkpoint, in any tab, until stopped. */
+  subscribe(listener: (change: HistoryChange) => void): () => void {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
   }
 
   /** Stores a run as it starts, and again as it ends. */
-  save(run: Run): Promise<void> {
-    return this.change(() =>
-      this.indexes.change(
-        run,
-        () => this.rows.write(runKey('run', run), packRun(run)),
-        (index) => ({
-          ...index,
-          setup: fullSetupOf(run.setup),
-          runs: withRun(index.runs, run),
-        }),
-      ),
+  async save(run: Run): Promise<void> {
+    await this.rows.exclusive(() =>
+      this.indexes.put(run, async () => {
+        let known = false;
+        await this.rows.write(keyOf(run), packRun(run), (present) => {
+          known = present !== undefined;
+          return true;
+        });
+        return known;
+      }),
     );
+    this.announceEverywhere({ kind: 'saved', run: refOf(run) });
   }
 
   /** Updates a run in progress. It never replaces a finished or deleted one. */
   async checkpoint(run: Run): Promise<void> {
     await this.rows.exclusive(() =>
-      this.rows.write(runKey('run', run), packRun(run), isCheckpoint),
+      this.rows.write(keyOf(run), packRun(run), isCheckpoint),
     );
   }
 
-  /** Records what the server said of a run, if the run is still kept. */
-  notePublication(ref: RunRef, publication: Publication): Promise<void> {
-    return this.change(async () => {
-      const key = runKey('run', ref);
-      const { value } = await this.rows.read(key, runRow);
-      if (value)
-        await this.rows.write(key, packRun({ ...value, ...publication }));
+  /** Those of these runs that `add` would store. */
+  async lacking(arrivals: readonly Arrival[]): Promise<Arrival[]> {
+    const kept = await this.rows.scan(
+      arrivals.map(({ run }) => keyOf(run)),
+      runIn,
+    );
+    return arrivals.filter(({ run }, i) => improves(run, kept[i]!));
+  }
+
+  /** Merges runs in by id, a batch at a time, and reports how many are done. */
+  add(
+    arrivals: readonly Arrival[],
+    onProgress?: (done: number) => void,
+  ): Promise<void> {
+    const grouped = [...byGroup(arrivals, ({ run }) => run).values()].flat();
+    return this.change('added', async () => {
+      let done = 0;
+      for (const batch of inBatches(grouped)) {
+        await this.rows.exclusive(() => this.addBatch(batch));
+        onProgress?.((done += batch.length));
+      }
     });
   }
 
+  /** Records what the server said of a run, if it is kept and `when` agrees. */
+  notePublication(
+    ref: RunRef,
+    amendment: Amendment,
+    when: (run: Run) => boolean = () => true,
+  ): Promise<void> {
+    return this.change('amended', () =>
+      this.amend([keyOf(ref)], amendment, when),
+    );
+  }
+
+  /** Makes a deleted account's runs a guest's, and unpublished. */
+  disown(userId: string): Promise<void> {
+    const unowned = {
+      owner: null,
+      published: false,
+      remoteId: null,
+      unlisted: null,
+    };
+    return this.change('amended', async () => {
+      for (const keys of inBatches(await this.rows.keys('run:')))
+        await this.amend(keys, unowned, ({ owner }) => owner === userId);
+    });
+  }
+
+  /** Every stored run of every setup, in no order. No row is read for it. */
+  async refs(): Promise<RunRef[]> {
+    return (await this.rows.keys('run:')).map(refIn);
+  }
+
+  loadMany(refs: readonly RunRef[]): Promise<Reading<Run>[]> {
+    return this.rows.exclusive(() => this.rows.scan(refs.map(keyOf), runIn));
+  }
+
+  /** If the run cannot be opened, its group is recounted without it. */
   load(ref: RunRef): Promise<Reading<Run>> {
     return this.rows.exclusive(async () => {
-      const reading = await this.rows.read(runKey('run', ref), runRow);
-      if (reading.state !== 'ok') await this.indexes.rebuild(ref);
-      return reading;
+      const [run] = await this.rows.scan([keyOf(ref)], runIn);
+      if (!run!.value) await this.indexes.rebuild(ref);
+      return run!;
     });
   }
 
@@ -88,15 +171,11 @@ export class History {
   ): Promise<{ index: GroupIndex; recent: Run[] }> {
     return this.rows.exclusive(async () => {
       const index = await this.indexes.read(group);
-      const read = (ids: string[]): Promise<Reading<Run>[]> =>
-        this.rows.readMany(
-          ids.map((id) => runKey('run', { ...group, id })),
-          runRow,
-        );
-      const recent = await read(index.runs.slice(-latest).map(({ id }) => id));
-      const bestId = bestOf(index.runs)?.id;
-      const best = await read(bestId ? [bestId] : []);
-      const sound = [...recent, ...best].every(({ value }) => value);
+      const recent = await this.rows.scan(
+        index.runs.slice(-latest).map(({ id }) => keyOf({ ...group, id })),
+        runIn,
+      );
+      const sound = recent.every(({ value }) => value);
       return {
         index: sound ? index : await this.indexes.rebuild(group),
         recent: recent.flatMap(({ value }) => value ?? []),
@@ -105,34 +184,117 @@ export class History {
   }
 
   deleteRun(ref: RunRef): Promise<void> {
-    return this.change(() =>
-      this.indexes.change(
-        ref,
-        () => this.rows.remove([runKey('queued', ref), runKey('run', ref)]),
-        (index) => ({ ...index, runs: withoutRun(index.runs, ref.id) }),
-      ),
+    return this.deleteRuns([ref]);
+  }
+
+  /** Deletes runs, with any publish of theirs that is waiting. */
+  deleteRuns(refs: readonly RunRef[]): Promise<void> {
+    return this.change('removed', async () => {
+      for (const doomed of byGroup(refs, (ref) => ref).values()) {
+        await this.rows.exclusive(async () => {
+          const index = await this.indexes.read(doomed[0]!);
+          const ids = new Set(doomed.map(({ id }) => id));
+          const runs = index.runs.filter(({ id }) => !ids.has(id));
+          await this.indexes.replace([{ ...index, runs }], () =>
+            this.removeRuns(doomed),
+          );
+        });
+      }
+    });
+  }
+
+  /** Deletes a group's damaged runs, and no others. */
+  deleteDamaged(group: GroupRef): Promise<void> {
+    return this.change('removed', () =>
+      this.rows.exclusive(async () => {
+        const damaged = await this.rows.scan(
+          await this.rows.keys(groupKey('run', group)),
+          (row, key) => (runIn(row, key).state === 'damaged' ? refIn(key) : []),
+        );
+        await this.rows.remove([groupKey('best', group)]);
+        await this.removeRuns(damaged.flat());
+      }),
     );
   }
 
   deleteGroup(group: GroupRef): Promise<void> {
-    return this.deleteRows(HISTORY_KINDS.map((kind) => groupKey(kind, group)));
+    return this.deleteRows(GROUP_KINDS.map((kind) => groupKey(kind, group)));
   }
 
+  /** The `progress` rows are derived from the runs, so they go too. */
   deleteAll(): Promise<void> {
-    return this.deleteRows(HISTORY_KINDS.map((kind) => `${kind}:`));
+    return this.deleteRows(
+      [...GROUP_KINDS, 'progress'].map((kind) => `${kind}:`),
+    );
   }
 
-  private change(task: () => Promise<void>): Promise<void> {
-    return this.rows
-      .exclusive(task)
-      .finally(() => this.listeners.forEach((listener) => listener()));
+  private async addBatch(batch: Arrival[]): Promise<void> {
+    const arrivals = await this.lacking(batch);
+    const indexes: GroupIndex[] = [];
+    const damagedGroups: GroupRef[] = [];
+    for (const added of byGroup(arrivals, ({ run }) => run).values()) {
+      const { run } = added[0]!;
+      const index = await this.indexes.read(run);
+      const ids = new Set(added.map((each) => each.run.id));
+      const runs = index.runs
+        .filter(({ id }) => !ids.has(id))
+        .concat(added.map((each) => summaryOf(each.run)))
+        .sort(oldestFirst);
+      indexes.push({ ...index, setup: fullSetupOf(run.setup), runs });
+      if (index.damaged > 0) damagedGroups.push(index);
+    }
+    await this.indexes.replace(indexes, () =>
+      this.rows.writeMany(arrivals.map(({ run, row }) => [keyOf(run), row])),
+    );
+    // An arrival may have mended a damaged run.
+    for (const group of damagedGroups) await this.indexes.rebuild(group);
+  }
+
+  private amend(
+    keys: string[],
+    amendment: Amendment,
+    when: (run: Run) => boolean,
+  ): Promise<unknown> {
+    return this.rows.exclusive(async () => {
+      const runs = await this.rows.scan(keys, runIn);
+      return this.rows.writeMany(
+        runs.flatMap(({ value }) =>
+          value && when(value) ? [[keyOf(value), amendment]] : [],
+        ),
+      );
+    });
+  }
+
+  private removeRuns(refs: readonly RunRef[]): Promise<void> {
+    return this.rows.remove([
+      ...refs.map((ref) => runKey('queued', ref)),
+      ...refs.map(keyOf),
+    ]);
   }
 
   private deleteRows(prefixes: string[]): Promise<void> {
-    return this.change(async () => {
-      for (const prefix of prefixes) {
-        await this.rows.remove(await this.rows.keys(prefix));
-      }
-    });
+    return this.change('removed', () =>
+      this.rows.exclusive(async () => {
+        for (const prefix of prefixes)
+          await this.rows.remove(await this.rows.keys(prefix));
+      }),
+    );
+  }
+
+  /** A task that fails may have done part of its work, so it is announced too. */
+  private async change(
+    kind: 'amended' | 'added' | 'removed',
+    task: () => Promise<unknown>,
+  ): Promise<void> {
+    await task().finally(() => this.announceEverywhere({ kind }));
+  }
+
+  private announceEverywhere(change: HistoryChange): void {
+    this.otherTabs?.tell('history', change);
+    this.announce(change);
+  }
+
+  private announce(change: HistoryChange): void {
+    this.listeners.forEach((listener) => listener(change));
   }
 }

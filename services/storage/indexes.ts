@@ -2,25 +2,41 @@ import {
   oldestFirst,
   summariseGroup,
   summaryOf,
+  summaryWith,
+  withRun,
   type GroupIndex,
   type GroupSummary,
 } from '@/core/bests/group';
-import type { GroupRef } from '@/core/run';
+import { upTo } from '@/core/numbers';
+import type { GroupRef, Run } from '@/core/run';
 import { fullSetupOf } from '@/core/settings';
 
-import { groupKey, groupsIn, runKey } from './keys';
-import { bestRow, indexRow, packIndex } from './indexRows';
-import type { Rows } from './rows';
+import type { Reading, Row } from './formats';
+import { bestRow, packPage, pageRow } from './indexRows';
+import { byGroup, groupKey, pageKey, refIn, runKey } from './keys';
+import { inBatches, validate, type Rows } from './rows';
 import { runRow } from './runRow';
 
-const briefRow = runRow.transform((run) => ({
-  key: runKey('run', run),
-  summary: summaryOf(run),
-  setup: run.setup,
-}));
+/** An index is stored in pages, so that a save rewrites only the last one. */
+export const PAGE_RUNS = 100;
+
+const pageKeys = (group: GroupRef, runCount: number): string[] =>
+  upTo(Math.ceil(runCount / PAGE_RUNS)).map((page) => pageKey(group, page));
+
+const bestKey = (group: GroupRef): string => groupKey('best', group);
 
 const rowCount = ({ runCount, damaged, newer }: GroupSummary): number =>
   runCount + damaged + newer;
+
+/** A run that lies under another run's key is damaged too. */
+export function runIn(row: Reading<Row>, key: string): Reading<Run> {
+  const run = validate(row, runRow);
+  const misplaced = run.value && runKey('run', run.value) !== key;
+  return misplaced ? { state: 'damaged' } : run;
+}
+
+/** A failure to write derived rows loses nothing: a reader rebuilds them. */
+const ignore = (): void => undefined;
 
 /**
  * Each group's `index` and `best` rows, which are derived from its runs. The
@@ -32,87 +48,160 @@ export class Indexes {
   constructor(private readonly rows: Rows) {}
 
   async summary(group: GroupRef): Promise<GroupSummary> {
-    const { value } = await this.rows.read(groupKey('best', group), bestRow);
-    return value ?? summariseGroup(await this.rebuild(group));
+    const { value } = await this.rows.read(bestKey(group), bestRow);
+    return value && (await this.bestOpens(value))
+      ? value
+      : summariseGroup(await this.rebuild(group));
   }
 
-  /** Every group's summary, checked against the number of its runs' keys. */
+  /** Every group's summary, checked against its runs' keys and its best. */
   async summaries(): Promise<GroupSummary[]> {
-    const keys = await this.rows.keys();
-    const groups = groupsIn(keys);
-    const sealed = await this.rows.readMany(
-      groups.map(({ group }) => groupKey('best', group)),
-      bestRow,
+    const runKeys = byGroup(await this.rows.keys('run:'), refIn);
+    const names = [...runKeys.keys()].sort();
+    const sealed = await this.rows.readMany(names, bestRow);
+    const counted = sealed.flatMap(({ value }, i) =>
+      value && rowCount(value) === runKeys.get(names[i]!)!.length ? value : [],
+    );
+    const sound = new Map(
+      (await this.withWholeBests(counted)).map((each) => [bestKey(each), each]),
     );
     const summaries: GroupSummary[] = [];
-    for (const [i, { group, runRows }] of groups.entries()) {
-      const stored = sealed[i]?.value;
+    for (const name of names) {
       summaries.push(
-        stored && rowCount(stored) === runRows
-          ? stored
-          : summariseGroup(await this.rebuild(group, keys)),
+        sound.get(name) ??
+          summariseGroup(await this.rebuild(refIn(name), runKeys.get(name))),
       );
     }
-    return summaries.filter((summary) => rowCount(summary) > 0);
+    return summaries;
   }
 
-  async read(group: GroupRef): Promise<GroupIndex> {
-    const best = await this.rows.read(groupKey('best', group), bestRow);
-    const listed = await this.rows.read(groupKey('index', group), indexRow);
-    if (!best.value || listed.value?.length !== best.value.runCount) {
-      return this.rebuild(group);
+  async read(group: GroupRef, runKeys?: string[]): Promise<GroupIndex> {
+    const { value: summary } = await this.rows.read(bestKey(group), bestRow);
+    if (summary && (await this.bestOpens(summary))) {
+      const { best, runCount, lastPlayedAt, ...facts } = summary;
+      const keys = pageKeys(group, runCount);
+      const pages = await this.rows.readMany(keys, pageRow);
+      const runs = pages.flatMap(({ value }) => value ?? []);
+      if (runs.length === runCount)
+        return { ...facts, runs: runs.sort(oldestFirst) };
     }
-    const { algoVersion, setupSignature, setup, damaged, newer } = best.value;
-    const runs = listed.value;
-    return { algoVersion, setupSignature, setup, damaged, newer, runs };
+    return this.rebuild(group, runKeys);
   }
 
-  /** Changes a group's runs by `write`; `edit` is that change to its index. */
-  async change(
-    group: GroupRef,
+  /**
+   * Stores one run by `write`, which says whether the run was there before.
+   * It never rebuilds, so it takes the same time however many runs are kept.
+   */
+  async put(run: Run, write: () => Promise<boolean>): Promise<void> {
+    const key = bestKey(run);
+    const { value: summary } = await this.rows.read(key, bestRow);
+    await this.rows.remove([key]);
+    const known = await write().catch(async (error: unknown) => {
+      if (summary) await this.rows.write(key, summary).catch(ignore);
+      throw error;
+    });
+    if (summary) await this.extend(summary, run, known).catch(ignore);
+  }
+
+  /** Changes groups' runs by `write`, after which `indexes` are true of them. */
+  async replace(
+    indexes: GroupIndex[],
     write: () => Promise<unknown>,
-    edit: (index: GroupIndex) => GroupIndex,
   ): Promise<void> {
-    const index = await this.read(group);
-    await this.rows.remove([groupKey('best', group)]);
+    await this.rows.remove(indexes.map(bestKey));
     await write();
-    await this.seal(edit(index));
+    await this.seal(indexes).catch(ignore);
   }
 
-  async rebuild(group: GroupRef, allKeys?: string[]): Promise<GroupIndex> {
-    const prefix = `${groupKey('run', group)}:`;
-    const keys = (allKeys ?? (await this.rows.keys())).filter((key) =>
-      key.startsWith(prefix),
-    );
-    const readings = await this.rows.readMany(keys, briefRow);
-    const sound = readings.flatMap(({ value }, i) =>
-      value && value.key === keys[i] ? [value] : [],
-    );
-    const newer = readings.filter(({ state }) => state === 'newer').length;
-    const index = {
-      algoVersion: group.algoVersion,
-      setupSignature: group.setupSignature,
-      setup: sound[0] ? fullSetupOf(sound[0].setup) : null,
-      runs: sound.map(({ summary }) => summary).sort(oldestFirst),
-      damaged: keys.length - sound.length - newer,
-      newer,
+  async rebuild(group: GroupRef, runKeys?: string[]): Promise<GroupIndex> {
+    const { algoVersion, setupSignature } = group;
+    const index: GroupIndex = {
+      algoVersion,
+      setupSignature,
+      setup: null,
+      runs: [],
+      damaged: 0,
+      newer: 0,
     };
-    await this.seal(index);
+    const keys = runKeys ?? (await this.rows.keys(groupKey('run', group)));
+    if (keys.length === 0) {
+      await this.rows.remove([bestKey(group)]).catch(ignore);
+      return index;
+    }
+    await this.rows.scan(keys, (row, key) => {
+      const { state, value: run } = runIn(row, key);
+      if (!run) return void index[state === 'newer' ? 'newer' : 'damaged']++;
+      index.setup ??= fullSetupOf(run.setup);
+      index.runs.push(summaryOf(run));
+    });
+    index.runs.sort(oldestFirst);
+    await this.replace([index], async () => undefined).catch(ignore);
     return index;
   }
 
-  /** A failure here loses nothing: the group stays unsealed. */
-  private async seal(index: GroupIndex): Promise<void> {
-    const summary = summariseGroup(index);
-    const best = groupKey('best', index);
-    const indexKey = groupKey('index', index);
-    try {
-      await this.rows.remove([best]);
-      if (rowCount(summary) === 0) return await this.rows.remove([indexKey]);
-      await this.rows.write(indexKey, packIndex(index.runs));
-      await this.rows.write(best, summary);
-    } catch {
-      // The next reader rebuilds it.
-    }
+  private async bestOpens({ best, ...group }: GroupSummary): Promise<boolean> {
+    if (!best) return true;
+    const key = runKey('run', { ...group, id: best.id });
+    const [run] = await this.rows.scan([key], runIn);
+    return run?.value?.total === best.total;
+  }
+
+  /**
+   * Leaves out the summaries whose best run has been cut short or has gone. The
+   * check is a light one, and skips tapes, of which there can be thousands.
+   */
+  private async withWholeBests(
+    summaries: GroupSummary[],
+  ): Promise<GroupSummary[]> {
+    const checked = summaries.filter(({ best, setup }) => best && !setup?.tape);
+    const totals = await this.rows.scan(
+      checked.map((each) => runKey('run', { ...each, id: each.best!.id })),
+      ({ value }) => Array.isArray(value?.results) && value.total,
+    );
+    const wrong = checked.filter(({ best }, i) => totals[i] !== best!.total);
+    return summaries.filter((summary) => !wrong.includes(summary));
+  }
+
+  /** Seals a group again with one run added, or one of its latest ended. */
+  private async extend(
+    summary: GroupSummary,
+    run: Run,
+    known: boolean,
+  ): Promise<void> {
+    const runCount = summary.runCount + Number(!known);
+    const lastPage = Math.max(0, Math.ceil(runCount / PAGE_RUNS) - 1);
+    const key = pageKey(run, lastPage);
+    const { value: page = [] } = await this.rows.read(key, pageRow);
+    const listed = page.slice(0, summary.runCount - lastPage * PAGE_RUNS);
+    const runs = withRun(listed, run);
+    // Rare cases are left to a rebuild: a page is lost, the run is not on the
+    // last page, or it was the best and may no longer be.
+    const fits = lastPage * PAGE_RUNS + runs.length === runCount;
+    if (!fits || summary.best?.id === run.id) return;
+    await this.rows.write(key, packPage(runs));
+    await this.rows.write(bestKey(run), summaryWith(summary, run, runCount));
+  }
+
+  private async seal(indexes: GroupIndex[]): Promise<void> {
+    // Format 1 had each index in one row, and a deletion can empty a page.
+    await this.rows.remove(
+      indexes.flatMap((index) => [
+        groupKey('index', index),
+        pageKey(index, Math.ceil(index.runs.length / PAGE_RUNS)),
+      ]),
+    );
+    const pages = indexes.flatMap((index) =>
+      inBatches(index.runs, PAGE_RUNS).map((runs, page): [string, object] => [
+        pageKey(index, page),
+        packPage(runs),
+      ]),
+    );
+    await this.rows.writeMany(pages);
+    await this.rows.writeMany(
+      indexes
+        .map(summariseGroup)
+        .filter((summary) => rowCount(summary) > 0)
+        .map((summary) => [bestKey(summary), summary]),
+    );
   }
 }

@@ -1,47 +1,57 @@
-import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
 import type * as z from 'zod';
 
-/** Every stored row is a JSON object that carries this as `format`. */
-const STORED_FORMAT = 1;
+import { formatFor, upgrade, type Reading, type Row } from './formats';
 
-export type KeyValueStore = Pick<
-  AsyncStorageStatic,
-  'getAllKeys' | 'multiGet' | 'multiRemove' | 'setItem'
->;
+export type { Reading };
+
+/** Texts by key. These are AsyncStorage's calls, with a listing by prefix. */
+export interface KeyValueStore {
+  keys(prefix: string): Promise<string[]>;
+  multiGet(
+    keys: string[],
+  ): Promise<readonly (readonly [string, string | null])[]>;
+  multiSet(texts: [string, string][]): Promise<void>;
+  multiRemove(keys: string[]): Promise<void>;
+}
 
 /** Runs a task while no other, in any tab, is using the store. */
 export type Exclusive = <T>(task: () => Promise<T>) => Promise<T>;
 
-export type Reading<T> =
-  | { state: 'ok'; value: T }
-  | { state: 'missing' | 'damaged' | 'newer'; value?: undefined };
-
 /** Keeps a long history from being in memory all at once. */
-const BATCH = 250;
+export const BATCH = 250;
 
-function open(text: string | null): Reading<object> {
-  if (text === null) return { state: 'missing' };
-  try {
-    const value: { format?: unknown } = JSON.parse(text);
-    if (value.format === STORED_FORMAT) return { state: 'ok', value };
-    const newer =
-      typeof value.format === 'number' && value.format > STORED_FORMAT;
-    return { state: newer ? 'newer' : 'damaged' };
-  } catch {
-    return { state: 'damaged' };
-  }
+export const inBatches = <T>(items: readonly T[], size = BATCH): T[][] =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, i) =>
+    items.slice(i * size, (i + 1) * size),
+  );
+
+export const rowText = (key: string, fields: object): string =>
+  JSON.stringify({ ...fields, format: formatFor(key) });
+
+export const openRow = (key: string, text: string | null): Reading<Row> =>
+  text === null ? { state: 'missing' } : upgrade(key, () => JSON.parse(text));
+
+export function validate<T>(
+  row: Reading<Row>,
+  schema: z.ZodType<T>,
+): Reading<T> {
+  if (row.state !== 'ok') return row;
+  const { success, data } = schema.safeParse(row.value);
+  return success ? { state: 'ok', value: data } : { state: 'damaged' };
 }
 
-/** Versioned, validated rows. One from a newer format is never touched. */
+/**
+ * Rows that are upgraded and validated as they are read. A row of a newer
+ * format is never overwritten or removed.
+ */
 export class Rows {
   constructor(
     private readonly store: KeyValueStore,
     readonly exclusive: Exclusive,
   ) {}
 
-  async keys(prefix = ''): Promise<string[]> {
-    const keys = await this.store.getAllKeys();
-    return keys.filter((key) => key.startsWith(prefix));
+  keys(prefix = ''): Promise<string[]> {
+    return this.store.keys(prefix);
   }
 
   async read<T>(key: string, schema: z.ZodType<T>): Promise<Reading<T>> {
@@ -49,26 +59,50 @@ export class Rows {
   }
 
   readMany<T>(keys: string[], schema: z.ZodType<T>): Promise<Reading<T>[]> {
-    return this.scan(keys, (row): Reading<T> => {
-      if (row.state !== 'ok') return row;
-      const { success, data } = schema.safeParse(row.value);
-      return success ? { state: 'ok', value: data } : { state: 'damaged' };
-    });
+    return this.scan(keys, (row) => validate(row, schema));
   }
 
-  /** Returns false, and writes nothing, if `when` rejects the present row. */
+  /** Reads rows without validating them, and keeps a digest of each. */
+  async scan<T>(
+    keys: string[],
+    digest: (row: Reading<Row>, key: string) => T,
+  ): Promise<T[]> {
+    const digests: T[] = [];
+    for (const batch of inBatches(keys)) {
+      const texts = new Map(await this.store.multiGet(batch));
+      for (const key of batch)
+        digests.push(digest(openRow(key, texts.get(key) ?? null), key));
+    }
+    return digests;
+  }
+
+  /**
+   * Sets these fields of a row, and keeps any others that it has. Returns
+   * false, and writes nothing, if `when` rejects the present row.
+   */
   async write(
     key: string,
-    value: object,
-    when: (present: object | undefined) => boolean = () => true,
+    fields: object,
+    when?: (present: Row | undefined) => boolean,
   ): Promise<boolean> {
-    const [present] = await this.scan([key], (row) => row);
-    if (present?.state === 'newer')
-      throw new Error(`${key} has a newer format`);
-    if (!when(present?.value)) return false;
-    const row = { format: STORED_FORMAT, ...value };
-    await this.store.setItem(key, JSON.stringify(row));
-    return true;
+    return (await this.writeMany([[key, fields]], when)) > 0;
+  }
+
+  /** Writes as `write` does, and returns the number of rows written. */
+  async writeMany(
+    rows: [key: string, fields: object][],
+    when: (present: Row | undefined) => boolean = () => true,
+  ): Promise<number> {
+    const changes = new Map(rows);
+    const merged = await this.scan([...changes.keys()], (row, key) => {
+      if (row.state === 'newer') throw new Error(`${key} has a newer format`);
+      if (!when(row.value)) return [];
+      const text = rowText(key, { ...row.value, ...changes.get(key) });
+      return [[key, text] satisfies [string, string]];
+    });
+    const texts = merged.flat();
+    if (texts.length > 0) await this.store.multiSet(texts);
+    return texts.length;
   }
 
   async remove(keys: string[]): Promise<void> {
@@ -77,19 +111,5 @@ export class Rows {
       (_, i) => states[i] === 'ok' || states[i] === 'damaged',
     );
     if (ours.length > 0) await this.store.multiRemove(ours);
-  }
-
-  private async scan<T>(
-    keys: string[],
-    digest: (row: Reading<object>) => T,
-  ): Promise<T[]> {
-    const digests: T[] = [];
-    for (let from = 0; from < keys.length; from += BATCH) {
-      const batch = keys.slice(from, from + BATCH);
-      const texts = new Map(await this.store.multiGet(batch));
-      for (const key of batch)
-        digests.push(digest(open(texts.get(key) ?? null)));
-    }
-    return digests;
   }
 }

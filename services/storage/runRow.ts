@@ -2,7 +2,10 @@ import * as z from 'zod';
 
 import { SENDABLE } from '@/core/morse/timing';
 import { ENDINGS, isComplete, type CallerResult, type Run } from '@/core/run';
-import { DEFAULT_RUN_SETTINGS, runSettingsSchema } from '@/core/settings';
+
+import type { Row } from './formats';
+import { logRow, packLog, unpackLog } from './logRow';
+import { count, storedRunSettings } from './setupRow';
 
 /** A caller is a tuple: field names would be most of a run's size. */
 const resultRow = z.tuple([
@@ -57,30 +60,24 @@ const unpackResult = (
   cutOff: row[11] === 1,
 });
 
-const count = z.int().min(0);
-
 export const runRow: z.ZodType<Run> = z
   .object({
-    id: z.string(),
-    startedAt: z.iso.datetime(),
-    setup: z.preprocess(
-      (setup) => ({ ...DEFAULT_RUN_SETTINGS, ...(setup as object) }),
-      runSettingsSchema,
-    ),
-    // SLOT: format 2 replaces these.
-    listId: z.string().nullable().default(null),
-    owner: z.string().nullable().default(null),
-    heardBefore: z.boolean().default(false),
-    endedAtMs: z.number().optional(),
-    log: z.custom<Run['log']>().default(null),
-    entries: z.custom<Run['entries']>().default([]),
-    rungs: z.custom<Run['rungs']>().default([]),
-    setupSignature: z.string(),
-    seed: z.int(),
+    // The id and the signature are parts of the run's key.
+    id: z.string().regex(/^[^:]+$/),
+    setupSignature: z.string().regex(/^[0-9a-f]{64}$/),
     algoVersion: count,
+    startedAt: z.iso.datetime(),
+    setup: storedRunSettings,
+    seed: z.int(),
+    listId: z.string().nullable(),
+    owner: z.string().nullable(),
+    heardBefore: z.boolean(),
     ending: z.enum(ENDINGS),
     durationSec: count,
+    endedAtMs: z.number(),
     results: z.array(resultRow),
+    log: logRow,
+    rungs: z.array(z.tuple([z.number(), z.number()])), // atMs, wpm
     basePoints: count,
     challengePoints: count,
     total: count,
@@ -95,18 +92,21 @@ export const runRow: z.ZodType<Run> = z
   })
   .transform((row) => ({
     ...row,
+    ...unpackLog(row.log),
     complete: isComplete(row.ending),
     results: row.results.map((each) =>
       unpackResult(each, row.setup.farnsworthWpm),
     ),
-    endedAtMs: row.endedAtMs ?? row.durationSec * 1000,
+    rungs: row.rungs.map(([atMs, wpm]) => ({ atMs, wpm })),
   }));
 
-export const packRun = (run: Run): object => ({
+export const packRun = ({ complete, entries, ...run }: Run): Row => ({
   ...run,
   results: run.results.map(packResult),
+  log: packLog({ log: run.log, entries }),
+  rungs: run.rungs.map(({ atMs, wpm }) => [atMs, wpm]),
 });
 
 /** Whether a row, read without validating its callers, is only a checkpoint. */
-export const isCheckpoint = (row: object | undefined): boolean =>
-  row !== undefined && 'ending' in row && row.ending === 'unfinished';
+export const isCheckpoint = (row: Row | undefined): boolean =>
+  row?.ending === 'unfinished';

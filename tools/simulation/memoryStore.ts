@@ -10,9 +10,11 @@ export class MemoryStore implements KeyValueStore {
 
   constructor(readonly texts = new Map<string, string>()) {}
 
-  async getAllKeys(): Promise<string[]> {
-    this.spy('list', '');
-    return Array.from(this.texts.keys());
+  async keys(prefix: string): Promise<string[]> {
+    this.spy('list', prefix);
+    return Array.from(this.texts.keys()).filter((key) =>
+      key.startsWith(prefix),
+    );
   }
 
   async multiGet(keys: readonly string[]): Promise<[string, string | null][]> {
@@ -20,9 +22,11 @@ export class MemoryStore implements KeyValueStore {
     return keys.map((key) => [key, this.texts.get(key) ?? null]);
   }
 
-  async setItem(key: string, text: string): Promise<void> {
-    this.spy('write', key);
-    this.texts.set(key, text);
+  async multiSet(texts: [string, string][]): Promise<void> {
+    for (const [key, text] of texts) {
+      this.spy('write', key);
+      this.texts.set(key, text);
+    }
   }
 
   async multiRemove(keys: readonly string[]): Promise<void> {

@@ -31,3 +31,7 @@ export async function openWith(
 export const settingsRow = (settings: object): Record<string, string> => ({
   settings: JSON.stringify({ format: 1, ...settings }),
 });
+
+/** Everything that the app has stored in this browser, by key. */
+export const storedRows = (page: Page): Promise<Record<string, string>> =>
+  page.evaluate(() => ({ ...localStorage }));

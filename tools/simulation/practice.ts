@@ -1,5 +1,6 @@
 import type { Run } from '@/core/run';
 import type { Settings } from '@/core/settings';
+import { packRun } from '@/services/storage/runRow';
 
 import { historyOn, MemoryStore } from './memoryStore';
 import { simulatedRun } from './operator';
@@ -21,6 +22,6 @@ export const practice = (runs: number, setups: number): Run[] =>
 /** The rows that the app stores for these runs. */
 export async function rowsFor(runs: Run[]): Promise<Record<string, string>> {
   const store = new MemoryStore();
-  for (const run of runs) await historyOn(store).save(run);
+  await historyOn(store).add(runs.map((run) => ({ run, row: packRun(run) })));
   return Object.fromEntries(store.texts);
 }

@@ -36,7 +36,7 @@ export function recomputed(runs) {
   for (const run of [...runs].sort((a, b) => a.seed - b.seed)) {
     const group = (groups[nameOf(run)] ??= { runCount: 0, best: null });
     group.runCount++;
-    if (run.complete && run.total > (group.best?.total ?? -1)) {
+    if (run.complete && run.total > (group.best?.total ?? 0)) {
       group.best = { id: run.id, total: run.total };
     }
   }

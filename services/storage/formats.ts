@@ -1,0 +1,76 @@
+/** A stored row: a JSON object whose `format` is its kind's version. */
+export type Row = Record<string, unknown>;
+
+type Upgrade = (row: Row) => Row;
+
+/** Release 1.0 had none of these settings, and played as if they were so. */
+const ADDED_IN_FORMAT_2 = {
+  mode: 'pileup',
+  speedSpread: 10,
+  strengthSpreadDb: 20,
+  farnsworthWpm: null,
+  callSource: 'bundled',
+  longestCall: null,
+  noPortables: false,
+  tape: null,
+  toneCentreHz: 750,
+  resultTones: false,
+  keepEarphonesAwake: false,
+};
+
+/** A run of format 1 has no record, and carries the consent to publish. */
+const runToFormat2: Upgrade = ({ complete, ...run }) => {
+  const { publishMode, autoConfirmedAt, autoConfirmedFor, ...setup } =
+    run.setup as Row;
+  return {
+    ...run,
+    setup: { ...ADDED_IN_FORMAT_2, ...setup },
+    listId: null,
+    owner: null,
+    heardBefore: false,
+    endedAtMs: Number(run.durationSec) * 1000,
+    log: null,
+    rungs: [],
+  };
+};
+
+/** A derived row is emptied, so that its reader rebuilds it from the runs. */
+const discard: Upgrade = () => ({});
+
+/**
+ * For each kind of row, the steps from format 1 to today's. A kind is the part
+ * of a key before its first colon. One that is not listed is at format 1.
+ */
+const UPGRADES: Record<string, Upgrade[] | undefined> = {
+  run: [runToFormat2],
+  best: [discard],
+  index: [discard],
+};
+
+const upgradesFor = (key: string): Upgrade[] =>
+  UPGRADES[key.split(':', 1)[0]!] ?? [];
+
+export const formatFor = (key: string): number => upgradesFor(key).length + 1;
+
+export type Reading<T> =
+  | { state: 'ok'; value: T }
+  | { state: 'missing' | 'damaged' | 'newer'; value?: undefined };
+
+/** Brings whatever was stored under a key to its kind's present format. */
+export function upgrade(key: string, stored: () => unknown): Reading<Row> {
+  try {
+    const row = stored() as Row;
+    const { format } = row;
+    if (typeof format !== 'number' || !Number.isInteger(format) || format < 1)
+      return { state: 'damaged' };
+    if (format > formatFor(key)) return { state: 'newer' };
+    const steps = upgradesFor(key).slice(format - 1);
+    const value = steps.reduce(
+      (older, step, i) => ({ ...step(older), format: format + i + 1 }),
+      row,
+    );
+    return { state: 'ok', value };
+  } catch {
+    return { state: 'damaged' };
+  }
+}

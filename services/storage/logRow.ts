@@ -1,0 +1,70 @@
+import * as z from 'zod';
+
+import type { MatchKind } from '@/core/pileup/matching';
+import { isEntry, type JudgedEntry, type Tally } from '@/core/run';
+
+/** The letter under which each result of an entry is stored. */
+const LETTERS: Record<MatchKind, string> = {
+  copied: 'c',
+  near: 'n',
+  unknown: 'u',
+  alreadyCopied: 'a',
+  tooLate: 'l',
+};
+const MATCHES = Object.fromEntries(
+  Object.entries(LETTERS).map(([match, letter]) => [letter, match]),
+) as Record<string, MatchKind>;
+
+/** The caller's call is left out where it is the text that was entered. */
+const entryRow = z.tuple([
+  z.number(), // atMs
+  z.string(), // text
+  z.enum(Object.values(LETTERS)), // match
+  z.string().nullable().optional(), // call
+]);
+type EntryRow = z.infer<typeof entryRow>;
+
+const holdRow = z.tuple([z.number(), z.number()]); // fromMs, toMs
+
+/** A run's log and its judged entries overlap, so they are stored as one. */
+export const logRow = z.array(z.union([entryRow, holdRow])).nullable();
+type LogRow = z.infer<typeof logRow>;
+type Logged = Pick<Tally, 'log' | 'entries'>;
+
+const isEntryRow = (row: NonNullable<LogRow>[number]): row is EntryRow =>
+  typeof row[1] === 'string';
+
+const packEntry = ({ atMs, text, match, call }: JudgedEntry): EntryRow =>
+  call === text
+    ? [atMs, text, LETTERS[match]]
+    : [atMs, text, LETTERS[match], call];
+
+export function packLog({ log, entries }: Logged): LogRow {
+  let judged = 0;
+  return (
+    log &&
+    log.map((event) =>
+      isEntry(event)
+        ? packEntry(entries[judged++]!)
+        : [event.fromMs, event.toMs],
+    )
+  );
+}
+
+export const unpackLog = (rows: LogRow): Logged => ({
+  log:
+    rows &&
+    rows.map((row) =>
+      isEntryRow(row)
+        ? { atMs: row[0], text: row[1] }
+        : { fromMs: row[0], toMs: row[1] },
+    ),
+  entries: (rows ?? [])
+    .filter(isEntryRow)
+    .map(([atMs, text, letter, call = text]) => ({
+      atMs,
+      text,
+      match: MATCHES[letter]!,
+      call,
+    })),
+});
