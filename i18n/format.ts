@@ -1,5 +1,10 @@
 import { IMPAIRMENTS, RANGES } from '@/constants/settings';
 import {
+  MAX_LIST_BYTES,
+  MAX_LIST_CALLS,
+  type Refusal,
+} from '@/core/calls/ownList';
+import {
   changedOptions,
   DEFAULT_OPTIONS,
   type Levels,
@@ -32,6 +37,10 @@ export function lengthText(seconds: number): string {
     ? t('common.minutesSeconds', { min, sec })
     : t('common.minutes', { min });
 }
+
+/** With commas between the thousands. */
+export const countText = (count: number): string =>
+  count.toLocaleString('en-GB');
 
 /** With a true minus sign. */
 export const signedText = (value: number): string =>
@@ -117,6 +126,12 @@ export const listeningText = ({
     resultTones && t('settings.resultTones'),
     keepEarphonesAwake && t('settings.changed.earphonesAwake'),
   );
+
+export const refusalText = (reason: Refusal): string =>
+  t(`lists.refused.${reason}`, {
+    megabytes: MAX_LIST_BYTES / 2 ** 20,
+    calls: countText(MAX_LIST_CALLS),
+  });
 
 /** A callsign letter by letter, so that a screen reader does not pronounce it. */
 export const spelled = (call: string): string => [...call].join(' ');

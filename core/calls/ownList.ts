@@ -1,11 +1,11 @@
 import * as z from 'zod';
 
 import { CALL_LENGTH } from '@/constants/rules';
-import { tidyCall } from '@/core/callsign';
 import { SENDABLE } from '@/core/morse/timing';
 import type { CallGroup } from '@/core/pileup/pool';
 import type { PracticeOptions } from '@/core/settings';
 
+import { tidied } from './shape';
 import { inSteps, type Steps } from './steps';
 
 export const MAX_LIST_BYTES = 20 * 1024 * 1024;
@@ -53,18 +53,35 @@ const isSendable = (call: string): boolean =>
  * be sent would stop the run, and one that is listed twice would hang the draw,
  * so each is tidied, and kept only if it is sendable and new.
  */
-export function* groupCalls(calls: readonly string[]): Steps<CallGroup[]> {
-  const seen = new Set<string>();
-  const byLength: string[][] = [];
-  yield* inSteps(calls, (given) => {
-    const call = SENDABLE.test(given) ? given : tidyCall(given);
-    if (!isSendable(call) || seen.has(call)) return;
-    if (seen.add(call).size > MAX_LIST_CALLS) {
+export class CallSet {
+  private readonly kept = new Set<string>();
+
+  add(given: string): 'added' | 'repeated' | 'unsendable' {
+    const call = tidied(given);
+    if (!isSendable(call)) return 'unsendable';
+    if (this.kept.has(call)) return 'repeated';
+    if (this.kept.size === MAX_LIST_CALLS) {
       throw new ListRefused('tooManyCalls');
     }
-    (byLength[call.length] ??= []).push(call);
-  });
-  if (seen.size === 0) throw new ListRefused('noCalls');
+    this.kept.add(call);
+    return 'added';
+  }
+
+  /** The calls in the order in which they came. A list needs at least one. */
+  calls(): string[] {
+    if (this.kept.size === 0) throw new ListRefused('noCalls');
+    return Array.from(this.kept);
+  }
+}
+
+/** Takes calls through the door, and packs them as a pileup draws them. */
+export function* groupCalls(given: readonly string[]): Steps<CallGroup[]> {
+  const set = new CallSet();
+  yield* inSteps(given, (call) => set.add(call));
+  const byLength: string[][] = [];
+  yield* inSteps(set.calls(), (call) =>
+    (byLength[call.length] ??= []).push(call),
+  );
   return byLength.flatMap((same, callLength) => ({
     weight: 1,
     callLength,

@@ -13,6 +13,24 @@ export function* inSteps<Item>(
   }
 }
 
+/** Visits each match of a pattern that never matches an empty text. */
+export function* eachMatch(
+  text: string,
+  pattern: RegExp,
+  visit: (match: RegExpExecArray) => void,
+): Steps<void> {
+  const finder = new RegExp(
+    pattern.source,
+    `g${pattern.ignoreCase ? 'i' : ''}`,
+  );
+  for (let count = 1; ; count++) {
+    const match = finder.exec(text);
+    if (!match) return;
+    visit(match);
+    if (count % ITEMS_A_STEP === 0) yield;
+  }
+}
+
 /** Does all of the work without a pause. */
 export function atOnce<Result>(steps: Steps<Result>): Result {
   for (;;) {
