@@ -20,54 +20,51 @@ const MISHEARD: Record<string, string> = {
   D: 'B',
 };
 
-const mishear = (call: string): string =>
+export const mishear = (call: string): string =>
   call.replace(/[HSBV1D]/, (character) => MISHEARD[character]!);
 
 /** The slower and stronger a caller, the likelier it is to be copied. */
 const ease = ({ wpm, gainDb }: Caller): number => 1.2 - wpm / 60 + gainDb / 50;
 
-/** A whole run by a model operator, for tests, benchmarks and screenshots. */
+/** Plays a whole run, calling `act` until it is over. Each call moves time on. */
+export function playedRun(
+  seed: number,
+  changes: Partial<RunSettings>,
+  act: (pileup: Pileup) => void,
+  pool = bundledPool(seed),
+): Run {
+  const settings = runSettingsOf({ ...DEFAULT_RUN_SETTINGS, ...changes });
+  const pileup = new Pileup({ settings, seed, pool });
+  while (!pileup.completion) act(pileup);
+  return runFrom(
+    runStartFor(settings, seed),
+    pileup.tally(),
+    pileup.completion,
+  );
+}
+
+/** A whole run by a simple model operator, to fill a history or a screen. */
 export function simulatedRun(
   seed: number,
   changes: Partial<RunSettings> = {},
   skill = 0.5,
 ): Run {
-  const settings = runSettingsOf({ ...DEFAULT_RUN_SETTINGS, ...changes });
-  const pileup = new Pileup({ settings, seed, pool: bundledPool(seed) });
   const dice = new Dice(seed, 'operator');
-  while (!pileup.completion) {
+  return playedRun(seed, changes, (pileup) => {
     pileup.advanceTo(pileup.elapsedMs + 1000);
     for (const caller of pileup.active) {
       const heard = caller.state === 'waiting' && caller.sends.length > 0;
       if (!heard || !dice.chance(skill * ease(caller))) continue;
       pileup.enter(dice.chance(0.3) ? mishear(caller.call) : caller.call);
     }
-  }
-  return runFrom(
-    runStartFor(settings, seed),
-    pileup.tally(),
-    pileup.completion,
-  );
+  });
 }
 
 /** The most callers that a run can hold: each is copied as it starts. */
-export function busiestRun(seed: number): Run {
-  const settings = {
-    ...DEFAULT_RUN_SETTINGS,
-    callers: 10,
-    baseWpm: 50,
-    runLengthSec: 600,
-  };
-  const pileup = new Pileup({ settings, seed, pool: bundledPool(seed) });
-  while (!pileup.completion) {
+export const busiestRun = (seed: number): Run =>
+  playedRun(seed, { callers: 10, baseWpm: 50, runLengthSec: 600 }, (pileup) => {
     pileup.advanceTo(pileup.elapsedMs + 200);
     for (const { state, call } of pileup.active) {
       if (state === 'sending') pileup.enter(call);
     }
-  }
-  return runFrom(
-    runStartFor(settings, seed),
-    pileup.tally(),
-    pileup.completion,
-  );
-}
+  });

@@ -1,0 +1,105 @@
+import { sum, upTo } from '@/core/numbers';
+
+import type { Evidence } from './evidence';
+
+/** The speed at which the operator copies half the calls that they follow. */
+export type CopySpeed =
+  | { kind: 'measured'; wpm: number; marginWpm: number }
+  /** No call was fast enough, or none slow enough, to show the limit. */
+  | { kind: 'above' | 'below'; wpm: number }
+  | { kind: 'tooFew'; sends: number };
+
+export const FEWEST_SENDS = 40;
+/** Today's copy speed comes from this many of the latest runs. */
+export const RUNS_IN_FIGURE = 10;
+
+/** The chance of copying a call that is far too fast. */
+const GUESS = 0.005;
+/** How gradually copying may fail as the speed rises. */
+const SLOPES_WPM = [1.5, 2.5, 4];
+/** The share that may be copied of calls that are easily slow enough. */
+const CEILINGS = [0.4, 0.5, 0.6, 0.7, 0.8, 0.9, 0.98];
+/** Most operators copy most slow calls, so a higher ceiling starts likelier. */
+const CEILING_PRIOR = 4;
+/** Half of the 86% that slips and louder neighbours leave at any speed. */
+const HALF = 0.43;
+/** A curve that hardly reaches HALF is read where it is still this full. */
+const FULLEST = 0.77;
+
+/** Curves are tried this far beyond the speeds that were heard. */
+const REACH_WPM = 8;
+/** A figure is given no further than this beyond them. */
+const STRETCH_WPM = 1.5;
+/** The error that more evidence does not remove, since no curve is exact. */
+const MODEL_ERROR_WPM = 0.5;
+
+interface Curve {
+  /** Where it falls through HALF. */
+  wpm: number;
+  logWeight: number;
+}
+
+/** The curves of one midpoint and slope, each weighed by its likelihood. */
+function curvesAt(evidence: Evidence, midWpm: number, slope: number): Curve[] {
+  const shares = evidence.map(
+    (count) => 1 / (1 + Math.exp((count[0] - midWpm) / slope)),
+  );
+  return CEILINGS.map((ceiling) => {
+    let logWeight = CEILING_PRIOR * Math.log(ceiling);
+    // Hermes runs this loop several times faster without destructuring.
+    for (let i = 0; i < evidence.length; i++) {
+      const count = evidence[i]!;
+      const chance = GUESS + ceiling * shares[i]!;
+      logWeight +=
+        count[1] * Math.log(chance) + count[2] * Math.log(1 - chance);
+    }
+    const share = Math.min(HALF / ceiling, FULLEST);
+    return { wpm: midWpm + slope * Math.log(1 / share - 1), logWeight };
+  });
+}
+
+/** The mean of the curves' speeds by weight, and twice its standard error. */
+function averageOf(curves: Curve[]): { wpm: number; marginWpm: number } {
+  const top = Math.max(...curves.map(({ logWeight }) => logWeight));
+  const weights = curves.map(({ logWeight }) => Math.exp(logWeight - top));
+  const meanOf = (value: (wpm: number) => number): number =>
+    sum(curves.map(({ wpm }, i) => weights[i]! * value(wpm))) / sum(weights);
+  const wpm = meanOf((each) => each);
+  const variance = meanOf((each) => (each - wpm) ** 2);
+  return { wpm, marginWpm: 2 * Math.sqrt(variance + MODEL_ERROR_WPM ** 2) };
+}
+
+const toHalves = (wpm: number): number => Math.round(2 * wpm) / 2;
+
+/** Weighs every plausible falling curve by how well it explains the evidence. */
+export function copySpeedFrom(evidence: Evidence): CopySpeed {
+  const sends = sum(evidence.map((count) => count[1] + count[2]));
+  if (sends < FEWEST_SENDS) return { kind: 'tooFew', sends: Math.floor(sends) };
+
+  const slowest = evidence[0]![0];
+  const fastest = evidence[evidence.length - 1]![0];
+  const { wpm, marginWpm } = averageOf(
+    upTo(fastest - slowest + 2 * REACH_WPM + 1).flatMap((step) =>
+      SLOPES_WPM.flatMap((slope) =>
+        curvesAt(evidence, slowest - REACH_WPM + step, slope),
+      ),
+    ),
+  );
+  if (wpm > fastest + STRETCH_WPM) {
+    return {
+      kind: 'above',
+      wpm: Math.min(fastest, Math.round(wpm - marginWpm)),
+    };
+  }
+  if (wpm < slowest) {
+    return {
+      kind: 'below',
+      wpm: Math.max(slowest, Math.round(wpm + marginWpm)),
+    };
+  }
+  return {
+    kind: 'measured',
+    wpm: toHalves(wpm),
+    marginWpm: toHalves(marginWpm),
+  };
+}

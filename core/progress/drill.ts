@@ -1,0 +1,193 @@
+import { BUNDLED_LIST_ID } from '@/constants/rules';
+import {
+  filterGroups,
+  listOfGroups,
+  type CallFilters,
+  type CallList,
+} from '@/core/calls/callList';
+import { sum } from '@/core/numbers';
+import {
+  weightedPool,
+  type CallGroup,
+  type Entrant,
+  type Pool,
+} from '@/core/pileup/pool';
+import { Dice } from '@/core/random';
+import type { Confusion } from '@/core/review/confusions';
+import type { Run } from '@/core/run';
+import type { RunSettings } from '@/core/settings';
+
+import { wasMissed } from './note';
+
+/*
+ * A drill's list is made from its id alone, so that the record of a drill can
+ * be played again after the weak spots have changed. The ids look like this:
+ *
+ *   misses:K1ABC@25,DL1XY@31           these calls at these speeds, and no more
+ *   weak:3d8020ad:SH,B6:K1ABC,DL1XY    the bundled list, confusions and calls
+ */
+
+/** A drill holds at most this many missed calls, and this many confusions. */
+const MOST_CALLS = 40;
+const MOST_PAIRS = 3;
+/** Missed calls are shuffled within sets of this many, so the first stay early. */
+const SHUFFLED_TOGETHER = 6;
+/** Characters that are commoner than this together cannot all be doubled. */
+const MOST_SHARE = 0.15;
+/** Each bundled call of a drill is the most useful of this many. */
+const CANDIDATES = 60;
+
+export const missesId = ({ results }: Run): string =>
+  `misses:${results
+    .filter(wasMissed)
+    .map(({ call, wpm }) => `${call}@${wpm}`)
+    .join()}`;
+
+/** Both lists have the most pressing first. */
+export const weakSpotsId = (
+  confusions: readonly Omit<Confusion, 'count'>[],
+  calls: readonly string[],
+): string =>
+  [
+    'weak',
+    BUNDLED_LIST_ID,
+    confusions.slice(0, MOST_PAIRS).map(({ sent, typed }) => sent + typed),
+    calls.slice(0, MOST_CALLS),
+  ].join(':');
+
+/** The same settings as a drill, which is neither a Ladder nor a tape. */
+export const drillOf = (settings: RunSettings): RunSettings => ({
+  ...settings,
+  mode: 'pileup',
+  tape: null,
+  callSource: 'weakSpots',
+});
+
+const itemsIn = (field = ''): string[] => field.split(',').filter(Boolean);
+
+const passes = (call: string, filters: CallFilters): boolean =>
+  filterGroups([{ weight: 1, callLength: call.length, calls: call }], filters)
+    .map(({ calls }) => calls)
+    .includes(call);
+
+/** One run's misses, in a new order. */
+export function missesList(id: string): CallList {
+  const entrants = itemsIn(id.split(':')[1]).map((item): Entrant => {
+    const [call, wpm] = item.split('@');
+    return { call: call!, wpm: Number(wpm) };
+  });
+  const passing = (filters: CallFilters): Entrant[] =>
+    entrants.filter(({ call }) => passes(call, filters));
+  return {
+    id,
+    count: (filters) => passing(filters).length,
+    pool(seed, filters) {
+      const order = new Dice(seed, 'drill').shuffled(passing(filters));
+      return (turn) => order[turn];
+    },
+  };
+}
+
+function timesIn(text: string, character: string): number {
+  let times = 0;
+  for (let at = text.indexOf(character); at >= 0; times++) {
+    at = text.indexOf(character, at + 1);
+  }
+  return times;
+}
+
+/** A character to stress, its share in an ordinary run, and its count so far. */
+interface Stress {
+  character: string;
+  share: number;
+  sent: number;
+}
+
+/** The characters of the first pair, and of as many more as there is room for. */
+function stressesFor(pairs: string[], groups: readonly CallGroup[]): Stress[] {
+  const all = sum(groups.map(({ calls, weight }) => weight * calls.length));
+  const shareOf = (character: string): number =>
+    sum(groups.map((it) => it.weight * timesIn(it.calls, character))) / all;
+  let stresses: Stress[] = [];
+  for (const pair of pairs) {
+    const added = [...pair]
+      .filter((it) => stresses.every(({ character }) => character !== it))
+      .map((character) => ({ character, share: shareOf(character), sent: 0 }))
+      .filter(({ share }) => share > 0);
+    const more = [...stresses, ...added];
+    const fits = sum(more.map(({ share }) => share)) <= MOST_SHARE;
+    if (fits || stresses.length === 0) stresses = more;
+  }
+  return stresses;
+}
+
+/** A call is worth most if it is dense in the characters that lag the most. */
+function worthOf(call: string, stresses: readonly Stress[]): number {
+  let worth = 0;
+  for (const { character, share, sent } of stresses) {
+    worth += timesIn(call, character) * (share / (sent + 1)) ** 2;
+  }
+  return worth / call.length;
+}
+
+/** Missed calls take every other turn, and chosen bundled calls the rest. */
+function weakSpotsPool(
+  missed: string[],
+  pairs: string[],
+  groups: readonly CallGroup[],
+  seed: number,
+): Pool {
+  const dice = new Dice(seed, 'drill');
+  const stresses = stressesFor(pairs, groups);
+  const taken = new Set(missed);
+  const waiting: string[] = [];
+  while (missed.length > 0) {
+    waiting.push(...dice.shuffled(missed.splice(0, SHUFFLED_TOGETHER)));
+  }
+
+  function bundledCall(): string | undefined {
+    const candidates = weightedPool(groups, dice.seed());
+    const enough = stresses.length > 0 ? CANDIDATES : 1;
+    let best: { call: string; worth: number } | undefined;
+    for (let n = 0; n < enough || !best; n++) {
+      const call = candidates(n)?.call;
+      if (!call) break;
+      const worth = taken.has(call) ? -1 : worthOf(call, stresses);
+      if (worth > (best?.worth ?? -1)) best = { call, worth };
+    }
+    return best?.call;
+  }
+
+  const drawn: Entrant[] = [];
+  let usedUp = false;
+  return (turn) => {
+    while (drawn.length <= turn && !usedUp) {
+      const due = drawn.length % 2 === 0 ? waiting.shift() : undefined;
+      const call = due ?? bundledCall() ?? waiting.shift();
+      usedUp = !call;
+      if (!call) break;
+      taken.add(call);
+      stresses.forEach((it) => (it.sent += timesIn(call, it.character)));
+      drawn.push({ call });
+    }
+    return drawn[turn];
+  };
+}
+
+/** Missed calls, mixed with bundled calls that hold the confused characters. */
+export function weakSpotsListOf(
+  id: string,
+  bundledGroups: readonly CallGroup[],
+): CallList {
+  const [, , pairs, calls] = id.split(':');
+  return {
+    ...listOfGroups(id, bundledGroups),
+    pool: (seed, filters) =>
+      weakSpotsPool(
+        itemsIn(calls).filter((call) => passes(call, filters)),
+        itemsIn(pairs),
+        filterGroups(bundledGroups, filters),
+        seed,
+      ),
+  };
+}

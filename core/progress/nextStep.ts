@@ -1,0 +1,64 @@
+import { RANGES } from '@/constants/settings';
+import { clamp } from '@/core/numbers';
+import { isDrill, type RunSettings } from '@/core/settings';
+
+import type { CopySpeed } from './copySpeed';
+import { drillOf } from './drill';
+import type { RunNote } from './note';
+
+/** A run to suggest. It is played once, and changes no setting. */
+export interface NextStep {
+  kind: 'drill' | 'faster' | 'slower' | 'ladder';
+  setup: RunSettings;
+}
+
+/** A drill is suggested after this many other runs, for this many misses. */
+const RUNS_BETWEEN_DRILLS = 3;
+const FEWEST_DUE = 3;
+/** A smaller change of speed is not worth suggesting, nor a larger one kind. */
+const CHANGE_WPM = { min: 2, max: 3 };
+
+/** The base speed a step nearer to the copy speed, where there is most to learn. */
+function nearerBase(speed: CopySpeed, from: number): number {
+  if (speed.kind === 'tooFew') return from;
+  const beyond = { measured: 0, above: 1, below: -1 }[speed.kind];
+  const { max } = CHANGE_WPM;
+  const target = Math.round(speed.wpm) + beyond * max;
+  const step = clamp(target - from, { min: -max, max });
+  return clamp(from + step, RANGES.baseWpm);
+}
+
+/** One thing to do next, or none while the plain Start is the best advice. */
+export function nextStep(
+  progress: { speed: CopySpeed; notes: RunNote[]; dueCount: number },
+  settings: RunSettings,
+): NextStep | null {
+  const { speed, notes, dueCount } = progress;
+  const latest = notes.slice(0, RUNS_BETWEEN_DRILLS);
+  const timeToDrill =
+    latest.length === RUNS_BETWEEN_DRILLS &&
+    !latest.some(({ setup }) => isDrill(setup));
+  if (timeToDrill && dueCount >= FEWEST_DUE && !isDrill(settings)) {
+    return { kind: 'drill', setup: drillOf(settings) };
+  }
+  // With stretched gaps the copy speed says nothing of what would be heard.
+  if (speed.kind === 'tooFew' || settings.farnsworthWpm !== null) return null;
+
+  const setup: RunSettings = {
+    ...settings,
+    mode: 'pileup',
+    callSource: 'bundled',
+  };
+  // It steps on from the last run, which may itself have been a suggestion.
+  const last = notes.find(({ evidence }) => evidence)?.setup ?? settings;
+  const baseWpm = nearerBase(speed, last.baseWpm);
+  const change = baseWpm - settings.baseWpm;
+  const towards =
+    Math.sign(speed.wpm - settings.baseWpm) !== -Math.sign(change);
+  if (towards && Math.abs(change) >= CHANGE_WPM.min) {
+    const kind = change > 0 ? 'faster' : 'slower';
+    return { kind, setup: { ...setup, baseWpm } };
+  }
+  if (settings.mode === 'ladder') return null;
+  return { kind: 'ladder', setup: { ...setup, mode: 'ladder' } };
+}

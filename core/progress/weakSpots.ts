@@ -1,0 +1,84 @@
+import { sum } from '@/core/numbers';
+import type { Confusion } from '@/core/review/confusions';
+
+import type { RunNote } from './note';
+
+/** "Lately" is this many runs, and "earlier" is as many before them. */
+export const LATELY_RUNS = 20;
+const CLEAN_COPIES_TO_RETIRE = 2;
+
+/**
+ * The calls that were missed and have not had two clean copies since. Those
+ * heard last come first, and of those the ones nearest to being learnt, so
+ * that the many misses of a large pileup cannot keep a call from retiring.
+ * Here and below, the notes are newest first.
+ */
+export function dueCalls(notes: readonly RunNote[]): string[] {
+  const cleanSince = new Map<string, number>();
+  const due = new Set<string>();
+  for (const { clean, missed } of notes) {
+    for (const call of clean) {
+      cleanSince.set(call, (cleanSince.get(call) ?? 0) + 1);
+    }
+    for (const call of missed) {
+      if ((cleanSince.get(call) ?? 0) < CLEAN_COPIES_TO_RETIRE) due.add(call);
+    }
+  }
+  const heard = notes.flatMap(({ clean, mistyped, missed }) =>
+    clean.concat(mistyped, missed),
+  );
+  return Array.from(new Set(heard.filter((call) => due.has(call))));
+}
+
+/** The confusions of these runs together, most frequent first. */
+export function confusionsOver(notes: readonly RunNote[]): Confusion[] {
+  const byPair = new Map<string, Confusion>();
+  for (const each of notes.flatMap(({ confusions }) => confusions)) {
+    const pair = each.sent + each.typed;
+    const count = each.count + (byPair.get(pair)?.count ?? 0);
+    byPair.set(pair, { ...each, count });
+  }
+  return Array.from(byPair.values()).sort((a, b) => b.count - a.count);
+}
+
+/**
+ * The rates are in percent of the calls typed that held the character. Counts
+ * would not compare, since a drill sends that character far more often.
+ */
+export interface ConfusionTrend extends Confusion {
+  percent: number;
+  /** Null if no earlier call held the character. */
+  earlierPercent: number | null;
+}
+
+function percentIn(
+  notes: readonly RunNote[],
+  { sent, typed }: Confusion,
+): number | null {
+  const chances = notes
+    .flatMap(({ clean, mistyped }) => clean.concat(mistyped))
+    .filter((call) => call.includes(sent)).length;
+  const slips = notes
+    .flatMap(({ confusions }) => confusions)
+    .filter((each) => each.sent === sent && each.typed === typed);
+  const count = sum(slips.map((each) => each.count));
+  return chances > 0 ? Math.round((100 * count) / chances) : null;
+}
+
+/** The most frequent confusions of late, each against the runs before. */
+export function confusionTrends(
+  notes: readonly RunNote[],
+  most: number,
+): ConfusionTrend[] {
+  // A short history is halved, so that it too has something to compare with.
+  const half = Math.max(LATELY_RUNS / 2, Math.ceil(notes.length / 2));
+  const split = Math.min(LATELY_RUNS, half);
+  const [lately, earlier] = [notes.slice(0, split), notes.slice(split)];
+  return confusionsOver(lately)
+    .slice(0, most)
+    .map((confusion) => ({
+      ...confusion,
+      percent: percentIn(lately, confusion) ?? 0,
+      earlierPercent: percentIn(earlier, confusion),
+    }));
+}

@@ -1,0 +1,28 @@
+import type { CallList } from '@/core/calls/callList';
+import type { CallGroup } from '@/core/pileup/pool';
+import { weakSpotsId, weakSpotsListOf } from '@/core/progress/drill';
+import {
+  confusionsOver,
+  dueCalls,
+  LATELY_RUNS,
+} from '@/core/progress/weakSpots';
+import { deviceRows, history } from '@/services/storage/device';
+
+import { Ledger } from './ledger';
+
+export const ledger = new Ledger(history, deviceRows);
+
+/**
+ * The call source "weak spots". With no history, or one that cannot be read,
+ * it is simply bundled calls.
+ */
+export async function weakSpotsList(
+  bundledGroups: readonly CallGroup[],
+): Promise<CallList> {
+  const notes = await ledger.latestNotes().catch(() => []);
+  const confusions = confusionsOver(notes.slice(0, LATELY_RUNS));
+  return weakSpotsListOf(
+    weakSpotsId(confusions, dueCalls(notes)),
+    bundledGroups,
+  );
+}

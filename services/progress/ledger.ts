@@ -1,0 +1,175 @@
+import { compareText } from '@/core/bests/group';
+import { RUNS_IN_FIGURE } from '@/core/progress/copySpeed';
+import { noteOf, type RunNote } from '@/core/progress/note';
+import {
+  NOTED_RUNS,
+  overviewOf,
+  type Overview,
+} from '@/core/progress/overview';
+import {
+  fitted,
+  idIn,
+  latestIds,
+  withNote,
+  type Week,
+} from '@/core/progress/week';
+import type { Run, RunRef } from '@/core/run';
+import type { History } from '@/services/storage/history';
+import type { Rows } from '@/services/storage/rows';
+
+import { mondayOf } from './calendar';
+import { ProgressRows } from './progressRows';
+
+/** One step reads this many runs, and fits this many weeks. */
+const RUNS_A_STEP = 20;
+const WEEKS_A_STEP = 3;
+/** An unfinished run that began longer ago than this will not change again. */
+const LONGEST_RUN_MS = 3600_000;
+
+/** The overview, or while an old history is being read, how far that has come. */
+export type Progress =
+  | { overview: Overview }
+  | { overview?: undefined; runsRead: number; runCount: number };
+
+const mayChange = ({ ending, startedAt }: Run): boolean =>
+  ending === 'unfinished' &&
+  Math.abs(Date.now() - Date.parse(startedAt)) < LONGEST_RUN_MS;
+
+function file(weeks: Map<string, Week>, note: RunNote): void {
+  const monday = mondayOf(note.startedAt);
+  weeks.set(monday, withNote(weeks.get(monday), monday, note));
+}
+
+/**
+ * Keeps progress in step with the history. Saving a run does nothing here.
+ * Instead a reading first compares the runs that its weeks name with those
+ * that are stored, and then reads only the runs that differ.
+ */
+export class Ledger {
+  private readonly rows: ProgressRows;
+  private loaded = false;
+  private compared = false;
+  private turn: Promise<unknown> = Promise.resolve();
+
+  private readonly weeks = new Map<string, Week>();
+  /** The notes of the latest runs, as they are stored. */
+  private notes: RunNote[] = [];
+  /** The notes of runs that may still be going on. They are never stored. */
+  private open: RunNote[] = [];
+  private refs = new Map<string, RunRef>();
+  private unread: RunRef[] = [];
+
+  constructor(
+    private readonly history: History,
+    rows: Rows,
+  ) {
+    this.rows = new ProgressRows(rows);
+    history.subscribe(() => (this.compared = false));
+  }
+
+  /** Does one short step of work. Call it again until it gives an overview. */
+  read(): Promise<Progress> {
+    return this.inTurn(async () => {
+      await this.readSomeRuns();
+      const done = this.unread.length === 0 && (await this.fitSomeWeeks());
+      if (!done) {
+        const runCount = this.refs.size;
+        return { runsRead: runCount - this.unread.length, runCount };
+      }
+      const weeks = this.allWeeks();
+      return { overview: overviewOf(weeks, await this.notesFor(weeks)) };
+    });
+  }
+
+  /** The latest runs, newest first. It never waits for an old history to be read. */
+  latestNotes(): Promise<RunNote[]> {
+    return this.inTurn(async () => {
+      await this.readSomeRuns();
+      return (await this.notesFor(this.allWeeks())).slice(0, NOTED_RUNS);
+    });
+  }
+
+  private inTurn<T>(task: () => Promise<T>): Promise<T> {
+    const result = this.turn.then(task);
+    this.turn = result.catch(() => (this.compared = false));
+    return result;
+  }
+
+  private async load(): Promise<void> {
+    for (const week of await this.rows.readWeeks()) {
+      this.weeks.set(week.monday, week);
+    }
+    this.notes = await this.rows.readNotes();
+    this.loaded = true;
+  }
+
+  /** A week that names a deleted run is dropped, and its other runs read again. */
+  private async compare(): Promise<void> {
+    this.compared = true;
+    this.refs = new Map();
+    (await this.history.refs()).forEach((ref) => this.refs.set(ref.id, ref));
+    const filed = new Set<string>();
+    for (const week of Array.from(this.weeks.values())) {
+      const ids = week.tags.map(idIn);
+      if (ids.every((id) => this.refs.has(id) && !filed.has(id))) {
+        ids.forEach((id) => filed.add(id));
+      } else {
+        this.weeks.delete(week.monday);
+        await this.rows.removeWeek(week);
+      }
+    }
+    this.unread = [];
+    this.refs.forEach((ref, id) => filed.has(id) || this.unread.push(ref));
+    this.open = [];
+  }
+
+  private async runsAt(refs: RunRef[]): Promise<Run[]> {
+    if (refs.length === 0) return [];
+    const readings = await this.history.loadMany(refs);
+    return readings.flatMap(({ value }) => value ?? []);
+  }
+
+  private async readSomeRuns(): Promise<void> {
+    if (!this.loaded) await this.load();
+    if (!this.compared) await this.compare();
+    for (const run of await this.runsAt(this.unread.splice(0, RUNS_A_STEP))) {
+      if (mayChange(run)) this.open.push(noteOf(run));
+      else file(this.weeks, noteOf(run));
+    }
+  }
+
+  /** Resolves to whether every week is now fitted and stored. */
+  private async fitSomeWeeks(): Promise<boolean> {
+    const changed = Array.from(this.weeks.values()).filter((it) => !it.speed);
+    for (const week of changed.slice(0, WEEKS_A_STEP).map(fitted)) {
+      this.weeks.set(week.monday, week);
+      await this.rows.writeWeek(week);
+    }
+    return changed.length <= WEEKS_A_STEP;
+  }
+
+  private allWeeks(): Week[] {
+    const weeks = new Map(this.weeks);
+    this.open.forEach((note) => file(weeks, note));
+    return Array.from(weeks.values()).sort((a, b) =>
+      compareText(a.monday, b.monday),
+    );
+  }
+
+  private async notesFor(weeks: Week[]): Promise<RunNote[]> {
+    const ids = latestIds(weeks, NOTED_RUNS, RUNS_IN_FIGURE);
+    const known = new Map(
+      [...this.notes, ...this.open].map((note) => [note.id, note]),
+    );
+    const lacking = ids.filter((id) => !known.has(id));
+    const runs = await this.runsAt(lacking.map((id) => this.refs.get(id)!));
+    runs.forEach((run) => known.set(run.id, noteOf(run)));
+    const notes = ids.flatMap((id) => known.get(id) ?? []);
+    const settled = notes.filter((note) => !this.open.includes(note));
+    if (runs.length > 0 || settled.length !== this.notes.length) {
+      await this.rows.writeNotes(settled);
+    }
+    this.notes = settled;
+    return notes;
+  }
+}

@@ -1,0 +1,86 @@
+import { overlap } from '@/core/pileup/busy';
+import type { Pileup } from '@/core/pileup/pileup';
+import type { Send } from '@/core/pileup/send';
+import { Dice } from '@/core/random';
+import type { Run } from '@/core/run';
+import type { RunSettings } from '@/core/settings';
+
+import { mishear, playedRun } from './operator';
+
+/** A model operator with a known limit, against whom measures are checked. */
+export interface Listener {
+  /** The speed at which its chance of copying a send has fallen by half. */
+  limitWpm: number;
+  /** How gradually that chance falls. The copy speed's fit assumes 2.5. */
+  slopeWpm: number;
+  /** Its chance with a slow call in the clear. */
+  ceiling: number;
+  /** It is deaf for this long after a send, while it types. */
+  typingMs: number;
+  /** Of the sends that begin within this long, it follows the loudest. */
+  choosingMs: number;
+}
+
+/** Each louder send this near in pitch leaves this share of the chance. */
+const NEAR_HZ = 80;
+const UNMASKED = 0.75;
+/** How often it types a wrong call after a failure, rather than nothing. */
+const GUESSING = 0.4;
+const LOOK_AHEAD_MS = 2000;
+
+/** A listener with this limit, and habits that are drawn from the seed. */
+export function listenerWith(limitWpm: number, seed: number): Listener {
+  const dice = new Dice(seed, 'habits');
+  return {
+    limitWpm,
+    slopeWpm: dice.between({ min: 1.5, max: 4 }),
+    ceiling: dice.between({ min: 0.85, max: 0.98 }),
+    typingMs: dice.integer({ min: 400, max: 2000 }),
+    choosingMs: dice.integer({ min: 0, max: 400 }),
+  };
+}
+
+function nextToFollow(pileup: Pileup, listener: Listener): Send | undefined {
+  const nowMs = pileup.elapsedMs;
+  const coming = pileup
+    .forecast(nowMs + LOOK_AHEAD_MS)
+    .filter(({ startMs }) => startMs >= nowMs);
+  const firstMs = Math.min(...coming.map(({ startMs }) => startMs));
+  return coming
+    .filter(({ startMs }) => startMs <= firstMs + listener.choosingMs)
+    .sort((a, b) => b.station.gainDb - a.station.gainDb)[0];
+}
+
+function chanceOf(send: Send, pileup: Pileup, listener: Listener): number {
+  const { wpm, gainDb, pitchHz } = send.station;
+  const maskers = pileup
+    .forecast(send.endMs)
+    .filter(
+      (other) =>
+        overlap(other, send) &&
+        other.station.gainDb > gainDb &&
+        Math.abs(other.station.pitchHz - pitchHz) < NEAR_HZ,
+    );
+  const { limitWpm, slopeWpm, ceiling } = listener;
+  const inTheClear = ceiling / (1 + Math.exp((wpm - limitWpm) / slopeWpm));
+  return inTheClear * UNMASKED ** maskers.length;
+}
+
+/** A whole run by a listener, who follows one send at a time from its start. */
+export function listenedRun(
+  seed: number,
+  changes: Partial<RunSettings>,
+  listener: Listener,
+): Run {
+  const dice = new Dice(seed, 'listener');
+  return playedRun(seed, changes, (pileup) => {
+    const send = nextToFollow(pileup, listener);
+    if (!send) return pileup.advanceTo(pileup.elapsedMs + LOOK_AHEAD_MS);
+    const { call } = send.station;
+    const copied = dice.chance(chanceOf(send, pileup, listener));
+    const guesses = mishear(call) !== call && dice.chance(GUESSING);
+    if (!copied && !guesses) return pileup.advanceTo(send.endMs);
+    pileup.advanceTo(send.endMs + listener.typingMs);
+    pileup.enter(copied ? call : mishear(call));
+  });
+}
