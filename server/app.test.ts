@@ -6,6 +6,7 @@ import { errorBodySchema } from '@/core/api/errorBody';
 
 import { SESSION_LIFETIME_MS } from './accounts/sessions';
 import { MAX_BODY_BYTES } from './http/bodies';
+import { MAX_SCORE_BYTES } from './scores/verify';
 import {
   clientOf,
   PASSWORD,
@@ -25,10 +26,10 @@ const verbatim = (data: string, type = 'application/json') => ({
 });
 
 const ROUTES_WITH_BODY = [
-  { method: 'POST', url: '/auth/signup' },
-  { method: 'POST', url: '/auth/signin' },
-  { method: 'PUT', url: '/profile' },
-  { method: 'POST', url: '/scores' },
+  { method: 'POST', url: '/auth/signup', limit: MAX_BODY_BYTES },
+  { method: 'POST', url: '/auth/signin', limit: MAX_BODY_BYTES },
+  { method: 'PUT', url: '/profile', limit: MAX_BODY_BYTES },
+  { method: 'POST', url: '/scores', limit: MAX_SCORE_BYTES },
 ];
 
 function expectRefusal(reply: AxiosResponse, status: number): void {
@@ -64,9 +65,10 @@ describe.each(ENGINES)('the app on %s', (engine) => {
       [400, verbatim('{}')],
       [400, verbatim('{"__proto__": {"callsign": "W2XYZ"}}')],
       [415, verbatim(JSON.stringify(acceptable), 'text/plain')],
-      [413, { data: { ...acceptable, padding: 'x'.repeat(MAX_BODY_BYTES) } }],
     ];
-    for (const route of ROUTES_WITH_BODY) {
+    for (const { limit, ...route } of ROUTES_WITH_BODY) {
+      const data = { ...acceptable, padding: 'x'.repeat(limit) };
+      expectRefusal(await ann.api({ ...route, data }), 413);
       for (const [status, body] of bodies) {
         expectRefusal(await ann.api({ ...route, ...body }), status);
       }

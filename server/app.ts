@@ -2,7 +2,9 @@ import type { Writable } from 'node:stream';
 
 import { fastify, type FastifyInstance } from 'fastify';
 
+import { FULL_COST, type Cost } from './accounts/passwords';
 import { addAccountRoutes } from './accounts/routes';
+import { addBoardRoutes } from './boards/routes';
 import type { Config } from './config';
 import type { Database } from './db/tables';
 import { addHealthRoute } from './health';
@@ -24,6 +26,8 @@ export interface AppOptions {
   /** The web build. Without one, only the API is served. */
   webDir?: string;
   logStream?: Writable;
+  /** Only tests lower it, and no setting can. */
+  passwordCost?: Cost;
 }
 
 export async function buildApp({
@@ -31,6 +35,7 @@ export async function buildApp({
   config,
   webDir,
   logStream = process.stderr,
+  passwordCost = FULL_COST,
 }: AppOptions): Promise<FastifyInstance> {
   const app = fastify({
     bodyLimit: MAX_BODY_BYTES,
@@ -45,8 +50,9 @@ export async function buildApp({
 
   const limits = await createLimits(app, db, config);
   addHealthRoute(app, db);
-  addAccountRoutes(app, db, limits);
+  addAccountRoutes(app, db, limits, passwordCost);
   addScoreRoutes(app, db, limits);
+  addBoardRoutes(app, db);
   keepHouse(app, db);
 
   if (webDir) await serveWebApp(app, webDir);

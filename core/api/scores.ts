@@ -14,19 +14,20 @@ export const PAGE_SIZE = { initial: 50, max: 200 } as const;
 
 const wholeMs = z.int().min(0);
 
+/** A run's entries and holds, in the order of their coming. */
+export const logSchema = z.array(
+  z.union([
+    z.object({ atMs: wholeMs, text: z.string().min(1).max(MAX_ENTRY_LENGTH) }),
+    z.object({ fromMs: wholeMs, toMs: wholeMs }),
+  ]),
+);
+
 /** With its setup, this is all that the server needs to re-run a run. */
 const recordSchema = z.object({
   seed: z.int(),
   listId: z.string().max(64),
-  log: z.array(
-    z.union([
-      z.object({
-        atMs: wholeMs,
-        text: z.string().min(1).max(MAX_ENTRY_LENGTH),
-      }),
-      z.object({ fromMs: wholeMs, toMs: wholeMs }),
-    ]),
-  ),
+  /** The server reads it by `logSchema` once it has checked its length. */
+  log: z.array(z.unknown()),
 });
 
 /** The body of `POST /scores`. */

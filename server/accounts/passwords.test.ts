@@ -1,9 +1,11 @@
 import { expect, test } from 'vitest';
 
+import { TRIVIAL_COST } from '../testing/passwordCost';
 import { hashPassword, passwordMatches } from './passwords';
 
 test('equal passwords get different hashes', async () => {
-  expect(await hashPassword('same')).not.toBe(await hashPassword('same'));
+  const hash = () => hashPassword('same', TRIVIAL_COST);
+  expect(await hash()).not.toBe(await hash());
 });
 
 test('a hash is checked at the cost that it was made with', async () => {

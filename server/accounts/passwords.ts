@@ -1,13 +1,13 @@
 import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
 
-interface Cost {
+export interface Cost {
   N: number;
   r: number;
   p: number;
 }
 
 /** OWASP's figures for scrypt. One hash takes 128 MiB. */
-const COST: Cost = { N: 2 ** 17, r: 8, p: 1 };
+export const FULL_COST: Cost = { N: 2 ** 17, r: 8, p: 1 };
 const SALT_BYTES = 16;
 const KEY_BYTES = 32;
 
@@ -25,10 +25,13 @@ function deriveKey(
 }
 
 /** `scrypt$N$r$p$salt$key`: a hash keeps its cost, so the cost can rise. */
-export async function hashPassword(password: string): Promise<string> {
+export async function hashPassword(
+  password: string,
+  cost: Cost,
+): Promise<string> {
   const salt = randomBytes(SALT_BYTES).toString('hex');
-  const key = await deriveKey(password, salt, COST);
-  const { N, r, p } = COST;
+  const key = await deriveKey(password, salt, cost);
+  const { N, r, p } = cost;
   return ['scrypt', N, r, p, salt, key.toString('hex')].join('$');
 }
 

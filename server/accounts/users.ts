@@ -2,21 +2,28 @@ import { randomUUID } from 'node:crypto';
 
 import type { Credentials } from '@/core/api/account';
 
+import { deleteFromBoards } from '../boards/upkeep';
 import type { Database } from '../db/tables';
 import { now } from '../db/timestamp';
-import { hashPassword, passwordMatches } from './passwords';
+import {
+  FULL_COST,
+  hashPassword,
+  passwordMatches,
+  type Cost,
+} from './passwords';
 
 export interface User {
   id: string;
   callsign: string | null;
 }
 
-/** Undefined when the username is taken. */
+/** The result is undefined when the username is taken. */
 export async function createUser(
   db: Database,
   { username, password }: Credentials,
+  cost: Cost,
 ): Promise<User | undefined> {
-  const passwordHash = await hashPassword(password);
+  const passwordHash = await hashPassword(password, cost);
   return db
     .insertInto('users')
     .values({ id: randomUUID(), username, passwordHash, createdAt: now() })
@@ -28,6 +35,7 @@ export async function createUser(
 export async function findUserByCredentials(
   db: Database,
   { username, password }: Credentials,
+  cost: Cost,
 ): Promise<User | undefined> {
   const found = await db
     .selectFrom('users')
@@ -36,7 +44,7 @@ export async function findUserByCredentials(
     .executeTakeFirst();
   if (!found) {
     // An unknown username takes as long to refuse as a wrong password.
-    await hashPassword(password);
+    await hashPassword(password, cost);
     return undefined;
   }
   const { passwordHash, ...user } = found;
@@ -67,13 +75,13 @@ export async function setCallsign(
     .execute();
 }
 
-/** Also signs the user out everywhere. */
+/** This also signs the user out everywhere. */
 export async function resetPassword(
   db: Database,
   id: string,
   password: string,
 ): Promise<void> {
-  const passwordHash = await hashPassword(password);
+  const passwordHash = await hashPassword(password, FULL_COST);
   await db.transaction().execute(async (trx) => {
     await trx
       .updateTable('users')
@@ -84,7 +92,31 @@ export async function resetPassword(
   });
 }
 
-/** The user's sessions and scores go too, by their foreign keys. */
-export async function removeUser(db: Database, id: string): Promise<void> {
-  await db.deleteFrom('users').where('id', '=', id).execute();
+/**
+ * Makes a change to a user's scores in a transaction, after any other change
+ * to them has ended. It does nothing if the account has just been removed.
+ */
+export function changeScoresOf<T>(
+  db: Database,
+  userId: string,
+  change: (trx: Database) => Promise<T>,
+): Promise<T | undefined> {
+  return db.transaction().execute(async (trx) => {
+    // An update that changes nothing takes a lock in both databases.
+    const user = await trx
+      .updateTable('users')
+      .set((eb) => ({ callsign: eb.ref('callsign') }))
+      .where('id', '=', userId)
+      .returning('id')
+      .executeTakeFirst();
+    return user && change(trx);
+  });
+}
+
+/** The user's sessions and published runs go too, by their foreign keys. */
+export function removeUser(db: Database, userId: string): Promise<void> {
+  return changeScoresOf(db, userId, async (trx) => {
+    await deleteFromBoards(trx, { userId });
+    await trx.deleteFrom('users').where('id', '=', userId).execute();
+  });
 }

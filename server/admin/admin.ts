@@ -5,7 +5,7 @@ import type { Config } from '../config';
 import { openDatabase } from '../db/open';
 import type { Database } from '../db/tables';
 import { parseOrRefuse } from '../http/httpError';
-import { removeScore } from '../scores/scores';
+import { removeScoreOfAnyone } from '../scores/scores';
 import { askSecret } from './askSecret';
 
 export const ADMIN_USAGE = `The operator's commands:
@@ -40,7 +40,7 @@ const removeAccount: Command = async (db, account) => {
 };
 
 const removeAnyScore: Command = async (db, id) => {
-  const removed = await removeScore(db, { id });
+  const removed = await removeScoreOfAnyone(db, id);
   if (!removed) throw new Error(`There is no score ${id}.`);
   return `Removed the score ${id}.`;
 };

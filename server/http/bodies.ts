@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 
+/** The limit on every body but a score's, which may hold a run's record. */
 export const MAX_BODY_BYTES = 8 * 1024;
 
 export function acceptOnlyJson(app: FastifyInstance): void {

@@ -15,7 +15,7 @@ const preflightFrom = (origin: string) => ({
 test('the content policy bars foreign and inline scripts, and allows plain HTTP', async () => {
   const { headers } = await (await start()).get('/health');
   const directives = headers['content-security-policy'].split(';');
-  expect(directives).toContain("script-src 'self' blob:");
+  expect(directives).toContain("script-src 'self'");
   expect(directives).not.toContain('upgrade-insecure-requests');
 });
 

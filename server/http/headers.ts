@@ -2,10 +2,11 @@ import { fastifyCors } from '@fastify/cors';
 import { fastifyHelmet } from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
 
-/** Changes to Helmet's default policy. */
+/**
+ * These are the changes to Helmet's default policy, which lets scripts, the
+ * service worker and the manifest come from this origin only.
+ */
 const CONTENT_POLICY = {
-  // An AudioWorklet that records the output is loaded from a blob.
-  scriptSrc: ["'self'", 'blob:'],
   // react-native-web writes its styles into the page.
   styleSrc: ["'self'", "'unsafe-inline'"],
   fontSrc: ["'self'"],

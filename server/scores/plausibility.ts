@@ -3,7 +3,7 @@ import { IMPAIRMENTS, RANGES } from '@/constants/settings';
 import type { Submission } from '@/core/api/scores';
 import { signatureText } from '@/core/bests/signature';
 import { highestPossibleTotal } from '@/core/scoring/ceiling';
-import type { Levels, Setup } from '@/core/settings';
+import type { Levels, PracticeOptions, Setup } from '@/core/settings';
 
 import { sha256 } from '../sha256';
 
@@ -19,12 +19,16 @@ const mostGenerousSetup = ({ callers, baseWpm }: Submission): Setup => ({
   ...HARSHEST,
 });
 
-const describes = (setup: Setup, submission: Submission): boolean =>
+/** Whether these settings are the ones that the submission names. */
+export const describes = (
+  setup: Setup & Partial<PracticeOptions>,
+  submission: Submission,
+): boolean =>
   setup.callers === submission.callers &&
   setup.baseWpm === submission.baseWpm &&
   sha256(signatureText(setup)) === submission.setupSignature;
 
-/** Why no real run could have given this score; undefined if one could. */
+/** Says why no standard run could have given this score, if none could. */
 export function objectionTo(submission: Submission): string | undefined {
   const { algoVersion, setup, total } = submission;
   if (algoVersion > ALGO_VERSION) {

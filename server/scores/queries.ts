@@ -1,7 +1,12 @@
 import * as z from 'zod';
 
 import { ALGO_VERSION } from '@/constants/rules';
-import { PAGE_SIZE, WPM_BANDS } from '@/core/api/scores';
+import {
+  MAX_RUN_IDS,
+  PAGE_SIZE,
+  submissionSchema,
+  WPM_BANDS,
+} from '@/core/api/scores';
 import { setupSchema } from '@/core/settings';
 
 import { withoutBlanks } from '../withoutBlanks';
@@ -19,16 +24,26 @@ const page = {
   offset: numeric(z.int32().min(0)).default(0),
 };
 
-/** The query string of `GET /me/scores`. */
+/** The query string of `GET /me/scores` and of a tape's board. */
 export const pageSchema = querySchema(page);
 export type Page = z.infer<typeof pageSchema>;
 
-/** The query string of `GET /scores`. */
-export const leaderboardQuerySchema = querySchema({
-  ...page,
+/** The filters of `GET /scores` and `GET /me/rank`. */
+export const filterSchema = querySchema({
   algoVersion: numeric(z.int32().min(1)).default(ALGO_VERSION),
   callers: numeric(setupSchema.shape.callers).optional(),
   wpmBand: z.enum(WPM_BANDS).optional(),
   runLengthSec: numeric(setupSchema.shape.runLengthSec).optional(),
+  setupSignature: submissionSchema.shape.setupSignature.optional(),
+  replayed: z.stringbool().default(false),
+  best: z.stringbool().default(false),
 });
-export type LeaderboardQuery = z.infer<typeof leaderboardQuerySchema>;
+export type Filter = z.infer<typeof filterSchema>;
+
+/** The query string of `GET /me/runs`. */
+export const runIdsSchema = querySchema({
+  runIds: z
+    .string()
+    .transform((ids) => ids.split(','))
+    .pipe(z.array(submissionSchema.shape.runId).max(MAX_RUN_IDS)),
+});

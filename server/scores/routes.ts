@@ -1,30 +1,79 @@
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 
-import { submissionSchema } from '@/core/api/scores';
+import {
+  submissionSchema,
+  type RunState,
+  type Submission,
+} from '@/core/api/scores';
 
 import { authenticate } from '../accounts/authenticate';
+import type { User } from '../accounts/users';
 import type { Database } from '../db/tables';
 import { parseOrRefuse, HttpError } from '../http/httpError';
 import type { Limits } from '../limits/limits';
-import { objectionTo } from './plausibility';
-import { leaderboardQuerySchema, pageSchema } from './queries';
+import { pageSchema, runIdsSchema } from './queries';
 import {
-  listLeaderboard,
+  findRunStates,
   listOwnScores,
-  publishScore,
   removeScore,
+  storeScore,
 } from './scores';
+import { MAX_SCORE_BYTES, verify } from './verify';
+
+const ONE_SCORE_A_TAPE =
+  'You have already published a run of this tape, and only the first counts.';
 
 const scorePathSchema = z.object({ id: z.uuid() });
+
+/** A run that was published before is neither checked nor stored again. */
+async function publish(
+  db: Database,
+  user: User,
+  submission: Submission,
+): Promise<RunState | undefined> {
+  const stateOfRun = async () =>
+    (await findRunStates(db, user.id, [submission.runId]))[0];
+  const known = await stateOfRun();
+  if (known) return known;
+  if (!user.callsign) {
+    throw new HttpError(422, 'Set your callsign before you publish a score.');
+  }
+  await storeScore(db, user.id, submission, verify(submission));
+  return stateOfRun();
+}
 
 export function addScoreRoutes(
   app: FastifyInstance,
   db: Database,
   limits: Limits,
 ): void {
-  app.get('/scores', async (request) =>
-    listLeaderboard(db, parseOrRefuse(leaderboardQuerySchema, request.query)),
+  /** The large body is read only for an account that is within its limit. */
+  async function admit(request: FastifyRequest): Promise<void> {
+    await limits.countScore(request, (await authenticate(db, request)).id);
+  }
+
+  app.post(
+    '/scores',
+    { bodyLimit: MAX_SCORE_BYTES, onRequest: admit },
+    async (request) => {
+      const user = await authenticate(db, request);
+      const run = await publish(
+        db,
+        user,
+        parseOrRefuse(submissionSchema, request.body),
+      );
+      if (run?.score) return { id: run.score.id };
+      if (run)
+        throw new HttpError(
+          410,
+          'This score was removed from the leaderboard.',
+        );
+      // Nothing was stored. Either the account has just been deleted, which this
+      // refuses, or it has another run of this tape.
+      await authenticate(db, request);
+      throw new HttpError(409, ONE_SCORE_A_TAPE);
+    },
   );
 
   app.get('/me/scores', async (request) => {
@@ -32,21 +81,10 @@ export function addScoreRoutes(
     return listOwnScores(db, user.id, parseOrRefuse(pageSchema, request.query));
   });
 
-  app.post('/scores', async (request) => {
-    const { id: userId, callsign } = await authenticate(db, request);
-    await limits.countScore(request, userId);
-    const submission = parseOrRefuse(submissionSchema, request.body);
-    if (!callsign) {
-      throw new HttpError(422, 'Set your callsign before you publish a score.');
-    }
-    const objection = objectionTo(submission);
-    if (objection) throw new HttpError(422, objection);
-
-    const accepted = await publishScore(db, { userId, callsign }, submission);
-    if (!accepted) {
-      throw new HttpError(410, 'This score was removed from the leaderboard.');
-    }
-    return accepted;
+  app.get('/me/runs', async (request) => {
+    const user = await authenticate(db, request);
+    const { runIds } = parseOrRefuse(runIdsSchema, request.query);
+    return findRunStates(db, user.id, runIds);
   });
 
   app.delete('/scores/:id', async (request, reply) => {

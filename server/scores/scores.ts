@@ -2,107 +2,134 @@ import { randomUUID } from 'node:crypto';
 
 import {
   ownScoreSchema,
-  scoreSchema,
   wpmBandOf,
   type OwnScore,
-  type Score,
+  type RunState,
   type Submission,
 } from '@/core/api/scores';
 
+import { changeScoresOf } from '../accounts/users';
+import { deleteFromBoards, enterOnBoards } from '../boards/upkeep';
 import type { Database } from '../db/tables';
 import { now } from '../db/timestamp';
-import type { LeaderboardQuery, Page } from './queries';
+import type { Page } from './queries';
+import { readScores } from './rows';
+import type { Findings } from './verify';
 
-const PUBLIC_COLUMNS = scoreSchema
-  .omit({ setup: true, replayed: true })
-  .keyof().options;
-const OWN_COLUMNS = ownScoreSchema
-  .omit({ setup: true, replayed: true, tape: true })
-  .keyof().options;
+/** What has become of those of these runs that the user has published. */
+export async function findRunStates(
+  db: Database,
+  userId: string,
+  runIds: string[],
+): Promise<RunState[]> {
+  const rows = await db
+    .selectFrom('publishedRuns as runs')
+    .leftJoin('scores', (join) =>
+      join
+        .onRef('scores.userId', '=', 'runs.userId')
+        .onRef('scores.runId', '=', 'runs.runId'),
+    )
+    .select(['runs.runId', 'scores.id', 'scores.replayed'])
+    .where('runs.userId', '=', userId)
+    .where('runs.runId', 'in', runIds)
+    .execute();
+  return rows.map(({ runId, id, replayed }) => ({
+    runId,
+    score: id === null ? null : { id, replayed: replayed === 1 },
+  }));
+}
 
 /**
  * Stores a run's score once, however often and however concurrently it is
- * posted. Undefined when that run's score has since been deleted.
+ * posted. It stores nothing if the user has published another run of its tape.
  */
-export function publishScore(
+export function storeScore(
   db: Database,
-  author: { userId: string; callsign: string },
-  { setup, record: _record, tape: _tape, ...submission }: Submission,
-): Promise<{ id: string } | undefined> {
-  const run = { userId: author.userId, runId: submission.runId };
-  return db.transaction().execute(async (trx) => {
-    const isFirstPost = await trx
+  userId: string,
+  submission: Submission,
+  findings: Findings,
+): Promise<void> {
+  const { runId, setupSignature, algoVersion, callers, baseWpm, total, setup } =
+    submission;
+  return changeScoresOf(db, userId, async (trx) => {
+    const isFirst = await trx
       .insertInto('publishedRuns')
-      .values(run)
+      .values({ userId, runId, tape: findings.tape })
       .onConflict((conflict) => conflict.doNothing())
       .returning('runId')
       .executeTakeFirst();
-    if (!isFirstPost) {
-      return trx
-        .selectFrom('scores')
-        .select('id')
-        .where((eb) => eb.and(run))
-        .executeTakeFirst();
-    }
-    return trx
+    if (!isFirst) return;
+
+    const id = randomUUID();
+    await trx
       .insertInto('scores')
       .values({
-        ...submission,
-        ...author,
-        id: randomUUID(),
-        wpmBand: wpmBandOf(submission.baseWpm),
+        ...{ id, userId, runId, setupSignature, algoVersion, callers, baseWpm },
+        ...findings,
+        total,
+        wpmBand: wpmBandOf(baseWpm),
         runLengthSec: setup?.runLengthSec,
+        setup: setup && JSON.stringify(setup),
         createdAt: now(),
       })
-      .returning('id')
-      .executeTakeFirstOrThrow();
+      .execute();
+    await enterOnBoards(trx, { id });
   });
 }
 
-export function listLeaderboard(
-  db: Database,
-  { limit, offset, ...filters }: LeaderboardQuery,
-): Promise<Score[]> {
-  return db
-    .selectFrom('scores')
-    .select(PUBLIC_COLUMNS)
-    .where((eb) => eb.and(filters))
-    .orderBy('total', 'desc')
-    .orderBy('arrival')
-    .limit(limit)
-    .offset(offset)
-    .execute()
-    .then((rows) =>
-      rows.map((row) => ({ ...row, setup: null, replayed: false })),
-    );
-}
-
-export function listOwnScores(
+export async function listOwnScores(
   db: Database,
   userId: string,
   { limit, offset }: Page,
 ): Promise<OwnScore[]> {
-  return db
+  const page = db
     .selectFrom('scores')
-    .select(OWN_COLUMNS)
+    .select('arrival')
     .where('userId', '=', userId)
     .orderBy('arrival', 'desc')
     .limit(limit)
-    .offset(offset)
-    .execute()
-    .then((rows) =>
-      rows.map((row) => ({ ...row, setup: null, replayed: false, tape: null })),
-    );
+    .offset(offset);
+  const rows = await readScores(db, page);
+  return ownScoreSchema
+    .array()
+    .parse(rows.sort((a, b) => b.arrival - a.arrival));
 }
 
-/** Whether there was such a score. Only the operator omits `userId`. */
+/** Says whether the user has had this score, so a second removal succeeds too. */
 export async function removeScore(
   db: Database,
-  match: { id: string; userId?: string },
+  score: { id: string; userId: string },
 ): Promise<boolean> {
-  const { numDeletedRows } = await db
-    .deleteFrom('scores')
-    .where((eb) => eb.and(match))
-    .executeTakeFirstOrThrow();
-  return numDeletedRows > 0;
+  const { id: removedScoreId, userId } = score;
+  const run = await changeScoresOf(db, userId, async (trx) => {
+    const runId = trx
+      .selectFrom('scores')
+      .select('runId')
+      .where((eb) => eb.and(score));
+    const marked = await trx
+      .updateTable('publishedRuns')
+      .set({ removedScoreId })
+      .where('userId', '=', userId)
+      .where((eb) =>
+        eb('runId', '=', runId).or('removedScoreId', '=', removedScoreId),
+      )
+      .returning('runId')
+      .executeTakeFirst();
+    await deleteFromBoards(trx, score);
+    return marked;
+  });
+  return run !== undefined;
+}
+
+/** Says whether there was such a score. Only the admin command may do this. */
+export async function removeScoreOfAnyone(
+  db: Database,
+  id: string,
+): Promise<boolean> {
+  const score = await db
+    .selectFrom('scores')
+    .select(['id', 'userId'])
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return score !== undefined && removeScore(db, score);
 }

@@ -56,7 +56,7 @@ export async function signUp(
   };
 }
 
-/** What the app would post for a new run. */
+/** A new run's score without its record, as release 1.0 posts it. */
 export function submissionOf(
   total = 250,
   changes: Partial<Setup> = {},

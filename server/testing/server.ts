@@ -8,6 +8,7 @@ import { readConfig } from '../config';
 import { openDatabase } from '../db/open';
 import type { Database } from '../db/tables';
 import { clientOf } from './client';
+import { TRIVIAL_COST } from './passwordCost';
 import type { Env } from './storage';
 
 export interface TestServer {
@@ -31,7 +32,13 @@ export async function startServer(
   });
   const config = readConfig(env);
   const db = await openDatabase(config);
-  const app = await buildApp({ db, config, webDir, logStream });
+  const app = await buildApp({
+    db,
+    config,
+    webDir,
+    logStream,
+    passwordCost: TRIVIAL_COST,
+  });
   onTestFinished(async () => {
     await app.close();
     await db.destroy();
@@ -42,7 +49,15 @@ export async function startServer(
 
 /** Every row that users own, as text to compare or search. */
 export async function dump(db: Database): Promise<string> {
-  const tables = ['users', 'sessions', 'publishedRuns', 'scores'] as const;
+  const tables = [
+    'users',
+    'sessions',
+    'publishedRuns',
+    'scores',
+    'boardBests',
+    'boardCounts',
+    'tapeCopies',
+  ] as const;
   const rows = await Promise.all(
     tables.map((table) => db.selectFrom(table).selectAll().execute()),
   );

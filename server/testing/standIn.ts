@@ -5,6 +5,7 @@ import type { FastifyRequest } from 'fastify';
 import { buildApp } from '../app';
 import { readConfig } from '../config';
 import { openSqlite } from '../db/sqlite';
+import { TRIVIAL_COST } from './passwordCost';
 
 export type Misbehaviour = {
   /** As the server declares it: `POST /scores`, `DELETE /scores/:id`. */
@@ -15,6 +16,10 @@ export type Misbehaviour = {
   | {
       /** The request is handled, and then its reply is held this long. */
       delayMs: number;
+    }
+  | {
+      /** The request is handled, and then its connection is cut. */
+      loseReply: true;
     }
   | { status: number; message?: string; retryAfterSec?: number }
   | {
@@ -37,11 +42,17 @@ const routeOf = ({ method, routeOptions, url }: FastifyRequest): string =>
   `${method} ${routeOptions.url ?? url}`;
 
 /** The real app on an in-memory database, with controls to make it fail. */
-export async function startStandIn(): Promise<StandIn> {
+export async function startStandIn(
+  env: Record<string, string> = {},
+): Promise<StandIn> {
   const db = await openSqlite(':memory:');
-  const app = await buildApp({ db, config: readConfig({}) });
+  const app = await buildApp({
+    db,
+    config: readConfig(env),
+    passwordCost: TRIVIAL_COST,
+  });
   const requests: string[] = [];
-  const delays = new WeakMap<FastifyRequest, number>();
+  const afterwards = new WeakMap<FastifyRequest, Misbehaviour>();
   const closing = new AbortController();
   let rules: (Misbehaviour & { times: number })[] = [];
 
@@ -60,14 +71,17 @@ export async function startStandIn(): Promise<StandIn> {
       }
       return reply.code(status).send({ message });
     }
-    delays.set(request, rule.delayMs);
+    afterwards.set(request, rule);
   });
 
   app.addHook('onSend', async (request) => {
-    const delayMs = delays.get(request);
-    if (delayMs === undefined) return;
+    const rule = afterwards.get(request);
+    if (!rule) return;
+    if (!('delayMs' in rule)) return void request.socket.destroy();
     // Closing cuts the wait short, which is no error.
-    await sleep(delayMs, undefined, { signal: closing.signal }).catch(() => {});
+    await sleep(rule.delayMs, undefined, { signal: closing.signal }).catch(
+      () => {},
+    );
   });
 
   return {

@@ -3,17 +3,17 @@ import type { ColumnDefinitionBuilder, Kysely, Migration } from 'kysely';
 import type { Engine } from './engine';
 
 type Column = ColumnDefinitionBuilder;
-const required = (column: Column): Column => column.notNull();
-const key = (column: Column): Column => column.notNull().primaryKey();
+export const required = (column: Column): Column => column.notNull();
+export const key = (column: Column): Column => column.notNull().primaryKey();
 const unique = (column: Column): Column => column.notNull().unique();
-const owner = (column: Column): Column =>
+export const owner = (column: Column): Column =>
   column.notNull().references('users.id').onDelete('cascade');
 
 /**
  * Each set of filters has an index in leaderboard order, so a page reads only
  * its own rows, however few scores match.
  */
-const FILTER_SETS = [
+export const FILTER_SETS = [
   [],
   ['callers'],
   ['wpmBand'],
