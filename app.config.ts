@@ -25,6 +25,8 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     buildNumber: BUILD_NUMBER,
+    // AsyncStorage holds the history, and leaves itself out unless told not to.
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
   },
   android: {
     package: APP_ID,
@@ -70,8 +72,8 @@ const config: ExpoConfig = {
     ],
     [
       'expo-secure-store',
-      // The backup rules keep the sign-in token out of Android's backups.
-      { faceIDPermission: false, configureAndroidBackup: true },
+      // Its backup rules would leave out the history, so withBackupRules is used.
+      { faceIDPermission: false, configureAndroidBackup: false },
     ],
     [
       'expo-splash-screen',
@@ -81,7 +83,10 @@ const config: ExpoConfig = {
         backgroundColor: GROUND,
       },
     ],
+    // iOS 27 stops an app at launch unless it uses the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['./plugins/withAsyncStorageSize', { megabytes: 512 }],
+    './plugins/withBackupRules',
   ],
 };
 

@@ -1,6 +1,7 @@
 import { defineConfig } from 'vitest/config';
 
-const SOUND = 'tests/sound/**/*.test.ts';
+/** These need x86-64 Linux: the phone's audio engine, and Hermes. */
+const SOUND = 'tests/{sound,hermes}/**/*.test.ts';
 const RELEASE = 'tests/release/**/*.test.ts';
 
 export default defineConfig({

@@ -6,6 +6,7 @@ import { act, screen } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AccessibilityInfo, Platform } from 'react-native';
 
+import config from '@/app.config';
 import { bundledPool } from '@/data/bundledList';
 
 import {
@@ -14,6 +15,7 @@ import {
   enter,
   interrupt,
   launchFresh,
+  openLink,
   openTab,
   pass,
   press,

@@ -15,40 +15,18 @@ import { t } from '@/i18n';
 import { layout, space, tint } from '@/theme/look';
 
 import { Tabs } from './Tabs';
+import { TITLES } from './titles';
 
 const Drawer = createDrawerNavigator<DrawerRoutes>();
 
 const ITEMS = [
-  {
-    screen: 'Settings',
-    tab: true,
-    title: t('settings.title'),
-    icon: 'settings-outline',
-  },
-  {
-    screen: 'Bests',
-    tab: true,
-    title: t('bests.title'),
-    icon: 'trophy-outline',
-  },
-  {
-    screen: 'Leaderboard',
-    tab: false,
-    title: t('leaderboard.title'),
-    icon: 'podium-outline',
-  },
-  {
-    screen: 'Account',
-    tab: false,
-    title: t('account.title'),
-    icon: 'person-outline',
-  },
-  {
-    screen: 'About',
-    tab: false,
-    title: t('about.title'),
-    icon: 'information-circle-outline',
-  },
+  { screen: 'Settings', tab: true, icon: 'settings-outline' },
+  { screen: 'Bests', tab: true, icon: 'trophy-outline' },
+  { screen: 'Progress', tab: true, icon: 'stats-chart-outline' },
+  { screen: 'Leaderboard', tab: false, icon: 'podium-outline' },
+  { screen: 'Backup', tab: false, icon: 'archive-outline' },
+  { screen: 'Account', tab: false, icon: 'person-outline' },
+  { screen: 'About', tab: false, icon: 'information-circle-outline' },
 ] as const;
 
 function MenuItems({
@@ -61,7 +39,7 @@ function MenuItems({
       <Words as="title" tone="gold" style={styles.item}>
         {t('home.title')}
       </Words>
-      {ITEMS.map(({ screen, tab, title, icon }) => (
+      {ITEMS.map(({ screen, tab, icon }) => (
         <Tap
           key={screen}
           style={[layout.row, styles.item]}
@@ -72,7 +50,7 @@ function MenuItems({
           }}
         >
           <Icon name={icon} />
-          <Words as="heading">{title}</Words>
+          <Words as="heading">{TITLES[screen]}</Words>
         </Tap>
       ))}
     </DrawerContentScrollView>

@@ -6,24 +6,36 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { GuardedStack } from '@/components/common/PressGuard';
 import type { StackRoutes } from '@/hooks/routes';
 import { t } from '@/i18n';
 import { dotted } from '@/i18n/format';
+import { installOfflineCopy } from '@/services/device/offlineCopy';
+import { hideSplash } from '@/services/device/splash';
+import { TRANSITION_LISTENERS } from '@/store/useSettling';
 import { tint } from '@/theme/look';
 
+import { later, loadLaterScreens } from './later';
 import { linking } from './linking';
 import { Menu } from './Menu';
-import { AboutScreen } from './screens/AboutScreen';
-import { AccountScreen } from './screens/AccountScreen';
-import { BackupScreen } from './screens/BackupScreen';
-import { CallListsScreen } from './screens/CallListsScreen';
-import { LeaderboardScreen } from './screens/LeaderboardScreen';
-import { ReviewScreen } from './screens/ReviewScreen';
 import { RunScreen } from './screens/RunScreen';
-import { SetupScreen } from './screens/SetupScreen';
-import { TapeScreen } from './screens/TapeScreen';
+import { TITLES, type ScreenName } from './titles';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
+
+const LATER_SCREENS = [
+  { name: 'Review', screen: later('ReviewScreen') },
+  { name: 'Setup', screen: later('SetupScreen') },
+  { name: 'Leaderboard', screen: later('LeaderboardScreen') },
+  { name: 'Tape', screen: later('TapeScreen') },
+  { name: 'CallLists', screen: later('CallListsScreen') },
+  { name: 'Backup', screen: later('BackupScreen') },
+  { name: 'Account', screen: later('AccountScreen') },
+  { name: 'About', screen: later('AboutScreen') },
+] as const;
+
+/** Long enough for the first screen to be drawn before more is fetched. */
+const FIRST_PAINT_MS = 200;
 
 const NEON: Theme = {
   ...DarkTheme,
@@ -37,16 +49,31 @@ const NEON: Theme = {
   },
 };
 
+function onFirstScreen(): void {
+  hideSplash();
+  setTimeout(
+    () => void loadLaterScreens().then(installOfflineCopy),
+    FIRST_PAINT_MS,
+  );
+}
+
 export function Navigator(): ReactElement {
   return (
     <NavigationContainer
       theme={NEON}
       linking={linking}
+      onReady={onFirstScreen}
       documentTitle={{
-        formatter: (_, route) => dotted(route?.name ?? false, t('home.title')),
+        formatter: (_, route) =>
+          dotted(
+            route ? TITLES[route.name as ScreenName] : false,
+            t('home.title'),
+          ),
       }}
     >
       <Stack.Navigator
+        layout={(props) => <GuardedStack {...props} />}
+        screenListeners={TRANSITION_LISTENERS}
         screenOptions={{ headerShown: false, animation: 'fade' }}
       >
         <Stack.Screen name="Main" component={Menu} />
@@ -55,14 +82,9 @@ export function Navigator(): ReactElement {
           component={RunScreen}
           options={{ gestureEnabled: false }}
         />
-        <Stack.Screen name="Review" component={ReviewScreen} />
-        <Stack.Screen name="Setup" component={SetupScreen} />
-        <Stack.Screen name="Leaderboard" component={LeaderboardScreen} />
-        <Stack.Screen name="Tape" component={TapeScreen} />
-        <Stack.Screen name="CallLists" component={CallListsScreen} />
-        <Stack.Screen name="Backup" component={BackupScreen} />
-        <Stack.Screen name="Account" component={AccountScreen} />
-        <Stack.Screen name="About" component={AboutScreen} />
+        {LATER_SCREENS.map(({ name, screen }) => (
+          <Stack.Screen key={name} name={name} component={screen} />
+        ))}
       </Stack.Navigator>
     </NavigationContainer>
   );

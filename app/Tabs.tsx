@@ -4,35 +4,31 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/common/Icon';
 import type { TabRoutes } from '@/hooks/routes';
-import { t } from '@/i18n';
 import { tint } from '@/theme/look';
 
-import { BestsScreen } from './screens/BestsScreen';
+import { later } from './later';
 import { HomeScreen } from './screens/HomeScreen';
-import { ProgressScreen } from './screens/ProgressScreen';
-import { SettingsTab } from './screens/SettingsTab';
+import { TITLES } from './titles';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
+const TAB = { tab: true };
 const TABS = [
-  { name: 'Home', screen: HomeScreen, title: t('home.tab'), icon: 'radio' },
+  { name: 'Home', screen: HomeScreen, icons: ['radio-outline', 'radio'] },
   {
     name: 'Bests',
-    screen: BestsScreen,
-    title: t('bests.title'),
-    icon: 'trophy',
+    screen: later('BestsScreen', TAB),
+    icons: ['trophy-outline', 'trophy'],
   },
   {
     name: 'Progress',
-    screen: ProgressScreen,
-    title: t('progress.title'),
-    icon: 'stats-chart',
+    screen: later('ProgressScreen', TAB),
+    icons: ['stats-chart-outline', 'stats-chart'],
   },
   {
     name: 'Settings',
-    screen: SettingsTab,
-    title: t('settings.title'),
-    icon: 'settings',
+    screen: later('SettingsTab', TAB),
+    icons: ['settings-outline', 'settings'],
   },
 ] as const;
 
@@ -50,16 +46,16 @@ export function Tabs(): ReactElement {
         tabBarLabelStyle: { fontSize: 12, fontWeight: '700' },
       }}
     >
-      {TABS.map(({ name, screen, title, icon }) => (
+      {TABS.map(({ name, screen, icons: [outline, filled] }) => (
         <Tab.Screen
           key={name}
           name={name}
           component={screen}
           options={{
-            title,
+            title: TITLES[name],
             tabBarIcon: ({ focused }) => (
               <Icon
-                name={focused ? icon : `${icon}-outline`}
+                name={focused ? filled : outline}
                 tone={focused ? 'action' : 'secondary'}
                 size={24}
               />

@@ -5,10 +5,19 @@ import type { StackRoutes } from '@/hooks/routes';
 
 const parse = { algoVersion: Number };
 
-/** Gives each screen an address, so that a browser's Back and Reload work. */
-export const linking: LinkingOptions<StackRoutes> = {
-  enabled: Platform.OS === 'web',
-  prefixes: [],
+type Linking = LinkingOptions<StackRoutes>;
+
+/** A phone opens only a tape's link, and always with Home behind it. */
+const ON_A_PHONE: Partial<Linking> = {
+  filter: (url) => /^\w+:\/+tape\//.test(url),
+  // With no action to take, the link's screens replace those that are open.
+  getActionFromState: () => undefined,
+};
+
+/** Gives each screen an address, so that links, Back and Reload work. */
+export const linking: Linking = {
+  ...Platform.select({ native: ON_A_PHONE }),
+  prefixes: ['pileuptrainer://'],
   config: {
     initialRouteName: 'Main',
     screens: {

@@ -1,19 +1,19 @@
 import { SpaceMono_700Bold } from '@expo-google-fonts/space-mono/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { loadAsync } from 'expo-font';
-import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
+import { fitAboveKeyboard } from '@/services/device/visibleArea';
 import { useAccount } from '@/store/useAccount';
 import { useSettings } from '@/store/useSettings';
 import { usePublishing } from '@/store/usePublishing';
 import { CALL_FONT } from '@/theme/look';
 
-void preventAutoHideAsync();
-
 /** Loads what the first screen needs. Whatever fails keeps its default. */
 export function useStartUp(): boolean {
   const [ready, setReady] = useState(false);
+
+  useEffect(() => fitAboveKeyboard(), []);
 
   useEffect(() => {
     void Promise.allSettled([
@@ -25,7 +25,6 @@ export function useStartUp(): boolean {
 
   useEffect(() => {
     if (!ready) return;
-    hide();
     return usePublishing.getState().watch();
   }, [ready]);
 

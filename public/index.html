@@ -7,6 +7,8 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <meta name="color-scheme" content="dark" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icons/icon-192.png" />
     <title>%WEB_TITLE%</title>
     <style id="expo-reset">
       html,
@@ -26,10 +28,29 @@
         flex: 1;
         height: 100%;
       }
+      /* Shown until the app has drawn its first screen. */
+      #splash {
+        position: fixed;
+        inset: 0;
+        display: grid;
+        place-content: center;
+        padding: 16px;
+        background: #0d0d0d;
+        font-family: system-ui, sans-serif;
+        text-align: center;
+      }
+      #splash h1 {
+        margin: 0;
+        color: #ffd700;
+      }
     </style>
   </head>
   <body>
-    <noscript>Pileup Trainer needs JavaScript. Turn it on and reload.</noscript>
     <div id="root"></div>
+    <div id="splash">
+      <h1>Pileup Trainer</h1>
+      <p>Copy Morse callsigns when many stations call at once.</p>
+      <noscript>This app needs JavaScript. Turn it on and reload.</noscript>
+    </div>
   </body>
 </html>

@@ -8,7 +8,6 @@ const asNew = () => ({
   broken: false,
   online: true,
   keystore: new Map(),
-  clipboard: '',
   /** The file that the document picker returns, or null if it is cancelled. */
   pickedUri: null,
   /** The files that were handed to the share sheet. */
@@ -59,6 +58,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 // Expo's own mock keeps the files in memory.
 jest.mock('expo-file-system', () => mockLasting('expo-file-system'));
 jest.mock('expo-secure-store', () => ({
+  WHEN_UNLOCKED_THIS_DEVICE_ONLY: 'this device only',
   getItemAsync: jest.fn(async (key) => mockPhone.keystore.get(key) ?? null),
   setItemAsync: jest.fn(
     async (key, text) => void mockPhone.keystore.set(key, text),
@@ -77,13 +77,6 @@ jest.mock('expo-document-picker', () => ({
 jest.mock('expo-sharing', () => ({
   isAvailableAsync: async () => true,
   shareAsync: jest.fn(async (uri) => void mockPhone.sharedUris.push(uri)),
-}));
-jest.mock('expo-clipboard', () => ({
-  getStringAsync: async () => mockPhone.clipboard,
-  setStringAsync: async (text) => {
-    mockPhone.clipboard = text;
-    return true;
-  },
 }));
 jest.mock('react-native/Libraries/AppState/AppState', () => ({
   __esModule: true,

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 
-const COMPRESSIBLE = /\.(css|html|ico|js|json|svg|ttf)$/;
+const COMPRESSIBLE = /\.(css|html|ico|js|json|svg|ttf|webmanifest)$/;
 
 /**
  * Writes a .br and a .gz beside each file that compresses well.

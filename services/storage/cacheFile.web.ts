@@ -1,3 +1,11 @@
 import type { AsyncStorage } from '@tanstack/react-query-persist-client';
 
-export const cacheFile: AsyncStorage<string> = sessionStorage;
+/**
+ * With cookies blocked, even naming `sessionStorage` throws. Inside these calls
+ * that only fails the call, and the leaderboard goes uncached.
+ */
+export const cacheFile: AsyncStorage<string> = {
+  getItem: async (key) => sessionStorage.getItem(key),
+  setItem: async (key, text) => sessionStorage.setItem(key, text),
+  removeItem: async (key) => sessionStorage.removeItem(key),
+};

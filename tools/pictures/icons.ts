@@ -1,4 +1,4 @@
-// Renders the icons in assets/ from assets/mark.svg, with Chromium on PATH:
+// Renders the icons in assets/ and public/ from assets/mark.svg, with Chromium on PATH:
 //   npx tsx tools/pictures/icons.ts
 import { chromium } from '@playwright/test';
 import { readFileSync } from 'node:fs';
@@ -7,7 +7,7 @@ import path from 'node:path';
 import config from '@/app.config';
 import { chromiumOptions } from '@/tools/simulation/chromium';
 
-const ASSETS = path.resolve(__dirname, '../../assets');
+const ROOT = path.resolve(__dirname, '../..');
 
 interface Icon {
   file: string;
@@ -21,16 +21,23 @@ interface Icon {
 const SQUARE = `background: ${config.backgroundColor}`;
 
 const ICONS: Icon[] = [
-  { file: 'icon.png', pixels: 1024, scale: 0.78, ground: SQUARE },
+  { file: 'assets/icon.png', pixels: 1024, scale: 0.78, ground: SQUARE },
   // Android's launcher masks spare only a central circle 61% wide.
-  { file: 'adaptive-icon.png', pixels: 1024, scale: 0.54 },
-  { file: 'splash.png', pixels: 1024, scale: 0.8 },
+  { file: 'assets/adaptive-icon.png', pixels: 1024, scale: 0.54 },
+  { file: 'assets/splash.png', pixels: 1024, scale: 0.8 },
   {
-    file: 'favicon.png',
+    file: 'assets/favicon.png',
     pixels: 96,
     scale: 0.92,
     ground: `${SQUARE}; border-radius: 20%`,
   },
+  // An installed web app's mask spares a central circle 80% wide.
+  ...[192, 512].map((pixels) => ({
+    file: `public/icons/icon-${pixels}.png`,
+    pixels,
+    scale: 0.72,
+    ground: SQUARE,
+  })),
 ];
 
 function pageFor(mark: string, { scale, ground = '' }: Icon): string {
@@ -44,7 +51,7 @@ function pageFor(mark: string, { scale, ground = '' }: Icon): string {
 }
 
 async function main(): Promise<void> {
-  const mark = readFileSync(path.join(ASSETS, 'mark.svg'), 'utf8');
+  const mark = readFileSync(path.join(ROOT, 'assets/mark.svg'), 'utf8');
   const browser = await chromium.launch(chromiumOptions());
   try {
     const page = await browser.newPage();
@@ -52,7 +59,7 @@ async function main(): Promise<void> {
       await page.setViewportSize({ width: icon.pixels, height: icon.pixels });
       await page.setContent(pageFor(mark, icon));
       await page.screenshot({
-        path: path.join(ASSETS, icon.file),
+        path: path.join(ROOT, icon.file),
         omitBackground: true,
       });
     }

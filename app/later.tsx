@@ -1,0 +1,57 @@
+import { useEffect, type ComponentType, type ReactElement } from 'react';
+import { create } from 'zustand';
+
+import { Notice } from '@/components/common/Notice';
+import { Page } from '@/components/common/Page';
+import { Scroll } from '@/components/common/Scroll';
+import { Spinner } from '@/components/common/Waiting';
+import { t } from '@/i18n';
+
+type Screens = typeof import('./laterScreens');
+
+const useLater = create<{ screens: Screens | null; failed: boolean }>(() => ({
+  screens: null,
+  failed: false,
+}));
+
+/** Loads the screens that the first one does not need. It never rejects. */
+export async function loadLaterScreens(): Promise<void> {
+  useLater.setState({ failed: false });
+  try {
+    useLater.setState({ screens: await import('./laterScreens') });
+  } catch (error) {
+    console.warn(error);
+    useLater.setState({ failed: true });
+  }
+}
+
+function Loading({ tab }: { tab: boolean }): ReactElement {
+  const failed = useLater((state) => state.failed);
+  useEffect(() => void loadLaterScreens(), []);
+  return (
+    <Page tab={tab} title={t('common.loading')}>
+      <Scroll>
+        {failed ? (
+          <Notice text={t('common.offline')} onAction={loadLaterScreens} />
+        ) : (
+          <Spinner />
+        )}
+      </Scroll>
+    </Page>
+  );
+}
+
+/**
+ * Stands for one of the later screens. React.lazy is not used, because it shows
+ * its fallback for 300 ms at a first opening even when the code has arrived.
+ */
+export function later(
+  name: keyof Screens,
+  { tab = false } = {},
+): ComponentType {
+  return function LaterScreen(props) {
+    const Screen = useLater(({ screens }) => screens?.[name]) as
+      ComponentType | undefined;
+    return Screen ? <Screen {...props} /> : <Loading tab={tab} />;
+  };
+}

@@ -1,0 +1,13 @@
+// Every screen but Home and Run. A browser fetches these as one file of their
+// own, after Home shows. Only later.tsx may import this, and only by import().
+export { AboutScreen } from './screens/AboutScreen';
+export { AccountScreen } from './screens/AccountScreen';
+export { BackupScreen } from './screens/BackupScreen';
+export { BestsScreen } from './screens/BestsScreen';
+export { CallListsScreen } from './screens/CallListsScreen';
+export { LeaderboardScreen } from './screens/LeaderboardScreen';
+export { ProgressScreen } from './screens/ProgressScreen';
+export { ReviewScreen } from './screens/ReviewScreen';
+export { SettingsTab } from './screens/SettingsTab';
+export { SetupScreen } from './screens/SetupScreen';
+export { TapeScreen } from './screens/TapeScreen';

@@ -1,0 +1,50 @@
+// Keeps a copy of the web build, so that the app opens with no network. Nothing
+// is ever added to that copy, and requests to the API pass it by. A new release's
+// worker waits until every tab has closed, so an open app never changes.
+import { clientsClaim } from 'workbox-core';
+import {
+  precacheAndRoute,
+  PrecacheFallbackPlugin,
+  type PrecacheEntry,
+} from 'workbox-precaching';
+import { NavigationRoute, registerRoute } from 'workbox-routing';
+import { NetworkOnly } from 'workbox-strategies';
+
+/** Filled in by scripts/lib/bundleServiceWorker.mjs. */
+declare const BUILD_FILES: PrecacheEntry[];
+
+const SLOW_NETWORK_SEC = 3;
+
+/** A proxy whose server is down is no more use than no network. */
+async function failIfServerIsDown({
+  response,
+}: {
+  response: Response;
+}): Promise<Response> {
+  if (response.status >= 500) throw new Error(`Status ${response.status}`);
+  return response;
+}
+
+// The page comes from the server if it can, so a reload gives the newest release.
+registerRoute(
+  new NavigationRoute(
+    new NetworkOnly({
+      networkTimeoutSeconds: SLOW_NETWORK_SEC,
+      plugins: [
+        { fetchDidSucceed: failIfServerIsDown },
+        new PrecacheFallbackPlugin({ fallbackURL: 'index.html' }),
+      ],
+    }),
+  ),
+);
+
+precacheAndRoute(BUILD_FILES);
+
+// A newer release's page finds its scripts in the copy that the waiting worker made.
+registerRoute(
+  ({ sameOrigin, url }) => sameOrigin && url.pathname.startsWith('/_expo/'),
+  async ({ request }) => (await caches.match(request)) ?? fetch(request),
+);
+
+// The first visit's tab works offline too, without a reload.
+clientsClaim();

@@ -1,0 +1,2 @@
+/** A phone app is its own offline copy. */
+export async function installOfflineCopy(): Promise<void> {}
