@@ -22,7 +22,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     actionTimeout: 15_000,
     // The audio probe is loaded from a blob, which the server's policy forbids.
-    // Both of these are switched back by e2e/offline.spec.ts.
+    // Both of these are switched back by e2e/web/profile.ts.
     bypassCSP: true,
     serviceWorkers: 'block',
     launchOptions: chromiumOptions(),
