@@ -1,7 +1,11 @@
+import { rerun } from '@/core/pileup/rerun';
+import { bundledPool } from '@/data/bundledList';
+import { rerunUnderHermes } from '@/tests/hermes/underHermes';
 import { peak } from '@/tests/sound/measure';
+import { storedRows } from '@/tools/simulation/page';
 import { HEAVIEST } from '@/tools/simulation/worst';
 
-import { callNumber, expect, PATIENT, test } from './support/app';
+import { callNumber, expect, PATIENT, SEED, test } from './support/app';
 import { decodePileup } from './support/decode';
 
 test('acceptance 1 and 3: offline, a default run is copied by ear and scored', async ({
@@ -76,9 +80,9 @@ test('acceptance 2 and 4: six callers at base 25 WPM, set in Settings', async ({
   for (let i = 0; i < 3; i++) await app.button('Increase Callers').click();
   for (let i = 0; i < 5; i++)
     await page.getByRole('slider', { name: 'Base speed' }).press('ArrowRight');
-  await page.waitForFunction(() =>
-    localStorage.settings?.includes('"baseWpm":25'),
-  );
+  await expect
+    .poll(async () => (await storedRows(page)).settings)
+    .toContain('"baseWpm":25');
   await page.goto('/');
   await app.start();
   await expect(app.id('active-count')).toHaveText('6');
@@ -146,6 +150,113 @@ test('nothing typed or pasted stops the run', async ({ app }) => {
   await expect(app.id('call-input')).toBeFocused();
 });
 
+test('a whole run in real time, with a stall, is reproduced from its record', async ({
+  app,
+  page,
+}) => {
+  await app.open({ runLengthSec: 60, fist: 2, qsb: 1 });
+  await app.start();
+  const began = Date.now();
+  await app.listenFor(2);
+  await app.type(`${callNumber(0)}X`);
+  await app.type(`${callNumber(0)} ${callNumber(1)}`);
+  // Longer than the sound that is queued ahead.
+  await page.evaluate(() => {
+    for (const until = Date.now() + 5000; Date.now() < until;);
+  });
+  await app.type(callNumber(2));
+  await app.type('QQQQQQ');
+  await page.keyboard.type('K1');
+  await expect(app.id('review-total')).toBeVisible({ timeout: 90_000 });
+  expect(Date.now() - began).toBeGreaterThan(58_000);
+  await expect(app.id('review-comparison')).toBeVisible();
+
+  await expect
+    .poll(async () => (await app.storedRuns())[0].ending)
+    .toBe('timeUp');
+  const [run] = await app.storedRuns();
+  await expect(app.id('review-total')).toHaveText(String(run.total));
+  expect(run.entries.map(({ match }) => match)).toEqual([
+    'near',
+    'copied',
+    'copied',
+    'copied',
+    'unknown',
+  ]);
+  expect(run.log.some((event) => 'fromMs' in event)).toBe(true);
+  const scenario = {
+    settings: run.setup,
+    seed: run.seed,
+    pool: bundledPool(SEED),
+  };
+  const inNode = rerun(scenario, run.log);
+  expect(inNode.endedAtMs).toBe(60_000);
+  expect(run).toMatchObject({ ...inNode });
+  expect(await rerunUnderHermes([run])).toEqual([inNode]);
+});
+
+test('on a laptop, Escape clears, the last entries stay by the field, and F10 stops', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 1440, height: 900 });
+  await app.open({ repeats: null });
+  await app.start();
+  await page.keyboard.type('K1A');
+  await page.keyboard.press('Escape');
+  await expect(app.id('call-input')).toHaveValue('');
+
+  const [first, second] = [callNumber(0), callNumber(1)];
+  for (const text of ['QQQ', `${first}X`, `${first} ${second}`])
+    await app.type(text);
+  await expect(app.id('recent-entry')).toHaveText([
+    `${first}XNo match`,
+    new RegExp(`^${first}\\+\\d+$`),
+    new RegExp(`^${second}\\+\\d+$`),
+  ]);
+  await expect(page.getByRole('status')).toHaveText(/^\+\d+$/);
+  const verdict = await app.id('verdict').boundingBox();
+  const field = await app.id('call-input').boundingBox();
+  expect(field.y - verdict.y).toBeLessThan(80);
+
+  await page.keyboard.press('F10');
+  await expect(app.id('review-incomplete')).toContainText('You stopped it');
+});
+
+test('with result tones on, only F2 makes a screen reader speak', async ({
+  app,
+  page,
+}) => {
+  await app.open({ ...PATIENT, resultTones: true });
+  await app.start();
+  await app.type(callNumber(0));
+  await expect(app.id('verdict')).toContainText('+');
+  const live = page
+    .locator('[role=status], [role=alert], [aria-live]')
+    .filter({ visible: true, hasText: /./ });
+  await expect(live).toHaveCount(0);
+  await page.keyboard.press('F2');
+  const score = await app.id('score').innerText();
+  await expect(live).toHaveText(
+    new RegExp(`^\\d+ seconds left. Score ${score}.$`),
+  );
+});
+
+test('a Ladder shows its rung, and its Review leads with the settled speed', async ({
+  app,
+}) => {
+  await app.open({ mode: 'ladder', callers: 1 });
+  await app.start();
+  await expect(app.id('run-aims')).toHaveText('Rung 20 WPM');
+  await app.type(callNumber(0));
+  await expect(app.id('run-aims')).toHaveText('Rung 21 WPM');
+  const score = await app.id('score').innerText();
+  await app.id('stop-run').click();
+  await expect(app.id('review-settled')).toHaveText(/^2[01] WPM$/);
+  await expect(app.id('review-fastest')).toHaveText('20 WPM');
+  await expect(app.id('review-total')).toHaveText(score);
+});
+
 test('if audio cannot start, the screen says why and Retry works', async ({
   app,
   page,
@@ -165,7 +276,7 @@ test('damaged settings fall back field by field', async ({ app }) => {
   await app.start();
   await app.id('stop-run').click();
   await expect(
-    app.text(/3 callers · 33 WPM · 2 min\s+3 repeats · QSB 2$/),
+    app.text(/3 callers · 33 WPM · 2 min · 3 repeats · QSB 2$/),
   ).toBeVisible();
 });
 
@@ -206,8 +317,8 @@ test('a reload in mid-run goes Home, and keeps the run as incomplete', async ({
   await app.open(PATIENT);
   await app.start();
   await app.type(callNumber(0));
+  await expect(app.id('score')).not.toHaveText('0');
   const score = await app.id('score').innerText();
-  await app.listenFor(4);
   await page.reload();
   await app.tab('Bests');
   await app.id('bests-row').click();
@@ -234,7 +345,7 @@ test('ten runs in a row on the keyboard alone', async ({ app, page }) => {
     await expect(app.id('call-input')).toBeFocused();
     await app.type(callNumber(run));
     await expect(app.id('score')).not.toHaveText('0');
-    await (run % 2 ? app.skip(600) : page.keyboard.press('Escape'));
+    await (run % 2 ? app.skip(600) : page.keyboard.press('F10'));
   }
   await expect(app.id('review-comparison')).toContainText(
     'of 5 comparable runs',
@@ -270,6 +381,20 @@ test.describe('on a touch screen with 300 px above its keyboard', () => {
       await app.id('stop-run').tap();
     }
     await expect(app.id('review-total')).not.toHaveText('0');
+  });
+
+  test('a field has the focus before the press on Start is over', async ({
+    app,
+    page,
+  }) => {
+    await app.open();
+    const focused = await app.id('start-run').evaluate((button) => {
+      button.click();
+      return document.activeElement.tagName;
+    });
+    expect(focused).toBe('INPUT');
+    await expect(app.id('call-input')).toBeFocused();
+    await expect(page.locator('body > input')).toHaveCount(0);
   });
 
   test('a digit goes in at the caret', async ({ app, page }) => {

@@ -4,6 +4,7 @@ import { useCallback, useRef, useState } from 'react';
 import type { Track } from '@/core/track/track';
 import { deviceHost } from '@/services/audio/deviceHost';
 import { Playback, type PlaybackEnd } from '@/services/audio/playback';
+import { onLeaveApp } from '@/services/device/foreground';
 
 export interface Player<Name> {
   /** The name given to what is playing. */
@@ -26,7 +27,20 @@ export function usePlayer<Name>(): Player<Name> {
   const [last, setLast] = useState<Attempt<Name>>();
 
   const stop = useCallback(() => playback.current?.stop(), []);
-  useFocusEffect(useCallback(() => stop, [stop]));
+  // Sound may be back after a visit elsewhere, so a failure is forgotten too.
+  useFocusEffect(
+    useCallback(() => {
+      const forget = (): void => {
+        stop();
+        setLast(undefined);
+      };
+      const unwatch = onLeaveApp(forget);
+      return () => {
+        unwatch();
+        forget();
+      };
+    }, [stop]),
+  );
 
   const play = (name: Name, make: () => Track): void => {
     stop();

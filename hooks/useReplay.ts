@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { replayTrack, type ReplayMode } from '@/core/track/replay';
 import type { CallerResult, Run } from '@/core/run';
+import { useSettings } from '@/store/useSettings';
 
 import { usePlayer, type Player } from './usePlayer';
 
@@ -19,6 +20,7 @@ export interface Replay {
   /** Opens a caller and plays it, or closes it if it is open. */
   toggle(caller: CallerResult): void;
   play(choice: Choice): void;
+  close(): void;
 }
 
 export function useReplay(run: Run): Replay {
@@ -32,17 +34,25 @@ export function useReplay(run: Run): Replay {
     const startMs = next.caller.sends[next.send];
     if (startMs === undefined) return player.stop();
     player.play('replay', () =>
-      replayTrack(run, next.caller, startMs, next.mode),
+      replayTrack(
+        run,
+        next.caller,
+        startMs,
+        next.mode,
+        useSettings.getState().settings,
+      ),
     );
   }
 
-  function toggle(caller: CallerResult): void {
-    if (choice?.caller.call !== caller.call) {
-      return play({ caller, mode, send: 0 });
-    }
+  function close(): void {
     player.stop();
     setChoice(null);
   }
 
-  return { choice, player, toggle, play };
+  const toggle = (caller: CallerResult): void =>
+    choice?.caller.call === caller.call
+      ? close()
+      : play({ caller, mode, send: 0 });
+
+  return { choice, player, toggle, play, close };
 }

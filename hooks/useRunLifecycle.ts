@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { holdScreenAwake } from '@/services/device/screenAwake';
 import { useRun } from '@/store/useRun';
@@ -15,10 +15,11 @@ export function useRunLifecycle(): void {
   const stack = useStack();
   const stage = useRun((state) => state.stage);
   const stop = useRun((state) => state.stop);
+  const leave = useRun((state) => state.leave);
   const playing = stage.name === 'playing';
 
   usePreventRemove(playing, stop);
-  useEffect(() => stop, [stop]);
+  useEffect(() => leave, [leave]);
   useEffect(() => (playing ? holdScreenAwake() : undefined), [playing]);
 
   useEffect(() => {
@@ -29,4 +30,15 @@ export function useRunLifecycle(): void {
     // A reloaded page, or a retry that was interrupted: there is no run.
     if (stage.name === 'idle') stack.popToTop();
   }, [stack, stage]);
+}
+
+/** Whether the end of this run opened its Review, rather than a list did. */
+export function useFollowsRun(id: string): boolean {
+  const [follows] = useState(() => {
+    const { stage } = useRun.getState();
+    return stage.name === 'ended' && stage.run.id === id;
+  });
+  const leaveReview = useRun((state) => state.leaveReview);
+  useEffect(() => (follows ? leaveReview : undefined), [follows, leaveReview]);
+  return follows;
 }

@@ -1,64 +1,68 @@
-import { useRef, useState } from 'react';
-import type { TextInputProps } from 'react-native';
+import { useState } from 'react';
+import { Platform, type TextInputProps } from 'react-native';
 
-import { MAX_ENTRY_LENGTH } from '@/constants/rules';
+import { Draft } from '@/core/typing/draft';
 
-interface Draft {
-  value: string;
-  /** Set only for a moment, to hold the caret after an insertion in mid-text. */
-  selection?: { start: number; end: number };
+type Shown = Pick<TextInputProps, 'value' | 'selection'>;
+
+interface Selected {
+  selection: { start: number; end: number };
+  text?: string;
 }
 
 interface Typing {
-  field: Draft & Pick<TextInputProps, 'onChangeText' | 'onSelectionChange'>;
+  field: Shown & Pick<TextInputProps, 'onChangeText' | 'onSelectionChange'>;
   /** Types a character at the caret, as a key of the keyboard would. */
   insert(key: string): void;
   /** Empties the field, and returns what it held. */
   take(): string;
 }
 
+const ON_PHONE = Platform.OS !== 'web';
+
+/** A browser draws capitals by a style, which leaves its caret alone. */
+const inCapitals = (text: string): string =>
+  ON_PHONE ? text.replace(/[a-zø]/g, (letter) => letter.toUpperCase()) : text;
+
 /** A field's text, shared between the keyboard and keys of our own. */
 export function useTyping(): Typing {
-  const [draft, setDraft] = useState<Draft>({ value: '' });
   // Kept apart from the drawn state, so that typing redraws none of our keys.
-  const text = useRef('');
-  const caret = useRef({ start: 0, end: 0 });
+  const [draft] = useState(() => new Draft(ON_PHONE));
+  const [shown, setShown] = useState<Shown>({ value: '' });
 
-  function show(next: Draft): void {
-    text.current = next.value;
-    setDraft(next);
-  }
-
-  function insert(key: string): void {
-    const { start, end } = caret.current;
-    const [before, after] = [
-      text.current.slice(0, start),
-      text.current.slice(end),
-    ];
-    caret.current = { start: start + 1, end: start + 1 };
-    show({
-      value: (before + key + after).slice(0, MAX_ENTRY_LENGTH),
-      selection: after ? caret.current : undefined,
+  /** Text that the field did not type itself needs its caret put back. */
+  function show(reported?: string): void {
+    const { text, caret } = draft;
+    const moved = text !== reported && caret < text.length;
+    setShown({
+      value: text,
+      selection: moved ? { start: caret, end: caret } : undefined,
     });
-  }
-
-  function take(): string {
-    const taken = text.current;
-    caret.current = { start: 0, end: 0 };
-    show({ value: '' });
-    return taken;
   }
 
   return {
     field: {
-      ...draft,
-      onChangeText: (value) => show({ value }),
+      ...shown,
+      onChangeText(reported) {
+        draft.typed(inCapitals(reported), Date.now());
+        show(reported);
+      },
       onSelectionChange({ nativeEvent }) {
-        caret.current = nativeEvent.selection;
-        if (draft.selection) show({ value: text.current });
+        // iOS can report a key's caret before its text, and says which text.
+        const { selection, text = draft.text } = nativeEvent as Selected;
+        if (inCapitals(text) !== draft.text) return;
+        draft.selected(selection.start, selection.end, Date.now());
+        setShown((was) => (was.selection ? { value: was.value } : was));
       },
     },
-    insert,
-    take,
+    insert(key) {
+      draft.insert(key, Date.now());
+      show();
+    },
+    take() {
+      const taken = draft.take(Date.now());
+      show();
+      return taken;
+    },
   };
 }

@@ -8,43 +8,44 @@ import { Scroll } from '@/components/common/Scroll';
 import { StartButton } from '@/components/common/StartButton';
 import { Waiting } from '@/components/common/Waiting';
 import { RunReview } from '@/components/review/RunReview';
+import { earsOf } from '@/core/settings';
 import { useGoToTab, type ScreenProps } from '@/hooks/routes';
 import { useReviewedRun } from '@/hooks/useReviewedRun';
+import { useFollowsRun } from '@/hooks/useRunLifecycle';
 import { t } from '@/i18n';
 import { momentText } from '@/i18n/format';
+import { useSettings } from '@/store/useSettings';
 
 export function ReviewScreen({
   route: { params },
-  navigation,
 }: ScreenProps<'Review'>): ReactElement {
   const goToTab = useGoToTab();
   const { run, unsaved, query } = useReviewedRun(params);
-  // After a run there is no Back, which a double tap on Stop would press.
-  const fromSetup = navigation
-    .getState()
-    .routes.some(({ name }) => name === 'Setup');
+  const settings = useSettings((state) => state.settings);
+  // After a run there is no list to go back to.
+  const afterRun = useFollowsRun(params.id);
 
   return (
     <Page
       title={t('review.title')}
       label={run && momentText(run.startedAt)}
-      left={fromSetup ? undefined : null}
+      left={afterRun ? null : undefined}
       footer={
         <PillRow>
-          {run && (
-            <StartButton
-              setup={run.setup}
-              label={t('review.again')}
-              testID="run-again"
-            />
-          )}
           <Pill
             label={t('review.home')}
             onPress={() => goToTab('Home')}
             testID="go-home"
-            filled
             large
           />
+          {run && (
+            <StartButton
+              setup={{ ...run.setup, ...earsOf(settings) }}
+              label={t('review.again')}
+              testID="run-again"
+              filled
+            />
+          )}
         </PillRow>
       }
     >

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { Notice } from '@/components/common/Notice';
 import { Page } from '@/components/common/Page';
 import { Scroll } from '@/components/common/Scroll';
 import { NoSoundNotice } from '@/components/common/SoundNotices';
@@ -7,25 +8,37 @@ import { Spinner } from '@/components/common/Waiting';
 import { Exercise } from '@/components/run/Exercise';
 import { useRunLifecycle } from '@/hooks/useRunLifecycle';
 import { t } from '@/i18n';
-import { useRun } from '@/store/useRun';
+import { useRun, type Stage } from '@/store/useRun';
+
+/** Why the run has not started. */
+function Obstacle({ stage }: { stage: Stage }): ReactElement {
+  switch (stage.name) {
+    case 'silent':
+      return <NoSoundNotice detail={stage.detail} retry={stage.retry} />;
+    case 'noCalls':
+      return <Notice title={t('run.noCalls')} text={stage.message} />;
+    case 'unprepared':
+      return (
+        <Notice
+          title={t('run.unprepared')}
+          text={t('common.deviceReported', { detail: stage.detail })}
+          onAction={stage.retry}
+        />
+      );
+    default:
+      return <Spinner />;
+  }
+}
 
 export function RunScreen(): ReactElement | null {
   useRunLifecycle();
   const stage = useRun((state) => state.stage);
-  const start = useRun((state) => state.start);
-  if (stage.name === 'playing') return <Exercise setup={stage.setup} />;
+  if (stage.name === 'playing') return <Exercise start={stage.start} />;
   if (stage.name === 'ended' || stage.name === 'idle') return null;
   return (
     <Page title={t('run.title')}>
       <Scroll>
-        {stage.name === 'silent' ? (
-          <NoSoundNotice
-            detail={stage.detail}
-            retry={() => void start(stage.setup)}
-          />
-        ) : (
-          <Spinner />
-        )}
+        <Obstacle stage={stage} />
       </Scroll>
     </Page>
   );

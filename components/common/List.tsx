@@ -1,5 +1,9 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { layout, space } from '@/theme/look';
@@ -11,6 +15,7 @@ interface Props<Row> extends FlashListProps<Row> {
   data: readonly Row[];
   /** Cards that scroll away above the rows. */
   above?: ReactNode;
+  ref?: Ref<FlashListRef<Row>>;
 }
 
 export function List<Row>({ above, data, ...rest }: Props<Row>): ReactElement {

@@ -5,6 +5,7 @@ import {
   type ReactNode,
 } from 'react';
 import {
+  KeyboardAvoidingView,
   Modal,
   Platform,
   Pressable,
@@ -54,28 +55,41 @@ function OpenSheet({ title, onClose, children }: Props): ReactElement {
       onRequestClose={onClose}
       aria-label={title}
     >
-      <View
-        style={[
-          styles.scrim,
-          { paddingTop: top + space(3), paddingBottom: bottom + space(3) },
-        ]}
+      <KeyboardAvoidingView
+        behavior={Platform.OS === 'web' ? undefined : 'padding'}
+        style={layout.fill}
       >
-        <Card style={[cardStyles.neon, styles.sheet]}>
-          <ScrollView contentContainerStyle={layout.stack}>
-            {/* The focus starts here, so that a stray Enter presses nothing. */}
-            <Words as="heading" role="heading" aria-level={2} {...HOLDS_FOCUS}>
-              {title}
-            </Words>
-            {children}
-          </ScrollView>
-        </Card>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          style={layout.fill}
-        />
-      </View>
+        <View
+          style={[
+            styles.scrim,
+            { paddingTop: top + space(3), paddingBottom: bottom + space(3) },
+          ]}
+        >
+          <Card style={[cardStyles.neon, styles.sheet]}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={layout.stack}
+            >
+              {/* The focus starts here, so that a stray Enter presses nothing. */}
+              <Words
+                as="heading"
+                role="heading"
+                aria-level={2}
+                {...HOLDS_FOCUS}
+              >
+                {title}
+              </Words>
+              {children}
+            </ScrollView>
+          </Card>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onClose}
+            style={layout.fill}
+          />
+        </View>
+      </KeyboardAvoidingView>
       <PressGuard />
     </Modal>
   );

@@ -23,7 +23,7 @@ export function NoSoundNotice({
       text={
         detail === null
           ? t('common.silentDevice')
-          : t('common.audioError', { detail })
+          : t('common.deviceReported', { detail })
       }
       onAction={retry}
     />

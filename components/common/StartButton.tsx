@@ -1,5 +1,4 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 
 import type { CallList } from '@/core/calls/callList';
 import type { RunSettings } from '@/core/settings';
@@ -39,8 +38,6 @@ export function StartButton({
   }, [noisy]);
 
   async function start(): Promise<void> {
-    // Run makes room only for a keyboard that opens after it does.
-    Keyboard.dismiss();
     const patience = setTimeout(() => setSlow(true), SLOW_MS);
     const started = await useRun.getState().start(setup, list);
     clearTimeout(patience);

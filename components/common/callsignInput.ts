@@ -10,10 +10,6 @@ export const CALLSIGN_INPUT = {
   spellCheck: false,
   importantForAutofill: 'no',
   maxLength: MAX_ENTRY_LENGTH,
-  // Some Android keyboards go on suggesting in any other kind of field.
-  keyboardType: Platform.select({
-    ios: 'ascii-capable',
-    android: 'visible-password',
-    default: 'default',
-  } as const),
+  // Android's `visible-password` would cancel the capitals.
+  keyboardType: Platform.OS === 'ios' ? 'ascii-capable' : 'default',
 } satisfies TextInputProps;

@@ -4,7 +4,8 @@ import { Platform } from 'react-native';
 export const onWebKeys = (actions: Record<string, () => void>): object =>
   Platform.select({
     web: {
-      onKeyDown(event: KeyboardEvent) {
+      // Captured, because a text field keeps its keys from bubbling.
+      onKeyDownCapture(event: KeyboardEvent) {
         const action = actions[event.key];
         if (!action) return;
         event.preventDefault();

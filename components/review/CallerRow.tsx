@@ -5,44 +5,61 @@ import { Card, cardStyles } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { Tap } from '@/components/common/Tap';
 import { Words } from '@/components/common/Words';
-import type { CallerResult } from '@/core/run';
+import { OthersCopied } from '@/components/tape/OthersCopied';
+import { fateOf } from '@/core/review/figures';
+import type { CallerResult, Run } from '@/core/run';
+import { heardHz } from '@/core/signal/toneCentre';
 import type { Replay } from '@/hooks/useReplay';
 import { t } from '@/i18n';
 import { dotted, signedText, spelled } from '@/i18n/format';
 import { layout } from '@/theme/look';
 
+import { MissFacts } from './MissFacts';
 import { ReplayPanel } from './ReplayPanel';
+import { Spelled } from './Spelled';
 import { TypedAgainst } from './TypedAgainst';
 
 const TONES = { copied: 'right', missed: 'wrong', cutOff: 'muted' } as const;
 
 interface Props {
   caller: CallerResult;
+  run: Run;
   replay: Replay;
+  /** Gives the row's height once its replay controls are in it. */
+  onOpened: (height: number) => void;
 }
 
-export function CallerRow({ caller, replay }: Props): ReactElement {
+export function CallerRow({
+  caller,
+  run,
+  replay,
+  onOpened,
+}: Props): ReactElement {
   const { call, wpm, pitchHz, gainDb, points, wrongAttempts } = caller;
   const open = replay.choice?.caller.call === call;
-  const status = caller.cutOff ? 'cutOff' : caller.status;
-  const result =
-    t(`review.status.${status}`) + (points > 0 ? ` +${points}` : '');
+  const status = fateOf(caller);
+  const scored = points > 0 && run.setup.mode !== 'tape';
+  const result = t(`review.status.${status}`) + (scored ? ` +${points}` : '');
   const signal = dotted(
     t('common.wpm', { wpm }),
-    t('common.hz', { hz: pitchHz }),
+    t('common.hz', { hz: heardHz(pitchHz, run.setup) }),
     t('common.db', { db: signedText(gainDb) }),
     wrongAttempts > 0 && t('review.wrongAttempts', { count: wrongAttempts }),
   );
   return (
     <Card
       style={[cardStyles.listed, open && cardStyles.neon]}
+      onLayout={({ nativeEvent }) =>
+        open && onOpened(nativeEvent.layout.height)
+      }
       testID="review-row"
     >
       <Tap
-        // In a browser a control's name must hold its visible words.
+        // A browser makes the name from what is inside.
         aria-label={Platform.select({
           native: `${spelled(call)}, ${result}, ${signal}`,
         })}
+        accessibilityHint={t('review.replayHint')}
         aria-expanded={open}
         onPress={() => replay.toggle(caller)}
         style={layout.row}
@@ -53,7 +70,7 @@ export function CallerRow({ caller, replay }: Props): ReactElement {
         />
         <View style={layout.fill}>
           <View style={layout.spread}>
-            <Words as="call">{call}</Words>
+            <Spelled as="call">{call}</Spelled>
             <Words as="strong" tone={TONES[status]}>
               {result}
             </Words>
@@ -63,6 +80,8 @@ export function CallerRow({ caller, replay }: Props): ReactElement {
           </Words>
         </View>
       </Tap>
+      <OthersCopied run={run} call={call} />
+      {status === 'missed' && <MissFacts caller={caller} run={run} />}
       {[...new Set(caller.wrongTexts)].map((text) => (
         <TypedAgainst key={text} call={call} text={text} />
       ))}

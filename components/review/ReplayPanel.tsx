@@ -9,6 +9,8 @@ import { REPLAY_MODES } from '@/core/track/replay';
 import type { Replay } from '@/hooks/useReplay';
 import { t } from '@/i18n';
 
+import { momentInRun } from './momentInRun';
+
 const MODES = REPLAY_MODES.map((value) => ({
   value,
   label: t(`review.mode.${value}`),
@@ -31,6 +33,13 @@ export function ReplayPanel({
         value={choice.mode}
         onChange={(mode) => play({ ...choice, mode })}
       />
+      <Words as="small" tone="secondary">
+        {t('review.sentAt', {
+          time: momentInRun(choice.caller.sends[choice.send]!),
+          number: choice.send + 1,
+          count,
+        })}
+      </Words>
       <PillRow>
         <Pill
           label={t(playing ? 'review.stop' : 'review.play')}
@@ -39,8 +48,8 @@ export function ReplayPanel({
         />
         {count > 1 && (
           <Pill
-            label={t('review.send', { number: choice.send + 1, count })}
-            accessibilityHint={t('review.nextSend')}
+            label={t('review.next')}
+            icon="play-skip-forward"
             onPress={() => play({ ...choice, send: (choice.send + 1) % count })}
           />
         )}

@@ -7,7 +7,9 @@ import { Plot } from '@/components/common/Plot';
 import { Words } from '@/components/common/Words';
 import { pitchBand } from '@/core/pileup/pitch';
 import { sendAt } from '@/core/pileup/send';
+import { fateOf, type Fate } from '@/core/review/figures';
 import type { CallerResult, Run } from '@/core/run';
+import { heardHz } from '@/core/signal/toneCentre';
 import { t } from '@/i18n';
 import { clockText } from '@/i18n/format';
 import { layout, tint } from '@/theme/look';
@@ -15,10 +17,23 @@ import { layout, tint } from '@/theme/look';
 const HEIGHT = 112;
 const EDGE = 5;
 
-/** Thick for copied and thin for missed, so that colour is not the only sign. */
+/** Each kind has a line of its own, so that colour is not the only sign. */
 const KINDS = [
-  { status: 'copied', tone: 'right', thickness: 6, sign: '▬' },
-  { status: 'missed', tone: 'wrong', thickness: 2, sign: '―' },
+  {
+    status: 'copied',
+    tone: 'right',
+    thickness: 6,
+    dashes: undefined,
+    sign: '▬',
+  },
+  {
+    status: 'missed',
+    tone: 'wrong',
+    thickness: 2,
+    dashes: undefined,
+    sign: '―',
+  },
+  { status: 'cutOff', tone: 'muted', thickness: 2, dashes: '2 2', sign: '┄' },
 ] as const;
 
 /** Each caller as a bar from its first send to its last, at its pitch. */
@@ -27,8 +42,8 @@ export function RunPicture({ run }: { run: Run }): ReactElement {
   const lengthMs = Math.max(1, run.durationSec) * 1000;
   const yOf = (hz: number): number =>
     EDGE + ((max - hz) / (max - min)) * (HEIGHT - 2 * EDGE);
-  const having = (status: CallerResult['status']): CallerResult[] =>
-    run.results.filter((each) => each.status === status);
+  const having = (status: Fate): CallerResult[] =>
+    run.results.filter((each) => fateOf(each) === status);
 
   function barOf(caller: CallerResult, width: number): string {
     const [firstMs, lastMs] = [caller.sends[0], caller.sends.at(-1)];
@@ -39,20 +54,22 @@ export function RunPicture({ run }: { run: Run }): ReactElement {
     return `M${xOf(firstMs)} ${y}H${xOf(sendAt(caller, lastMs).endMs)}`;
   }
 
+  const [lowest, highest] = [min, max].map((hz) => heardHz(hz, run.setup));
   const description = t('review.pictureSpoken', {
     copied: having('copied').length,
     missed: having('missed').length,
+    cutOff: having('cutOff').length,
     seconds: run.durationSec,
-    min,
-    max,
+    lowest,
+    highest,
   });
   return (
     <Card style={layout.tight}>
       <View style={layout.spread} aria-hidden>
         <Words as="caption" tone="muted">
-          {t('common.hz', { hz: max })}
+          {t('common.hz', { hz: highest })}
         </Words>
-        <View style={layout.row}>
+        <View style={layout.wrap}>
           {KINDS.map(({ status, tone, sign }) => (
             <Words key={status} as="caption" tone={tone}>
               {`${sign} ${t(`review.status.${status}`)}`}
@@ -73,7 +90,7 @@ export function RunPicture({ run }: { run: Run }): ReactElement {
                 stroke={tint.hairline}
               />
             ))}
-            {KINDS.map(({ status, tone, thickness }) => (
+            {KINDS.map(({ status, tone, thickness, dashes }) => (
               <Path
                 key={status}
                 d={having(status)
@@ -81,6 +98,7 @@ export function RunPicture({ run }: { run: Run }): ReactElement {
                   .join('')}
                 stroke={tint[tone]}
                 strokeWidth={thickness}
+                strokeDasharray={dashes}
               />
             ))}
           </>
@@ -88,7 +106,7 @@ export function RunPicture({ run }: { run: Run }): ReactElement {
       </Plot>
       <View style={layout.spread} aria-hidden>
         <Words as="caption" tone="muted">
-          {t('common.hz', { hz: min })}
+          {t('common.hz', { hz: lowest })}
         </Words>
         <Words as="caption" tone="muted">
           {clockText(run.durationSec)}

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
+import { Choices } from '@/components/common/Choices';
 import { List } from '@/components/common/List';
-import { SectionLabel } from '@/components/common/SectionLabel';
 import { Words } from '@/components/common/Words';
 import { LadderCard } from '@/components/progress/LadderCard';
 import { PractiseThese } from '@/components/progress/PractiseThese';
@@ -9,46 +10,111 @@ import { PublishCard } from '@/components/publish/PublishCard';
 import { PublishPrompt } from '@/components/publish/PublishPrompt';
 import { UnsavedNotice } from '@/components/storage/UnsavedNotice';
 import { TapeResult } from '@/components/tape/TapeResult';
-import type { Run } from '@/core/run';
+import { fateOf } from '@/core/review/figures';
+import type { CallerResult, JudgedEntry, Run } from '@/core/run';
 import { useReplay } from '@/hooks/useReplay';
 import { t } from '@/i18n';
 import { hasServer } from '@/services/api/server';
+import { useAccount } from '@/store/useAccount';
+import { layout } from '@/theme/look';
 
 import { Breakdown } from './Breakdown';
 import { CallerRow } from './CallerRow';
+import { EntryRow } from './EntryRow';
 import { Outcome } from './Outcome';
 import { RunPicture } from './RunPicture';
+import { useReveal } from './useReveal';
 
-export function RunReview({
-  run,
-  unsaved,
-}: {
+/** On a screen lower than this, only the outcome comes before the callers. */
+const ROOMY = 640;
+
+type Row = CallerResult | JudgedEntry;
+type ListName = 'callers' | 'missed' | 'entries';
+
+const isEntryRow = (row: Row): row is JudgedEntry => 'match' in row;
+
+interface Props {
   run: Run;
   unsaved: boolean;
-}): ReactElement {
+}
+
+/** The outcome, then the callers or the entries, and then the details. */
+export function RunReview({ run, unsaved }: Props): ReactElement {
   const replay = useReplay(run);
-  const anyone = run.results.length > 0;
+  const { list, reveal } = useReveal<Row>();
+  const [shown, setShown] = useState<ListName>('callers');
+  const roomy = useWindowDimensions().height >= ROOMY;
+  const signedIn = useAccount(({ profile }) => profile !== null);
+
+  const lists: Record<ListName, readonly Row[]> = {
+    callers: run.results,
+    missed: run.results.filter((caller) => fateOf(caller) === 'missed'),
+    entries: run.entries,
+  };
+  // A run from before logs were kept has no entries to list.
+  const names: ListName[] = run.log
+    ? ['callers', 'missed', 'entries']
+    : ['callers', 'missed'];
+  const publishing = hasServer && run.complete && !unsaved && (
+    <PublishCard run={run} />
+  );
+  const nextSteps = (
+    <>
+      <TapeResult run={run} />
+      <PractiseThese run={run} />
+    </>
+  );
+
   return (
     <>
       <List
-        data={run.results}
-        keyExtractor={({ call }) => call}
-        renderItem={({ item }) => <CallerRow caller={item} replay={replay} />}
+        ref={list}
+        data={lists[shown]}
+        keyExtractor={(row, i) => (isEntryRow(row) ? String(i) : row.call)}
+        getItemType={(row) => (isEntryRow(row) ? 'entry' : 'caller')}
+        renderItem={({ item, index }) =>
+          isEntryRow(item) ? (
+            <EntryRow entry={item} />
+          ) : (
+            <CallerRow
+              caller={item}
+              run={run}
+              replay={replay}
+              onOpened={(height) => reveal(index, height)}
+            />
+          )
+        }
         above={
           <>
             {unsaved && <UnsavedNotice />}
             <Outcome run={run} />
-            <LadderCard run={run} />
-            <TapeResult run={run} />
-            <Breakdown tally={run} />
-            <PractiseThese run={run} />
-            {hasServer && run.complete && !unsaved && <PublishCard run={run} />}
-            {anyone && <RunPicture run={run} />}
-            <SectionLabel>{t('review.callers')}</SectionLabel>
-            <Words as="small" tone="muted">
-              {t(anyone ? 'review.tapHint' : 'review.nobody')}
-            </Words>
+            {signedIn && publishing}
+            {roomy && nextSteps}
+            <Choices
+              name={t('review.show')}
+              options={names.map((value) => ({
+                value,
+                label: t(`review.list.${value}`, { size: lists[value].length }),
+              }))}
+              value={shown}
+              onChange={(name) => {
+                replay.close();
+                setShown(name);
+              }}
+            />
+            {lists[shown].length === 0 && (
+              <Words tone="muted">{t(`review.empty.${shown}`)}</Words>
+            )}
           </>
+        }
+        ListFooterComponent={
+          <View style={layout.stack}>
+            {!roomy && nextSteps}
+            <LadderCard run={run} />
+            <Breakdown run={run} />
+            {run.results.length > 0 && <RunPicture run={run} />}
+            {!signedIn && publishing}
+          </View>
         }
       />
       <PublishPrompt run={run} unsaved={unsaved} />

@@ -1,8 +1,17 @@
 import { useRef, type ReactElement } from 'react';
-import { Platform, StyleSheet, TextInput, View } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  View,
+  type TextInputProps,
+} from 'react-native';
 
 import { CALLSIGN_INPUT } from '@/components/common/callsignInput';
 import { RoundButton } from '@/components/common/RoundButton';
+import { onWebKeys } from '@/components/common/webProps';
+import { Words } from '@/components/common/Words';
+import type { RunSettings } from '@/core/settings';
 import { useTyping } from '@/hooks/useTyping';
 import { t } from '@/i18n';
 import { isTouchDevice } from '@/services/device/touch';
@@ -10,12 +19,34 @@ import { useRun } from '@/store/useRun';
 import { CALL_FONT, corner, layout, space, tint } from '@/theme/look';
 
 import { DigitRow } from './DigitRow';
+import { useSpeech } from './useSpeech';
+import { verdictSpoken } from './verdictText';
 
-export function CallField(): ReactElement {
+/**
+ * Some Android keyboards go on suggesting in any other kind of field. This kind
+ * cancels the keyboard's capitals, so `useTyping` makes them itself.
+ */
+const NO_SUGGESTIONS: TextInputProps =
+  Platform.OS === 'android' ? { keyboardType: 'visible-password' } : {};
+
+const STATUS_ACTION = [{ name: 'status', label: t('run.statusAction') }];
+
+/** The time and the score in words, read when they are asked for. */
+function statusText({ mode }: RunSettings): string {
+  const { secondsLeft, score } = useRun.getState().readout;
+  return t(mode === 'tape' ? 'run.tapeStatus' : 'run.status', {
+    count: secondsLeft,
+    score,
+  });
+}
+
+export function CallField({ setup }: { setup: RunSettings }): ReactElement {
   const enter = useRun((state) => state.enter);
   const stop = useRun((state) => state.stop);
   const input = useRef<TextInput>(null);
   const { field, insert, take } = useTyping();
+  const { say, region } = useSpeech();
+  const sayStatus = (): void => say(statusText(setup));
 
   function onKey(key: string): void {
     insert(key);
@@ -23,21 +54,29 @@ export function CallField(): ReactElement {
   }
 
   function submit(): void {
-    enter(take());
+    const verdicts = enter(take());
+    // A browser speaks the verdict where it is drawn.
+    if (Platform.OS !== 'web' && !setup.resultTones && verdicts.length > 0) {
+      say(verdicts.map((verdict) => verdictSpoken(verdict, setup)).join('. '));
+    }
     input.current?.focus();
   }
 
   return (
-    <View style={styles.zone}>
+    <View
+      style={styles.zone}
+      onMagicTap={sayStatus}
+      {...onWebKeys({ Escape: take, F2: sayStatus, F10: stop })}
+    >
       <View style={[layout.row, styles.entry]}>
         <TextInput
           {...CALLSIGN_INPUT}
           ref={input}
           {...field}
           onSubmitEditing={submit}
-          onKeyPress={({ nativeEvent }) =>
-            nativeEvent.key === 'Escape' && stop()
-          }
+          {...NO_SUGGESTIONS}
+          accessibilityActions={STATUS_ACTION}
+          onAccessibilityAction={sayStatus}
           autoFocus
           // Phones read the first of these two, and the web the second.
           submitBehavior="submit"
@@ -45,6 +84,7 @@ export function CallField(): ReactElement {
           returnKeyType="send"
           keyboardAppearance="dark"
           aria-label={t('run.field')}
+          aria-describedby={isTouchDevice() ? undefined : 'run-keys'}
           placeholder={t('run.field')}
           placeholderTextColor={tint.muted}
           selectionColor={tint.action}
@@ -59,7 +99,14 @@ export function CallField(): ReactElement {
           filled
         />
       </View>
-      {isTouchDevice() && <DigitRow onKey={onKey} />}
+      {isTouchDevice() ? (
+        <DigitRow onKey={onKey} />
+      ) : (
+        <Words as="caption" tone="muted" centred id="run-keys">
+          {t('run.keys')}
+        </Words>
+      )}
+      {region}
     </View>
   );
 }
@@ -80,7 +127,7 @@ const styles = StyleSheet.create({
     fontFamily: CALL_FONT,
     fontSize: 24,
     letterSpacing: 2,
-    // Phones get capitals from the keyboard; this style confuses Android's.
+    // On Android this style makes some keyboards repeat what was typed.
     ...Platform.select({
       web: { textTransform: 'uppercase', outlineColor: tint.action },
     }),

@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { Column } from '@/components/common/Column';
 import { MutedNotice } from '@/components/common/SoundNotices';
 import { KEEPS_FOCUS } from '@/components/common/webProps';
-import type { FullSetup } from '@/core/settings';
+import type { RunStart } from '@/core/run';
 import { useKeyboardShown } from '@/hooks/useKeyboardShown';
+import { isTouchDevice } from '@/services/device/touch';
 import { layout, space } from '@/theme/look';
 
 import { CallField } from './CallField';
@@ -13,18 +14,18 @@ import { RunHeader } from './RunHeader';
 import { ScoreCard } from './ScoreCard';
 import { Shake } from './VerdictEffects';
 
-/** A run in progress: header, score and input, each pinned in its zone. */
-export function Exercise({ setup }: { setup: FullSetup }): ReactElement {
+/** A run in progress: the header, the score card, and the field just under it. */
+export function Exercise({ start }: { start: RunStart }): ReactElement {
   return (
     <View style={layout.fill} {...KEEPS_FOCUS}>
       <Column clearsBottom={!useKeyboardShown()}>
-        <RunHeader lengthSec={setup.runLengthSec} />
-        <View style={styles.centre}>
+        <RunHeader />
+        <View style={[styles.centre, !isTouchDevice() && styles.short]}>
           <MutedNotice />
-          <ScoreCard setup={setup} />
+          <ScoreCard start={start} />
         </View>
         <Shake>
-          <CallField />
+          <CallField setup={start.setup} />
         </Shake>
       </Column>
     </View>
@@ -34,9 +35,10 @@ export function Exercise({ setup }: { setup: FullSetup }): ReactElement {
 const styles = StyleSheet.create({
   centre: {
     flex: 1,
-    justifyContent: 'center',
     gap: space(2),
     paddingHorizontal: space(3),
     paddingVertical: space(2),
   },
+  /** With no soft keyboard to sit on, the field stays up beside the figures. */
+  short: { maxHeight: 300 },
 });

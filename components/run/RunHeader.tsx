@@ -10,7 +10,8 @@ import { clockText } from '@/i18n/format';
 import { useRun } from '@/store/useRun';
 import { layout, space } from '@/theme/look';
 
-export function RunHeader({ lengthSec }: { lengthSec: number }): ReactElement {
+export function RunHeader(): ReactElement {
+  const lengthSec = useRun((state) => state.lengthSec);
   const secondsLeft = useRun(({ readout }) => readout.secondsLeft);
   const activeCount = useRun(({ readout }) => readout.activeCount);
   const stop = useRun((state) => state.stop);

@@ -3,31 +3,37 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { Words } from '@/components/common/Words';
-import type { FullSetup } from '@/core/settings';
+import type { RunStart } from '@/core/run';
+import { isDrill } from '@/core/settings';
 import { useGroupSummary } from '@/hooks/historyQueries';
 import { t } from '@/i18n';
+import { dotted } from '@/i18n/format';
 import { useRun } from '@/store/useRun';
-import { layout } from '@/theme/look';
+import { layout, space } from '@/theme/look';
 
+import { RecentEntries } from './RecentEntries';
 import { Flash } from './VerdictEffects';
-import { VerdictLine } from './VerdictLine';
 
-/** Below this height, as above a small phone's keyboard, all goes in one row. */
-const ROOMY = 170;
+/** Below this height, as above a small phone's keyboard, all goes side by side. */
+const ROOMY = 220;
 
 interface ScoreProps {
-  best: number | undefined;
+  start: RunStart;
   roomy: boolean;
 }
 
-function Score({ best, roomy }: ScoreProps): ReactElement {
+function Score({ start, roomy }: ScoreProps): ReactElement {
+  const { setup, heardBefore } = start;
   const score = useRun(({ readout }) => readout.score);
+  const rungWpm = useRun(({ readout }) => readout.rungWpm);
+  const stored = useGroupSummary(setup).data?.best?.total;
+  const best = isDrill(setup) || heardBefore ? undefined : stored;
   const beaten = best !== undefined && score > best;
   return (
-    <View accessible style={roomy && layout.centre}>
+    <View accessible style={roomy ? [layout.fill, layout.centre] : styles.side}>
       {roomy && (
-        <Words as="label" tone="muted">
-          {t('run.score')}
+        <Words as="label" tone="muted" maxFontSizeMultiplier={1.3}>
+          {t(setup.mode === 'tape' ? 'common.callsCopied' : 'run.score')}
         </Words>
       )}
       <Words
@@ -37,38 +43,41 @@ function Score({ best, roomy }: ScoreProps): ReactElement {
       >
         {score}
       </Words>
-      {best !== undefined && (
-        <Words as={roomy ? 'small' : 'caption'} tone="muted">
-          {t(beaten ? 'run.beaten' : 'run.toBeat', { total: best })}
-        </Words>
-      )}
+      <Words
+        as={roomy ? 'small' : 'caption'}
+        tone="secondary"
+        maxFontSizeMultiplier={1.3}
+        testID="run-aims"
+      >
+        {dotted(
+          rungWpm !== null && t('run.rung', { wpm: rungWpm }),
+          best !== undefined &&
+            t(beaten ? 'run.beaten' : 'run.toBeat', { total: best }),
+        )}
+      </Words>
     </View>
   );
 }
 
-export function ScoreCard({ setup }: { setup: FullSetup }): ReactElement {
-  const best = useGroupSummary(setup).data?.best?.total;
-  const [roomy, setRoomy] = useState(true);
+export function ScoreCard({ start }: { start: RunStart }): ReactElement {
+  // The card's height matters only where it is too small for everything.
+  const [height, setHeight] = useState(ROOMY);
+  const roomy = height === ROOMY;
   return (
     <Card
-      style={[
-        layout.fill,
-        layout.centre,
-        styles.card,
-        !roomy && styles.cramped,
-      ]}
+      style={[layout.fill, styles.card, !roomy && layout.row]}
       onLayout={({ nativeEvent }) =>
-        setRoomy(nativeEvent.layout.height >= ROOMY)
+        setHeight(Math.min(ROOMY, nativeEvent.layout.height))
       }
     >
       <Flash />
-      <Score best={best} roomy={roomy} />
-      <VerdictLine />
+      <Score start={start} roomy={roomy} />
+      <RecentEntries setup={start.setup} within={roomy ? null : height} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { maxHeight: 300, paddingVertical: 0, overflow: 'hidden' },
-  cramped: { flexDirection: 'row', justifyContent: 'space-between' },
+  card: { paddingVertical: 0, gap: 0, overflow: 'hidden' },
+  side: { maxWidth: space(22) },
 });

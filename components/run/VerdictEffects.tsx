@@ -1,65 +1,44 @@
-import {
-  useDeferredValue,
-  useEffect,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, {
-  css,
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withTiming,
-} from 'react-native-reanimated';
 
 import { useRun } from '@/store/useRun';
 import { tint } from '@/theme/look';
 
-const SHAKE = [-9, 9, -6, 6, 0];
+import { FadingOut, Shaking } from './Motion';
 
-/**
- * Washes its card green at a copy, and red at anything else. A CSS animation
- * costs no JavaScript while it plays, and a fade needs no reducing.
- */
+const FLASH_MS = 450;
+const SHAKE = { offsets: [-9, 9, -6, 6, 0], stepMs: 50 };
+
+/** Washes its card green at a copy, and red at anything else. */
 export function Flash(): ReactElement | null {
   // Deferred, so that the points are drawn first.
-  const verdict = useDeferredValue(useRun((state) => state.verdict));
+  const verdict = useDeferredValue(useRun(({ verdicts }) => verdicts.at(-1)));
   if (!verdict) return null;
   const wash = verdict.kind === 'copied' ? styles.right : styles.wrong;
   return (
-    <Animated.View
+    <FadingOut
       key={verdict.serial}
+      ms={FLASH_MS}
       testID="flash"
-      style={[StyleSheet.absoluteFill, styles.fading, wash]}
+      style={[StyleSheet.absoluteFill, wash]}
     />
   );
 }
 
 /** Shakes at a wrong entry, unless the system asks for reduced motion. */
 export function Shake({ children }: { children: ReactNode }): ReactElement {
-  const offset = useSharedValue(0);
-  const wrongSerial = useRun(({ verdict }) =>
-    verdict?.kind === 'copied' ? undefined : verdict?.serial,
+  const wrongSerial = useRun(({ verdicts }) => {
+    const verdict = verdicts.at(-1);
+    return verdict?.kind === 'copied' ? undefined : verdict?.serial;
+  });
+  return (
+    <Shaking cue={wrongSerial} {...SHAKE}>
+      {children}
+    </Shaking>
   );
-  useEffect(() => {
-    if (wrongSerial === undefined) return;
-    offset.set(
-      withSequence(...SHAKE.map((x) => withTiming(x, { duration: 50 }))),
-    );
-  }, [wrongSerial, offset]);
-  const shaking = useAnimatedStyle(() => ({
-    transform: [{ translateX: offset.get() }],
-  }));
-  return <Animated.View style={shaking}>{children}</Animated.View>;
 }
 
-const styles = css.create({
-  fading: {
-    opacity: 0,
-    animationName: css.keyframes({ from: { opacity: 1 }, to: { opacity: 0 } }),
-    animationDuration: 450,
-  },
+const styles = StyleSheet.create({
   right: { backgroundColor: tint.rightWash },
   wrong: { backgroundColor: tint.wrongWash },
 });

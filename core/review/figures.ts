@@ -21,3 +21,19 @@ export const callsPerMinute = ({ results, durationSec }: Tally): number =>
 /** What wrong attempts cost: base and challenge, less this, is the total. */
 export const deductions = (tally: Tally): number =>
   tally.basePoints + tally.challengePoints - tally.total;
+
+/** How a caller is shown. One that was cut off is not shown as missed. */
+export type Fate = CallerResult['status'] | 'cutOff';
+
+export const fateOf = ({ status, cutOff }: CallerResult): Fate =>
+  cutOff ? 'cutOff' : status;
+
+/** The speed of the fastest caller copied; null if none was. */
+export function fastestCopiedWpm(
+  results: readonly CallerResult[],
+): number | null {
+  const speeds = results.flatMap(({ status, wpm }) =>
+    status === 'copied' ? [wpm] : [],
+  );
+  return speeds.length > 0 ? Math.max(...speeds) : null;
+}

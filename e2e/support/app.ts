@@ -5,7 +5,13 @@ import path from 'node:path';
 import { Pileup } from '@/core/pileup/pileup';
 import { DEFAULT_SETTINGS } from '@/core/settings';
 import { bundledPool } from '@/data/bundledList';
-import { fixSeed, openWith, settingsRow } from '@/tools/simulation/page';
+import { historyOn, MemoryStore } from '@/tools/simulation/memoryStore';
+import {
+  fixSeed,
+  openWith,
+  settingsRow,
+  storedRows,
+} from '@/tools/simulation/page';
 
 /** Its first three callers are far enough apart for a plain decoder. */
 export const SEED = 122;
@@ -121,6 +127,15 @@ export class App {
     await expect(this.text(`Saved as ${callsign}`)).toBeVisible();
     await this.button('Back').click();
     return { username, callsign };
+  }
+
+  /** The runs in this browser's storage, read as the app reads them. */
+  async storedRuns() {
+    const store = new MemoryStore();
+    for (const [key, text] of Object.entries(await storedRows(this.page)))
+      store.texts.set(key, text);
+    const history = historyOn(store);
+    return history.loadMany(await history.refs());
   }
 
   /** What the latest context has played so far. */

@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Stop } from 'react-native-svg';
 
 import { Words } from '@/components/common/Words';
+import type { CopyRate } from '@/core/review/figures';
 import { t } from '@/i18n';
 import { layout, tint } from '@/theme/look';
 
-const SIZE = 184;
-const STROKE = 14;
+const SIZE = 92;
+const STROKE = 8;
 const RING = {
   cx: SIZE / 2,
   cy: SIZE / 2,
@@ -18,13 +19,13 @@ const RING = {
 const ROUND = 2 * Math.PI * RING.r;
 
 interface Props {
-  total: number;
-  /** How much of the ring is drawn, from 0 to 1. */
-  share: number;
+  rate: CopyRate;
   gold: boolean;
 }
 
-export function TotalRing({ total, share, gold }: Props): ReactElement {
+/** The share of the callers that were copied, as a ring round that figure. */
+export function CopiedRing({ rate, gold }: Props): ReactElement {
+  const share = (rate.percent ?? 0) / 100;
   const id = useId();
   return (
     <View style={[layout.centre, styles.ring]}>
@@ -52,15 +53,11 @@ export function TotalRing({ total, share, gold }: Props): ReactElement {
         </Svg>
       </View>
       <View accessible style={layout.centre}>
-        <Words as="label" tone="muted">
-          {t('review.total')}
+        <Words as="heading" maxFontSizeMultiplier={1.2} testID="review-share">
+          {rate.percent === null ? '–' : `${rate.percent}%`}
         </Words>
-        <Words
-          as={total < 10_000 ? 'hero' : 'display'}
-          tone={gold ? 'gold' : 'action'}
-          testID="review-total"
-        >
-          {total}
+        <Words as="caption" tone="muted" maxFontSizeMultiplier={1.2}>
+          {t('review.shareCopied')}
         </Words>
       </View>
     </View>
@@ -68,5 +65,5 @@ export function TotalRing({ total, share, gold }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  ring: { width: SIZE, height: SIZE, alignSelf: 'center' },
+  ring: { width: SIZE, height: SIZE },
 });

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Card, cardStyles } from '@/components/common/Card';
+import { Words } from '@/components/common/Words';
+import type { JudgedEntry } from '@/core/run';
+import { t } from '@/i18n';
+import { layout } from '@/theme/look';
+
+import { momentInRun } from './momentInRun';
+import { Spelled } from './Spelled';
+
+const TONES = {
+  copied: 'right',
+  near: 'wrong',
+  tooLate: 'warning',
+  alreadyCopied: 'muted',
+  unknown: 'muted',
+} as const;
+
+/** One entry: when it was made, what was typed, and what it came to. */
+export function EntryRow({ entry }: { entry: JudgedEntry }): ReactElement {
+  const { atMs, text, match, call } = entry;
+  const result = t(`review.entry.${match}`, { call });
+  return (
+    <Card
+      accessible
+      style={[cardStyles.listed, layout.spread]}
+      testID="entry-row"
+    >
+      <View style={layout.wrap}>
+        <Words as="small" tone="muted">
+          {momentInRun(atMs)}
+        </Words>
+        <Spelled as="call">{text}</Spelled>
+      </View>
+      {match === 'near' && call ? (
+        <Spelled as="small" tone={TONES[match]} calls={[call]}>
+          {result}
+        </Spelled>
+      ) : (
+        <Words as="small" tone={TONES[match]}>
+          {result}
+        </Words>
+      )}
+    </Card>
+  );
+}

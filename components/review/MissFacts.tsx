@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Words } from '@/components/common/Words';
+import {
+  COVERS_WITHIN_HZ,
+  missFacts,
+  type MissFact,
+} from '@/core/review/misses';
+import type { CallerResult, Run } from '@/core/run';
+import { t } from '@/i18n';
+
+import { momentInRun } from './momentInRun';
+import { Spelled } from './Spelled';
+
+/** A caller with unlimited repeats can outlast dozens of copies. */
+const MOST_NAMED = 3;
+
+/** Which of a caller's sends a fact is about, as the start of a sentence. */
+function whichSends(count: number, total: number): string {
+  if (total === 1) return t('review.fact.onlySend');
+  if (count === total) return t('review.fact.everySend');
+  return t('review.fact.someSends', { some: count, total });
+}
+
+function wordsFor(fact: MissFact, total: number): [string, string[]?] {
+  if (fact.kind === 'shared') {
+    return [t('review.fact.shared', { hz: COVERS_WITHIN_HZ })];
+  }
+  if (fact.kind === 'late') {
+    return [t('review.fact.late', { time: momentInRun(fact.atMs) })];
+  }
+  const sends = whichSends(fact.sends, total);
+  if (fact.kind === 'clear') return [t('review.fact.clear', { sends })];
+  if (fact.kind === 'covered') {
+    return [t('review.fact.covered', { ...fact, sends }), [fact.by]];
+  }
+  const { copying } = fact;
+  return copying.length > MOST_NAMED
+    ? [t('review.fact.busyMany', { sends, others: copying.length })]
+    : [t('review.fact.busy', { sends, calls: copying.join(', ') }), copying];
+}
+
+/** What the record shows of a missed caller, a sentence for each fact. */
+export function MissFacts({
+  caller,
+  run,
+}: {
+  caller: CallerResult;
+  run: Run;
+}): ReactElement {
+  return (
+    <View testID="miss-facts">
+      {missFacts(caller, run).map((fact) => {
+        const [text, calls] = wordsFor(fact, caller.sends.length);
+        return calls ? (
+          <Spelled key={fact.kind} as="small" tone="secondary" calls={calls}>
+            {text}
+          </Spelled>
+        ) : (
+          <Words key={fact.kind} as="small" tone="secondary">
+            {text}
+          </Words>
+        );
+      })}
+    </View>
+  );
+}

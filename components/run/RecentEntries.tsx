@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Words } from '@/components/common/Words';
+import { AFTER_TAPE_MS } from '@/constants/rules';
+import type { RunSettings } from '@/core/settings';
+import { t } from '@/i18n';
+import { RECENT_ENTRIES, useRun, type NumberedVerdict } from '@/store/useRun';
+import { layout, space } from '@/theme/look';
+
+import { verdictText } from './verdictText';
+
+const LINE = 28;
+const SIZED = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
+
+interface LineProps {
+  verdict: NumberedVerdict | undefined;
+  setup: RunSettings;
+  latest?: boolean;
+}
+
+function Line({ verdict, setup, latest }: LineProps): ReactElement {
+  const tone = verdict?.kind === 'copied' ? 'right' : 'wrong';
+  return (
+    <View style={[layout.row, styles.line]} testID={verdict && 'recent-entry'}>
+      <Words
+        as="call"
+        tone={latest ? 'text' : 'muted'}
+        style={layout.fill}
+        {...SIZED}
+      >
+        {verdict?.text}
+      </Words>
+      {/* A browser speaks what appears in a status, unless tones say it. */}
+      <View
+        role={latest && !setup.resultTones ? 'status' : undefined}
+        testID={latest ? 'verdict' : undefined}
+      >
+        {verdict && (
+          <Words
+            key={verdict.serial}
+            as={latest ? 'strong' : 'small'}
+            tone={tone}
+            {...SIZED}
+          >
+            {verdictText(verdict, setup)}
+          </Words>
+        )}
+      </View>
+    </View>
+  );
+}
+
+interface Props {
+  setup: RunSettings;
+  /** The height to keep within, beside the score; null if it is below it. */
+  within: number | null;
+}
+
+/** The last few entries and what each came to, the latest nearest the field. */
+export function RecentEntries({ setup, within }: Props): ReactElement {
+  const verdicts = useRun((state) => state.verdicts);
+  const soundOver = useRun(
+    ({ readout }) =>
+      setup.mode === 'tape' && readout.secondsLeft * 1000 <= AFTER_TAPE_MS,
+  );
+  const hint = soundOver ? 'tapeOver' : verdicts.length === 0 && 'hint';
+  const fitting = Math.max(1, Math.floor((within ?? Infinity) / LINE));
+  const earlier = verdicts.slice(-(hint ? 1 : fitting), -1);
+  return (
+    <View style={within === null ? styles.below : styles.beside}>
+      {hint && (
+        <Words as="small" tone="muted" centred maxFontSizeMultiplier={1.3}>
+          {t(`run.${hint}`)}
+        </Words>
+      )}
+      {earlier.map((verdict) => (
+        <Line key={verdict.serial} verdict={verdict} setup={setup} />
+      ))}
+      <Line verdict={verdicts.at(-1)} setup={setup} latest />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  below: {
+    height: RECENT_ENTRIES * LINE,
+    marginBottom: space(3),
+    justifyContent: 'flex-end',
+  },
+  beside: { flex: 1, marginLeft: space(4) },
+  line: { maxHeight: LINE },
+});

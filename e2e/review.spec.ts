@@ -1,0 +1,151 @@
+import { spelled } from '@/i18n/format';
+import { playedRun, simulatedRun } from '@/tools/simulation/operator';
+import { rowsFor } from '@/tools/simulation/practice';
+
+import { expect, test } from './support/app';
+
+const addressOf = ({ algoVersion, setupSignature, id }) =>
+  `/review/${algoVersion}/${setupSignature}/${id}`;
+
+const review = async (app, run, others = [], settings = {}) =>
+  app.open(settings, await rowsFor([run, ...others]), addressOf(run));
+
+/** Copies the first caller, and enters the second only after it has gone. */
+const LATE = playedRun(7, { runLengthSec: 60, repeats: 1 }, (pileup) => {
+  const [first, second] = pileup.active.map(({ call }) => call);
+  pileup.advanceTo(3000);
+  pileup.enter(`${first}X`);
+  pileup.enter(first);
+  pileup.advanceTo(20_000);
+  pileup.enter(`${second} ${first} QQQQQQQ`);
+  pileup.advanceTo(Infinity);
+});
+
+test('every entry is listed, and each miss says what the record shows', async ({
+  app,
+  page,
+}) => {
+  const [copied, late] = LATE.entries.slice(1).map(({ call }) => call);
+  const missed = LATE.results.filter((it) => !it.points && !it.cutOff);
+  await review(app, LATE);
+  await expect(app.id('review-share')).toHaveText(
+    `${Math.round(100 / (missed.length + 1))}%`,
+  );
+  await expect(
+    page.getByRole('img', { name: /^Chart of the run/ }),
+  ).toHaveAccessibleName(
+    new RegExp(`1 callers? copied, ${missed.length} missed and [1-9] cut off`),
+  );
+  await expect(app.text('Points lost to wrong attempts')).toBeVisible();
+  await expect(app.id('review-deductions')).toHaveText('−2');
+  await expect(
+    app.button(new RegExp(`^${spelled(copied)} Copied`)),
+  ).toBeVisible();
+
+  await page.getByRole('radio', { name: `Missed ${missed.length}` }).click();
+  await expect(
+    app.id('review-row').filter({ hasText: /Copied|Cut off/ }),
+  ).toHaveCount(0);
+  await expect(
+    app.id('review-row').filter({ hasText: new RegExp(`^.?${late}`) }),
+  ).toContainText(
+    new RegExp(
+      `You entered it at 0:20, after it had given up.*Its only send came while you were copying ${copied}`,
+    ),
+  );
+
+  await page.getByRole('radio', { name: 'Entries 5' }).click();
+  await expect(app.id('entry-row')).toHaveText([
+    `0:03${copied}XWrong attempt at ${copied}`,
+    `0:03${copied}Copied`,
+    `0:20${late}Right, but too late`,
+    `0:20${copied}Already copied`,
+    '0:20QQQQQQQNear nobody',
+  ]);
+});
+
+test("on a small phone a caller is in view at once, and the last one's controls clear the footer", async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const run = simulatedRun(3, { runLengthSec: 60, callers: 1 });
+  await review(app, run);
+  const callers = app.id('review-row');
+  await expect(callers.first().getByRole('button')).toBeInViewport({
+    ratio: 1,
+  });
+
+  const last = callers.filter({ hasText: run.results.at(-1).call });
+  await last.evaluate((row) => row.scrollIntoView({ block: 'end' }));
+  await last.getByRole('button').dispatchEvent('click');
+  await expect(
+    last.getByRole('button', { name: /^(Play|Stop)$/ }),
+  ).toBeInViewport({ ratio: 1 });
+});
+
+test('an old Review does not call a beaten score your best', async ({
+  app,
+}) => {
+  const [good, poor, best] = [0.5, 0.1, 1].map((skill, i) =>
+    simulatedRun(i + 1, {}, skill),
+  );
+  await review(app, poor, [good, best]);
+  await expect(app.id('review-comparison')).toHaveText(
+    `${good.total - poor.total} points short of your best at the time` +
+      `Rank 3 of 3 comparable runs · Best now: ${best.total}`,
+  );
+});
+
+test("Run again keeps the run's setup and today's ears, and only a Review from a list has Back", async ({
+  app,
+}) => {
+  const run = simulatedRun(2, {
+    callers: 2,
+    speedSpread: 3,
+    toneCentreHz: 500,
+  });
+  await review(app, run, [], { binaural: false });
+  await expect(app.button('Back')).toBeVisible();
+  await app.start('run-again');
+  await app.id('stop-run').click();
+  await expect(app.id('review-incomplete')).toBeVisible();
+  await expect(app.button('Back')).toHaveCount(0);
+  const again = (await app.storedRuns()).find(({ id }) => id !== run.id);
+  expect(again.setup).toEqual({
+    ...run.setup,
+    toneCentreHz: 750,
+    binaural: false,
+  });
+
+  await app.id('go-home').click();
+  await app.tab('Bests');
+  await app.id('bests-row').click();
+  await app
+    .id('run-row')
+    .getByRole('button', { name: /Incomplete/ })
+    .click();
+  await expect(app.id('review-incomplete')).toBeVisible();
+  await expect(app.button('Back')).toBeVisible();
+});
+
+test('Run again on a deleted call list says so, and blames no audio device', async ({
+  app,
+  page,
+}) => {
+  await review(app, simulatedRun(2, { callSource: 'list:abc123' }));
+  await app.id('run-again').click();
+  await expect(page.getByRole('alert')).toContainText(/No calls to send.*list/);
+});
+
+test('"Sound could not start" goes once the operator has been elsewhere', async ({
+  app,
+  page,
+}) => {
+  await review(app, LATE);
+  await page.evaluate(() => (window.probe.broken = true));
+  await app.id('review-row').first().getByRole('button').click();
+  await expect(app.text('Sound could not start')).toBeVisible();
+  await page.evaluate(() => dispatchEvent(new Event('pagehide')));
+  await expect(app.text('Sound could not start')).toHaveCount(0);
+});
