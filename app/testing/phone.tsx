@@ -170,6 +170,10 @@ jest.mock('react-native-volume-manager', () => ({
     mockSubscribe(mockPhone.volumeListeners, listener),
 }));
 
+jest.mock('react-native-audio-api/src/AudioAPIModule', () => ({
+  __esModule: true,
+  default: {},
+}));
 // The library's own mock, with a clock that follows Jest's timers.
 jest.mock('react-native-audio-api', () => {
   const library = jest.requireActual('react-native-audio-api/mock');
