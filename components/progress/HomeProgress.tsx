@@ -1,6 +1,59 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-// SLOT: its owner replaces this.
+import { Card } from '@/components/common/Card';
+import { Icon } from '@/components/common/Icon';
+import { Tap } from '@/components/common/Tap';
+import { Words } from '@/components/common/Words';
+import { nextStep } from '@/core/progress/nextStep';
+import { useGoToTab } from '@/hooks/routes';
+import { t } from '@/i18n';
+import { useSettings } from '@/store/useSettings';
+import { layout, space } from '@/theme/look';
+
+import { ReadingCard } from './ReadingCard';
+import { marginText, speedText } from './speedText';
+import { StepButton } from './StepButton';
+import { useProgress } from './useProgress';
+
+/** The copy speed and one next step. A newcomer's Home has neither. */
 export function HomeProgress(): ReactElement | null {
-  return null;
+  const goToTab = useGoToTab();
+  const settings = useSettings((state) => state.settings);
+  const progress = useProgress().data;
+  if (!progress) return null;
+  if (!progress.overview) return <ReadingCard {...progress} />;
+
+  const { speed } = progress.overview;
+  const step = nextStep(progress.overview, settings);
+  const hasFigure = speed.kind !== 'tooFew';
+  if (!hasFigure && !step) return null;
+  return (
+    <Card style={[layout.tight, hasFigure && styles.underTap]}>
+      {hasFigure && (
+        <Tap
+          onPress={() => goToTab('Progress')}
+          style={layout.row}
+          testID="home-copy-speed"
+        >
+          <View style={[layout.fill, layout.spread]}>
+            <Words as="label" tone="secondary">
+              {t('progress.speed.name')}
+            </Words>
+            <Words as="heading">
+              {speedText(speed)}
+              <Words as="small" tone="muted">
+                {marginText(speed)}
+              </Words>
+            </Words>
+          </View>
+          <Icon name="chevron-forward" size={16} />
+        </Tap>
+      )}
+      {step && <StepButton step={step} testID="next-step" />}
+    </Card>
+  );
 }
+
+/** The row that can be tapped brings its own room above. */
+const styles = StyleSheet.create({ underTap: { paddingTop: space(1) } });

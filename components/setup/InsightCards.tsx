@@ -4,12 +4,11 @@ import { View } from 'react-native';
 import { Card } from '@/components/common/Card';
 import { Meter } from '@/components/common/Meter';
 import { Words } from '@/components/common/Words';
-import type { BandRate, Confusion, Insights } from '@/core/bests/insights';
+import { Confusions } from '@/components/progress/Confusions';
+import type { BandRate, Insights } from '@/core/bests/insights';
 import { t } from '@/i18n';
 import { signedText } from '@/i18n/format';
 import { layout } from '@/theme/look';
-
-const MOST_CONFUSIONS = 6;
 
 interface RatesProps {
   title: string;
@@ -36,31 +35,6 @@ function Rates({ title, rates, bandKey }: RatesProps): ReactElement {
   );
 }
 
-function Confusions({ confusions }: { confusions: Confusion[] }): ReactElement {
-  return (
-    <Card>
-      <Words as="strong">{t('setup.confused')}</Words>
-      {confusions.length === 0 && (
-        <Words as="small" tone="muted">
-          {t('setup.noConfusions')}
-        </Words>
-      )}
-      {confusions.slice(0, MOST_CONFUSIONS).map(({ sent, typed, count }) => (
-        <View key={sent + typed} accessible style={layout.spread}>
-          <Words as="small" tone="secondary">
-            <Words as="call">{sent}</Words>
-            {`  ${t('setup.typedAs')}  `}
-            <Words as="call" tone="wrong">
-              {typed}
-            </Words>
-          </Words>
-          <Words as="small">{t('setup.times', { count })}</Words>
-        </View>
-      ))}
-    </Card>
-  );
-}
-
 export function InsightCards({
   bySpeed,
   byStrength,
@@ -79,7 +53,10 @@ export function InsightCards({
         rates={byStrength}
         bandKey="setup.strengthBand"
       />
-      <Confusions confusions={confusions} />
+      <Confusions
+        title={t('progress.confusions.inSetup')}
+        confusions={confusions}
+      />
     </>
   );
 }

@@ -1,19 +1,20 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Circle, Line, Polyline } from 'react-native-svg';
+import { Circle } from 'react-native-svg';
 
 import { Card } from '@/components/common/Card';
-import { Plot } from '@/components/common/Plot';
 import { Words } from '@/components/common/Words';
+import { Chart, Course, type Place } from '@/components/progress/Chart';
 import type { Scored } from '@/core/bests/group';
+import { movingAverage } from '@/core/progress/chart';
 import { t } from '@/i18n';
 import { dayText } from '@/i18n/format';
 import { layout, tint } from '@/theme/look';
 
-const HEIGHT = 132;
-const EDGE = 9;
 /** With more runs than this, their dots would merge. */
 const MOST_DOTS = 40;
+/** One total varies by about a fifth through luck, so several are averaged. */
+const AVERAGED_RUNS = 5;
 
 interface Props {
   /** Oldest first, and at least one. */
@@ -21,56 +22,57 @@ interface Props {
   best: Scored;
 }
 
-/** Every complete run's total from zero up, in order, with the best ringed. */
-export function TotalsChart({ runs, best }: Props): ReactElement {
+function describe({ runs, best }: Props, averages: number[]): string {
   const [first, last] = [runs[0]!, runs.at(-1)!];
-  const yOf = (total: number): number =>
-    HEIGHT - EDGE - (total / Math.max(1, best.total)) * (HEIGHT - 2 * EDGE);
-  const description = t('setup.chartSpoken', {
-    runs: t('common.runs', { count: runs.length }),
-    first: first.total,
-    from: dayText(first.startedAt),
-    last: last.total,
-    to: dayText(last.startedAt),
-    best: best.total,
-    bestDay: dayText(best.startedAt),
-  });
+  return [
+    t('progress.totals.spoken', {
+      runs: t('common.runs', { count: runs.length }),
+      first: first.total,
+      from: dayText(first.startedAt),
+      last: last.total,
+      to: dayText(last.startedAt),
+    }),
+    t('progress.totals.spokenBest', {
+      total: best.total,
+      day: dayText(best.startedAt),
+    }),
+    ...averages.slice(-1).map((latest) =>
+      t('progress.totals.spokenAverage', {
+        first: Math.round(averages[0]!),
+        last: Math.round(latest),
+      }),
+    ),
+  ].join(' ');
+}
 
-  function draw(width: number): ReactElement {
-    const dots = runs.map(({ total }, i) => ({
-      cx:
-        EDGE +
-        (runs.length > 1 ? i / (runs.length - 1) : 0.5) * (width - 2 * EDGE),
-      cy: yOf(total),
-    }));
-    const top = dots[runs.findIndex(({ id }) => id === best.id)];
+/** Every complete run's total in order, with the best ringed and an average. */
+export function TotalsChart({ runs, best }: Props): ReactElement {
+  const totals = runs.map(({ total }) => total);
+  const averages = movingAverage(totals, AVERAGED_RUNS);
+  const average = averages.at(-1);
+
+  function draw(place: Place): ReactElement {
+    const at = (run: number, total: number): ReturnType<Place> =>
+      place(runs.length > 1 ? run / (runs.length - 1) : 0.5, total);
+    const dots = totals.map((total, run) => at(run, total));
     const few = runs.length <= MOST_DOTS;
     return (
       <>
-        <Line x1={0} x2={width} y1={yOf(0)} y2={yOf(0)} stroke={tint.track} />
-        <Line
-          x1={0}
-          x2={width}
-          y1={EDGE}
-          y2={EDGE}
-          stroke={tint.goldEdge}
-          strokeDasharray={[4, 4]}
-        />
-        <Polyline
-          points={dots
-            .map(({ cx, cy }) => `${cx.toFixed(1)},${cy.toFixed(1)}`)
-            .join(' ')}
-          fill="none"
-          stroke={tint.action}
-          strokeWidth={few ? 2 : 1}
-          strokeLinejoin="round"
+        <Course
+          through={dots}
+          stroke={tint.muted}
+          strokeWidth={few ? 1 : 0.5}
         />
         {few &&
           dots.map((dot, i) => (
-            <Circle key={i} {...dot} r={3} fill={tint.action} />
+            <Circle key={i} {...dot} r={2.5} fill={tint.secondary} />
           ))}
+        <Course
+          through={averages.map((each, i) => at(i + AVERAGED_RUNS - 1, each))}
+          strokeWidth={few ? 3 : 1.5}
+        />
         <Circle
-          {...top}
+          {...dots[runs.findIndex(({ id }) => id === best.id)]}
           r={6}
           fill={tint.card}
           stroke={tint.gold}
@@ -82,22 +84,24 @@ export function TotalsChart({ runs, best }: Props): ReactElement {
 
   return (
     <Card style={layout.tight}>
+      <Words as="strong">{t('progress.totals.title')}</Words>
       <View style={layout.spread}>
-        <Words as="strong">{t('setup.chart')}</Words>
+        {average !== undefined && (
+          <Words as="caption" tone="action">
+            {t('progress.totals.average', { total: Math.round(average) })}
+          </Words>
+        )}
         <Words as="caption" tone="gold">
-          {t('run.toBeat', { total: best.total })}
+          {t('progress.totals.best', { total: best.total })}
         </Words>
       </View>
-      <Plot height={HEIGHT} description={description}>
+      <Chart
+        values={[0, ...totals]}
+        ends={[dayText(runs[0]!.startedAt), dayText(runs.at(-1)!.startedAt)]}
+        description={describe({ runs, best }, averages)}
+      >
         {draw}
-      </Plot>
-      <View style={layout.spread} aria-hidden>
-        {[first, last].map(({ startedAt }, i) => (
-          <Words key={i} as="caption" tone="muted">
-            {dayText(startedAt)}
-          </Words>
-        ))}
-      </View>
+      </Chart>
     </Card>
   );
 }

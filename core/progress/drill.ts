@@ -88,6 +88,10 @@ export function missesList(id: string): CallList {
   };
 }
 
+/** The list with which a drill of one run's misses is run again. */
+export const listToRepeat = ({ listId }: Run): CallList | undefined =>
+  listId?.startsWith('misses:') ? missesList(listId) : undefined;
+
 function timesIn(text: string, character: string): number {
   let times = 0;
   for (let at = text.indexOf(character); at >= 0; times++) {

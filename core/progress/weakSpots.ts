@@ -6,6 +6,8 @@ import type { RunNote } from './note';
 /** "Lately" is this many runs, and "earlier" is as many before them. */
 export const LATELY_RUNS = 20;
 const CLEAN_COPIES_TO_RETIRE = 2;
+/** No more confusions than this are shown together. */
+export const MOST_CONFUSIONS = 6;
 
 /**
  * The calls that were missed and have not had two clean copies since. Those
@@ -66,16 +68,13 @@ function percentIn(
 }
 
 /** The most frequent confusions of late, each against the runs before. */
-export function confusionTrends(
-  notes: readonly RunNote[],
-  most: number,
-): ConfusionTrend[] {
+export function confusionTrends(notes: readonly RunNote[]): ConfusionTrend[] {
   // A short history is halved, so that it too has something to compare with.
   const half = Math.max(LATELY_RUNS / 2, Math.ceil(notes.length / 2));
   const split = Math.min(LATELY_RUNS, half);
   const [lately, earlier] = [notes.slice(0, split), notes.slice(split)];
   return confusionsOver(lately)
-    .slice(0, most)
+    .slice(0, MOST_CONFUSIONS)
     .map((confusion) => ({
       ...confusion,
       percent: percentIn(lately, confusion) ?? 0,

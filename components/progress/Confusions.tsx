@@ -1,0 +1,135 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/common/Card';
+import { Icon } from '@/components/common/Icon';
+import { PlayerNotices } from '@/components/common/SoundNotices';
+import { StartButton } from '@/components/common/StartButton';
+import { Tap } from '@/components/common/Tap';
+import { Words } from '@/components/common/Words';
+import { drillOf, weakSpotsId, weakSpotsListOf } from '@/core/progress/drill';
+import {
+  MOST_CONFUSIONS,
+  type ConfusionTrend,
+} from '@/core/progress/weakSpots';
+import type { Confusion } from '@/core/review/confusions';
+import { charactersTrack } from '@/core/track/listen';
+import { usePlayer } from '@/hooks/usePlayer';
+import { t } from '@/i18n';
+import { dotted } from '@/i18n/format';
+import { loadBundledList } from '@/services/callLists';
+import { useSettings } from '@/store/useSettings';
+import { layout } from '@/theme/look';
+
+type Shown = Confusion | ConfusionTrend;
+
+const pairOf = ({ sent, typed }: Confusion): string => sent + typed;
+
+function trendText({ sent, percent, earlierPercent }: ConfusionTrend): string {
+  return dotted(
+    t('progress.confusions.rate', { percent, sent }),
+    earlierPercent !== null &&
+      t('progress.confusions.earlier', { percent: earlierPercent }),
+  );
+}
+
+function DrillButton({
+  confusion,
+  onPressIn,
+}: {
+  confusion: Confusion;
+  onPressIn: () => void;
+}): ReactElement {
+  const settings = useSettings((state) => state.settings);
+  const id = weakSpotsId([confusion], []);
+  // If this fails, so does the start, which then says why.
+  const { data: list, isPending } = useQuery({
+    queryKey: ['drill', id],
+    queryFn: async () =>
+      weakSpotsListOf(id, (await loadBundledList()).bundledGroups),
+  });
+  return (
+    <StartButton
+      setup={drillOf(settings)}
+      list={list}
+      disabled={isPending}
+      onPressIn={onPressIn}
+      label={t('progress.confusions.drill', { ...confusion })}
+      icon="barbell-outline"
+      large={false}
+    />
+  );
+}
+
+interface Props {
+  title: string;
+  /** Most frequent first. */
+  confusions: Shown[];
+}
+
+/** A tap on a confusion plays its two characters, and offers their drill. */
+export function Confusions({ title, confusions }: Props): ReactElement {
+  const player = usePlayer<string>();
+  const [chosen, setChosen] = useState<string>();
+
+  function hear(confusion: Confusion): void {
+    const { settings } = useSettings.getState();
+    const { sent, typed } = confusion;
+    setChosen(pairOf(confusion));
+    player.play(pairOf(confusion), () =>
+      charactersTrack([sent, typed], settings.baseWpm, settings),
+    );
+  }
+
+  const row = (confusion: Shown): ReactElement => {
+    const pair = pairOf(confusion);
+    return (
+      <View key={pair} style={layout.tight}>
+        <Tap
+          onPress={() => hear(confusion)}
+          aria-expanded={pair === chosen}
+          style={layout.row}
+          testID="confusion"
+        >
+          <Icon name={pair === player.playing ? 'volume-high' : 'play'} />
+          <View style={layout.fill}>
+            <View style={layout.spread}>
+              <Words as="small" tone="secondary">
+                <Words as="call">{confusion.sent}</Words>
+                {`  ${t('progress.confusions.typedAs')}  `}
+                <Words as="call" tone="wrong">
+                  {confusion.typed}
+                </Words>
+              </Words>
+              <Words as="small">
+                {t('progress.confusions.times', { count: confusion.count })}
+              </Words>
+            </View>
+            {'percent' in confusion && (
+              <Words as="caption" tone="muted">
+                {trendText(confusion)}
+              </Words>
+            )}
+          </View>
+        </Tap>
+        {pair === chosen && (
+          <>
+            <DrillButton confusion={confusion} onPressIn={player.stop} />
+            <PlayerNotices {...player} />
+          </>
+        )}
+      </View>
+    );
+  };
+
+  return (
+    <Card style={layout.tight}>
+      <Words as="strong">{title}</Words>
+      <Words as="small" tone="muted">
+        {t(`progress.confusions.${confusions.length > 0 ? 'hint' : 'none'}`)}
+      </Words>
+      {confusions.slice(0, MOST_CONFUSIONS).map(row)}
+    </Card>
+  );
+}

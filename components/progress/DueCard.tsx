@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import { Card } from '@/components/common/Card';
+import { Words } from '@/components/common/Words';
+import { drillOf } from '@/core/progress/drill';
+import { t } from '@/i18n';
+import { useSettings } from '@/store/useSettings';
+
+import { StepButton } from './StepButton';
+
+/** How many missed calls are waiting, and the drill that brings them back. */
+export function DueCard({ count }: { count: number }): ReactElement {
+  const settings = useSettings((state) => state.settings);
+  return (
+    <Card>
+      <Words as="strong">{t('progress.due.title')}</Words>
+      <Words as="small" tone="secondary" testID="due-calls">
+        {t('progress.due.count', { count })}
+      </Words>
+      {count > 0 && (
+        <StepButton
+          step={{ kind: 'drill', setup: drillOf(settings) }}
+          testID="drill-weak-spots"
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { cardStyles } from '@/components/common/Card';
+import { Tap } from '@/components/common/Tap';
+import { Words } from '@/components/common/Words';
+import type { RunNote } from '@/core/progress/note';
+import { refOf } from '@/core/run';
+import { useStack } from '@/hooks/routes';
+import { t } from '@/i18n';
+import { dotted, momentText, optionsText, setupTitle } from '@/i18n/format';
+import { layout } from '@/theme/look';
+
+export function RecentRun({ note }: { note: RunNote }): ReactElement {
+  const stack = useStack();
+  const { total, setup, startedAt } = note;
+  return (
+    <Tap
+      onPress={() => stack.navigate('Review', refOf(note))}
+      style={[cardStyles.card, cardStyles.listed, layout.tight]}
+      testID="recent-run"
+    >
+      <View style={layout.spread}>
+        <Words as="heading" tone={total === null ? 'muted' : 'text'}>
+          {total ?? t('progress.incomplete')}
+        </Words>
+        <Words as="small" tone="secondary">
+          {momentText(startedAt)}
+        </Words>
+      </View>
+      <Words as="small" tone="muted">
+        {dotted(setupTitle(setup), optionsText(setup))}
+      </Words>
+    </Tap>
+  );
+}

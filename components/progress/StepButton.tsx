@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+
+import { StartButton } from '@/components/common/StartButton';
+import type { NextStep } from '@/core/progress/nextStep';
+import { t } from '@/i18n';
+
+const ICONS = {
+  drill: 'barbell-outline',
+  faster: 'trending-up',
+  slower: 'trending-down',
+  ladder: 'stats-chart',
+} as const;
+
+export function StepButton({
+  step: { kind, setup },
+  testID,
+}: {
+  step: NextStep;
+  testID: string;
+}): ReactElement {
+  return (
+    <StartButton
+      setup={setup}
+      label={t(`progress.step.${kind}`, { wpm: setup.baseWpm })}
+      icon={ICONS[kind]}
+      large={false}
+      testID={testID}
+    />
+  );
+}

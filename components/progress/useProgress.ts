@@ -1,0 +1,24 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { ledger } from '@/services/progress/device';
+import type { Progress } from '@/services/progress/ledger';
+import { useRun } from '@/store/useRun';
+
+/** The pause between two steps of a long reading, in which taps are handled. */
+const BETWEEN_STEPS_MS = 16;
+
+/** Reads progress while its screen is in view, and never during a run. */
+export function useProgress(): UseQueryResult<Progress> {
+  const running = useRun(
+    ({ stage }) => stage.name === 'starting' || stage.name === 'playing',
+  );
+  return useQuery({
+    queryKey: ['history', 'progress'],
+    queryFn: () => ledger.read(),
+    enabled: useIsFocused() && !running,
+    refetchInterval: ({ state }) =>
+      state.status === 'success' && !state.data?.overview && BETWEEN_STEPS_MS,
+    structuralSharing: false,
+  });
+}
