@@ -1,16 +1,60 @@
-import type { Settings } from './settings';
+import type { ScoreFilter } from './api/scores';
+import {
+  isPublishable,
+  type Publication,
+  type Run,
+  type Unlisted,
+} from './run';
+import type { Consent } from './settings';
 
-/** Automatic publishing is on, but was not confirmed for this account. */
+/** Automatic publishing is on, but this account has not confirmed it. */
 export const autoNeedsConfirming = (
-  { publishMode, autoConfirmedAt, autoConfirmedFor }: Settings,
+  { publishMode, autoConfirmedAt, autoConfirmedFor }: Consent,
   userId: string,
 ): boolean =>
   publishMode === 'auto' &&
   (autoConfirmedAt === null || autoConfirmedFor !== userId);
 
-/** What happens to this account's run as it ends. */
+/** What happens to a run as it ends, while this account is signed in. */
 export const publishModeFor = (
-  settings: Settings,
+  run: Run,
+  consent: Consent,
   userId: string,
-): Settings['publishMode'] =>
-  autoNeedsConfirming(settings, userId) ? 'manual' : settings.publishMode;
+): Consent['publishMode'] =>
+  run.owner !== userId ||
+  !isPublishable(run) ||
+  autoNeedsConfirming(consent, userId)
+    ? 'manual'
+    : consent.publishMode;
+
+/** An account may publish its own runs, and those that belong to nobody. */
+export const mayPublish = (run: Run, userId: string): boolean =>
+  isPublishable(run) && (run.owner === null || run.owner === userId);
+
+export const publishedAs = (remoteId: string): Publication => ({
+  published: true,
+  remoteId,
+  unlisted: null,
+});
+
+export const unlistedAs = (unlisted: Unlisted): Publication => ({
+  published: false,
+  remoteId: null,
+  unlisted,
+});
+
+export const UNPUBLISHED: Publication = {
+  published: false,
+  remoteId: null,
+  unlisted: null,
+};
+
+/** The Leaderboard's lists: each operator's best, those of one setup, or all. */
+export const BOARD_VIEWS = ['top', 'setup', 'all'] as const;
+export type BoardView = (typeof BOARD_VIEWS)[number];
+
+/** Where the Leaderboard opens. */
+export type BoardLink = Pick<
+  ScoreFilter,
+  'callers' | 'wpmBand' | 'runLengthSec'
+> & { view?: BoardView };

@@ -1,53 +1,73 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { useIsFocused } from '@react-navigation/native';
+import { skipToken, useQuery } from '@tanstack/react-query';
 
-import {
-  PAGE_SIZE,
-  type OwnScore,
-  type Score,
-  type ScoreFilter,
-} from '@/core/api/scores';
+import type { OwnRank, OwnScore, Score, ScoreFilter } from '@/core/api/scores';
+import type { OwnTape, TapeScore } from '@/core/api/tapes';
+import { signatureText } from '@/core/bests/signature';
+import type { Run } from '@/core/run';
+import type { Setup } from '@/core/settings';
+import type { AccountClient } from '@/services/api/accountClient';
 import { api } from '@/services/api/server';
+import { sha256Of } from '@/services/identity';
+import { TOPICS } from '@/services/queryClient';
+import { useAccount } from '@/store/useAccount';
 
-export interface ScorePages<Row> {
-  /** Undefined until there is something to show, fetched or cached. */
-  rows: Row[] | undefined;
-  error: Error | null;
-  loading: boolean;
-  retry(): void;
-  loadMore(): void;
-}
+import { useScorePages, type ScorePages } from './useScorePages';
 
-function usePages<Row extends Score>(
-  queryKey: unknown[],
-  fetchFrom: (offset: number) => Promise<Row[]>,
-): ScorePages<Row> {
-  const query = useInfiniteQuery({
-    queryKey,
-    queryFn: ({ pageParam }) => fetchFrom(pageParam),
-    initialPageParam: 0,
-    getNextPageParam: (page, _pages, offset) =>
-      page.length < PAGE_SIZE.initial ? undefined : offset + page.length,
-    // A score published between two pages pushes a row into both.
-    select: ({ pages }) => [
-      ...new Map(pages.flat().map((row) => [row.id, row])).values(),
-    ],
-  });
-  return {
-    rows: query.data,
-    error: query.error,
-    loading: query.isFetching,
-    retry: () => void query.refetch(),
-    loadMore() {
-      const idle = !query.isFetching && !query.isError;
-      if (query.hasNextPage && idle) void query.fetchNextPage();
-    },
-  };
-}
+/** The server's filters, with a setup in place of its signature. */
+export type Board = ScoreFilter & { setup?: Setup };
 
-export const useLeaderboard = (filter: ScoreFilter): ScorePages<Score> =>
-  usePages(['leaderboard', filter], (offset) =>
-    api.leaderboard(filter, offset),
+const filterOf = async ({ setup, ...filter }: Board): Promise<ScoreFilter> =>
+  setup
+    ? { ...filter, setupSignature: await sha256Of(signatureText(setup)) }
+    : filter;
+
+export const useLeaderboard = (board: Board): ScorePages<Score> =>
+  useScorePages([...TOPICS.boards, board], async (page) =>
+    api.leaderboard(await filterOf(board), page),
   );
 
-export const useOwnScores = (userId: string): ScorePages<OwnScore> =>
-  usePages(['ownScores', userId], (offset) => api.ownScores(offset));
+export const useTapeScores = (code: string): ScorePages<TapeScore> =>
+  useScorePages([...TOPICS.boards, code], (page) => api.tapeScores(code, page));
+
+export const useOwnScores = (client: AccountClient): ScorePages<OwnScore> =>
+  useScorePages([...TOPICS.ownScores, client.userId], (page) =>
+    client.ownScores(page),
+  );
+
+/** What the server says of the signed-in operator's place on one board. */
+function useOwnPlace<Place>(
+  board: Board | string | null,
+  read: (client: AccountClient) => Promise<Place | null>,
+  staleTime = 0,
+): Place | undefined {
+  const client = useAccount((state) => state.client);
+  const { data } = useQuery({
+    queryKey: [...TOPICS.ownScores, client?.userId, board],
+    queryFn: client && board ? () => read(client) : skipToken,
+    enabled: useIsFocused(),
+    staleTime,
+  });
+  return data ?? undefined;
+}
+
+export const useOwnRank = (board: Board): OwnRank['own'] | undefined =>
+  useOwnPlace(board, async (client) => client.ownRank(await filterOf(board)));
+
+export const useOwnTapeRank = (code: string): OwnTape['own'] | undefined =>
+  useOwnPlace(code, (client) => client.ownTape(code));
+
+/** Every row of a review may ask, and one answer serves them all for this long. */
+const COPIES_FRESH_MS = 30_000;
+
+/** How a tape's other operators did, once this one has a score on it. */
+export function useOthersCopied({
+  setup: { tape },
+}: Run): { others: number; copiedBy: Record<string, number> } | undefined {
+  const own = useOwnPlace(
+    tape,
+    (client) => client.ownTape(tape!),
+    COPIES_FRESH_MS,
+  );
+  return own && { others: own.others, copiedBy: own.copies };
+}

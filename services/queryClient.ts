@@ -1,11 +1,27 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { onlineManager, QueryClient } from '@tanstack/react-query';
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 
+import { api } from './api/server';
+import { watchOnline } from './device/connectivity';
 import { cacheFile } from './storage/cacheFile';
-import { history } from './storage/device';
+import { history, publishQueue } from './storage/device';
+import { otherTabs } from './storage/otherTabs';
 
 const WEEK_MS = 7 * 24 * 3600_000;
+
+/** Every query's key begins with one of these, which says when it is read again. */
+export const TOPICS = {
+  history: ['history'],
+  // Deleting a run deletes its entry, so the queue follows the history too.
+  queue: ['history', 'queue'],
+  /** The public boards, which are kept for use offline. */
+  boards: ['server', 'scores', 'boards'],
+  ownScores: ['server', 'scores', 'own'],
+  /** Checks of what another device may have changed. */
+  checks: ['server', 'checks'],
+} as const;
+const SCORES = ['server', 'scores'];
 
 /** Runs and bests are read through queries too, so that every list follows. */
 export const queryClient = new QueryClient({
@@ -16,8 +32,9 @@ export const queryClient = new QueryClient({
   },
 });
 // Local data is quick to read, so no screen need open on a stale copy.
-queryClient.setQueryDefaults(['history'], { gcTime: 0 });
-queryClient.setQueryDefaults(['leaderboard'], { gcTime: WEEK_MS });
+queryClient.setQueryDefaults(TOPICS.history, { gcTime: 0 });
+queryClient.setQueryDefaults(['server'], { refetchOnReconnect: true });
+queryClient.setQueryDefaults(TOPICS.boards, { gcTime: WEEK_MS });
 
 export const leaderboardCache: Omit<PersistQueryClientOptions, 'queryClient'> =
   {
@@ -26,20 +43,30 @@ export const leaderboardCache: Omit<PersistQueryClientOptions, 'queryClient'> =
       key: 'leaderboard',
     }),
     maxAge: WEEK_MS,
+    // Change this when rows gain a field, so that older ones are dropped.
+    buster: 'replayed',
     dehydrateOptions: {
       shouldDehydrateQuery: ({ queryKey, state }) =>
-        queryKey[0] === 'leaderboard' && state.data !== undefined,
+        TOPICS.boards.every((part, i) => queryKey[i] === part) &&
+        state.data !== undefined,
       shouldDehydrateMutation: () => false,
     },
   };
 
-history.subscribe(() => refetch('history'));
+const readAgain = (queryKey: readonly string[]): void =>
+  void queryClient.invalidateQueries({ queryKey });
 
-/** Has every screen read these again. */
-export function refetch(
-  ...topics: ('history' | 'leaderboard' | 'ownScores')[]
-): void {
-  for (const topic of topics) {
-    void queryClient.invalidateQueries({ queryKey: [topic] });
+onlineManager.setEventListener(watchOnline);
+history.subscribe(() => readAgain(TOPICS.history));
+publishQueue.subscribe(() => {
+  readAgain(TOPICS.queue);
+  otherTabs.tell('queue');
+});
+otherTabs.listen('queue', () => readAgain(TOPICS.queue));
+api.onChange = (change) => {
+  // A deleted score must not live on in a board that is shown offline.
+  if (change === 'deleted') {
+    queryClient.removeQueries({ queryKey: SCORES, type: 'inactive' });
   }
-}
+  readAgain(SCORES);
+};

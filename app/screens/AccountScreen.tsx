@@ -9,8 +9,14 @@ import { hasServer } from '@/services/api/server';
 import { useAccount } from '@/store/useAccount';
 
 export function AccountScreen(): ReactElement {
-  const profile = useAccount((state) => state.profile);
-  const account = profile ? <SignedIn {...profile} /> : <SignInForm />;
+  const { profile, client } = useAccount();
+  // The key closes one account's sheets if another tab signs in to another.
+  const account =
+    profile && client ? (
+      <SignedIn key={client.token} profile={profile} client={client} />
+    ) : (
+      <SignInForm />
+    );
   return (
     <Page label={t('account.label')} title={t('account.title')}>
       {hasServer ? account : <NoServer />}

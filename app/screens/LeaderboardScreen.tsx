@@ -4,6 +4,7 @@ import { NoServer } from '@/components/common/NoServer';
 import { Page } from '@/components/common/Page';
 import { Rankings } from '@/components/leaderboard/Rankings';
 import { filterFor } from '@/core/api/scores';
+import { setupOf } from '@/core/settings';
 import type { ScreenProps } from '@/hooks/routes';
 import { t } from '@/i18n';
 import { hasServer } from '@/services/api/server';
@@ -16,7 +17,10 @@ export function LeaderboardScreen({
   return (
     <Page label={t('leaderboard.label')} title={t('leaderboard.title')}>
       {hasServer ? (
-        <Rankings initial={route.params ?? filterFor(settings)} />
+        <Rankings
+          initial={route.params ?? filterFor(settings)}
+          setup={setupOf(settings)}
+        />
       ) : (
         <NoServer />
       )}

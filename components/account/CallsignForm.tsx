@@ -2,29 +2,33 @@ import { useState, type ReactElement } from 'react';
 
 import { CALLSIGN_INPUT } from '@/components/common/callsignInput';
 import { Card } from '@/components/common/Card';
+import { Field } from '@/components/common/Field';
 import { Notice } from '@/components/common/Notice';
 import { Pill } from '@/components/common/Pill';
 import { problemText } from '@/components/common/problemText';
 import { profileSchema } from '@/core/api/account';
 import { useValidated } from '@/hooks/useValidated';
 import { t } from '@/i18n';
+import type { AccountClient } from '@/services/api/accountClient';
 import { useAccount } from '@/store/useAccount';
 import { CALL_FONT } from '@/theme/look';
 
-import { Field } from './Field';
-
 export function CallsignForm({
+  client,
   saved,
 }: {
+  client: AccountClient;
   saved: string | null;
 }): ReactElement {
   const setCallsign = useAccount((state) => state.setCallsign);
-  const [typed, setTyped] = useState(saved ?? '');
+  // Until it is edited, the field follows a change made on another device.
+  const [draft, setDraft] = useState<string | null>(null);
+  const typed = draft ?? saved ?? '';
   const form = useValidated<{ callsign: string }>();
   const save = (): void =>
     form.submit(profileSchema, { callsign: typed }, async ({ callsign }) => {
-      await setCallsign(callsign);
-      setTyped(callsign);
+      await setCallsign(client, callsign);
+      setDraft(null);
     });
 
   return (
@@ -39,18 +43,13 @@ export function CallsignForm({
         }
         error={form.fieldError('callsign')}
         value={typed}
-        onChangeText={setTyped}
+        onChangeText={setDraft}
         onSubmitEditing={save}
         returnKeyType="done"
         style={{ fontFamily: CALL_FONT }}
       />
       {form.error && <Notice text={problemText(form.error)} />}
-      <Pill
-        label={t('account.save')}
-        onPress={save}
-        disabled={form.busy}
-        filled
-      />
+      <Pill label={t('account.save')} onPress={save} busy={form.busy} filled />
     </Card>
   );
 }

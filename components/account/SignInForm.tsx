@@ -1,7 +1,8 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 
 import { Card } from '@/components/common/Card';
+import { Field } from '@/components/common/Field';
 import { Notice } from '@/components/common/Notice';
 import { Pill } from '@/components/common/Pill';
 import { problemText } from '@/components/common/problemText';
@@ -16,24 +17,43 @@ import { useValidated } from '@/hooks/useValidated';
 import { t } from '@/i18n';
 import { useAccount } from '@/store/useAccount';
 
-import { Field } from './Field';
-
 const SCHEMAS = { signin: signInSchema, signup: signUpSchema };
+type Route = keyof typeof SCHEMAS;
+
+const SLOW_MS = 3000;
+
+/** Says why a sign-in is taking so long, once it is. */
+function WaitingTurn(): ReactElement | null {
+  const [slow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), SLOW_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return slow ? (
+    <Words as="small" tone="secondary" role="status">
+      {t('account.waitingTurn')}
+    </Words>
+  ) : null;
+}
 
 export function SignInForm(): ReactElement {
-  const { expired, signIn } = useAccount();
+  const { ended, signIn } = useAccount();
   const [username, setUsername] = useState('');
   const [password, setPassword] = useState('');
   const passwordInput = useRef<TextInput>(null);
   const form = useValidated<Credentials>();
-  const send = (route: keyof typeof SCHEMAS): void =>
+  const [sent, setSent] = useState<Route | null>(null);
+  function send(route: Route): void {
+    if (form.busy) return;
+    setSent(route);
     form.submit(SCHEMAS[route], { username, password }, (values) =>
       signIn(route, values),
     );
+  }
 
   return (
     <Scroll>
-      {expired && <Notice text={t('account.expired')} />}
+      {ended && <Notice text={t(`account.ended.${ended}`)} />}
       <Words tone="secondary">{t('account.why')}</Words>
       <Card>
         <Field
@@ -64,13 +84,16 @@ export function SignInForm(): ReactElement {
           label={t('account.signIn')}
           onPress={() => send('signin')}
           disabled={form.busy}
+          busy={form.busy && sent === 'signin'}
           filled
         />
         <Pill
           label={t('account.signUp')}
           onPress={() => send('signup')}
           disabled={form.busy}
+          busy={form.busy && sent === 'signup'}
         />
+        {form.busy && <WaitingTurn />}
       </Card>
     </Scroll>
   );

@@ -5,27 +5,33 @@ import { Confirm } from '@/components/common/Confirm';
 import { Pill } from '@/components/common/Pill';
 import { PillRow } from '@/components/common/PillRow';
 import { RoundButton } from '@/components/common/RoundButton';
+import { scoreDetail } from '@/components/publish/scoreDetail';
 import { ScoreList } from '@/components/publish/ScoreList';
 import { ScoreRow } from '@/components/publish/ScoreRow';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { Words } from '@/components/common/Words';
 import type { OwnScore } from '@/core/api/scores';
+import { useCallsignCheck } from '@/hooks/publishQueries';
 import { useOwnScores } from '@/hooks/useScores';
 import { t } from '@/i18n';
 import { dayText } from '@/i18n/format';
-import { withdrawAllBy, withdrawScore } from '@/services/api/withdraw';
+import type { AccountClient } from '@/services/api/accountClient';
+import { ledger } from '@/services/api/server';
 import type { Profile } from '@/services/storage/signInRecord';
 import { useAccount } from '@/store/useAccount';
 
 import { CallsignForm } from './CallsignForm';
 
-export function SignedIn({
-  userId,
-  username,
-  callsign,
-}: Profile): ReactElement {
+interface Props {
+  profile: Profile;
+  client: AccountClient;
+}
+
+export function SignedIn({ profile, client }: Props): ReactElement {
+  const { username, callsign } = profile;
+  useCallsignCheck();
   const { signOut, deleteAccount } = useAccount();
-  const pages = useOwnScores(userId);
+  const pages = useOwnScores(client);
   const [doomed, setDoomed] = useState<OwnScore | 'account' | null>(null);
   const close = (): void => setDoomed(null);
   return (
@@ -37,7 +43,7 @@ export function SignedIn({
           <>
             <Words as="heading">{t('account.signedInAs', { username })}</Words>
             <AutoPausedNotice />
-            <CallsignForm saved={callsign} />
+            <CallsignForm client={client} saved={callsign} />
             <PillRow>
               <Pill label={t('account.signOut')} onPress={signOut} />
               <Pill
@@ -52,6 +58,7 @@ export function SignedIn({
         renderRow={(score) => (
           <ScoreRow
             score={score}
+            detail={scoreDetail(score)}
             after={
               <RoundButton
                 icon="trash-outline"
@@ -69,7 +76,7 @@ export function SignedIn({
         <Confirm
           title={t('account.deleteTitle')}
           body={t('account.deleteBody', { username })}
-          onConfirm={() => withdrawAllBy(deleteAccount)}
+          onConfirm={() => deleteAccount(client)}
           onClose={close}
         />
       )}
@@ -77,7 +84,7 @@ export function SignedIn({
         <Confirm
           title={t('account.deleteScoreTitle')}
           body={t('account.deleteScoreBody', { total: doomed.total })}
-          onConfirm={() => withdrawScore(doomed)}
+          onConfirm={() => ledger.deleteScore(doomed, client)}
           onClose={close}
         />
       )}

@@ -1,67 +1,81 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { CALLER_OPTIONS, Filter, optionsIn } from '@/components/common/Filter';
+import { Choices } from '@/components/common/Choices';
+import { Words } from '@/components/common/Words';
+import { OwnRankCard } from '@/components/publish/OwnRankCard';
+import { scoreDetail } from '@/components/publish/scoreDetail';
 import { ScoreList } from '@/components/publish/ScoreList';
 import { ScoreRow } from '@/components/publish/ScoreRow';
-import { Words } from '@/components/common/Words';
-import { RANGES } from '@/constants/settings';
-import { WPM_BANDS, type ScoreFilter } from '@/core/api/scores';
-import { useLeaderboard } from '@/hooks/useScores';
+import type { ScoreFilter } from '@/core/api/scores';
+import { BOARD_VIEWS, type BoardLink, type BoardView } from '@/core/publishing';
+import type { Setup } from '@/core/settings';
+import { useLeaderboard, useOwnRank, type Board } from '@/hooks/useScores';
 import { t } from '@/i18n';
-import { clockText } from '@/i18n/format';
-import { useAccount } from '@/store/useAccount';
-import { layout, space } from '@/theme/look';
+import { dotted, setupDetail, setupTitle } from '@/i18n/format';
 
-const BANDS = WPM_BANDS.map((value) => ({ value, label: value }));
-const LENGTHS = optionsIn(RANGES.runLengthSec, clockText);
+import { BoardFilters } from './BoardFilters';
 
-export function Rankings({ initial }: { initial: ScoreFilter }): ReactElement {
-  const [filter, setFilter] = useState(initial);
-  const narrow = (patch: ScoreFilter): void =>
-    setFilter({ ...filter, ...patch });
-  const userId = useAccount(({ profile }) => profile?.userId);
+const VIEWS = BOARD_VIEWS.map((value) => ({
+  value,
+  label: t(`leaderboard.view.${value}`),
+}));
+
+const RANKED = { replayed: true, best: true };
+
+interface Props {
+  initial: BoardLink;
+  /** The operator's present setup, for "My setup". */
+  setup: Setup;
+}
+
+export function Rankings({ initial, setup }: Props): ReactElement {
+  const { callers, wpmBand, runLengthSec } = initial;
+  const [filter, setFilter] = useState<ScoreFilter>({
+    callers,
+    wpmBand,
+    runLengthSec,
+  });
+  const [view, setView] = useState<BoardView>(
+    BOARD_VIEWS.find((each) => each === initial.view) ?? 'top',
+  );
+  const boards: Record<BoardView, Board> = {
+    top: { ...filter, ...RANKED },
+    setup: { setup, ...RANKED },
+    all: filter,
+  };
+  const own = useOwnRank(boards[view]);
   return (
     <ScoreList
-      pages={useLeaderboard(filter)}
-      emptyText={t('leaderboard.empty')}
+      pages={useLeaderboard(boards[view])}
+      emptyText={t(`leaderboard.empty.${view}`)}
       above={
         <>
-          <View style={layout.wrap}>
-            <Filter
-              name={t('leaderboard.callers')}
-              options={CALLER_OPTIONS}
-              value={filter.callers}
-              onChange={(callers) => narrow({ callers })}
-            />
-            <Filter
-              name={t('leaderboard.band')}
-              options={BANDS}
-              value={filter.wpmBand}
-              onChange={(wpmBand) => narrow({ wpmBand })}
-            />
-            <Filter
-              name={t('leaderboard.length')}
-              options={LENGTHS}
-              value={filter.runLengthSec}
-              onChange={(runLengthSec) => narrow({ runLengthSec })}
-            />
-          </View>
+          <Choices
+            name={t('leaderboard.show')}
+            options={VIEWS}
+            value={view}
+            onChange={setView}
+          />
+          {view === 'setup' ? (
+            <Words as="strong">
+              {dotted(setupTitle(setup), setupDetail(setup))}
+            </Words>
+          ) : (
+            <BoardFilters filter={filter} onChange={setFilter} />
+          )}
           <Words as="caption" tone="muted">
-            {t('leaderboard.selfDeclared')}
+            {t(`leaderboard.about.${view}`)} {t('leaderboard.selfDeclared')}
           </Words>
+          {own && (
+            <OwnRankCard
+              rank={own.rank}
+              result={t('common.points', { count: own.score.total })}
+            />
+          )}
         </>
       }
       renderRow={(score, index) => (
-        <ScoreRow
-          score={score}
-          own={score.userId === userId}
-          before={
-            <Words as="heading" tone="muted" style={{ minWidth: space(7) }}>
-              {index + 1}
-            </Words>
-          }
-        />
+        <ScoreRow score={score} detail={scoreDetail(score)} rank={index + 1} />
       )}
     />
   );

@@ -44,7 +44,7 @@ export function AutoPausedNotice(): ReactElement | null {
     <>
       {paused && (
         <Notice
-          text={t('publish.autoOtherAccount')}
+          text={t('publish.autoUnconfirmed')}
           actionLabel={t('publish.autoAgain')}
           onAction={() => setAsking(true)}
         />

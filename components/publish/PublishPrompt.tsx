@@ -1,10 +1,69 @@
+import { useMutation } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 
-import { Confirm } from '@/components/common/Confirm';
+import { Notice } from '@/components/common/Notice';
+import { Pill } from '@/components/common/Pill';
+import { PillRow } from '@/components/common/PillRow';
+import { problemText } from '@/components/common/problemText';
+import { Sheet } from '@/components/common/Sheet';
+import { Words } from '@/components/common/Words';
 import type { Run } from '@/core/run';
 import { t } from '@/i18n';
 import { useAccount } from '@/store/useAccount';
 import { usePublishing } from '@/store/usePublishing';
+
+import { usePublishState } from './usePublishState';
+
+const question = ({ total: count, setup }: Run, callsign: string): string =>
+  setup.tape
+    ? t('publish.askTapeBody', {
+        copied: t('leaderboard.tape.copied', { count }),
+        callsign,
+      })
+    : t('publish.askBody', { points: t('common.points', { count }), callsign });
+
+/** It stays open until the server has answered, so that a refusal is seen. */
+function PublishSheet({
+  run,
+  callsign,
+}: {
+  run: Run;
+  callsign: string;
+}): ReactElement {
+  const { publish, askAbout, online } = usePublishing();
+  const state = usePublishState(run);
+  const { mutate, isPending, isSuccess, error } = useMutation({
+    mutationFn: () => publish(run),
+  });
+  const close = (): void => askAbout(null);
+  const done = run.published || (isSuccess && !online);
+  useEffect(() => {
+    if (done) askAbout(null);
+  }, [done, askAbout]);
+
+  const problem = error ? problemText(error) : state?.wrong && state.text;
+  const sent = isPending || isSuccess;
+  return (
+    <Sheet title={t('publish.askTitle')} onClose={close}>
+      <Words tone="secondary">{question(run, callsign)}</Words>
+      {problem && <Notice text={problem} />}
+      <PillRow>
+        <Pill
+          label={t(sent ? 'common.close' : 'publish.notNow')}
+          onPress={close}
+        />
+        {(!state?.wrong || state.action === 'retry') && (
+          <Pill
+            label={t(state?.wrong ? 'common.retry' : 'publish.publish')}
+            onPress={mutate}
+            busy={sent && !state?.wrong}
+            filled
+          />
+        )}
+      </PillRow>
+    </Sheet>
+  );
+}
 
 /** The "Publish?" sheet, for the run that has just ended in prompt mode. */
 export function PublishPrompt({
@@ -14,19 +73,9 @@ export function PublishPrompt({
   run: Run;
   unsaved: boolean;
 }): ReactElement | null {
-  const { askingAbout, publish, askAbout } = usePublishing();
+  const { askingAbout, askAbout } = usePublishing();
   const callsign = useAccount(({ profile }) => profile?.callsign);
   useEffect(() => () => askAbout(null), [askAbout]);
   if (askingAbout !== run.id || !callsign || unsaved) return null;
-  const points = t('common.points', { count: run.total });
-  return (
-    <Confirm
-      title={t('publish.askTitle')}
-      body={t('publish.askBody', { points, callsign })}
-      confirmLabel={t('publish.publish')}
-      cancelLabel={t('publish.notNow')}
-      onConfirm={() => publish(run)}
-      onClose={() => askAbout(null)}
-    />
-  );
+  return <PublishSheet run={run} callsign={callsign} />;
 }

@@ -1,43 +1,66 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import type { Score } from '@/core/api/scores';
-import type { ScorePages } from '@/hooks/useScores';
-import { t } from '@/i18n';
-
 import { List } from '@/components/common/List';
 import { Notice } from '@/components/common/Notice';
+import { Pill } from '@/components/common/Pill';
 import { problemText } from '@/components/common/problemText';
 import { Spinner } from '@/components/common/Waiting';
 import { Words } from '@/components/common/Words';
+import type { ScorePages } from '@/hooks/useScorePages';
+import { t } from '@/i18n';
 
 interface Props<Row> {
   pages: ScorePages<Row>;
   above: ReactNode;
   emptyText: string;
+  /** Follows the reason why the list could not be fetched. */
+  errorHint?: string;
   renderRow: (row: Row, index: number) => ReactElement;
 }
 
+/** Below the rows, so that a list with more to come never looks finished. */
+function ListEnd({ pages }: { pages: ScorePages<unknown> }): ReactNode {
+  if (pages.loading) return <Spinner />;
+  if (pages.nextError) {
+    const problem = problemText(pages.nextError);
+    const text = t('leaderboard.moreFailed', { problem });
+    return <Notice text={text} onAction={pages.loadNext} />;
+  }
+  return (
+    pages.hasNext && (
+      <Pill label={t('leaderboard.more')} onPress={pages.loadNext} />
+    )
+  );
+}
+
 /** Scores from the server, a page at a time, with the offline notice. */
-export function ScoreList<Row extends Score>({
+export function ScoreList<Row extends { id: string }>({
   pages,
   above,
   emptyText,
+  errorHint,
   renderRow,
 }: Props<Row>): ReactElement {
   const { rows, error, loading } = pages;
-  const cached = rows?.length ? ` ${t('leaderboard.cached')}` : '';
+  const cached = rows?.length ? t('leaderboard.cached') : undefined;
   return (
     <List
       data={rows ?? []}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => renderRow(item, index)}
-      onEndReached={pages.loadMore}
-      ListFooterComponent={loading ? Spinner : null}
+      onEndReached={error || pages.nextError ? undefined : pages.loadNext}
+      ListFooterComponent={<ListEnd pages={pages} />}
       above={
         <>
           {above}
           {error && (
-            <Notice text={problemText(error) + cached} onAction={pages.retry} />
+            <Notice
+              text={[problemText(error), cached, errorHint]
+                .filter(Boolean)
+                .join(' ')}
+              onAction={pages.retry}
+              busy={loading}
+            />
           )}
           {!error && rows?.length === 0 && (
             <Words tone="secondary">{emptyText}</Words>

@@ -1,34 +1,43 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
-
-import type { Score } from '@/core/api/scores';
-import { t } from '@/i18n';
-import { dayText, dotted, lengthText } from '@/i18n/format';
-import { layout } from '@/theme/look';
+import { StyleSheet, View } from 'react-native';
 
 import { Card, cardStyles } from '@/components/common/Card';
 import { Words } from '@/components/common/Words';
+import type { Score } from '@/core/api/scores';
+import { t } from '@/i18n';
+import { dayText, dotted } from '@/i18n/format';
+import { useAccount } from '@/store/useAccount';
+import { layout, space } from '@/theme/look';
 
 interface Props {
-  score: Score;
-  /** Marks the operator's own row among others. */
-  own?: boolean;
-  before?: ReactNode;
+  score: Pick<Score, 'userId' | 'callsign' | 'total' | 'createdAt'> &
+    Partial<Pick<Score, 'replayed'>>;
+  /** Lines below the callsign. The date follows the first. */
+  detail: string[];
+  /** Its place on a board, where the operator's own rows are marked. */
+  rank?: number;
   after?: ReactNode;
 }
 
-export function ScoreRow({ score, own, before, after }: Props): ReactElement {
-  const { callsign, total, callers, baseWpm, runLengthSec, createdAt } = score;
+export function ScoreRow({ score, detail, rank, after }: Props): ReactElement {
+  const own = useAccount(
+    ({ profile }) => rank !== undefined && profile?.userId === score.userId,
+  );
+  const [first = '', ...rest] = detail;
   return (
     <Card
       style={[cardStyles.listed, layout.row, own && cardStyles.gold]}
       testID="score-row"
     >
-      {before}
+      {rank !== undefined && (
+        <Words as="heading" tone="muted" style={styles.rank}>
+          {rank}
+        </Words>
+      )}
       <View accessible style={layout.fill}>
         <View style={layout.spread}>
           <View style={layout.wrap}>
-            <Words as="call">{callsign}</Words>
+            <Words as="call">{score.callsign}</Words>
             {own && (
               <Words as="label" tone="gold">
                 {t('leaderboard.you')}
@@ -36,19 +45,21 @@ export function ScoreRow({ score, own, before, after }: Props): ReactElement {
             )}
           </View>
           <Words as="heading" tone={own ? 'gold' : 'action'}>
-            {total}
+            {score.total}
           </Words>
         </View>
         <Words as="caption" tone="muted">
-          {dotted(
-            dayText(createdAt),
-            t('common.callers', { count: callers }),
-            t('common.wpm', { wpm: baseWpm }),
-            runLengthSec !== null && lengthText(runLengthSec),
-          )}
+          {[dotted(first, dayText(score.createdAt)), ...rest].join('\n')}
         </Words>
+        {score.replayed === false && (
+          <Words as="label" tone="warning">
+            {t('leaderboard.notReplayed')}
+          </Words>
+        )}
       </View>
       {after}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ rank: { minWidth: space(7) } });

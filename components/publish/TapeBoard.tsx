@@ -1,9 +1,100 @@
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-// SLOT: its owner replaces this.
-export function TapeBoard(_: {
+import { Notice } from '@/components/common/Notice';
+import { Pill } from '@/components/common/Pill';
+import { problemText } from '@/components/common/problemText';
+import { Scroll } from '@/components/common/Scroll';
+import { SectionLabel } from '@/components/common/SectionLabel';
+import { Words } from '@/components/common/Words';
+import type { TapeScore } from '@/core/api/tapes';
+import { useOwnTapeRank, useTapeScores } from '@/hooks/useScores';
+import { t } from '@/i18n';
+import { dotted } from '@/i18n/format';
+import { boardCsv } from '@/services/api/boardCsv';
+import { api, hasServer } from '@/services/api/server';
+import { saveFile } from '@/services/device/files';
+
+import { OwnRankCard } from './OwnRankCard';
+import { ScoreList } from './ScoreList';
+import { ScoreRow } from './ScoreRow';
+
+interface Props {
   code: string;
+  /** The rest of the tape's page, which scrolls away above the board. */
   above: ReactElement;
-}): ReactElement | null {
-  return null;
+}
+
+const resultText = ({ total, wrongEntries }: TapeScore): string =>
+  dotted(
+    t('leaderboard.tape.copied', { count: total }),
+    t('leaderboard.tape.wrong', { count: wrongEntries }),
+  );
+
+function ExportBoard({ code }: { code: string }): ReactElement {
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: async () =>
+      saveFile({
+        name: `tape-${code}-board.csv`,
+        type: 'text/csv',
+        text: await boardCsv(api, code),
+      }),
+  });
+  return (
+    <>
+      <Pill
+        label={t('leaderboard.tape.export')}
+        icon="download-outline"
+        onPress={mutate}
+        busy={isPending}
+        testID="board-export"
+      />
+      {error && <Notice text={problemText(error)} />}
+    </>
+  );
+}
+
+function ServedBoard({ code, above }: Props): ReactElement {
+  const pages = useTapeScores(code);
+  const own = useOwnTapeRank(code);
+  return (
+    <ScoreList
+      pages={pages}
+      emptyText={t('leaderboard.tape.empty')}
+      errorHint={t('leaderboard.tape.stillPlays')}
+      above={
+        <>
+          {above}
+          <SectionLabel>{t('leaderboard.tape.title')}</SectionLabel>
+          {own && (
+            <OwnRankCard rank={own.rank} result={resultText(own.score)} />
+          )}
+          {!!pages.rows?.length && (
+            <>
+              <ExportBoard code={code} />
+              <Words as="caption" tone="muted">
+                {t('leaderboard.selfDeclared')}
+              </Words>
+            </>
+          )}
+        </>
+      }
+      renderRow={(score, index) => (
+        <ScoreRow score={score} detail={[resultText(score)]} rank={index + 1} />
+      )}
+    />
+  );
+}
+
+/** The list that fills a tape's page. */
+export function TapeBoard(props: Props): ReactElement {
+  if (hasServer) return <ServedBoard {...props} />;
+  return (
+    <Scroll>
+      {props.above}
+      <Words as="small" tone="muted">
+        {t('leaderboard.tape.noServer')}
+      </Words>
+    </Scroll>
+  );
 }

@@ -1,115 +1,99 @@
-import { create, type AxiosInstance, type AxiosRequestConfig } from 'axios';
 import * as z from 'zod';
 
 import { ALGO_VERSION } from '@/constants/rules';
 import {
-  profileSchema,
+  existenceSchema,
+  PASSWORD_WAIT_MS,
   signedInSchema,
   type Credentials,
   type SignedIn,
 } from '@/core/api/account';
+import type { Run } from '@/core/run';
 import {
-  acceptedSchema,
-  ownScoreSchema,
-  PAGE_SIZE,
+  submissionFor,
   scoreSchema,
-  type OwnScore,
   type Score,
   type ScoreFilter,
 } from '@/core/api/scores';
-import type { Run } from '@/core/run';
-import { setupOf } from '@/core/settings';
+import { tapeScoreSchema, type TapeScore } from '@/core/api/tapes';
 
-import { failureOf, Refusal, Unreachable } from './failure';
+import { AccountClient, type Change } from './accountClient';
+import { isRefusal } from './failure';
+import type { Page } from './paging';
+import { TIMEOUT_MS, transportTo, type Transport } from './transport';
 
-const TIMEOUT_MS = 10_000;
-const noContent = z.literal('');
+/** A sign-in that a busy server keeps putting off is given up after this. */
+const PATIENCE_MS = 120_000;
 
-/** Our server's routes. Each rejects with a Refusal or as Unreachable. */
+/** The routes that need no sign-in. Each rejects as its transport does. */
 export class ApiClient {
-  token: string | null = null;
-  /** Called when the server no longer accepts the token in use. */
-  onTokenRefused: () => void = () => undefined;
-  private readonly http: AxiosInstance;
+  /** Called after an account may have changed what the server lists. */
+  onChange: (change: Change) => void = () => undefined;
+  private readonly send: Transport;
 
   constructor(baseURL: string, timeout = TIMEOUT_MS) {
-    this.http = create({ baseURL, timeout });
+    this.send = transportTo(baseURL, timeout);
   }
 
-  signIn(route: 'signin' | 'signup', data: Credentials): Promise<SignedIn> {
-    const request = { method: 'post', url: `/auth/${route}`, data };
-    return this.call(signedInSchema, request);
-  }
-
-  async signOut(): Promise<void> {
-    await this.call(noContent, {
-      method: 'post',
-      url: '/auth/signout',
-      data: {},
+  /** The routes of one sign-in. `onRefused` runs if its token is refused. */
+  clientFor(
+    { userId, token }: Pick<SignedIn, 'userId' | 'token'>,
+    onRefused: () => Promise<void>,
+  ): AccountClient {
+    const onChange = (change: Change): void => this.onChange(change);
+    return new AccountClient(userId, token, {
+      send: this.send,
+      onRefused,
+      onChange,
     });
   }
 
-  async setCallsign(callsign: string): Promise<string> {
-    const request = { method: 'put', url: '/profile', data: { callsign } };
-    return (await this.call(profileSchema, request)).callsign;
+  /** A busy server hashes a few passwords at a time, so this waits its turn. */
+  async signIn(
+    route: 'signin' | 'signup',
+    data: Credentials,
+  ): Promise<SignedIn> {
+    const timeout = PASSWORD_WAIT_MS + TIMEOUT_MS;
+    const request = { method: 'post', url: `/auth/${route}`, data, timeout };
+    const deadline = Date.now() + PATIENCE_MS;
+    for (;;) {
+      try {
+        return await this.send(signedInSchema, request);
+      } catch (error) {
+        const waitMs = isRefusal(error, 503) && error.retryAfterMs;
+        if (!waitMs || Date.now() + waitMs > deadline) throw error;
+        await new Promise((resolve) => setTimeout(resolve, waitMs));
+      }
+    }
   }
 
-  async deleteAccount(): Promise<void> {
-    await this.call(noContent, { method: 'delete', url: '/me' });
+  async accountExists(userId: string): Promise<boolean> {
+    const url = `/accounts/${encodeURIComponent(userId)}`;
+    return (await this.send(existenceSchema, { url })).exists;
   }
 
-  /** Returns the score's id, which is the same each time for one run. */
-  async publish(run: Run): Promise<string> {
-    const { id: runId, setupSignature, algoVersion, total } = run;
-    const setup = setupOf(run.setup);
-    const { callers, baseWpm } = setup;
-    const data = {
-      runId,
-      setupSignature,
-      algoVersion,
-      callers,
-      baseWpm,
-      total,
-      setup,
-    };
-    const request = { method: 'post', url: '/scores', data };
-    return (await this.call(acceptedSchema, request)).id;
+  // The routes benchmark still uses these. They go once it uses `clientFor`.
+  token = '';
+  private get own(): AccountClient {
+    return this.clientFor({ userId: '', token: this.token }, async () => {});
   }
+  signOut = (): Promise<void> => this.own.signOut();
+  setCallsign = (call: string): Promise<string> => this.own.setCallsign(call);
+  publish = (run: Run): Promise<string> =>
+    this.own.publish(submissionFor(run)!);
+  ownScores = (offset: number): Promise<Score[]> =>
+    this.own.ownScores({ limit: 50, offset });
+  deleteScore = (id: string): Promise<void> => this.own.deleteScore(id);
+  deleteAccount = (): Promise<void> => this.own.deleteAccount();
 
-  leaderboard(filter: ScoreFilter, offset: number): Promise<Score[]> {
-    const page = { limit: PAGE_SIZE.initial, offset };
+  leaderboard(filter: ScoreFilter, at: Page | number): Promise<Score[]> {
+    const page = typeof at === 'number' ? { offset: at } : at;
     const params = { ...filter, algoVersion: ALGO_VERSION, ...page };
-    return this.call(z.array(scoreSchema), { url: '/scores', params });
+    return this.send(z.array(scoreSchema), { url: '/scores', params });
   }
 
-  ownScores(offset: number): Promise<OwnScore[]> {
-    const params = { limit: PAGE_SIZE.initial, offset };
-    return this.call(z.array(ownScoreSchema), { url: '/me/scores', params });
-  }
-
-  async deleteScore(id: string): Promise<void> {
-    const url = `/scores/${encodeURIComponent(id)}`;
-    await this.call(noContent, { method: 'delete', url });
-  }
-
-  private async call<T>(
-    reply: z.ZodType<T>,
-    request: AxiosRequestConfig,
-  ): Promise<T> {
-    const { token } = this;
-    const headers = token ? { Authorization: `Bearer ${token}` } : {};
-    const { data } = await this.http
-      .request<unknown>({ ...request, headers })
-      .catch((error: unknown) => {
-        const failure = failureOf(error);
-        const unauthorised =
-          failure instanceof Refusal && failure.status === 401;
-        if (unauthorised && token && token === this.token)
-          this.onTokenRefused();
-        throw failure;
-      });
-    const parsed = reply.safeParse(data);
-    if (!parsed.success) throw new Unreachable();
-    return parsed.data;
+  tapeScores(code: string, params: Page): Promise<TapeScore[]> {
+    const url = `/tapes/${encodeURIComponent(code)}/scores`;
+    return this.send(z.array(tapeScoreSchema), { url, params });
   }
 }

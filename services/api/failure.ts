@@ -16,6 +16,9 @@ export class Refusal extends Error {
 /** No answer came in time, or one that is not ours, such as a portal's page. */
 export class Unreachable extends Error {}
 
+export const isRefusal = (error: unknown, status: number): error is Refusal =>
+  error instanceof Refusal && error.status === status;
+
 /** Retry-After is a number of seconds or a date. */
 function waitIn(header: unknown): number | null {
   if (typeof header !== 'string') return null;

@@ -1,42 +1,38 @@
 import { Mutex } from 'async-mutex';
 
-import {
-  refOf,
-  type Publication,
-  type RunRef,
-  type Unlisted,
-} from '@/core/run';
+import { submissionFor } from '@/core/api/scores';
+import { mayPublish, publishedAs, unlistedAs } from '@/core/publishing';
+import { refOf, type Publication, type RunRef } from '@/core/run';
 import type { History } from '@/services/storage/history';
 import type {
   PendingPublish,
   PublishQueue,
 } from '@/services/storage/publishQueue';
 
-import type { ApiClient } from './client';
+import type { AccountClient } from './accountClient';
+import {
+  asOf,
+  deadlinesOf,
+  hurried,
+  isFinal,
+  LONGEST_PAUSE_MS,
+  putOff,
+  retried,
+  setbackFrom,
+  stageOf,
+  type Setback,
+  type Stage,
+} from './attempts';
 import { Refusal, Unreachable } from './failure';
 
-const MAX_ATTEMPTS = 5;
-/** For a 408 or 429 that names no time of its own. */
-const DEFAULT_WAIT_MS = 30_000;
-const LONGEST_WAIT_MS = 24 * 3600_000;
+/** Longer than a request can take. */
+const LOOK_AGAIN_MS = 15_000;
 
-export const hasGivenUp = ({ attempts }: PendingPublish): boolean =>
-  attempts >= MAX_ATTEMPTS;
-
-export const unlistedAs = (unlisted: Unlisted): Publication => ({
-  published: false,
-  remoteId: null,
-  unlisted,
-});
-
-export interface PublisherSetting {
-  api: ApiClient;
+interface Setting {
   history: History;
   queue: PublishQueue;
-  /** Whose runs may be sent now: nobody's while signed out or offline. */
-  sender(): string | null;
-  /** A run's publish state has changed. */
-  onChange(): void;
+  /** The account whose runs may be sent now: none while signed out or offline. */
+  sender(): AccountClient | null;
 }
 
 /** Sends the queued runs, one at a time, and records what became of each. */
@@ -44,105 +40,172 @@ export class Publisher {
   private readonly sending = new Mutex();
   private alarm: ReturnType<typeof setTimeout> | undefined;
 
-  constructor(private readonly setting: PublisherSetting) {}
+  constructor(private readonly setting: Setting) {}
 
-  /** Queues a run, or gives a queued one a fresh set of attempts. */
-  async enqueue(run: RunRef, userId: string): Promise<void> {
-    const { queue, onChange } = this.setting;
-    const queued = await queue.find(run);
-    await queue.put({
-      run: refOf(run),
-      userId,
-      attempts: queued && !hasGivenUp(queued) ? queued.attempts : 0,
-      lastError: null,
-      notBefore: queued?.notBefore ?? 0,
-    });
-    onChange();
-  }
-
-  /** Flushes in the background. If storage fails, the entries stay queued. */
-  wake(): void {
-    this.flush().catch(() => undefined);
-  }
-
-  flush(): Promise<void> {
-    return this.sending.runExclusive(async () => {
-      clearTimeout(this.alarm);
-      const { queue, sender, onChange } = this.setting;
-      const userId = sender();
-      if (!userId) return;
-      const entries = await queue.entriesOf(userId);
-      const notBefore = Math.max(...entries.map((each) => each.notBefore));
-      if (notBefore > Date.now()) return this.flushAt(notBefore);
-      for (const entry of entries.filter((each) => !hasGivenUp(each))) {
-        const goOn = await this.send(entry).finally(onChange);
-        if (!goOn) return;
-      }
-    });
-  }
-
-  /** Returns whether it is worth trying the next entry now. */
-  private async send(entry: PendingPublish): Promise<boolean> {
-    const { api, history, sender } = this.setting;
-    const { value: run } = await history.load(entry.run);
-    if (!run) return this.settle(entry, null);
-    if (sender() !== entry.userId) return false;
-    try {
-      const remoteId = await api.publish(run);
-      return this.settle(entry, { published: true, remoteId, unlisted: null });
-    } catch (error) {
-      if (error instanceof Refusal) return this.hear(entry, error);
-      if (!(error instanceof Unreachable)) throw error;
-      await this.countFailure(entry, null, 0);
-      return false;
-    }
-  }
-
-  private async hear(
-    entry: PendingPublish,
-    { status, message, retryAfterMs }: Refusal,
-  ): Promise<boolean> {
-    // 401, 408 and 429 do not refuse the score, so dropping it would lose it.
-    if (status === 401) return false;
-    const busy = status === 408 || status === 429;
-    if (status >= 500 || busy) {
-      const waitMs = retryAfterMs ?? (busy ? DEFAULT_WAIT_MS : null);
-      const notBefore =
-        waitMs === null ? 0 : Date.now() + Math.min(waitMs, LONGEST_WAIT_MS);
-      await this.countFailure(entry, message, notBefore);
-      if (notBefore > 0) this.flushAt(notBefore);
-      return notBefore === 0;
-    }
-    const unlisted: Unlisted =
-      status === 410 ? { reason: 'removed' } : { reason: 'refused', message };
-    return this.settle(entry, unlistedAs(unlisted));
-  }
-
-  private async settle(
-    entry: PendingPublish,
-    publication: Publication | null,
-  ): Promise<true> {
+  /** Queues a run, or retries a queued one, if this account may publish it. */
+  async enqueue(ref: RunRef, userId: string): Promise<void> {
     const { history, queue } = this.setting;
-    if (publication) await history.notePublication(entry.run, publication);
-    await queue.drop(entry.run);
-    return true;
+    const { value: run } = await history.load(ref);
+    if (!run || !mayPublish(run, userId)) return;
+    const fresh = { attempts: 0, lastError: null, notBefore: 0, retryAt: 0 };
+    await queue.change(run, (entry) => {
+      if (!entry) return { run: refOf(run), userId, ...fresh };
+      return entry.userId === userId ? retried(entry) : entry;
+    });
+    this.wake();
   }
 
-  private countFailure(
-    entry: PendingPublish,
-    lastError: string | null,
-    notBefore: number,
-  ): Promise<void> {
-    const attempts = entry.attempts + 1;
-    return this.setting.queue.update({
-      ...entry,
-      attempts,
-      lastError,
-      notBefore,
+  async retryAll(userId: string): Promise<void> {
+    await this.updateAll(await this.setting.queue.entriesOf(userId), retried);
+    this.wake();
+  }
+
+  /** Ends the entries' own waits, as a launch, a sign-in or a reconnect does. */
+  resume(): void {
+    this.inBackground(async () => {
+      const client = this.setting.sender();
+      if (!client) return;
+      const entries = await this.setting.queue.entriesOf(client.userId);
+      const waiting = entries.filter(({ retryAt }) => retryAt > 0);
+      await this.updateAll(waiting, hurried);
+      await this.sendDue();
     });
   }
 
-  private flushAt(time: number): void {
-    this.alarm = setTimeout(() => this.wake(), time - Date.now());
+  /** For when storage has failed, or another tab is sending and may be closed. */
+  lookAgainLater(): void {
+    this.wakeIn(LOOK_AGAIN_MS);
+  }
+
+  /** Resolves once nothing is being sent. */
+  idle(): Promise<void> {
+    return this.sending.waitForUnlock();
+  }
+
+  stop(): void {
+    clearTimeout(this.alarm);
+  }
+
+  private wake(): void {
+    this.inBackground(() => this.sendDue());
+  }
+
+  private wakeIn(waitMs: number): void {
+    this.stop();
+    const boundedMs = Math.min(waitMs, LONGEST_PAUSE_MS);
+    this.alarm = setTimeout(() => this.wake(), boundedMs);
+  }
+
+  private inBackground(task: () => Promise<void>): void {
+    this.sending.runExclusive(task).catch(() => this.lookAgainLater());
+  }
+
+  private async sendDue(): Promise<void> {
+    const { queue, sender } = this.setting;
+    this.stop();
+    const client = sender();
+    if (!client) return;
+    for (const entry of await this.endWaits(client.userId)) {
+      if (sender() !== client) return;
+      if (await this.send(entry, client)) break;
+    }
+    const deadlines = (await queue.entriesOf(client.userId)).flatMap(
+      deadlinesOf,
+    );
+    if (deadlines.length > 0) this.wakeIn(Math.min(...deadlines) - Date.now());
+  }
+
+  /** Returns the entries to send now, with the least tried first. */
+  private async endWaits(userId: string): Promise<PendingPublish[]> {
+    const now = Date.now();
+    const stored = await this.setting.queue.entriesOf(userId);
+    const ended = stored.filter((entry) =>
+      deadlinesOf(entry).some((deadline) => deadline <= now),
+    );
+    await this.updateAll(ended, (entry) => asOf(entry, now));
+    const entries = stored.map((entry) => asOf(entry, now));
+    // The server's pause holds for all of the account's runs.
+    const paused = entries.find(({ notBefore }) => notBefore > 0);
+    if (!paused) {
+      return entries
+        .filter((entry) => stageOf(entry) === 'due')
+        .sort((a, b) => a.attempts - b.attempts);
+    }
+    const { lastError, notBefore } = paused;
+    await this.share(userId, { lastError, notBefore });
+    return [];
+  }
+
+  /** Resolves to whether the server failed, so that the others must wait. */
+  private async send(
+    { run: ref, userId, attempts }: PendingPublish,
+    client: AccountClient,
+  ): Promise<boolean> {
+    const { history, queue, sender } = this.setting;
+    const { value: run } = await history.load(ref);
+    const submission = run && mayPublish(run, userId) && submissionFor(run);
+    if (!submission) return queue.drop(ref).then(() => false);
+    // The server may store it although no reply comes, so it is theirs from now.
+    if (run.owner === null) {
+      await history.notePublication(
+        ref,
+        { owner: userId },
+        ({ owner }) => !owner,
+      );
+    }
+
+    const settle = async (publication: Publication): Promise<false> => {
+      await history.notePublication(
+        ref,
+        publication,
+        ({ owner }) => owner === userId,
+      );
+      await queue.drop(ref);
+      return false;
+    };
+    try {
+      return await settle(publishedAs(await client.publish(submission)));
+    } catch (error) {
+      if (error instanceof Refusal && isFinal(error)) {
+        const { status, message } = error;
+        return settle(
+          unlistedAs(
+            status === 410
+              ? { reason: 'removed' }
+              : { reason: 'refused', message },
+          ),
+        );
+      }
+      if (!(error instanceof Refusal || error instanceof Unreachable))
+        throw error;
+      // A lost network or an ended sign-in is not the run's failure.
+      if (sender() !== client) return true;
+      const now = Date.now();
+      const setback = setbackFrom(error, now);
+      // Two tabs that make the same attempt count it once.
+      await queue.update(ref, (entry) =>
+        putOff({ ...entry, attempts: attempts + 1 }, setback, now),
+      );
+      await this.share(userId, setback);
+      return true;
+    }
+  }
+
+  /** Tells the runs that a setback holds up why they wait. */
+  private async share(userId: string, setback: Setback): Promise<void> {
+    const entries = await this.setting.queue.entriesOf(userId);
+    const at = (stage: Stage): PendingPublish[] =>
+      entries.filter((entry) => stageOf(entry) === stage);
+    const now = Date.now();
+    await this.updateAll(at('due'), (entry) => putOff(entry, setback, now));
+    if (setback.notBefore === 0) return;
+    await this.updateAll(at('waiting'), (entry) => ({ ...entry, ...setback }));
+  }
+
+  private async updateAll(
+    entries: PendingPublish[],
+    next: (entry: PendingPublish) => PendingPublish,
+  ): Promise<void> {
+    for (const { run } of entries) await this.setting.queue.update(run, next);
   }
 }

@@ -1,8 +1,16 @@
 import * as z from 'zod';
 
-import { deviceRows } from './device';
 import { profileKey } from './keys';
-import { secret } from './secret';
+import type { Rows } from './rows';
+
+/** Where the one secret is kept: the bearer token, with its owner's id. */
+export interface Secret {
+  read(): Promise<string | null>;
+  write(text: string): Promise<void>;
+  erase(): Promise<void>;
+  /** Calls back when another tab changes it. */
+  watch(onChange: () => void): void;
+}
 
 const profileRow = z.object({
   userId: z.string(),
@@ -13,31 +21,55 @@ export type Profile = z.infer<typeof profileRow>;
 
 const secretSchema = z.object({ userId: z.string(), token: z.string() });
 
-/** Null unless both halves are there: iOS keeps its keychain on a reinstall. */
-export async function loadSignIn(): Promise<{
+export interface SignIn {
   profile: Profile;
   token: string;
-} | null> {
-  const text = await secret.read();
-  if (!text) return null;
-  const { userId, token } = secretSchema.parse(JSON.parse(text));
-  const { value } = await deviceRows.read(profileKey(userId), profileRow);
-  return value ? { profile: value, token } : null;
 }
 
-export async function saveProfile(profile: Profile): Promise<void> {
-  await deviceRows.write(profileKey(profile.userId), profile);
+/** The sign-in as it is stored: a secret, and a profile among the rows. */
+export class SignInRecord {
+  constructor(
+    private readonly rows: Rows,
+    private readonly secret: Secret,
+  ) {}
+
+  /** Null unless both halves are there: iOS keeps its keychain on a reinstall. */
+  load(): Promise<SignIn | null> {
+    return this.rows.exclusive(async () => {
+      const stored = await this.readSecret();
+      if (!stored) return null;
+      const key = profileKey(stored.userId);
+      const { value } = await this.rows.read(key, profileRow);
+      return value ? { profile: value, token: stored.token } : null;
+    });
+  }
+
+  save({ profile, token }: SignIn): Promise<void> {
+    const { userId } = profile;
+    return this.rows.exclusive(async () => {
+      await this.rows.write(profileKey(userId), profile);
+      await this.secret.write(JSON.stringify({ userId, token }));
+    });
+  }
+
+  /** Leaves alone a later sign-in that has taken this token's place. */
+  erase(token: string): Promise<void> {
+    return this.rows.exclusive(async () => {
+      if ((await this.readSecret())?.token === token) await this.secret.erase();
+    });
+  }
+
+  async saveProfile(profile: Profile): Promise<void> {
+    const key = profileKey(profile.userId);
+    await this.rows.exclusive(() => this.rows.write(key, profile));
+  }
+
+  eraseProfile(userId: string): Promise<void> {
+    return this.rows.exclusive(() => this.rows.remove([profileKey(userId)]));
+  }
+
+  private async readSecret(): Promise<z.infer<typeof secretSchema> | null> {
+    const text = await this.secret.read();
+    return text ? secretSchema.parse(JSON.parse(text)) : null;
+  }
 }
-
-export async function saveSignIn(
-  profile: Profile,
-  token: string,
-): Promise<void> {
-  await saveProfile(profile);
-  await secret.write(JSON.stringify({ userId: profile.userId, token }));
-}
-
-export const eraseSignIn = secret.erase;
-
-export const eraseProfile = (userId: string): Promise<void> =>
-  deviceRows.remove([profileKey(userId)]);

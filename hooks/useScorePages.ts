@@ -1,0 +1,47 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useInfiniteQuery } from '@tanstack/react-query';
+
+import { PAGE_SIZE } from '@/core/api/scores';
+import { withoutRepeats, type Page } from '@/services/api/paging';
+
+export interface ScorePages<Row> {
+  /** Undefined until there is something to show, fetched or cached. */
+  rows: Row[] | undefined;
+  /** Why the rows that are shown could not be fetched afresh. */
+  error: Error | null;
+  /** Why the next page could not be fetched. */
+  nextError: Error | null;
+  hasNext: boolean;
+  loading: boolean;
+  retry(): void;
+  loadNext(): void;
+}
+
+const limit = PAGE_SIZE.initial;
+
+/** One of the server's lists of scores, fetched a page at a time. */
+export function useScorePages<Row extends { id: string }>(
+  queryKey: unknown[],
+  fetchPage: (page: Page) => Promise<Row[]>,
+): ScorePages<Row> {
+  const query = useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam: offset }) => fetchPage({ limit, offset }),
+    initialPageParam: 0,
+    getNextPageParam: (page, _pages, offset) =>
+      page.length < limit ? undefined : offset + page.length,
+    select: ({ pages }) => withoutRepeats(pages),
+    enabled: useIsFocused(),
+  });
+  return {
+    rows: query.data,
+    error: query.isFetchNextPageError ? null : query.error,
+    nextError: query.isFetchNextPageError ? query.error : null,
+    hasNext: query.hasNextPage,
+    loading: query.isFetching,
+    retry: () => void query.refetch(),
+    loadNext() {
+      if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+    },
+  };
+}

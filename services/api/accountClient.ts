@@ -1,0 +1,116 @@
+import type { AxiosRequestConfig } from 'axios';
+import * as z from 'zod';
+
+import { ALGO_VERSION } from '@/constants/rules';
+import { accountSchema, profileSchema } from '@/core/api/account';
+import {
+  acceptedSchema,
+  ownRankSchema,
+  ownScoreSchema,
+  runStateSchema,
+  type OwnRank,
+  type OwnScore,
+  type RunState,
+  type ScoreFilter,
+  type Submission,
+} from '@/core/api/scores';
+import { ownTapeSchema, type OwnTape } from '@/core/api/tapes';
+
+import { isRefusal } from './failure';
+import type { Page } from './paging';
+import type { Transport } from './transport';
+
+const noContent = z.literal('');
+
+/** What a request did to the server's lists of scores. */
+export type Change = 'altered' | 'deleted';
+
+interface Link {
+  send: Transport;
+  onRefused(): Promise<void>;
+  onChange(change: Change): void;
+}
+
+/**
+ * The routes of one sign-in. Its token never changes, so work that began for
+ * one account cannot be finished for whoever has signed in since.
+ */
+export class AccountClient {
+  constructor(
+    readonly userId: string,
+    readonly token: string,
+    private readonly link: Link,
+  ) {}
+
+  async signOut(): Promise<void> {
+    const request = { method: 'post', url: '/auth/signout', data: {} };
+    await this.call(noContent, request);
+  }
+
+  async callsign(): Promise<string | null> {
+    return (await this.call(accountSchema, { url: '/me' })).callsign;
+  }
+
+  async setCallsign(callsign: string): Promise<string> {
+    const request = { method: 'put', url: '/profile', data: { callsign } };
+    return (await this.call(profileSchema, request, 'altered')).callsign;
+  }
+
+  async deleteAccount(): Promise<void> {
+    await this.call(noContent, { method: 'delete', url: '/me' }, 'deleted');
+  }
+
+  /** Returns the score's id, which is the same each time for one run. */
+  async publish(data: Submission): Promise<string> {
+    const request = { method: 'post', url: '/scores', data };
+    return (await this.call(acceptedSchema, request, 'altered')).id;
+  }
+
+  /** A score that is gone already, as after a lost reply, counts as deleted. */
+  async deleteScore(id: string): Promise<void> {
+    const url = `/scores/${encodeURIComponent(id)}`;
+    try {
+      await this.call(noContent, { method: 'delete', url }, 'deleted');
+    } catch (error) {
+      if (!isRefusal(error, 404)) throw error;
+    }
+  }
+
+  ownScores(params: Page): Promise<OwnScore[]> {
+    return this.call(z.array(ownScoreSchema), { url: '/me/scores', params });
+  }
+
+  /** Undefined for a run that this account has never published. */
+  async runState(runId: string): Promise<RunState | undefined> {
+    const request = { url: '/me/runs', params: { runIds: runId } };
+    return (await this.call(z.array(runStateSchema), request))[0];
+  }
+
+  async ownRank(filter: ScoreFilter): Promise<OwnRank['own']> {
+    const params = { ...filter, algoVersion: ALGO_VERSION };
+    return (await this.call(ownRankSchema, { url: '/me/rank', params })).own;
+  }
+
+  async ownTape(code: string): Promise<OwnTape['own']> {
+    const url = `/me/tapes/${encodeURIComponent(code)}`;
+    return (await this.call(ownTapeSchema, { url })).own;
+  }
+
+  private async call<T>(
+    reply: z.ZodType<T>,
+    request: AxiosRequestConfig,
+    change?: Change,
+  ): Promise<T> {
+    const headers = { Authorization: `Bearer ${this.token}` };
+    try {
+      const answer = await this.link.send(reply, { ...request, headers });
+      if (change) this.link.onChange(change);
+      return answer;
+    } catch (error) {
+      if (isRefusal(error, 401)) await this.link.onRefused();
+      // The server may have done it although its reply was lost.
+      else if (change) this.link.onChange('altered');
+      throw error;
+    }
+  }
+}

@@ -1,0 +1,162 @@
+import { expect, test } from 'vitest';
+
+import { Unreachable } from './failure';
+import { honestRun } from './testing/device';
+import { POST, signedUp } from './testing/signedUp';
+
+const GUESTS_RUN = { owner: null, published: false, unlisted: null };
+
+test('a slow deletion deletes the account that began it, and not the next', async () => {
+  const { device, server } = await signedUp();
+  const first = device.userId;
+  server.misbehave({ route: 'GET /me/scores', times: 1, delayMs: 300 });
+  const deletion = device.account.deleteAccount(device.account.client);
+  await device.signUp('second');
+  await deletion;
+  expect(device.account.profile).toMatchObject({ username: 'second' });
+  expect(await device.api.accountExists(device.userId)).toBe(true);
+  expect(await device.api.accountExists(first)).toBe(false);
+  await device.launch();
+  expect(device.account.profile).toMatchObject({ username: 'second' });
+});
+
+test('a slow sign-in or callsign does not overwrite a later sign-in', async () => {
+  const { device, server } = await signedUp();
+  server.misbehave({ route: 'POST /auth/signin', delayMs: 300 });
+  server.misbehave({ route: 'PUT /profile', delayMs: 300 });
+  await Promise.all([
+    device.account.setCallsign(device.account.client, 'W1OLD'),
+    device.signIn('first'),
+    device.signIn('second', 'signup'),
+  ]);
+  expect(device.account.profile).toMatchObject({
+    username: 'second',
+    callsign: null,
+  });
+});
+
+test("deleting an account makes its runs a guest's, unpublished", async () => {
+  const { device, server } = await signedUp();
+  const published = await device.playAndPublish();
+  const ofVersion1 = await device.playAndPublish();
+  await device.history.notePublication(ofVersion1, { owner: null });
+  server.misbehave({ route: POST, times: 1, status: 500 });
+  const queued = await device.playAndPublish();
+
+  await device.account.deleteAccount(device.account.client);
+  expect([device.secret, await device.queue.entries()]).toEqual([null, []]);
+  await device.signUp('second');
+  for (const run of [published, ofVersion1, queued]) {
+    expect(await device.stored(run)).toMatchObject(GUESTS_RUN);
+    await device.publish(run);
+  }
+  expect(await device.ownScores()).toHaveLength(3);
+});
+
+test('a lost reply to Delete account ends as a deletion, at once or on the retry', async () => {
+  for (const checks of [0, 1]) {
+    const { device, server } = await signedUp();
+    const run = await device.playAndPublish();
+    const { client, deleteAccount } = device.account;
+    server.misbehave({ route: 'DELETE /me', times: 1, loseReply: true });
+    if (checks) {
+      server.misbehave({ route: 'GET /accounts/:userId', times: 1, html: '' });
+      await expect(deleteAccount(client)).rejects.toBeInstanceOf(Unreachable);
+    }
+    await deleteAccount(client);
+    expect(device.account).toMatchObject({ profile: null, ended: 'deleted' });
+    expect(await device.stored(run)).toMatchObject(GUESTS_RUN);
+  }
+});
+
+test('an expired sign-in is not taken for a deletion', async () => {
+  const { device } = await signedUp();
+  const run = await device.playAndPublish();
+  const { client, deleteAccount } = device.account;
+  await client.signOut();
+  await expect(deleteAccount(client)).rejects.toMatchObject({ status: 401 });
+  expect(device.account.ended).toBe('expired');
+  expect((await device.stored(run)).published).toBe(true);
+});
+
+test('a lost reply to deleting a score ends as Removed on the retry', async () => {
+  const { device, server } = await signedUp();
+  const run = await device.playAndPublish();
+  const [score] = await device.ownScores();
+  const remove = () => device.ledger.deleteScore(score, device.account.client);
+  server.misbehave({ route: 'DELETE /scores/:id', times: 1, loseReply: true });
+  await expect(remove()).rejects.toBeInstanceOf(Unreachable);
+  await remove();
+  expect((await device.stored(run)).unlisted).toEqual({ reason: 'removed' });
+});
+
+test('a review learns what another device did to the callsign, score and account', async () => {
+  const { device, newDevice, board } = await signedUp();
+  const [removed, kept] = [
+    await device.playAndPublish(),
+    await device.playAndPublish(),
+  ];
+  const other = await newDevice();
+  await other.signIn('first');
+  const { client } = other.account;
+  await other.account.setCallsign(client, 'DL1XY');
+  await client.deleteScore((await device.stored(removed)).remoteId);
+
+  expect((await device.review(removed)).unlisted).toEqual({
+    reason: 'removed',
+  });
+  expect((await device.review(kept)).published).toBe(true);
+  expect(await board()).toMatchObject([{ callsign: 'DL1XY' }]);
+  await device.launch();
+  expect(device.account.profile.callsign).toBe('DL1XY');
+
+  await device.account.signOut();
+  await other.account.deleteAccount(client);
+  expect(await device.review(kept)).toMatchObject(GUESTS_RUN);
+});
+
+test('a review sees that a lost reply was a success, and that a lost score is unpublished', async () => {
+  const { device, server } = await signedUp();
+  server.misbehave({ route: POST, loseReply: true });
+  const run = await device.playAndPublish();
+  expect((await device.review(run)).published).toBe(true);
+  expect(await device.queue.entries()).toEqual([]);
+
+  const lost = { ...honestRun(), published: true, remoteId: 'forgotten' };
+  expect((await device.review(await device.play(lost))).published).toBe(false);
+});
+
+test("a guest's review makes no request", async () => {
+  const { newDevice, server } = await signedUp();
+  const guest = await newDevice();
+  const before = server.requests.length;
+  await guest.review(await guest.play());
+  expect(server.requests).toHaveLength(before);
+});
+
+test('a lost reply to a sign-up leads to a hint to sign in', async () => {
+  const { device, server } = await signedUp();
+  server.misbehave({ route: 'POST /auth/signup', times: 1, loseReply: true });
+  await expect(device.signUp('second')).rejects.toBeInstanceOf(Unreachable);
+  await expect(device.signUp('second')).rejects.toThrow(/sign in/);
+  await device.signIn('second');
+  expect(device.account.profile.username).toBe('second');
+});
+
+test('40 sign-ups at once all succeed, though the server puts most of them off', async () => {
+  const { device, server } = await signedUp();
+  const route = 'POST /auth/signup';
+  server.misbehave({ route, times: 30, status: 503, retryAfterSec: 1 });
+  const accounts = await Promise.all(
+    Array.from({ length: 40 }, (_, n) =>
+      device.api.signIn('signup', {
+        username: `pupil${n}`,
+        password: 'long enough',
+      }),
+    ),
+  );
+  expect(new Set(accounts.map(({ userId }) => userId)).size).toBe(40);
+
+  server.misbehave({ route, status: 503, retryAfterSec: 3600 });
+  await expect(device.signUp('late')).rejects.toMatchObject({ status: 503 });
+});

@@ -1,0 +1,140 @@
+import { createStore } from 'zustand';
+
+import { DEFAULT_SETTINGS } from '@/core/settings';
+import { otherTabs } from '@/services/storage/otherTabs';
+import { PublishQueue } from '@/services/storage/publishQueue';
+import { SignInRecord } from '@/services/storage/signInRecord';
+import { historyOn, MemoryStore, rowsOn } from '@/tools/simulation/memoryStore';
+import { simulatedRun } from '@/tools/simulation/operator';
+
+import { accountState } from '../accountState';
+import { ApiClient } from '../client';
+import { Ledger } from '../ledger';
+import { publishingState } from '../publishingState';
+
+export const PAGE = { limit: 200, offset: 0 };
+
+const SHORT = { callers: 2, runLengthSec: 60 };
+let seed = 0;
+
+/** A new, honest, complete run with at least one copy. */
+export const honestRun = (changes = {}) =>
+  simulatedRun(++seed, { ...SHORT, ...changes }, 2);
+
+/** The app without its screens, on one device, as `store/` puts it together. */
+export class Device {
+  store = new MemoryStore();
+  secret = null;
+  online = true;
+  consent = DEFAULT_SETTINGS;
+
+  constructor(url, timeoutMs) {
+    this.api = new ApiClient(url, timeoutMs);
+  }
+
+  /** Starts the app on whatever the device has stored. */
+  async launch() {
+    await this.close();
+    this.history = historyOn(this.store);
+    this.queue = new PublishQueue(rowsOn(this.store));
+    this.ledger = new Ledger(this.api, this.history, this.queue);
+    const record = new SignInRecord(rowsOn(this.store), {
+      read: async () => this.secret,
+      write: async (text) => void (this.secret = text),
+      erase: async () => void (this.secret = null),
+    });
+    this.accountStore = createStore(
+      accountState(this.api, record, this.ledger),
+    );
+    this.publishingStore = createStore(
+      publishingState({
+        account: this.accountStore,
+        history: this.history,
+        queue: this.queue,
+        otherTabs,
+        consent: () => this.consent,
+        watchOnline: (report) => {
+          (this.report = report)(this.online);
+          return () => {};
+        },
+      }),
+    );
+    await this.account.load();
+    this.stop = this.publishing.watch();
+    await this.idle();
+    return this;
+  }
+
+  async close() {
+    this.stop?.();
+    await this.idle();
+  }
+
+  get account() {
+    return this.accountStore.getState();
+  }
+  get publishing() {
+    return this.publishingStore.getState();
+  }
+  get userId() {
+    return this.account.profile?.userId ?? null;
+  }
+
+  idle = () => this.publishingStore?.getState().idle();
+
+  async setOnline(online) {
+    this.report((this.online = online));
+    await this.idle();
+  }
+
+  async signIn(username, route = 'signin') {
+    await this.account.signIn(route, { username, password: 'long enough' });
+    await this.idle();
+  }
+
+  async signUp(username, callsign = 'K1ABC') {
+    await this.signIn(username, 'signup');
+    await this.account.setCallsign(this.account.client, callsign);
+  }
+
+  confirmAuto() {
+    this.consent = {
+      publishMode: 'auto',
+      autoConfirmedAt: '2027-01-01T00:00:00.000Z',
+      autoConfirmedFor: this.userId,
+    };
+  }
+
+  /** Ends a run that whoever is signed in has played. */
+  async play(played = honestRun()) {
+    const run = { ...played, owner: this.userId };
+    await this.history.save(run);
+    await this.publishing.offer(run);
+    await this.idle();
+    return run;
+  }
+
+  async publish(run) {
+    await this.publishing.publish(run);
+    await this.idle();
+    return run;
+  }
+
+  playAndPublish = async (run) => this.publish(await this.play(run));
+
+  async retryAll() {
+    await this.publishing.retryAll();
+    await this.idle();
+  }
+
+  stored = async (run) => (await this.history.load(run)).value;
+
+  /** Opens a run's review, and returns the run as it is then shown. */
+  async review(run) {
+    await this.account.refresh();
+    await this.ledger.check(run, this.account.client);
+    return this.stored(run);
+  }
+
+  ownScores = () => this.account.client.ownScores(PAGE);
+}

@@ -1,0 +1,26 @@
+import { create, type AxiosRequestConfig } from 'axios';
+import type * as z from 'zod';
+
+import { failureOf, Unreachable } from './failure';
+
+export const TIMEOUT_MS = 10_000;
+
+/** Sends a request, and rejects with a Refusal or as Unreachable. */
+export type Transport = <T>(
+  reply: z.ZodType<T>,
+  request: AxiosRequestConfig,
+) => Promise<T>;
+
+export function transportTo(baseURL: string, timeout: number): Transport {
+  const http = create({ baseURL, timeout });
+  return async (reply, request) => {
+    const { data } = await http
+      .request<unknown>(request)
+      .catch((error: unknown) => {
+        throw failureOf(error);
+      });
+    const parsed = reply.safeParse(data);
+    if (!parsed.success) throw new Unreachable();
+    return parsed.data;
+  };
+}
