@@ -2,12 +2,15 @@ import { create } from 'zustand';
 
 import type { GroupRef, Run, RunRef } from '@/core/run';
 import { history } from '@/services/storage/device';
+import { deviceStore } from '@/services/storage/deviceStore';
 
 interface HistoryState {
   /** The run that ended last, so that its review waits for no storage. */
   latest: Run | null;
-  /** Ended runs that storage refused. They exist only here. */
+  /** Ended runs that storage refused. They wait here to be tried again. */
   unsaved: Run[];
+  /** Takes in what an older release, or a page that closed, left behind. */
+  open(): Promise<void>;
   /** Resolves to whether storage took the run. */
   save(run: Run): Promise<boolean>;
   deleteRun(run: RunRef): Promise<void>;
@@ -16,14 +19,27 @@ interface HistoryState {
 }
 
 export const useHistory = create<HistoryState>((set, get) => {
-  function afterDeleting(deletion: Promise<void>): Promise<void> {
+  let askedToKeep = false;
+
+  /** Unsaved runs are deleted too, or Retry would bring them back. */
+  async function deleting(
+    deletion: Promise<void>,
+    goes: (run: Run) => boolean,
+  ): Promise<void> {
     set({ latest: null });
-    return deletion;
+    await deletion;
+    set({ unsaved: get().unsaved.filter((run) => !goes(run)) });
   }
 
   return {
     latest: null,
     unsaved: [],
+
+    async open() {
+      await deviceStore.watchOldRows?.(() => history.announceAdded());
+      const refused = await history.recoverSpares();
+      set({ unsaved: [...refused, ...get().unsaved] });
+    },
 
     async save(run) {
       set({ latest: run });
@@ -33,11 +49,25 @@ export const useHistory = create<HistoryState>((set, get) => {
       );
       const others = get().unsaved.filter(({ id }) => id !== run.id);
       set({ unsaved: saved ? others : [...others, run] });
+      // Firefox asks the user, so this waits until there is a run to keep.
+      if (saved && run.complete && !askedToKeep) {
+        askedToKeep = true;
+        deviceStore.askToKeep?.().catch(() => undefined);
+      }
       return saved;
     },
 
-    deleteRun: (run) => afterDeleting(history.deleteRun(run)),
-    deleteGroup: (group) => afterDeleting(history.deleteGroup(group)),
-    deleteAll: () => afterDeleting(history.deleteAll()),
+    deleteRun: (run) =>
+      deleting(history.deleteRun(run), ({ id }) => id === run.id),
+
+    deleteGroup: (group) =>
+      deleting(
+        history.deleteGroup(group),
+        ({ algoVersion, setupSignature }) =>
+          algoVersion === group.algoVersion &&
+          setupSignature === group.setupSignature,
+      ),
+
+    deleteAll: () => deleting(history.deleteAll(), () => true),
   };
 });

@@ -46,7 +46,9 @@ export const summaryOf = (run: Run): RunSummary => ({
 export const compareText = (a: string, b: string): number =>
   a < b ? -1 : Number(a > b);
 
-export const oldestFirst = (a: RunSummary, b: RunSummary): number =>
+type Dated = Pick<RunSummary, 'id' | 'startedAt'>;
+
+export const oldestFirst = (a: Dated, b: Dated): number =>
   compareText(a.startedAt, b.startedAt) || compareText(a.id, b.id);
 
 export const scoredRuns = (runs: readonly RunSummary[]): Scored[] =>

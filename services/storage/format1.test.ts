@@ -23,7 +23,7 @@ const stored = () =>
 test('a device that holds format 1 opens whole', async () => {
   const store = stored();
   const history = historyOn(store);
-  expect(await loadSettings(rowsOn(store))).toMatchObject(sample.settings);
+  expect((await loadSettings(rowsOn(store))).chosen).toEqual(sample.settings);
   expect(await history.summaries()).toMatchObject(sample.standings);
   for (const run of sample.runs) {
     const { value } = await history.load(run);
@@ -54,6 +54,7 @@ test.each([simulatedRun(1), busiestRun(2)])(
 
 test('settings from a newer format are not overwritten', async () => {
   const store = new MemoryStore(new Map([['settings', '{"format":2}']]));
-  await expect(saveSettings(rowsOn(store), sample.settings)).rejects.toThrow();
+  const { closed } = await saveSettings(rowsOn(store), sample.settings, true);
+  expect(closed).toBe('newer');
   expect(store.texts.get('settings')).toBe('{"format":2}');
 });

@@ -1,9 +1,4 @@
-import {
-  oldestFirst,
-  summaryOf,
-  type GroupIndex,
-  type GroupSummary,
-} from '@/core/bests/group';
+import type { GroupIndex, GroupSummary } from '@/core/bests/group';
 import {
   refOf,
   type GroupRef,
@@ -11,14 +6,14 @@ import {
   type Run,
   type RunRef,
 } from '@/core/run';
-import { fullSetupOf } from '@/core/settings';
 
-import type { Row } from './formats';
+import { merge, type Arrival } from './arrivals';
 import { Indexes, runIn } from './indexes';
 import { byGroup, GROUP_KINDS, groupKey, refIn, runKey } from './keys';
 import type { Tabs } from './otherTabs';
 import { inBatches, type Reading, type Rows } from './rows';
 import { isCheckpoint, packRun } from './runRow';
+import type { Spares } from './spares';
 
 export type HistoryChange =
   | { kind: 'saved'; run: RunRef }
@@ -27,32 +22,20 @@ export type HistoryChange =
 
 type Amendment = Partial<Publication & Pick<Run, 'owner'>>;
 
-/** A run from elsewhere, with its row, which may have fields unknown here. */
-export interface Arrival {
-  run: Run;
-  row: Row;
-}
-
 const keyOf = (run: RunRef): string => runKey('run', run);
-
-/** Only a missing or damaged run, or an earlier checkpoint, is ever replaced. */
-const improves = (run: Run, kept: Reading<Run>): boolean =>
-  kept.value
-    ? kept.value.ending === 'unfinished' &&
-      (run.ending !== 'unfinished' || run.endedAtMs > kept.value.endedAtMs)
-    : kept.state !== 'newer';
 
 /** The stored runs, one key each, and the bests that follow from them. */
 export class History {
   private readonly indexes: Indexes;
   private readonly listeners = new Set<(change: HistoryChange) => void>();
+  private readonly checkpoints = new Map<string, Run>();
 
   constructor(
     private readonly rows: Rows,
-    private readonly otherTabs?: Tabs,
+    private readonly browser: { otherTabs?: Tabs; spares?: Spares } = {},
   ) {
     this.indexes = new Indexes(rows);
-    otherTabs?.listen('history', (change) =>
+    browser.otherTabs?.listen('history', (change) =>
       this.announce(change as HistoryChange),
     );
   }
@@ -65,6 +48,7 @@ export class History {
 
   /** Stores a run as it starts, and again as it ends. */
   async save(run: Run): Promise<void> {
+    this.browser.spares?.keep(run);
     await this.rows.exclusive(() =>
       this.indexes.put(run, async () => {
         let known = false;
@@ -75,23 +59,43 @@ export class History {
         return known;
       }),
     );
+    if (run.ending !== 'unfinished') this.browser.spares?.drop(keyOf(run));
     this.announceEverywhere({ kind: 'saved', run: refOf(run) });
   }
 
-  /** Updates a run in progress. It never replaces a finished or deleted one. */
+  /**
+   * Updates a run in progress, but never replaces a finished or deleted one.
+   * Checkpoints that wait for the lock together become one write of the latest.
+   */
   async checkpoint(run: Run): Promise<void> {
-    await this.rows.exclusive(() =>
-      this.rows.write(keyOf(run), packRun(run), isCheckpoint),
-    );
+    this.browser.spares?.keep(run);
+    this.checkpoints.set(run.id, run);
+    await this.rows.exclusive(async () => {
+      const latest = this.checkpoints.get(run.id);
+      this.checkpoints.delete(run.id);
+      if (latest)
+        await this.rows.write(keyOf(run), packRun(latest), isCheckpoint);
+    });
   }
 
-  /** Those of these runs that `add` would store. */
-  async lacking(arrivals: readonly Arrival[]): Promise<Arrival[]> {
-    const kept = await this.rows.scan(
-      arrivals.map(({ run }) => keyOf(run)),
-      runIn,
-    );
-    return arrivals.filter(({ run }, i) => improves(run, kept[i]!));
+  /** Stores the spares that a closed page left. Returns ended ones refused. */
+  async recoverSpares(): Promise<Run[]> {
+    const spares = this.browser.spares?.all() ?? [];
+    if (spares.length === 0) return [];
+    try {
+      await this.add(spares);
+    } catch {
+      return spares
+        .map(({ run }) => run)
+        .filter(({ ending }) => ending !== 'unfinished');
+    }
+    for (const { run } of spares) this.browser.spares?.drop(keyOf(run));
+    return [];
+  }
+
+  /** Has every screen read again, after runs were stored by other means. */
+  announceAdded(): void {
+    this.announceEverywhere({ kind: 'added' });
   }
 
   /** Merges runs in by id, a batch at a time, and reports how many are done. */
@@ -103,7 +107,7 @@ export class History {
     return this.change('added', async () => {
       let done = 0;
       for (const batch of inBatches(grouped)) {
-        await this.rows.exclusive(() => this.addBatch(batch));
+        await this.rows.exclusive(() => merge(this.rows, this.indexes, batch));
         onProgress?.((done += batch.length));
       }
     });
@@ -191,14 +195,9 @@ export class History {
   deleteRuns(refs: readonly RunRef[]): Promise<void> {
     return this.change('removed', async () => {
       for (const doomed of byGroup(refs, (ref) => ref).values()) {
-        await this.rows.exclusive(async () => {
-          const index = await this.indexes.read(doomed[0]!);
-          const ids = new Set(doomed.map(({ id }) => id));
-          const runs = index.runs.filter(({ id }) => !ids.has(id));
-          await this.indexes.replace([{ ...index, runs }], () =>
-            this.removeRuns(doomed),
-          );
-        });
+        await this.rows.exclusive(() =>
+          this.indexes.drop(doomed, () => this.removeRuns(doomed)),
+        );
       }
     });
   }
@@ -228,28 +227,6 @@ export class History {
     );
   }
 
-  private async addBatch(batch: Arrival[]): Promise<void> {
-    const arrivals = await this.lacking(batch);
-    const indexes: GroupIndex[] = [];
-    const damagedGroups: GroupRef[] = [];
-    for (const added of byGroup(arrivals, ({ run }) => run).values()) {
-      const { run } = added[0]!;
-      const index = await this.indexes.read(run);
-      const ids = new Set(added.map((each) => each.run.id));
-      const runs = index.runs
-        .filter(({ id }) => !ids.has(id))
-        .concat(added.map((each) => summaryOf(each.run)))
-        .sort(oldestFirst);
-      indexes.push({ ...index, setup: fullSetupOf(run.setup), runs });
-      if (index.damaged > 0) damagedGroups.push(index);
-    }
-    await this.indexes.replace(indexes, () =>
-      this.rows.writeMany(arrivals.map(({ run, row }) => [keyOf(run), row])),
-    );
-    // An arrival may have mended a damaged run.
-    for (const group of damagedGroups) await this.indexes.rebuild(group);
-  }
-
   private amend(
     keys: string[],
     amendment: Amendment,
@@ -266,6 +243,7 @@ export class History {
   }
 
   private removeRuns(refs: readonly RunRef[]): Promise<void> {
+    refs.forEach((ref) => this.browser.spares?.drop(keyOf(ref)));
     return this.rows.remove([
       ...refs.map((ref) => runKey('queued', ref)),
       ...refs.map(keyOf),
@@ -275,8 +253,10 @@ export class History {
   private deleteRows(prefixes: string[]): Promise<void> {
     return this.change('removed', () =>
       this.rows.exclusive(async () => {
-        for (const prefix of prefixes)
+        for (const prefix of prefixes) {
+          this.browser.spares?.drop(prefix);
           await this.rows.remove(await this.rows.keys(prefix));
+        }
       }),
     );
   }
@@ -290,7 +270,7 @@ export class History {
   }
 
   private announceEverywhere(change: HistoryChange): void {
-    this.otherTabs?.tell('history', change);
+    this.browser.otherTabs?.tell('history', change);
     this.announce(change);
   }
 

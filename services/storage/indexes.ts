@@ -8,7 +8,7 @@ import {
   type GroupSummary,
 } from '@/core/bests/group';
 import { upTo } from '@/core/numbers';
-import type { GroupRef, Run } from '@/core/run';
+import type { GroupRef, Run, RunRef } from '@/core/run';
 import { fullSetupOf } from '@/core/settings';
 
 import type { Reading, Row } from './formats';
@@ -75,7 +75,7 @@ export class Indexes {
     return summaries;
   }
 
-  async read(group: GroupRef, runKeys?: string[]): Promise<GroupIndex> {
+  async read(group: GroupRef): Promise<GroupIndex> {
     const { value: summary } = await this.rows.read(bestKey(group), bestRow);
     if (summary && (await this.bestOpens(summary))) {
       const { best, runCount, lastPlayedAt, ...facts } = summary;
@@ -85,7 +85,7 @@ export class Indexes {
       if (runs.length === runCount)
         return { ...facts, runs: runs.sort(oldestFirst) };
     }
-    return this.rebuild(group, runKeys);
+    return this.rebuild(group);
   }
 
   /**
@@ -101,6 +101,17 @@ export class Indexes {
       throw error;
     });
     if (summary) await this.extend(summary, run, known).catch(ignore);
+  }
+
+  /** Takes runs of one group out of its index, as `remove` deletes them. */
+  async drop(doomed: RunRef[], remove: () => Promise<void>): Promise<void> {
+    const index = await this.read(doomed[0]!);
+    const ids = new Set(doomed.map(({ id }) => id));
+    const runs = index.runs.filter(({ id }) => !ids.has(id));
+    await this.replace([{ ...index, runs }], async () => {
+      await remove();
+      await this.rows.remove(pageKeys(index, index.runs.length));
+    });
   }
 
   /** Changes groups' runs by `write`, after which `indexes` are true of them. */
@@ -183,13 +194,8 @@ export class Indexes {
   }
 
   private async seal(indexes: GroupIndex[]): Promise<void> {
-    // Format 1 had each index in one row, and a deletion can empty a page.
-    await this.rows.remove(
-      indexes.flatMap((index) => [
-        groupKey('index', index),
-        pageKey(index, Math.ceil(index.runs.length / PAGE_RUNS)),
-      ]),
-    );
+    // Format 1 kept each index in one row.
+    await this.rows.remove(indexes.map((index) => groupKey('index', index)));
     const pages = indexes.flatMap((index) =>
       inBatches(index.runs, PAGE_RUNS).map((runs, page): [string, object] => [
         pageKey(index, page),

@@ -18,7 +18,7 @@ export interface KeyValueStore {
 export type Exclusive = <T>(task: () => Promise<T>) => Promise<T>;
 
 /** Keeps a long history from being in memory all at once. */
-export const BATCH = 250;
+const BATCH = 250;
 
 export const inBatches = <T>(items: readonly T[], size = BATCH): T[][] =>
   Array.from({ length: Math.ceil(items.length / size) }, (_, i) =>

@@ -1,35 +1,32 @@
 import { exclusive } from '@/services/storage/exclusive';
 import { History } from '@/services/storage/history';
+import { StoreInMemory } from '@/services/storage/memoryStore';
 import { Rows, type KeyValueStore } from '@/services/storage/rows';
 
-/** AsyncStorage's calls over a map, which can be watched or made to fail. */
-export class MemoryStore implements KeyValueStore {
+/** A store in memory that can be watched, or made to fail at any key. */
+export class MemoryStore extends StoreInMemory {
   /** Called before each read, write or removal of a key. It may throw. */
   spy: (call: 'list' | 'read' | 'write' | 'remove', key: string) => void = () =>
     undefined;
 
-  constructor(readonly texts = new Map<string, string>()) {}
-
-  async keys(prefix: string): Promise<string[]> {
+  override async keys(prefix: string): Promise<string[]> {
     this.spy('list', prefix);
-    return Array.from(this.texts.keys()).filter((key) =>
-      key.startsWith(prefix),
-    );
+    return super.keys(prefix);
   }
 
-  async multiGet(keys: readonly string[]): Promise<[string, string | null][]> {
+  override async multiGet(keys: string[]): Promise<[string, string | null][]> {
     keys.forEach((key) => this.spy('read', key));
-    return keys.map((key) => [key, this.texts.get(key) ?? null]);
+    return super.multiGet(keys);
   }
 
-  async multiSet(texts: [string, string][]): Promise<void> {
+  override async multiSet(texts: [string, string][]): Promise<void> {
     for (const [key, text] of texts) {
       this.spy('write', key);
       this.texts.set(key, text);
     }
   }
 
-  async multiRemove(keys: readonly string[]): Promise<void> {
+  override async multiRemove(keys: string[]): Promise<void> {
     for (const key of keys) {
       this.spy('remove', key);
       this.texts.delete(key);

@@ -1,5 +1,8 @@
 import type { BrowserContext, Page } from '@playwright/test';
 
+import { DATABASE } from '@/services/storage/database';
+import { inBatches } from '@/services/storage/rows';
+
 /** Makes every run in this browser draw from one seed. */
 export async function fixSeed(
   browser: BrowserContext,
@@ -14,6 +17,34 @@ export async function fixSeed(
   }`);
 }
 
+/** Runs in the page: opens the app's database, as `table`, for one transaction. */
+const inDatabase = (work: string): string => `async (input) => {
+  const done = (request) => new Promise((resolve, reject) => {
+    request.onsuccess = request.oncomplete = () => resolve(request.result);
+    request.onerror = request.onabort = () => reject(request.error);
+  });
+  const opening = indexedDB.open('${DATABASE.name}');
+  opening.onupgradeneeded = () =>
+    opening.result.createObjectStore('${DATABASE.table}');
+  const database = await done(opening);
+  const table = database
+    .transaction('${DATABASE.table}', 'readwrite')
+    .objectStore('${DATABASE.table}');
+  try { ${work} } finally { database.close(); }
+}`;
+
+/** Puts rows into the app's storage, behind the back of any open app. */
+export async function storeRows(
+  page: Page,
+  rows: Record<string, string>,
+): Promise<void> {
+  const put = inDatabase(`
+    for (const [key, text] of input) table.put(text, key);
+    await done(table.transaction);`);
+  for (const batch of inBatches(Object.entries(rows), 2000))
+    await page.evaluate(`(${put})(${JSON.stringify(batch)})`);
+}
+
 /** Puts rows into the app's storage, and then opens the app at an address. */
 export async function openWith(
   page: Page,
@@ -21,10 +52,7 @@ export async function openWith(
   address = '/',
 ): Promise<void> {
   await page.goto('/health');
-  await page.evaluate((all) => {
-    for (const [key, text] of Object.entries(all))
-      localStorage.setItem(key, text);
-  }, rows);
+  await storeRows(page, rows);
   await page.goto(address);
 }
 
@@ -32,6 +60,11 @@ export const settingsRow = (settings: object): Record<string, string> => ({
   settings: JSON.stringify({ format: 1, ...settings }),
 });
 
-/** Everything that the app has stored in this browser, by key. */
+/** Every row in the app's database, by key. */
 export const storedRows = (page: Page): Promise<Record<string, string>> =>
-  page.evaluate(() => ({ ...localStorage }));
+  page.evaluate(
+    `(${inDatabase(`
+    const [keys, texts] = await Promise.all(
+      [table.getAllKeys(), table.getAll()].map(done));
+    return Object.fromEntries(keys.map((key, i) => [key, texts[i]]));`)})()`,
+  );

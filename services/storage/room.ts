@@ -1,0 +1,47 @@
+import { bestOf, oldestFirst, type RunSummary } from '@/core/bests/group';
+import { refOf, type GroupRef, type RunRef } from '@/core/run';
+
+import type { History } from './history';
+import { runKey } from './keys';
+import type { Rows } from './rows';
+
+const TRIAL_KEY = 'trial';
+/** About as large as a ten-minute run by a quick operator. */
+const TRIAL_LENGTH = 50_000;
+
+/** Tries a write, since no platform says reliably how much room is left. */
+export async function hasRoom(rows: Rows): Promise<boolean> {
+  try {
+    await rows.write(TRIAL_KEY, { filler: ' '.repeat(TRIAL_LENGTH) });
+    await rows.remove([TRIAL_KEY]);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export interface OldRuns {
+  runs: RunRef[];
+  /** When the latest of them was played; null if there are none. */
+  until: string | null;
+}
+
+/** The older half of the runs that are neither a best nor waiting to be published. */
+export async function oldRuns(history: History, rows: Rows): Promise<OldRuns> {
+  const queued = new Set(await rows.keys('queued:'));
+  const others: (GroupRef & RunSummary)[] = [];
+  for (const group of await history.summaries()) {
+    const { algoVersion, setupSignature, runs } = await history.index(group);
+    const best = bestOf(runs);
+    for (const summary of runs) {
+      const run = { algoVersion, setupSignature, ...summary };
+      if (summary !== best && !queued.has(runKey('queued', run)))
+        others.push(run);
+    }
+  }
+  const older = others.sort(oldestFirst).slice(0, Math.ceil(others.length / 2));
+  return {
+    runs: older.map(refOf),
+    until: older[older.length - 1]?.startedAt ?? null,
+  };
+}

@@ -1,0 +1,45 @@
+import type { Run } from '@/core/run';
+
+import { arrivalOf, type Arrival } from './arrivals';
+import { runKey } from './keys';
+import { keysIn, type LocalTexts } from './localTexts';
+import { openRow, rowText } from './rows';
+import { packRun } from './runRow';
+
+const PREFIX = 'spare:';
+
+/**
+ * A second copy of each run that the database has not yet taken whole. A page
+ * that closes abandons its database writes, but not one to `localStorage`.
+ * A spare is named by its run's key.
+ */
+export class Spares {
+  constructor(private readonly local: LocalTexts) {}
+
+  keep(run: Run): void {
+    const key = runKey('run', run);
+    try {
+      this.local.setItem(PREFIX + key, rowText(key, packRun(run)));
+    } catch {
+      // There is no room for a spare, but the database may still take the run.
+    }
+  }
+
+  /** Drops the spares of the runs whose keys begin like this. */
+  drop(keyPrefix: string): void {
+    for (const key of this.keys(keyPrefix)) this.local.removeItem(PREFIX + key);
+  }
+
+  all(): Arrival[] {
+    return this.keys('').flatMap(
+      (key) =>
+        arrivalOf(openRow(key, this.local.getItem(PREFIX + key))).value ?? [],
+    );
+  }
+
+  private keys(keyPrefix: string): string[] {
+    return keysIn(this.local)
+      .filter((key) => key.startsWith(PREFIX + keyPrefix))
+      .map((key) => key.slice(PREFIX.length));
+  }
+}
