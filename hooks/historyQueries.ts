@@ -8,9 +8,12 @@ import { insightsFrom, type Insights } from '@/core/bests/insights';
 import { signatureText } from '@/core/bests/signature';
 import type { GroupRef, Run, RunRef } from '@/core/run';
 import type { FullSetup } from '@/core/settings';
+import { isRecent, lastBackupAt } from '@/services/backup/lastBackup';
 import { signatureOf } from '@/services/identity';
-import { history, publishQueue } from '@/services/storage/device';
+import { deviceRows, history, publishQueue } from '@/services/storage/device';
+import { deviceStore } from '@/services/storage/deviceStore';
 import type { PendingPublish } from '@/services/storage/publishQueue';
+import { hasRoom } from '@/services/storage/room';
 import type { Reading } from '@/services/storage/rows';
 
 /** What to practise depends on recent runs, and reading them stays quick. */
@@ -67,3 +70,16 @@ export const usePending = (
   run: RunRef,
 ): UseQueryResult<PendingPublish | null> =>
   useStored(['pending', run.id], () => publishQueue.find(run));
+
+export const useHasRoom = (): UseQueryResult<boolean> =>
+  useStored(['room'], () => hasRoom(deviceRows));
+
+export const useLastBackup = (): UseQueryResult<string | null> =>
+  useStored(['lastBackup'], () => lastBackupAt(deviceRows));
+
+/** Whether the browser may clear the runs, with no recent backup of them. */
+export const useNeedsBackup = (): UseQueryResult<boolean> =>
+  useStored(['needsBackup'], async () => {
+    const atRisk = (await deviceStore.mayBeEvicted?.()) ?? false;
+    return atRisk && !isRecent(await lastBackupAt(deviceRows), new Date());
+  });

@@ -1,6 +1,21 @@
 import type { ReactElement } from 'react';
 
-// SLOT: its owner replaces this.
-export function BackupScreen(): ReactElement | null {
-  return null;
+import { BackupCard, CsvCard } from '@/components/backup/ExportCards';
+import { ImportCard } from '@/components/backup/ImportCard';
+import { Page } from '@/components/common/Page';
+import { Scroll } from '@/components/common/Scroll';
+import { RoomNotice } from '@/components/storage/RoomNotice';
+import { t } from '@/i18n';
+
+export function BackupScreen(): ReactElement {
+  return (
+    <Page title={t('backup.title')}>
+      <Scroll>
+        <RoomNotice />
+        <BackupCard />
+        <ImportCard />
+        <CsvCard />
+      </Scroll>
+    </Page>
+  );
 }

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+
+import { Notice } from '@/components/common/Notice';
+import { Pill } from '@/components/common/Pill';
+import { BackupRefused, MAX_BACKUP_MB } from '@/core/backup/file';
+import { useImport, useImportPlan, type Imported } from '@/hooks/useBackup';
+import { t } from '@/i18n';
+import { FileTooLarge } from '@/services/device/pickedFile';
+
+import { Done } from './Done';
+import { amountText, ImportPreview } from './ImportPreview';
+import { TaskCard } from './TaskCard';
+import { TaskMeter } from './TaskMeter';
+
+function refusalText(error: Error): string {
+  if (error instanceof BackupRefused) return t(`backup.refused.${error.fault}`);
+  return error instanceof FileTooLarge
+    ? t('backup.refused.tooLarge', { limit: MAX_BACKUP_MB })
+    : t('backup.refused.unreadable');
+}
+
+const importedText = ({ runs, lists, settings }: Imported): string =>
+  t(settings ? 'backup.addedWithSettings' : 'backup.added', {
+    what: amountText(runs, lists),
+  });
+
+export function ImportCard(): ReactElement {
+  const reading = useImportPlan();
+  const adding = useImport();
+  const plan = reading.data;
+
+  function choose(): void {
+    adding.reset();
+    reading.mutate();
+  }
+
+  return (
+    <TaskCard title={t('backup.import.title')} hint={t('backup.import.hint')}>
+      {plan ? (
+        <ImportPreview
+          plan={plan}
+          busy={adding.isPending}
+          onConfirm={(settings) =>
+            adding.mutate({ plan, settings }, { onSuccess: reading.reset })
+          }
+          onCancel={reading.reset}
+        />
+      ) : (
+        <Pill
+          label={t('backup.import.action')}
+          icon="folder-open-outline"
+          onPress={choose}
+          busy={reading.share !== null}
+          testID="backup-import"
+        />
+      )}
+      <TaskMeter doing={t('backup.reading')} share={reading.share} />
+      <TaskMeter doing={t('backup.adding')} share={adding.share} />
+      {reading.error && (
+        <Notice
+          title={t('backup.refused.title')}
+          text={refusalText(reading.error)}
+          testID="backup-refused"
+        />
+      )}
+      {adding.error && <Notice text={t('backup.importFailed')} />}
+      {adding.data && <Done text={importedText(adding.data)} />}
+    </TaskCard>
+  );
+}

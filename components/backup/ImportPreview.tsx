@@ -1,0 +1,85 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Pill } from '@/components/common/Pill';
+import { PillRow } from '@/components/common/PillRow';
+import { Words } from '@/components/common/Words';
+import { Toggle } from '@/components/settings/Toggle';
+import { t } from '@/i18n';
+import { momentText } from '@/i18n/format';
+import type { ImportPlan } from '@/services/backup/import';
+import { layout } from '@/theme/look';
+
+interface Props {
+  plan: ImportPlan;
+  busy: boolean;
+  onConfirm: (replaceSettings: boolean) => void;
+  onCancel: () => void;
+}
+
+const SKIPPED = ['alreadyKept', 'damaged', 'newer', 'damagedLists'] as const;
+
+/** Runs and call lists by number, such as "12 runs and 1 call list". */
+export function amountText(runs: number, lists: number): string {
+  const runsText = t('common.runs', { count: runs });
+  return lists === 0
+    ? runsText
+    : t('backup.runsAndLists', { runs: runsText, count: lists });
+}
+
+/** What a backup will add, before anything is changed. */
+export function ImportPreview({
+  plan,
+  busy,
+  onConfirm,
+  onCancel,
+}: Props): ReactElement {
+  const [replaceSettings, setReplaceSettings] = useState(false);
+  const { runs, lists } = plan;
+  return (
+    <>
+      <View style={layout.tight} role="alert" testID="backup-preview">
+        <Words as="small" tone="muted">
+          {t('backup.madeOn', { date: momentText(plan.exportedAt) })}
+        </Words>
+        <Words as="strong">
+          {runs.length + lists.length === 0
+            ? t('backup.nothingNew')
+            : t('backup.adds', { what: amountText(runs.length, lists.length) })}
+        </Words>
+        {SKIPPED.filter((kind) => plan[kind] > 0).map((kind) => (
+          <Words
+            key={kind}
+            as="small"
+            tone={kind === 'alreadyKept' ? 'secondary' : 'warning'}
+          >
+            {t(`backup.skipped.${kind}`, { count: plan[kind] })}
+          </Words>
+        ))}
+        {!plan.settings && (
+          <Words as="small" tone="warning">
+            {t('backup.skipped.settings')}
+          </Words>
+        )}
+      </View>
+      {plan.settings && (
+        <Toggle
+          name={t('backup.replaceSettings')}
+          hint={t('backup.replaceSettingsHint')}
+          on={replaceSettings}
+          onChange={setReplaceSettings}
+        />
+      )}
+      <PillRow>
+        <Pill label={t('common.cancel')} onPress={onCancel} disabled={busy} />
+        <Pill
+          label={t('backup.import.confirm')}
+          onPress={() => onConfirm(replaceSettings)}
+          busy={busy}
+          testID="backup-confirm"
+          filled
+        />
+      </PillRow>
+    </>
+  );
+}

@@ -1,0 +1,17 @@
+import type { OwnLists } from '@/services/lists/ownLists';
+import type { History } from '@/services/storage/history';
+import type { PublishQueue } from '@/services/storage/publishQueue';
+import type { Rows } from '@/services/storage/rows';
+
+/** All that a backup is made from, and is restored to. */
+export interface Holdings {
+  rows: Rows;
+  history: History;
+  queue: PublishQueue;
+  lists: Pick<OwnLists, 'copies' | 'restore'>;
+  /** The account that is signed in; null for a guest. */
+  userId: string | null;
+}
+
+/** Reports the share of a long task that is done, from 0 to 1. */
+export type OnProgress = (share: number) => void;
