@@ -1,5 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { ALGO_VERSION } from '@/constants/rules';
 import { compareRun, type Comparison } from '@/core/bests/comparison';
@@ -10,9 +14,8 @@ import type { GroupRef, Run, RunRef } from '@/core/run';
 import type { FullSetup } from '@/core/settings';
 import { isRecent, lastBackupAt } from '@/services/backup/lastBackup';
 import { signatureOf } from '@/services/identity';
-import { deviceRows, history, publishQueue } from '@/services/storage/device';
+import { deviceRows, history } from '@/services/storage/device';
 import { deviceStore } from '@/services/storage/deviceStore';
-import type { PendingPublish } from '@/services/storage/publishQueue';
 import { hasRoom } from '@/services/storage/room';
 import type { Reading } from '@/services/storage/rows';
 
@@ -44,19 +47,25 @@ export const useGroupSummary = (
 export const useGroupSummaries = (): UseQueryResult<GroupSummary[]> =>
   useStored(['summaries'], () => history.summaries());
 
-export const useGroupIndex = (group: GroupRef): UseQueryResult<GroupIndex> =>
-  useStored(['index', group.algoVersion, group.setupSignature], () =>
-    history.index(group),
-  );
+const indexKey = (group: GroupRef): unknown[] => [
+  'index',
+  group.algoVersion,
+  group.setupSignature,
+];
 
-export const useStudy = (
-  group: GroupRef,
-): UseQueryResult<{ index: GroupIndex; insights: Insights }> =>
-  useStored(['study', group], async () => {
-    const { index, recent } = await history.study(group, STUDIED_RUNS);
-    const results = recent.flatMap((run) => run.results);
-    return { index, insights: insightsFrom(results) };
+export const useGroupIndex = (group: GroupRef): UseQueryResult<GroupIndex> =>
+  useStored(indexKey(group), () => history.index(group));
+
+/** Reads a group's latest runs in full, which may find one of them damaged. */
+export function useInsights(group: GroupRef): UseQueryResult<Insights> {
+  const client = useQueryClient();
+  return useStored(['insights', indexKey(group)], async () => {
+    const { runs, recounted } = await history.study(group, STUDIED_RUNS);
+    if (recounted)
+      client.setQueryData(['history', ...indexKey(group)], recounted);
+    return insightsFrom(runs.flatMap((run) => run.results));
   });
+}
 
 export const useStoredRun = (run: RunRef): UseQueryResult<Reading<Run>> =>
   useStored(['run', run.id], () => history.load(run));
@@ -65,11 +74,6 @@ export const useComparison = (run: Run): UseQueryResult<Comparison | null> =>
   useStored(['comparison', run.id], async () =>
     compareRun(run, (await history.index(run)).runs),
   );
-
-export const usePending = (
-  run: RunRef,
-): UseQueryResult<PendingPublish | null> =>
-  useStored(['pending', run.id], () => publishQueue.find(run));
 
 export const useHasRoom = (): UseQueryResult<boolean> =>
   useStored(['room'], () => hasRoom(deviceRows));

@@ -21,6 +21,7 @@ import { queryClient } from '@/services/queryClient';
 import { deviceRows, history, publishQueue } from '@/services/storage/device';
 import { useAccount } from '@/store/useAccount';
 import { useHistory } from '@/store/useHistory';
+import { usePublishing } from '@/store/usePublishing';
 import { useSettings } from '@/store/useSettings';
 
 /** A long task, and the share of it that is done; null until it has begun. */
@@ -47,6 +48,7 @@ const holdings = (): Holdings => ({
   rows: deviceRows,
   history,
   queue: publishQueue,
+  publish: usePublishing.getState().publish,
   lists: ownLists,
   userId: useAccount.getState().profile?.userId ?? null,
 });

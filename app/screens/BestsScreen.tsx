@@ -7,13 +7,16 @@ import { RoundButton } from '@/components/common/RoundButton';
 import { Waiting } from '@/components/common/Waiting';
 import { sum } from '@/core/numbers';
 import { useGroupSummaries } from '@/hooks/historyQueries';
+import { useStack } from '@/hooks/routes';
 import { t } from '@/i18n';
 import { useHistory } from '@/store/useHistory';
 
 export function BestsScreen(): ReactElement {
+  const stack = useStack();
   const query = useGroupSummaries();
   const deleteAll = useHistory((state) => state.deleteAll);
   const [clearing, setClearing] = useState(false);
+  const anyUnsaved = useHistory(({ unsaved }) => unsaved.length > 0);
   const count = sum(
     (query.data ?? []).map((each) => each.runCount + each.damaged),
   );
@@ -22,8 +25,15 @@ export function BestsScreen(): ReactElement {
       tab
       label={t('bests.label')}
       title={t('bests.title')}
+      left={
+        <RoundButton
+          icon="archive-outline"
+          label={t('backup.title')}
+          onPress={() => stack.navigate('Backup')}
+        />
+      }
       right={
-        count > 0 && (
+        (count > 0 || anyUnsaved) && (
           <RoundButton
             icon="trash-outline"
             label={t('bests.clear')}

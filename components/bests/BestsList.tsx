@@ -6,9 +6,11 @@ import { Choices } from '@/components/common/Choices';
 import { CALLER_OPTIONS, Filter } from '@/components/common/Filter';
 import { Icon } from '@/components/common/Icon';
 import { List } from '@/components/common/List';
+import { Pill } from '@/components/common/Pill';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { UnreadableNotices } from '@/components/common/UnreadableNotices';
 import { Words } from '@/components/common/Words';
+import { EvictionNotice } from '@/components/storage/EvictionNotice';
 import { ALGO_VERSION } from '@/constants/rules';
 import type { GroupSummary } from '@/core/bests/group';
 import {
@@ -17,10 +19,11 @@ import {
   isListed,
   type BestsOrder,
 } from '@/core/bests/listing';
+import { useStack } from '@/hooks/routes';
 import { t } from '@/i18n';
 import { layout, space } from '@/theme/look';
 
-import { SetupRow } from './SetupRow';
+import { SetupRow, TapeRow } from './GroupRow';
 
 const ORDERS = BESTS_ORDERS.map((value) => ({
   value,
@@ -28,6 +31,7 @@ const ORDERS = BESTS_ORDERS.map((value) => ({
 }));
 
 function NoRuns(): ReactElement {
+  const stack = useStack();
   return (
     <Card style={[layout.centre, styles.empty]}>
       <Icon name="trophy-outline" tone="gold" size={48} />
@@ -35,6 +39,10 @@ function NoRuns(): ReactElement {
       <Words tone="secondary" centred>
         {t('bests.emptyHint')}
       </Words>
+      <Pill
+        label={t('bests.restore')}
+        onPress={() => stack.navigate('Backup')}
+      />
     </Card>
   );
 }
@@ -57,12 +65,13 @@ export function BestsList({
 }): ReactElement {
   const [order, setOrder] = useState<BestsOrder>('recent');
   const [callers, setCallers] = useState<number>();
-  const { current, notComparable } = arrangeBests(
+  const [tapesShown, setTapesShown] = useState(false);
+  const { current, notComparable, tapes } = arrangeBests(
     summaries,
     { order, callers },
     ALGO_VERSION,
   );
-  const rows = [...current, ...notComparable];
+  const rows = [...(tapesShown ? tapes : []), ...current, ...notComparable];
   const any = summaries.some(isListed);
   return (
     <List
@@ -71,12 +80,22 @@ export function BestsList({
       renderItem={({ item }) => (
         <>
           {item === notComparable[0] && <NotComparable />}
-          <SetupRow summary={item} />
+          {item === current[0] && item !== rows[0] && (
+            <View style={styles.divider}>
+              <SectionLabel>{t('bests.setups')}</SectionLabel>
+            </View>
+          )}
+          {item.setup.tape ? (
+            <TapeRow summary={item} code={item.setup.tape} />
+          ) : (
+            <SetupRow summary={item} />
+          )}
         </>
       )}
       above={
         <>
           <UnreadableNotices groups={summaries} />
+          {summaries.some(({ best }) => best) && <EvictionNotice />}
           {any ? (
             <View style={layout.wrap}>
               <View style={styles.order}>
@@ -97,7 +116,15 @@ export function BestsList({
           ) : (
             <NoRuns />
           )}
-          {any && rows.length === 0 && (
+          {tapes.length > 0 && (
+            <Pill
+              label={t('bests.tapes', { count: tapes.length })}
+              icon={tapesShown ? 'chevron-up' : 'chevron-down'}
+              aria-expanded={tapesShown}
+              onPress={() => setTapesShown(!tapesShown)}
+            />
+          )}
+          {any && rows.length + tapes.length === 0 && (
             <Words tone="secondary">{t('bests.noneMatch')}</Words>
           )}
         </>

@@ -14,11 +14,11 @@ import {
   type GroupIndex,
   type RunSummary,
 } from '@/core/bests/group';
-import type { Insights } from '@/core/bests/insights';
 import { refOf } from '@/core/run';
-import type { Setup } from '@/core/settings';
+import { isDrill, type FullSetup } from '@/core/settings';
 import { useStack } from '@/hooks/routes';
-import { STUDIED_RUNS } from '@/hooks/historyQueries';
+import { STUDIED_RUNS, useInsights } from '@/hooks/historyQueries';
+import { useListName } from '@/hooks/useOwnLists';
 import { t } from '@/i18n';
 import { setupDetail, setupTitle } from '@/i18n/format';
 
@@ -28,14 +28,30 @@ import { RunRow } from './RunRow';
 import { TotalsChart } from './TotalsChart';
 
 interface Props {
-  setup: Setup;
+  setup: FullSetup;
   index: GroupIndex;
-  insights: Insights;
 }
 
-export function SetupHistory({ setup, index, insights }: Props): ReactElement {
+/** This reads many runs in full, so the page does not wait for it. */
+function Study({ index }: Pick<Props, 'index'>): ReactElement | null {
+  const { data: insights } = useInsights(index);
+  if (!insights) return null;
+  return (
+    <>
+      <InsightCards {...insights} />
+      {index.runs.length > STUDIED_RUNS && (
+        <Words as="caption" tone="muted">
+          {t('setup.basis', { count: STUDIED_RUNS })}
+        </Words>
+      )}
+    </>
+  );
+}
+
+export function SetupHistory({ setup, index }: Props): ReactElement {
   const stack = useStack();
   const [doomed, setDoomed] = useState<RunSummary | null>(null);
+  const listName = useListName(setup);
   const { runs } = index;
   const best = bestOf(runs);
   const overview = (
@@ -46,22 +62,23 @@ export function SetupHistory({ setup, index, insights }: Props): ReactElement {
         <View>
           <Words as="heading">{setupTitle(setup)}</Words>
           <Words as="small" tone="secondary">
-            {setupDetail(setup)}
+            {setupDetail(setup, listName)}
           </Words>
         </View>
-        <BestFigure
-          label={t('setup.best')}
-          best={best}
-          runCount={runs.length}
-        />
+        {isDrill(setup) ? (
+          <Words as="small" tone="muted">
+            {t('setup.drill')}
+          </Words>
+        ) : (
+          <BestFigure
+            label={t('setup.best')}
+            best={best}
+            runCount={runs.length}
+          />
+        )}
       </Card>
       {best && <TotalsChart runs={scoredRuns(runs)} best={best} />}
-      <InsightCards {...insights} />
-      {runs.length > STUDIED_RUNS && (
-        <Words as="caption" tone="muted">
-          {t('setup.basis', { count: STUDIED_RUNS })}
-        </Words>
-      )}
+      <Study index={index} />
       <SectionLabel>{t('setup.runs')}</SectionLabel>
     </>
   );

@@ -37,6 +37,16 @@ describe('a run against its group', () => {
     expect(bestOf(runs.map(summaryOf)).id).toBe('run2');
   });
 
+  test('a run with no copy, a drill and a tape heard before are no best, but keep their totals', () => {
+    const [nothing, drill, again] = runsOf(0, 300, 400);
+    drill.setup = { ...DEFAULT_SETTINGS, callSource: 'weakSpots' };
+    again.heardBefore = true;
+    const summaries = [nothing, drill, again].map(summaryOf);
+    expect(bestOf(summaries)).toBeNull();
+    expect(summaries.map(({ total }) => total)).toEqual([0, 300, 400]);
+    expect(compareRun(drill, summaries)).toBeNull();
+  });
+
   test('a run that is not yet stored is compared all the same', () => {
     expect(compareRun(runs[2], [summaryOf(runs[1])])).toMatchObject({
       outcome: 'newBest',
@@ -45,11 +55,11 @@ describe('a run against its group', () => {
   });
 });
 
-test('the list sorts and filters, with other versions apart', () => {
-  const summary = (name, algoVersion, callers, total, day) => ({
+test('the list sorts and filters, with other versions and tapes apart', () => {
+  const summary = (name, algoVersion, callers, total, day, tape = null) => ({
     setupSignature: name,
     algoVersion,
-    setup: { callers },
+    setup: { callers, tape },
     best: { total },
     runCount: 1,
     lastPlayedAt: `2027-01-0${day}`,
@@ -58,12 +68,21 @@ test('the list sorts and filters, with other versions apart', () => {
     summary('old', 1, 3, 900, 9),
     summary('high', 2, 3, 500, 1),
     summary('late', 2, 6, 100, 2),
+    summary('tape', 2, 3, 40, 8, '2027-01-08-slow'),
   ];
   const names = (view) =>
     Object.values(arrangeBests(all, view, 2)).map((list) =>
       list.map((each) => each.setupSignature),
     );
-  expect(names({ order: 'recent' })).toEqual([['late', 'high'], ['old']]);
-  expect(names({ order: 'score' })).toEqual([['high', 'late'], ['old']]);
-  expect(names({ order: 'score', callers: 6 })).toEqual([['late'], []]);
+  expect(names({ order: 'recent' })).toEqual([
+    ['late', 'high'],
+    ['old'],
+    ['tape'],
+  ]);
+  expect(names({ order: 'score' })).toEqual([
+    ['high', 'late'],
+    ['old'],
+    ['tape'],
+  ]);
+  expect(names({ order: 'score', callers: 6 })).toEqual([['late'], [], []]);
 });

@@ -16,19 +16,24 @@ const byScore = (a: Listed, b: Listed): number =>
 export const isListed = (summary: GroupSummary): summary is Listed =>
   summary.runCount > 0;
 
-/** Sorts each version apart, so that no score is ranked against another's. */
+/**
+ * Sorts each version apart, so that no score is ranked against another's. Each
+ * played tape is a group too, and they stand apart so as not to bury the setups.
+ */
 export function arrangeBests(
   summaries: readonly GroupSummary[],
   view: { order: BestsOrder; callers: number | undefined },
   algoVersion: number,
-): { current: Listed[]; notComparable: Listed[] } {
+): Record<'current' | 'notComparable' | 'tapes', Listed[]> {
   const within = view.order === 'score' ? byScore : byRecency;
   const shown = summaries
     .filter(isListed)
     .filter(({ setup }) => setup.callers === (view.callers ?? setup.callers))
     .sort((a, b) => b.algoVersion - a.algoVersion || within(a, b));
+  const setups = shown.filter(({ setup }) => !setup.tape);
   return {
-    current: shown.filter((each) => each.algoVersion === algoVersion),
-    notComparable: shown.filter((each) => each.algoVersion !== algoVersion),
+    current: setups.filter((each) => each.algoVersion === algoVersion),
+    notComparable: setups.filter((each) => each.algoVersion !== algoVersion),
+    tapes: shown.filter(({ setup }) => setup.tape),
   };
 }

@@ -1,3 +1,4 @@
+import type { RunRef } from '@/core/run';
 import type { OwnLists } from '@/services/lists/ownLists';
 import type { History } from '@/services/storage/history';
 import type { PublishQueue } from '@/services/storage/publishQueue';
@@ -7,7 +8,9 @@ import type { Rows } from '@/services/storage/rows';
 export interface Holdings {
   rows: Rows;
   history: History;
-  queue: PublishQueue;
+  queue: Pick<PublishQueue, 'entriesOf'>;
+  /** Queues a run for the account that is signed in. */
+  publish(run: RunRef): Promise<void>;
   lists: Pick<OwnLists, 'copies' | 'restore'>;
   /** The account that is signed in; null for a guest. */
   userId: string | null;

@@ -6,7 +6,6 @@ import {
   ListRefused,
   type ListCopy,
 } from '@/core/calls/ownList';
-import { refOf } from '@/core/run';
 import { consentOf, DEFAULT_SETTINGS, type Settings } from '@/core/settings';
 import { arrivalOf, lacking, type Arrival } from '@/services/storage/arrivals';
 import { upgrade } from '@/services/storage/formats';
@@ -106,16 +105,13 @@ export async function planImport(
  * only ever adds, so after a kill or a fault it can simply be done again.
  */
 export async function applyImport(
-  { history, queue, lists, userId }: Holdings,
+  { history, publish, lists }: Holdings,
   plan: ImportPlan,
   onProgress?: OnProgress,
 ): Promise<number> {
   await history.add(plan.runs, (done) => onProgress?.(done / plan.runs.length));
-  for (const { run } of plan.runs) {
-    if (!userId || !plan.queued.has(run.id)) continue;
-    const fresh = { attempts: 0, lastError: null, notBefore: 0 };
-    await queue.put({ run: refOf(run), userId, ...fresh });
-  }
+  for (const { run } of plan.runs)
+    if (plan.queued.has(run.id)) await publish(run);
   let taken = 0;
   for (const list of plan.lists) {
     try {

@@ -157,8 +157,8 @@ describe.each([
     const store = await storeWith(KEPT);
     store.texts.set(runKey('run', BEST), text);
     const history = historyOn(store);
-    const { index, recent } = await history.study(BEST, 100);
-    expect([index[kind], recent]).toEqual([1, [LOW]]);
+    expect(await history.index(BEST)).toMatchObject({ [kind]: 1 });
+    expect((await history.study(BEST, 100)).runs).toEqual([LOW]);
     expect(await history.load(BEST)).toEqual({ state: kind });
     await history.save(plainRun(5, { total: 1 }));
     expect(await history.summary(BEST)).toMatchObject({

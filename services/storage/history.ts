@@ -168,11 +168,11 @@ export class History {
     return this.rows.exclusive(() => this.indexes.read(group));
   }
 
-  /** An index with its latest runs in full. They and its best are verified. */
+  /** A group's latest runs in full, and its new index if one was damaged. */
   study(
     group: GroupRef,
     latest: number,
-  ): Promise<{ index: GroupIndex; recent: Run[] }> {
+  ): Promise<{ runs: Run[]; recounted: GroupIndex | null }> {
     return this.rows.exclusive(async () => {
       const index = await this.indexes.read(group);
       const recent = await this.rows.scan(
@@ -181,8 +181,8 @@ export class History {
       );
       const sound = recent.every(({ value }) => value);
       return {
-        index: sound ? index : await this.indexes.rebuild(group),
-        recent: recent.flatMap(({ value }) => value ?? []),
+        recounted: sound ? null : await this.indexes.rebuild(group),
+        runs: recent.flatMap(({ value }) => value ?? []),
       };
     });
   }
