@@ -1,4 +1,5 @@
 import type { Run } from '@/core/run';
+import { hearings } from '@/services/game/tapes';
 
 import { useHistory } from './useHistory';
 import { usePublishing } from './usePublishing';
@@ -9,7 +10,10 @@ import { usePublishing } from './usePublishing';
  */
 export async function endRun(run: Run): Promise<void> {
   const saved = await useHistory.getState().save(run);
-  if (saved) await usePublishing.getState().offer(run);
+  if (!saved) return;
+  // The saved run shows that its tape was heard, should this note fail.
+  hearings.note(run).catch(() => undefined);
+  await usePublishing.getState().offer(run);
 }
 
 export async function retrySaving(): Promise<void> {

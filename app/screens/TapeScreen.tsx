@@ -1,6 +1,64 @@
 import type { ReactElement } from 'react';
 
-// SLOT: its owner replaces this.
-export function TapeScreen(): ReactElement | null {
-  return null;
+import { Notice } from '@/components/common/Notice';
+import { Page } from '@/components/common/Page';
+import { Scroll } from '@/components/common/Scroll';
+import { StartButton } from '@/components/common/StartButton';
+import { TapeBoard } from '@/components/publish/TapeBoard';
+import { CodeForm } from '@/components/tape/CodeForm';
+import { OwnResults } from '@/components/tape/OwnResults';
+import { TapeCard } from '@/components/tape/TapeCard';
+import { tapeSettings, type Tape } from '@/core/tape/tape';
+import type { ScreenProps } from '@/hooks/routes';
+import { playableTape, useTapeHistory } from '@/hooks/useTape';
+import { t } from '@/i18n';
+import { useSettings } from '@/store/useSettings';
+
+function TapePage({ tape }: { tape: Tape }): ReactElement {
+  const settings = useSettings((state) => state.settings);
+  const { heard = false, index } = useTapeHistory(tape).data ?? {};
+  return (
+    <Page
+      title={t('tape.title')}
+      footer={
+        <StartButton
+          setup={tapeSettings(tape, settings)}
+          label={t(heard ? 'tape.again' : 'tape.start')}
+          icon="play"
+          testID="start-tape"
+          filled
+        />
+      }
+    >
+      <TapeBoard
+        code={tape.code}
+        above={
+          <>
+            <TapeCard tape={tape} heard={heard} />
+            {index && <OwnResults index={index} />}
+          </>
+        }
+      />
+    </Page>
+  );
+}
+
+/** A tape's page, which a link opens. It changes none of the settings. */
+export function TapeScreen({
+  route,
+  navigation,
+}: ScreenProps<'Tape'>): ReactElement {
+  const { tape, problem } = playableTape(route.params.code);
+  if (tape) return <TapePage key={tape.code} tape={tape} />;
+  return (
+    <Page title={t('tape.title')}>
+      <Scroll>
+        <Notice title={t('tape.unplayable')} text={problem} />
+        <CodeForm
+          initial={route.params.code}
+          onOpen={(code) => navigation.setParams({ code })}
+        />
+      </Scroll>
+    </Page>
+  );
 }

@@ -53,6 +53,9 @@ export class LiveRun {
     if (verdicts.some(({ kind }) => kind === 'copied')) {
       this.playback.reschedule(nowMs);
     }
+    for (const { kind } of verdicts) {
+      this.playback.playTone(kind === 'copied' ? 'copy' : 'miss');
+    }
     this.show(nowMs);
     return verdicts;
   }
@@ -81,7 +84,9 @@ export class LiveRun {
       this.shown = readout;
       this.listener.onReadout(readout);
     }
-    if (pileup.completion) this.playback.stop();
+    if (!pileup.completion) return;
+    this.playback.playTone('end');
+    this.playback.stop();
   }
 
   private finish(end: PlaybackEnd): void {

@@ -6,6 +6,8 @@ import { readTapeCode } from '@/core/tape/readCode';
 import { openCallList } from '@/services/callLists';
 import { newRunStart, newSeed } from '@/services/identity';
 
+import { hasHeard } from './tapes';
+
 /** Draws up a run. Its calls come from its call source, unless a list is given. */
 export async function prepareRun(
   settings: RunSettings,
@@ -13,14 +15,12 @@ export async function prepareRun(
   givenList?: CallList,
 ): Promise<{ start: RunStart; pool: Pool }> {
   const setup = runSettingsOf(settings);
-  const list = givenList ?? (await openCallList(setup));
-  const seed = setup.tape ? readTapeCode(setup.tape).tape!.seed : newSeed();
-  const start = await newRunStart({
-    setup,
-    seed,
-    listId: list.id,
-    owner,
-    heardBefore: false,
-  });
-  return { start, pool: list.pool(seed, setup) };
+  const tape = setup.tape ? readTapeCode(setup.tape).tape : undefined;
+  const seed = tape?.seed ?? newSeed();
+  const [list, heardBefore] = await Promise.all([
+    givenList ?? openCallList(setup),
+    tape ? hasHeard(tape) : false,
+  ]);
+  const chosen = { setup, seed, listId: list.id, owner, heardBefore };
+  return { start: await newRunStart(chosen), pool: list.pool(seed, setup) };
 }

@@ -1,0 +1,39 @@
+import { useState, type ReactElement } from 'react';
+
+import { Card } from '@/components/common/Card';
+import { Field } from '@/components/common/Field';
+import { Pill } from '@/components/common/Pill';
+import { playableTape } from '@/hooks/useTape';
+import { t } from '@/i18n';
+
+interface Props {
+  initial?: string;
+  onOpen: (code: string) => void;
+}
+
+/** Takes a tape's code or link, and says what is wrong with a bad one. */
+export function CodeForm({ initial = '', onOpen }: Props): ReactElement {
+  const [typed, setTyped] = useState(initial);
+  const [error, setError] = useState<string>();
+
+  function open(): void {
+    const { tape, problem } = playableTape(typed);
+    setError(typed.trim() === '' ? t('tape.empty') : problem);
+    if (tape) onOpen(tape.code);
+  }
+
+  return (
+    <Card>
+      <Field
+        label={t('tape.field')}
+        value={typed}
+        onChangeText={setTyped}
+        onSubmitEditing={open}
+        error={error}
+        autoComplete="off"
+        returnKeyType="go"
+      />
+      <Pill label={t('tape.open')} onPress={open} />
+    </Card>
+  );
+}

@@ -1,0 +1,49 @@
+import { expect, test } from 'vitest';
+
+import { DEFAULT_RUN_SETTINGS } from '@/core/settings';
+import { dailyTape } from '@/core/tape/daily';
+import { tapeSettings } from '@/core/tape/tape';
+import { historyOn, MemoryStore, rowsOn } from '@/tools/simulation/memoryStore';
+import { simulatedRun } from '@/tools/simulation/operator';
+
+import { Hearings } from './hearings';
+
+const tape = dailyTape('2027-01-01', 'slow');
+const whole = simulatedRun(tape.seed, tapeSettings(tape, DEFAULT_RUN_SETTINGS));
+const endedAt = (endedAtMs, ending) => ({
+  ...whole,
+  endedAtMs,
+  ending,
+  complete: false,
+});
+
+function device() {
+  const store = new MemoryStore();
+  const history = historyOn(store);
+  const hearings = new Hearings(rowsOn(store), history);
+  return { history, hearings, heard: () => hearings.has(tape.code, whole) };
+}
+
+test.each([
+  [9999, false],
+  [10_000, true],
+])('a stop at %i ms is a hearing: %s', async (ms, expected) => {
+  const { history, hearings, heard } = device();
+  await history.save(endedAt(ms, 'stopped'));
+  await hearings.note(endedAt(ms, 'stopped'));
+  expect(await heard()).toBe(expected);
+});
+
+test('a tape during which the app was killed has been heard', async () => {
+  const { history, heard } = device();
+  await history.save(endedAt(30_000, 'unfinished'));
+  expect(await heard()).toBe(true);
+});
+
+test('deleting the runs does not make a tape new', async () => {
+  const { history, hearings, heard } = device();
+  await history.save(whole);
+  await hearings.note(whole);
+  await history.deleteAll();
+  expect(await heard()).toBe(true);
+});

@@ -1,0 +1,32 @@
+import * as z from 'zod';
+
+import type { GroupRef, Run } from '@/core/run';
+import { isHearing } from '@/core/tape/result';
+
+import type { History } from './history';
+import type { Rows } from './rows';
+
+const hearingKey = (code: string): string => `heard:${code}`;
+
+/** Which tapes this device has played. Deleting a run does not forget one. */
+export class Hearings {
+  constructor(
+    private readonly rows: Rows,
+    private readonly history: History,
+  ) {}
+
+  async note(run: Run): Promise<void> {
+    if (run.setup.tape === null || !isHearing(run)) return;
+    await this.rows.write(hearingKey(run.setup.tape), {});
+  }
+
+  /** The runs are asked too, for one that was imported or ended by a kill. */
+  async has(code: string, group: GroupRef): Promise<boolean> {
+    const noted = await this.rows.read(hearingKey(code), z.object({}));
+    if (noted.state !== 'missing') return true;
+    const { runs } = await this.history.index(group);
+    const refs = runs.map(({ id }) => ({ ...group, id }));
+    const readings = await this.history.loadMany(refs);
+    return readings.some(({ value }) => value && isHearing(value));
+  }
+}
