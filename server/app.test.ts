@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { errorBodySchema } from '@/core/api/errorBody';
+import { MAX_RUN_IDS } from '@/core/api/scores';
 
 import { SESSION_LIFETIME_MS } from './accounts/sessions';
 import { MAX_BODY_BYTES } from './http/bodies';
@@ -15,8 +16,8 @@ import {
   submissionOf,
 } from './testing/client';
 import { skipAhead } from './testing/clock';
-import { dump, startServer } from './testing/server';
-import { emptyStorage, ENGINES, type Env } from './testing/storage';
+import { dump, startServer, startWithAnn } from './testing/server';
+import { ENGINES, type Env } from './testing/storage';
 
 /** Sends the text as it is, which axios would otherwise mend. */
 const verbatim = (data: string, type = 'application/json') => ({
@@ -42,10 +43,8 @@ function expectRefusal(reply: AxiosResponse, status: number): void {
 
 describe.each(ENGINES)('the app on %s', (engine) => {
   async function start(settings: Env = {}) {
-    const env = { ...(await emptyStorage(engine)), ...settings };
-    const server = await startServer(env);
-    const ann = await signUp(server.url);
-    return { ...server, env, ann, scoreId: await ann.publish() };
+    const server = await startWithAnn(engine, settings);
+    return { ...server, scoreId: await server.ann.publish() };
   }
 
   test('an unreadable or oversized body is refused and changes nothing', async () => {
@@ -108,11 +107,17 @@ describe.each(ENGINES)('the app on %s', (engine) => {
       'limit=0',
       'limit=many',
       'offset=-1',
+      'best=perhaps',
+      'setupSignature=abc',
     ]) {
       expectRefusal(await ann.api.get(`/scores?${query}`), 400);
     }
     expectRefusal(await ann.api.delete('/scores/%00'), 404);
     expectRefusal(await ann.api.delete('/scores/%zz'), 400);
+    expectRefusal(await ann.api.get('/tapes/%00/scores'), 400);
+    for (const runIds of ['', '%00', Array(MAX_RUN_IDS + 1).fill('run')]) {
+      expectRefusal(await ann.api.get(`/me/runs?runIds=${runIds}`), 400);
+    }
     expectRefusal(await ann.api.get('/nowhere'), 404);
     expect(await dump(db)).toBe(before);
   });
@@ -125,7 +130,16 @@ describe.each(ENGINES)('the app on %s', (engine) => {
     );
     const names = fc.constantFrom(
       ...Object.keys(submissionOf()),
-      ...['wpmBand', 'runLengthSec', 'limit', 'offset'],
+      ...[
+        'wpmBand',
+        'runLengthSec',
+        'limit',
+        'offset',
+        'best',
+        'replayed',
+        'record',
+        'tape',
+      ],
     );
     await fc.assert(
       fc.asyncProperty(names, values, async (name, value) => {
@@ -157,7 +171,15 @@ describe.each(ENGINES)('the app on %s', (engine) => {
       expectRefusal(await api.post('/auth/signout'), 401);
       expectRefusal(await api.put('/profile', { callsign: 'W2XYZ' }), 401);
       expectRefusal(await api.post('/scores', submissionOf()), 401);
-      expectRefusal(await api.get('/me/scores'), 401);
+      for (const path of [
+        '',
+        '/scores',
+        '/rank',
+        '/runs',
+        '/tapes/2025-01-01-slow',
+      ]) {
+        expectRefusal(await api.get(`/me${path}`), 401);
+      }
       expectRefusal(await api.delete(`/scores/${scoreId}`), 401);
       expectRefusal(await api.delete('/me'), 401);
     }

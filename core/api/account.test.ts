@@ -27,3 +27,15 @@ test('accepts just what has the pattern and 3 to 10 characters', () => {
     { numRuns: 1000 },
   );
 });
+
+test.each([
+  ['ea8/dk1ax', 'Enter your home call, DK1AX,'],
+  ['F/G4ABC/P', 'Enter your home call, G4ABC,'],
+  ['VP2E/W1AW', undefined],
+  ['ABC/P', 'a digit after its prefix'],
+  ['DL1ABCD/QRP', '3 to 10 characters'],
+])('%j is refused for its true reason, if at all', (callsign, reason) => {
+  expect(
+    profileSchema.safeParse({ callsign }).error?.issues[0]!.message,
+  ).toEqual(reason && expect.stringContaining(reason));
+});

@@ -23,6 +23,25 @@ describe.each(ENGINES)('accounts on %s', (engine) => {
     expect((await signIn(url, 'ann')).data.callsign).toBe('K1ABC');
   });
 
+  test('another device sees a changed callsign', async () => {
+    const { url } = await start();
+    const { api, userId } = await signUp(url);
+    const tablet = clientOf(url, (await signIn(url, 'ann')).data.token);
+    await tablet.put('/profile', { callsign: 'W2XYZ' });
+    expect((await api.get('/me')).data).toEqual({ userId, callsign: 'W2XYZ' });
+  });
+
+  test('a deleted account can be told from an expired sign-in', async () => {
+    const { url, guest } = await start();
+    const [ann, bob] = [await signUp(url), await signUp(url, 'bob')];
+    await ann.api.delete('/me');
+    skipAhead(SESSION_LIFETIME_MS);
+    const exists = async (id) => (await guest.get(`/accounts/${id}`)).data;
+    expect(await exists(ann.userId)).toEqual({ exists: false });
+    expect(await exists(bob.userId)).toEqual({ exists: true });
+    expect(await exists('%00')).toEqual({ exists: false });
+  });
+
   test('an invalid callsign is refused and saves nothing', async () => {
     const { url } = await start();
     const ann = await signUp(url);

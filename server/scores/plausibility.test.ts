@@ -1,27 +1,13 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { IMPAIRMENTS, RANGES, type Range } from '@/constants/settings';
 import { highestPossibleTotal } from '@/core/scoring/ceiling';
-import type { Setup } from '@/core/settings';
+import { anySettings } from '@/core/testing/arbitraries';
 
 import { submissionOf } from '../testing/client';
 import { objectionTo } from './plausibility';
 
-const within = ({ min, max, step }: Range) =>
-  fc.nat((max - min) / step).map((steps) => min + steps * step);
-
-const setups: fc.Arbitrary<Partial<Setup>> = fc.record({
-  callers: within(RANGES.callers),
-  baseWpm: within(RANGES.baseWpm),
-  runLengthSec: within(RANGES.runLengthSec),
-  repeats: fc.option(within(RANGES.repeats)),
-  ...Object.fromEntries(
-    IMPAIRMENTS.map((name) => [name, within(RANGES.level)]),
-  ),
-});
-
-const bestRuns = setups.map((setup) => {
+const bestRuns = anySettings.map((setup) => {
   const run = submissionOf(0, setup);
   return { ...run, total: highestPossibleTotal(run.setup) };
 });

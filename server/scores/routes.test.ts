@@ -2,18 +2,15 @@ import { describe, expect, test } from 'vitest';
 
 import { ALGO_VERSION } from '@/constants/rules';
 import { ownScoreSchema, scoreSchema } from '@/core/api/scores';
+import { upTo } from '@/core/numbers';
 import { highestPossibleTotal } from '@/core/scoring/ceiling';
 
 import { clientOf, idsIn, signUp, submissionOf } from '../testing/client';
-import { dump, startServer } from '../testing/server';
-import { emptyStorage, ENGINES, type Env } from '../testing/storage';
+import { dump, startServer, startWithAnn } from '../testing/server';
+import { ENGINES, type Env } from '../testing/storage';
 
 describe.each(ENGINES)('scores on %s', (engine) => {
-  async function start(settings: Env = {}) {
-    const env = { ...(await emptyStorage(engine)), ...settings };
-    const server = await startServer(env);
-    return { ...server, env, ann: await signUp(server.url) };
-  }
+  const start = (settings?: Env) => startWithAnn(engine, settings);
 
   describe('publishing', () => {
     test("a score appears under the profile's callsign, whatever the body says", async () => {
@@ -119,6 +116,33 @@ describe.each(ENGINES)('scores on %s', (engine) => {
       expect((await ann.api.get('/me/scores')).data).toEqual([]);
     });
 
+    test('a deletion whose reply was lost can be sent again', async () => {
+      const { url, ann } = await start();
+      const path = `/scores/${await ann.publish()}`;
+      await ann.api.delete(path);
+      expect((await ann.api.delete(path)).status).toBe(204);
+      expect((await (await signUp(url, 'bob')).api.delete(path)).status).toBe(
+        404,
+      );
+    });
+
+    test("a device learns which of the account's runs are published or removed", async () => {
+      const { url, ann } = await start();
+      const post = (member, runId) =>
+        member.publish({ ...submissionOf(), runId });
+      const id = await post(ann, 'kept');
+      await ann.api.delete(`/scores/${await post(ann, 'removed')}`);
+      await post(await signUp(url, 'bob'), 'bobs');
+
+      const { data } = await ann.api.get(
+        '/me/runs?runIds=kept,removed,bobs,unsent',
+      );
+      expect(data).toEqual([
+        { runId: 'kept', score: { id, replayed: false } },
+        { runId: 'removed', score: null },
+      ]);
+    });
+
     test('retries that race with the deletion do not bring it back', async () => {
       const { guest, ann } = await start();
       const run = submissionOf();
@@ -194,9 +218,19 @@ describe.each(ENGINES)('scores on %s', (engine) => {
     });
 
     test('a page has 50 rows unless asked otherwise, and at most 200', async () => {
-      const { guest, ann } = await start({ RATE_LIMIT_SCORES: '205' });
-      const ids: string[] = [];
-      while (ids.length < 205) ids.push(await ann.publish());
+      const { db, guest, ann } = await start();
+      await ann.publish();
+      const { arrival: _, ...first } = await db
+        .selectFrom('scores')
+        .selectAll()
+        .executeTakeFirstOrThrow();
+      const more = upTo(204).map((n) => ({
+        ...first,
+        id: `${n}`,
+        runId: `${n}`,
+      }));
+      await db.insertInto('scores').values(more).execute();
+      const ids = [first, ...more].map(({ id }) => id);
       const page = async (query: string) =>
         idsIn(await guest.get(`/scores?${query}`));
 

@@ -5,17 +5,20 @@ import { onTestFinished } from 'vitest';
 
 import { buildApp } from '../app';
 import { readConfig } from '../config';
+import type { Engine } from '../db/migrations/engine';
 import { openDatabase } from '../db/open';
 import type { Database } from '../db/tables';
-import { clientOf } from './client';
+import { clientOf, signUp, type Member } from './client';
 import { TRIVIAL_COST } from './passwordCost';
-import type { Env } from './storage';
+import { emptyStorage, type Env } from './storage';
 
 export interface TestServer {
   url: string;
   guest: AxiosInstance;
   db: Database;
   logLines: string[];
+  /** Stops it before the test ends. */
+  stop(): Promise<void>;
 }
 
 /** The app on a loopback port in this process, until the test ends. */
@@ -39,12 +42,21 @@ export async function startServer(
     logStream,
     passwordCost: TRIVIAL_COST,
   });
-  onTestFinished(async () => {
-    await app.close();
-    await db.destroy();
-  });
+  app.addHook('onClose', () => db.destroy());
+  const stop = () => app.close();
+  onTestFinished(stop);
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
-  return { url, guest: clientOf(url), db, logLines };
+  return { url, guest: clientOf(url), db, logLines, stop };
+}
+
+/** A server on an empty database, with one account that has a callsign. */
+export async function startWithAnn(
+  engine: Engine,
+  settings: Env = {},
+): Promise<TestServer & { env: Env; ann: Member }> {
+  const env = { ...(await emptyStorage(engine)), ...settings };
+  const server = await startServer(env);
+  return { ...server, env, ann: await signUp(server.url) };
 }
 
 /** Every row that users own, as text to compare or search. */

@@ -1,0 +1,45 @@
+import { describe, expect, test, vi } from 'vitest';
+
+import { readConfig } from '../config';
+import { idsIn, signUp, submissionOf } from '../testing/client';
+import { dump, startWithAnn } from '../testing/server';
+import { ENGINES } from '../testing/storage';
+import { runAdmin } from './admin';
+
+// Standard input ends without a line.
+vi.mock('./askSecret', () => ({ askSecret: async () => undefined }));
+
+const admin = (env, ...args: string[]) => runAdmin(readConfig(env), args);
+
+describe.each(ENGINES)('the admin command on %s', (engine) => {
+  test('removes a score, which cannot be posted again', async () => {
+    const { env, guest, ann } = await startWithAnn(engine);
+    const run = submissionOf();
+    const [removed, kept] = [await ann.publish(run), await ann.publish()];
+    await admin(env, 'remove-score', removed);
+    expect(idsIn(await guest.get('/scores?best=true'))).toEqual([kept]);
+    expect((await ann.api.post('/scores', run)).status).toBe(410);
+  });
+
+  test('removes the account with an id, not one named after that id', async () => {
+    const { env, url, guest, ann } = await startWithAnn(engine);
+    await ann.publish();
+    const kept = await (await signUp(url, ann.userId)).publish();
+    await admin(env, 'remove-account', ann.userId);
+    expect(idsIn(await guest.get('/scores'))).toEqual([kept]);
+  });
+
+  test('a mistake is explained and changes nothing', async () => {
+    const { env, db } = await startWithAnn(engine);
+    const before = await dump(db);
+    for (const [args, message] of [
+      [['remove-account', 'nobody'], 'There is no account nobody.'],
+      [['remove-score', 'none'], 'There is no score none.'],
+      [['reset-password', 'ann'], 'Enter a password.'],
+      [['reset-password', 'ann', 'in argv'], 'from standard input'],
+    ] as const) {
+      await expect(admin(env, ...args)).rejects.toThrow(message);
+    }
+    expect(await dump(db)).toBe(before);
+  });
+});
