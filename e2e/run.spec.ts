@@ -7,13 +7,14 @@ import { HEAVIEST } from '@/tools/simulation/worst';
 
 import { callNumber, expect, PATIENT, SEED, test } from './support/app';
 import { decodePileup } from './support/decode';
+import { centreOf } from './support/touch';
 
 test('acceptance 1 and 3: offline, a default run is copied by ear and scored', async ({
   app,
   page,
   context,
 }) => {
-  await page.goto('/');
+  await page.goto('/', { waitUntil: 'networkidle' });
   await expect(app.id('home-best')).toHaveText('No best yet');
   const requests = [];
   page.on(
@@ -303,10 +304,10 @@ test('a double tap on Stop stays on Review, whose title takes the focus', async 
 }) => {
   await app.open();
   await app.start();
-  const { x, y } = await app.id('stop-run').boundingBox();
-  await page.mouse.click(x + 20, y + 20);
+  const { x, y } = await centreOf(app.id('stop-run'));
+  await page.mouse.click(x, y);
   await expect(page.getByRole('heading', { name: 'Review' })).toBeFocused();
-  await page.mouse.click(x + 20, y + 20);
+  await page.mouse.click(x, y);
   await expect(app.id('review-incomplete')).toBeVisible();
 });
 

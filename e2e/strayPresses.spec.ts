@@ -5,17 +5,35 @@ import { centreOf, fingerOn, settled, TOUCH_SCREEN } from './support/touch';
 
 test.use(TOUCH_SCREEN);
 
-/** Taps a point now, and again in the first frame that shows what the tap did. */
-async function tapTwice(page, point, hasChanged) {
-  const finger = await fingerOn(page);
-  await finger.tap(point);
-  await page.waitForFunction(hasChanged);
-  await finger.tap(point);
+// A busy machine must not stretch a double tap into two taps. So the page's
+// timers of 300 ms or more, the longest gap in a double tap, can be held up.
+test.beforeEach(({ context }) =>
+  context.addInitScript(() => {
+    const real = window.setTimeout;
+    window.setTimeout = (act, ms) =>
+      real(
+        () => (ms >= 300 && window.heldUp ? window.heldUp.push(act) : act()),
+        ms,
+      );
+  }),
+);
+
+/** Makes a change, and a stray press that comes within 300 ms of seeing it. */
+async function inOneMoment(page, change, changed, stray) {
+  await page.evaluate(() => (window.heldUp = []));
+  await change();
+  await changed();
+  await stray();
+  await page.evaluate(() => {
+    const acts = window.heldUp;
+    window.heldUp = null;
+    acts.forEach((act) => act());
+  });
   await settled(page);
 }
 
-const sheetIsOpen = () => document.querySelector('[aria-modal]');
-const sheetIsGone = () => !document.querySelector('[aria-modal]');
+const shown = (locator) => () => locator.waitFor();
+const gone = (locator) => () => locator.waitFor({ state: 'detached' });
 
 test('a digit tapped at time-out presses nothing, and a double tap on Run again types nothing', async ({
   app,
@@ -25,18 +43,12 @@ test('a digit tapped at time-out presses nothing, and a double tap on Run again 
   await app.start();
   const finger = await fingerOn(page);
   const digit = await centreOf(app.button('8'));
-  await app.skip(600);
-  await page.waitForFunction(() =>
-    document.querySelector('[data-testid=run-again]'),
-  );
-  await finger.tap(digit);
-  await settled(page);
+  const tap = () => finger.tap(digit);
+  await inOneMoment(page, () => app.skip(600), shown(app.id('run-again')), tap);
   await expect(app.id('review-total')).toBeVisible();
   expect(await page.evaluate(() => window.probe.contexts.length)).toBe(1);
 
-  await tapTwice(page, digit, () =>
-    document.querySelector('[data-testid=call-input]'),
-  );
+  await inOneMoment(page, tap, shown(app.id('call-input')), tap);
   await expect(app.id('call-input')).toHaveValue('');
   await expect(app.id('call-input')).toBeFocused();
 });
@@ -49,12 +61,10 @@ test('a finger that comes down on a new screen and rests there presses nothing',
   await app.start();
   const finger = await fingerOn(page);
   const digit = await centreOf(app.button('2'));
-  await page.keyboard.press('F10');
-  await page.waitForFunction(() =>
-    document.querySelector('[data-testid=go-home]'),
+  const stop = () => page.keyboard.press('F10');
+  await inOneMoment(page, stop, shown(app.id('go-home')), () =>
+    finger.down(digit),
   );
-  await finger.down(digit);
-  await settled(page);
   await finger.up();
   await app.id('run-again').tap();
   await expect(app.id('call-input')).toBeFocused();
@@ -68,24 +78,27 @@ test("a double tap neither confirms a sheet nor reaches what is under the sheet'
   const [{ algoVersion, setupSignature }] = runs;
   const address = `/setup/${algoVersion}/${setupSignature}`;
   await app.open({ callers: 9 }, await rowsFor(runs), address);
-  const sheetButton = (name) =>
-    page.getByRole('dialog').getByRole('button', { name });
+  const sheet = page.getByRole('dialog');
+  const finger = await fingerOn(page);
+  const tapOn = async (locator) => {
+    const point = await centreOf(locator);
+    return () => finger.tap(point);
+  };
 
-  // The sheet is opened once to learn where its buttons are.
-  const bin = app.id('run-row').nth(3).getByRole('button').last();
-  await bin.tap();
-  const deleteAt = await centreOf(sheetButton('Delete'));
-  await tapTwice(page, await centreOf(sheetButton('Cancel')), sheetIsGone);
+  const tapBin = await tapOn(
+    app.id('run-row').first().getByRole('button').last(),
+  );
+  await tapBin();
+  const tapDelete = await tapOn(sheet.getByRole('button', { name: 'Delete' }));
+  const tapCancel = await tapOn(sheet.getByRole('button', { name: 'Cancel' }));
+  await inOneMoment(page, tapCancel, gone(sheet), tapCancel);
   expect(page.url()).toContain(address);
 
-  const finger = await fingerOn(page);
-  await finger.tap(await centreOf(bin));
-  await page.waitForFunction(sheetIsOpen);
-  await finger.tap(deleteAt);
-  await settled(page);
+  // As if the bin lay just where the sheet's Delete appears.
+  await inOneMoment(page, tapBin, shown(sheet), tapDelete);
   expect(await app.storedRuns()).toHaveLength(12);
 
-  await tapTwice(page, deleteAt, sheetIsGone);
+  await inOneMoment(page, tapDelete, gone(sheet), tapDelete);
   expect(await app.storedRuns()).toHaveLength(11);
   expect(page.url()).toContain(address);
 });

@@ -8,6 +8,8 @@ import { Scroll } from '@/components/common/Scroll';
 import { StartButton } from '@/components/common/StartButton';
 import { Waiting } from '@/components/common/Waiting';
 import { RunReview } from '@/components/review/RunReview';
+import { GroupNotices } from '@/components/storage/GroupNotices';
+import { listToRepeat } from '@/core/progress/drill';
 import { earsOf } from '@/core/settings';
 import { useGoToTab, type ScreenProps } from '@/hooks/routes';
 import { useReviewedRun } from '@/hooks/useReviewedRun';
@@ -41,6 +43,7 @@ export function ReviewScreen({
           {run && (
             <StartButton
               setup={{ ...run.setup, ...earsOf(settings) }}
+              list={listToRepeat(run)}
               label={t('review.again')}
               testID="run-again"
               filled
@@ -54,6 +57,7 @@ export function ReviewScreen({
       ) : query.data && query.data.state !== 'ok' ? (
         <Scroll>
           <Notice text={t(`review.gone.${query.data.state}`)} />
+          <GroupNotices group={params} />
         </Scroll>
       ) : (
         <Waiting query={query} />

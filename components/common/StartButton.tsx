@@ -32,10 +32,12 @@ export function StartButton({
 
   // Noise is the slowest part of a first start, so it is made beforehand.
   const noisy = setup.noise > 0;
+  const { toneCentreHz } = setup;
   useEffect(() => {
-    const timer = noisy ? setTimeout(sharedLoop, SETTLED_MS) : undefined;
+    if (!noisy) return;
+    const timer = setTimeout(() => sharedLoop({ toneCentreHz }), SETTLED_MS);
     return () => clearTimeout(timer);
-  }, [noisy]);
+  }, [noisy, toneCentreHz]);
 
   async function start(): Promise<void> {
     const patience = setTimeout(() => setSlow(true), SLOW_MS);

@@ -8,6 +8,7 @@ import { LadderCard } from '@/components/progress/LadderCard';
 import { PractiseThese } from '@/components/progress/PractiseThese';
 import { PublishCard } from '@/components/publish/PublishCard';
 import { PublishPrompt } from '@/components/publish/PublishPrompt';
+import { GroupNotices } from '@/components/storage/GroupNotices';
 import { UnsavedNotice } from '@/components/storage/UnsavedNotice';
 import { TapeResult } from '@/components/tape/TapeResult';
 import { fateOf } from '@/core/review/figures';
@@ -88,6 +89,7 @@ export function RunReview({ run, unsaved }: Props): ReactElement {
           <>
             {unsaved && <UnsavedNotice />}
             <Outcome run={run} />
+            <GroupNotices group={run} />
             {signedIn && publishing}
             {roomy && nextSteps}
             <Choices

@@ -3,8 +3,6 @@ import { confusionsIn, type Confusion } from '@/core/review/confusions';
 import { copyRate, type CopyRate } from '@/core/review/figures';
 import type { CallerResult } from '@/core/run';
 
-export type { Confusion };
-
 export type BandRate = Span & CopyRate;
 
 export interface Insights {

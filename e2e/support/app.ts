@@ -135,7 +135,8 @@ export class App {
     for (const [key, text] of Object.entries(await storedRows(this.page)))
       store.texts.set(key, text);
     const history = historyOn(store);
-    return history.loadMany(await history.refs());
+    const readings = await history.loadMany(await history.refs());
+    return readings.map(({ value }) => value);
   }
 
   /** What the latest context has played so far. */
