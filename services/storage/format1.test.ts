@@ -6,19 +6,12 @@ import { busiestRun, simulatedRun } from '@/tools/simulation/operator';
 
 import { PublishQueue } from './publishQueue';
 import { loadSettings, saveSettings } from './settingsRow';
+import { format1Texts } from './testing/browser';
 import sample from './testing/format1.json';
 
 // Users have this on their devices. Every later release must open it whole, so
 // the sample may not be edited.
-const stored = () =>
-  new MemoryStore(
-    new Map(
-      Object.entries(sample.rows).map(([key, row]) => [
-        key,
-        JSON.stringify(row),
-      ]),
-    ),
-  );
+const stored = () => new MemoryStore(format1Texts());
 
 test('a device that holds format 1 opens whole', async () => {
   const store = stored();

@@ -1,10 +1,10 @@
 import { describe, expect, test } from 'vitest';
 
 import { historyOn, MemoryStore } from '@/tools/simulation/memoryStore';
-import { rowsFor } from '@/tools/simulation/practice';
 
 import { runKey } from './keys';
-import { plainRun, recomputed, shown } from './testing/runs';
+import { atEachCall, FAULTS } from './testing/browser';
+import { plainRun, recomputed, shown, storeWith } from './testing/runs';
 
 const [LOW, BEST] = [plainRun(1, { total: 200 }), plainRun(2, { total: 250 })];
 const OTHER = plainRun(3, { total: 90, callers: 6 });
@@ -16,9 +16,6 @@ const CHECKPOINT = plainRun(4, {
   durationSec: 117,
 });
 const FINISHED = plainRun(4, { total: 300 });
-
-const storeWith = async (runs) =>
-  new MemoryStore(new Map(Object.entries(await rowsFor(runs))));
 
 /** What each action starts from, and the runs that it adds or takes away. */
 const ACTIONS = {
@@ -60,13 +57,6 @@ const ACTIONS = {
   'deleting everything': { before: KEPT, act: (h) => h.deleteAll(), after: [] },
 };
 
-/** Whether the nth storage call fails, when the fault strikes at call `at`. */
-const FAULTS = {
-  'the app is killed': (n, at) => n >= at,
-  'one call fails': (n, at) => n === at,
-  'storage fills up': (n, at, call) => n >= at && call === 'write',
-};
-
 async function expectSound(store, { before, after }, acknowledged) {
   for (const [key, text] of store.texts) {
     const best = key.startsWith('best:') && JSON.parse(text).best;
@@ -103,20 +93,14 @@ describe.each(Object.entries(FAULTS))(
     test.each(Object.entries(ACTIONS))(
       '%s loses nothing',
       async (_name, action) => {
-        let calls = 1;
-        for (let at = 0; at <= calls; at++) {
-          const store = await storeWith(action.before);
-          let n = 0;
-          store.spy = (call) => {
-            if (fails(n++, at, call)) throw new Error('storage fault');
-          };
+        const calls = await atEachCall(fails, async (spy) => {
+          const store = Object.assign(await storeWith(action.before), { spy });
           const acknowledged = await action.act(historyOn(store)).then(
             () => true,
             () => false,
           );
-          calls = Math.max(calls, n);
           await expectSound(new MemoryStore(store.texts), action, acknowledged);
-        }
+        });
         expect(calls).toBeGreaterThan(1);
       },
     );

@@ -1,5 +1,7 @@
 import { runFrom } from '@/core/run';
 import { DEFAULT_SETTINGS } from '@/core/settings';
+import { MemoryStore } from '@/tools/simulation/memoryStore';
+import { rowsFor } from '@/tools/simulation/practice';
 import { runStartFor } from '@/tools/simulation/runStart';
 
 /** A run with no callers. `n` gives its id and its place in time. */
@@ -27,6 +29,9 @@ export function plainRun(
   const start = runStartFor({ ...DEFAULT_SETTINGS, callers }, n);
   return { ...runFrom(start, tally, ending), algoVersion };
 }
+
+export const storeWith = async (runs) =>
+  new MemoryStore(new Map(Object.entries(await rowsFor(runs))));
 
 const nameOf = (group) => `${group.algoVersion}:${group.setupSignature}`;
 

@@ -1,0 +1,216 @@
+import * as fc from 'fast-check';
+import papa from 'papaparse';
+import { describe, expect, test } from 'vitest';
+
+import { BackupRefused, readBackup } from '@/core/backup/file';
+import { DEFAULT_SETTINGS } from '@/core/settings';
+import { runKey } from '@/services/storage/keys';
+import { PublishQueue } from '@/services/storage/publishQueue';
+import {
+  atEachCall,
+  FAULTS,
+  format1Texts,
+} from '@/services/storage/testing/browser';
+import sample from '@/services/storage/testing/format1.json';
+import {
+  plainRun,
+  recomputed,
+  shown,
+  storeWith,
+} from '@/services/storage/testing/runs';
+import { historyOn, MemoryStore, rowsOn } from '@/tools/simulation/memoryStore';
+import { practice } from '@/tools/simulation/practice';
+
+import { exportBackup, exportCsv } from './export';
+import { applyImport, planImport } from './import';
+
+const RUNS = practice(4, 2);
+const LIST = { name: 'Club', calls: 'K1ABC W2XYZ' };
+const SETTINGS = { ...DEFAULT_SETTINGS, baseWpm: 31, publishMode: 'prompt' };
+
+function device(store = new MemoryStore(), userId = null, lists = []) {
+  const published = [];
+  return {
+    store,
+    userId,
+    published,
+    rows: rowsOn(store),
+    history: historyOn(store),
+    queue: new PublishQueue(rowsOn(store)),
+    publish: async ({ id }) => void published.push(id),
+    lists: { copies: async () => lists, restore: async (it) => lists.push(it) },
+  };
+}
+
+const backupOf = async (from, settings = SETTINGS, unsaved = []) =>
+  (await exportBackup(from, { settings, unsaved, now: new Date(0) })).text;
+
+async function importTo(to, text) {
+  const plan = await planImport(to, text);
+  await applyImport(to, plan);
+  return plan;
+}
+
+const usualBackup = async () =>
+  backupOf(device(await storeWith(RUNS), null, [LIST]));
+
+test('export and import round-trip exactly, and importing twice adds nothing', async () => {
+  const store = await storeWith(RUNS);
+  const key = runKey('run', RUNS[0]);
+  store.texts.set(key, store.texts.get(key).replace('{', '{"unknown":1,'));
+  const text = await backupOf(device(store, null, [LIST]));
+
+  const to = device();
+  const plan = await importTo(to, text);
+  expect(to.store.texts).toEqual(store.texts);
+  expect(await backupOf(to, plan.settings)).toBe(text);
+
+  expect(await importTo(to, text)).toMatchObject({
+    runs: [],
+    lists: [],
+    alreadyKept: 4,
+  });
+  expect(to.store.texts).toEqual(store.texts);
+});
+
+test('an import merges, mends a damaged run, ends a checkpoint and replaces nothing else', async () => {
+  const [kept, damaged, begun] = RUNS;
+  const own = plainRun(9, { total: 5000 });
+  const published = { ...kept, published: true, remoteId: 'r' };
+  const checkpoint = { ...begun, ending: 'unfinished', complete: false };
+  const to = device(await storeWith([own, published, damaged, checkpoint]));
+  to.store.texts.set(runKey('run', damaged), '{"for');
+
+  await importTo(to, await usualBackup());
+  const all = [own, published, ...RUNS.slice(1)];
+  expect((await to.history.loadMany(all)).map((it) => it.value)).toEqual(all);
+  const summaries = await to.history.summaries();
+  expect(shown(summaries)).toEqual(recomputed(all));
+  expect(summaries.map((it) => it.damaged)).toEqual([0, 0]);
+});
+
+test('a backup has the runs that storage refused, and counts those that it cannot read', async () => {
+  const from = device(await storeWith(RUNS.slice(1)));
+  from.store.texts.set(runKey('run', RUNS[1]), '{"for');
+  const present = { settings: SETTINGS, unsaved: [RUNS[0]], now: new Date() };
+  const { text, ...counts } = await exportBackup(from, present);
+  expect(counts).toEqual({ runCount: 3, leftOut: 1 });
+  expect(text).toContain(RUNS[0].id);
+});
+
+describe("a backup of an account's device", () => {
+  const text = () =>
+    backupOf(device(new MemoryStore(format1Texts()), 'user-1'), {
+      ...DEFAULT_SETTINGS,
+      ...sample.settings,
+    });
+
+  test('gives that account its queue and consent, and holds no profile', async () => {
+    const to = device(undefined, 'user-1');
+    const { settings, runs } = await importTo(to, await text());
+    expect([runs.length, settings.publishMode]).toEqual([3, 'auto']);
+    expect(to.published).toEqual([sample.queue[0].run.id]);
+    expect(await text()).not.toContain('operator');
+  });
+
+  test.each(['user-2', null])('gives %s neither', async (userId) => {
+    const to = device(undefined, userId);
+    const { settings } = await importTo(to, await text());
+    expect(settings.baseWpm).toBe(12);
+    expect(Object.keys(settings).join()).not.toMatch(/publishMode|auto/);
+    expect(to.published).toEqual([]);
+  });
+});
+
+describe('bad input', () => {
+  const faultOf = (text) => {
+    try {
+      readBackup(text);
+    } catch (error) {
+      if (!(error instanceof BackupRefused)) throw error;
+      return error.fault;
+    }
+  };
+
+  test('a backup that is cut anywhere is refused as cut short', async () => {
+    const text = (await usualBackup()).trimEnd();
+    const length = fc.integer({ min: 1, max: text.length - 1 });
+    fc.assert(
+      fc.property(length, (n) => faultOf(text.slice(0, n)) === 'cutShort'),
+    );
+  });
+
+  test.each([
+    ['empty', () => ' \n'],
+    ['foreign', () => 'K1ABC\nW2XYZ\n'],
+    ['foreign', () => '{"runs":[]}'],
+    ['foreign', () => 'null'],
+    ['newer', (text) => text.replace('"backupFormat":1', '"backupFormat":2')],
+    ['damaged', (text) => text.replace('"total":', '"total"')],
+    ['damaged', (text) => text.replace('"runs":', '"runz":')],
+    [undefined, (text) => `\uFEFF${text.replaceAll('\n', '\r\n')}`],
+  ])('a file is %s', async (fault, spoil) => {
+    expect(faultOf(spoil(await usualBackup()))).toBe(fault);
+  });
+
+  test('bad runs, lists and settings are counted and skipped', async () => {
+    const backup = JSON.parse(await usualBackup());
+    backup.runs[0].results[0][1] = 'fast';
+    backup.runs[1].format = 3;
+    backup.runs.push(null, { ...backup.runs[2], id: 'a:b' }, backup.runs[2]);
+    backup.lists.push(7);
+    backup.settings.callers = 99;
+    const to = device();
+    expect(await importTo(to, JSON.stringify(backup))).toMatchObject({
+      damaged: 3,
+      newer: 1,
+      damagedLists: 1,
+      settings: null,
+    });
+    expect(shown(await to.history.summaries())).toEqual(
+      recomputed(RUNS.slice(2)),
+    );
+  });
+
+  test.each(Object.entries(FAULTS))(
+    'an import loses nothing when %s at each step, and can be done again',
+    async (_name, fails) => {
+      const runs = [1, 2, 3].map((n) => plainRun(n, { total: n, callers: n }));
+      const own = plainRun(4, { total: 1, callers: 2 });
+      const text = await backupOf(device(await storeWith(runs)));
+      await atEachCall(fails, async (spy) => {
+        const store = Object.assign(await storeWith([own]), { spy });
+        await importTo(device(store), text).catch(() => undefined);
+        const next = device(new MemoryStore(store.texts));
+        const kept = [own, ...runs].filter((run) =>
+          store.texts.has(runKey('run', run)),
+        );
+        expect(kept).toContain(own);
+        expect(shown([await next.history.summary(own)])).toEqual(
+          recomputed(kept.filter(({ setup }) => setup.callers === 2)),
+        );
+        await importTo(next, text);
+        expect(shown(await next.history.summaries())).toEqual(
+          recomputed([own, ...runs]),
+        );
+      });
+    },
+  );
+});
+
+test('the CSV has a row for each caller, and typed text stays text', async () => {
+  const [first, ...others] = RUNS[0].results;
+  const typed = { ...first, wrongTexts: ['=1+1'], wrongAttempts: 1 };
+  const runs = [{ ...RUNS[0], results: [typed, ...others] }, RUNS[1]];
+  const { text } = await exportCsv(device(await storeWith(runs)), []);
+  const { data } = papa.parse(text, { header: true, skipEmptyLines: true });
+  expect(data.map(({ call }) => call)).toEqual(
+    runs.flatMap(({ results }) => results.map(({ call }) => call)),
+  );
+  expect(data[0]).toMatchObject({
+    run_started_utc: '2025-01-01 23:00:00',
+    run_total: String(RUNS[0].total),
+    strength_db: String(first.gainDb),
+    typed_instead: "'=1+1",
+  });
+});

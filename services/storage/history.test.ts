@@ -1,0 +1,156 @@
+import { expect, test } from 'vitest';
+
+import { upTo } from '@/core/numbers';
+import { historyOn, MemoryStore, rowsOn } from '@/tools/simulation/memoryStore';
+import { simulatedRun } from '@/tools/simulation/operator';
+
+import { PAGE_RUNS } from './indexes';
+import { runKey } from './keys';
+import { hasRoom, oldRuns } from './room';
+import { plainRun, recomputed, shown, storeWith } from './testing/runs';
+
+const row = (store, run) => JSON.parse(store.texts.get(runKey('run', run)));
+
+function edit(store, run, change) {
+  const edited = change(row(store, run));
+  store.texts.set(runKey('run', run), JSON.stringify(edited));
+}
+
+async function play(history, run) {
+  await history.save({ ...run, ending: 'unfinished', complete: false });
+  await history.save(run);
+}
+
+test('a record comes back exactly, with its holds, entries and rungs', async () => {
+  const ladder = simulatedRun(3, { mode: 'ladder', farnsworthWpm: 10 });
+  const stray = { atMs: ladder.endedAtMs, text: '=1+1' };
+  const run = {
+    ...ladder,
+    log: [{ fromMs: 5, toMs: 90 }, ...ladder.log, stray],
+    entries: [...ladder.entries, { ...stray, match: 'unknown', call: null }],
+  };
+  const history = historyOn(await storeWith([run]));
+  expect(run.rungs.length).toBeGreaterThan(1);
+  expect((await history.load(run)).value).toEqual(run);
+});
+
+test("a run stays readable outside today's ranges", async () => {
+  const run = plainRun(1, { total: 9 });
+  const store = await storeWith([run]);
+  const wider = { callers: 40, baseWpm: 3, runLengthSec: 45, noise: 9 };
+  edit(store, run, (it) => ({ ...it, setup: { ...it.setup, ...wider } }));
+  expect((await historyOn(store).load(run)).value.setup).toMatchObject(wider);
+});
+
+test('a write keeps the fields that it does not know', async () => {
+  const run = plainRun(1, { total: 9 });
+  const store = await storeWith([run]);
+  edit(store, run, (it) => ({
+    ...it,
+    note: 1,
+    setup: { ...it.setup, rit: 2 },
+  }));
+  await historyOn(store).notePublication(run, { published: true });
+  expect(row(store, run)).toMatchObject({
+    published: true,
+    note: 1,
+    setup: { rit: 2 },
+  });
+});
+
+test("a deleted account's runs become a guest's, and no others do", async () => {
+  const published = { published: true, remoteId: 'r' };
+  const runs = ['gone', 'other'].map((owner, n) => ({
+    ...plainRun(n, { total: 9 }),
+    ...published,
+    owner,
+  }));
+  const history = historyOn(await storeWith(runs));
+  await history.disown('gone');
+  expect(await history.loadMany(runs)).toMatchObject([
+    { value: { owner: null, published: false, remoteId: null } },
+    { value: { owner: 'other', ...published } },
+  ]);
+});
+
+test('an index is right across its pages, and a save reads and writes only the last', async () => {
+  const runs = upTo(2 * PAGE_RUNS + 2).map((n) =>
+    plainRun(n, { total: (n * 37) % 211 }),
+  );
+  const store = await storeWith(runs.slice(0, -4));
+  const history = historyOn(store);
+  for (const run of runs.slice(-4)) {
+    const touched = new Set();
+    store.spy = (_call, key) => touched.add(key);
+    await play(history, run);
+    expect(touched.size).toBe(3);
+  }
+  const ids = async () =>
+    (await history.index(runs[0])).runs.map((it) => it.id);
+  expect(await ids()).toEqual(runs.map(({ id }) => id));
+  expect(shown(await history.summaries())).toEqual(recomputed(runs));
+
+  await history.deleteRuns(runs.splice(3));
+  expect(await ids()).toEqual(runs.map(({ id }) => id));
+  expect(await store.keys('index:')).toHaveLength(1);
+});
+
+test('checkpoints that come together are one write, of the latest', async () => {
+  const at = (total) => plainRun(1, { ending: 'unfinished', total });
+  const store = await storeWith([at(0)]);
+  let writes = 0;
+  store.spy = (call) => (writes += Number(call === 'write'));
+  const history = historyOn(store);
+  await Promise.all([1, 2, 3].map((total) => history.checkpoint(at(total))));
+  expect([writes, row(store, at(0)).total]).toEqual([1, 3]);
+});
+
+test('with storage full, saving a run again and again reads no other run', async () => {
+  const runs = upTo(5).map((n) => plainRun(n, { total: n }));
+  const store = await storeWith(runs);
+  const begun = plainRun(9, { ending: 'unfinished' });
+  const read = new Set();
+  store.spy = (call, key) => {
+    if (call === 'write') throw new Error('full');
+    if (key.startsWith('run:')) read.add(key);
+  };
+  for (const _ of upTo(3))
+    await expect(historyOn(store).save(begun)).rejects.toThrow('full');
+  expect([...read]).toEqual([runKey('run', begun)]);
+  expect(await hasRoom(rowsOn(store))).toBe(false);
+});
+
+test('making room takes the older half, but no best and no queued run', async () => {
+  const runs = [50, 1, 2, 3, 4, 5].map((total, n) => plainRun(n, { total }));
+  const store = await storeWith(runs);
+  store.texts.set(runKey('queued', runs[1]), '{"format":1}');
+  const old = await oldRuns(historyOn(store), rowsOn(store));
+  expect(old.runs.map(({ id }) => id)).toEqual([runs[2].id, runs[3].id]);
+  expect(old.until).toBe(runs[3].startedAt);
+});
+
+test.each([
+  ['Home', (history, run) => history.summary(run)],
+  ['Bests', async (history) => (await history.summaries())[0]],
+  ['a comparison', (history, run) => history.index(run)],
+])(
+  'a best that is cut short is reported on %s, and is removed alone',
+  async (_, look) => {
+    const [low, best] = [
+      plainRun(1, { total: 200 }),
+      plainRun(2, { total: 250 }),
+    ];
+    const store = await storeWith([low, best]);
+    const key = runKey('run', best);
+    store.texts.set(key, store.texts.get(key).slice(0, -9));
+    const history = historyOn(store);
+    expect(await look(history, best)).toMatchObject({ damaged: 1 });
+    expect((await history.summary(best)).best.total).toBe(200);
+
+    await history.deleteDamaged(best);
+    expect(await history.summaries()).toMatchObject([
+      { damaged: 0, runCount: 1 },
+    ]);
+    expect(await store.keys('run:')).toEqual([runKey('run', low)]);
+  },
+);

@@ -1,0 +1,58 @@
+import { MemoryStore, rowsOn } from '@/tools/simulation/memoryStore';
+
+import { BrowserStore } from '../browserStore';
+import { History } from '../history';
+import { Spares } from '../spares';
+import sample from './format1.json';
+
+/** The rows that release 1.0 left on the sample device, as texts by key. */
+export const format1Texts = () =>
+  new Map(
+    Object.entries(sample.rows).map(([key, row]) => [key, JSON.stringify(row)]),
+  );
+
+/** A browser's two stores. `spy` sees each change to either, and may throw. */
+export function fakeBrowser(
+  localTexts = new Map(),
+  database = new MemoryStore(),
+) {
+  const local = {
+    get length() {
+      return localTexts.size;
+    },
+    key: (i) => [...localTexts.keys()][i] ?? null,
+    getItem: (key) => localTexts.get(key) ?? null,
+    setItem: (key, text) => void localTexts.set(key, text),
+    removeItem(key) {
+      database.spy('remove', key);
+      localTexts.delete(key);
+    },
+  };
+  const store = new BrowserStore(database, local);
+  const rows = rowsOn(store);
+  const history = new History(rows, { spares: new Spares(local) });
+  /** The same stores as a new page finds them, free of faults. */
+  const reload = () =>
+    fakeBrowser(new Map(localTexts), new MemoryStore(new Map(database.texts)));
+  return { localTexts, local, database, store, rows, history, reload };
+}
+
+/** Whether the nth storage call fails, when the fault strikes at call `at`. */
+export const FAULTS = {
+  'the app is killed': (n, at) => n >= at,
+  'one call fails': (n, at) => n === at,
+  'storage fills up': (n, at, call) => n >= at && call === 'write',
+};
+
+/** Runs a trial once for each storage call that it makes, failing at that call. */
+export async function atEachCall(fails, trial) {
+  let calls = 1;
+  for (let at = 0; at <= calls; at++) {
+    let n = 0;
+    await trial((call) => {
+      calls = Math.max(calls, n + 1);
+      if (fails(n++, at, call)) throw new Error('storage fault');
+    });
+  }
+  return calls;
+}
