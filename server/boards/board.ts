@@ -1,4 +1,4 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 
 import type { Tables } from '../db/tables';
 import type { Filter } from '../scores/queries';
@@ -7,7 +7,7 @@ import type { Filter } from '../scores/queries';
  * A board is the list that one choice of filters gives. It is described by the
  * values that its scores have in these columns.
  */
-const COLUMNS = [
+export const COLUMNS = [
   'algoVersion',
   'callers',
   'wpmBand',
@@ -56,12 +56,19 @@ const nameInSql = (kind: Column[]): string =>
     ` || '/' || `,
   );
 
+/** A score of unknown length is on no board that asks for a length. */
+const conditionOn = (column: Column): string =>
+  column === 'replayed' ? 'replayed = 1' : `"${column}" is not null`;
+
 const selectOfKind = (kind: Column[]): string => `
-  select ${nameInSql(kind)} as board, "userId", total, arrival from chosen
-  where ${kind.map((column) => `"${column}" ${column === 'replayed' ? '= 1' : 'is not null'}`).join(' and ')}`;
+  select ${nameInSql(kind)} as board, chosen.* from chosen
+  where ${kind.map(conditionOn).join(' and ')}`;
 
 const EVERY_KIND = sql.raw(KINDS.map(selectOfKind).join(' union all '));
 
-/** A subquery with a row for each of the chosen scores on each of its boards. */
-export const placingsOf = (chosen: unknown): RawBuilder<unknown> =>
-  sql`(with chosen as ${chosen} ${EVERY_KIND}) as placings`;
+/**
+ * A subquery that repeats each row of another, which must have the boards'
+ * columns, once for each board that it is on. It adds that board's name.
+ */
+export const onEachBoard = (chosen: Expression<unknown>): RawBuilder<unknown> =>
+  sql`(with chosen as ${chosen} ${EVERY_KIND}) as placed`;

@@ -4,7 +4,7 @@
 import { sql } from 'kysely';
 
 import type { Database } from '../db/tables';
-import { placingsOf } from './board';
+import { COLUMNS, onEachBoard } from './board';
 
 /** Scores are counted in brackets of this many points. */
 export const BRACKET_POINTS = 100;
@@ -18,17 +18,29 @@ interface Which {
 const scoresIn = (db: Database, which: Which) =>
   db.selectFrom('scores').where((eb) => eb.and(which));
 
-const placings = (db: Database, which: Which) =>
-  placingsOf(scoresIn(db, which).selectAll().where('tape', 'is', null));
+/** Scores that are on all the same boards are summed up together first. */
+const inGroups = (db: Database, which: Which) =>
+  scoresIn(db, which)
+    .where('tape', 'is', null)
+    .select(COLUMNS)
+    .groupBy(COLUMNS);
+
+/**
+ * A score's merit packs its total and its arrival into one number, which is
+ * greatest for the best score. Finding that is far quicker than sorting by both.
+ */
+const ARRIVALS = sql.lit(2 ** 32);
+const MERIT = sql`(total + 1) * ${ARRIVALS} - arrival`;
 
 async function raiseBests(db: Database, which: Which): Promise<void> {
+  const bests = inGroups(db, which)
+    .select(['userId', sql`max(${MERIT})`.as('merit')])
+    .groupBy('userId');
   await sql`
     insert into "boardBests" ("userId", board, total, arrival)
-    select "userId", board, total, arrival from (
-      select *, row_number() over (
-        partition by "userId", board order by total desc, arrival
-      ) as place from ${placings(db, which)}
-    ) as ranked where place = 1
+    select "userId", board,
+      max(merit) / ${ARRIVALS}, ${ARRIVALS} - max(merit) % ${ARRIVALS}
+    from ${onEachBoard(bests)} group by 1, 2
     on conflict ("userId", board) do update
     set total = excluded.total, arrival = excluded.arrival
     where excluded.total > "boardBests".total`.execute(db);
@@ -39,16 +51,22 @@ async function countScores(
   which: Which,
   step: 1 | -1,
 ): Promise<void> {
+  const bracket = sql`total / ${sql.lit(BRACKET_POINTS)}`;
+  const counts = onEachBoard(
+    inGroups(db, which)
+      .select([bracket.as('bracket'), sql`count(*)`.as('scores')])
+      .groupBy(bracket),
+  );
   await sql`
     insert into "boardCounts" (board, bracket, scores)
-    select board, total / ${sql.lit(BRACKET_POINTS)}, count(*) * ${sql.lit(step)}
-    from ${placings(db, which)} where true group by 1, 2 order by 1, 2
+    select board, bracket, sum(scores) * ${sql.lit(step)}
+    from ${counts} group by 1, 2 order by 1, 2
     on conflict (board, bracket) do update
     set scores = "boardCounts".scores + excluded.scores`.execute(db);
   if (step > 0) return;
   await sql`
-    delete from "boardCounts" where scores = 0
-    and board in (select board from ${placings(db, which)})`.execute(db);
+    delete from "boardCounts"
+    where scores = 0 and board in (select board from ${counts})`.execute(db);
 }
 
 async function countCopies(

@@ -8,6 +8,7 @@ import {
   setupOf,
   type RunSettings,
 } from '@/core/settings';
+import { wrongEntries } from '@/core/tape/result';
 import { tapeSettings } from '@/core/tape/tape';
 import { bundledList } from '@/data/bundledList';
 
@@ -76,15 +77,12 @@ function verifyTape(submission: Submission, code: string): Findings {
     signatureText(setup) === signatureText(setupOf(settings));
   if (!isOfThisTape) throw refusal('This score was not made on that tape.');
 
-  const { entries, results } = replay(settings, record, total);
-  const wrong = entries.filter(
-    ({ match }) => match === 'near' || match === 'unknown',
-  );
-  const copied = results.filter(({ status }) => status === 'copied');
+  const tally = replay(settings, record, total);
+  const copied = tally.results.filter(({ status }) => status === 'copied');
   return {
     replayed: 1,
     tape: tape.code,
-    wrongEntries: wrong.length,
+    wrongEntries: wrongEntries(tally),
     copiedCalls: copied.map(({ call }) => call).join(' '),
   };
 }
