@@ -17,6 +17,9 @@ module.exports = {
     testMatch: ['<rootDir>/**/*.test.tsx'],
     modulePathIgnorePatterns: ['<rootDir>/.cache', '<rootDir>/dist'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+    transform: {
+      '\\.[jt]sx?$': ['<rootDir>/scripts/lib/jestTransform.js', { platform }],
+    },
     transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
   })),
 };

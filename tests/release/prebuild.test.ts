@@ -1,4 +1,4 @@
-import { AndroidConfig } from 'expo/config-plugins';
+import { AndroidConfig, XML } from 'expo/config-plugins';
 import { execFileSync } from 'node:child_process';
 import {
   cpSync,
@@ -129,21 +129,48 @@ describe('the Android project', () => {
     ).toContain(`'${property}'`);
   });
 
-  test('keeps the sign-in token out of backups', () => {
-    expect(
-      AndroidConfig.Manifest.getMainApplicationOrThrow(app).$,
-    ).toMatchObject({
-      'android:fullBackupContent': '@xml/secure_store_backup_rules',
-      'android:dataExtractionRules': '@xml/secure_store_data_extraction_rules',
+  test('backs up the database and the documents, and not the preferences that hold the token', async () => {
+    const { $ } = AndroidConfig.Manifest.getMainApplicationOrThrow(app);
+    const rulesAt = (attribute: string) =>
+      XML.parseXMLAsync(
+        read(`android/app/src/main/res/${$[attribute].slice(1)}.xml`),
+      );
+    const only = {
+      include: [
+        { $: { domain: 'database', path: '.' } },
+        { $: { domain: 'file', path: '.' } },
+      ],
+    };
+
+    expect($['android:allowBackup']).toBe('true');
+    expect(await rulesAt('android:fullBackupContent')).toEqual({
+      'full-backup-content': only,
     });
+    expect(await rulesAt('android:dataExtractionRules')).toEqual({
+      'data-extraction-rules': {
+        'cloud-backup': [only],
+        'device-transfer': [only],
+      },
+    });
+    expect(
+      read(
+        'node_modules/expo-secure-store/android/src/main/java/expo/modules/securestore/SecureStoreModule.kt',
+      ),
+    ).toContain('getSharedPreferences(');
+  });
+
+  test('opens links of the app’s scheme', () => {
+    expect(AndroidConfig.Scheme.hasScheme('pileuptrainer', app)).toBe(true);
   });
 });
 
 describe('the iOS project', () => {
+  let plist: string;
   let keys: string[];
 
   beforeAll(() => {
-    keys = read('ios/PileupTrainer/Info.plist').match(/(?<=<key>)[^<]+/g) ?? [];
+    plist = read('ios/PileupTrainer/Info.plist');
+    keys = plist.match(/(?<=<key>)[^<]+/g) ?? [];
     expect(keys).toContain('CFBundleIdentifier');
   });
 
@@ -153,6 +180,34 @@ describe('the iOS project', () => {
 
   test('has no background mode', () => {
     expect(keys).not.toContain('UIBackgroundModes');
+  });
+
+  test('lets the history into backups, by the key that AsyncStorage reads', () => {
+    const key = 'RCTAsyncStorageExcludeFromBackup';
+    expect(plist).toMatch(new RegExp(`<key>${key}</key>\\s*<false/>`));
+    expect(
+      read(
+        'node_modules/@react-native-async-storage/async-storage/ios/RNCAsyncStorage.mm',
+      ),
+    ).toContain(`"${key}"`);
+  });
+
+  test('leaves the window to a scene, as iOS 27 requires', () => {
+    expect(plist).toMatch(
+      /UISceneDelegateClassName<.key>\s*<string>EXExpoAppSceneDelegate</,
+    );
+    const appDelegate = read('ios/PileupTrainer/AppDelegate.swift');
+    expect(appDelegate).toContain('ExpoReactNativeFactoryProvider');
+    expect(appDelegate).not.toContain('startReactNative');
+  });
+
+  test('opens links of the app’s scheme, and has a splash screen', () => {
+    expect(plist).toMatch(
+      /CFBundleURLSchemes<.key>\s*<array>\s*<string>pileuptrainer</,
+    );
+    expect(plist).toMatch(
+      /UILaunchStoryboardName<.key>\s*<string>SplashScreen</,
+    );
   });
 });
 

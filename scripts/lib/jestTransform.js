@@ -1,0 +1,52 @@
+// Compiles modules for Jest. On a fresh clone Babel would take a minute over the
+// libraries for each platform, so esbuild does those that need nothing special.
+const { createTransformer } = require('babel-jest');
+const { transformSync, version } = require('esbuild');
+const { createHash } = require('node:crypto');
+const { readFileSync } = require('node:fs');
+const { extname } = require('node:path');
+
+const OWN_SOURCE = readFileSync(__filename);
+const LOADERS = { '.ts': 'ts', '.tsx': 'tsx' };
+
+/** Flow's types, Jest's hoisted mocks and Reanimated's worklets. */
+const BABEL_SYNTAX = /@flow|jest\.mock\(|from 'react-native-reanimated'/;
+
+const needsBabel = (source, file) =>
+  !file.includes('node_modules') || BABEL_SYNTAX.test(source);
+
+const withEsbuild = (platform) => ({
+  getCacheKey: (source, file) =>
+    createHash('sha1')
+      .update(OWN_SOURCE)
+      .update([version, platform, file, source].join('\0'))
+      .digest('hex'),
+
+  process(source, file) {
+    const { code } = transformSync(source, {
+      sourcefile: file,
+      loader: LOADERS[extname(file)] ?? 'jsx',
+      format: 'cjs',
+      jsx: 'automatic',
+      target: 'node20',
+      supported: { 'dynamic-import': false },
+      // As under Babel, a field that only declares a type sets nothing.
+      tsconfigRaw: { compilerOptions: { useDefineForClassFields: false } },
+      define: { 'process.env.EXPO_OS': JSON.stringify(platform) },
+    });
+    return { code };
+  },
+});
+
+exports.createTransformer = ({ platform }) => {
+  const esbuild = withEsbuild(platform);
+  const babel = createTransformer({
+    caller: { name: 'metro', bundler: 'jest', platform },
+  });
+  const compilerFor = (source, file) =>
+    needsBabel(source, file) ? babel : esbuild;
+  return {
+    getCacheKey: (...input) => compilerFor(...input).getCacheKey(...input),
+    process: (...input) => compilerFor(...input).process(...input),
+  };
+};
