@@ -5,6 +5,7 @@ import { useEffect, useState } from 'react';
 
 import { fitAboveKeyboard } from '@/services/device/visibleArea';
 import { useAccount } from '@/store/useAccount';
+import { useHistory } from '@/store/useHistory';
 import { useSettings } from '@/store/useSettings';
 import { usePublishing } from '@/store/usePublishing';
 import { CALL_FONT } from '@/theme/look';
@@ -16,6 +17,8 @@ export function useStartUp(): boolean {
   useEffect(() => fitAboveKeyboard(), []);
 
   useEffect(() => {
+    // Home does not wait for this: History announces whatever it recovers.
+    void useHistory.getState().open();
     void Promise.allSettled([
       loadAsync({ ...Ionicons.font, [CALL_FONT]: SpaceMono_700Bold }),
       useSettings.getState().load(),
