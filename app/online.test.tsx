@@ -1,9 +1,9 @@
+import { phone } from './testing/phone';
+
 import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { setItemAsync } from 'expo-secure-store';
-
-import { phone } from './testing/phone';
 
 import { bundledPool } from '@/data/bundledList';
 

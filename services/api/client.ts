@@ -8,13 +8,7 @@ import {
   type Credentials,
   type SignedIn,
 } from '@/core/api/account';
-import type { Run } from '@/core/run';
-import {
-  submissionFor,
-  scoreSchema,
-  type Score,
-  type ScoreFilter,
-} from '@/core/api/scores';
+import { scoreSchema, type Score, type ScoreFilter } from '@/core/api/scores';
 import { tapeScoreSchema, type TapeScore } from '@/core/api/tapes';
 
 import { AccountClient, type Change } from './accountClient';
@@ -72,22 +66,7 @@ export class ApiClient {
     return (await this.send(existenceSchema, { url })).exists;
   }
 
-  // The routes benchmark still uses these. They go once it uses `clientFor`.
-  token = '';
-  private get own(): AccountClient {
-    return this.clientFor({ userId: '', token: this.token }, async () => {});
-  }
-  signOut = (): Promise<void> => this.own.signOut();
-  setCallsign = (call: string): Promise<string> => this.own.setCallsign(call);
-  publish = (run: Run): Promise<string> =>
-    this.own.publish(submissionFor(run)!);
-  ownScores = (offset: number): Promise<Score[]> =>
-    this.own.ownScores({ limit: 50, offset });
-  deleteScore = (id: string): Promise<void> => this.own.deleteScore(id);
-  deleteAccount = (): Promise<void> => this.own.deleteAccount();
-
-  leaderboard(filter: ScoreFilter, at: Page | number): Promise<Score[]> {
-    const page = typeof at === 'number' ? { offset: at } : at;
+  leaderboard(filter: ScoreFilter, page: Page): Promise<Score[]> {
     const params = { ...filter, algoVersion: ALGO_VERSION, ...page };
     return this.send(z.array(scoreSchema), { url: '/scores', params });
   }

@@ -1,0 +1,56 @@
+import { expect, test } from 'vitest';
+
+import { plainRun } from '@/services/storage/testing/runs';
+
+import { publishState, queueState } from './publishState';
+
+const RUN = plainRun(1, { total: 250 });
+const ME = { profile: { userId: 'me', callsign: 'K1ABC' }, online: true };
+const ENTRY = {
+  userId: 'me',
+  attempts: 1,
+  lastError: null,
+  notBefore: 0,
+  retryAt: 1,
+};
+const withOptions = (options) => ({ setup: { ...RUN.setup, ...options } });
+const TAPE = withOptions({ mode: 'tape', tape: '2027-01-01-slow' });
+
+test.each([
+  [{}, /leaderboard as K1ABC/, 'publish'],
+  [{ log: null }, /goes to “All scores”/, 'publish'],
+  [{ log: null, published: true }, /under “All scores”/, 'board'],
+  [TAPE, /tape’s board as K1ABC/, 'publish'],
+  [{ ...TAPE, heardBefore: true }, /first hearing/, 'board'],
+  [{ total: 0 }, /no copy/, undefined],
+  [withOptions({ callSource: 'weakSpots' }), /Drills/, undefined],
+  [withOptions({ mode: 'ladder' }), /Ladders/, undefined],
+  [withOptions({ farnsworthWpm: 10 }), /standard practice/, undefined],
+  [{ owner: 'another' }, /Only the account/, undefined],
+])('a run with %o says %s', (changes, words, action) => {
+  const state = publishState({ ...RUN, ...changes }, null, ME);
+  expect([state.text, state.action]).toEqual([
+    expect.stringMatching(words),
+    action,
+  ]);
+});
+
+test.each([
+  [{ retryAt: 0 }, /^Publishing/, undefined],
+  [{}, /failed: The server could not be reached/, 'retry'],
+  [{ lastError: '', notBefore: 1 }, /asked for a pause until/, undefined],
+  [{ attempts: 5, lastError: 'Down.' }, /^Publish failed. Down/, 'retry'],
+  [{ userId: 'another' }, /Sign in to the account/, 'account'],
+])('an entry with %o says %s', (changes, words, action) => {
+  const state = publishState(RUN, { ...ENTRY, ...changes }, ME);
+  expect([state.text, state.action]).toEqual([
+    expect.stringMatching(words),
+    action,
+  ]);
+});
+
+test('Home speaks of a run that has failed for good before one that waits', () => {
+  const entries = [ENTRY, { ...ENTRY, attempts: 5 }];
+  expect(queueState(entries, ME).text).toMatch(/^Publish failed/);
+  expect(queueState([], ME)).toBeUndefined();
+});
