@@ -212,11 +212,11 @@ test('a background, a call and a kill each end a run, and a restart by a link fi
   await pressId('bests-row');
   expect(screen.getAllByTestId('run-row')).toHaveLength(4);
   const { history } = jest.requireActual('@/services/storage/device');
-  const runs = await history.loadMany(await history.list());
-  expect(runs.map(({ ending, total }) => [ending, total])).toEqual([
-    ['timeUp', 26],
+  const runs = await history.loadMany(await history.refs());
+  expect(runs.map(({ ending, total }) => [ending, total]).sort()).toEqual([
     ['background', 26],
     ['interrupted', 26],
+    ['timeUp', 26],
     ['unfinished', 26],
   ]);
 });
