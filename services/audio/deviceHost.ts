@@ -13,6 +13,9 @@ import { claimAudioSession } from '@/services/device/audioSession';
 import { onLeaveApp } from '@/services/device/foreground';
 
 import type { AudioHost } from './host';
+import { startNoWorkletRuntimes } from './noWorkletRuntime';
+
+startNoWorkletRuntimes();
 
 const speaker = new Mutex();
 let stopLatest: (() => void) | undefined;

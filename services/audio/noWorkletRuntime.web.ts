@@ -1,0 +1,2 @@
+/** A browser's context starts no worklet runtime. */
+export function startNoWorkletRuntimes(): void {}
