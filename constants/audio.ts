@@ -1,8 +1,12 @@
 /**
- * The rate that phones render at; their audio layer resamples. Cost follows
- * the rate, and this is ample for 1 kHz tones and their clicks.
+ * The rate that phones render at, and their audio layer resamples from. Cost
+ * follows the rate. This is the lowest that the library takes, and it is ample
+ * for tones near 1 kHz and their clicks.
  */
-export const PHONE_SAMPLE_RATE = 12_000;
+export const PHONE_SAMPLE_RATE = 8000;
+
+/** The frames that every Web Audio engine renders at a time. */
+export const BLOCK_FRAMES = 128;
 
 /** How often the clock is read, and how often and how far sends are queued. */
 export const TICK_MS = 50;

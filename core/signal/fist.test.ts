@@ -1,7 +1,12 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { ditMs, sendLengthMs, strokesOf } from '@/core/morse/timing';
+import {
+  ditMs,
+  letterGapDits,
+  sendLengthMs,
+  strokesOf,
+} from '@/core/morse/timing';
 import { sum, upTo } from '@/core/numbers';
 import { sendAt } from '@/core/pileup/send';
 import { anyCall, anySeed, within } from '@/core/testing/arbitraries';
@@ -46,6 +51,31 @@ test('at level 3 dits stay apart from dahs, element gaps from letter gaps, and t
       );
     }),
     { numRuns: 2000 },
+  );
+});
+
+test('Farnsworth spacing stretches only the letter gaps, all alike, and the send keeps its length', () => {
+  const anyStation = fc.record({
+    call: anyCall,
+    seed: anySeed,
+    wpm: within({ min: 5, max: 60 }),
+    farnsworthWpm: within({ min: 5, max: 30 }),
+  });
+  fc.assert(
+    fc.property(anyStation, (station) => {
+      const spaced = planned(station, 200);
+      const plain = planned({ ...station, farnsworthWpm: null }, 200);
+      const stretch = letterGapDits(station.wpm, station.farnsworthWpm) / 3;
+      const ratios = (kind) => spaced(kind).map((v, i) => v / plain(kind)[i]);
+      for (const ratio of ['dit', 'dah', 'elementGap'].flatMap(ratios)) {
+        expect(ratio).toBeCloseTo(1, 6);
+      }
+      const gaps = ratios('letterGap');
+      for (const ratio of gaps) expect(ratio).toBeCloseTo(gaps[0], 6);
+      expect(gaps[0] > 1.000001).toBe(stretch > 1);
+      const send = sendAt(station, 200);
+      expect(keyTimesMs(send, 3).at(-1)).toBeCloseTo(send.endMs, 4);
+    }),
   );
 });
 

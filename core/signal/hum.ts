@@ -1,6 +1,7 @@
 import { PITCH_HZ } from '@/constants/rules';
-import { amplitudeOf, turnPerMs } from '@/core/numbers';
+import { amplitudeOf, sum, turnPerMs, upTo } from '@/core/numbers';
 import { Dice } from '@/core/random';
+import type { Levels } from '@/core/settings';
 
 import { atLevel, type ByLevel, type Curve } from './curve';
 import { heardHz, type Tuning } from './toneCentre';
@@ -16,7 +17,7 @@ const DEPTH: ByLevel = [
 const PATTERN_MS = 50;
 
 /** Rectified 50 or 60 Hz mains. */
-export const rippleHz = (seed: number): number =>
+const rippleHz = (seed: number): number =>
   new Dice(seed, 'mains').chance(0.5) ? 100 : 120;
 
 /** Roughens a caller's tone. Its crests stay at the level that it had. */
@@ -34,21 +35,34 @@ export function applyHum(gain: Curve, seed: number, level: number): void {
   }
 }
 
+/** The receiver's own mains hum, as the strength of each harmonic of the ripple. */
 const MAINS_HARMONICS = [1, 0.7, 0.6, 0.4];
 const CLEAR_OF_CALLERS_HZ = 20;
-
-/**
- * The receiver's own mains hum, as the strength of each harmonic of the ripple.
- * No pitch control moves the mains, so at a low tone centre the harmonics that
- * would lie among the callers, and pass for steady carriers, are left out.
- */
-export function mainsHarmonics(seed: number, tuning: Tuning): number[] {
-  const highestHz = heardHz(PITCH_HZ.min, tuning) - CLEAR_OF_CALLERS_HZ;
-  return MAINS_HARMONICS.slice(0, Math.floor(highestHz / rippleHz(seed)));
-}
 
 /** Its peak, against a full-strength caller's. */
 const MAINS_DB: ByLevel<number> = [-42, -36, -30];
 
 export const mainsAmplitude = (level: number): number =>
   amplitudeOf(atLevel(MAINS_DB, level) ?? -Infinity);
+
+/**
+ * Whole cycles of the mains hum, to be played as a loop. No pitch control moves
+ * the mains, so at a low tone centre the harmonics that would lie among the
+ * callers, and pass for steady carriers, are left out.
+ */
+export function mainsLoop(
+  sampleRate: number,
+  seed: number,
+  conditions: Pick<Levels, 'hum'> & Tuning,
+): Float32Array<ArrayBuffer> {
+  const hz = rippleHz(seed);
+  const highestHz = heardHz(PITCH_HZ.min, conditions) - CLEAR_OF_CALLERS_HZ;
+  const harmonics = MAINS_HARMONICS.slice(0, Math.floor(highestHz / hz));
+  const length = Math.round((sampleRate * PATTERN_MS) / 1000);
+  const turn = (turnPerMs(hz) * PATTERN_MS) / length;
+  const wave = upTo(length).map((i) =>
+    sum(harmonics.map((size, n) => size * Math.sin((n + 1) * turn * i))),
+  );
+  const scale = mainsAmplitude(conditions.hum) / Math.max(...wave);
+  return Float32Array.from(wave, (value) => value * scale);
+}

@@ -15,7 +15,7 @@ const NOISE_BANDWIDTH_HZ = 675;
 /** Far longer than the few seconds in which an ear notices repeated noise. */
 const LOOP_SEC = 17;
 /** The filter passes nothing above half this, so it is white enough. */
-const IMPULSES_PER_SEC = 3000;
+const IMPULSES_PER_SEC = 4000;
 /** No sample lies beyond this many standard deviations. */
 export const NOISE_CREST = 5;
 
@@ -86,16 +86,12 @@ export function noiseLoop(
   for (const stage of receiverFilter(sampleRate, tuning)) resonate(loop, stage);
 
   let energy = 0;
-  let highest = 0;
+  for (let i = 0; i < length; i++) energy += loop[i]! * loop[i]!;
+  const scale = Math.sqrt(length / energy);
   for (let i = 0; i < length; i++) {
-    const power = loop[i]! * loop[i]!;
-    energy += power;
-    if (power > highest) highest = power;
+    const sample = loop[i]! * scale;
+    const within = sample * sample < NOISE_CREST * NOISE_CREST;
+    loop[i] = within ? sample : Math.sign(sample) * NOISE_CREST;
   }
-  const scale = Math.min(
-    Math.sqrt(length / energy),
-    NOISE_CREST / Math.sqrt(highest),
-  );
-  for (let i = 0; i < length; i++) loop[i]! *= scale;
   return loop;
 }

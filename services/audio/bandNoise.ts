@@ -4,7 +4,6 @@ import type {
   GainNode,
 } from 'react-native-audio-api';
 
-import { PHONE_SAMPLE_RATE } from '@/constants/audio';
 import { Dice } from '@/core/random';
 import type { Conditions } from '@/core/signal/loudness';
 import { noiseLoop, noiseRms } from '@/core/signal/noise';
@@ -16,20 +15,27 @@ import type { Graph } from './graph';
 /** The right ear hears the loop this far on, so the ears share nothing. */
 const EAR_OFFSET = 0.43;
 
-let made: (Tuning & { loop: Float32Array<ArrayBuffer> }) | undefined;
+/** Browsers resample the loop crudely, which would hiss at the phones' rate. */
+const HIGHEST_LOOP_RATE = 12_000;
+
+interface NoiseLoop extends Tuning {
+  sampleRate: number;
+  samples: Float32Array<ArrayBuffer>;
+}
+
+let made: NoiseLoop | undefined;
 
 /**
- * The loop for this tone centre, which is kept for the next run. It is made at
- * the phones' rate, because they do not resample a buffer and browsers do.
+ * The noise for this context and tone centre, which is kept for the next run.
+ * Phones do not resample a buffer, so theirs is at the context's own rate.
  */
-export function sharedLoop({
-  toneCentreHz,
-}: Tuning): Float32Array<ArrayBuffer> {
-  if (made?.toneCentreHz !== toneCentreHz) {
-    const loop = noiseLoop(PHONE_SAMPLE_RATE, { toneCentreHz });
-    made = { toneCentreHz, loop };
+export function sharedLoop(contextRate: number, tuning: Tuning): NoiseLoop {
+  const { toneCentreHz } = tuning;
+  const sampleRate = Math.min(contextRate, HIGHEST_LOOP_RATE);
+  if (made?.toneCentreHz !== toneCentreHz || made.sampleRate !== sampleRate) {
+    made = { toneCentreHz, sampleRate, samples: noiseLoop(sampleRate, tuning) };
   }
-  return made.loop;
+  return made;
 }
 
 /** The band's hiss, and the static crashes that lift it. */
@@ -45,14 +51,13 @@ export class BandNoise {
     private readonly seed: number,
     output: AudioNode,
   ) {
-    const { kit, context } = graph;
+    const { context } = graph;
     const channels = conditions.binaural ? 2 : 1;
-    const loop = sharedLoop(conditions);
-    const buffer = context.createBuffer(
-      channels,
-      loop.length,
-      PHONE_SAMPLE_RATE,
+    const { samples: loop, sampleRate } = sharedLoop(
+      context.sampleRate,
+      conditions,
     );
+    const buffer = context.createBuffer(channels, loop.length, sampleRate);
     buffer.copyToChannel(loop, 0);
     if (channels === 2) {
       const cut = Math.round(loop.length * EAR_OFFSET);
@@ -60,10 +65,7 @@ export class BandNoise {
       buffer.copyToChannel(loop.slice(0, cut), 1, loop.length - cut);
     }
     this.loopSec = buffer.duration;
-    this.source = new kit.AudioBufferSourceNode(context);
-    this.source.buffer = buffer;
-    // Phones ignore `loop` in the constructor.
-    this.source.loop = true;
+    this.source = graph.loopNode(buffer);
     this.strength = graph.gainNode(noiseRms(conditions.noise), channels);
     this.source.connect(this.strength).connect(output);
   }
@@ -71,7 +73,9 @@ export class BandNoise {
   /** Joins the loop where the run's clock has it, as a replay must. */
   start(fromMs: number): void {
     const entrySec = new Dice(this.seed, 'noise').integer({ min: 0, max: 99 });
-    const offsetSec = (entrySec + fromMs / 1000) % this.loopSec;
+    // Phones round the offset down, so one that lay on a sample could slip.
+    const offGridSec = 0.25 / this.graph.context.sampleRate;
+    const offsetSec = ((entrySec + fromMs / 1000) % this.loopSec) + offGridSec;
     this.source.start(this.graph.timeAt(fromMs), offsetSec);
     this.nextSlot = Math.floor(fromMs / STATIC_SLOT_MS);
   }

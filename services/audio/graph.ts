@@ -1,16 +1,19 @@
 import type {
+  AudioBuffer,
+  AudioBufferSourceNode,
   AudioContext,
   AudioParam,
   GainNode,
 } from 'react-native-audio-api';
 
+import { BLOCK_FRAMES, PHONE_SAMPLE_RATE } from '@/constants/audio';
 import { curveFrom, curveLengthMs, type Curve } from '@/core/signal/curve';
 
 import { curveValues } from './curveValues';
 import type { AudioKit } from './host';
 
-/** The least notice that the audio thread needs. */
-const NOTICE_MS = 12;
+/** The least notice that the audio thread needs: it may be amid a block. */
+const NOTICE_MS = Math.ceil((1000 * BLOCK_FRAMES) / PHONE_SAMPLE_RATE) + 1;
 
 /** One context on the run's clock, and the safe ways to build on it. */
 export class Graph {
@@ -51,6 +54,14 @@ export class Graph {
       channelCount,
       channelCountMode: 'explicit',
     });
+  }
+
+  loopNode(buffer: AudioBuffer): AudioBufferSourceNode {
+    const source = new this.kit.AudioBufferSourceNode(this.context);
+    source.buffer = buffer;
+    // Phones ignore `loop` in the constructor.
+    source.loop = true;
+    return source;
   }
 
   /** Plays what is left of a curve at `fromMs`. Phones throw after a late one. */

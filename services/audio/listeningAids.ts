@@ -41,7 +41,7 @@ export class ListeningAids {
     // A centred voice gives each ear the square root of a half.
     const level =
       fullStrength(conditions) * resultToneAmplitude(conditions) * Math.SQRT2;
-    this.voice = new Voice(graph, 0, this.inputAt(level));
+    this.voice = new Voice(graph, 0, 0, this.inputAt(level));
   }
 
   openAt(ms: number): void {

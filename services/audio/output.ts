@@ -35,7 +35,8 @@ export class Output {
       (error: unknown) => (refusal = error),
     );
     // Done here so that it overlaps the device's own start.
-    if (track.conditions.noise > 0) sharedLoop(track.conditions);
+    if (track.conditions.noise > 0)
+      sharedLoop(context.sampleRate, track.conditions);
 
     // Counted, not timed, so that a JavaScript stall is not held against it.
     for (let waitedMs = 0; !this.closing; waitedMs += POLL_MS) {

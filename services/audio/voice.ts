@@ -2,6 +2,7 @@ import type {
   AudioNode,
   GainNode,
   OscillatorNode,
+  StereoPannerNode,
 } from 'react-native-audio-api';
 
 import type { Send, Station } from '@/core/pileup/send';
@@ -38,18 +39,22 @@ export class Voice {
   private readonly tone: OscillatorNode;
   private readonly key: GainNode;
   /** Held so that no node is collected while it plays. */
-  private readonly panner: AudioNode;
+  private readonly panner: StereoPannerNode;
   private queued: Send[] = [];
 
   constructor(
     private readonly graph: Graph,
-    pan: number,
+    readonly place: number,
+    readonly pan: number,
     output: AudioNode,
   ) {
     const { kit, context } = graph;
     this.tone = new kit.OscillatorNode(context);
     this.key = graph.gainNode(0, 1);
     this.panner = new kit.StereoPannerNode(context, { pan });
+    // Phones start each parameter with an event, and work it out at every sample.
+    this.tone.detune.cancelScheduledValues(0);
+    this.panner.pan.cancelScheduledValues(0);
     this.tone.connect(this.key).connect(this.panner).connect(output);
     this.tone.start();
   }
@@ -59,8 +64,7 @@ export class Voice {
   }
 
   /** Cancels from the first send that is unwanted and has not yet begun. */
-  keepOnly(wanted: readonly Send[]): void {
-    const { soonestMs } = this.graph;
+  keepOnly(wanted: readonly Send[], soonestMs: number): void {
     const stale = this.queued.find(
       (send) =>
         firstMs(send) > soonestMs && !wanted.some((each) => isSame(each, send)),

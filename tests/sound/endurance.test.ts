@@ -53,14 +53,10 @@ async function hearOnly(place) {
   class AudioBufferSourceNode extends kit.AudioBufferSourceNode {
     connect = unplugged.connect;
   }
-  class OscillatorNode extends kit.OscillatorNode {
-    setPeriodicWave = () => Object.assign(this, unplugged);
-  }
   studio.kit = {
     ...kit,
     StereoPannerNode,
     AudioBufferSourceNode,
-    OscillatorNode,
   };
   return perform(studio, SCENE);
 }

@@ -253,10 +253,13 @@ describe.each(ENGINES)('on the %s engine', (engine) => {
     expect(mean(left.map((v) => (v / level) ** 4))).toBeCloseTo(3, 0);
     const { powerIn } = spectrumOf(left, sampleRate);
     expect(powerIn(400, 1200) / level ** 2).toBeGreaterThan(0.9);
-    const treble = demodulate(left, sampleRate, 4000, 6000).envelope.subarray(
+    const topHz = Math.min(6000, sampleRate / 2);
+    const treble = demodulate(
+      left,
       sampleRate,
-      -sampleRate,
-    );
+      0.7 * topHz,
+      topHz,
+    ).envelope.subarray(sampleRate, -sampleRate);
     expect(peak(treble) / level).toBeLessThan(0.05);
     const alike = (a, b) =>
       Math.abs(mean(a.subarray(0, 4 * sampleRate).map((v, i) => v * b[i]))) /

@@ -103,11 +103,11 @@ const MORSE = Object.fromEntries(
     .map((entry) => [entry[0], entry.slice(1)]),
 );
 
-/** Elements and gaps in turn, in ms, by PARIS. */
-export const idealLengths = (call, wpm) =>
+/** Elements and gaps in turn, in ms, by PARIS or with a longer letter gap. */
+export const idealLengths = (call, wpm, letterGapMs = 3600 / wpm) =>
   [...call]
     .flatMap((character) => [
-      3,
+      (letterGapMs * wpm) / 1200,
       ...[...MORSE[character]]
         .flatMap((sign) => [1, sign === '.' ? 1 : 3])
         .slice(1),
@@ -134,11 +134,14 @@ export function readMorse(times) {
   return signs.join('').split(' ').map(characterOf).join('');
 }
 
-/** The worst step that a steady tone of this pitch could not have made. */
+/**
+ * The worst change that a steady tone of this pitch could not have made, in
+ * peaks a millisecond. A clean keying edge gives 0.42, and a hard cut over 5.
+ */
 export function worstJolt(samples, sampleRate, hz) {
   const turn = (2 * Math.PI * hz) / sampleRate;
   const jolts = samples
     .subarray(2)
     .map((v, i) => v - 2 * Math.cos(turn) * samples[i + 1] + samples[i]);
-  return peak(jolts) / Math.sin(turn) / peak(samples);
+  return (peak(jolts) * sampleRate) / 1000 / Math.sin(turn) / peak(samples);
 }

@@ -13,7 +13,13 @@ async function replay(engine, played, mode) {
   const history = historyOn(new MemoryStore());
   await history.save(played);
   const { value: run } = await history.load(played);
-  const track = replayTrack(run, run.results[0], run.results[0].sends[1], mode);
+  const track = replayTrack(
+    run,
+    run.results[0],
+    run.results[0].sends[1],
+    mode,
+    run.setup,
+  );
   const take = await playTrack(engine, track);
   expect(peak(take.left.subarray(0, 0.15 * take.sampleRate))).toBe(0);
   const times = upTo(track.toMs - track.fromMs - 30).map(

@@ -1,6 +1,6 @@
 import { Playback } from '@/services/audio/playback';
 import { openStudio } from '@/tools/render/engines';
-import { perform } from '@/tools/render/perform';
+import { perform, startTake } from '@/tools/render/perform';
 import { readScene } from '@/tools/render/scene';
 
 import { idealMiddles } from './measure';
@@ -9,6 +9,21 @@ export { WORST } from '@/tools/simulation/worst';
 
 export const render = async (engine, scene) =>
   perform(await openStudio(engine, scene.seconds), readScene(scene));
+
+/** Plays a scene while `script` makes things happen. */
+export async function scripted(engine, scene, script) {
+  const studio = await openStudio(engine, scene.seconds + 10);
+  const take = await startTake(studio, readScene(scene));
+  const until = (ms) => studio.runUntil(take.zeroMs + ms);
+  await script({ studio, take, until });
+  await until(scene.seconds * 1000);
+  take.live.stop();
+  await studio.runFor(1000);
+  return {
+    run: take.run,
+    ...(await studio.card.recording(take.zeroMs, scene.seconds * 1000 + 500)),
+  };
+}
 
 /** One centred, full-strength caller that sends once, unless told otherwise. */
 export async function solo(engine, given = {}, settings = {}, scene = {}) {
@@ -31,8 +46,8 @@ export async function solo(engine, given = {}, settings = {}, scene = {}) {
 }
 
 /** Plays a sample or a replay to its end. Time 0 is the start of its lead-in. */
-export async function playTrack(engine, track) {
-  const lengthMs = track.toMs - track.fromMs + 250;
+export async function playTrack(engine, track, afterMs = 0) {
+  const lengthMs = track.toMs - track.fromMs + 250 + afterMs;
   const studio = await openStudio(engine, lengthMs / 1000);
   let zeroMs, end;
   new Playback(studio, track, {

@@ -7,9 +7,6 @@ import type { AudioKit } from '@/services/audio/host';
 import { loadAddon, type SoundCard } from './addon';
 import { compileEngine } from './compile';
 
-/** The frames that this engine, like every Web Audio engine, renders at a time. */
-export const BLOCK_FRAMES = 128;
-
 export interface PhoneEngine extends SoundCard {
   /** The library's own phone-side classes. */
   api: AudioKit;

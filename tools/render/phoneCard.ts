@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-import { PHONE_SAMPLE_RATE } from '@/constants/audio';
-import { BLOCK_FRAMES, loadPhoneEngine } from '@/tools/phone-engine';
+import { BLOCK_FRAMES, PHONE_SAMPLE_RATE } from '@/constants/audio';
+import { loadPhoneEngine } from '@/tools/phone-engine';
 
 import { blocksIn, excerpt, type SoundCard } from './soundCard';
 

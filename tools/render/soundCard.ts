@@ -1,5 +1,5 @@
+import { BLOCK_FRAMES } from '@/constants/audio';
 import type { AudioKit } from '@/services/audio/host';
-import { BLOCK_FRAMES } from '@/tools/phone-engine';
 
 export interface Recording {
   sampleRate: number;

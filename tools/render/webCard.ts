@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
+import { BLOCK_FRAMES } from '@/constants/audio';
 import type { AudioKit } from '@/services/audio/host';
-import { BLOCK_FRAMES } from '@/tools/phone-engine';
 
 import { blocksIn, excerpt, type SoundCard } from './soundCard';
 
