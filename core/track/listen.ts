@@ -3,12 +3,7 @@ import { ditMs } from '@/core/morse/timing';
 import { Pileup } from '@/core/pileup/pileup';
 import { sendAt, type Send, type Station } from '@/core/pileup/send';
 import type { Scenario } from '@/core/pileup/timeline';
-import {
-  DEFAULT_SETTINGS,
-  earsOf,
-  NO_IMPAIRMENTS,
-  type Ears,
-} from '@/core/settings';
+import { earsOf, NO_IMPAIRMENTS, type Ears } from '@/core/settings';
 import { PLAIN_STATION } from '@/core/signal/plainStation';
 
 import { fixedSends, pileupTrack, type Track } from './track';
@@ -48,7 +43,7 @@ function inTurn(turns: readonly Turn[], gapMs: number, ears: Ears): Track {
 }
 
 /** The letter L twice in the left ear, then R twice in the right. */
-export const earCheckTrack = (ears: Ears = DEFAULT_SETTINGS): Track =>
+export const earCheckTrack = (ears: Ears): Track =>
   inTurn(
     [
       { call: 'LL', wpm: 18, pan: -1 },
