@@ -42,6 +42,9 @@ export function lengthText(seconds: number): string {
 export const countText = (count: number): string =>
   count.toLocaleString('en-GB');
 
+export const callsText = (count: number): string =>
+  t('lists.calls', { count, text: countText(count) });
+
 /** With a true minus sign. */
 export const signedText = (value: number): string =>
   String(value).replace('-', '−');

@@ -6,6 +6,7 @@ import { t } from '@/i18n';
 import { sha256Of } from './identity';
 import { listFiles } from './lists/listFiles';
 import { OwnLists } from './lists/ownLists';
+import { weakSpotsList } from './progress/device';
 
 /** These options give no calls to send. The message says why, for the user. */
 export class NoCalls extends Error {}
@@ -22,7 +23,10 @@ type CallChoice = CallFilters & Pick<PracticeOptions, 'callSource'>;
 async function listFor({ callSource }: CallChoice): Promise<CallList | null> {
   const id = listIdOf(callSource);
   if (id !== null) return ownLists.open(id);
-  return (await loadBundledList()).bundledList;
+  const { bundledList, bundledGroups } = await loadBundledList();
+  return callSource === 'weakSpots'
+    ? weakSpotsList(bundledGroups)
+    : bundledList;
 }
 
 /**

@@ -5,6 +5,7 @@ import {
   callsIn,
   groupCalls,
   listNameSchema,
+  MAX_LIST_NAME_LENGTH,
   type ListCopy,
 } from '@/core/calls/ownList';
 import type { CallGroup } from '@/core/pileup/pool';
@@ -63,21 +64,12 @@ export class OwnLists {
   }
 
   /** Adding the same calls again only renames their list. */
-  async add(name: string, calls: readonly string[]): Promise<OwnList> {
-    const groups = await betweenFrames(groupCalls(calls));
-    const text = JSON.stringify(groups);
-    const id = await this.idOf(text);
-    const count = listOfGroups(id, groups).count(DEFAULT_OPTIONS);
-    const list = { id, name: listNameSchema.parse(name), count };
-    // A list appears with its calls, so they are written last.
-    await this.writeLabel(list);
-    await this.files.write(id + CALLS, text);
-    this.changed();
-    return list;
+  add(name: string, calls: readonly string[]): Promise<OwnList> {
+    return this.store(calls, () => name);
   }
 
   async rename(list: OwnList, name: string): Promise<void> {
-    await this.writeLabel({ ...list, name: listNameSchema.parse(name) });
+    await this.label({ ...list, name });
     this.changed();
   }
 
@@ -98,9 +90,28 @@ export class OwnLists {
     return copies;
   }
 
-  /** Brings a list back from a backup, under the id that it had. */
-  restore({ name, calls }: ListCopy): Promise<OwnList> {
-    return this.add(name, calls.split(' '));
+  /** Brings a list back from a backup. One that is still here keeps its name. */
+  async restore({ name, calls }: ListCopy): Promise<OwnList> {
+    const here = await this.all();
+    return this.store(
+      calls.split(' '),
+      (id) => here.find((list) => list.id === id)?.name ?? name,
+    );
+  }
+
+  private async store(
+    calls: readonly string[],
+    nameFor: (id: string) => string,
+  ): Promise<OwnList> {
+    const groups = await betweenFrames(groupCalls(calls));
+    const text = JSON.stringify(groups);
+    const id = await this.idOf(text);
+    const count = listOfGroups(id, groups).count(DEFAULT_OPTIONS);
+    // A list appears with its calls, so they are written last.
+    const list = await this.label({ id, name: nameFor(id), count });
+    await this.files.write(id + CALLS, text);
+    this.changed();
+    return list;
   }
 
   private async idOf(text: string): Promise<string> {
@@ -125,8 +136,16 @@ export class OwnLists {
     }
   }
 
-  private writeLabel({ id, name, count }: OwnList): Promise<void> {
-    return this.files.write(id + LABEL, JSON.stringify({ name, count }));
+  /** Writes a list's label. A name that another list has gets a number. */
+  private async label({ id, name: wanted, count }: OwnList): Promise<OwnList> {
+    const others = (await this.all()).filter((list) => list.id !== id);
+    const stem = listNameSchema.parse(wanted);
+    let name = stem;
+    for (let n = 2; others.some((list) => list.name === name); n++) {
+      name = `${stem.slice(0, MAX_LIST_NAME_LENGTH - ` ${n}`.length)} ${n}`;
+    }
+    await this.files.write(id + LABEL, JSON.stringify({ name, count }));
+    return { id, name, count };
   }
 
   private changed(): void {

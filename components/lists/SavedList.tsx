@@ -1,0 +1,81 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Card, cardStyles } from '@/components/common/Card';
+import { Confirm } from '@/components/common/Confirm';
+import { Pill } from '@/components/common/Pill';
+import { RoundButton } from '@/components/common/RoundButton';
+import { Caption } from '@/components/settings/Caption';
+import { sourceOfList } from '@/core/calls/ownList';
+import { useSetting } from '@/hooks/useSetting';
+import { t } from '@/i18n';
+import { callsText, dotted } from '@/i18n/format';
+import { ownLists } from '@/services/callLists';
+import type { OwnList } from '@/services/lists/ownLists';
+import { layout } from '@/theme/look';
+
+import { NameForm } from './NameForm';
+
+interface Props {
+  list: OwnList;
+  /** Takes a sentence that must outlast this card. */
+  onNews: (news: string) => void;
+}
+
+export function SavedList({ list, onNews }: Props): ReactElement {
+  const { id, name, count } = list;
+  const [source, setSource] = useSetting('callSource');
+  const [doing, setDoing] = useState<'rename' | 'delete'>();
+  const close = (): void => setDoing(undefined);
+  const inUse = source === sourceOfList(id);
+
+  async function remove(): Promise<void> {
+    await ownLists.remove(id);
+    if (inUse) setSource('bundled');
+    onNews(t(inUse ? 'lists.fellBack' : 'lists.deleted', { name }));
+  }
+
+  return (
+    <Card style={inUse && cardStyles.neon}>
+      <Caption
+        name={name}
+        hint={dotted(callsText(count), inUse && t('lists.inUse'))}
+      />
+      {doing === 'rename' ? (
+        <NameForm
+          initialName={name}
+          saveLabel={t('lists.saveName')}
+          onSave={(next) => ownLists.rename(list, next).then(close)}
+          onCancel={close}
+        />
+      ) : (
+        <View style={layout.row}>
+          <Pill
+            label={t(inUse ? 'lists.stopUsing' : 'lists.use')}
+            aria-label={`${t(inUse ? 'lists.stopUsing' : 'lists.use')} ${name}`}
+            onPress={() => setSource(inUse ? 'bundled' : sourceOfList(id))}
+            style={layout.fill}
+          />
+          <RoundButton
+            icon="pencil"
+            label={t('lists.rename', { name })}
+            onPress={() => setDoing('rename')}
+          />
+          <RoundButton
+            icon="trash-outline"
+            label={t('lists.delete', { name })}
+            onPress={() => setDoing('delete')}
+          />
+        </View>
+      )}
+      {doing === 'delete' && (
+        <Confirm
+          title={t('lists.deleteTitle', { name })}
+          body={t(inUse ? 'lists.deleteInUse' : 'lists.deleteBody')}
+          onConfirm={remove}
+          onClose={close}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,36 @@
+import {
+  ListRefused,
+  MAX_LIST_BYTES,
+  MAX_LIST_NAME_LENGTH,
+} from '@/core/calls/ownList';
+import type { FoundCalls } from '@/core/calls/readCalls';
+import { t } from '@/i18n';
+import { pickFile } from '@/services/device/files';
+import { FileTooLarge } from '@/services/device/pickedFile';
+
+import { betweenFrames } from './betweenFrames';
+
+/** Calls that have been read and not yet saved, with a name to suggest. */
+export type ListDraft = FoundCalls & { name: string };
+
+async function draftOf(
+  name: string,
+  input: string | Uint8Array,
+): Promise<ListDraft> {
+  // Few sessions import a list, so the reader is not in a browser's first load.
+  const { readCalls } = await import('@/core/calls/readCalls');
+  return { ...(await betweenFrames(readCalls(input))), name };
+}
+
+export const readPastedList = (text: string): Promise<ListDraft> =>
+  draftOf(t('lists.pastedName'), text);
+
+/** Asks for a file and reads it. The result is null if the operator cancels. */
+export async function readPickedList(): Promise<ListDraft | null> {
+  const file = await pickFile(MAX_LIST_BYTES).catch((error: unknown) => {
+    throw error instanceof FileTooLarge ? new ListRefused('tooLarge') : error;
+  });
+  if (!file) return null;
+  const name = file.name.replace(/(.)\.\w+$/, '$1');
+  return draftOf(name.slice(0, MAX_LIST_NAME_LENGTH), await file.bytes());
+}
