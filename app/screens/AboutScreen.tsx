@@ -13,6 +13,7 @@ export function AboutScreen(): ReactElement {
     <Page label={t('about.version', { version })} title={t('about.title')}>
       <Scroll>
         <Topic name="play" />
+        <Topic name="ways" />
         <Topic name="scoring" />
         <Topic name="audio" />
         <Links />

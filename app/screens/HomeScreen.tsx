@@ -4,19 +4,25 @@ import type { ReactElement } from 'react';
 import { Page } from '@/components/common/Page';
 import { RoundButton } from '@/components/common/RoundButton';
 import { Scroll } from '@/components/common/Scroll';
-import { StartButton } from '@/components/common/StartButton';
 import { CurrentBest } from '@/components/home/CurrentBest';
+import { ModeCard } from '@/components/home/ModeCard';
 import { SetupCard } from '@/components/home/SetupCard';
+import { StartRun } from '@/components/home/StartRun';
 import { HomeProgress } from '@/components/progress/HomeProgress';
 import { QueueNotice } from '@/components/publish/QueueNotice';
 import { StorageNotices } from '@/components/storage/StorageNotices';
+import { TapeChooser } from '@/components/tape/TapeChooser';
+import { runSettingsOf } from '@/core/settings';
 import { useStack } from '@/hooks/routes';
 import { t } from '@/i18n';
 import { useSettings } from '@/store/useSettings';
 
+/** The next run at a glance, and one tap to start it. */
 export function HomeScreen(): ReactElement {
   const stack = useStack();
-  const settings = useSettings((state) => state.settings);
+  const setup = runSettingsOf(useSettings((state) => state.settings));
+  // A tape starts from its own screen, once one has been chosen.
+  const tape = setup.mode === 'tape';
   return (
     <Page
       tab
@@ -37,21 +43,14 @@ export function HomeScreen(): ReactElement {
           onPress={() => stack.navigate('About')}
         />
       }
-      footer={
-        <StartButton
-          setup={settings}
-          label={t('home.start')}
-          icon="play"
-          testID="start-run"
-          filled
-        />
-      }
+      footer={!tape && <StartRun setup={setup} />}
     >
       <Scroll>
         <StorageNotices />
         <QueueNotice />
-        <CurrentBest setup={settings} />
-        <SetupCard settings={settings} />
+        <ModeCard />
+        {tape ? <TapeChooser /> : <CurrentBest setup={setup} />}
+        <SetupCard setup={setup} />
         <HomeProgress />
       </Scroll>
     </Page>

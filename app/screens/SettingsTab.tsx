@@ -1,38 +1,43 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 
-import { Notice } from '@/components/common/Notice';
 import { Page } from '@/components/common/Page';
 import { Scroll } from '@/components/common/Scroll';
 import { ImpairmentSettings } from '@/components/settings/ImpairmentSettings';
-import { ListenBar } from '@/components/settings/ListenBar';
 import { ListeningSettings } from '@/components/settings/ListeningSettings';
+import { MoreSettings } from '@/components/settings/MoreSettings';
 import { PileupSettings } from '@/components/settings/PileupSettings';
 import { PublishSettings } from '@/components/settings/PublishSettings';
+import { Listen, type SamplePlayer } from '@/components/settings/Samples';
+import { SettingsNotice } from '@/components/storage/SettingsNotice';
+import { usePlayer } from '@/hooks/usePlayer';
 import { t } from '@/i18n';
-import { useSettings } from '@/store/useSettings';
 
+/** The standard run's controls come first, and the options are folded away. */
 export function SettingsTab(): ReactElement {
-  const unsaved = useSettings((state) => state.unsaved);
-  const change = useSettings((state) => state.change);
+  const player: SamplePlayer = usePlayer();
+  // The first cards fill a phone's screen, so the rest is drawn after them.
+  const whole = useDeferredValue(true, false);
   return (
     <Page
       tab
-      label={t('settings.label')}
       title={t('settings.title')}
       footer={
         <>
-          {unsaved && (
-            <Notice text={t('settings.notSaved')} onAction={() => change({})} />
-          )}
-          <ListenBar />
+          <SettingsNotice />
+          <Listen player={player} />
         </>
       }
     >
       <Scroll>
         <PileupSettings />
-        <ListeningSettings />
-        <ImpairmentSettings />
-        <PublishSettings />
+        {whole && (
+          <>
+            <ListeningSettings player={player} />
+            <ImpairmentSettings />
+            <PublishSettings />
+            <MoreSettings />
+          </>
+        )}
       </Scroll>
     </Page>
   );

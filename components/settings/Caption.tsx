@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Words } from '@/components/common/Words';
 import { layout } from '@/theme/look';
@@ -15,7 +15,9 @@ export function Caption({ name, hint, valueText }: CaptionProps): ReactElement {
   return (
     <View>
       <View style={layout.spread}>
-        <Words as="strong">{name}</Words>
+        <Words as="strong" style={styles.name}>
+          {name}
+        </Words>
         {valueText && (
           <Words as="heading" tone="action">
             {valueText}
@@ -30,3 +32,5 @@ export function Caption({ name, hint, valueText }: CaptionProps): ReactElement {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ name: { flexShrink: 1 } });

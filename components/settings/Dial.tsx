@@ -1,6 +1,6 @@
 import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 
 import { RoundButton } from '@/components/common/RoundButton';
 import { onWebKeys } from '@/components/common/webProps';
@@ -8,6 +8,8 @@ import type { Range } from '@/constants/settings';
 import { clamp } from '@/core/numbers';
 import { t } from '@/i18n';
 import { layout, THUMB, tint } from '@/theme/look';
+
+import { useSlide } from './useSlide';
 
 interface Props {
   name: string;
@@ -17,7 +19,13 @@ interface Props {
   onChange: (value: number) => void;
 }
 
-/** A slider between buttons, which hit an exact value where a thumb cannot. */
+const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }];
+
+/**
+ * A slider between buttons, which hit an exact value where a thumb cannot.
+ * The platform's slider only shows the value. The view around it takes touches,
+ * keys and a screen reader's swipes, which the slider itself gets wrong.
+ */
 export function Dial({
   name,
   range,
@@ -25,9 +33,16 @@ export function Dial({
   valueText,
   onChange,
 }: Props): ReactElement {
-  const set = (next: number): void => onChange(clamp(Math.round(next), range));
-  const less = (): void => set(value - range.step);
-  const more = (): void => set(value + range.step);
+  const { min, max, step } = range;
+  function set(wanted: number): void {
+    const next = clamp(min + step * Math.round((wanted - min) / step), range);
+    if (next !== value) onChange(next);
+  }
+  const less = (): void => set(value - step);
+  const more = (): void => set(value + step);
+  const { surface, onTap } = useSlide((value - min) / (max - min), (share) =>
+    set(min + share * (max - min)),
+  );
   return (
     <View style={layout.row}>
       <RoundButton
@@ -36,34 +51,45 @@ export function Dial({
         onPress={less}
         tabIndex={-1}
       />
-      <Slider
-        style={styles.slider}
-        minimumValue={range.min}
-        maximumValue={range.max}
-        step={range.step}
-        value={value}
-        onValueChange={set}
-        tapToSeek
-        minimumTrackTintColor={tint.action}
-        maximumTrackTintColor={tint.track}
-        thumbTintColor={tint.action}
-        aria-label={name}
-        accessibilityLabel={name}
-        accessibilityValue={{ text: valueText }}
-        aria-valuemin={range.min}
-        aria-valuemax={range.max}
-        aria-valuenow={value}
-        aria-valuetext={valueText}
-        tabIndex={0}
-        {...onWebKeys({
-          ArrowLeft: less,
-          ArrowDown: less,
-          ArrowRight: more,
-          ArrowUp: more,
-          Home: () => set(range.min),
-          End: () => set(range.max),
-        })}
-      />
+      <View style={styles.surface} {...surface}>
+        <Pressable
+          onPress={onTap}
+          // iOS does not take the newer role, "slider", to be adjustable.
+          accessibilityRole="adjustable"
+          accessibilityActions={ADJUSTMENTS}
+          onAccessibilityAction={({ nativeEvent }) =>
+            nativeEvent.actionName === 'increment' ? more() : less()
+          }
+          // Without this, VoiceOver's double tap would tap the track's middle.
+          onAccessibilityTap={() => undefined}
+          aria-label={name}
+          aria-valuemin={min}
+          aria-valuemax={max}
+          aria-valuenow={value}
+          aria-valuetext={valueText}
+          {...onWebKeys({
+            ArrowLeft: less,
+            ArrowDown: less,
+            ArrowRight: more,
+            ArrowUp: more,
+            Home: () => set(min),
+            End: () => set(max),
+          })}
+        >
+          <View aria-hidden style={styles.untouchable}>
+            <Slider
+              style={styles.slider}
+              minimumValue={min}
+              maximumValue={max}
+              step={step}
+              value={value}
+              minimumTrackTintColor={tint.action}
+              maximumTrackTintColor={tint.track}
+              thumbTintColor={tint.action}
+            />
+          </View>
+        </Pressable>
+      </View>
       <RoundButton
         icon="add"
         label={t('common.more', { name })}
@@ -74,4 +100,14 @@ export function Dial({
   );
 }
 
-const styles = StyleSheet.create({ slider: { flex: 1, height: THUMB } });
+const styles = StyleSheet.create({
+  surface: {
+    flex: 1,
+    // A browser scrolls for a vertical swipe, and leaves a sideways one to us.
+    ...Platform.select<object>({
+      web: { touchAction: 'pan-y pinch-zoom', userSelect: 'none' },
+    }),
+  },
+  untouchable: { pointerEvents: 'none' },
+  slider: { height: THUMB },
+});

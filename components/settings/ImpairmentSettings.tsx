@@ -1,43 +1,47 @@
 import { useState, type ReactElement } from 'react';
 
 import { Card } from '@/components/common/Card';
+import { Choices } from '@/components/common/Choices';
+import { optionsIn } from '@/components/common/Filter';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { IMPAIRMENTS, RANGES, type Impairment } from '@/constants/settings';
+import { useSetting } from '@/hooks/useSetting';
 import { t } from '@/i18n';
-import { useSettings } from '@/store/useSettings';
 
-import { Dial } from './Dial';
 import { Toggle } from './Toggle';
 
+/** Level 0 is the switch turned off. */
+const LEVELS = optionsIn({ ...RANGES.level, min: 1 }, (level) =>
+  t('settings.level', { level }),
+);
+
 function ImpairmentSetting({ field }: { field: Impairment }): ReactElement {
-  const level = useSettings(({ settings }) => settings[field]);
-  const change = useSettings((state) => state.change);
+  const [level, setLevel] = useSetting(field);
   const [lastLevel, setLastLevel] = useState(1);
   const name = t(`settings.impairment.${field}.name`);
-  const valueText = t('settings.levelValue', { level, max: RANGES.level.max });
 
   function toggle(on: boolean): void {
     if (!on) setLastLevel(level);
-    change({ [field]: on ? lastLevel : 0 });
+    setLevel(on ? lastLevel : 0);
   }
 
   return (
-    <Card>
+    <>
       <Toggle
         name={name}
         hint={t(`settings.impairment.${field}.hint`)}
-        valueText={level > 0 ? valueText : undefined}
         on={level > 0}
         onChange={toggle}
       />
-      <Dial
-        name={t('settings.levelOf', { name })}
-        range={RANGES.level}
-        value={level}
-        valueText={valueText}
-        onChange={(next) => change({ [field]: next })}
-      />
-    </Card>
+      {level > 0 && (
+        <Choices
+          name={t('settings.levelOf', { name })}
+          options={LEVELS}
+          value={level}
+          onChange={setLevel}
+        />
+      )}
+    </>
   );
 }
 
@@ -45,9 +49,11 @@ export function ImpairmentSettings(): ReactElement {
   return (
     <>
       <SectionLabel>{t('settings.impairments')}</SectionLabel>
-      {IMPAIRMENTS.map((field) => (
-        <ImpairmentSetting key={field} field={field} />
-      ))}
+      <Card>
+        {IMPAIRMENTS.map((field) => (
+          <ImpairmentSetting key={field} field={field} />
+        ))}
+      </Card>
     </>
   );
 }

@@ -4,21 +4,39 @@ import { Card } from '@/components/common/Card';
 import { Choices } from '@/components/common/Choices';
 import { optionsIn } from '@/components/common/Filter';
 import { SectionLabel } from '@/components/common/SectionLabel';
-import { CALLER_WPM, WPM_VARIATION } from '@/constants/rules';
+import { CALLER_WPM } from '@/constants/rules';
 import { RANGES } from '@/constants/settings';
 import { clamp } from '@/core/numbers';
+import { useSetting } from '@/hooks/useSetting';
 import { t } from '@/i18n';
 import { lengthText } from '@/i18n/format';
-import { useSettings } from '@/store/useSettings';
 
 import { Caption } from './Caption';
 import { RangeSetting } from './RangeSetting';
 
-const speedHint = (baseWpm: number): string =>
-  t('settings.baseWpmHint', {
-    min: clamp(baseWpm - WPM_VARIATION, CALLER_WPM),
-    max: clamp(baseWpm + WPM_VARIATION, CALLER_WPM),
+/** Says at which speeds the callers will send. */
+export function useSpeedHint(): string {
+  const [mode] = useSetting('mode');
+  const [wpm] = useSetting('baseWpm');
+  const [spread] = useSetting('speedSpread');
+  if (mode === 'ladder') return t('settings.ladderSpeedHint', { wpm });
+  if (spread === 0) return t('settings.oneSpeedHint', { wpm });
+  return t('settings.baseWpmHint', {
+    min: clamp(wpm - spread, CALLER_WPM),
+    max: clamp(wpm + spread, CALLER_WPM),
   });
+}
+
+function SpeedSetting(): ReactElement {
+  return (
+    <RangeSetting
+      field="baseWpm"
+      name={t('settings.baseWpm')}
+      hint={useSpeedHint()}
+      textOf={(wpm) => t('common.wpm', { wpm })}
+    />
+  );
+}
 
 const REPEATS = [
   ...optionsIn(RANGES.repeats, String),
@@ -26,18 +44,17 @@ const REPEATS = [
 ];
 
 function RepeatsSetting(): ReactElement {
-  const value = useSettings(({ settings }) => settings.repeats);
-  const change = useSettings((state) => state.change);
+  const [mode] = useSetting('mode');
+  const [value, onChange] = useSetting('repeats');
   const name = t('settings.repeats');
+  const hint =
+    mode === 'ladder' && value === null
+      ? t('settings.ladderRepeatsHint', { max: RANGES.repeats.max })
+      : t('settings.repeatsHint');
   return (
     <Card>
-      <Caption name={name} hint={t('settings.repeatsHint')} />
-      <Choices
-        name={name}
-        options={REPEATS}
-        value={value}
-        onChange={(repeats) => change({ repeats })}
-      />
+      <Caption name={name} hint={hint} />
+      <Choices options={REPEATS} {...{ name, value, onChange }} />
     </Card>
   );
 }
@@ -49,15 +66,10 @@ export function PileupSettings(): ReactElement {
       <RangeSetting
         field="callers"
         name={t('settings.callers')}
+        hint={t('settings.callersHint')}
         textOf={String}
-        hintOf={() => t('settings.callersHint')}
       />
-      <RangeSetting
-        field="baseWpm"
-        name={t('settings.baseWpm')}
-        textOf={(wpm) => t('common.wpm', { wpm })}
-        hintOf={speedHint}
-      />
+      <SpeedSetting />
       <RangeSetting
         field="runLengthSec"
         name={t('settings.runLength')}

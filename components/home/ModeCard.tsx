@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+
+import { Card } from '@/components/common/Card';
+import { Choices } from '@/components/common/Choices';
+import { Words } from '@/components/common/Words';
+import { Toggle } from '@/components/settings/Toggle';
+import { MODE_NAMES } from '@/constants/settings';
+import { useSetting } from '@/hooks/useSetting';
+import { t } from '@/i18n';
+import { space } from '@/theme/look';
+
+const MODES = MODE_NAMES.map((value) => ({
+  value,
+  label: t(`home.mode.${value}`),
+}));
+
+/** What to play, what to do in it, and how a newcomer is listening. */
+export function ModeCard(): ReactElement {
+  const [mode, setMode] = useSetting('mode');
+  const [binaural, setBinaural] = useSetting('binaural');
+  return (
+    <Card style={{ paddingBottom: space(1), gap: space(2) }}>
+      <Choices
+        name={t('home.modeName')}
+        options={MODES}
+        value={mode}
+        onChange={setMode}
+      />
+      <Words>{t(`home.modeHint.${mode}`)}</Words>
+      <Toggle
+        name={t('home.oneEar')}
+        on={!binaural}
+        onChange={(oneEar) => setBinaural(!oneEar)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+
+import { SectionLabel } from '@/components/common/SectionLabel';
+import { useStack } from '@/hooks/routes';
+import { useListName } from '@/hooks/useOwnLists';
+import { t } from '@/i18n';
+import { optionsText } from '@/i18n/format';
+import { useSettings } from '@/store/useSettings';
+
+import { Entry, Fold } from './Entry';
+import { ListeningOptions } from './ListeningSettings';
+import { PracticeOptions } from './PracticeOptions';
+
+function PracticeFold(): ReactElement {
+  const settings = useSettings((state) => state.settings);
+  const changed = optionsText(settings, useListName(settings));
+  return (
+    <Fold
+      name={t('settings.practiceOptions')}
+      hint={changed || t('settings.practiceOptionsHint')}
+    >
+      <PracticeOptions />
+    </Fold>
+  );
+}
+
+/** All that the standard run does without. */
+export function MoreSettings(): ReactElement {
+  const stack = useStack();
+  return (
+    <>
+      <SectionLabel>{t('settings.more')}</SectionLabel>
+      <PracticeFold />
+      <Fold
+        name={t('settings.listeningOptions')}
+        hint={t('settings.listeningOptionsHint')}
+      >
+        <ListeningOptions />
+      </Fold>
+      <Entry
+        name={t('lists.title')}
+        hint={t('settings.listsHint')}
+        onPress={() => stack.navigate('CallLists')}
+      />
+      <Entry
+        name={t('settings.backup')}
+        hint={t('settings.backupHint')}
+        onPress={() => stack.navigate('Backup')}
+      />
+    </>
+  );
+}

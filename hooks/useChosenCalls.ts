@@ -1,0 +1,35 @@
+import { useIsFocused } from '@react-navigation/native';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+
+import type { CallList } from '@/core/calls/callList';
+import { NoCalls, openCallList } from '@/services/callLists';
+
+import { useSetting } from './useSetting';
+
+interface ChosenCalls {
+  /** The next run's list and how many of its calls pass, once it is open. */
+  list?: CallList;
+  count?: number;
+  /** Why the next run has no calls, in words for the operator. */
+  problem?: string;
+}
+
+/** Opens the calls that Settings has chosen, so that Start finds them ready. */
+export function useChosenCalls(): ChosenCalls {
+  const [mode] = useSetting('mode');
+  const [source] = useSetting('callSource');
+  const [longestCall] = useSetting('longestCall');
+  const [noPortables] = useSetting('noPortables');
+  // A tape is the same for everyone, so its calls are always the bundled ones.
+  const callSource = mode === 'tape' ? 'bundled' : source;
+  const choice = { callSource, longestCall, noPortables };
+  const { data: list, error } = useQuery({
+    queryKey: ['calls', 'chosen', choice],
+    queryFn: () => openCallList(choice),
+    placeholderData: keepPreviousData,
+    enabled: useIsFocused(),
+    gcTime: 0,
+  });
+  if (error instanceof NoCalls) return { problem: error.message };
+  return { list, count: list?.count(choice) };
+}
