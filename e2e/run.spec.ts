@@ -14,7 +14,9 @@ test('acceptance 1 and 3: offline, a default run is copied by ear and scored', a
   page,
   context,
 }) => {
-  await page.goto('/', { waitUntil: 'networkidle' });
+  const laterScreens = page.waitForResponse(/laterScreens/);
+  await page.goto('/');
+  await (await laterScreens).finished();
   await expect(app.id('home-best')).toHaveText('No best yet');
   const requests = [];
   page.on(

@@ -18,6 +18,8 @@ export interface ChoicesProps<Value> {
   options: readonly Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Outlines the choice, where a filled one would rival the main button. */
+  quiet?: boolean;
 }
 
 export function Choices<Value>({
@@ -25,21 +27,24 @@ export function Choices<Value>({
   options,
   value,
   onChange,
+  quiet,
 }: ChoicesProps<Value>): ReactElement {
+  const marked = quiet ? styles.outlined : styles.filled;
+  const ink = quiet ? 'action' : 'ground';
   return (
     <View role="radiogroup" aria-label={name} style={styles.group}>
       {options.map((option) => {
         const chosen = option.value === value;
         return (
           <Tap
-            key={option.label}
+            key={String(option.value)}
             role="radio"
             aria-checked={chosen}
             aria-label={option.spoken}
             onPress={() => onChange(option.value)}
-            style={[layout.centre, styles.option, chosen && styles.chosen]}
+            style={[layout.centre, styles.option, chosen && marked]}
           >
-            <Words as="strong" tone={chosen ? 'ground' : 'secondary'}>
+            <Words as="strong" tone={chosen ? ink : 'secondary'}>
               {option.label}
             </Words>
           </Tap>
@@ -56,7 +61,10 @@ const styles = StyleSheet.create({
     minWidth: THUMB,
     paddingHorizontal: space(2),
     borderRadius: corner.small,
+    borderWidth: 1,
+    borderColor: 'transparent',
     backgroundColor: tint.hairline,
   },
-  chosen: { backgroundColor: tint.action },
+  filled: { backgroundColor: tint.action },
+  outlined: { backgroundColor: tint.actionWash, borderColor: tint.action },
 });

@@ -9,6 +9,7 @@ import {
 } from '@/core/review/misses';
 import type { CallerResult, Run } from '@/core/run';
 import { t } from '@/i18n';
+import { layout } from '@/theme/look';
 
 import { momentInRun } from './momentInRun';
 import { Spelled } from './Spelled';
@@ -50,7 +51,7 @@ export function MissFacts({
   run: Run;
 }): ReactElement {
   return (
-    <View testID="miss-facts">
+    <View style={layout.tight}>
       {missFacts(caller, run).map((fact) => {
         const [text, calls] = wordsFor(fact, caller.sends.length);
         return calls ? (

@@ -31,6 +31,7 @@ export function ReplayPanel({
         name={t('review.replayMode')}
         options={MODES}
         value={choice.mode}
+        quiet
         onChange={(mode) => play({ ...choice, mode })}
       />
       <Words as="small" tone="secondary">

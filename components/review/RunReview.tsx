@@ -99,6 +99,7 @@ export function RunReview({ run, unsaved }: Props): ReactElement {
                 label: t(`review.list.${value}`, { size: lists[value].length }),
               }))}
               value={shown}
+              quiet
               onChange={(name) => {
                 replay.close();
                 setShown(name);

@@ -17,16 +17,17 @@ interface LineProps {
   verdict: NumberedVerdict | undefined;
   setup: RunSettings;
   latest?: boolean;
+  large?: boolean;
 }
 
-function Line({ verdict, setup, latest }: LineProps): ReactElement {
+function Line({ verdict, setup, latest, large }: LineProps): ReactElement {
   const tone = verdict?.kind === 'copied' ? 'right' : 'wrong';
   return (
     <View style={[layout.row, styles.line]} testID={verdict && 'recent-entry'}>
       <Words
         as="call"
         tone={latest ? 'text' : 'muted'}
-        style={layout.fill}
+        style={styles.call}
         {...SIZED}
       >
         {verdict?.text}
@@ -39,7 +40,7 @@ function Line({ verdict, setup, latest }: LineProps): ReactElement {
         {verdict && (
           <Words
             key={verdict.serial}
-            as={latest ? 'strong' : 'small'}
+            as={large ? 'heading' : 'small'}
             tone={tone}
             {...SIZED}
           >
@@ -77,7 +78,12 @@ export function RecentEntries({ setup, within }: Props): ReactElement {
       {earlier.map((verdict) => (
         <Line key={verdict.serial} verdict={verdict} setup={setup} />
       ))}
-      <Line verdict={verdicts.at(-1)} setup={setup} latest />
+      <Line
+        verdict={verdicts.at(-1)}
+        setup={setup}
+        latest
+        large={within === null || verdicts.at(-1)?.kind === 'copied'}
+      />
     </View>
   );
 }
@@ -89,5 +95,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
   },
   beside: { flex: 1, marginLeft: space(4) },
+  call: { flexShrink: 1, minWidth: space(18) },
   line: { maxHeight: LINE },
 });

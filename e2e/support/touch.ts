@@ -31,13 +31,6 @@ export async function fingerOn(page) {
     // Both halves are sent at once, so that a busy machine cannot stretch a tap.
     tap: (point) => Promise.all([finger.down(point), finger.up()]),
 
-    async doubleTap(point, gapMs = 120) {
-      await Promise.all([
-        finger.tap(point),
-        pause(gapMs).then(() => finger.tap(point)),
-      ]);
-    },
-
     /** Drags from a point by this many pixels, and rests before it lifts. */
     async swipe({ x, y }, { dx = 0, dy = 0 }, steps = 10) {
       await finger.down({ x, y });
