@@ -58,7 +58,7 @@ export function SetupHistory({ setup, index }: Props): ReactElement {
     <>
       <UnreadableNotices groups={[index]} />
       <VersionNotice algoVersion={index.algoVersion} />
-      <Card style={best && cardStyles.gold}>
+      <Card style={best && cardStyles.gold} testID="setup-overview">
         <View>
           <Words as="heading">{setupTitle(setup)}</Words>
           <Words as="small" tone="secondary">

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { upTo } from '@/core/numbers';
-import { historyOn, MemoryStore, rowsOn } from '@/tools/simulation/memoryStore';
+import { historyOn, rowsOn } from '@/tools/simulation/memoryStore';
 import { simulatedRun } from '@/tools/simulation/operator';
 
 import { PAGE_RUNS } from './indexes';
@@ -114,7 +114,7 @@ test('with storage full, saving a run again and again reads no other run', async
     if (call === 'write') throw new Error('full');
     if (key.startsWith('run:')) read.add(key);
   };
-  for (const _ of upTo(3))
+  for (let tries = 0; tries < 3; tries++)
     await expect(historyOn(store).save(begun)).rejects.toThrow('full');
   expect([...read]).toEqual([runKey('run', begun)]);
   expect(await hasRoom(rowsOn(store))).toBe(false);

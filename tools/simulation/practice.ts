@@ -1,9 +1,11 @@
+import { upTo } from '@/core/numbers';
 import type { Run } from '@/core/run';
 import type { Settings } from '@/core/settings';
 import { packRun } from '@/services/storage/runRow';
 
 import { historyOn, MemoryStore } from './memoryStore';
 import { simulatedRun } from './operator';
+import { runStartFor } from './runStart';
 
 /** Up to 210 different setups. The first is the default one. */
 const setupNumber = (n: number): Partial<Settings> => ({
@@ -18,6 +20,16 @@ export const practice = (runs: number, setups: number): Run[] =>
   Array.from({ length: runs }, (_, n) =>
     simulatedRun(n + 1, setupNumber(n % setups), 0.3 + (0.5 * n) / runs),
   );
+
+/** As `practice`, but quick for many thousands: a few runs are played, and repeated. */
+export function longPractice(runs: number, setups: number): Run[] {
+  const played = practice(setups * Math.ceil(200 / setups), setups);
+  return upTo(runs).map((n) => {
+    const run = played[n % played.length]!;
+    const { id, startedAt } = runStartFor(run.setup, n + 1);
+    return { ...run, id, startedAt };
+  });
+}
 
 /** The rows that the app stores for these runs. */
 export async function rowsFor(runs: Run[]): Promise<Record<string, string>> {
