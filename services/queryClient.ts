@@ -34,7 +34,11 @@ export const queryClient = new QueryClient({
 // Local data is quick to read, so no screen need open on a stale copy.
 queryClient.setQueryDefaults(TOPICS.history, { gcTime: 0 });
 queryClient.setQueryDefaults(['server'], { refetchOnReconnect: true });
-queryClient.setQueryDefaults(TOPICS.boards, { gcTime: WEEK_MS });
+// A kept board never passes for a fresh one, even if the clock was set back.
+queryClient.setQueryDefaults(TOPICS.boards, {
+  gcTime: WEEK_MS,
+  refetchOnMount: 'always',
+});
 
 export const leaderboardCache: Omit<PersistQueryClientOptions, 'queryClient'> =
   {
