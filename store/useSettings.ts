@@ -23,8 +23,6 @@ export type SettingsFault =
 interface SettingsState {
   settings: Settings;
   fault: SettingsFault | null;
-  /** Deprecated: show SettingsNotice. */
-  unsaved?: boolean;
   load(): Promise<void>;
   /** Takes effect at once. Only the settings in the patch are stored. */
   change(patch: Partial<Settings>): void;

@@ -26,7 +26,13 @@ test('a device that holds format 1 opens whole', async () => {
     expect(value).toMatchObject({ ...run, setup });
     expect(value.setup).not.toHaveProperty('publishMode');
     const [caller] = value.results;
-    const replay = replayTrack(value, caller, caller.sends[0], 'alone');
+    const replay = replayTrack(
+      value,
+      caller,
+      caller.sends[0],
+      'alone',
+      value.setup,
+    );
     expect(replay.sendsDue(0, Infinity)).toMatchObject([
       { station: { call: caller.call } },
     ]);
