@@ -1,6 +1,7 @@
 import { sum } from '@/core/numbers';
 import type { Confusion } from '@/core/review/confusions';
 
+import { weakSpotsId } from './drill';
 import type { RunNote } from './note';
 
 /** "Lately" is this many runs, and "earlier" is as many before them. */
@@ -33,7 +34,7 @@ export function dueCalls(notes: readonly RunNote[]): string[] {
 }
 
 /** The confusions of these runs together, most frequent first. */
-export function confusionsOver(notes: readonly RunNote[]): Confusion[] {
+function confusionsOver(notes: readonly RunNote[]): Confusion[] {
   const byPair = new Map<string, Confusion>();
   for (const each of notes.flatMap(({ confusions }) => confusions)) {
     const pair = each.sent + each.typed;
@@ -42,6 +43,10 @@ export function confusionsOver(notes: readonly RunNote[]): Confusion[] {
   }
   return Array.from(byPair.values()).sort((a, b) => b.count - a.count);
 }
+
+/** The id of the drill that these runs call for. */
+export const weakSpotsIn = (notes: readonly RunNote[]): string =>
+  weakSpotsId(confusionsOver(notes.slice(0, LATELY_RUNS)), dueCalls(notes));
 
 /**
  * The rates are in percent of the calls typed that held the character. Counts

@@ -1,11 +1,7 @@
 import type { CallList } from '@/core/calls/callList';
 import type { CallGroup } from '@/core/pileup/pool';
-import { weakSpotsId, weakSpotsListOf } from '@/core/progress/drill';
-import {
-  confusionsOver,
-  dueCalls,
-  LATELY_RUNS,
-} from '@/core/progress/weakSpots';
+import { weakSpotsListOf } from '@/core/progress/drill';
+import { weakSpotsIn } from '@/core/progress/weakSpots';
 import { deviceRows, history } from '@/services/storage/device';
 
 import { Ledger } from './ledger';
@@ -20,9 +16,5 @@ export async function weakSpotsList(
   bundledGroups: readonly CallGroup[],
 ): Promise<CallList> {
   const notes = await ledger.latestNotes().catch(() => []);
-  const confusions = confusionsOver(notes.slice(0, LATELY_RUNS));
-  return weakSpotsListOf(
-    weakSpotsId(confusions, dueCalls(notes)),
-    bundledGroups,
-  );
+  return weakSpotsListOf(weakSpotsIn(notes), bundledGroups);
 }

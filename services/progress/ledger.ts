@@ -21,7 +21,7 @@ import { mondayOf } from './calendar';
 import { ProgressRows } from './progressRows';
 
 /** One step reads this many runs, and fits this many weeks. */
-const RUNS_A_STEP = 20;
+const RUNS_A_STEP = 10;
 const WEEKS_A_STEP = 3;
 /** An unfinished run that began longer ago than this will not change again. */
 const LONGEST_RUN_MS = 3600_000;
