@@ -15,17 +15,27 @@ export interface NextStep {
 /** A drill is suggested after this many other runs, for this many misses. */
 const RUNS_BETWEEN_DRILLS = 3;
 const FEWEST_DUE = 3;
-/** A smaller change of speed is not worth suggesting, nor a larger one kind. */
+/** A smaller change of speed is not worth suggesting, and a larger one is a leap. */
 const CHANGE_WPM = { min: 2, max: 3 };
 
-/** The base speed a step nearer to the copy speed, where there is most to learn. */
-function nearerBase(speed: CopySpeed, from: number): number {
-  if (speed.kind === 'tooFew') return from;
-  const beyond = { measured: 0, above: 1, below: -1 }[speed.kind];
+/**
+ * A base speed a step nearer to the copy speed, where there is most to learn.
+ * If the last run was already on the way there, the step is taken from it.
+ */
+function nearerBase(
+  { kind, wpm }: Exclude<CopySpeed, { kind: 'tooFew' }>,
+  chosenWpm: number,
+  lastWpm: number,
+): number {
   const { max } = CHANGE_WPM;
-  const target = Math.round(speed.wpm) + beyond * max;
-  const step = clamp(target - from, { min: -max, max });
-  return clamp(from + step, RANGES.baseWpm);
+  const target =
+    Math.round(wpm) + { measured: 0, above: max, below: -max }[kind];
+  const from = clamp(lastWpm, {
+    min: Math.min(chosenWpm, target),
+    max: Math.max(chosenWpm, target),
+  });
+  const base = clamp(target, { min: from - max, max: from + max });
+  return clamp(base, RANGES.baseWpm);
 }
 
 /** One thing to do next, or none while the plain Start is the best advice. */
@@ -49,13 +59,10 @@ export function nextStep(
     mode: 'pileup',
     callSource: 'bundled',
   };
-  // It steps on from the last run, which may itself have been a suggestion.
   const last = notes.find(({ evidence }) => evidence)?.setup ?? settings;
-  const baseWpm = nearerBase(speed, last.baseWpm);
+  const baseWpm = nearerBase(speed, settings.baseWpm, last.baseWpm);
   const change = baseWpm - settings.baseWpm;
-  const towards =
-    Math.sign(speed.wpm - settings.baseWpm) !== -Math.sign(change);
-  if (towards && Math.abs(change) >= CHANGE_WPM.min) {
+  if (Math.abs(change) >= CHANGE_WPM.min) {
     const kind = change > 0 ? 'faster' : 'slower';
     return { kind, setup: { ...setup, baseWpm } };
   }

@@ -8,6 +8,8 @@ export interface Week {
   monday: string;
   /** Each run as a tag, in no order. */
   tags: string[];
+  /** The ids of its incomplete runs, which a fuller copy may yet replace. */
+  incomplete: string[];
   seconds: number;
   evidence: Evidence;
   /** Null until the evidence has been fitted, which is the slow part. */
@@ -30,6 +32,9 @@ export const withNote = (
 ): Week => ({
   monday,
   tags: [...(week?.tags ?? []), tagOf(note)],
+  incomplete: (week?.incomplete ?? []).concat(
+    note.total === null ? note.id : [],
+  ),
   seconds: (week?.seconds ?? 0) + note.seconds,
   evidence: pooled([...(week?.evidence ?? []), ...(note.evidence ?? [])]),
   speed: null,

@@ -14,7 +14,7 @@ import {
   type Week,
 } from '@/core/progress/week';
 import type { Run, RunRef } from '@/core/run';
-import type { History } from '@/services/storage/history';
+import type { History, HistoryChange } from '@/services/storage/history';
 import type { Rows } from '@/services/storage/rows';
 
 import { mondayOf } from './calendar';
@@ -58,13 +58,15 @@ export class Ledger {
   private open: RunNote[] = [];
   private refs = new Map<string, RunRef>();
   private unread: RunRef[] = [];
+  /** What has happened to the history since it was last compared. */
+  private changes: HistoryChange[] = [];
 
   constructor(
     private readonly history: History,
     rows: Rows,
   ) {
     this.rows = new ProgressRows(rows);
-    history.subscribe(() => (this.compared = false));
+    history.subscribe((change) => this.changes.push(change));
   }
 
   /** Does one short step of work. Call it again until it gives an overview. */
@@ -103,15 +105,28 @@ export class Ledger {
     this.loaded = true;
   }
 
-  /** A week that names a deleted run is dropped, and its other runs read again. */
+  /** The runs that a save or an import may have replaced under their ids. */
+  private takeReplaced(): Set<string> {
+    const changes = this.changes.splice(0);
+    const saved = changes.flatMap((it) => ('run' in it ? it.run.id : []));
+    const imported = changes.some(({ kind }) => kind === 'added');
+    const weeks = imported ? Array.from(this.weeks.values()) : [];
+    return new Set(saved.concat(weeks.flatMap((week) => week.incomplete)));
+  }
+
+  /** A week that names a deleted or replaced run is made again from its runs. */
   private async compare(): Promise<void> {
+    const replaced = this.takeReplaced();
+    this.notes = this.notes.filter(({ id }) => !replaced.has(id));
     this.compared = true;
     this.refs = new Map();
     (await this.history.refs()).forEach((ref) => this.refs.set(ref.id, ref));
     const filed = new Set<string>();
+    const stands = (id: string): boolean =>
+      this.refs.has(id) && !replaced.has(id) && !filed.has(id);
     for (const week of Array.from(this.weeks.values())) {
       const ids = week.tags.map(idIn);
-      if (ids.every((id) => this.refs.has(id) && !filed.has(id))) {
+      if (ids.every(stands)) {
         ids.forEach((id) => filed.add(id));
       } else {
         this.weeks.delete(week.monday);
@@ -131,7 +146,7 @@ export class Ledger {
 
   private async readSomeRuns(): Promise<void> {
     if (!this.loaded) await this.load();
-    if (!this.compared) await this.compare();
+    if (!this.compared || this.changes.length > 0) await this.compare();
     for (const run of await this.runsAt(this.unread.splice(0, RUNS_A_STEP))) {
       if (mayChange(run)) this.open.push(noteOf(run));
       else file(this.weeks, noteOf(run));

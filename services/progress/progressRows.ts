@@ -46,6 +46,7 @@ const weekRow = z.object({
   method: z.literal(METHOD),
   monday: z.iso.date(),
   tags: textList,
+  incomplete: textList,
   seconds: z.number(),
   evidence: evidenceText,
   speed: speedSchema,
@@ -97,6 +98,7 @@ export class ProgressRows {
     return this.write(WEEK_PREFIX + week.monday, {
       ...week,
       tags: week.tags.join(' '),
+      incomplete: week.incomplete.join(' '),
       evidence: packEvidence(week.evidence),
     });
   }

@@ -1,0 +1,79 @@
+import { upTo } from '@/core/numbers';
+import { listenedRun, listenerWith } from '@/tools/simulation/listener';
+import { rowsFor } from '@/tools/simulation/practice';
+
+import { callNumber, expect, PATIENT, test } from './support/app';
+
+/** Six weeks in which a model operator goes from 25 to 30 WPM. */
+const SIX_WEEKS = upTo(40).map((n) =>
+  listenedRun(5 * n + 1, {}, listenerWith(25 + n / 8, 1)),
+);
+
+/** Stops a run once its first caller has had time to be copied. */
+async function stopLater(app) {
+  await app.skip(10);
+  await expect(app.id('time-left')).toHaveText(/0:[0-4]/);
+  await app.id('stop-run').click();
+}
+
+test('a missed call returns in drills until two clean copies, across a restart', async ({
+  app,
+  page,
+}) => {
+  const call = callNumber(0);
+  await app.open(PATIENT, {}, '/progress');
+  await expect(app.id('copy-speed')).toHaveText('Needs a few runs');
+  await app.button('Start a run').click();
+  await app.listenFor(1);
+  await stopLater(app);
+
+  await app.start('practise-these');
+  await app.type(call);
+  await expect(app.id('review-row')).toHaveCount(1);
+  await expect(app.id('review-incomplete')).toHaveCount(0);
+  await expect(app.id('practise-these')).toHaveCount(0);
+  await expect
+    .poll(async () => (await app.storedRuns()).map((run) => run.ending).sort())
+    .toEqual(['poolExhausted', 'stopped']);
+
+  await page.goto('/progress');
+  await expect(app.id('due-calls')).toContainText('1 call is waiting');
+  await app.start('drill-weak-spots');
+  await app.type(call);
+  await expect(app.id('score')).not.toHaveText('0');
+  await app.id('stop-run').click();
+  await app.id('go-home').click();
+  await app.tab('Progress');
+  await expect(app.id('due-calls')).toContainText('No missed call is waiting');
+  await expect(app.id('recent-run')).toHaveCount(3);
+});
+
+test('an old history gives a copy speed, a next step and confusions to drill', async ({
+  app,
+  page,
+}) => {
+  await app.open({}, await rowsFor(SIX_WEEKS));
+  await expect(app.id('home-copy-speed')).toContainText(/(2[89]|3[01]).* ± /);
+  await app.id('home-copy-speed').click();
+  await expect(app.id('copy-speed')).toHaveText(/^[\d.]+ WPM ± [\d.]+$/);
+  await expect(
+    page.getByRole('img', { name: /copy speed by week.*Week of .* WPM/ }),
+  ).toBeVisible();
+
+  await app.id('confusion').first().click();
+  const { left } = await app.listenFor(1);
+  expect(Math.max(...left.slice(-20_000))).toBeGreaterThan(0.05);
+  await app.button(/Drill . and ./).click();
+  await expect(app.id('call-input')).toBeFocused();
+  await app.id('stop-run').click();
+  await app.id('go-home').click();
+
+  // A suggestion is for one run, and leaves the settings as they were.
+  await expect(app.id('next-step')).toContainText('Try a run at 23 WPM');
+  await app.start('next-step');
+  await app.id('stop-run').click();
+  await expect(app.text(/3 callers · 23 WPM/)).toBeVisible();
+  await app.id('go-home').click();
+  const best = Math.max(...SIX_WEEKS.map(({ total }) => total));
+  await expect(app.id('home-best')).toHaveText(String(best));
+});
