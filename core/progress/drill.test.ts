@@ -97,7 +97,9 @@ describe('missed calls', () => {
     expect([isRanked(drill), isPublishable(drill)]).toEqual([false, false]);
 
     const pool = listToRepeat({ listId: list.id }).pool(9, settings);
-    expect(drill).toMatchObject(rerun({ settings, seed: 9, pool }, drill.log));
+    expect(drill).toMatchObject(
+      rerun({ settings, seed: 9, pool }, drill.log, drill.endedAtMs),
+    );
     expect(listToRepeat(run)).toBeUndefined();
   });
 });
