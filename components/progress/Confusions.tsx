@@ -92,7 +92,11 @@ export function Confusions({ title, confusions }: Props): ReactElement {
           style={layout.row}
           testID="confusion"
         >
-          <Icon name={pair === player.playing ? 'volume-high' : 'play'} />
+          <Icon
+            name={
+              pair === player.playing ? 'volume-high' : 'play-circle-outline'
+            }
+          />
           <View style={layout.fill}>
             <View style={layout.spread}>
               <Words as="small" tone="secondary">

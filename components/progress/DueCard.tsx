@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/common/Card';
 import { Words } from '@/components/common/Words';
 import { drillOf } from '@/core/progress/drill';
+import { MOST_DUE } from '@/core/progress/weakSpots';
 import { t } from '@/i18n';
 import { useSettings } from '@/store/useSettings';
 
@@ -15,7 +16,7 @@ export function DueCard({ count }: { count: number }): ReactElement {
     <Card>
       <Words as="strong">{t('progress.due.title')}</Words>
       <Words as="small" tone="secondary" testID="due-calls">
-        {t('progress.due.count', { count })}
+        {`${t(count < MOST_DUE ? 'progress.due.count' : 'progress.due.most', { count })} ${t('progress.due.rule')}`}
       </Words>
       {count > 0 && (
         <StepButton

@@ -64,7 +64,7 @@ describe('missed calls', () => {
 
   test('a call with one clean copy is not crowded out by new misses', () => {
     const crowd = drawn(bundledList, 5, 80);
-    const notes = [note({ clean: ['K1ABC'], missed: crowd }), OUTCOMES.missed];
+    const notes = [note({ missed: crowd }), OUTCOMES.clean, OUTCOMES.missed];
     const list = weakSpotsListOf(weakSpotsIn(notes), bundledGroups);
     expect(drawn(list, 1, 12)).toContain('K1ABC');
   });

@@ -27,8 +27,7 @@ import { wasMissed } from './note';
  *   weak:3d8020ad:SH,B6:K1ABC,DL1XY    the bundled list, confusions and calls
  */
 
-/** A drill holds at most this many missed calls, and this many confusions. */
-const MOST_CALLS = 40;
+/** A drill stresses at most this many confusions. */
 const MOST_PAIRS = 3;
 /** Missed calls are shuffled within sets of this many, so the first stay early. */
 const SHUFFLED_TOGETHER = 6;
@@ -52,7 +51,7 @@ export const weakSpotsId = (
     'weak',
     BUNDLED_LIST_ID,
     confusions.slice(0, MOST_PAIRS).map(({ sent, typed }) => sent + typed),
-    calls.slice(0, MOST_CALLS),
+    calls,
   ].join(':');
 
 /** The same settings as a drill, which is neither a Ladder nor a tape. */

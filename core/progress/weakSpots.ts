@@ -7,30 +7,33 @@ import type { RunNote } from './note';
 /** "Lately" is this many runs, and "earlier" is as many before them. */
 export const LATELY_RUNS = 20;
 const CLEAN_COPIES_TO_RETIRE = 2;
+/** No more missed calls than this wait at one time. */
+export const MOST_DUE = 40;
 /** No more confusions than this are shown together. */
 export const MOST_CONFUSIONS = 6;
 
 /**
- * The calls that were missed and have not had two clean copies since. Those
- * heard last come first, and of those the ones nearest to being learnt, so
- * that the many misses of a large pileup cannot keep a call from retiring.
- * Here and below, the notes are newest first.
+ * The latest calls that were missed and have not had two clean copies since.
+ * Those that have had one come first, so that the many misses of a large
+ * pileup cannot keep a call from retiring. All notes here are newest first.
  */
 export function dueCalls(notes: readonly RunNote[]): string[] {
   const cleanSince = new Map<string, number>();
-  const due = new Set<string>();
+  const copiedOnce: string[] = [];
+  const uncopied: string[] = [];
+  const judged = new Set<string>();
   for (const { clean, missed } of notes) {
     for (const call of clean) {
       cleanSince.set(call, (cleanSince.get(call) ?? 0) + 1);
     }
     for (const call of missed) {
-      if ((cleanSince.get(call) ?? 0) < CLEAN_COPIES_TO_RETIRE) due.add(call);
+      const copies = cleanSince.get(call) ?? 0;
+      if (judged.has(call) || copies >= CLEAN_COPIES_TO_RETIRE) continue;
+      judged.add(call);
+      (copies > 0 ? copiedOnce : uncopied).push(call);
     }
   }
-  const heard = notes.flatMap(({ clean, mistyped, missed }) =>
-    clean.concat(mistyped, missed),
-  );
-  return Array.from(new Set(heard.filter((call) => due.has(call))));
+  return copiedOnce.concat(uncopied).slice(0, MOST_DUE);
 }
 
 /** The confusions of these runs together, most frequent first. */
