@@ -14,6 +14,8 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'unit',
+          // By default one core is left idle, which is half of a small machine.
+          maxWorkers: '100%',
           include: ['**/*.test.ts'],
           exclude: ['node_modules', '.cache', SOUND, RELEASE],
         },

@@ -213,7 +213,7 @@ test('a background, a call and a kill each end a run, and a restart by a link fi
   expect(screen.getAllByTestId('run-row')).toHaveLength(4);
   const { history } = jest.requireActual('@/services/storage/device');
   const runs = await history.loadMany(await history.refs());
-  expect(runs.map(({ ending, total }) => [ending, total]).sort()).toEqual([
+  expect(runs.map(({ value }) => [value.ending, value.total]).sort()).toEqual([
     ['background', 26],
     ['interrupted', 26],
     ['timeUp', 26],
