@@ -39,9 +39,12 @@ const digest = (value) =>
 
 /** Sums keep every value in play, and hide the last bit of any one of them. */
 function outline(values = []) {
-  const sums = [0, 0, 0, 0];
-  values.forEach((value, i) => (sums[i % 4] += value * (1 + (i % 7))));
-  return [values.length, ...sums.map((sum) => sum.toFixed(2))];
+  let [weighted, energy] = [0, 0];
+  values.forEach((value, i) => {
+    weighted += value * (1 + (i % 7));
+    energy += value * value;
+  });
+  return [values.length, weighted.toFixed(2), energy.toPrecision(6)];
 }
 
 const settingsWith = (changes) =>
@@ -95,6 +98,18 @@ function played(changes) {
   return `${results.length} callers, ${total} points, ${endedAtMs} ms, ${course}`;
 }
 
+/** How near the end of a tape a send may end, in whole milliseconds. */
+const tapeMarginMs = () =>
+  upTo(100).find((marginMs) => {
+    const ditMs = 60_000 - rules.FIRST_KEY_DOWN_MS - marginMs - 0.5;
+    const pileup = new Pileup({
+      settings: settingsWith({ mode: 'tape', callers: 1, runLengthSec: 60 }),
+      seed: 1,
+      pool: (turn) => [{ call: 'E', wpm: 1200 / ditMs }][turn],
+    });
+    return pileup.forecast(1000).length > 0;
+  });
+
 const RUNS = [
   {},
   { callers: 1, baseWpm: 10, repeats: 1 },
@@ -115,7 +130,7 @@ const RUNS = [
 const CONSTANTS = `CALLER_WPM CALLER_GAIN_DB PITCH_HZ PITCH_SEPARATION_HZ
   WIDEST_PAN LEAD_IN_MS FIRST_KEY_DOWN_MS BEGUN_WITHIN_MS FIRST_SENDS_WITHIN_MS
   LISTENING_PAUSE_MS LAST_PAUSE_MS REPLACEMENT_GAP_MS CUT_OFF_WITHIN_MS
-  AFTER_TAPE_MS NEAR_MISS_DISTANCE`.split(/\s+/);
+  AFTER_TAPE_MS NEAR_MISS_DISTANCE CALL_LENGTH MAX_ENTRIES`.split(/\s+/);
 
 const line = (name, value) => `${name}: ${value}`;
 
@@ -123,7 +138,9 @@ const line = (name, value) => `${name}: ${value}`;
 // file. Never change a line in the file of a released version.
 test('every level, constant, option and mode is as hard as in this version', async () => {
   const lines = [
-    ...CONSTANTS.map((name) => line(name, JSON.stringify(rules[name]))),
+    ...CONSTANTS.map((name) => line(name, JSON.stringify({ ...rules }[name]))),
+    line('margin at the end of a tape', tapeMarginMs()),
+    line('loudness alone', fullStrength(settingsWith({ callers: 1 }))),
     ...LEVELS.flatMap((level) => [
       ...IMPAIRMENTS.filter((name) => name !== 'noise').map((name) =>
         line(`${name} ${level}`, signals({ [name]: level })),
