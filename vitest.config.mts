@@ -3,6 +3,8 @@ import { defineConfig } from 'vitest/config';
 /** These need x86-64 Linux: the phone's audio engine, and Hermes. */
 const SOUND = 'tests/{sound,hermes}/**/*.test.ts';
 const RELEASE = 'tests/release/**/*.test.ts';
+/** These replace modules or keep state in them, so each file loads its own. */
+const ISOLATED = '{store,services/{api,storage}}/**/*.test.ts';
 
 export default defineConfig({
   resolve: { alias: { '@': import.meta.dirname } },
@@ -14,12 +16,13 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'unit',
-          // By default one core is left idle, which is half of a small machine.
-          maxWorkers: '100%',
           include: ['**/*.test.ts'],
-          exclude: ['node_modules', '.cache', SOUND, RELEASE],
+          exclude: ['node_modules', '.cache', SOUND, RELEASE, ISOLATED],
+          // Loading the libraries anew for each file takes a third of the time.
+          isolate: false,
         },
       },
+      { extends: true, test: { name: 'unit-isolated', include: [ISOLATED] } },
       {
         extends: true,
         test: {

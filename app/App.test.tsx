@@ -7,6 +7,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AccessibilityInfo, Platform } from 'react-native';
 
 import config from '@/app.config';
+import { PHONE_SAMPLE_RATE } from '@/constants/audio';
 import { bundledPool } from '@/data/bundledList';
 
 import {
@@ -76,7 +77,12 @@ test('acceptance 1 and 3: a default run is played, scored, reviewed and kept as 
 
 test('acceptance 11: the session is set for playback before each context is made', async () => {
   const claim = Platform.OS === 'ios' ? ['playback category'] : [];
-  const once = [...claim, 'focus true', 'context at 12000', 'focus false'];
+  const once = [
+    ...claim,
+    'focus true',
+    `context at ${PHONE_SAMPLE_RATE}`,
+    'focus false',
+  ];
   for (const button of ['start-run', 'run-again']) {
     await pressId(button);
     await pressId('stop-run');

@@ -34,9 +34,6 @@ const LATER_SCREENS = [
   { name: 'About', screen: later('AboutScreen') },
 ] as const;
 
-/** Long enough for the first screen to be drawn before more is fetched. */
-const FIRST_PAINT_MS = 200;
-
 const NEON: Theme = {
   ...DarkTheme,
   colors: {
@@ -51,10 +48,7 @@ const NEON: Theme = {
 
 function onFirstScreen(): void {
   hideSplash();
-  setTimeout(
-    () => void loadLaterScreens().then(installOfflineCopy),
-    FIRST_PAINT_MS,
-  );
+  void loadLaterScreens().then(installOfflineCopy);
 }
 
 export function Navigator(): ReactElement {
