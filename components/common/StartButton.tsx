@@ -5,6 +5,7 @@ import type { RunSettings } from '@/core/settings';
 import { useGoToTab, useStack } from '@/hooks/routes';
 import { t } from '@/i18n';
 import { sharedLoop } from '@/services/audio/bandNoise';
+import { deviceHost } from '@/services/audio/deviceHost';
 import { useRun } from '@/store/useRun';
 
 import { Pill, type PillProps } from './Pill';
@@ -35,7 +36,10 @@ export function StartButton({
   const { toneCentreHz } = setup;
   useEffect(() => {
     if (!noisy) return;
-    const timer = setTimeout(() => sharedLoop({ toneCentreHz }), SETTLED_MS);
+    // A browser's own rate is unknown yet, but is above the highest loop's.
+    const rate = deviceHost.sampleRate ?? Infinity;
+    const make = (): unknown => sharedLoop(rate, { toneCentreHz });
+    const timer = setTimeout(make, SETTLED_MS);
     return () => clearTimeout(timer);
   }, [noisy, toneCentreHz]);
 
