@@ -32,6 +32,22 @@ test('only one sample plays at a time, and leaving Settings silences it', async 
   await expect.poll(app.playingCount, { timeout: 3000 }).toBe(0);
 });
 
+test('Listen starts again with a setting that changes while it plays', async ({
+  app,
+  page,
+}) => {
+  await app.open({}, {}, '/settings');
+  await app.button('Listen').click();
+  const stereo = await app.listenFor(0.5);
+  expect(stereo.left).not.toEqual(stereo.right);
+  await page.getByRole('switch', { name: 'Binaural stereo' }).click();
+  await page.waitForFunction(() => window.probe.contexts.length === 2);
+  const { left, right } = await app.listenFor(1);
+  expect(peak(left)).toBeGreaterThan(0.001);
+  expect(peak(left.map((sample, i) => sample - right[i]))).toBe(0);
+  expect(await app.playingCount()).toBe(1);
+});
+
 test('a stored run replays a caller, and clean it is exact in Chromium too', async ({
   app,
   page,

@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 
 import type { CallList } from '@/core/calls/callList';
-import { NoCalls, openCallList } from '@/services/callLists';
+import { openCallList } from '@/services/callLists';
 
 import { useSetting } from './useSetting';
 
@@ -12,7 +13,11 @@ interface ChosenCalls {
   count?: number;
   /** Why the next run has no calls, in words for the operator. */
   problem?: string;
+  retry(): Promise<unknown>;
 }
+
+/** Loading a list must not hold up a screen's first frame. */
+const OPEN_AFTER_MS = 200;
 
 /** Opens the calls that Settings has chosen, so that Start finds them ready. */
 export function useChosenCalls(): ChosenCalls {
@@ -23,13 +28,24 @@ export function useChosenCalls(): ChosenCalls {
   // A tape is the same for everyone, so its calls are always the bundled ones.
   const callSource = mode === 'tape' ? 'bundled' : source;
   const choice = { callSource, longestCall, noPortables };
-  const { data: list, error } = useQuery({
+
+  const [drawn, setDrawn] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setDrawn(true), OPEN_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  const {
+    data: list,
+    error,
+    refetch: retry,
+  } = useQuery({
     queryKey: ['calls', 'chosen', choice],
     queryFn: () => openCallList(choice),
     placeholderData: keepPreviousData,
-    enabled: useIsFocused(),
+    enabled: useIsFocused() && drawn,
     gcTime: 0,
   });
-  if (error instanceof NoCalls) return { problem: error.message };
-  return { list, count: list?.count(choice) };
+  if (error) return { problem: error.message, retry };
+  return { list, count: list?.count(choice), retry };
 }

@@ -2,7 +2,7 @@ import { IMPAIRMENTS, RANGES } from '@/constants/settings';
 import {
   MAX_LIST_BYTES,
   MAX_LIST_CALLS,
-  type Refusal,
+  type ListProblem,
 } from '@/core/calls/ownList';
 import {
   changedOptions,
@@ -130,7 +130,7 @@ export const listeningText = ({
     keepEarphonesAwake && t('settings.changed.earphonesAwake'),
   );
 
-export const refusalText = (reason: Refusal): string =>
+export const refusalText = (reason: ListProblem): string =>
   t(`lists.refused.${reason}`, {
     megabytes: MAX_LIST_BYTES / 2 ** 20,
     calls: countText(MAX_LIST_CALLS),

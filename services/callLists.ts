@@ -34,7 +34,9 @@ async function listFor({ callSource }: CallChoice): Promise<CallList | null> {
  * time, so that Start finds it in memory.
  */
 export async function openCallList(choice: CallChoice): Promise<CallList> {
-  const list = await listFor(choice);
+  const list = await listFor(choice).catch(() => {
+    throw new NoCalls(t('lists.noCalls.unloaded'));
+  });
   if (!list) throw new NoCalls(t('lists.noCalls.missing'));
   if (list.count(choice) === 0) throw new NoCalls(t('lists.noCalls.filtered'));
   return list;

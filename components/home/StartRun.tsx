@@ -9,15 +9,20 @@ import { useSettings } from '@/store/useSettings';
 
 /** Start, or the reason why this setup has no calls to start with. */
 export function StartRun({ setup }: { setup: RunSettings }): ReactElement {
-  const { problem } = useChosenCalls();
+  const { problem, retry } = useChosenCalls();
   const change = useSettings((state) => state.change);
-  return problem ? (
-    <Notice
-      text={problem}
-      actionLabel={t('home.useBundled')}
-      onAction={() => change({ callSource: 'bundled' })}
-    />
-  ) : (
+  if (problem) {
+    return setup.callSource === 'bundled' ? (
+      <Notice text={problem} onAction={retry} />
+    ) : (
+      <Notice
+        text={problem}
+        actionLabel={t('home.useBundled')}
+        onAction={() => change({ callSource: 'bundled' })}
+      />
+    );
+  }
+  return (
     <StartButton
       setup={setup}
       label={t('home.start')}

@@ -3,8 +3,15 @@ import type { Steps } from './steps';
 
 const PIECE = 16_384;
 
-/** Control characters, or the start of a PDF or of a word processor's RTF. */
-const NOT_PLAIN_TEXT = /[\0-\x08\x0E-\x19]|^(?:%PDF|\{\\rtf)/;
+/** How a PDF, a word processor's RTF, and a workbook or other archive begin. */
+const DOCUMENT = /^(?:%PDF|\{\\rtf|PK\x03)/;
+const CONTROLS = /[\0-\x08\x0E-\x1A]/g;
+const INVISIBLE = /[\0\x1A\xAD\u200B-\u200F\u2060\uFEFF]/g;
+
+/** Text may hold a stray control character. Binary data is full of them. */
+const isBinary = (start: string): boolean =>
+  DOCUMENT.test(start) ||
+  (start.match(CONTROLS)?.length ?? 0) > 2 + start.length / 100;
 
 const textOfUnits = (units: Uint8Array | Uint16Array): string =>
   String.fromCharCode.apply(null, units as unknown as number[]);
@@ -58,14 +65,10 @@ export function* plainText(input: string | Uint8Array): Steps<string> {
   if (input.length > MAX_LIST_BYTES) throw new ListRefused('tooLarge');
   const pieces: string[] = [];
   for (const piece of piecesOf(input)) {
-    if (pieces.length === 0 && NOT_PLAIN_TEXT.test(piece)) {
+    if (pieces.length === 0 && isBinary(piece)) {
       throw new ListRefused('binary');
     }
-    pieces.push(
-      piece
-        .replace(/\r\n?/g, '\n')
-        .replace(/[\x1A\xAD\u200B-\u200F\u2060\uFEFF]/g, ''),
-    );
+    pieces.push(piece.replace(/\r\n?/g, '\n').replace(INVISIBLE, ''));
     yield;
   }
   return pieces.join('');

@@ -1,11 +1,11 @@
 import * as z from 'zod';
 
 import { CALL_LENGTH } from '@/constants/rules';
+import { tidyCall } from '@/core/callsign';
 import { SENDABLE } from '@/core/morse/timing';
 import type { CallGroup } from '@/core/pileup/pool';
 import type { PracticeOptions } from '@/core/settings';
 
-import { tidied } from './shape';
 import { inSteps, type Steps } from './steps';
 
 export const MAX_LIST_BYTES = 20 * 1024 * 1024;
@@ -13,10 +13,10 @@ export const MAX_LIST_CALLS = 200_000;
 export const MAX_LIST_NAME_LENGTH = 40;
 
 /** Why calls could not be made into a list. */
-export type Refusal = 'noCalls' | 'binary' | 'tooLarge' | 'tooManyCalls';
+export type ListProblem = 'noCalls' | 'binary' | 'tooLarge' | 'tooManyCalls';
 
 export class ListRefused extends Error {
-  constructor(readonly reason: Refusal) {
+  constructor(readonly reason: ListProblem) {
     super(`The call list was refused: ${reason}`);
   }
 }
@@ -57,8 +57,9 @@ export class CallSet {
   private readonly kept = new Set<string>();
 
   add(given: string): 'added' | 'repeated' | 'unsendable' {
-    const call = tidied(given);
-    if (!isSendable(call)) return 'unsendable';
+    const tidy = isSendable(given);
+    const call = tidy ? given : tidyCall(given);
+    if (!tidy && !isSendable(call)) return 'unsendable';
     if (this.kept.has(call)) return 'repeated';
     if (this.kept.size === MAX_LIST_CALLS) {
       throw new ListRefused('tooManyCalls');

@@ -18,12 +18,10 @@ export const WORD = /[^\s,;:.|"'`*!=+&()<>[\]{}\u2010-\u2027-]+/g;
 /** A remark runs to the end of its line. `#12` is a number, not a remark. */
 export const REMARK = /#(?!\d).*/;
 
-/** As `tidyCall`, but quick for the many calls that are tidy already. */
-export const tidied = (word: string): string =>
-  SENDABLE.test(word) ? word : tidyCall(word);
-
+/** Tidying is slow on a phone, and most calls are tidy already. */
 export const isCall = (word: string): boolean =>
-  word.length <= 2 * CALL_LENGTH.max && CALL.test(tidied(word));
+  word.length <= 2 * CALL_LENGTH.max &&
+  (CALL.test(word) || (!SENDABLE.test(word) && CALL.test(tidyCall(word))));
 
 export const isLocator = (word: string): boolean => LOCATOR.test(word);
 
@@ -35,6 +33,7 @@ export const wordsOf = (text: string): string[] => text.match(WORD) ?? [];
 
 /** The call of a field: `K1ABC (SK)` holds K1ABC, and `DL 1 ABC` holds DL1ABC. */
 export function callOfField(field: string): string {
+  if (isCall(field) && !field.includes(' ')) return field;
   const [first = ''] = wordsOf(field);
   return isCall(first) ? first : field.trim();
 }

@@ -12,14 +12,19 @@ const OWN_CALL_AT = 4;
  * locator is taken only from the very middle.
  */
 function receivedCall(contact: string): string {
-  const [own, ...rest] = contact.trim().split(/\s+/).slice(OWN_CALL_AT);
+  const words = contact.replace(/\t/g, ' ').split(' ').filter(Boolean);
+  const own = words[OWN_CALL_AT];
+  const rest = words.slice(OWN_CALL_AT + 1);
   const middle = (rest.length - 1) / 2;
+  const central = rest[middle] ?? '';
+  if (isClearCall(central)) return central;
+
   const offCentre = (word: string): number =>
     Math.abs(rest.indexOf(word) - middle);
   const [nearest] = rest
     .filter((word) => word !== own && isClearCall(word))
     .sort((a, b) => offCentre(a) - offCentre(b));
-  return nearest ?? rest[middle] ?? contact.trim();
+  return nearest ?? (central || contact.trim());
 }
 
 const read: Reader = (text, offer) =>

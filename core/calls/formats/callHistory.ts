@@ -3,18 +3,22 @@ import { eachMatch } from '../steps';
 import type { Format, Reader } from './format';
 
 const ORDER = /^"?!!Order!!/im;
-const SEPARATOR = /[,;\t]/;
+const SEPARATORS = [',', ';', '\t'];
 
-const fieldsOf = (line: string): string[] =>
-  line.split(SEPARATOR.test(line) ? SEPARATOR : /\s+/);
+/** With no separator in a line, spaces part its fields, as in qrq's lists. */
+const fieldsOf = (line: string, separator?: string): string[] =>
+  line.split(separator && line.includes(separator) ? separator : /[\s,;]+/);
 
 /** Each `!!Order!!` line names the fields of the lines that follow it. */
 const read: Reader = (text, offer) => {
   let column = 0;
+  let separator: string | undefined;
   return eachMatch(text, /\S.*/, ([line]) => {
-    if (/^"?#/.test(line)) return;
-    const fields = fieldsOf(line);
-    if (ORDER.test(line)) {
+    const mark = line[0] === '"' ? line[1] : line[0];
+    if (mark === '#') return;
+    if (mark === '!') separator = SEPARATORS.find((it) => line.includes(it));
+    const fields = fieldsOf(line, separator);
+    if (mark === '!') {
       const named = fields.findIndex((name) => /^\W?\s*call\W*$/i.test(name));
       column = Math.max(0, named - 1);
     } else if (fields.some(Boolean)) {

@@ -23,16 +23,19 @@ interface Column {
   calls: number;
 }
 
-const isRemark = ([first = '']: Row): boolean => first.search(REMARK) === 0;
+const isRemark = (row: Row): boolean => row[0]?.search(REMARK) === 0;
 
 const isEntry = (row: Row): boolean =>
   !isRemark(row) && row.some((cell) => cell.trim() !== '');
+
+const holdsCall = (cell: string): boolean => isCall(callOfField(cell));
 
 const headingRow = (rows: Row[], index: number): number =>
   rows.findIndex(
     (row) =>
       row.length > 1 &&
-      CALL_HEADING.test((row[index] ?? '').replace(/[^a-z]/gi, '')),
+      CALL_HEADING.test((row[index] ?? '').replace(/[^a-z]/gi, '')) &&
+      !row.some(holdsCall),
   );
 
 /** Names or numbers beside the calls are what tell a table from a list. */
@@ -51,7 +54,6 @@ function callColumns(start: string, delimiter: string): Column[] {
   const rows = piece.slice(0, SAMPLE_ROWS);
   const widest = Math.max(0, ...rows.map((row) => row.length));
   const width = Math.min(MAX_COLUMNS, widest);
-  const holdsCall = (cell: string): boolean => isCall(callOfField(cell));
   const tabular = hasOtherColumn(
     rows.filter((row) => isEntry(row) && row.slice(0, width).some(holdsCall)),
     width,
@@ -63,7 +65,8 @@ function callColumns(start: string, delimiter: string): Column[] {
       .filter(isEntry)
       .map((row) => callOfField(row[index] ?? ''));
     const calls = new Set(entries.filter(firstRow ? isCall : isClearCall)).size;
-    const found = calls > 0 && (firstRow > 0 || tabular);
+    const found =
+      firstRow > 0 ? calls > 0 || entries.length === 0 : calls > 0 && tabular;
     return found ? { delimiter, index, firstRow, calls } : [];
   });
 }

@@ -1,0 +1,49 @@
+import { expect, test } from 'vitest';
+
+import { PRESETS } from '@/core/presets';
+import { DEFAULT_SETTINGS, DEFAULT_SETUP } from '@/core/settings';
+
+import { listeningText, optionsText, setupDetail } from './format';
+
+test('a standard setup names no option', () => {
+  expect(setupDetail(DEFAULT_SETTINGS)).toBe('3 repeats · No impairments');
+  expect(setupDetail(DEFAULT_SETUP)).toBe('3 repeats · No impairments');
+});
+
+test.each([
+  [
+    PRESETS.firstLesson,
+    'One speed · Equal strength · Farnsworth 10 WPM · Calls up to 4 characters · No portables',
+  ],
+  [
+    { speedSpread: 3, strengthSpreadDb: 8 },
+    'Speeds ±3 WPM · Strengths within 8 dB',
+  ],
+  [{ mode: 'ladder', callSource: 'weakSpots' }, 'Ladder · Weak spots'],
+  [{ mode: 'tape', tape: '2027-03-01-slow' }, 'Tape 2027-03-01-slow'],
+])('names whatever is not standard: %#', (options, text) => {
+  expect(optionsText(options)).toBe(text);
+});
+
+test('an own list goes by its name, as text, until it is deleted', () => {
+  const setup = { ...DEFAULT_SETUP, callSource: 'list:ab12' };
+  expect(setupDetail(setup)).toMatch(/ · Own list$/);
+  expect(setupDetail(setup, '<b>$t(home.start) {{x}}')).toMatch(
+    / · List “<b>\$t\(home.start\) \{\{x\}\}”$/,
+  );
+});
+
+test('the ears are named only where they differ from the default', () => {
+  expect(listeningText(DEFAULT_SETTINGS)).toBe('Binaural · 500 Hz spread');
+  expect(
+    listeningText({
+      binaural: false,
+      pitchSpreadHz: 300,
+      toneCentreHz: 550,
+      resultTones: true,
+      keepEarphonesAwake: true,
+    }),
+  ).toBe(
+    'Mono · 300 Hz spread · 550 Hz centre · Result tones · Earphones kept awake',
+  );
+});

@@ -1,0 +1,99 @@
+import { createHash } from 'node:crypto';
+import { expect, test } from 'vitest';
+
+import { upTo } from '@/core/numbers';
+import { Pileup } from '@/core/pileup/pileup';
+import { DEFAULT_RUN_SETTINGS as settings } from '@/core/settings';
+import { filesIn } from '@/tools/simulation/callFiles';
+
+import { betweenFrames } from './betweenFrames';
+import { OwnLists } from './ownLists';
+
+const sha256Of = async (text) =>
+  createHash('sha256').update(text).digest('hex');
+const listsOn = (texts = new Map()) => new OwnLists(filesIn(texts), sha256Of);
+const CLUB = ['ON4UU', 'N3QQ', 'F/G3KK', 'W4RR'];
+
+test('lower case, duplicates and unsendable calls never reach a pileup', async () => {
+  const lists = listsOn();
+  const given = ['n3qq', 'N3QQ', 'kØzz', 'K1', 'K1A?', 'K1'.padEnd(21, 'A')];
+  const { id, count } = await lists.add('Mixed', given);
+  expect(count).toBe(2);
+
+  const pool = (await lists.open(id)).pool(1, settings);
+  expect(
+    upTo(3)
+      .map((turn) => pool(turn)?.call)
+      .sort(),
+  ).toEqual(['K0ZZ', 'N3QQ', undefined]);
+  const pileup = new Pileup({ settings, seed: 1, pool });
+  pileup.advanceTo(60_000);
+  expect(pileup.active).toEqual([]);
+});
+
+test('a list with no sendable call is refused, and nothing is written', async () => {
+  const texts = new Map();
+  await expect(listsOn(texts).add('None', ['?'])).rejects.toThrow('noCalls');
+  expect(texts.size).toBe(0);
+});
+
+test('a list outlasts a restart and a new name, and is gone once deleted', async () => {
+  const texts = new Map();
+  const list = await listsOn(texts).add(' Club ', CLUB);
+  expect(list).toMatchObject({ name: 'Club', count: 4 });
+
+  const lists = listsOn(texts);
+  await lists.rename(list, 'Old club');
+  expect(await lists.all()).toEqual([{ ...list, name: 'Old club' }]);
+  const opened = await lists.open(list.id);
+  expect(opened.count({ longestCall: 4, noPortables: false })).toBe(2);
+  expect(opened.count({ longestCall: null, noPortables: true })).toBe(3);
+
+  await lists.remove(list.id);
+  expect(await lists.open(list.id)).toBeNull();
+  expect(texts.size).toBe(0);
+});
+
+test('the same calls are one list, and two lists never share a name', async () => {
+  const lists = listsOn();
+  await lists.add('First', CLUB);
+  await lists.add('Club', CLUB);
+  await lists.add('Club', ['G3YY']);
+  expect((await lists.all()).map(({ name }) => name)).toEqual([
+    'Club',
+    'Club 2',
+  ]);
+});
+
+test('a backup brings a list back under its id, and renames none that is here', async () => {
+  const [old, fresh] = [listsOn(), listsOn()];
+  const list = await old.add('Club', CLUB);
+  const [copy] = await old.copies();
+  expect(await fresh.restore(copy)).toEqual(list);
+
+  await fresh.rename(list, 'Renamed');
+  await fresh.restore(copy);
+  expect(await fresh.all()).toEqual([{ ...list, name: 'Renamed' }]);
+});
+
+test('altered calls are never played, and a damaged label loses no calls', async () => {
+  const texts = new Map();
+  const { id } = await listsOn(texts).add('Club', CLUB);
+  texts.set(`${id}.label.json`, '{"na');
+  expect(await listsOn(texts).all()).toEqual([{ id, name: id, count: 4 }]);
+
+  const calls = `${id}.calls.json`;
+  texts.set(calls, texts.get(calls).replace('W4RR', 'N3QQ'));
+  expect(await listsOn(texts).open(id)).toBeNull();
+});
+
+test('timers run while long work goes on', async () => {
+  let ran = false;
+  setTimeout(() => (ran = true));
+  function* untilItHasRun() {
+    const giveUpAt = Date.now() + 5000;
+    while (!ran && Date.now() < giveUpAt) yield;
+    return ran;
+  }
+  expect(await betweenFrames(untilItHasRun())).toBe(true);
+});
