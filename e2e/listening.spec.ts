@@ -61,7 +61,7 @@ test('a stored run replays a caller, and clean it is exact in Chromium too', asy
   );
   await app
     .id('review-row')
-    .filter({ hasText: call })
+    .filter({ hasText: new RegExp(`^\\W*${call}`) })
     .getByRole('button')
     .click();
   await expect(app.button('Stop')).toBeVisible();

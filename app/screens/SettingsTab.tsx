@@ -11,10 +11,13 @@ import { Listen, type SamplePlayer } from '@/components/settings/Samples';
 import { SettingsNotice } from '@/components/storage/SettingsNotice';
 import { usePlayer } from '@/hooks/usePlayer';
 import { t } from '@/i18n';
+import { useSettings } from '@/store/useSettings';
 
 /** The standard run's controls come first, and the options are folded away. */
 export function SettingsTab(): ReactElement {
   const player: SamplePlayer = usePlayer();
+  // A failed save must be seen wherever the page has been scrolled to.
+  const unsaved = useSettings(({ fault }) => fault === 'unsaved');
   // The first cards fill a phone's screen, so the rest is drawn after them.
   const whole = useDeferredValue(true, false);
   return (
@@ -23,12 +26,13 @@ export function SettingsTab(): ReactElement {
       title={t('settings.title')}
       footer={
         <>
-          <SettingsNotice />
+          {unsaved && <SettingsNotice />}
           <Listen player={player} />
         </>
       }
     >
       <Scroll>
+        {!unsaved && <SettingsNotice />}
         <PileupSettings />
         {whole && (
           <>

@@ -25,6 +25,7 @@ export function ModeCard(): ReactElement {
         options={MODES}
         value={mode}
         onChange={setMode}
+        quiet
       />
       <Words>{t(`home.modeHint.${mode}`)}</Words>
       <Toggle

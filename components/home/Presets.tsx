@@ -36,6 +36,7 @@ export function Presets(): ReactElement {
       options={own || chosen === null ? WITH_OWN : NAMED}
       value={chosen}
       onChange={choose}
+      quiet
     />
   );
 }
