@@ -125,19 +125,18 @@ test('a best that is cut short is reported on Home, and can be removed alone', a
 test('full storage is told before Start, loses no run, and can be given room', async ({
   app,
   page,
-  context,
-  baseURL,
 }) => {
-  const devtools = await context.newCDPSession(page);
-  const limit = (quotaSize) =>
-    devtools.send('Storage.overrideQuotaForOrigin', {
-      origin: baseURL,
-      quotaSize,
-    });
-  await page.goto('/health');
-  await limit(1e6);
+  // Chromium caches the room that is left, so a lowered quota bites too late.
+  await page.addInitScript(() => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = function (...row) {
+      if (sessionStorage.full) throw new DOMException('', 'QuotaExceededError');
+      return put.apply(this, row);
+    };
+  });
+  const setFull = (full) => page.evaluate((flag) => (sessionStorage.full = flag), full ? 'yes' : '');
   await app.open(PATIENT, await rowsFor([LOW, BEST]), '/health');
-  await limit(1);
+  await setFull(true);
   await page.goto('/');
   await expect(app.text('Storage is full')).toBeVisible();
 
@@ -150,7 +149,7 @@ test('full storage is told before Start, loses no run, and can be given room', a
 
   await app.button('Remove old runs').click();
   await expect(page.getByRole('dialog')).toContainText('deletes 1 run');
-  await limit(undefined);
+  await setFull(false);
   await app.confirm('Delete');
   await expect(app.id('home-best')).toHaveText(total);
   await expect(app.text(/not saved|Storage is full/)).toHaveCount(0);

@@ -1,4 +1,5 @@
 import { bestOf, oldestFirst, type RunSummary } from '@/core/bests/group';
+import { upTo } from '@/core/numbers';
 import { refOf, type GroupRef, type RunRef } from '@/core/run';
 
 import type { History } from './history';
@@ -6,13 +7,14 @@ import { runKey } from './keys';
 import type { Rows } from './rows';
 
 const TRIAL_KEY = 'trial';
-/** About as large as a ten-minute run by a quick operator. */
-const TRIAL_LENGTH = 50_000;
+
+/** About 50 kB, like a long run. It is random, so no database compresses it. */
+const filler = (): number[] => upTo(2500).map(() => Math.random());
 
 /** Tries a write, since no platform says reliably how much room is left. */
 export async function hasRoom(rows: Rows): Promise<boolean> {
   try {
-    await rows.write(TRIAL_KEY, { filler: ' '.repeat(TRIAL_LENGTH) });
+    await rows.write(TRIAL_KEY, { filler: filler() });
     await rows.remove([TRIAL_KEY]);
     return true;
   } catch {
