@@ -1,14 +1,22 @@
+// This does not use papaparse, which reads call lists: the web build puts any
+// library that two late-loaded parts share into the first load.
+
 export type Cell = string | number | null;
 
 /** A spreadsheet takes text that starts like this for a formula. */
 const FORMULA = /^[=+\-@\t\r]/;
+const NEEDS_QUOTES = /^'|[",;\t\r\n]/;
 
 /** Without this mark, Excel reads UTF-8 in the system's old encoding. */
 const BYTE_ORDER_MARK = '\uFEFF';
 
-/** Rows as a CSV file, in which text stays text and numbers stay numbers. */
-export async function csvText(rows: Cell[][]): Promise<string> {
-  const { default: papa } = await import('papaparse');
-  const text = papa.unparse(rows, { escapeFormulae: FORMULA });
-  return `${BYTE_ORDER_MARK}${text}\r\n`;
+function field(cell: Cell): string {
+  if (typeof cell !== 'string') return String(cell ?? '');
+  const text = FORMULA.test(cell) ? `'${cell}` : cell;
+  return NEEDS_QUOTES.test(text) ? `"${text.replace(/"/g, '""')}"` : text;
 }
+
+/** Rows as a CSV file, in which text stays text and numbers stay numbers. */
+export const csvText = (rows: Cell[][]): string =>
+  BYTE_ORDER_MARK +
+  rows.map((row) => `${row.map(field).join(',')}\r\n`).join('');

@@ -30,7 +30,7 @@ test('a backup carries the history to another browser, and a bad one changes not
 }) => {
   const runs = practice(6, 2);
   await app.open({ baseWpm: 31 }, await rowsFor(runs), '/bests');
-  await app.button('Back up').click();
+  await app.button(/no recent backup/).click();
   const backup = await download(app, 'backup-export');
   const csv = await download(app, 'csv-export');
   expect(csv.toString().trim().split('\n')).toHaveLength(
@@ -134,7 +134,8 @@ test('full storage is told before Start, loses no run, and can be given room', a
       return put.apply(this, row);
     };
   });
-  const setFull = (full) => page.evaluate((flag) => (sessionStorage.full = flag), full ? 'yes' : '');
+  const setFull = (full) =>
+    page.evaluate((flag) => (sessionStorage.full = flag), full ? 'yes' : '');
   await app.open(PATIENT, await rowsFor([LOW, BEST]), '/health');
   await setFull(true);
   await page.goto('/');

@@ -6,13 +6,14 @@ import { Page } from '@/components/common/Page';
 import { RoundButton } from '@/components/common/RoundButton';
 import { Waiting } from '@/components/common/Waiting';
 import { sum } from '@/core/numbers';
-import { useGroupSummaries } from '@/hooks/historyQueries';
+import { useGroupSummaries, useNeedsBackup } from '@/hooks/historyQueries';
 import { useStack } from '@/hooks/routes';
 import { t } from '@/i18n';
 import { useHistory } from '@/store/useHistory';
 
 export function BestsScreen(): ReactElement {
   const stack = useStack();
+  const { data: needsBackup = false } = useNeedsBackup();
   const query = useGroupSummaries();
   const deleteAll = useHistory((state) => state.deleteAll);
   const [clearing, setClearing] = useState(false);
@@ -43,7 +44,7 @@ export function BestsScreen(): ReactElement {
       }
     >
       {query.data ? (
-        <BestsList summaries={query.data} />
+        <BestsList summaries={query.data} needsBackup={needsBackup} />
       ) : (
         <Waiting query={query} />
       )}

@@ -60,8 +60,10 @@ function NotComparable(): ReactElement {
 
 export function BestsList({
   summaries,
+  needsBackup,
 }: {
   summaries: GroupSummary[];
+  needsBackup: boolean;
 }): ReactElement {
   const [order, setOrder] = useState<BestsOrder>('recent');
   const [callers, setCallers] = useState<number>();
@@ -95,7 +97,9 @@ export function BestsList({
       above={
         <>
           <UnreadableNotices groups={summaries} />
-          {summaries.some(({ best }) => best) && <EvictionNotice />}
+          {needsBackup && summaries.some(({ best }) => best) && (
+            <EvictionNotice />
+          )}
           {any ? (
             <View style={layout.wrap}>
               <View style={styles.order}>

@@ -5,9 +5,11 @@ import { cardStyles } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { Tap } from '@/components/common/Tap';
 import { Words } from '@/components/common/Words';
+import { tapeName } from '@/components/tape/tapeText';
 import { ALGO_VERSION } from '@/constants/rules';
 import type { Listed } from '@/core/bests/listing';
 import { isDrill } from '@/core/settings';
+import { readTapeCode } from '@/core/tape/readCode';
 import { useStack } from '@/hooks/routes';
 import { useListName } from '@/hooks/useOwnLists';
 import { t } from '@/i18n';
@@ -93,6 +95,7 @@ export function TapeRow({
   code,
 }: Props & { code: string }): ReactElement {
   const stack = useStack();
+  const { tape } = readTapeCode(code);
   return (
     <Row
       summary={summary}
@@ -100,7 +103,9 @@ export function TapeRow({
       onPress={() => stack.navigate('Tape', { code })}
       testID="tape-row"
     >
-      <Words as="strong">{t('bests.tape', { code })}</Words>
+      <Words as="strong">
+        {tape?.daily ? tapeName(tape) : t('bests.tape', { code })}
+      </Words>
       <Words as="small" tone="secondary">
         {setupTitle(summary.setup)}
       </Words>

@@ -1,19 +1,24 @@
 import type { ReactElement } from 'react';
 
-import { Notice } from '@/components/common/Notice';
-import { useNeedsBackup } from '@/hooks/historyQueries';
+import { Icon } from '@/components/common/Icon';
+import { Tap } from '@/components/common/Tap';
+import { Words } from '@/components/common/Words';
 import { useStack } from '@/hooks/routes';
 import { t } from '@/i18n';
+import { layout } from '@/theme/look';
 
-/** Says so when the browser may clear the runs, and no recent backup has them. */
-export function EvictionNotice(): ReactElement | null {
+/** Many browsers never promise to keep the runs, so this is a quiet reminder. */
+export function EvictionNotice(): ReactElement {
   const stack = useStack();
-  if (!useNeedsBackup().data) return null;
   return (
-    <Notice
-      text={t('storage.eviction')}
-      actionLabel={t('storage.backUp')}
-      onAction={() => stack.navigate('Backup')}
-    />
+    <Tap onPress={() => stack.navigate('Backup')} style={layout.row}>
+      <Icon name="warning-outline" tone="warning" />
+      <Words as="small" tone="secondary" style={layout.fill}>
+        {t('storage.eviction')}
+      </Words>
+      <Words as="strong" tone="action">
+        {t('storage.backUp')}
+      </Words>
+    </Tap>
   );
 }

@@ -11,7 +11,8 @@ const OPENING = `{"app":"${APP}"`;
 
 /** The items of each part are checked one by one, so a bad one spoils no other. */
 const contentsSchema = z.object({
-  exportedAt: z.iso.datetime(),
+  backupFormat: z.literal(BACKUP_FORMAT),
+  exportedAt: z.iso.datetime({ offset: true }),
   settings: z.record(z.string(), z.unknown()),
   lists: z.array(z.unknown()),
   queue: z.array(z.unknown()),
@@ -19,7 +20,10 @@ const contentsSchema = z.object({
 });
 export type BackupContents = z.infer<typeof contentsSchema>;
 
-const labelSchema = z.object({ app: z.literal(APP), backupFormat: z.int() });
+const labelSchema = z.object({
+  app: z.literal(APP),
+  backupFormat: z.unknown(),
+});
 
 export type BackupFault =
   'empty' | 'cutShort' | 'damaged' | 'foreign' | 'newer';
@@ -32,7 +36,7 @@ export class BackupRefused extends Error {
 
 /** A backup as JSON, with each run, given as JSON, on a line of its own. */
 export function backupText(
-  contents: Omit<BackupContents, 'runs'>,
+  contents: Omit<BackupContents, 'backupFormat' | 'runs'>,
   runTexts: readonly string[],
 ): string {
   const head = { app: APP, backupFormat: BACKUP_FORMAT, ...contents };
@@ -63,7 +67,8 @@ export function readBackup(text: string): BackupContents {
   const json = parse(text.trim());
   const label = labelSchema.safeParse(json).data;
   if (!label) throw new BackupRefused('foreign');
-  if (label.backupFormat > BACKUP_FORMAT) throw new BackupRefused('newer');
+  if (Number(label.backupFormat) > BACKUP_FORMAT)
+    throw new BackupRefused('newer');
   const contents = contentsSchema.safeParse(json).data;
   if (!contents) throw new BackupRefused('damaged');
   return contents;

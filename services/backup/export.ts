@@ -83,5 +83,5 @@ export async function exportCsv(
     ({ run }) => callerRows(run),
     onProgress,
   );
-  return { text: await csvText([CALLER_HEADER, ...digests.flat()]), ...counts };
+  return { text: csvText([CALLER_HEADER, ...digests.flat()]), ...counts };
 }

@@ -105,7 +105,7 @@ test('checkpoints that come together are one write, of the latest', async () => 
   expect([writes, row(store, at(0)).total]).toEqual([1, 3]);
 });
 
-test('with storage full, saving a run again and again reads no other run', async () => {
+test('with storage full, refused saves never cause the runs to be read again', async () => {
   const runs = upTo(5).map((n) => plainRun(n, { total: n }));
   const store = await storeWith(runs);
   const begun = plainRun(9, { ending: 'unfinished' });
@@ -116,7 +116,11 @@ test('with storage full, saving a run again and again reads no other run', async
   };
   for (let tries = 0; tries < 3; tries++)
     await expect(historyOn(store).save(begun)).rejects.toThrow('full');
-  expect([...read]).toEqual([runKey('run', begun)]);
+  await historyOn(store).load(begun);
+  expect((await historyOn(store).summary(begun)).runCount).toBe(5);
+  expect(read).toEqual(
+    new Set([begun, runs[4]].map((it) => runKey('run', it))),
+  );
   expect(await hasRoom(rowsOn(store))).toBe(false);
 });
 

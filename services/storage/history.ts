@@ -151,7 +151,9 @@ export class History {
   load(ref: RunRef): Promise<Reading<Run>> {
     return this.rows.exclusive(async () => {
       const [run] = await this.rows.scan([keyOf(ref)], runIn);
-      if (!run!.value) await this.indexes.rebuild(ref);
+      if (run!.value) return run!;
+      const { runs } = await this.indexes.read(ref);
+      if (runs.some(({ id }) => id === ref.id)) await this.indexes.rebuild(ref);
       return run!;
     });
   }

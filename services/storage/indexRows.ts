@@ -4,25 +4,29 @@ import type { GroupSummary, RunSummary } from '@/core/bests/group';
 
 import { count, storedFullSetup } from './setupRow';
 
-export const bestRow: z.ZodType<GroupSummary> = z.object({
-  algoVersion: count,
-  setupSignature: z.string(),
-  setup: storedFullSetup.nullable(),
-  best: z
-    .object({
-      id: z.string(),
-      startedAt: z.iso.datetime(),
-      total: z.number(),
-      ranked: z.boolean(),
-      binaural: z.boolean(),
-      pitchSpreadHz: z.number(),
-    })
-    .nullable(),
-  runCount: count,
-  lastPlayedAt: z.iso.datetime().nullable(),
-  damaged: count,
-  newer: count,
-});
+/** A row that is marked as unsealed does not pass, so its group is rebuilt. */
+export const bestRow: z.ZodType<GroupSummary> = z
+  .object({
+    unsealed: z.literal(false).optional(),
+    algoVersion: count,
+    setupSignature: z.string(),
+    setup: storedFullSetup.nullable(),
+    best: z
+      .object({
+        id: z.string(),
+        startedAt: z.iso.datetime(),
+        total: z.number(),
+        ranked: z.boolean(),
+        binaural: z.boolean(),
+        pitchSpreadHz: z.number(),
+      })
+      .nullable(),
+    runCount: count,
+    lastPlayedAt: z.iso.datetime().nullable(),
+    damaged: count,
+    newer: count,
+  })
+  .transform(({ unsealed, ...summary }) => summary);
 
 type SummaryRow = [
   id: string,

@@ -40,9 +40,9 @@ const ignore = (): void => undefined;
 
 /**
  * Each group's `index` and `best` rows, which are derived from its runs. The
- * `best` row is also a seal: it is removed before the runs change and written
- * last. So after a kill at any point, a group is either right or unsealed, and
- * an unsealed one is rebuilt when next read. Callers hold the store's lock.
+ * `best` row is also a seal: it is marked or removed before the runs change,
+ * and written last. So after a kill at any point, a group is either right or
+ * unsealed, and then it is rebuilt when next read. Callers hold the lock.
  */
 export class Indexes {
   constructor(private readonly rows: Rows) {}
@@ -95,9 +95,11 @@ export class Indexes {
   async put(run: Run, write: () => Promise<boolean>): Promise<void> {
     const key = bestKey(run);
     const { value: summary } = await this.rows.read(key, bestRow);
-    await this.rows.remove([key]);
+    // Full storage refuses this mark, and so the group stays sealed.
+    if (summary) await this.rows.write(key, { unsealed: true });
     const known = await write().catch(async (error: unknown) => {
-      if (summary) await this.rows.write(key, summary).catch(ignore);
+      if (summary)
+        await this.rows.write(key, { unsealed: false }).catch(ignore);
       throw error;
     });
     if (summary) await this.extend(summary, run, known).catch(ignore);
@@ -190,7 +192,10 @@ export class Indexes {
     const fits = lastPage * PAGE_RUNS + runs.length === runCount;
     if (!fits || summary.best?.id === run.id) return;
     await this.rows.write(key, packPage(runs));
-    await this.rows.write(bestKey(run), summaryWith(summary, run, runCount));
+    await this.rows.write(bestKey(run), {
+      ...summaryWith(summary, run, runCount),
+      unsealed: false,
+    });
   }
 
   private async seal(indexes: GroupIndex[]): Promise<void> {
