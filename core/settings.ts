@@ -182,13 +182,5 @@ export const isStandard = (options: PracticeOptions): boolean =>
 export const isDrill = ({ callSource }: PracticeOptions): boolean =>
   callSource === 'weakSpots';
 
-/** Keeps each valid field of what was stored, and defaults the others. */
-export function salvageSettings(stored: Record<string, unknown>): Settings {
-  const valid = Object.entries(settingsSchema.shape)
-    .filter(([name, schema]) => schema.safeParse(stored[name]).success)
-    .map(([name]) => [name, stored[name]] as const);
-  return { ...DEFAULT_SETTINGS, ...Object.fromEntries(valid) };
-}
-
 export const impairmentSum = (levels: Levels): number =>
   IMPAIRMENTS.reduce((total, name) => total + levels[name], 0);

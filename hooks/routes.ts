@@ -7,7 +7,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-import type { ScoreFilter } from '@/core/api/scores';
+import type { BoardLink } from '@/core/publishing';
 import type { GroupRef, RunRef } from '@/core/run';
 
 export type TabRoutes = {
@@ -25,7 +25,7 @@ export type StackRoutes = {
   Review: RunRef;
   Setup: GroupRef;
   /** Opens at the current setup unless it is given filters. */
-  Leaderboard: ScoreFilter | undefined;
+  Leaderboard: BoardLink | undefined;
   Tape: { code: string };
   CallLists: undefined;
   Backup: undefined;

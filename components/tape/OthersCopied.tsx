@@ -1,11 +1,26 @@
 import type { ReactElement } from 'react';
 
+import { Words } from '@/components/common/Words';
 import type { Run } from '@/core/run';
+import { useOthersCopied } from '@/hooks/useScores';
+import { t } from '@/i18n';
 
-// SLOT: its owner replaces this.
-export function OthersCopied(_: {
+interface Props {
   run: Run;
   call: string;
-}): ReactElement | null {
-  return null;
+}
+
+function Count({ run, call }: Props): ReactElement | null {
+  const { others = 0, copiedBy } = useOthersCopied(run) ?? {};
+  if (others === 0) return null;
+  return (
+    <Words as="small" tone="secondary">
+      {t('tape.others', { copied: copiedBy?.[call] ?? 0, count: others })}
+    </Words>
+  );
+}
+
+/** How many of the other operators on a tape's board copied this call. */
+export function OthersCopied(props: Props): ReactElement | null {
+  return props.run.setup.tape === null ? null : <Count {...props} />;
 }

@@ -73,6 +73,8 @@ test.each([
       { fromMs: 8000, toMs: 9500 },
     ],
   ],
+  ['an entry during a stall', [{ fromMs: 4000, toMs: 9000 }, entry(6000)]],
+  ['an untidied entry', [{ atMs: 500, text: 'k1abc' }]],
   ['too many entries', Array(MAX_ENTRIES + 1).fill(entry(500))],
 ])('no run has a log with %s', (_, log) => {
   expect(rerun(scenarioOf(DEFAULT_RUN_SETTINGS, 1), log)).toBeNull();

@@ -7,13 +7,20 @@ import type { Scenario } from './timeline';
 /** Far more stalls than a run can have: a new one needs the queue to run dry. */
 export const MAX_HOLDS = 1000;
 
+/** A hold is logged as its stall ends, so it reaches only this far ahead. */
+const HOLD_AHEAD_MS = 500;
+
+/** An entry is tidied before it is logged. */
+const UNTIDY = /[a-z\s]/;
+
 /** Entries never go back in time, and a hold lies after all that came before. */
 function isInOrder(log: readonly RunEvent[]): boolean {
   let enteredAtMs = 0;
   let heldUntilMs = 0;
   return log.every((event) => {
     if (isEntry(event)) {
-      const inOrder = event.atMs >= enteredAtMs;
+      const inOrder =
+        event.atMs >= Math.max(enteredAtMs, heldUntilMs - HOLD_AHEAD_MS);
       enteredAtMs = event.atMs;
       return inOrder;
     }
@@ -32,9 +39,13 @@ export function rerun(
   log: readonly RunEvent[],
   endedAtMs = Infinity,
 ): Tally | null {
-  const entries = log.filter(isEntry).length;
-  const possible = entries <= MAX_ENTRIES && log.length - entries <= MAX_HOLDS;
-  if (!possible || !isInOrder(log)) return null;
+  const entries = log.filter(isEntry);
+  const possible =
+    entries.length <= MAX_ENTRIES &&
+    log.length - entries.length <= MAX_HOLDS &&
+    !entries.some(({ text }) => UNTIDY.test(text)) &&
+    isInOrder(log);
+  if (!possible) return null;
   const pileup = new Pileup(scenario);
   log.forEach((event) => pileup.apply(event));
   pileup.advanceTo(endedAtMs);
