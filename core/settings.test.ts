@@ -13,13 +13,16 @@ test("a fresh install has the specification's setup, and is standard", () => {
 });
 
 test('auto publishes only for the account that confirmed it', () => {
+  const run = { complete: true, total: 20, setup: DEFAULT_SETTINGS };
+  const modeFor = (consent, owner) =>
+    publishModeFor({ ...run, owner }, consent, owner);
   const auto = {
     ...DEFAULT_SETTINGS,
     publishMode: 'auto',
     autoConfirmedFor: 'a',
   };
   const confirmed = { ...auto, autoConfirmedAt: '2027-01-01T00:00:00.000Z' };
-  expect(publishModeFor(confirmed, 'a')).toBe('auto');
-  expect(publishModeFor(confirmed, 'b')).toBe('manual');
-  expect(publishModeFor(auto, 'a')).toBe('manual');
+  expect(modeFor(confirmed, 'a')).toBe('auto');
+  expect(modeFor(confirmed, 'b')).toBe('manual');
+  expect(modeFor(auto, 'a')).toBe('manual');
 });

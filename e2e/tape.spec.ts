@@ -81,7 +81,11 @@ test('three operators play one shared tape, one of them offline, and see the sam
   const order = [third, second, maker].map(({ callsign }) => callsign);
   for (const each of [app, second.app, third.app]) {
     await each.page.goto(link);
-    await expect(each.id('score-row')).toContainText(order);
+    for (const [above, callsign] of order.entries()) {
+      await expect(
+        each.id('score-row').filter({ hasText: callsign }),
+      ).toContainText(`${above + 1}${callsign}`);
+    }
   }
   const download = page.waitForEvent('download');
   await app.id('board-export').click();

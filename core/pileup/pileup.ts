@@ -31,12 +31,15 @@ export class Pileup {
   private readonly log: RunEvent[] = [];
   private readonly entries: JudgedEntry[] = [];
   private nowMs = 0;
+  /** Kept, since working it out means going through every hold. */
+  private endMs: number;
   private points = 0;
 
   constructor(readonly scenario: Scenario) {
     this.mode = MODES[scenario.settings.mode];
     this.timeline = Timeline.open(scenario);
     this.field = (this.mode.recorded ? tapeField : liveField)(this.timeline);
+    this.endMs = this.plannedEndMs();
   }
 
   get soundEndMs(): number {
@@ -45,8 +48,7 @@ export class Pileup {
 
   /** When the run ends, unless its calls run out first. */
   get lengthMs(): number {
-    const soundMs = this.scenario.settings.runLengthSec * 1000;
-    return this.timeline.heardAt(soundMs + this.mode.afterSoundMs);
+    return this.endMs;
   }
 
   get elapsedMs(): number {
@@ -110,6 +112,7 @@ export class Pileup {
     if (event.fromMs < this.lengthMs && !this.completion) {
       this.log.push(event);
       this.timeline.hold(event);
+      this.endMs = this.plannedEndMs();
     }
     return null;
   }
@@ -131,6 +134,11 @@ export class Pileup {
       challengePoints: sum(awards.map(({ challenge }) => challenge)),
       total: this.points,
     };
+  }
+
+  private plannedEndMs(): number {
+    const soundMs = this.scenario.settings.runLengthSec * 1000;
+    return this.timeline.heardAt(soundMs + this.mode.afterSoundMs);
   }
 
   private judge({ atMs, text }: Entry): Verdict {
