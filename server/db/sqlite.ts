@@ -4,11 +4,15 @@ import { Kysely, SqliteDialect } from 'kysely';
 import { migrate } from './migrate';
 import type { Database, Tables } from './tables';
 
+const LOG_LIMIT_BYTES = 16 * 2 ** 20;
+
 export async function openSqlite(file: string): Promise<Database> {
   const connection = new Sqlite(file);
   connection.pragma('journal_mode = WAL');
   // A commit reaches the disk before it is acknowledged.
   connection.pragma('synchronous = FULL');
+  // The log would otherwise stay as large as a migration once made it.
+  connection.pragma(`journal_size_limit = ${LOG_LIMIT_BYTES}`);
   connection.pragma('foreign_keys = ON');
   const db = new Kysely<Tables>({
     dialect: new SqliteDialect({ database: connection }),
