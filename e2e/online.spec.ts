@@ -92,6 +92,8 @@ test('in an outage Home gives the reason, and one Retry shows work and sends all
       'The last try failed: Disk on fire.',
     );
   }
+  // The entries' own waits now never end, so only Retry can send them.
+  await page.clock.setFixedTime(Date.now());
   await page.goto('/');
   const notice = app.id('queue-notice');
   await expect(notice).toContainText(/2 runs are not yet.*Disk on fire/);
@@ -101,11 +103,7 @@ test('in an outage Home gives the reason, and one Retry shows work and sends all
   await page.route('**/scores', (route) =>
     hanging.then(() => route.continue()),
   );
-  // The entries' own wait may end first, and take the button away.
-  await app
-    .button('Retry')
-    .click({ timeout: 2000 })
-    .catch(() => {});
+  await app.button('Retry').click();
   await expect(notice).toContainText('Publishing…');
   await expect(app.button('Retry')).toHaveCount(0);
   answer();

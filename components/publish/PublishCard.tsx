@@ -18,13 +18,12 @@ const boardLinkTo = (run: Run): BoardLink => ({
 });
 
 /** Where a complete, saved run stands with its board, and what to do next. */
-export function PublishCard({ run }: { run: Run }): ReactElement | null {
+export function PublishCard({ run }: { run: Run }): ReactElement {
   const stack = useStack();
   const publish = usePublishing((state) => state.publish);
   const state = usePublishState(run);
   useCallsignCheck();
   useRunCheck(run);
-  if (!state) return null;
 
   const code = run.setup.tape;
   const board = code

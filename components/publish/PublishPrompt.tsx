@@ -41,7 +41,7 @@ function PublishSheet({
     if (done) askAbout(null);
   }, [done, askAbout]);
 
-  const problem = error ? problemText(error) : state?.wrong && state.text;
+  const problem = error ? problemText(error) : state.wrong && state.text;
   const sent = isPending || isSuccess;
   return (
     <Sheet title={t('publish.askTitle')} onClose={close}>
@@ -52,11 +52,11 @@ function PublishSheet({
           label={t(sent ? 'common.close' : 'publish.notNow')}
           onPress={close}
         />
-        {(!state?.wrong || state.action === 'retry') && (
+        {(!state.wrong || state.action === 'retry') && (
           <Pill
-            label={t(state?.wrong ? 'common.retry' : 'publish.publish')}
+            label={t(state.wrong ? 'common.retry' : 'publish.publish')}
             onPress={mutate}
-            busy={sent && !state?.wrong}
+            busy={sent && !state.wrong}
             filled
           />
         )}

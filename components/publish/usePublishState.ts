@@ -5,11 +5,11 @@ import { usePublishing } from '@/store/usePublishing';
 
 import { publishState, type PublishState } from './publishState';
 
-/** Undefined until the run's entry in the queue has been read. */
-export function usePublishState(run: Run): PublishState | undefined {
+export function usePublishState(run: Run): PublishState {
   const profile = useAccount((state) => state.profile);
   const online = usePublishing((state) => state.online);
   const pending = usePending(run);
-  if (pending === undefined) return undefined;
+  // A blank card keeps its place until the queue is read, so that nothing jumps.
+  if (pending === undefined) return { text: '' };
   return publishState(run, pending, { profile, online });
 }
