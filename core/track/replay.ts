@@ -21,7 +21,7 @@ export function replayTrack(
   caller: CallerResult,
   startMs: number,
   mode: ReplayMode,
-  ears: Ears = run.setup,
+  ears: Ears,
 ): Track {
   // A run that was played in mono has no pans to give back.
   const binaural = ears.binaural && run.setup.binaural;
