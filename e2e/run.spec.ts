@@ -1,5 +1,6 @@
 import { rerun } from '@/core/pileup/rerun';
-import { bundledPool } from '@/data/bundledList';
+import { readTapeCode } from '@/core/tape/readCode';
+import { bundledList, bundledPool } from '@/data/bundledList';
 import { rerunUnderHermes } from '@/tests/hermes/underHermes';
 import { peak } from '@/tests/sound/measure';
 import { storedRows } from '@/tools/simulation/page';
@@ -258,6 +259,24 @@ test('a Ladder shows its rung, and its Review leads with the settled speed', asy
   await expect(app.id('review-settled')).toHaveText(/^2[01] WPM$/);
   await expect(app.id('review-fastest')).toHaveText('20 WPM');
   await expect(app.id('review-total')).toHaveText(score);
+});
+
+test('a tape counts the calls copied, and has no points', async ({
+  app,
+  page,
+}) => {
+  await page.goto('/tape/2026-01-05-slow');
+  await app.start('start-tape');
+  const { tape } = readTapeCode('2026-01-05-slow');
+  const { call } = bundledList.pool(tape.seed, tape.recipe)(0);
+  await app.listenFor(0.5);
+  await app.type(call);
+  await expect(app.id('recent-entry')).toHaveText(`${call}Copied`);
+  await expect(app.id('score')).toHaveText('1');
+  await app.id('stop-run').click();
+  await expect(app.id('review-total')).toHaveText('1');
+  await expect(app.text('Calls copied')).toBeVisible();
+  await expect(app.id('review-base')).toHaveCount(0);
 });
 
 test('if audio cannot start, the screen says why and Retry works', async ({

@@ -1,0 +1,32 @@
+import { expect, jest, test } from '@jest/globals';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { DEFAULT_RUN_SETTINGS } from '@/core/settings';
+
+import { CallField } from './CallField';
+
+jest.mock('@/components/common/Icon', () => ({ Icon: () => null }));
+jest.mock('@/store/useRun', () => ({
+  useRun: jest.requireActual('zustand').create(() => ({
+    readout: { secondsLeft: 83, score: 26 },
+    enter: (text) => [{ text, kind: 'copied', points: 26 }],
+  })),
+}));
+
+test.each([
+  [false, ['Copied, 26', '83 seconds left. Score 26.']],
+  [true, ['83 seconds left. Score 26.']],
+])(
+  'with result tones %s, an entry and then the status action say %j',
+  (resultTones, expected) => {
+    const speak = AccessibilityInfo.announceForAccessibility.mockClear();
+    render(<CallField setup={{ ...DEFAULT_RUN_SETTINGS, resultTones }} />);
+    const field = screen.getByTestId('call-input');
+    fireEvent.changeText(field, 'k1abc');
+    expect(field.props.value).toBe('K1ABC');
+    fireEvent(field, 'submitEditing');
+    fireEvent(field, 'accessibilityAction');
+    expect(speak.mock.calls.flat()).toEqual(expected);
+  },
+);
