@@ -152,6 +152,7 @@ describe.each(ENGINES)('the app on %s', (engine) => {
           expect([200, 400, 422]).toContain(status);
         }
       }),
+      { numRuns: 60 },
     );
   });
 

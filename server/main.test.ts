@@ -45,18 +45,16 @@ test('a bad setting is named, without its value', async () => {
   expect(stderr).not.toContain('hush');
 });
 
-test('a port in use is reported', async () => {
-  const env = await emptyStorage('sqlite');
-  const { port } = new URL((await startServer(env)).url);
-  expect(await launch(BIN, { ...env, PORT: port }).ended).toMatchObject({
+test("data goes to the user's own folder by default, and a port in use is reported", async () => {
+  const { port } = new URL(
+    (await startServer(await emptyStorage('sqlite'))).url,
+  );
+  const home = await temporaryFolder();
+  const env = { HOME: home, LOCALAPPDATA: home, DATA_DIR: '', PORT: port };
+  expect(await launch(BIN, env).ended).toMatchObject({
     code: 1,
     stderr: expect.stringContaining('address already in use'),
   });
-});
-
-test("with no setting, data goes to the user's own folder", async () => {
-  const home = await temporaryFolder();
-  await launchServer(BIN, { HOME: home, LOCALAPPDATA: home, DATA_DIR: '' });
   expect(await readdir(home, { recursive: true })).toContainEqual(
     expect.stringMatching(/morse-pileup-trainer.*leaderboard\.sqlite$/),
   );

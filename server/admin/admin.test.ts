@@ -1,13 +1,12 @@
-import { describe, expect, test, vi } from 'vitest';
+import { Readable } from 'node:stream';
+
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { readConfig } from '../config';
 import { idsIn, signUp, submissionOf } from '../testing/client';
 import { dump, startWithAnn } from '../testing/server';
 import { ENGINES } from '../testing/storage';
 import { runAdmin } from './admin';
-
-// Standard input ends without a line.
-vi.mock('./askSecret', () => ({ askSecret: async () => undefined }));
 
 const admin = (env, ...args: string[]) => runAdmin(readConfig(env), args);
 
@@ -32,6 +31,9 @@ describe.each(ENGINES)('the admin command on %s', (engine) => {
   test('a mistake is explained and changes nothing', async () => {
     const { env, db } = await startWithAnn(engine);
     const before = await dump(db);
+    vi.spyOn(process, 'stdin', 'get').mockReturnValue(Readable.from([]) as any);
+    vi.spyOn(process.stderr, 'write').mockReturnValue(true);
+    onTestFinished(() => void vi.restoreAllMocks());
     for (const [args, message] of [
       [['remove-account', 'nobody'], 'There is no account nobody.'],
       [['remove-score', 'none'], 'There is no score none.'],

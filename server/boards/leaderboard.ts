@@ -7,7 +7,7 @@ import {
 
 import type { Database } from '../db/tables';
 import type { Filter, Page } from '../scores/queries';
-import { readScores, type ScoreRow } from '../scores/rows';
+import { readPublicScores, readScores } from '../scores/rows';
 import { boardOf, nameOf, type Board } from './board';
 import { countRows } from './counting';
 import { BRACKET_POINTS } from './upkeep';
@@ -24,7 +24,7 @@ const bestsOn = (db: Database, board: Board) =>
 /** A signature's board is chosen without the filters that it stands for. */
 const agreesWith =
   ({ callers, wpmBand, runLengthSec }: Filter) =>
-  (row: ScoreRow): boolean =>
+  (row: Score): boolean =>
     (!callers || callers === row.callers) &&
     (!wpmBand || wpmBand === wpmBandOf(row.baseWpm)) &&
     (!runLengthSec || runLengthSec === row.runLengthSec);
@@ -49,8 +49,7 @@ export async function listLeaderboard(
     .orderBy('arrival')
     .limit(limit)
     .offset(offset);
-  const rows = await readScores(db, page);
-  return scoreSchema.array().parse(rows.filter(agreesWith(filter)));
+  return (await readPublicScores(db, page)).filter(agreesWith(filter));
 }
 
 /** A list of every score can be too long to count, so brackets are summed. */
