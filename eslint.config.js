@@ -46,6 +46,25 @@ module.exports = defineConfig([
     },
   },
   {
+    // A static import would put these into the web's first load.
+    files: ['{app,components,hooks,store,services,core}/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              group: ['@/data/*', 'papaparse', 'fflate', '**/laterScreens'],
+              allowTypeImports: true,
+              message: 'Load it with import().',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
     files: ['core/**'],
     ignores: TESTS,
     rules: {

@@ -1,5 +1,5 @@
-// Compiles modules for Jest. On a fresh clone Babel would take a minute over the
-// libraries for each platform, so esbuild does those that need nothing special.
+// Compiles modules for Jest. On a fresh clone Babel would take a minute for each
+// platform, so esbuild does every module that needs nothing special.
 const { createTransformer } = require('babel-jest');
 const { transformSync, version } = require('esbuild');
 const { createHash } = require('node:crypto');
@@ -12,9 +12,6 @@ const LOADERS = { '.ts': 'ts', '.tsx': 'tsx' };
 /** Flow's types, Jest's hoisted mocks and Reanimated's worklets. */
 const BABEL_SYNTAX = /@flow|jest\.mock\(|from 'react-native-reanimated'/;
 
-const needsBabel = (source, file) =>
-  !file.includes('node_modules') || BABEL_SYNTAX.test(source);
-
 const withEsbuild = (platform) => ({
   getCacheKey: (source, file) =>
     createHash('sha1')
@@ -23,7 +20,8 @@ const withEsbuild = (platform) => ({
       .digest('hex'),
 
   process(source, file) {
-    const { code } = transformSync(source, {
+    const { code, map } = transformSync(source, {
+      sourcemap: !file.includes('node_modules'),
       sourcefile: file,
       loader: LOADERS[extname(file)] ?? 'jsx',
       format: 'cjs',
@@ -34,7 +32,7 @@ const withEsbuild = (platform) => ({
       tsconfigRaw: { compilerOptions: { useDefineForClassFields: false } },
       define: { 'process.env.EXPO_OS': JSON.stringify(platform) },
     });
-    return { code };
+    return { code, map: map || null };
   },
 });
 
@@ -43,8 +41,7 @@ exports.createTransformer = ({ platform }) => {
   const babel = createTransformer({
     caller: { name: 'metro', bundler: 'jest', platform },
   });
-  const compilerFor = (source, file) =>
-    needsBabel(source, file) ? babel : esbuild;
+  const compilerFor = (source) => (BABEL_SYNTAX.test(source) ? babel : esbuild);
   return {
     getCacheKey: (...input) => compilerFor(...input).getCacheKey(...input),
     process: (...input) => compilerFor(...input).process(...input),
