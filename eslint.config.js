@@ -55,7 +55,7 @@ module.exports = defineConfig([
         {
           patterns: [
             {
-              group: ['@/data/*', 'papaparse', 'fflate', '**/laterScreens'],
+              group: ['@/data/*', '**/laterScreens'],
               allowTypeImports: true,
               message: 'Load it with import().',
             },

@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { create } from 'zustand';
 
@@ -6,6 +7,8 @@ import { Page } from '@/components/common/Page';
 import { Scroll } from '@/components/common/Scroll';
 import { Spinner } from '@/components/common/Waiting';
 import { t } from '@/i18n';
+
+import { TITLES, type ScreenName } from './titles';
 
 type Screens = typeof import('./laterScreens');
 
@@ -26,10 +29,11 @@ export async function loadLaterScreens(): Promise<void> {
 }
 
 function Loading({ tab }: { tab: boolean }): ReactElement {
+  const { name } = useRoute();
   const failed = useLater((state) => state.failed);
   useEffect(() => void loadLaterScreens(), []);
   return (
-    <Page tab={tab} title={t('common.loading')}>
+    <Page tab={tab} title={TITLES[name as ScreenName]}>
       <Scroll>
         {failed ? (
           <Notice text={t('common.offline')} onAction={loadLaterScreens} />

@@ -15,6 +15,9 @@ declare const BUILD_FILES: PrecacheEntry[];
 
 const SLOW_NETWORK_SEC = 3;
 
+/** A browser that is pointed at the API shows the server's reply, never the app. */
+const API_PATHS = /^\/(accounts|auth|health|me|profile|scores|tapes)\b/;
+
 /** A proxy whose server is down is no more use than no network. */
 async function failIfServerIsDown({
   response,
@@ -35,6 +38,7 @@ registerRoute(
         new PrecacheFallbackPlugin({ fallbackURL: 'index.html' }),
       ],
     }),
+    { denylist: [API_PATHS] },
   ),
 );
 

@@ -48,6 +48,7 @@ test('with the server gone the app opens at any address, plays, and has the run 
   await expect(app.id('review-total')).toHaveText(points);
   await app.page.goto(`${url}/bests`);
   await expect(app.id('bests-row')).toHaveCount(1);
+  await expect(app.page.goto(`${url}/scores`)).rejects.toThrow(/net::ERR/);
 });
 
 test('the app can be installed, and a new release waits while a run goes on', async ({
