@@ -2,7 +2,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { callNumber, expect } from '../support/app';
-import { test } from './profile';
+import { profileFolder, test } from './profile';
 
 const BLOCK_ALL_COOKIES = {
   profile: { default_content_setting_values: { cookies: 2 } },
@@ -10,9 +10,8 @@ const BLOCK_ALL_COOKIES = {
 
 test('with cookies blocked a run is played and reviewed, and the app says that it keeps nothing', async ({
   launch,
-  profile,
 }) => {
-  const folder = path.join(profile, 'Default');
+  const folder = path.join(profileFolder(), 'Default');
   await mkdir(folder, { recursive: true });
   await writeFile(
     path.join(folder, 'Preferences'),

@@ -6,6 +6,7 @@ import { fixSeed } from '@/tools/simulation/page';
 import { whileServed } from '@/tools/simulation/served';
 
 import { callNumber, SEED } from '../support/app';
+import { profileFolder } from './profile';
 
 // Playwright drives only its own patched Firefox, so Puppeteer drives Debian's.
 let browser;
@@ -17,7 +18,7 @@ async function restartFirefox() {
   browser = await launch({
     browser: 'firefox',
     executablePath: process.env.FIREFOX ?? programPath('firefox-esr'),
-    userDataDir: test.info().outputPath('profile'),
+    userDataDir: profileFolder(),
     defaultViewport: { width: 390, height: 844 },
     // With no sound card Firefox's audio clock stands still. This is its own stand-in.
     extraPrefsFirefox: { 'media.cubeb.force_mock_context': true },

@@ -1,9 +1,10 @@
 import { chromium, expect, test as base } from '@playwright/test';
 
-import { chromiumOptions } from '@/tools/simulation/chromium';
 import { fixSeed } from '@/tools/simulation/page';
 
 import { App, SEED } from '../support/app';
+
+export const profileFolder = () => base.info().outputPath('profile');
 
 /**
  * `launch` starts a browser as a user has it: with a profile on disk that lasts
@@ -11,15 +12,13 @@ import { App, SEED } from '../support/app';
  * error may be thrown and nothing may break that policy.
  */
 export const test = base.extend({
-  profile: async ({}, provide, info) => provide(info.outputPath('profile')),
-
-  launch: async ({ profile }, provide) => {
+  launch: async ({ launchOptions }, provide) => {
     const problems = [];
     let browser;
     await provide(async () => {
       await browser?.close();
-      browser = await chromium.launchPersistentContext(profile, {
-        ...chromiumOptions(),
+      browser = await chromium.launchPersistentContext(profileFolder(), {
+        ...launchOptions,
         bypassCSP: false,
         serviceWorkers: 'allow',
       });
