@@ -136,7 +136,8 @@ export const useRun = create<RunState>((set, get) => {
       const first = (verdicts.at(-1)?.serial ?? 0) + 1;
       const numbered = judged.map((it, i) => ({ ...it, serial: first + i }));
       set({ verdicts: [...verdicts, ...numbered].slice(-RECENT_ENTRIES) });
-      checkpoints?.write();
+      // Saved straight after the points are drawn, which a long run would delay.
+      requestAnimationFrame(() => setTimeout(() => checkpoints?.write()));
       (judged.at(-1)?.kind === 'copied' ? vibrateRight : vibrateWrong)();
       return judged;
     },
