@@ -35,15 +35,11 @@ export function PublishCard({ run }: { run: Run }): ReactElement {
         label: t('publish.leaderboard'),
         onPress: () => stack.navigate('Leaderboard', boardLinkTo(run)),
       };
-  const account = {
-    label: t('publish.account'),
-    onPress: () => stack.navigate('Account'),
-  };
   return (
     <PublishLine
       state={state}
       onSend={() => publish(run)}
-      links={{ board, account }}
+      board={board}
       testID="publish-state"
     />
   );

@@ -7,6 +7,7 @@ import { Icon } from '@/components/common/Icon';
 import { Pill } from '@/components/common/Pill';
 import { problemText } from '@/components/common/problemText';
 import { Words } from '@/components/common/Words';
+import { useStack } from '@/hooks/routes';
 import { t } from '@/i18n';
 import { layout, space, THUMB, tint } from '@/theme/look';
 
@@ -17,14 +18,9 @@ interface Props {
   title?: string;
   /** Queues or retries what the line speaks of. */
   onSend: () => Promise<void>;
-  /** Where the line's other actions lead. One that is left out is not offered. */
-  links?: Partial<Record<'account' | 'board', Link>>;
+  /** The way to the board on which a published score stands. */
+  board?: { label: string; onPress: () => void };
   testID: string;
-}
-
-interface Link {
-  label: string;
-  onPress: () => void;
 }
 
 /** One compact row: how publishing stands, and the one thing to do about it. */
@@ -32,14 +28,16 @@ export function PublishLine({
   state: { text, action, busy, wrong },
   title,
   onSend,
-  links,
+  board,
   testID,
 }: Props): ReactElement {
+  const stack = useStack();
   const { mutate, isPending, error } = useMutation({ mutationFn: onSend });
   const actions = {
     publish: { label: t('publish.publish'), onPress: mutate },
     retry: { label: t('common.retry'), onPress: mutate },
-    ...links,
+    account: { label: t('publish.account'), onPress: () => stack.navigate('Account') },
+    board,
   };
   const button = action && actions[action];
   return (

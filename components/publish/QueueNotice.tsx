@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { useQueue } from '@/hooks/publishQueries';
-import { useStack } from '@/hooks/routes';
 import { t } from '@/i18n';
 import { useAccount } from '@/store/useAccount';
 import { usePublishing } from '@/store/usePublishing';
@@ -11,7 +10,6 @@ import { queueState } from './publishState';
 
 /** The runs that wait to be published or have failed, with one Retry for all. */
 export function QueueNotice(): ReactElement | null {
-  const stack = useStack();
   const profile = useAccount((state) => state.profile);
   const { online, retryAll } = usePublishing();
   // After a sign-in has expired, a guest is told that runs are waiting for it.
@@ -20,16 +18,11 @@ export function QueueNotice(): ReactElement | null {
   );
   const state = queueState(entries, { profile, online });
   if (!state) return null;
-  const account = {
-    label: t('publish.account'),
-    onPress: () => stack.navigate('Account'),
-  };
   return (
     <PublishLine
       state={state}
       title={t('publish.waiting', { count: entries.length })}
       onSend={retryAll}
-      links={{ account }}
       testID="queue-notice"
     />
   );

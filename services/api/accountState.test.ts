@@ -126,6 +126,19 @@ test('a review sees that a lost reply was a success, and that a lost score is un
   expect((await device.review(await device.play(lost))).published).toBe(false);
 });
 
+test("a guest's run is freed from the queue of an account that was deleted elsewhere", async () => {
+  const { device } = await signedUp();
+  await device.setOnline(false);
+  const run = honestRun();
+  await device.history.save(run);
+  await device.publish(run);
+  const { client } = device.account;
+  await device.signUp('second');
+  await client.deleteAccount();
+  await device.review(run);
+  expect(await device.queue.entries()).toEqual([]);
+});
+
 test("a guest's review makes no request", async () => {
   const { newDevice, server } = await signedUp();
   const guest = await newDevice();

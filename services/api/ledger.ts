@@ -33,9 +33,11 @@ export class Ledger {
   async check(ref: RunRef, client: AccountClient | null): Promise<void> {
     const { value: run } = await this.history.load(ref);
     if (!run) return;
-    if (run.owner !== null && run.owner !== client?.userId) {
-      const exists = await this.api.accountExists(run.owner);
-      return exists ? undefined : this.release(run.owner);
+    // A guest's run is held for the account that has queued it.
+    const holder = run.owner ?? (await this.queue.find(run))?.userId;
+    if (holder && holder !== client?.userId) {
+      const exists = await this.api.accountExists(holder);
+      return exists ? undefined : this.release(holder);
     }
     if (!client) return;
     const state = await client.runState(run.id);

@@ -187,6 +187,7 @@ test('no score is lost, doubled or listed for the wrong account, and every run e
         }
       },
     ),
-    { numRuns: Number(process.env.MODEL_RUNS ?? 12) },
+    // Shrinking would start a server for each of some hundreds of tries.
+    { numRuns: Number(process.env.MODEL_RUNS ?? 12), endOnFailure: true },
   );
 });
