@@ -8,6 +8,7 @@ import type {
 import type { Send, Station } from '@/core/pileup/send';
 import { SEND_MARGIN_MS, type ShapedSend } from '@/core/signal/shape';
 
+import { keepConstant } from './constantParam';
 import type { Graph } from './graph';
 
 /** Typed so that a field added to a station cannot be left out here. */
@@ -52,9 +53,8 @@ export class Voice {
     this.tone = new kit.OscillatorNode(context);
     this.key = graph.gainNode(0, 1);
     this.panner = new kit.StereoPannerNode(context, { pan });
-    // Phones start each parameter with an event, and work it out at every sample.
-    this.tone.detune.cancelScheduledValues(0);
-    this.panner.pan.cancelScheduledValues(0);
+    keepConstant(this.tone.detune);
+    keepConstant(this.panner.pan);
     this.tone.connect(this.key).connect(this.panner).connect(output);
     this.tone.start();
   }

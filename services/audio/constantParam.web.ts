@@ -1,0 +1,2 @@
+/** Browsers need nothing, and Firefox would lose the value with its event. */
+export function keepConstant(): void {}
