@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 
 import type { CallList } from '@/core/calls/callList';
 import { openCallList } from '@/services/callLists';
@@ -16,9 +15,6 @@ interface ChosenCalls {
   retry(): Promise<unknown>;
 }
 
-/** Loading a list must not hold up a screen's first frame. */
-const OPEN_AFTER_MS = 200;
-
 /** Opens the calls that Settings has chosen, so that Start finds them ready. */
 export function useChosenCalls(): ChosenCalls {
   const [mode] = useSetting('mode');
@@ -28,13 +24,6 @@ export function useChosenCalls(): ChosenCalls {
   // A tape is the same for everyone, so its calls are always the bundled ones.
   const callSource = mode === 'tape' ? 'bundled' : source;
   const choice = { callSource, longestCall, noPortables };
-
-  const [drawn, setDrawn] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setDrawn(true), OPEN_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
   const {
     data: list,
     error,
@@ -43,7 +32,7 @@ export function useChosenCalls(): ChosenCalls {
     queryKey: ['calls', 'chosen', choice],
     queryFn: () => openCallList(choice),
     placeholderData: keepPreviousData,
-    enabled: useIsFocused() && drawn,
+    enabled: useIsFocused(),
     gcTime: 0,
   });
   if (error) return { problem: error.message, retry };
