@@ -95,7 +95,7 @@ test('a preset is one tap from Home, keeps the ears, and can be undone', async (
   await radio(page, 'First lesson').click();
   await app.tab('Settings');
   await expect(slider(page, 'Speed spread')).toHaveCount(0);
-  await app.button('Practice options').click();
+  await app.button(/^Practice options/).click();
   await expect(
     app.text(/bests of its own, and is not published/),
   ).toBeVisible();

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import { startTransition, useEffect, useState, type ReactElement } from 'react';
 
 import { Page } from '@/components/common/Page';
 import { Scroll } from '@/components/common/Scroll';
@@ -13,13 +13,22 @@ import { usePlayer } from '@/hooks/usePlayer';
 import { t } from '@/i18n';
 import { useSettings } from '@/store/useSettings';
 
+/** A tab fades in for about this long. */
+const FADE_MS = 150;
+
 /** The standard run's controls come first, and the options are folded away. */
 export function SettingsTab(): ReactElement {
   const player: SamplePlayer = usePlayer();
   // A failed save must be seen wherever the page has been scrolled to.
   const unsaved = useSettings(({ fault }) => fault === 'unsaved');
-  // The first cards fill a phone's screen, so the rest is drawn after them.
-  const whole = useDeferredValue(true, false);
+  // The first cards fill a phone's screen, so the rest waits until they show.
+  const [whole, setWhole] = useState(false);
+  useEffect(() => {
+    const drawRest = (): void => startTransition(() => setWhole(true));
+    const timer = setTimeout(drawRest, FADE_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <Page
       tab

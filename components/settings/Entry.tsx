@@ -21,12 +21,7 @@ export function Entry({
   ...tap
 }: Props & TapProps & { icon?: IconName }): ReactElement {
   return (
-    <Tap
-      aria-label={name}
-      accessibilityHint={hint}
-      {...tap}
-      style={[cardStyles.card, layout.row, tap.style]}
-    >
+    <Tap {...tap} style={[cardStyles.card, layout.row, tap.style]}>
       <View style={layout.fill}>
         <Caption name={name} hint={hint} />
       </View>

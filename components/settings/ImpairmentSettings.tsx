@@ -7,6 +7,7 @@ import { SectionLabel } from '@/components/common/SectionLabel';
 import { IMPAIRMENTS, RANGES, type Impairment } from '@/constants/settings';
 import { useSetting } from '@/hooks/useSetting';
 import { t } from '@/i18n';
+import { space } from '@/theme/look';
 
 import { Toggle } from './Toggle';
 
@@ -49,7 +50,7 @@ export function ImpairmentSettings(): ReactElement {
   return (
     <>
       <SectionLabel>{t('settings.impairments')}</SectionLabel>
-      <Card>
+      <Card style={{ gap: space(2) }}>
         {IMPAIRMENTS.map((field) => (
           <ImpairmentSetting key={field} field={field} />
         ))}

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Tap } from '@/components/common/Tap';
-import { corner, layout, tint } from '@/theme/look';
+import { Words } from '@/components/common/Words';
+import { corner, layout, space, tint } from '@/theme/look';
 
 import { Caption, type CaptionProps } from './Caption';
 
@@ -11,28 +12,39 @@ interface Props extends CaptionProps {
   onChange: (on: boolean) => void;
 }
 
-/** A switch whose whole row is its target. */
-export function Toggle({ on, onChange, ...caption }: Props): ReactElement {
+/** A switch whose whole row is its target. The hint below is not in its name. */
+export function Toggle({
+  on,
+  onChange,
+  hint,
+  ...caption
+}: Props): ReactElement {
   return (
-    <Tap
-      role="switch"
-      aria-checked={on}
-      aria-label={caption.name}
-      accessibilityHint={caption.hint}
-      onPress={() => onChange(!on)}
-      style={layout.row}
-    >
-      <View style={layout.fill}>
-        <Caption {...caption} />
-      </View>
-      <View style={[styles.track, on && styles.trackOn]}>
-        <View style={[styles.knob, on && styles.knobOn]} />
-      </View>
-    </Tap>
+    <View>
+      <Tap
+        role="switch"
+        aria-checked={on}
+        onPress={() => onChange(!on)}
+        style={layout.row}
+      >
+        <View style={layout.fill}>
+          <Caption {...caption} />
+        </View>
+        <View style={[styles.track, on && styles.trackOn]}>
+          <View style={[styles.knob, on && styles.knobOn]} />
+        </View>
+      </Tap>
+      {hint && (
+        <Words as="small" tone="muted" style={styles.hint}>
+          {hint}
+        </Words>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  hint: { marginTop: -space(1) },
   track: {
     width: 52,
     padding: 4,

@@ -65,7 +65,7 @@ const FILES = [
   ['a roster whose headings are unknown', 'table', 'OH2QQ OH6RR', [
     'Nimi\tRuutu\tVanha\tKutsu', 'Aki\tKP20LE\tOH2OLD\tOH2QQ (SK)', 'Eva\tKP22FA\t\tOH6RR']],
   ["a logger's export with its own call on every row", 'table', 'W4RR G3YY', [
-    '#,My call,Call,Band', '1,N3QQ,W4RR,40', '2,N3QQ,G3YY,20']],
+    '#,My call,Call,Band', '1,N3QQ,W4RR,40', '#N/A,N3QQ,G3YY,20']],
   ['a roster with a stray quotation mark', 'table', 'N3QQ W4RR G3YY', [
     'Name\tCall', '"Bud Jones\tN3QQ', 'Di\tW4RR', 'Ed\tG3YY']],
 ];

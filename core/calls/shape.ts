@@ -15,9 +15,6 @@ const LOCATOR = /^[A-R]{2}\d\d[A-X]{2}$/i;
  */
 export const WORD = /[^\s,;:.|"'`*!=+&()<>[\]{}\u2010-\u2027-]+/g;
 
-/** A remark runs to the end of its line. `#12` is a number, not a remark. */
-export const REMARK = /#(?!\d).*/;
-
 /** Tidying is slow on a phone, and most calls are tidy already. */
 export const isCall = (word: string): boolean =>
   word.length <= 2 * CALL_LENGTH.max &&

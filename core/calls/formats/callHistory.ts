@@ -3,6 +3,8 @@ import { eachMatch } from '../steps';
 import type { Format, Reader } from './format';
 
 const ORDER = /^"?!!Order!!/im;
+/** Only the start of an endless line is looked at. */
+const LINE = /(\S.{0,999}).*/;
 const SEPARATORS = [',', ';', '\t'];
 
 /** With no separator in a line, spaces part its fields, as in qrq's lists. */
@@ -13,7 +15,7 @@ const fieldsOf = (line: string, separator?: string): string[] =>
 const read: Reader = (text, offer) => {
   let column = 0;
   let separator: string | undefined;
-  return eachMatch(text, /\S.*/, ([line]) => {
+  return eachMatch(text, LINE, ([, line = '']) => {
     const mark = line[0] === '"' ? line[1] : line[0];
     if (mark === '#') return;
     if (mark === '!') separator = SEPARATORS.find((it) => line.includes(it));

@@ -1,7 +1,9 @@
-import { isClearCall, isLocator, REMARK, WORD, wordsOf } from '../shape';
+import { isClearCall, isLocator, WORD, wordsOf } from '../shape';
 import { eachMatch } from '../steps';
 import type { Reader } from './format';
 
+/** A remark runs to the end of its line. `#12` is a number, not a remark. */
+const REMARK = /#(?!\d).*/;
 const REMARK_OR_WORD = new RegExp(`(${REMARK.source})|${WORD.source}`);
 
 /** Whether most calls have a locator beside them, as in `K1ABC Al FN42AB`. */

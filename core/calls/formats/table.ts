@@ -1,6 +1,6 @@
 import { upTo } from '@/core/numbers';
 
-import { callOfField, isCall, isClearCall, REMARK, wordsOf } from '../shape';
+import { callOfField, isCall, isClearCall, wordsOf } from '../shape';
 import type { Format } from './format';
 import { tableRows } from './tableRows';
 
@@ -23,7 +23,8 @@ interface Column {
   calls: number;
 }
 
-const isRemark = (row: Row): boolean => row[0]?.search(REMARK) === 0;
+/** Without the space it may be a number, or a spreadsheet's `#N/A`. */
+const isRemark = (row: Row): boolean => !!row[0]?.startsWith('# ');
 
 const isEntry = (row: Row): boolean =>
   !isRemark(row) && row.some((cell) => cell.trim() !== '');

@@ -36,8 +36,9 @@ export function* tableRows(
   delimiter: string,
 ): Generator<string[][], void> {
   for (let from = 0; from < text.length;) {
-    const lineEnd = text.indexOf('\n', from + PIECE);
-    const to = lineEnd < 0 ? text.length : lineEnd;
+    // No real row is longer than a piece, so one that is can be cut anywhere.
+    const lineEnd = text.slice(from + PIECE, from + 2 * PIECE).indexOf('\n');
+    const to = from + PIECE + (lineEnd < 0 ? PIECE : lineEnd);
     const parsed = parsePiece(text.slice(from, to), delimiter);
     // The last row may go on in a quoted cell, so the next piece starts with it.
     const cut = to < text.length && parsed.length > 1;
