@@ -36,7 +36,10 @@ export function PublishLine({
   const actions = {
     publish: { label: t('publish.publish'), onPress: mutate },
     retry: { label: t('common.retry'), onPress: mutate },
-    account: { label: t('publish.account'), onPress: () => stack.navigate('Account') },
+    account: {
+      label: t('publish.account'),
+      onPress: () => stack.navigate('Account'),
+    },
     board,
   };
   const button = action && actions[action];
