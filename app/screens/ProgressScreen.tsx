@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { List } from '@/components/common/List';
 import { Page } from '@/components/common/Page';
 import { Scroll } from '@/components/common/Scroll';
 import { SectionLabel } from '@/components/common/SectionLabel';
@@ -19,15 +19,12 @@ import { confusionTrends } from '@/core/progress/weakSpots';
 import { t } from '@/i18n';
 import { useSettings } from '@/store/useSettings';
 
-const RECENT_RUNS = 20;
+const RECENT_RUNS = 10;
 
-function BeforeAnyRun({ overview }: { overview: Overview }): ReactElement {
+function FirstStart(): ReactElement {
   const settings = useSettings((state) => state.settings);
   return (
-    <Scroll>
-      <SpeedCard overview={overview} />
-      <StartButton setup={settings} label={t('progress.start')} icon="play" />
-    </Scroll>
+    <StartButton setup={settings} label={t('progress.start')} icon="play" />
   );
 }
 
@@ -39,16 +36,15 @@ function Cards({
   nowMs: number;
 }): ReactElement {
   const { weeks, notes, dueCount } = overview;
-  if (notes.length === 0) return <BeforeAnyRun overview={overview} />;
+  // The first frame holds only the top cards, so that the screen opens at once.
+  const whole = useDeferredValue(true, false);
   return (
-    <List
-      data={notes.slice(0, RECENT_RUNS)}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <RecentRun note={item} />}
-      above={
+    <Scroll>
+      <SpeedCard overview={overview} />
+      <WeeksCard weeks={weeks} />
+      {notes.length === 0 && <FirstStart />}
+      {notes.length > 0 && whole && (
         <>
-          <SpeedCard overview={overview} />
-          <WeeksCard weeks={weeks} />
           <TimeCard weeks={weeks} nowMs={nowMs} />
           <Confusions
             title={t('progress.confusions.lately')}
@@ -56,9 +52,14 @@ function Cards({
           />
           <DueCard count={dueCount} />
           <SectionLabel>{t('progress.runs')}</SectionLabel>
+          <View>
+            {notes.slice(0, RECENT_RUNS).map((note) => (
+              <RecentRun key={note.id} note={note} />
+            ))}
+          </View>
         </>
-      }
-    />
+      )}
+    </Scroll>
   );
 }
 

@@ -34,13 +34,7 @@ function trendText({ sent, percent, earlierPercent }: ConfusionTrend): string {
   );
 }
 
-function DrillButton({
-  confusion,
-  onPressIn,
-}: {
-  confusion: Confusion;
-  onPressIn: () => void;
-}): ReactElement {
+function DrillButton({ confusion }: { confusion: Confusion }): ReactElement {
   const settings = useSettings((state) => state.settings);
   const id = weakSpotsId([confusion], []);
   // If this fails, so does the start, which then says why.
@@ -54,7 +48,6 @@ function DrillButton({
       setup={drillOf(settings)}
       list={list}
       disabled={isPending}
-      onPressIn={onPressIn}
       label={t('progress.confusions.drill', { ...confusion })}
       icon="barbell-outline"
       large={false}
@@ -119,7 +112,7 @@ export function Confusions({ title, confusions }: Props): ReactElement {
         </Tap>
         {pair === chosen && (
           <>
-            <DrillButton confusion={confusion} onPressIn={player.stop} />
+            <DrillButton confusion={confusion} />
             <PlayerNotices {...player} />
           </>
         )}
