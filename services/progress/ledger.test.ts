@@ -109,6 +109,25 @@ test('a first reading goes in short steps, and a later one reads only what is ne
   expect(new Set(read).size).toBe(1);
 });
 
+test('a drill after a run reads that run, and neither lists nor writes rows', async () => {
+  const run = RUNS[5];
+  vi.setSystemTime(Date.parse(run.startedAt) + 5000);
+  const store = await storeWith(RUNS.slice(0, 5));
+  const { history, ledger } = progressOn(store);
+  await readToEnd(ledger);
+  await history.save(checkpointOf(run));
+  await readToEnd(ledger);
+  await history.save(run);
+
+  const calls = [];
+  store.spy = (call) => calls.push(call);
+  expect(await ledger.latestNotes()).toMatchObject(
+    expected(RUNS.slice(0, 6)).notes,
+  );
+  expect(calls).toEqual(['read']);
+  expect(await readToEnd(ledger)).toMatchObject(expected(RUNS.slice(0, 6)));
+});
+
 test('a drill does not wait for a first reading', async () => {
   const store = await storeWith(RUNS);
   const read = runRowsRead(store);

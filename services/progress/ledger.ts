@@ -52,8 +52,9 @@ export class Ledger {
   private turn: Promise<unknown> = Promise.resolve();
 
   private readonly weeks = new Map<string, Week>();
-  /** The notes of the latest runs, as they are stored. */
+  /** The notes of the latest runs that have ended. */
   private notes: RunNote[] = [];
+  private storedNotes: RunNote[] = [];
   /** The notes of runs that may still be going on. They are never stored. */
   private open: RunNote[] = [];
   private refs = new Map<string, RunRef>();
@@ -79,7 +80,9 @@ export class Ledger {
         return { runsRead: runCount - this.unread.length, runCount };
       }
       const weeks = this.allWeeks();
-      return { overview: overviewOf(weeks, await this.notesFor(weeks)) };
+      const overview = overviewOf(weeks, await this.notesFor(weeks));
+      await this.storeNotes();
+      return { overview };
     });
   }
 
@@ -101,22 +104,35 @@ export class Ledger {
     for (const week of await this.rows.readWeeks()) {
       this.weeks.set(week.monday, week);
     }
-    this.notes = await this.rows.readNotes();
+    this.notes = this.storedNotes = await this.rows.readNotes();
     this.loaded = true;
   }
 
-  /** The runs that a save or an import may have replaced under their ids. */
-  private takeReplaced(): Set<string> {
+  /** Works out which runs are still to be read, after whatever has happened. */
+  private async catchUp(): Promise<void> {
     const changes = this.changes.splice(0);
-    const saved = changes.flatMap((it) => ('run' in it ? it.run.id : []));
-    const imported = changes.some(({ kind }) => kind === 'added');
-    const weeks = imported ? Array.from(this.weeks.values()) : [];
-    return new Set(saved.concat(weeks.flatMap((week) => week.incomplete)));
+    const saved = changes.flatMap((it) => ('run' in it ? it.run : []));
+    const happened = (kind: HistoryChange['kind']): boolean =>
+      changes.some((change) => change.kind === kind);
+    const isNew = ({ id }: RunRef): boolean =>
+      !this.refs.has(id) || this.open.some((note) => note.id === id);
+
+    const inBulk = happened('added') || happened('removed');
+    if (this.compared && !inBulk && saved.every(isNew)) {
+      // New runs need no listing of all keys, which a drill's Start would feel.
+      const fresh = new Map(saved.map((ref) => [ref.id, ref]));
+      fresh.forEach((ref, id) => this.refs.set(id, ref));
+      this.open = this.open.filter(({ id }) => !fresh.has(id));
+      this.unread.unshift(...Array.from(fresh.values()));
+      return;
+    }
+    const weeks = happened('added') ? Array.from(this.weeks.values()) : [];
+    const replaceable = weeks.flatMap(({ incomplete }) => incomplete);
+    await this.compare(new Set(replaceable.concat(saved.map(({ id }) => id))));
   }
 
   /** A week that names a deleted or replaced run is made again from its runs. */
-  private async compare(): Promise<void> {
-    const replaced = this.takeReplaced();
+  private async compare(replaced: Set<string>): Promise<void> {
     this.notes = this.notes.filter(({ id }) => !replaced.has(id));
     this.compared = true;
     this.refs = new Map();
@@ -146,10 +162,15 @@ export class Ledger {
 
   private async readSomeRuns(): Promise<void> {
     if (!this.loaded) await this.load();
-    if (!this.compared || this.changes.length > 0) await this.compare();
+    await this.catchUp();
     for (const run of await this.runsAt(this.unread.splice(0, RUNS_A_STEP))) {
-      if (mayChange(run)) this.open.push(noteOf(run));
-      else file(this.weeks, noteOf(run));
+      const note = noteOf(run);
+      if (mayChange(run)) {
+        this.open.push(note);
+      } else {
+        file(this.weeks, note);
+        if (this.unread.length === 0) this.notes = [...this.notes, note];
+      }
     }
   }
 
@@ -180,11 +201,16 @@ export class Ledger {
     const runs = await this.runsAt(lacking.map((id) => this.refs.get(id)!));
     runs.forEach((run) => known.set(run.id, noteOf(run)));
     const notes = ids.flatMap((id) => known.get(id) ?? []);
-    const settled = notes.filter((note) => !this.open.includes(note));
-    if (runs.length > 0 || settled.length !== this.notes.length) {
-      await this.rows.writeNotes(settled);
-    }
-    this.notes = settled;
+    this.notes = notes.filter((note) => !this.open.includes(note));
     return notes;
+  }
+
+  private async storeNotes(): Promise<void> {
+    const { notes, storedNotes } = this;
+    const same =
+      notes.length === storedNotes.length &&
+      notes.every((note, i) => note === storedNotes[i]);
+    this.storedNotes = notes;
+    if (!same) await this.rows.writeNotes(notes);
   }
 }
