@@ -1,4 +1,4 @@
-import { upTo } from '@/core/numbers';
+import { sum, upTo } from '@/core/numbers';
 import { listenedRun, listenerWith } from '@/tools/simulation/listener';
 import { rowsFor } from '@/tools/simulation/practice';
 
@@ -76,4 +76,30 @@ test('an old history gives a copy speed, a next step and confusions to drill', a
   await app.id('go-home').click();
   const best = Math.max(...SIX_WEEKS.map(({ total }) => total));
   await expect(app.id('home-best')).toHaveText(String(best));
+});
+
+test("a setup's chart and a Ladder's climb are also given in words", async ({
+  app,
+  page,
+}) => {
+  const ladder = listenedRun(
+    999,
+    { mode: 'ladder', callers: 1, repeats: 1, runLengthSec: 60 },
+    listenerWith(40, 1),
+  );
+  const six = SIX_WEEKS.slice(0, 6);
+  await app.open({}, await rowsFor([...six, ladder]));
+  await app.id('home-best').click();
+  const average = Math.round(sum(six.slice(1).map(({ total }) => total)) / 5);
+  await expect(app.text(`Five-run average ${average}`)).toBeVisible();
+  await expect(
+    page.getByRole('img', { name: new RegExp(`6 runs.* to ${average}\\.$`) }),
+  ).toBeVisible();
+
+  await page.goto('/progress');
+  await app.id('recent-run').first().click();
+  const { wpm } = ladder.rungs.at(-1);
+  await expect(app.id('ladder-climb').getByRole('img')).toHaveAccessibleName(
+    new RegExp(`began at 20 WPM.* ended at ${wpm},`),
+  );
 });
