@@ -18,8 +18,8 @@ function databaseFileOf(config: Config): string {
 
 /** `npm run admin` moves to the package's folder, and notes where it began. */
 function fromCurrentFolder(file: string): string {
-  const { npm_lifecycle_event: script, INIT_CWD = '' } = process.env;
-  return resolve(script === 'admin' ? INIT_CWD : '', file);
+  const underNpm = process.env.npm_lifecycle_event === 'admin';
+  return resolve((underNpm && process.env.INIT_CWD) || '', file);
 }
 
 export async function backUp(config: Config, file: string): Promise<string> {
