@@ -9,12 +9,8 @@ export function FadingOut({ ms, style, testID }: FadingOutProps): ReactElement {
   return <View testID={testID} style={[style, styles.fading, length]} />;
 }
 
-export function Shaking({
-  cue,
-  offsets,
-  stepMs,
-  children,
-}: ShakingProps): ReactElement {
+export function Shaking(props: ShakingProps): ReactElement {
+  const { cue, offsets, stepMs, children } = props;
   const box = useRef<HTMLDivElement>(null);
   useEffect(() => {
     if (cue === undefined) return;

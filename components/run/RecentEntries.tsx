@@ -17,17 +17,19 @@ interface LineProps {
   verdict: NumberedVerdict | undefined;
   setup: RunSettings;
   latest?: boolean;
-  large?: boolean;
+  /** It shares the card's width with the score. */
+  narrow: boolean;
 }
 
-function Line({ verdict, setup, latest, large }: LineProps): ReactElement {
-  const tone = verdict?.kind === 'copied' ? 'right' : 'wrong';
+function Line({ verdict, setup, latest, narrow }: LineProps): ReactElement {
+  const copied = verdict?.kind === 'copied';
+  const large = latest && (copied || !narrow);
   return (
     <View style={[layout.row, styles.line]} testID={verdict && 'recent-entry'}>
       <Words
         as="call"
         tone={latest ? 'text' : 'muted'}
-        style={styles.call}
+        style={[styles.call, narrow && styles.narrowCall]}
         {...SIZED}
       >
         {verdict?.text}
@@ -41,7 +43,7 @@ function Line({ verdict, setup, latest, large }: LineProps): ReactElement {
           <Words
             key={verdict.serial}
             as={large ? 'heading' : 'small'}
-            tone={tone}
+            tone={copied ? 'right' : 'wrong'}
             {...SIZED}
           >
             {verdictText(verdict, setup)}
@@ -68,22 +70,18 @@ export function RecentEntries({ setup, within }: Props): ReactElement {
   const hint = soundOver ? 'tapeOver' : verdicts.length === 0 && 'hint';
   const fitting = Math.max(1, Math.floor((within ?? Infinity) / LINE));
   const earlier = verdicts.slice(-(hint ? 1 : fitting), -1);
+  const shared = { setup, narrow: within !== null };
   return (
-    <View style={within === null ? styles.below : styles.beside}>
+    <View style={shared.narrow ? styles.beside : styles.below}>
       {hint && (
         <Words as="small" tone="muted" centred maxFontSizeMultiplier={1.3}>
           {t(`run.${hint}`)}
         </Words>
       )}
       {earlier.map((verdict) => (
-        <Line key={verdict.serial} verdict={verdict} setup={setup} />
+        <Line key={verdict.serial} verdict={verdict} {...shared} />
       ))}
-      <Line
-        verdict={verdicts.at(-1)}
-        setup={setup}
-        latest
-        large={within === null || verdicts.at(-1)?.kind === 'copied'}
-      />
+      <Line verdict={verdicts.at(-1)} {...shared} latest />
     </View>
   );
 }
@@ -94,7 +92,8 @@ const styles = StyleSheet.create({
     marginBottom: space(3),
     justifyContent: 'flex-end',
   },
-  beside: { flex: 1, marginLeft: space(4) },
-  call: { flexShrink: 1, minWidth: space(18) },
+  beside: { flex: 1, marginLeft: space(2) },
+  call: { flexShrink: 1 },
+  narrowCall: { fontSize: 14, letterSpacing: 0 },
   line: { maxHeight: LINE },
 });

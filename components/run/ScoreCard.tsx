@@ -79,5 +79,5 @@ export function ScoreCard({ start }: { start: RunStart }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 0, gap: 0, overflow: 'hidden' },
-  side: { maxWidth: space(22) },
+  side: { maxWidth: space(20) },
 });
