@@ -44,7 +44,7 @@ export function Toggle({
 }
 
 const styles = StyleSheet.create({
-  hint: { marginTop: -space(1) },
+  hint: { marginTop: -space(2), pointerEvents: 'none' },
   track: {
     width: 52,
     padding: 4,
