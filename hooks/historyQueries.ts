@@ -4,6 +4,7 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { ALGO_VERSION } from '@/constants/rules';
 import { compareRun, type Comparison } from '@/core/bests/comparison';
@@ -44,8 +45,36 @@ export const useGroupSummary = (
     }),
   );
 
-export const useGroupSummaries = (): UseQueryResult<GroupSummary[]> =>
-  useStored(['summaries'], () => history.summaries());
+/** Whether Home has its best. Home's other readings wait, so as not to delay it. */
+export function useBestIsRead(setup: FullSetup): boolean {
+  const { isPending } = useGroupSummary(setup);
+  const [read, setRead] = useState(false);
+  if (!isPending && !read) setRead(true);
+  return read;
+}
+
+const SEALED = ['history', 'sealed'];
+
+/** Home reads the stored bests ahead, so that Bests has rows in its first frame. */
+export function useBestsAhead(): void {
+  useQuery({
+    queryKey: SEALED,
+    queryFn: () => history.sealedSummaries(),
+    enabled: useIsFocused(),
+    notifyOnChangeProps: [],
+  });
+}
+
+export function useGroupSummaries(): UseQueryResult<GroupSummary[]> {
+  const ahead = useQueryClient().getQueryData<GroupSummary[]>(SEALED);
+  return useQuery({
+    queryKey: ['history', 'summaries'],
+    queryFn: () => history.summaries(),
+    enabled: useIsFocused(),
+    // An empty list may only mean that nothing is sealed yet.
+    placeholderData: ahead?.length ? ahead : undefined,
+  });
+}
 
 const indexKey = (group: GroupRef): unknown[] => [
   'index',

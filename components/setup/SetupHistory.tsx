@@ -32,26 +32,13 @@ interface Props {
   index: GroupIndex;
 }
 
-/** This reads many runs in full, so the page does not wait for it. */
-function Study({ index }: Pick<Props, 'index'>): ReactElement | null {
-  const { data: insights } = useInsights(index);
-  if (!insights) return null;
-  return (
-    <>
-      <InsightCards {...insights} />
-      {index.runs.length > STUDIED_RUNS && (
-        <Words as="caption" tone="muted">
-          {t('setup.basis', { count: STUDIED_RUNS })}
-        </Words>
-      )}
-    </>
-  );
-}
-
 export function SetupHistory({ setup, index }: Props): ReactElement {
   const stack = useStack();
   const [doomed, setDoomed] = useState<RunSummary | null>(null);
   const listName = useListName(setup);
+  // The insights read many runs in full. The best is drawn without waiting,
+  // and all that lies under it comes together, so that nothing jumps.
+  const { data: insights, isPending } = useInsights(index);
   const { runs } = index;
   const best = bestOf(runs);
   const overview = (
@@ -77,16 +64,25 @@ export function SetupHistory({ setup, index }: Props): ReactElement {
           />
         )}
       </Card>
-      {best && <TotalsChart runs={scoredRuns(runs)} best={best} />}
-      <Study index={index} />
-      <SectionLabel>{t('setup.runs')}</SectionLabel>
+      {!isPending && (
+        <>
+          {best && <TotalsChart runs={scoredRuns(runs)} best={best} />}
+          {insights && <InsightCards {...insights} />}
+          {runs.length > STUDIED_RUNS && (
+            <Words as="caption" tone="muted">
+              {t('setup.basis', { count: STUDIED_RUNS })}
+            </Words>
+          )}
+          <SectionLabel>{t('setup.runs')}</SectionLabel>
+        </>
+      )}
     </>
   );
   return (
     <>
       <List
         above={overview}
-        data={[...runs].reverse()}
+        data={isPending ? [] : [...runs].reverse()}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <RunRow

@@ -1,18 +1,28 @@
 import type { ReactElement } from 'react';
 
+import { runSettingsOf } from '@/core/settings';
+import { useBestIsRead, useBestsAhead } from '@/hooks/historyQueries';
 import { t } from '@/i18n';
 import { useHistory } from '@/store/useHistory';
+import { useSettings } from '@/store/useSettings';
 
 import { RoomNotice } from './RoomNotice';
 import { SettingsNotice } from './SettingsNotice';
 import { UnsavedRuns } from './UnsavedRuns';
 
+function AfterBest(): ReactElement {
+  useBestsAhead();
+  return <RoomNotice />;
+}
+
 /** On Home: whatever is wrong with storage that the next run would meet. */
 export function StorageNotices(): ReactElement {
+  const settings = useSettings((state) => state.settings);
+  const bestIsRead = useBestIsRead(runSettingsOf(settings));
   const count = useHistory(({ unsaved }) => unsaved.length);
   return (
     <>
-      <RoomNotice />
+      {bestIsRead && <AfterBest />}
       {count > 0 && (
         <UnsavedRuns title={t('storage.unsaved.title', { count })} />
       )}

@@ -139,8 +139,10 @@ export class History {
   }
 
   /** Every stored run of every setup, in no order. No row is read for it. */
-  async refs(): Promise<RunRef[]> {
-    return (await this.rows.keys('run:')).map(refIn);
+  refs(): Promise<RunRef[]> {
+    return this.rows.exclusive(async () =>
+      (await this.rows.keys('run:')).map(refIn),
+    );
   }
 
   loadMany(refs: readonly RunRef[]): Promise<Reading<Run>[]> {
@@ -164,6 +166,11 @@ export class History {
 
   summaries(): Promise<GroupSummary[]> {
     return this.rows.exclusive(() => this.indexes.summaries());
+  }
+
+  /** The summaries as they were last stored. It is quick, and checks nothing. */
+  sealedSummaries(): Promise<GroupSummary[]> {
+    return this.rows.exclusive(() => this.indexes.sealed());
   }
 
   index(group: GroupRef): Promise<GroupIndex> {

@@ -75,6 +75,12 @@ export class Indexes {
     return summaries;
   }
 
+  async sealed(): Promise<GroupSummary[]> {
+    const keys = await this.rows.keys('best:');
+    const readings = await this.rows.readMany(keys, bestRow);
+    return readings.flatMap(({ value }) => value ?? []);
+  }
+
   async read(group: GroupRef): Promise<GroupIndex> {
     const { value: summary } = await this.rows.read(bestKey(group), bestRow);
     if (summary && (await this.bestOpens(summary))) {
