@@ -50,8 +50,8 @@ export function HomeScreen(): ReactElement {
         <QueueNotice />
         <ModeCard />
         {tape ? <TapeChooser /> : <CurrentBest setup={setup} />}
+        {!tape && <HomeProgress />}
         <SetupCard setup={setup} />
-        <HomeProgress />
       </Scroll>
     </Page>
   );

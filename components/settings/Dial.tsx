@@ -78,6 +78,7 @@ export function Dial({
         >
           <View aria-hidden style={styles.untouchable}>
             <Slider
+              accessibilityRole="none"
               style={styles.slider}
               minimumValue={min}
               maximumValue={max}
