@@ -4,7 +4,7 @@ import { tapeSettings } from '@/core/tape/tape';
 import { plainRun } from '@/services/storage/testing/runs';
 import { simulatedRun } from '@/tools/simulation/operator';
 import { storedRows } from '@/tools/simulation/page';
-import { rowsFor } from '@/tools/simulation/practice';
+import { longPractice, rowsFor } from '@/tools/simulation/practice';
 
 import { expect, PATIENT, test } from './support/app';
 
@@ -152,4 +152,22 @@ test('played tapes are folded away, drills and empty runs are no best, and a lin
 
   await page.goto(`/setup/2/${SIX.setupSignature}`);
   await expect(app.text('ask for a tape instead')).toBeVisible();
+});
+
+test('a long list draws no more rows while it is hidden, and keeps its place', async ({
+  app,
+  page,
+}) => {
+  await app.open({}, await rowsFor(longPractice(120, 120)), '/bests');
+  await app.id('bests-row').first().hover();
+  const row = app.id('bests-row').filter({ hasText: '3 callers · 30 WPM' });
+  await expect(async () => {
+    await page.mouse.wheel(0, 300);
+    await expect(row).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await row.click();
+  await expect(app.id('run-row')).toHaveCount(1);
+  expect(await app.id('bests-row').count()).toBeLessThan(60);
+  await app.button('Back').click();
+  await expect(row).toBeInViewport();
 });
