@@ -96,6 +96,12 @@ const STEPS = {
     await world.play(device);
     await world.publish(world.runs.at(-1));
   },
+  async signInAndPublish(world, _, n) {
+    const kept = world.runs.at(-1);
+    if (!kept) return;
+    await world.signIn(kept.device, pick(NAMES, n));
+    await world.publish(kept);
+  },
   review(world, _, n) {
     const kept = pick(world.runs, n);
     return kept?.device.review(kept.run);
@@ -166,7 +172,7 @@ async function expectAgreement(world, listed) {
 
 test('no score is lost, doubled or listed for the wrong account, and every run ends up shown as the server has it', async () => {
   vi.useFakeTimers({ toFake: ['Date', 'setTimeout', 'clearTimeout'] });
-  const names = [...Object.keys(STEPS), 'playAndPublish', 'publish', 'signIn'];
+  const names = [...Object.keys(STEPS), 'playAndPublish', 'signInAndPublish'];
   const step = fc.tuple(fc.constantFrom(...names), fc.nat(1), fc.nat(59));
   await fc.assert(
     fc.asyncProperty(
