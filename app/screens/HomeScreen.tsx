@@ -50,7 +50,7 @@ export function HomeScreen(): ReactElement {
         <QueueNotice />
         <ModeCard />
         {tape ? <TapeChooser /> : <CurrentBest setup={setup} />}
-        {!tape && <HomeProgress />}
+        {!tape && <HomeProgress setup={setup} />}
         <SetupCard setup={setup} />
       </Scroll>
     </Page>

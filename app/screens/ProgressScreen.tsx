@@ -24,7 +24,11 @@ const RECENT_RUNS = 10;
 function FirstStart(): ReactElement {
   const settings = useSettings((state) => state.settings);
   return (
-    <StartButton setup={settings} label={t('progress.start')} icon="play" />
+    <StartButton
+      setup={{ ...settings, mode: 'pileup' }}
+      label={t('progress.start')}
+      icon="play"
+    />
   );
 }
 

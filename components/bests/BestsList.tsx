@@ -7,7 +7,6 @@ import { CALLER_OPTIONS, Filter } from '@/components/common/Filter';
 import { Icon } from '@/components/common/Icon';
 import { List } from '@/components/common/List';
 import { Pill } from '@/components/common/Pill';
-import { RestsWhileHidden } from '@/components/common/RestsWhileHidden';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { UnreadableNotices } from '@/components/common/UnreadableNotices';
 import { Words } from '@/components/common/Words';
@@ -77,67 +76,64 @@ export function BestsList({
   const rows = [...(tapesShown ? tapes : []), ...current, ...notComparable];
   const any = summaries.some(isListed);
   return (
-    <RestsWhileHidden>
-      {' '}
-      <List
-        data={rows}
-        keyExtractor={(row) => `${row.algoVersion}:${row.setupSignature}`}
-        renderItem={({ item }) => (
-          <>
-            {item === notComparable[0] && <NotComparable />}
-            {item === current[0] && item !== rows[0] && (
-              <View style={styles.divider}>
-                <SectionLabel>{t('bests.setups')}</SectionLabel>
-              </View>
-            )}
-            {item.setup.tape ? (
-              <TapeRow summary={item} code={item.setup.tape} />
-            ) : (
-              <SetupRow summary={item} />
-            )}
-          </>
-        )}
-        above={
-          <>
-            <UnreadableNotices groups={summaries} />
-            {needsBackup && summaries.some(({ best }) => best) && (
-              <EvictionNotice />
-            )}
-            {any ? (
-              <View style={layout.wrap}>
-                <View style={styles.order}>
-                  <Choices
-                    name={t('bests.sort')}
-                    options={ORDERS}
-                    value={order}
-                    onChange={setOrder}
-                  />
-                </View>
-                <Filter
-                  name={t('bests.callers')}
-                  options={CALLER_OPTIONS}
-                  value={callers}
-                  onChange={setCallers}
+    <List
+      data={rows}
+      keyExtractor={(row) => `${row.algoVersion}:${row.setupSignature}`}
+      renderItem={({ item }) => (
+        <>
+          {item === notComparable[0] && <NotComparable />}
+          {item === current[0] && item !== rows[0] && (
+            <View style={styles.divider}>
+              <SectionLabel>{t('bests.setups')}</SectionLabel>
+            </View>
+          )}
+          {item.setup.tape ? (
+            <TapeRow summary={item} code={item.setup.tape} />
+          ) : (
+            <SetupRow summary={item} />
+          )}
+        </>
+      )}
+      above={
+        <>
+          <UnreadableNotices groups={summaries} />
+          {needsBackup && summaries.some(({ best }) => best) && (
+            <EvictionNotice />
+          )}
+          {any ? (
+            <View style={layout.wrap}>
+              <View style={styles.order}>
+                <Choices
+                  name={t('bests.sort')}
+                  options={ORDERS}
+                  value={order}
+                  onChange={setOrder}
                 />
               </View>
-            ) : (
-              <NoRuns />
-            )}
-            {tapes.length > 0 && (
-              <Pill
-                label={t('bests.tapes', { count: tapes.length })}
-                icon={tapesShown ? 'chevron-up' : 'chevron-down'}
-                aria-expanded={tapesShown}
-                onPress={() => setTapesShown(!tapesShown)}
+              <Filter
+                name={t('bests.callers')}
+                options={CALLER_OPTIONS}
+                value={callers}
+                onChange={setCallers}
               />
-            )}
-            {any && rows.length + tapes.length === 0 && (
-              <Words tone="secondary">{t('bests.noneMatch')}</Words>
-            )}
-          </>
-        }
-      />
-    </RestsWhileHidden>
+            </View>
+          ) : (
+            <NoRuns />
+          )}
+          {tapes.length > 0 && (
+            <Pill
+              label={t('bests.tapes', { count: tapes.length })}
+              icon={tapesShown ? 'chevron-up' : 'chevron-down'}
+              aria-expanded={tapesShown}
+              onPress={() => setTapesShown(!tapesShown)}
+            />
+          )}
+          {any && rows.length + tapes.length === 0 && (
+            <Words tone="secondary">{t('bests.noneMatch')}</Words>
+          )}
+        </>
+      }
+    />
   );
 }
 

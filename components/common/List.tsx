@@ -8,6 +8,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { layout, space } from '@/theme/look';
 
+import { RestsWhileHidden } from './RestsWhileHidden';
+
 /** More than fill any screen. */
 const FIRST_ROWS = 30;
 
@@ -22,22 +24,24 @@ export function List<Row>({ above, data, ...rest }: Props<Row>): ReactElement {
   // Rows beyond the screen are laid out only once those on it have been drawn.
   const [shown, setShown] = useState(false);
   return (
-    <FlashList
-      data={shown ? data : data.slice(0, FIRST_ROWS)}
-      drawDistance={shown ? 1000 : 0}
-      // Not a transition: FlashList changes its own state while it renders.
-      onLoad={() =>
-        requestAnimationFrame(() => setTimeout(() => setShown(true)))
-      }
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={layout.content}
-      // Rows are re-sorted and deleted here, never streamed in above.
-      maintainVisibleContentPosition={{ disabled: true }}
-      ListHeaderComponent={
-        <View style={[layout.stack, styles.above]}>{above}</View>
-      }
-      {...rest}
-    />
+    <RestsWhileHidden>
+      <FlashList
+        data={shown ? data : data.slice(0, FIRST_ROWS)}
+        drawDistance={shown ? 1000 : 0}
+        // Not a transition: FlashList changes its own state while it renders.
+        onLoad={() =>
+          requestAnimationFrame(() => setTimeout(() => setShown(true)))
+        }
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={layout.content}
+        // Rows are re-sorted and deleted here, never streamed in above.
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={
+          <View style={[layout.stack, styles.above]}>{above}</View>
+        }
+        {...rest}
+      />
+    </RestsWhileHidden>
   );
 }
 

@@ -6,6 +6,8 @@ import { Icon } from '@/components/common/Icon';
 import { Tap } from '@/components/common/Tap';
 import { Words } from '@/components/common/Words';
 import { nextStep } from '@/core/progress/nextStep';
+import type { FullSetup } from '@/core/settings';
+import { useBestIsRead } from '@/hooks/historyQueries';
 import { useGoToTab } from '@/hooks/routes';
 import { t } from '@/i18n';
 import { useSettings } from '@/store/useSettings';
@@ -16,8 +18,17 @@ import { marginText, speedText } from './speedText';
 import { StepButton } from './StepButton';
 import { useProgress } from './useProgress';
 
+/** Reading a long history's progress would hold up the best, so it comes after. */
+export function HomeProgress({
+  setup,
+}: {
+  setup: FullSetup;
+}): ReactElement | null {
+  return useBestIsRead(setup) ? <SpeedAndStep /> : null;
+}
+
 /** The copy speed and one next step. A newcomer's Home has neither. */
-export function HomeProgress(): ReactElement | null {
+function SpeedAndStep(): ReactElement | null {
   const goToTab = useGoToTab();
   const settings = useSettings((state) => state.settings);
   const progress = useProgress().data;

@@ -7,7 +7,7 @@ import { t } from '@/i18n';
 import { optionsText } from '@/i18n/format';
 import { useSettings } from '@/store/useSettings';
 
-import { Entry, Fold } from './Entry';
+import { MoreCard, Fold } from './MoreCard';
 import { ListeningOptions } from './ListeningSettings';
 import { PracticeOptions } from './PracticeOptions';
 
@@ -37,12 +37,12 @@ export function MoreSettings(): ReactElement {
       >
         <ListeningOptions />
       </Fold>
-      <Entry
+      <MoreCard
         name={t('lists.title')}
         hint={t('settings.listsHint')}
         onPress={() => stack.navigate('CallLists')}
       />
-      <Entry
+      <MoreCard
         name={t('settings.backup')}
         hint={t('settings.backupHint')}
         onPress={() => stack.navigate('Backup')}

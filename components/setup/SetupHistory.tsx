@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { BestFigure } from '@/components/common/BestFigure';
 import { Card, cardStyles } from '@/components/common/Card';
 import { List } from '@/components/common/List';
-import { RestsWhileHidden } from '@/components/common/RestsWhileHidden';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { UnreadableNotices } from '@/components/common/UnreadableNotices';
 import { VersionNotice } from '@/components/common/VersionNotice';
@@ -81,24 +80,21 @@ export function SetupHistory({ setup, index }: Props): ReactElement {
   );
   return (
     <>
-      <RestsWhileHidden>
-        {' '}
-        <List
-          above={overview}
-          data={isPending ? [] : [...runs].reverse()}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => (
-            <RunRow
-              run={item}
-              best={item.id === best?.id}
-              onOpen={() =>
-                stack.navigate('Review', refOf({ ...index, id: item.id }))
-              }
-              onDelete={() => setDoomed(item)}
-            />
-          )}
-        />
-      </RestsWhileHidden>
+      <List
+        above={overview}
+        data={isPending ? [] : [...runs].reverse()}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <RunRow
+            run={item}
+            best={item.id === best?.id}
+            onOpen={() =>
+              stack.navigate('Review', refOf({ ...index, id: item.id }))
+            }
+            onDelete={() => setDoomed(item)}
+          />
+        )}
+      />
       {doomed && (
         <ConfirmDeleteRun
           index={index}

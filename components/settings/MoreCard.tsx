@@ -14,7 +14,7 @@ interface Props {
 }
 
 /** A card that leads to more: another screen, or the cards folded under it. */
-export function Entry({
+export function MoreCard({
   name,
   hint,
   icon = 'chevron-forward',
@@ -38,7 +38,7 @@ export function Fold({
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Entry
+      <MoreCard
         {...caption}
         icon={open ? 'chevron-up' : 'chevron-down'}
         aria-expanded={open}
