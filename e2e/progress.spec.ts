@@ -1,12 +1,12 @@
 import { sum, upTo } from '@/core/numbers';
-import { listenedRun, listenerWith } from '@/tools/simulation/listener';
+import { runByModel, modelWithLimit } from '@/tools/simulation/modelOperator';
 import { rowsFor } from '@/tools/simulation/practice';
 
 import { callNumber, expect, PATIENT, test } from './support/app';
 
 /** Six weeks in which a model operator goes from 25 to 30 WPM. */
 const SIX_WEEKS = upTo(40).map((n) =>
-  listenedRun(5 * n + 1, {}, listenerWith(25 + n / 8, 1)),
+  runByModel(5 * n + 1, {}, modelWithLimit(25 + n / 8, 1)),
 );
 
 /** Stops a run once its first caller has had time to be copied. */
@@ -82,10 +82,10 @@ test("a setup's chart and a Ladder's climb are also given in words", async ({
   app,
   page,
 }) => {
-  const ladder = listenedRun(
+  const ladder = runByModel(
     999,
     { mode: 'ladder', callers: 1, repeats: 1, runLengthSec: 60 },
-    listenerWith(40, 1),
+    modelWithLimit(40, 1),
   );
   const six = SIX_WEEKS.slice(0, 6);
   await app.open({}, await rowsFor([...six, ladder]));

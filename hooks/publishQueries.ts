@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 
 import { isPublishable, type Run, type RunRef } from '@/core/run';
-import { ledger } from '@/services/api/server';
+import { publicationSync } from '@/services/api/server';
 import { TOPICS } from '@/services/queryClient';
 import { publishQueue } from '@/services/storage/device';
 import type { PendingPublish } from '@/services/storage/publishQueue';
@@ -50,5 +50,5 @@ export function useCallsignCheck(): void {
 export function useRunCheck(run: Run): void {
   const client = useAccount((state) => state.client);
   const needed = run.published || isPublishable(run);
-  useCheck(run.id, needed, () => ledger.check(run, client));
+  useCheck(run.id, needed, () => publicationSync.check(run, client));
 }

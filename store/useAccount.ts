@@ -1,13 +1,13 @@
 import { create } from 'zustand';
 
 import { accountState } from '@/services/api/accountState';
-import { api, ledger } from '@/services/api/server';
+import { api, publicationSync } from '@/services/api/server';
 import { deviceRows } from '@/services/storage/device';
 import { secret } from '@/services/storage/secret';
 import { SignInRecord } from '@/services/storage/signInRecord';
 
 export const useAccount = create(
-  accountState(api, new SignInRecord(deviceRows, secret), ledger),
+  accountState(api, new SignInRecord(deviceRows, secret), publicationSync),
 );
 
 // A tab that cannot read the new sign-in keeps the one that it has.

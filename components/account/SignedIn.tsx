@@ -16,7 +16,7 @@ import { useOwnScores } from '@/hooks/useScores';
 import { t } from '@/i18n';
 import { dayText } from '@/i18n/format';
 import type { AccountClient } from '@/services/api/accountClient';
-import { ledger } from '@/services/api/server';
+import { publicationSync } from '@/services/api/server';
 import type { Profile } from '@/services/storage/signInRecord';
 import { useAccount } from '@/store/useAccount';
 
@@ -84,7 +84,7 @@ export function SignedIn({ profile, client }: Props): ReactElement {
         <Confirm
           title={t('account.deleteScoreTitle')}
           body={t('account.deleteScoreBody', { total: doomed.total })}
-          onConfirm={() => ledger.deleteScore(doomed, client)}
+          onConfirm={() => publicationSync.deleteScore(doomed, client)}
           onClose={close}
         />
       )}

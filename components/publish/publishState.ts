@@ -3,7 +3,7 @@ import { isPublishable, type Run } from '@/core/run';
 import { isDrill } from '@/core/settings';
 import { t } from '@/i18n';
 import { momentText } from '@/i18n/format';
-import { stageOf, type Stage } from '@/services/api/attempts';
+import { stageOf, type EntryStage } from '@/services/api/attempts';
 import type { PendingPublish } from '@/services/storage/publishQueue';
 import type { Profile } from '@/services/storage/signInRecord';
 
@@ -46,7 +46,7 @@ function entryState(
 }
 
 /** Of several entries, the first at one of these stages speaks for all. */
-const TELLING: Stage[] = ['due', 'paused', 'failed', 'waiting'];
+const TELLING: EntryStage[] = ['due', 'paused', 'failed', 'waiting'];
 
 export function queueState(
   entries: PendingPublish[],

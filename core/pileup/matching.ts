@@ -8,7 +8,7 @@ import {
 import { tidyCall } from '@/core/callsign';
 
 import type { Caller } from './caller';
-import type { Field } from './field';
+import type { Candidates } from './candidates';
 
 export const MATCH_KINDS = [
   'copied',
@@ -27,11 +27,11 @@ export type Match =
  * The calls in what was typed. Spaces are dropped, unless that names nobody
  * and every word is long enough to be a call of its own.
  */
-export function callsTyped(typed: string, field: Field): string[] {
+export function callsTyped(typed: string, candidates: Candidates): string[] {
   const joined = tidyCall(typed);
   const words = typed.split(/\s/).map(tidyCall).filter(Boolean);
   const several =
-    !field.named(joined) &&
+    !candidates.named(joined) &&
     words.every(({ length }) => length >= CALL_LENGTH.min);
   return (several ? words : [joined]).map((text) =>
     text.slice(0, MAX_ENTRY_LENGTH),
@@ -39,20 +39,20 @@ export function callsTyped(typed: string, field: Field): string[] {
 }
 
 /** What one tidied call means. */
-export function matchEntry(text: string, field: Field): Match {
-  const named = field.named(text);
+export function matchEntry(text: string, candidates: Candidates): Match {
+  const named = candidates.named(text);
   if (named?.award) return { kind: 'alreadyCopied', caller: named };
   if (named) {
     return {
-      kind: field.canBeCopied(named) ? 'copied' : 'tooLate',
+      kind: candidates.canBeCopied(named) ? 'copied' : 'tooLate',
       caller: named,
     };
   }
 
   let match: Match = { kind: 'unknown' };
   let closest = NEAR_MISS_DISTANCE + 1;
-  for (const caller of field.nearby()) {
-    if (caller.award || !field.canBeCopied(caller)) continue;
+  for (const caller of candidates.nearby()) {
+    if (caller.award || !candidates.canBeCopied(caller)) continue;
     const edits = distance(text, caller.call);
     if (edits < closest) [closest, match] = [edits, { kind: 'near', caller }];
   }

@@ -11,7 +11,7 @@ import {
 } from '@/core/run';
 
 import type { Caller } from './caller';
-import { liveField, tapeField, type Field } from './field';
+import { liveCandidates, tapeCandidates, type Candidates } from './candidates';
 import { callsTyped, matchEntry } from './matching';
 import { MODES, type Mode } from './modes';
 import { sendAt, type Send } from './send';
@@ -27,7 +27,7 @@ export type Verdict = { text: string } & (
 export class Pileup {
   private readonly mode: Mode;
   private readonly timeline: Timeline;
-  private readonly field: Field;
+  private readonly candidates: Candidates;
   private readonly log: RunEvent[] = [];
   private readonly entries: JudgedEntry[] = [];
   private nowMs = 0;
@@ -38,7 +38,9 @@ export class Pileup {
   constructor(readonly scenario: Scenario) {
     this.mode = MODES[scenario.settings.mode];
     this.timeline = Timeline.open(scenario);
-    this.field = (this.mode.recorded ? tapeField : liveField)(this.timeline);
+    this.candidates = (this.mode.recorded ? tapeCandidates : liveCandidates)(
+      this.timeline,
+    );
     this.endMs = this.plannedEndMs();
   }
 
@@ -93,7 +95,7 @@ export class Pileup {
 
   /** Judges each call in what was typed, now. An empty entry has no verdict. */
   enter(typed: string): Verdict[] {
-    return callsTyped(typed, this.field).flatMap(
+    return callsTyped(typed, this.candidates).flatMap(
       (text) => this.apply({ atMs: this.nowMs, text }) ?? [],
     );
   }
@@ -142,7 +144,7 @@ export class Pileup {
   }
 
   private judge({ atMs, text }: Entry): Verdict {
-    const { kind, caller } = matchEntry(text, this.field);
+    const { kind, caller } = matchEntry(text, this.candidates);
     this.entries.push({ atMs, text, match: kind, call: caller?.call ?? null });
     switch (kind) {
       case 'copied':

@@ -33,12 +33,12 @@ type RunRecord = NonNullable<Submission['record']>;
 const refusal = (message: string): HttpError => new HttpError(422, message);
 
 /** This server has only today's rules and today's list to play a record with. */
-const canReplay = (
+const canRerun = (
   { algoVersion }: Submission,
   { listId }: RunRecord,
 ): boolean => algoVersion === ALGO_VERSION && listId === bundledList.id;
 
-function replay(
+function rerunOrRefuse(
   settings: RunSettings,
   { seed, log }: RunRecord,
   total: number,
@@ -58,9 +58,9 @@ function verifyStandard(submission: Submission): Findings {
   const { setup, record, total } = submission;
   const objection = objectionTo(submission);
   if (objection) throw refusal(objection);
-  if (!record || !canReplay(submission, record)) return { replayed: 0 };
+  if (!record || !canRerun(submission, record)) return { replayed: 0 };
   if (!setup) throw refusal('A record can be checked only with its setup.');
-  replay({ ...DEFAULT_RUN_SETTINGS, ...setup }, record, total);
+  rerunOrRefuse({ ...DEFAULT_RUN_SETTINGS, ...setup }, record, total);
   return { replayed: 1 };
 }
 
@@ -71,13 +71,13 @@ function verifyTape(submission: Submission, code: string): Findings {
   if (!setup || !record)
     throw refusal("A tape's score needs its setup and its record.");
   const isOfThisTape =
-    canReplay(submission, record) &&
+    canRerun(submission, record) &&
     record.seed === tape.seed &&
     describes(settings, submission) &&
     signatureText(setup) === signatureText(setupOf(settings));
   if (!isOfThisTape) throw refusal('This score was not made on that tape.');
 
-  const tally = replay(settings, record, total);
+  const tally = rerunOrRefuse(settings, record, total);
   const copied = tally.results.filter(({ status }) => status === 'copied');
   return {
     replayed: 1,

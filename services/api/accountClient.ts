@@ -16,19 +16,19 @@ import {
 } from '@/core/api/scores';
 import { ownTapeSchema, type OwnTape } from '@/core/api/tapes';
 
-import { isRefusal } from './failure';
+import { isErrorReply } from './failure';
 import type { Page } from './paging';
 import type { Transport } from './transport';
 
 const noContent = z.literal('');
 
 /** What a request did to the server's lists of scores. */
-export type Change = 'altered' | 'deleted';
+export type ScoresChange = 'altered' | 'deleted';
 
 interface Link {
   send: Transport;
   onRefused(): Promise<void>;
-  onChange(change: Change): void;
+  onChange(change: ScoresChange): void;
 }
 
 /**
@@ -72,7 +72,7 @@ export class AccountClient {
     try {
       await this.call(noContent, { method: 'delete', url }, 'deleted');
     } catch (error) {
-      if (!isRefusal(error, 404)) throw error;
+      if (!isErrorReply(error, 404)) throw error;
     }
   }
 
@@ -99,7 +99,7 @@ export class AccountClient {
   private async call<T>(
     reply: z.ZodType<T>,
     request: AxiosRequestConfig,
-    change?: Change,
+    change?: ScoresChange,
   ): Promise<T> {
     const headers = { Authorization: `Bearer ${this.token}` };
     try {
@@ -107,7 +107,7 @@ export class AccountClient {
       if (change) this.link.onChange(change);
       return answer;
     } catch (error) {
-      if (isRefusal(error, 401)) await this.link.onRefused();
+      if (isErrorReply(error, 401)) await this.link.onRefused();
       // The server may have done it although its reply was lost.
       else if (change) this.link.onChange('altered');
       throw error;

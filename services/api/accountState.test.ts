@@ -83,7 +83,8 @@ test('a lost reply to deleting a score ends as Removed on the retry', async () =
   const { device, server } = await signedUp();
   const run = await device.playAndPublish();
   const [score] = await device.ownScores();
-  const remove = () => device.ledger.deleteScore(score, device.account.client);
+  const remove = () =>
+    device.publicationSync.deleteScore(score, device.account.client);
   server.misbehave({ route: 'DELETE /scores/:id', times: 1, loseReply: true });
   await expect(remove()).rejects.toBeInstanceOf(Unreachable);
   await remove();

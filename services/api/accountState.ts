@@ -9,7 +9,7 @@ import type {
 
 import type { AccountClient } from './accountClient';
 import type { ApiClient } from './client';
-import type { Ledger } from './ledger';
+import type { PublicationSync } from './publicationSync';
 
 export interface AccountState {
   /** Null for a guest. */
@@ -36,7 +36,7 @@ export const accountState =
   (
     api: ApiClient,
     record: SignInRecord,
-    ledger: Ledger,
+    publicationSync: PublicationSync,
   ): StateCreator<AccountState> =>
   (set, get) => {
     let latestSignIn = 0;
@@ -60,7 +60,7 @@ export const accountState =
 
     async function forgetDeleted(client: AccountClient): Promise<void> {
       await end(client, 'deleted');
-      await ledger.release(client.userId);
+      await publicationSync.release(client.userId);
       await record.eraseProfile(client.userId);
     }
 
@@ -131,7 +131,7 @@ export const accountState =
 
       async deleteAccount(client) {
         try {
-          await ledger.claimPublished(client);
+          await publicationSync.claimPublished(client);
           await client.deleteAccount();
         } catch (error) {
           // This reply, or an earlier one, may have been lost on its way.

@@ -1,6 +1,6 @@
 import type { PendingPublish } from '@/services/storage/publishQueue';
 
-import { Refusal, type Unreachable } from './failure';
+import { ErrorReply, type Unreachable } from './failure';
 
 /** An entry waits this long after each failure, and gives up at the next. */
 const WAITS_MS = [5_000, 30_000, 120_000, 600_000] as const;
@@ -14,9 +14,9 @@ export const LONGEST_PAUSE_MS = 24 * 3600_000;
  * Where a queued run stands. It is `due` until it has been sent, `waiting`
  * after a failure, and `paused` while the server has asked for a pause.
  */
-export type Stage = 'due' | 'waiting' | 'paused' | 'failed';
+export type EntryStage = 'due' | 'waiting' | 'paused' | 'failed';
 
-export function stageOf(entry: PendingPublish): Stage {
+export function stageOf(entry: PendingPublish): EntryStage {
   if (entry.attempts >= MAX_ATTEMPTS) return 'failed';
   if (entry.notBefore > 0) return 'paused';
   return entry.retryAt > 0 ? 'waiting' : 'due';
@@ -25,18 +25,19 @@ export function stageOf(entry: PendingPublish): Stage {
 /** What a failed try means for the runs that wait. */
 export type Setback = Pick<PendingPublish, 'lastError' | 'notBefore'>;
 
-const isBusy = ({ status }: Refusal): boolean =>
+const isBusy = ({ status }: ErrorReply): boolean =>
   status === 408 || status === 429;
 
 /** Whether the server turned down the score itself, and not just this try. */
-export const isFinal = (failure: Refusal): boolean =>
+export const isFinal = (failure: ErrorReply): boolean =>
   failure.status < 500 && failure.status !== 401 && !isBusy(failure);
 
 export function setbackFrom(
-  failure: Refusal | Unreachable,
+  failure: ErrorReply | Unreachable,
   now: number,
 ): Setback {
-  if (!(failure instanceof Refusal)) return { lastError: null, notBefore: 0 };
+  if (!(failure instanceof ErrorReply))
+    return { lastError: null, notBefore: 0 };
   const pauseMs =
     failure.retryAfterMs ?? (isBusy(failure) ? DEFAULT_PAUSE_MS : 0);
   return {

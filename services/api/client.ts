@@ -11,8 +11,8 @@ import {
 import { scoreSchema, type Score, type ScoreFilter } from '@/core/api/scores';
 import { tapeScoreSchema, type TapeScore } from '@/core/api/tapes';
 
-import { AccountClient, type Change } from './accountClient';
-import { isRefusal } from './failure';
+import { AccountClient, type ScoresChange } from './accountClient';
+import { isErrorReply } from './failure';
 import type { Page } from './paging';
 import { TIMEOUT_MS, transportTo, type Transport } from './transport';
 
@@ -22,7 +22,7 @@ const PATIENCE_MS = 120_000;
 /** The routes that need no sign-in. Each rejects as its transport does. */
 export class ApiClient {
   /** Called after an account may have changed what the server lists. */
-  onChange: (change: Change) => void = () => undefined;
+  onChange: (change: ScoresChange) => void = () => undefined;
   private readonly send: Transport;
 
   constructor(baseURL: string, timeout = TIMEOUT_MS) {
@@ -34,7 +34,7 @@ export class ApiClient {
     { userId, token }: Pick<SignedIn, 'userId' | 'token'>,
     onRefused: () => Promise<void>,
   ): AccountClient {
-    const onChange = (change: Change): void => this.onChange(change);
+    const onChange = (change: ScoresChange): void => this.onChange(change);
     return new AccountClient(userId, token, {
       send: this.send,
       onRefused,
@@ -54,7 +54,7 @@ export class ApiClient {
       try {
         return await this.send(signedInSchema, request);
       } catch (error) {
-        const waitMs = isRefusal(error, 503) && error.retryAfterMs;
+        const waitMs = isErrorReply(error, 503) && error.retryAfterMs;
         if (!waitMs || Date.now() + waitMs > deadline) throw error;
         await new Promise((resolve) => setTimeout(resolve, waitMs));
       }

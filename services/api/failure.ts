@@ -3,7 +3,7 @@ import { isAxiosError } from 'axios';
 import { errorBodySchema } from '@/core/api/errorBody';
 
 /** Our server answered, and said no. */
-export class Refusal extends Error {
+export class ErrorReply extends Error {
   constructor(
     message: string,
     readonly status: number,
@@ -16,8 +16,11 @@ export class Refusal extends Error {
 /** No answer came in time, or one that is not ours, such as a portal's page. */
 export class Unreachable extends Error {}
 
-export const isRefusal = (error: unknown, status: number): error is Refusal =>
-  error instanceof Refusal && error.status === status;
+export const isErrorReply = (
+  error: unknown,
+  status: number,
+): error is ErrorReply =>
+  error instanceof ErrorReply && error.status === status;
 
 /** Retry-After is a number of seconds or a date. */
 function waitIn(header: unknown): number | null {
@@ -28,7 +31,7 @@ function waitIn(header: unknown): number | null {
   return Number.isNaN(waitMs) ? null : Math.max(0, waitMs);
 }
 
-export function failureOf(error: unknown): Refusal | Unreachable {
+export function failureOf(error: unknown): ErrorReply | Unreachable {
   const reply = isAxiosError(error) ? error.response : undefined;
   if (!reply) return new Unreachable();
   const retryAfterMs = waitIn(reply.headers['retry-after']);
@@ -36,5 +39,9 @@ export function failureOf(error: unknown): Refusal | Unreachable {
   // A proxy before our server may ask us to wait in words of its own.
   if (!data && retryAfterMs === null) return new Unreachable();
   const status = data ? reply.status : 503;
-  return new Refusal(data?.message ?? reply.statusText, status, retryAfterMs);
+  return new ErrorReply(
+    data?.message ?? reply.statusText,
+    status,
+    retryAfterMs,
+  );
 }

@@ -3,7 +3,7 @@ import { afterEach, expect, test, vi } from 'vitest';
 
 import { startStandIn } from '@/server/testing/standIn';
 
-import { Refusal, Unreachable } from './failure';
+import { ErrorReply, Unreachable } from './failure';
 import { Device, honestRun, PAGE } from './testing/device';
 
 afterEach(() => vi.useRealTimers());
@@ -20,7 +20,8 @@ const FAULTS = [
 
 /** The operator sees these failures, and carries on. */
 const shrug = (error) => {
-  if (!(error instanceof Refusal || error instanceof Unreachable)) throw error;
+  if (!(error instanceof ErrorReply || error instanceof Unreachable))
+    throw error;
 };
 
 /** Two devices on one server, and a plain account of what was asked of them. */
@@ -114,7 +115,7 @@ const STEPS = {
     const score = client && pick(await device.ownScores(), n);
     if (!score) return;
     world.doomed.add(score.runId);
-    await device.ledger.deleteScore(score, client);
+    await device.publicationSync.deleteScore(score, client);
   },
   deleteAccount: (_, { account }, n) =>
     n % 2 && account.client && account.deleteAccount(account.client),

@@ -21,14 +21,14 @@ import {
   setbackFrom,
   stageOf,
   type Setback,
-  type Stage,
+  type EntryStage,
 } from './attempts';
-import { Refusal, Unreachable } from './failure';
+import { ErrorReply, Unreachable } from './failure';
 
 /** Longer than a request can take. */
 const LOOK_AGAIN_MS = 15_000;
 
-interface Setting {
+interface Parts {
   history: History;
   queue: PublishQueue;
   /** The account whose runs may be sent now: none while signed out or offline. */
@@ -40,11 +40,11 @@ export class Publisher {
   private readonly sending = new Mutex();
   private alarm: ReturnType<typeof setTimeout> | undefined;
 
-  constructor(private readonly setting: Setting) {}
+  constructor(private readonly parts: Parts) {}
 
   /** Queues a run, or retries a queued one, if this account may publish it. */
   async enqueue(ref: RunRef, userId: string): Promise<void> {
-    const { history, queue } = this.setting;
+    const { history, queue } = this.parts;
     const { value: run } = await history.load(ref);
     if (!run || !mayPublish(run, userId)) return;
     const fresh = { attempts: 0, lastError: null, notBefore: 0, retryAt: 0 };
@@ -56,16 +56,16 @@ export class Publisher {
   }
 
   async retryAll(userId: string): Promise<void> {
-    await this.updateAll(await this.setting.queue.entriesOf(userId), retried);
+    await this.updateAll(await this.parts.queue.entriesOf(userId), retried);
     this.wake();
   }
 
   /** Ends the entries' own waits, as a launch, a sign-in or a reconnect does. */
   resume(): void {
     this.inBackground(async () => {
-      const client = this.setting.sender();
+      const client = this.parts.sender();
       if (!client) return;
-      const entries = await this.setting.queue.entriesOf(client.userId);
+      const entries = await this.parts.queue.entriesOf(client.userId);
       const waiting = entries.filter(({ retryAt }) => retryAt > 0);
       await this.updateAll(waiting, hurried);
       await this.sendDue();
@@ -101,7 +101,7 @@ export class Publisher {
   }
 
   private async sendDue(): Promise<void> {
-    const { queue, sender } = this.setting;
+    const { queue, sender } = this.parts;
     this.stop();
     const client = sender();
     if (!client) return;
@@ -118,7 +118,7 @@ export class Publisher {
   /** Returns the entries to send now, with the least tried first. */
   private async endWaits(userId: string): Promise<PendingPublish[]> {
     const now = Date.now();
-    const stored = await this.setting.queue.entriesOf(userId);
+    const stored = await this.parts.queue.entriesOf(userId);
     const ended = stored.filter((entry) =>
       deadlinesOf(entry).some((deadline) => deadline <= now),
     );
@@ -141,7 +141,7 @@ export class Publisher {
     { run: ref, userId, attempts }: PendingPublish,
     client: AccountClient,
   ): Promise<boolean> {
-    const { history, queue, sender } = this.setting;
+    const { history, queue, sender } = this.parts;
     const { value: run } = await history.load(ref);
     const submission = run && mayPublish(run, userId) && submissionFor(run);
     if (!submission) return queue.drop(ref).then(() => false);
@@ -166,7 +166,7 @@ export class Publisher {
     try {
       return await settle(publishedAs(await client.publish(submission)));
     } catch (error) {
-      if (error instanceof Refusal && isFinal(error)) {
+      if (error instanceof ErrorReply && isFinal(error)) {
         const { status, message } = error;
         return settle(
           unlistedAs(
@@ -176,7 +176,7 @@ export class Publisher {
           ),
         );
       }
-      if (!(error instanceof Refusal || error instanceof Unreachable))
+      if (!(error instanceof ErrorReply || error instanceof Unreachable))
         throw error;
       // A lost network or an ended sign-in is not the run's failure.
       if (sender() !== client) return true;
@@ -193,8 +193,8 @@ export class Publisher {
 
   /** Tells the runs that a setback holds up why they wait. */
   private async share(userId: string, setback: Setback): Promise<void> {
-    const entries = await this.setting.queue.entriesOf(userId);
-    const at = (stage: Stage): PendingPublish[] =>
+    const entries = await this.parts.queue.entriesOf(userId);
+    const at = (stage: EntryStage): PendingPublish[] =>
       entries.filter((entry) => stageOf(entry) === stage);
     const now = Date.now();
     await this.updateAll(at('due'), (entry) => putOff(entry, setback, now));
@@ -206,6 +206,6 @@ export class Publisher {
     entries: PendingPublish[],
     next: (entry: PendingPublish) => PendingPublish,
   ): Promise<void> {
-    for (const { run } of entries) await this.setting.queue.update(run, next);
+    for (const { run } of entries) await this.parts.queue.update(run, next);
   }
 }

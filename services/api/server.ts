@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { history, publishQueue } from '@/services/storage/device';
 
 import { ApiClient } from './client';
-import { Ledger } from './ledger';
+import { PublicationSync } from './publicationSync';
 
 // A web build is served by its own API unless it is told of another.
 export const serverAddress =
@@ -15,4 +15,4 @@ export const hasServer =
   (__DEV__ || Platform.OS === 'web' || serverAddress.startsWith('https://'));
 
 export const api = new ApiClient(serverAddress);
-export const ledger = new Ledger(api, history, publishQueue);
+export const publicationSync = new PublicationSync(api, history, publishQueue);

@@ -5,7 +5,7 @@ import { failureOf, Unreachable } from './failure';
 
 export const TIMEOUT_MS = 10_000;
 
-/** Sends a request, and rejects with a Refusal or as Unreachable. */
+/** Sends a request, and rejects with an ErrorReply or as Unreachable. */
 export type Transport = <T>(
   reply: z.ZodType<T>,
   request: AxiosRequestConfig,

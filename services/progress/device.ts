@@ -4,9 +4,9 @@ import { weakSpotsListOf } from '@/core/progress/drill';
 import { weakSpotsIn } from '@/core/progress/weakSpots';
 import { deviceRows, history } from '@/services/storage/device';
 
-import { Ledger } from './ledger';
+import { ProgressTracker } from './tracker';
 
-export const ledger = new Ledger(history, deviceRows);
+export const progressTracker = new ProgressTracker(history, deviceRows);
 
 /**
  * The call source "weak spots". With no history, or one that cannot be read,
@@ -15,6 +15,6 @@ export const ledger = new Ledger(history, deviceRows);
 export async function weakSpotsList(
   bundledGroups: readonly CallGroup[],
 ): Promise<CallList> {
-  const notes = await ledger.latestNotes().catch(() => []);
+  const notes = await progressTracker.latestNotes().catch(() => []);
   return weakSpotsListOf(weakSpotsIn(notes), bundledGroups);
 }

@@ -1,5 +1,5 @@
 import type { Overview } from '@/core/progress/overview';
-import { Ledger } from '@/services/progress/ledger';
+import { ProgressTracker } from '@/services/progress/tracker';
 import { History } from '@/services/storage/history';
 import type { KeyValueStore } from '@/services/storage/rows';
 
@@ -8,20 +8,20 @@ import { rowsOn } from './memoryStore';
 /** The history and its progress, as a freshly started app would open them. */
 export function progressOn(store: KeyValueStore): {
   history: History;
-  ledger: Ledger;
+  tracker: ProgressTracker;
 } {
   const rows = rowsOn(store);
   const history = new History(rows);
-  return { history, ledger: new Ledger(history, rows) };
+  return { history, tracker: new ProgressTracker(history, rows) };
 }
 
 /** Reads step by step, as a screen does, until there is an overview. */
 export async function readToEnd(
-  ledger: Ledger,
+  tracker: ProgressTracker,
   afterStep?: () => void,
 ): Promise<Overview> {
   for (;;) {
-    const { overview } = await ledger.read();
+    const { overview } = await tracker.read();
     afterStep?.();
     if (overview) return overview;
   }

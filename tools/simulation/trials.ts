@@ -10,18 +10,22 @@ import {
 import { evidenceIn, measuresSpeed, pooled } from '@/core/progress/evidence';
 import { Dice } from '@/core/random';
 
-import { listenedRun, listenerWith, type Listener } from './listener';
+import {
+  runByModel,
+  modelWithLimit,
+  type ModelOperator,
+} from './modelOperator';
 
 /** Operators seldom practise exactly at their limit. */
 const BASE_OFFSET_WPM = { min: -4, max: 4 };
 
 function afterTenRuns(
-  listener: Listener,
+  model: ModelOperator,
   setup: { callers: number; baseWpm: number },
   dice: Dice,
 ): CopySpeed {
   const runs = upTo(RUNS_IN_FIGURE).map(() =>
-    listenedRun(dice.seed(), setup, listener),
+    runByModel(dice.seed(), setup, model),
   );
   return copySpeedFrom(pooled(runs.filter(measuresSpeed).flatMap(evidenceIn)));
 }
@@ -39,7 +43,7 @@ export function copySpeedTrial(
   const offset = dice.integer(BASE_OFFSET_WPM);
   const baseWpm = clamp(limitsWpm[0]! + offset, RANGES.baseWpm);
   return limitsWpm.map((limitWpm) =>
-    afterTenRuns(listenerWith(limitWpm, seed), { callers, baseWpm }, dice),
+    afterTenRuns(modelWithLimit(limitWpm, seed), { callers, baseWpm }, dice),
   );
 }
 
@@ -49,10 +53,10 @@ export function ladderTrial(
   baseWpm: number,
   seed: number,
 ): number {
-  const { rungs, endedAtMs } = listenedRun(
+  const { rungs, endedAtMs } = runByModel(
     seed,
     { mode: 'ladder', callers: 1, repeats: 1, runLengthSec: 300, baseWpm },
-    listenerWith(limitWpm, seed),
+    modelWithLimit(limitWpm, seed),
   );
   return settledWpm(rungs, endedAtMs);
 }

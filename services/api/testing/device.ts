@@ -9,7 +9,7 @@ import { simulatedRun } from '@/tools/simulation/operator';
 
 import { accountState } from '../accountState';
 import { ApiClient } from '../client';
-import { Ledger } from '../ledger';
+import { PublicationSync } from '../publicationSync';
 import { publishingState } from '../publishingState';
 
 export const PAGE = { limit: 200, offset: 0 };
@@ -37,14 +37,18 @@ export class Device {
     await this.close();
     this.history = historyOn(this.store);
     this.queue = new PublishQueue(rowsOn(this.store));
-    this.ledger = new Ledger(this.api, this.history, this.queue);
+    this.publicationSync = new PublicationSync(
+      this.api,
+      this.history,
+      this.queue,
+    );
     const record = new SignInRecord(rowsOn(this.store), {
       read: async () => this.secret,
       write: async (text) => void (this.secret = text),
       erase: async () => void (this.secret = null),
     });
     this.accountStore = createStore(
-      accountState(this.api, record, this.ledger),
+      accountState(this.api, record, this.publicationSync),
     );
     this.publishingStore = createStore(
       publishingState({
@@ -132,7 +136,7 @@ export class Device {
   /** Opens a run's review, and returns the run as it is then shown. */
   async review(run) {
     await this.account.refresh();
-    await this.ledger.check(run, this.account.client);
+    await this.publicationSync.check(run, this.account.client);
     return this.stored(run);
   }
 

@@ -45,7 +45,7 @@ function file(weeks: Map<string, Week>, note: RunNote): void {
  * Instead a reading first compares the runs that its weeks name with those
  * that are stored, and then reads only the runs that differ.
  */
-export class Ledger {
+export class ProgressTracker {
   private readonly rows: ProgressRows;
   private loaded = false;
   private compared = false;

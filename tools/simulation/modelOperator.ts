@@ -8,7 +8,7 @@ import type { RunSettings } from '@/core/settings';
 import { mishear, playedRun } from './operator';
 
 /** A model operator with a known limit, against whom measures are checked. */
-export interface Listener {
+export interface ModelOperator {
   /** The speed at which its chance of copying a send has fallen by half. */
   limitWpm: number;
   /** How gradually that chance falls. The copy speed's fit assumes 2.5. */
@@ -28,8 +28,8 @@ const UNMASKED = 0.75;
 const GUESSING = 0.4;
 const LOOK_AHEAD_MS = 2000;
 
-/** A listener with this limit, and habits that are drawn from the seed. */
-export function listenerWith(limitWpm: number, seed: number): Listener {
+/** A model with this limit, and habits that are drawn from the seed. */
+export function modelWithLimit(limitWpm: number, seed: number): ModelOperator {
   const dice = new Dice(seed, 'habits');
   return {
     limitWpm,
@@ -40,18 +40,18 @@ export function listenerWith(limitWpm: number, seed: number): Listener {
   };
 }
 
-function nextToFollow(pileup: Pileup, listener: Listener): Send | undefined {
+function nextToFollow(pileup: Pileup, model: ModelOperator): Send | undefined {
   const nowMs = pileup.elapsedMs;
   const coming = pileup
     .forecast(nowMs + LOOK_AHEAD_MS)
     .filter(({ startMs }) => startMs >= nowMs);
   const firstMs = Math.min(...coming.map(({ startMs }) => startMs));
   return coming
-    .filter(({ startMs }) => startMs <= firstMs + listener.choosingMs)
+    .filter(({ startMs }) => startMs <= firstMs + model.choosingMs)
     .sort((a, b) => b.station.gainDb - a.station.gainDb)[0];
 }
 
-function chanceOf(send: Send, pileup: Pileup, listener: Listener): number {
+function chanceOf(send: Send, pileup: Pileup, model: ModelOperator): number {
   const { wpm, gainDb, pitchHz } = send.station;
   const maskers = pileup
     .forecast(send.endMs)
@@ -61,26 +61,26 @@ function chanceOf(send: Send, pileup: Pileup, listener: Listener): number {
         other.station.gainDb > gainDb &&
         Math.abs(other.station.pitchHz - pitchHz) < NEAR_HZ,
     );
-  const { limitWpm, slopeWpm, ceiling } = listener;
+  const { limitWpm, slopeWpm, ceiling } = model;
   const inTheClear = ceiling / (1 + Math.exp((wpm - limitWpm) / slopeWpm));
   return inTheClear * UNMASKED ** maskers.length;
 }
 
-/** A whole run by a listener, who follows one send at a time from its start. */
-export function listenedRun(
+/** A whole run by a model, who follows one send at a time from its start. */
+export function runByModel(
   seed: number,
   changes: Partial<RunSettings>,
-  listener: Listener,
+  model: ModelOperator,
 ): Run {
   const dice = new Dice(seed, 'listener');
   return playedRun(seed, changes, (pileup) => {
-    const send = nextToFollow(pileup, listener);
+    const send = nextToFollow(pileup, model);
     if (!send) return pileup.advanceTo(pileup.elapsedMs + LOOK_AHEAD_MS);
     const { call } = send.station;
-    const copied = dice.chance(chanceOf(send, pileup, listener));
+    const copied = dice.chance(chanceOf(send, pileup, model));
     const guesses = mishear(call) !== call && dice.chance(GUESSING);
     if (!copied && !guesses) return pileup.advanceTo(send.endMs);
-    pileup.advanceTo(send.endMs + listener.typingMs);
+    pileup.advanceTo(send.endMs + model.typingMs);
     pileup.enter(copied ? call : mishear(call));
   });
 }

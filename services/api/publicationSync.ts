@@ -22,7 +22,7 @@ const isUnchanged = (before: Run, now: Run): boolean =>
   before.unlisted?.reason === now.unlisted?.reason;
 
 /** Keeps what this device says of each run in step with the server. */
-export class Ledger {
+export class PublicationSync {
   constructor(
     private readonly api: ApiClient,
     private readonly history: History,

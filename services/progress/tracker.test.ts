@@ -76,14 +76,14 @@ test('progress follows saves, imports and deletions, across kills at any step', 
       let app = progressOn(store);
       for (const [action, runs] of [...steps, ['read', []]]) {
         if (action === 'kill') app = progressOn(store);
-        if (action === 'readALittle') await app.ledger.read();
+        if (action === 'readALittle') await app.tracker.read();
         if (action === 'import') await app.history.add(arrivals(runs));
         if (action === 'delete') await app.history.deleteRuns(runs);
         if (action === 'save')
           for (const it of runs) await app.history.save(it);
         runs.forEach((it) => kept[action === 'delete' ? 'delete' : 'add'](it));
         if (action !== 'read') continue;
-        expect(await readToEnd(app.ledger)).toMatchObject(
+        expect(await readToEnd(app.tracker)).toMatchObject(
           expected(RUNS.filter((run) => kept.has(run))),
         );
       }
@@ -94,18 +94,18 @@ test('progress follows saves, imports and deletions, across kills at any step', 
 
 test('a first reading goes in short steps, and a later one reads only what is new', async () => {
   const store = await storeWith(RUNS.slice(0, -1));
-  const first = progressOn(store).ledger;
+  const first = progressOn(store).tracker;
   expect(await first.read()).toEqual({ runsRead: 10, runCount: 59 });
   await readToEnd(first);
 
-  const { history, ledger } = progressOn(store);
+  const { history, tracker } = progressOn(store);
   const touched = [];
   store.spy = (_call, key) => touched.push(key);
   await history.save(RUNS.at(-1));
   expect(touched.filter((key) => key.startsWith('progress'))).toEqual([]);
 
   const read = runRowsRead(store);
-  expect((await ledger.read()).overview).toMatchObject(expected(RUNS));
+  expect((await tracker.read()).overview).toMatchObject(expected(RUNS));
   expect(new Set(read).size).toBe(1);
 });
 
@@ -113,25 +113,25 @@ test('a drill after a run reads that run, and neither lists nor writes rows', as
   const run = RUNS[5];
   vi.setSystemTime(Date.parse(run.startedAt) + 5000);
   const store = await storeWith(RUNS.slice(0, 5));
-  const { history, ledger } = progressOn(store);
-  await readToEnd(ledger);
+  const { history, tracker } = progressOn(store);
+  await readToEnd(tracker);
   await history.save(checkpointOf(run));
-  await readToEnd(ledger);
+  await readToEnd(tracker);
   await history.save(run);
 
   const calls = [];
   store.spy = (call) => calls.push(call);
-  expect(await ledger.latestNotes()).toMatchObject(
+  expect(await tracker.latestNotes()).toMatchObject(
     expected(RUNS.slice(0, 6)).notes,
   );
   expect(calls).toEqual(['read']);
-  expect(await readToEnd(ledger)).toMatchObject(expected(RUNS.slice(0, 6)));
+  expect(await readToEnd(tracker)).toMatchObject(expected(RUNS.slice(0, 6)));
 });
 
 test('a drill does not wait for a first reading', async () => {
   const store = await storeWith(RUNS);
   const read = runRowsRead(store);
-  expect(await progressOn(store).ledger.latestNotes()).toHaveLength(10);
+  expect(await progressOn(store).tracker.latestNotes()).toHaveLength(10);
   expect(new Set(read).size).toBe(10);
 });
 
@@ -139,7 +139,7 @@ test('a run that is going on in another tab counts as it stands, and then whole'
   const [run] = RUNS;
   vi.setSystemTime(Date.parse(run.startedAt) + 5000);
   const store = await storeWith([checkpointOf(run)]);
-  const look = () => readToEnd(progressOn(store).ledger);
+  const look = () => readToEnd(progressOn(store).tracker);
   expect(await look()).toMatchObject(expected([checkpointOf(run)]));
   await progressOn(store).history.save(run);
   expect(await look()).toMatchObject(expected([run]));
@@ -151,17 +151,17 @@ test.each([
 ])('an old checkpoint that %s replaces counts whole', async (_, replace) => {
   const run = RUNS[1];
   const store = await storeWith([checkpointOf(run)]);
-  const { history, ledger } = progressOn(store);
-  await readToEnd(ledger);
+  const { history, tracker } = progressOn(store);
+  await readToEnd(tracker);
   await replace(history, run);
-  expect(await readToEnd(ledger)).toMatchObject(expected([run]));
-  const restarted = progressOn(store).ledger;
+  expect(await readToEnd(tracker)).toMatchObject(expected([run]));
+  const restarted = progressOn(store).tracker;
   expect(await readToEnd(restarted)).toMatchObject(expected([run]));
 });
 
 test('a damaged run is left out, damaged progress is made again, and full storage changes nothing', async () => {
   const store = await storeWith(RUNS);
-  await readToEnd(progressOn(store).ledger);
+  await readToEnd(progressOn(store).tracker);
   for (const key of store.texts.keys()) {
     if (key.startsWith('progress:') || key.endsWith(RUNS[0].id))
       store.texts.set(key, '{"format":1,"tags":');
@@ -169,23 +169,23 @@ test('a damaged run is left out, damaged progress is made again, and full storag
   store.spy = (call) => {
     if (call === 'write') throw new Error('The disk is full');
   };
-  expect(await readToEnd(progressOn(store).ledger)).toMatchObject(
+  expect(await readToEnd(progressOn(store).tracker)).toMatchObject(
     expected(RUNS.slice(1)),
   );
 });
 
 test('nothing of deleted runs stays behind', async () => {
   const store = await storeWith(RUNS.slice(0, 5));
-  const { history, ledger } = progressOn(store);
-  await readToEnd(ledger);
+  const { history, tracker } = progressOn(store);
+  await readToEnd(tracker);
   await history.deleteRuns(RUNS.slice(0, 5));
-  await readToEnd(ledger);
+  await readToEnd(tracker);
   expect([...store.texts.keys()]).toEqual([]);
 });
 
 test('runs of format 1 count', async () => {
-  const { ledger } = progressOn(new MemoryStore(format1Texts()));
-  const { notes, speedRuns } = await readToEnd(ledger);
+  const { tracker } = progressOn(new MemoryStore(format1Texts()));
+  const { notes, speedRuns } = await readToEnd(tracker);
   expect(notes.map(({ id }) => id).sort()).toEqual(
     sample.runs.map(({ id }) => id).sort(),
   );

@@ -5,7 +5,7 @@ import type { Timeline } from './timeline';
 const RECENT_SENDS = 40;
 
 /** The callers whom an entry can be meant for, as the run stands. */
-export interface Field {
+export interface Candidates {
   named(call: string): Caller | undefined;
   canBeCopied(caller: Caller): boolean;
   /** Those who can get a wrong attempt, in order of id. */
@@ -15,14 +15,14 @@ export interface Field {
 const byId = (a: Caller, b: Caller): number => a.id - b.id;
 
 /** A live caller can be copied for as long as it is waiting or sending. */
-export const liveField = (timeline: Timeline): Field => ({
+export const liveCandidates = (timeline: Timeline): Candidates => ({
   named: (call) => timeline.joined.get(call),
   canBeCopied: ({ state }) => state === 'waiting' || state === 'sending',
   nearby: () => timeline.active.sort(byId),
 });
 
 /** A caller on a tape can be copied at any time after its first send begins. */
-export const tapeField = ({ joined, begun }: Timeline): Field => ({
+export const tapeCandidates = ({ joined, begun }: Timeline): Candidates => ({
   named(call) {
     const caller = joined.get(call);
     return caller?.sends.length ? caller : undefined;
