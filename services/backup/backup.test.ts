@@ -23,6 +23,7 @@ import { practice } from '@/tools/simulation/practice';
 
 import { exportBackup, exportCsv } from './export';
 import { applyImport, planImport } from './import';
+import backup1 from './testing/backup1.json';
 
 const RUNS = practice(4, 2);
 const LIST = { name: 'Club', calls: 'K1ABC W2XYZ' };
@@ -71,6 +72,24 @@ test('export and import round-trip exactly, and importing twice adds nothing', a
     alreadyKept: 4,
   });
   expect(to.store.texts).toEqual(store.texts);
+});
+
+// Users keep such files, so every later release must open this one unedited.
+test('a backup of release 1.1, with runs of format 2, opens whole', async () => {
+  const plan = await planImport(device(), JSON.stringify(backup1));
+  expect(plan).toMatchObject({ lists: [LIST], settings: backup1.settings });
+  expect(
+    plan.runs.map(({ run }) => [
+      run.setup.mode,
+      run.total,
+      run.results.length,
+      run.entries.length,
+      run.rungs.length,
+    ]),
+  ).toEqual([
+    ['tape', 20, 21, 48, 0],
+    ['ladder', 733, 25, 25, 22],
+  ]);
 });
 
 test('an import merges, mends a damaged run, ends a checkpoint and replaces nothing else', async () => {
