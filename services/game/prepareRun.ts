@@ -1,9 +1,10 @@
 import type { CallList } from '@/core/calls/callList';
 import type { Pool } from '@/core/pileup/pool';
 import type { RunStart } from '@/core/run';
-import { runSettingsOf, type RunSettings } from '@/core/settings';
-import { readTapeCode } from '@/core/tape/readCode';
-import { openCallList } from '@/services/callLists';
+import type { RunSettings } from '@/core/settings';
+import { chosenIn } from '@/core/tape/choice';
+import { CODE_PROBLEMS } from '@/core/tape/readCode';
+import { NoCalls, openCallList } from '@/services/callLists';
 import { newRunStart, newSeed } from '@/services/identity';
 
 import { hasHeard } from './tapes';
@@ -14,8 +15,8 @@ export async function prepareRun(
   owner: string | null,
   givenList?: CallList,
 ): Promise<{ start: RunStart; pool: Pool }> {
-  const setup = runSettingsOf(settings);
-  const tape = setup.tape ? readTapeCode(setup.tape).tape : undefined;
+  const { setup, tape, problem } = chosenIn(settings);
+  if (!setup) throw new NoCalls(CODE_PROBLEMS[problem]);
   const seed = tape?.seed ?? newSeed();
   const [list, heardBefore] = await Promise.all([
     givenList ?? openCallList(setup),
