@@ -4,7 +4,6 @@ import type { Pileup } from '@/core/pileup/pileup';
 import { MAX_HOLDS } from '@/core/pileup/rerun';
 import { DEFAULT_RUN_SETTINGS, type RunSettings } from '@/core/settings';
 import { tapeSettings, type Tape } from '@/core/tape/tape';
-import { bundledList } from '@/data/bundledList';
 import { playedRun } from '@/tools/simulation/operator';
 
 /** What the app posts for a run that `act` plays to its end. */
@@ -13,9 +12,7 @@ function postOf(
   settings: RunSettings,
   act: (pileup: Pileup) => void,
 ): Submission {
-  return submissionFor(
-    playedRun(seed, settings, act, bundledList.pool(seed, settings)),
-  )!;
+  return submissionFor(playedRun(seed, settings, act))!;
 }
 
 /** A tape's run that copies these of its callers, and then makes wrong entries. */

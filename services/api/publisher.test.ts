@@ -1,5 +1,12 @@
 import { afterEach, describe, expect, test, vi } from 'vitest';
 
+import { DEFAULT_SETTINGS } from '@/core/settings';
+import { dailyTape } from '@/core/tape/daily';
+import { tapeSettings } from '@/core/tape/tape';
+import { format1Texts } from '@/services/storage/testing/browser';
+import sample from '@/services/storage/testing/format1.json';
+import { simulatedRun } from '@/tools/simulation/operator';
+
 import { stageOf } from './attempts';
 import { Unreachable } from './failure';
 import { honestRun } from './testing/device';
@@ -32,6 +39,43 @@ describe('sending', () => {
     const { device, board } = await signedUp();
     await device.playAndPublish({ ...honestRun(), log: null, listId: null });
     expect(await board()).toMatchObject([{ replayed: false }]);
+  });
+
+  test("a run of a tape with call filters is listed on that tape's board", async () => {
+    const { device } = await signedUp();
+    const tape = dailyTape('2025-01-01', 'slow');
+    const { total } = await device.playAndPublish(
+      simulatedRun(tape.seed, tapeSettings(tape, DEFAULT_SETTINGS), 2),
+    );
+    expect(await device.ownScores()).toMatchObject([
+      { total, tape: tape.code },
+    ]);
+  });
+
+  test('a device of release 1.0 sends its queue, and its published run stays so', async () => {
+    const { device } = await signedUp();
+    for (const [key, text] of format1Texts()) {
+      device.store.texts.set(key, text.replace('user-1', device.userId));
+    }
+    await device.launch();
+    const [{ run: queued }] = sample.queue;
+    const [score, ...others] = await device.ownScores();
+    expect([score.runId, score.replayed, others]).toEqual([
+      queued.id,
+      false,
+      [],
+    ]);
+    expect(await device.review(queued)).toMatchObject({
+      published: true,
+      remoteId: score.id,
+      unlisted: null,
+    });
+    // Release 1.0 stored no owner, so another account may have published it.
+    const published = sample.runs.find((run) => run.published);
+    expect(await device.review(published)).toMatchObject({
+      published: true,
+      remoteId: published.remoteId,
+    });
   });
 
   test.each([

@@ -1,5 +1,6 @@
 import type { Caller } from '@/core/pileup/caller';
 import { Pileup } from '@/core/pileup/pileup';
+import type { Pool } from '@/core/pileup/pool';
 import { Dice } from '@/core/random';
 import { runFrom, type Run } from '@/core/run';
 import {
@@ -7,7 +8,7 @@ import {
   runSettingsOf,
   type RunSettings,
 } from '@/core/settings';
-import { bundledPool } from '@/data/bundledList';
+import { bundledList } from '@/data/bundledList';
 
 import { runStartFor } from './runStart';
 
@@ -31,9 +32,10 @@ export function playedRun(
   seed: number,
   changes: Partial<RunSettings>,
   act: (pileup: Pileup) => void,
-  pool = bundledPool(seed),
+  givenPool?: Pool,
 ): Run {
   const settings = runSettingsOf({ ...DEFAULT_RUN_SETTINGS, ...changes });
+  const pool = givenPool ?? bundledList.pool(seed, settings);
   const pileup = new Pileup({ settings, seed, pool });
   while (!pileup.completion) act(pileup);
   return runFrom(
