@@ -1,5 +1,10 @@
 import { sum } from '@/core/numbers';
-import { weightedPool, type CallGroup, type Pool } from '@/core/pileup/pool';
+import {
+  sizeOf,
+  weightedPool,
+  type CallGroup,
+  type Pool,
+} from '@/core/pileup/pool';
 import type { PracticeOptions } from '@/core/settings';
 
 export type CallFilters = Pick<PracticeOptions, 'longestCall' | 'noPortables'>;
@@ -37,17 +42,19 @@ export function filterGroups(
   return noPortables ? short.map(withoutPortables) : short;
 }
 
+/** Whether one call by itself would be left in by `filterGroups`. */
+export const passesFilters = (call: string, filters: CallFilters): boolean =>
+  filterGroups(
+    [{ weight: 1, callLength: call.length, calls: call }],
+    filters,
+  ).some(({ calls }) => calls === call);
+
 /** The groups must hold only sendable calls, and none of them twice. */
 export const listOfGroups = (
   id: string,
   groups: readonly CallGroup[],
 ): CallList => ({
   id,
-  count: (filters) =>
-    sum(
-      filterGroups(groups, filters).map(
-        ({ calls, callLength }) => calls.length / callLength,
-      ),
-    ),
+  count: (filters) => sum(filterGroups(groups, filters).map(sizeOf)),
   pool: (seed, filters) => weightedPool(filterGroups(groups, filters), seed),
 });

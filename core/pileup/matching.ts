@@ -10,14 +10,8 @@ import { tidyCall } from '@/core/callsign';
 import type { Caller } from './caller';
 import type { Candidates } from './candidates';
 
-export const MATCH_KINDS = [
-  'copied',
-  'near',
-  'unknown',
-  'alreadyCopied',
-  'tooLate',
-] as const;
-export type MatchKind = (typeof MATCH_KINDS)[number];
+export type MatchKind =
+  'copied' | 'near' | 'unknown' | 'alreadyCopied' | 'tooLate';
 
 export type Match =
   | { kind: Exclude<MatchKind, 'unknown'>; caller: Caller }

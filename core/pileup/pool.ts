@@ -17,7 +17,7 @@ export interface CallGroup {
   calls: string;
 }
 
-const sizeOf = (group: CallGroup): number =>
+export const sizeOf = (group: CallGroup): number =>
   group.calls.length / group.callLength;
 
 function callOnTicket(groups: readonly CallGroup[], ticket: number): string {

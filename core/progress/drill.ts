@@ -2,6 +2,7 @@ import { BUNDLED_LIST_ID } from '@/constants/rules';
 import {
   filterGroups,
   listOfGroups,
+  passesFilters,
   type CallFilters,
   type CallList,
 } from '@/core/calls/callList';
@@ -14,10 +15,9 @@ import {
 } from '@/core/pileup/pool';
 import { Dice } from '@/core/random';
 import type { Confusion } from '@/core/review/confusions';
+import { wasMissed } from '@/core/review/figures';
 import type { Run } from '@/core/run';
 import type { RunSettings } from '@/core/settings';
-
-import { wasMissed } from './note';
 
 /*
  * A drill's list is made from its id alone, so that the record of a drill can
@@ -64,11 +64,6 @@ export const drillOf = (settings: RunSettings): RunSettings => ({
 
 const itemsIn = (field = ''): string[] => field.split(',').filter(Boolean);
 
-const passes = (call: string, filters: CallFilters): boolean =>
-  filterGroups([{ weight: 1, callLength: call.length, calls: call }], filters)
-    .map(({ calls }) => calls)
-    .includes(call);
-
 /** One run's misses, in a new order. */
 export function missesList(id: string): CallList {
   const entrants = itemsIn(id.split(':')[1]).map((item): Entrant => {
@@ -76,7 +71,7 @@ export function missesList(id: string): CallList {
     return { call: call!, wpm: Number(wpm) };
   });
   const passing = (filters: CallFilters): Entrant[] =>
-    entrants.filter(({ call }) => passes(call, filters));
+    entrants.filter(({ call }) => passesFilters(call, filters));
   return {
     id,
     count: (filters) => passing(filters).length,
@@ -187,7 +182,7 @@ export function weakSpotsListOf(
     ...listOfGroups(id, bundledGroups),
     pool: (seed, filters) =>
       weakSpotsPool(
-        itemsIn(calls).filter((call) => passes(call, filters)),
+        itemsIn(calls).filter((call) => passesFilters(call, filters)),
         itemsIn(pairs),
         filterGroups(bundledGroups, filters),
         seed,

@@ -1,4 +1,5 @@
 import { confusionsIn, type Confusion } from '@/core/review/confusions';
+import { wasMissed } from '@/core/review/figures';
 import { refOf, type CallerResult, type Run, type RunRef } from '@/core/run';
 import { fullSetupOf, type FullSetup } from '@/core/settings';
 
@@ -20,10 +21,6 @@ export interface RunNote extends RunRef {
   mistyped: string[];
   confusions: Confusion[];
 }
-
-/** A caller whom the run's end cut off was not really missed. */
-export const wasMissed = ({ status, cutOff }: CallerResult): boolean =>
-  status === 'missed' && !cutOff;
 
 export function noteOf(run: Run): RunNote {
   const calls = (test: (result: CallerResult) => boolean): string[] =>

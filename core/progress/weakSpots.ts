@@ -1,5 +1,5 @@
 import { sum } from '@/core/numbers';
-import type { Confusion } from '@/core/review/confusions';
+import { addUpConfusions, type Confusion } from '@/core/review/confusions';
 
 import { weakSpotsId } from './drill';
 import type { RunNote } from './note';
@@ -37,15 +37,8 @@ export function dueCalls(notes: readonly RunNote[]): string[] {
 }
 
 /** The confusions of these runs together, most frequent first. */
-function confusionsOver(notes: readonly RunNote[]): Confusion[] {
-  const byPair = new Map<string, Confusion>();
-  for (const each of notes.flatMap(({ confusions }) => confusions)) {
-    const pair = each.sent + each.typed;
-    const count = each.count + (byPair.get(pair)?.count ?? 0);
-    byPair.set(pair, { ...each, count });
-  }
-  return Array.from(byPair.values()).sort((a, b) => b.count - a.count);
-}
+const confusionsOver = (notes: readonly RunNote[]): Confusion[] =>
+  addUpConfusions(notes.flatMap(({ confusions }) => confusions));
 
 /** The id of the drill that these runs call for. */
 export const weakSpotsIn = (notes: readonly RunNote[]): string =>

@@ -1,3 +1,4 @@
+import { SENDABLE } from '@/core/morse/timing';
 import type { CallerResult } from '@/core/run';
 
 /** One character that was typed for another, and for how many callers. */
@@ -8,8 +9,6 @@ export interface Confusion {
 }
 
 type Slip = Omit<Confusion, 'count'>;
-
-const SENDABLE = /^[A-Z0-9/]$/;
 
 /**
  * The characters misheard in one wrong entry. An entry of another length, or
@@ -28,17 +27,27 @@ function slipsIn(call: string, text: string): Slip[] {
     .filter(({ typed }) => SENDABLE.test(typed));
 }
 
-/** The confusions of these callers, most frequent first. Each counts once a caller. */
-export function confusionsIn(
-  results: readonly Pick<CallerResult, 'call' | 'wrongTexts'>[],
-): Confusion[] {
-  const tally = new Map<string, Confusion>();
-  for (const { call, wrongTexts } of results) {
-    const slips = wrongTexts.flatMap((text) => slipsIn(call, text));
-    const distinct = new Map(slips.map((it) => [it.sent + it.typed, it]));
-    distinct.forEach((slip, pair) =>
-      tally.set(pair, { ...slip, count: (tally.get(pair)?.count ?? 0) + 1 }),
-    );
+const pairOf = ({ sent, typed }: Slip): string => sent + typed;
+
+/** Adds up the counts of each pair of characters, most frequent first. */
+export function addUpConfusions(all: readonly Confusion[]): Confusion[] {
+  const byPair = new Map<string, Confusion>();
+  for (const each of all) {
+    const count = each.count + (byPair.get(pairOf(each))?.count ?? 0);
+    byPair.set(pairOf(each), { ...each, count });
   }
-  return Array.from(tally.values()).sort((a, b) => b.count - a.count);
+  return Array.from(byPair.values()).sort((a, b) => b.count - a.count);
 }
+
+type Attempts = Pick<CallerResult, 'call' | 'wrongTexts'>;
+
+/** A confusion counts once for a caller, however often it was typed. */
+function confusionsOfCaller({ call, wrongTexts }: Attempts): Confusion[] {
+  const slips = wrongTexts.flatMap((text) => slipsIn(call, text));
+  const distinct = new Map(slips.map((slip) => [pairOf(slip), slip]));
+  return Array.from(distinct.values(), (slip) => ({ ...slip, count: 1 }));
+}
+
+/** The confusions of these callers, most frequent first. */
+export const confusionsIn = (results: readonly Attempts[]): Confusion[] =>
+  addUpConfusions(results.flatMap(confusionsOfCaller));

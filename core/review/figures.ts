@@ -28,6 +28,9 @@ export type Fate = CallerResult['status'] | 'cutOff';
 export const fateOf = ({ status, cutOff }: CallerResult): Fate =>
   cutOff ? 'cutOff' : status;
 
+export const wasMissed = (caller: CallerResult): boolean =>
+  fateOf(caller) === 'missed';
+
 /** The speed of the fastest caller copied; null if none was. */
 export function fastestCopiedWpm(
   results: readonly CallerResult[],

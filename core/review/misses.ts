@@ -2,6 +2,8 @@ import { busyTime, overlap, type Period } from '@/core/pileup/busy';
 import { sendsOf, type Send } from '@/core/pileup/send';
 import type { CallerResult, Tally } from '@/core/run';
 
+import { wasMissed } from './figures';
+
 /** A louder station this near in pitch is said to cover a caller. */
 export const COVERS_WITHIN_HZ = 100;
 
@@ -48,7 +50,7 @@ export function missFacts(
 ): MissFact[] {
   const own = sendsOf(caller);
   const lastMs = own[own.length - 1]?.endMs;
-  if (caller.status === 'copied' || caller.cutOff || !lastMs) return [];
+  if (!wasMissed(caller) || !lastMs) return [];
 
   const meetings = (periodsOf: (other: CallerResult) => Period[]): Meeting[] =>
     results

@@ -8,7 +8,7 @@ import { bundledList } from '@/data/bundledList';
 
 import { anySettings, within } from './arbitraries';
 
-export const anyOptions = fc.record({
+const anyOptions = fc.record({
   speedSpread: within(RANGES.speedSpread),
   strengthSpreadDb: within(RANGES.strengthSpreadDb),
   farnsworthWpm: fc.option(within(RANGES.farnsworthWpm)),

@@ -6,7 +6,7 @@ import {
   CALLER_GAIN_DB,
   CALLER_WPM,
 } from '@/constants/rules';
-import { listOfGroups } from '@/core/calls/callList';
+import { passesFilters } from '@/core/calls/callList';
 import { tidyCall } from '@/core/callsign';
 import { SENDABLE } from '@/core/morse/timing';
 import {
@@ -85,10 +85,7 @@ function tapeOf(written: Written): Tape | undefined {
 
 /** A scene's own callers pass through the filters as any call list does. */
 function callersOf({ settings, callers }: Written): Scene['callers'] {
-  const kept = callers?.filter(({ call }) => {
-    const alone = { weight: 1, callLength: call.length, calls: call };
-    return listOfGroups(call, [alone]).count(settings) > 0;
-  });
+  const kept = callers?.filter(({ call }) => passesFilters(call, settings));
   if (callers?.length && !kept?.length) {
     refuse('"longestCall" and "noPortables" leave no calls to send.');
   }
