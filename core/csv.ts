@@ -16,7 +16,10 @@ function field(cell: Cell): string {
   return NEEDS_QUOTES.test(text) ? `"${text.replace(/"/g, '""')}"` : text;
 }
 
-/** Rows as a CSV file, in which text stays text and numbers stay numbers. */
-export const csvText = (rows: Cell[][]): string =>
-  BYTE_ORDER_MARK +
+/** Rows as CSV, in which text stays text and numbers stay numbers. */
+export const csvLines = (rows: Cell[][]): string =>
   rows.map((row) => `${row.map(field).join(',')}\r\n`).join('');
+
+/** A CSV file whose cells may hold any characters. */
+export const csvText = (rows: Cell[][]): string =>
+  BYTE_ORDER_MARK + csvLines(rows);

@@ -1,17 +1,16 @@
 import { readFileSync, statSync } from 'node:fs';
-import path from 'node:path';
 
 import { ListRefused, MAX_LIST_BYTES } from '@/core/calls/ownList';
 import { readCalls } from '@/core/calls/readCalls';
 import { atOnce } from '@/core/calls/steps';
 import { refusalText } from '@/i18n/format';
+import { userPath } from '@/tools/userPath';
 
 const USAGE = 'Usage: npm run -s calls -- FILE';
 
 function callsOf([given, extra]: string[]): string[] {
   if (!given || extra) throw new Error(USAGE);
-  // npm runs a script in the project's root, and says where it was called from.
-  const file = path.resolve(process.env.INIT_CWD ?? '', given);
+  const file = userPath(given);
   if (statSync(file).size > MAX_LIST_BYTES) throw new ListRefused('tooLarge');
   return atOnce(readCalls(readFileSync(file))).calls;
 }

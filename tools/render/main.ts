@@ -1,6 +1,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
 import { parseArgs } from 'node:util';
+
+import { userPath } from '@/tools/userPath';
 
 import { ENGINES, openStudio } from './engines';
 import { perform } from './perform';
@@ -10,10 +11,6 @@ import { wavBytes } from './wav';
 
 const USAGE = `Usage: npm run -s render -- SCENE.json OUT.wav [--engine web|phone] [--key KEY.csv]
        npm run -s render -- --tape CODE OUT.wav [--engine web|phone] [--key KEY.csv]`;
-
-/** npm runs a script in the project's root, and says here where the user was. */
-const userPath = (given: string): string =>
-  path.resolve(process.env.INIT_CWD ?? '', given);
 
 function readJson(file: string): unknown {
   const text = new TextDecoder().decode(readFileSync(file));

@@ -1,6 +1,5 @@
-import Papa from 'papaparse';
-
 import { submissionFor } from '@/core/api/scores';
+import { csvLines } from '@/core/csv';
 import { sendsOf } from '@/core/pileup/send';
 import type { Run } from '@/core/run';
 import { heardHz } from '@/core/signal/toneCentre';
@@ -29,7 +28,7 @@ export function reportOf(run: Run, scene: Scene): object {
 
 /** A CSV file with a row for each call, in the order in which they are heard. */
 export function answerKey({ results, setup }: Run): string {
-  const data = results
+  const rows = results
     .filter(({ sends }) => sends.length > 0)
     .sort((a, b) => a.sends[0]! - b.sends[0]!)
     .map(({ call, sends, wpm, pitchHz }, i) => [
@@ -40,6 +39,6 @@ export function answerKey({ results, setup }: Run): string {
       wpm,
       heardHz(pitchHz, setup),
     ]);
-  const fields = ['Number', 'Call', 'First heard (s)', 'Sends', 'WPM', 'Hz'];
-  return `${Papa.unparse({ fields, data })}\r\n`;
+  const header = ['Number', 'Call', 'First heard (s)', 'Sends', 'WPM', 'Hz'];
+  return csvLines([header, ...rows]);
 }
