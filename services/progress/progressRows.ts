@@ -4,8 +4,8 @@ import type { CopySpeed } from '@/core/progress/copySpeed';
 import type { Evidence } from '@/core/progress/evidence';
 import type { RunNote } from '@/core/progress/note';
 import type { Week } from '@/core/progress/week';
-import { DEFAULT_OPTIONS, setupSchema } from '@/core/settings';
 import type { Rows } from '@/services/storage/rows';
+import { storedFullSetup } from '@/services/storage/setupRow';
 
 /**
  * Raise this with any change to what is derived from a run or to how it is
@@ -57,9 +57,7 @@ const noteSchema: z.ZodType<RunNote> = z.object({
   setupSignature: z.string(),
   id: z.string(),
   startedAt: z.iso.datetime(),
-  setup: setupSchema
-    .loose()
-    .transform((setup) => ({ ...DEFAULT_OPTIONS, ...setup })),
+  setup: storedFullSetup,
   seconds: z.number(),
   total: z.number().nullable(),
   evidence: evidenceText.nullable(),

@@ -1,3 +1,5 @@
+import { Mutex } from 'async-mutex';
+
 import { compareText } from '@/core/bests/group';
 import { RUNS_IN_FIGURE } from '@/core/progress/copySpeed';
 import { noteOf, type RunNote } from '@/core/progress/note';
@@ -35,7 +37,7 @@ const mayChange = ({ ending, startedAt }: Run): boolean =>
   ending === 'unfinished' &&
   Math.abs(Date.now() - Date.parse(startedAt)) < LONGEST_RUN_MS;
 
-function file(weeks: Map<string, Week>, note: RunNote): void {
+function addToWeek(weeks: Map<string, Week>, note: RunNote): void {
   const monday = mondayOf(note.startedAt);
   weeks.set(monday, withNote(weeks.get(monday), monday, note));
 }
@@ -48,16 +50,19 @@ function file(weeks: Map<string, Week>, note: RunNote): void {
 export class ProgressTracker {
   private readonly rows: ProgressRows;
   private loaded = false;
+  /** The weeks have been compared with the list of all stored runs. */
   private compared = false;
-  private turn: Promise<unknown> = Promise.resolve();
+  private readonly reading = new Mutex();
 
   private readonly weeks = new Map<string, Week>();
   /** The notes of the latest runs that have ended. */
   private notes: RunNote[] = [];
   private storedNotes: RunNote[] = [];
   /** The notes of runs that may still be going on. They are never stored. */
-  private open: RunNote[] = [];
+  private ongoing: RunNote[] = [];
+  /** Every stored run, by its id. */
   private refs = new Map<string, RunRef>();
+  /** The stored runs that no week names yet. */
   private unread: RunRef[] = [];
   /** What has happened to the history since it was last compared. */
   private changes: HistoryChange[] = [];
@@ -94,10 +99,14 @@ export class ProgressTracker {
     });
   }
 
+  /** A step that fails may have done half its work, so all is compared again. */
   private inTurn<T>(task: () => Promise<T>): Promise<T> {
-    const result = this.turn.then(task);
-    this.turn = result.catch(() => (this.compared = false));
-    return result;
+    return this.reading.runExclusive(() =>
+      task().catch((error: unknown) => {
+        this.compared = false;
+        throw error;
+      }),
+    );
   }
 
   private async load(): Promise<void> {
@@ -115,17 +124,18 @@ export class ProgressTracker {
     const happened = (kind: HistoryChange['kind']): boolean =>
       changes.some((change) => change.kind === kind);
     const isNew = ({ id }: RunRef): boolean =>
-      !this.refs.has(id) || this.open.some((note) => note.id === id);
+      !this.refs.has(id) || this.ongoing.some((note) => note.id === id);
 
     const inBulk = happened('added') || happened('removed');
     if (this.compared && !inBulk && saved.every(isNew)) {
       // New runs need no listing of all keys, which a drill's Start would feel.
       const fresh = new Map(saved.map((ref) => [ref.id, ref]));
       fresh.forEach((ref, id) => this.refs.set(id, ref));
-      this.open = this.open.filter(({ id }) => !fresh.has(id));
+      this.ongoing = this.ongoing.filter(({ id }) => !fresh.has(id));
       this.unread.unshift(...Array.from(fresh.values()));
       return;
     }
+    // An import can replace an incomplete run with a fuller copy of it.
     const weeks = happened('added') ? Array.from(this.weeks.values()) : [];
     const replaceable = weeks.flatMap(({ incomplete }) => incomplete);
     await this.compare(new Set(replaceable.concat(saved.map(({ id }) => id))));
@@ -150,8 +160,10 @@ export class ProgressTracker {
       }
     }
     this.unread = [];
-    this.refs.forEach((ref, id) => filed.has(id) || this.unread.push(ref));
-    this.open = [];
+    this.refs.forEach((ref, id) => {
+      if (!filed.has(id)) this.unread.push(ref);
+    });
+    this.ongoing = [];
   }
 
   private async runsAt(refs: RunRef[]): Promise<Run[]> {
@@ -166,9 +178,9 @@ export class ProgressTracker {
     for (const run of await this.runsAt(this.unread.splice(0, RUNS_A_STEP))) {
       const note = noteOf(run);
       if (mayChange(run)) {
-        this.open.push(note);
+        this.ongoing.push(note);
       } else {
-        file(this.weeks, note);
+        addToWeek(this.weeks, note);
         if (this.unread.length === 0) this.notes = [...this.notes, note];
       }
     }
@@ -186,7 +198,7 @@ export class ProgressTracker {
 
   private allWeeks(): Week[] {
     const weeks = new Map(this.weeks);
-    this.open.forEach((note) => file(weeks, note));
+    this.ongoing.forEach((note) => addToWeek(weeks, note));
     return Array.from(weeks.values()).sort((a, b) =>
       compareText(a.monday, b.monday),
     );
@@ -195,13 +207,13 @@ export class ProgressTracker {
   private async notesFor(weeks: Week[]): Promise<RunNote[]> {
     const ids = latestIds(weeks, NOTED_RUNS, RUNS_IN_FIGURE);
     const known = new Map(
-      [...this.notes, ...this.open].map((note) => [note.id, note]),
+      [...this.notes, ...this.ongoing].map((note) => [note.id, note]),
     );
     const lacking = ids.filter((id) => !known.has(id));
     const runs = await this.runsAt(lacking.map((id) => this.refs.get(id)!));
     runs.forEach((run) => known.set(run.id, noteOf(run)));
     const notes = ids.flatMap((id) => known.get(id) ?? []);
-    this.notes = notes.filter((note) => !this.open.includes(note));
+    this.notes = notes.filter((note) => !this.ongoing.includes(note));
     return notes;
   }
 
