@@ -5,10 +5,13 @@ import Sqlite from 'better-sqlite3';
 import { Client } from 'pg';
 import { expect, test } from 'vitest';
 
+import { enterOnBoards } from '../boards/upkeep';
+import { readConfig } from '../config';
 import { clientOf, signUp, submissionOf } from '../testing/client';
 import { skipAhead } from '../testing/clock';
 import { startServer } from '../testing/server';
 import { emptyStorage, ENGINES } from '../testing/storage';
+import { openDatabase } from './open';
 
 /** Dumps of databases that release 1.0 wrote, with what it then replied. */
 const released = (name: string) =>
@@ -64,5 +67,26 @@ test.each(ENGINES)(
     expect((await repost('deleted')).status).toBe(410);
     await (await signUp(url, 'cyd')).publish(submissionOf(500));
     expect((await api.get('/me/rank?best=true')).data.own.rank).toBe(3);
+  },
+);
+
+test.each(ENGINES)(
+  'the summaries migrated on %s are those that the server would make',
+  async (engine) => {
+    const env = await emptyStorage(engine);
+    await load(env, await released(`${engine}.sql`));
+    const db = await openDatabase(readConfig(env));
+    const takeSummaries = async () => [
+      new Set(await db.deleteFrom('boardBests').returningAll().execute()),
+      new Set(await db.deleteFrom('boardCounts').returningAll().execute()),
+    ];
+    try {
+      const migrated = await takeSummaries();
+      expect(migrated[0].size).toBeGreaterThan(0);
+      await enterOnBoards(db, {});
+      expect(migrated).toEqual(await takeSummaries());
+    } finally {
+      await db.destroy();
+    }
   },
 );

@@ -1,7 +1,5 @@
 import { sql, type Kysely, type Migration } from 'kysely';
 
-import { enterOnBoards } from '../../boards/upkeep';
-import type { Database } from '../tables';
 import { FILTER_SETS, key, owner, required } from './firstTables';
 
 /** A score now takes its callsign from its account, whenever it is read. */
@@ -86,6 +84,38 @@ async function createSummaries({ schema }: Kysely<unknown>): Promise<void> {
     .execute();
 }
 
+/** The columns that make up a board's name, between its version and `replayed`. */
+const NAME_PARTS = ['callers', 'wpmBand', 'runLengthSec', 'setupSignature'];
+
+/**
+ * Puts the scores of release 1.0, of which none is replayed or of a tape, on
+ * their boards. This calls no code of `boards/`, which follows later tables.
+ */
+async function summariseOldScores(db: Kysely<unknown>): Promise<void> {
+  for (const filters of [...FILTER_SETS, ['setupSignature']]) {
+    const parts = NAME_PARTS.map((name) =>
+      filters.includes(name) ? `"${name}"` : `''`,
+    );
+    // A score of unknown length gets a null name on a board that asks for one.
+    const board = ['"algoVersion"', ...parts, `''`].join(` || '/' || `);
+    const onBoards = sql.raw(`
+      (select ${board} as board, "userId", total, arrival from scores) as named
+      where board is not null`);
+
+    await sql`
+      insert into "boardBests" ("userId", board, total, arrival)
+      select "userId", board, total, arrival from (
+        select *, row_number() over (
+          partition by "userId", board order by total desc, arrival
+        ) as place from ${onBoards}
+      ) as ranked where place = 1`.execute(db);
+    await sql`
+      insert into "boardCounts" (board, bracket, scores)
+      select board, total / 100, count(*) from ${onBoards}
+      group by 1, 2`.execute(db);
+  }
+}
+
 async function createHealthProbe({ schema }: Kysely<unknown>): Promise<void> {
   await schema
     .createTable('healthProbe')
@@ -100,6 +130,6 @@ export const boardTables: Migration = {
     await indexBoards(db);
     await createSummaries(db);
     await createHealthProbe(db);
-    await enterOnBoards(db as Database, {});
+    await summariseOldScores(db);
   },
 };
