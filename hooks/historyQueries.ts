@@ -89,7 +89,7 @@ export const useGroupIndex = (group: GroupRef): UseQueryResult<GroupIndex> =>
 export function useInsights(group: GroupRef): UseQueryResult<Insights> {
   const client = useQueryClient();
   return useStored(['insights', indexKey(group)], async () => {
-    const { runs, recounted } = await history.study(group, STUDIED_RUNS);
+    const { runs, recounted } = await history.latestRuns(group, STUDIED_RUNS);
     if (recounted)
       client.setQueryData(['history', ...indexKey(group)], recounted);
     return insightsFrom(runs.flatMap((run) => run.results));

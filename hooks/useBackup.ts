@@ -8,7 +8,7 @@ import {
   exportCsv,
   type Exported,
 } from '@/services/backup/export';
-import type { Holdings, OnProgress } from '@/services/backup/holdings';
+import type { DeviceData, OnProgress } from '@/services/backup/deviceData';
 import {
   applyImport,
   planImport,
@@ -44,7 +44,7 @@ function useTask<Result, Input = void>(
   return { ...mutation, share };
 }
 
-const holdings = (): Holdings => ({
+const deviceData = (): DeviceData => ({
   rows: deviceRows,
   history,
   queue: publishQueue,
@@ -72,7 +72,7 @@ export const useBackupExport = (): Task<Saved> =>
     const saved = await save(
       `pileup-backup-${dayOf(now)}.json`,
       'application/json',
-      await exportBackup(holdings(), { settings, unsaved, now }, onProgress),
+      await exportBackup(deviceData(), { settings, unsaved, now }, onProgress),
     );
     // The file is made, even if storage is too full to note that.
     await noteBackup(deviceRows, now).catch(() => undefined);
@@ -85,7 +85,7 @@ export const useCsvExport = (): Task<Saved> =>
     save(
       `pileup-callers-${dayOf(new Date())}.csv`,
       'text/csv',
-      await exportCsv(holdings(), useHistory.getState().unsaved, onProgress),
+      await exportCsv(deviceData(), useHistory.getState().unsaved, onProgress),
     ),
   );
 
@@ -95,7 +95,7 @@ export const useImportPlan = (): Task<ImportPlan | null> =>
     const file = await pickFile(MAX_BACKUP_BYTES);
     if (!file) return null;
     onProgress(0);
-    return planImport(holdings(), await file.text(), onProgress);
+    return planImport(deviceData(), await file.text(), onProgress);
   });
 
 export interface Imported {
@@ -110,7 +110,7 @@ export const useImport = (): Task<
 > =>
   useTask(async (onProgress, { plan, settings }) => {
     onProgress(0);
-    const lists = await applyImport(holdings(), plan, onProgress);
+    const lists = await applyImport(deviceData(), plan, onProgress);
     if (settings && plan.settings) useSettings.getState().change(plan.settings);
     return { runs: plan.runs.length, lists, settings };
   });

@@ -8,7 +8,7 @@ import { otherTabs } from '@/services/storage/otherTabs';
 import {
   loadSettings,
   saveSettings,
-  sortSettings,
+  checkSettings,
   type StoredSettings,
 } from '@/services/storage/settingsRow';
 
@@ -88,7 +88,7 @@ export const useSettings = create<SettingsState>((set, get) => {
 
     change(patch) {
       // A stored run's setup may lie outside what the sliders now allow.
-      unsaved = { ...unsaved, ...sortSettings(patch).chosen };
+      unsaved = { ...unsaved, ...checkSettings(patch).chosen };
       show();
       void save();
     },

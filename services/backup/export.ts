@@ -4,12 +4,15 @@ import { oldestFirst } from '@/core/bests/group';
 import { csvText } from '@/core/csv';
 import type { Run } from '@/core/run';
 import type { Settings } from '@/core/settings';
-import { arrivalOf, type Arrival } from '@/services/storage/arrivals';
+import {
+  incomingRunIn,
+  type IncomingRun,
+} from '@/services/storage/incomingRuns';
 import { runKey } from '@/services/storage/keys';
 import { inBatches, openRow, rowText } from '@/services/storage/rows';
 import { packRun } from '@/services/storage/runRow';
 
-import type { Holdings, OnProgress } from './holdings';
+import type { DeviceData, OnProgress } from './deviceData';
 
 export interface Exported {
   text: string;
@@ -20,14 +23,14 @@ export interface Exported {
 
 /** Digests every run, oldest first, with those that storage has refused. */
 async function eachRun<T>(
-  { rows }: Holdings,
+  { rows }: DeviceData,
   unsaved: readonly Run[],
-  digest: (arrival: Arrival) => T,
+  digest: (each: IncomingRun) => T,
   onProgress?: OnProgress,
 ): Promise<Omit<Exported, 'text'> & { digests: T[] }> {
   const found = new Map<string, Pick<Run, 'id' | 'startedAt'> & { is: T }>();
   const take: Parameters<typeof rows.scan>[1] = (row, key) => {
-    const { value } = arrivalOf(row);
+    const { value } = incomingRunIn(row);
     if (!value) return;
     const { id, startedAt } = value.run;
     found.set(key, { id, startedAt, is: digest(value) });
@@ -51,13 +54,13 @@ async function eachRun<T>(
 
 /** Everything that the operator has made, and nothing of the sign-in. */
 export async function exportBackup(
-  holdings: Holdings,
+  device: DeviceData,
   present: { settings: Settings; unsaved: readonly Run[]; now: Date },
   onProgress?: OnProgress,
 ): Promise<Exported> {
-  const { queue, lists, userId } = holdings;
+  const { queue, lists, userId } = device;
   const { digests, ...counts } = await eachRun(
-    holdings,
+    device,
     present.unsaved,
     ({ row }) => JSON.stringify(row),
     onProgress,
@@ -73,12 +76,12 @@ export async function exportBackup(
 
 /** A table for a spreadsheet, with a row for each caller of each run. */
 export async function exportCsv(
-  holdings: Holdings,
+  device: DeviceData,
   unsaved: readonly Run[],
   onProgress?: OnProgress,
 ): Promise<Exported> {
   const { digests, ...counts } = await eachRun(
-    holdings,
+    device,
     unsaved,
     ({ run }) => callerRows(run),
     onProgress,

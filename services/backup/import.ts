@@ -7,19 +7,23 @@ import {
   type ListCopy,
 } from '@/core/calls/ownList';
 import { consentOf, DEFAULT_SETTINGS, type Settings } from '@/core/settings';
-import { arrivalOf, lacking, type Arrival } from '@/services/storage/arrivals';
+import {
+  incomingRunIn,
+  lacking,
+  type IncomingRun,
+} from '@/services/storage/incomingRuns';
 import { upgrade } from '@/services/storage/formats';
 import { runKey } from '@/services/storage/keys';
 import { inBatches } from '@/services/storage/rows';
-import { sortSettings } from '@/services/storage/settingsRow';
+import { checkSettings } from '@/services/storage/settingsRow';
 
-import type { Holdings, OnProgress } from './holdings';
+import type { DeviceData, OnProgress } from './deviceData';
 
 /** What importing a backup would do. Making a plan changes nothing. */
 export interface ImportPlan {
   exportedAt: string;
   /** The runs that this device lacks. */
-  runs: Arrival[];
+  runs: IncomingRun[];
   alreadyKept: number;
   damaged: number;
   newer: number;
@@ -44,7 +48,7 @@ function settingsFor(
   userId: string | null,
   given: Record<string, unknown>,
 ): Partial<Settings> | null {
-  const { chosen, invalid } = sortSettings(given);
+  const { chosen, invalid } = checkSettings(given);
   if (invalid.length > 0) return null;
   const settings: Partial<Settings> = { ...DEFAULT_SETTINGS, ...chosen };
   const consent = consentOf({ ...DEFAULT_SETTINGS, ...chosen });
@@ -56,21 +60,21 @@ function settingsFor(
 }
 
 async function planRuns(
-  { rows }: Holdings,
+  { rows }: DeviceData,
   given: unknown[],
   onProgress?: OnProgress,
 ): Promise<Pick<ImportPlan, 'runs' | 'alreadyKept' | 'damaged' | 'newer'>> {
-  const wanted = new Map<string, Arrival>();
+  const wanted = new Map<string, IncomingRun>();
   const skipped = { damaged: 0, newer: 0 };
   const batches = inBatches(given);
   for (const [i, batch] of batches.entries()) {
     const sound = batch.flatMap((row) => {
-      const { state, value } = arrivalOf(upgrade('run:', () => row));
+      const { state, value } = incomingRunIn(upgrade('run:', () => row));
       if (!value) skipped[state === 'newer' ? 'newer' : 'damaged']++;
       return value ?? [];
     });
-    for (const arrival of await lacking(rows, sound))
-      wanted.set(runKey('run', arrival.run), arrival);
+    for (const each of await lacking(rows, sound))
+      wanted.set(runKey('run', each.run), each);
     onProgress?.((i + 1) / batches.length);
   }
   const others = given.length - skipped.damaged - skipped.newer - wanted.size;
@@ -79,20 +83,20 @@ async function planRuns(
 
 /** Reads a backup against what is kept here. It throws `BackupRefused`. */
 export async function planImport(
-  holdings: Holdings,
+  device: DeviceData,
   text: string,
   onProgress?: OnProgress,
 ): Promise<ImportPlan> {
-  const { userId } = holdings;
+  const { userId } = device;
   const backup = readBackup(text);
   const lists = validIn(backup.lists, listCopySchema);
-  const kept = new Set((await holdings.lists.copies()).map((it) => it.calls));
+  const kept = new Set((await device.lists.copies()).map((it) => it.calls));
   const ownQueue = validIn(backup.queue, queuedSchema).filter(
     (entry) => entry.userId === userId,
   );
   return {
     exportedAt: backup.exportedAt,
-    ...(await planRuns(holdings, backup.runs, onProgress)),
+    ...(await planRuns(device, backup.runs, onProgress)),
     lists: lists.filter(({ calls }) => !kept.has(calls)),
     damagedLists: backup.lists.length - lists.length,
     queued: new Set(ownQueue.map(({ run }) => run.id)),
@@ -105,7 +109,7 @@ export async function planImport(
  * only ever adds, so after a kill or a fault it can simply be done again.
  */
 export async function applyImport(
-  { history, publish, lists }: Holdings,
+  { history, publish, lists }: DeviceData,
   plan: ImportPlan,
   onProgress?: OnProgress,
 ): Promise<number> {

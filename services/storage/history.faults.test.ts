@@ -142,7 +142,7 @@ describe.each([
     store.texts.set(runKey('run', BEST), text);
     const history = historyOn(store);
     expect(await history.index(BEST)).toMatchObject({ [kind]: 1 });
-    expect((await history.study(BEST, 100)).runs).toEqual([LOW]);
+    expect((await history.latestRuns(BEST, 100)).runs).toEqual([LOW]);
     expect(await history.load(BEST)).toEqual({ state: kind });
     await history.save(plainRun(5, { total: 1 }));
     expect(await history.summary(BEST)).toMatchObject({

@@ -7,7 +7,7 @@ import {
   type RunRef,
 } from '@/core/run';
 
-import { merge, type Arrival } from './arrivals';
+import { merge, type IncomingRun } from './incomingRuns';
 import { Indexes, runIn } from './indexes';
 import { byGroup, GROUP_KINDS, groupKey, refIn, runKey } from './keys';
 import type { Tabs } from './otherTabs';
@@ -100,10 +100,10 @@ export class History {
 
   /** Merges runs in by id, a batch at a time, and reports how many are done. */
   add(
-    arrivals: readonly Arrival[],
+    incoming: readonly IncomingRun[],
     onProgress?: (done: number) => void,
   ): Promise<void> {
-    const grouped = [...byGroup(arrivals, ({ run }) => run).values()].flat();
+    const grouped = [...byGroup(incoming, ({ run }) => run).values()].flat();
     return this.change('added', async () => {
       let done = 0;
       for (const batch of inBatches(grouped)) {
@@ -178,7 +178,7 @@ export class History {
   }
 
   /** A group's latest runs in full, and its new index if one was damaged. */
-  study(
+  latestRuns(
     group: GroupRef,
     latest: number,
   ): Promise<{ runs: Run[]; recounted: GroupIndex | null }> {

@@ -16,7 +16,7 @@ export interface StoredSettings {
 
 const NAMES = Object.keys(settingsSchema.shape) as (keyof Settings)[];
 
-export function sortSettings(
+export function checkSettings(
   row: Record<string, unknown>,
 ): Omit<StoredSettings, 'closed'> {
   const present = NAMES.filter((name) => name in row);
@@ -31,7 +31,7 @@ export function sortSettings(
 export async function loadSettings(rows: Rows): Promise<StoredSettings> {
   const { state, value } = await rows.read(SETTINGS_KEY, z.looseObject({}));
   const closed = state === 'damaged' || state === 'newer' ? state : null;
-  return { ...sortSettings(value ?? {}), closed };
+  return { ...checkSettings(value ?? {}), closed };
 }
 
 /**

@@ -1,6 +1,6 @@
 import type { Run } from '@/core/run';
 
-import { arrivalOf, type Arrival } from './arrivals';
+import { incomingRunIn, type IncomingRun } from './incomingRuns';
 import { runKey } from './keys';
 import { keysIn, type LocalTexts } from './localTexts';
 import { openRow, rowText } from './rows';
@@ -30,10 +30,11 @@ export class Spares {
     for (const key of this.keys(keyPrefix)) this.local.removeItem(PREFIX + key);
   }
 
-  all(): Arrival[] {
+  all(): IncomingRun[] {
     return this.keys('').flatMap(
       (key) =>
-        arrivalOf(openRow(key, this.local.getItem(PREFIX + key))).value ?? [],
+        incomingRunIn(openRow(key, this.local.getItem(PREFIX + key))).value ??
+        [],
     );
   }
 

@@ -9,19 +9,19 @@ import { validate, type Reading, type Rows } from './rows';
 import { runRow } from './runRow';
 
 /** A run from elsewhere, with its row, which may have fields unknown here. */
-export interface Arrival {
+export interface IncomingRun {
   run: Run;
   row: Row;
 }
 
-export function arrivalOf(row: Reading<Row>): Reading<Arrival> {
+export function incomingRunIn(row: Reading<Row>): Reading<IncomingRun> {
   const run = validate(row, runRow);
   return run.state === 'ok'
     ? { state: 'ok', value: { run: run.value, row: row.value! } }
     : run;
 }
 
-const keyOf = ({ run }: Arrival): string => runKey('run', run);
+const keyOf = ({ run }: IncomingRun): string => runKey('run', run);
 
 const goesFurther = (run: Run, checkpoint: Run): boolean =>
   run.ending !== 'unfinished' ||
@@ -37,10 +37,10 @@ const improves = (run: Run, kept: Reading<Run>): boolean =>
 /** Those of these runs that would add something to the history. */
 export async function lacking(
   rows: Rows,
-  arrivals: readonly Arrival[],
-): Promise<Arrival[]> {
-  const kept = await rows.scan(arrivals.map(keyOf), runIn);
-  return arrivals.filter(({ run }, i) => improves(run, kept[i]!));
+  incoming: readonly IncomingRun[],
+): Promise<IncomingRun[]> {
+  const kept = await rows.scan(incoming.map(keyOf), runIn);
+  return incoming.filter(({ run }, i) => improves(run, kept[i]!));
 }
 
 function indexWith(index: GroupIndex, added: Run[]): GroupIndex {
@@ -57,19 +57,19 @@ function indexWith(index: GroupIndex, added: Run[]): GroupIndex {
 export async function merge(
   rows: Rows,
   indexes: Indexes,
-  batch: readonly Arrival[],
+  batch: readonly IncomingRun[],
 ): Promise<void> {
-  const arrivals = await lacking(rows, batch);
-  const runs = arrivals.map(({ run }) => run);
+  const incoming = await lacking(rows, batch);
+  const runs = incoming.map(({ run }) => run);
   const merged = await Promise.all(
     [...byGroup(runs, (run) => run).values()].map(async (added) =>
       indexWith(await indexes.read(added[0]!), added),
     ),
   );
   await indexes.replace(merged, () =>
-    rows.writeMany(arrivals.map((each) => [keyOf(each), each.row])),
+    rows.writeMany(incoming.map((each) => [keyOf(each), each.row])),
   );
-  // An arrival may have mended a damaged run.
+  // An incoming run may have mended a damaged run.
   for (const index of merged)
     if (index.damaged > 0) await indexes.rebuild(index);
 }

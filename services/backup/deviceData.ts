@@ -5,7 +5,7 @@ import type { PublishQueue } from '@/services/storage/publishQueue';
 import type { Rows } from '@/services/storage/rows';
 
 /** All that a backup is made from, and is restored to. */
-export interface Holdings {
+export interface DeviceData {
   rows: Rows;
   history: History;
   queue: Pick<PublishQueue, 'entriesOf'>;
