@@ -43,12 +43,6 @@ export const unlistedAs = (unlisted: Unlisted): Publication => ({
   unlisted,
 });
 
-export const UNPUBLISHED: Publication = {
-  published: false,
-  remoteId: null,
-  unlisted: null,
-};
-
 /** The Leaderboard's lists: each operator's best, those of one setup, or all. */
 export const BOARD_VIEWS = ['top', 'setup', 'all'] as const;
 export type BoardView = (typeof BOARD_VIEWS)[number];

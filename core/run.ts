@@ -93,6 +93,12 @@ export interface Publication {
   unlisted: Unlisted | null;
 }
 
+export const UNPUBLISHED: Publication = {
+  published: false,
+  remoteId: null,
+  unlisted: null,
+};
+
 export interface Run extends RunStart, Tally, Publication {
   algoVersion: number;
   ending: Ending;
@@ -127,7 +133,5 @@ export const runFrom = (
   algoVersion: ALGO_VERSION,
   ending,
   complete: isComplete(ending),
-  published: false,
-  remoteId: null,
-  unlisted: null,
+  ...UNPUBLISHED,
 });

@@ -1,6 +1,11 @@
 import type { OwnScore, RunState } from '@/core/api/scores';
-import { publishedAs, UNPUBLISHED, unlistedAs } from '@/core/publishing';
-import type { Publication, Run, RunRef } from '@/core/run';
+import { publishedAs, unlistedAs } from '@/core/publishing';
+import {
+  UNPUBLISHED,
+  type Publication,
+  type Run,
+  type RunRef,
+} from '@/core/run';
 import type { History } from '@/services/storage/history';
 import type { PublishQueue } from '@/services/storage/publishQueue';
 

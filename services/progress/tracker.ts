@@ -16,7 +16,8 @@ import {
   type Week,
 } from '@/core/progress/week';
 import type { Run, RunRef } from '@/core/run';
-import type { History, HistoryChange } from '@/services/storage/history';
+import type { History } from '@/services/storage/history';
+import type { HistoryChange } from '@/services/storage/historyChanges';
 import type { Rows } from '@/services/storage/rows';
 
 import { mondayOf } from './calendar';

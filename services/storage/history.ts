@@ -1,24 +1,22 @@
 import type { GroupIndex, GroupSummary } from '@/core/bests/group';
 import {
   refOf,
+  UNPUBLISHED,
   type GroupRef,
   type Publication,
   type Run,
   type RunRef,
 } from '@/core/run';
 
+import { Deletions } from './deletions';
+import { HistoryChanges, type HistoryChange } from './historyChanges';
 import { merge, type IncomingRun } from './incomingRuns';
 import { Indexes, runIn } from './indexes';
-import { byGroup, GROUP_KINDS, groupKey, refIn, runKey } from './keys';
+import { byGroup, refIn, runKey } from './keys';
 import type { Tabs } from './otherTabs';
 import { inBatches, type Reading, type Rows } from './rows';
 import { isCheckpoint, packRun } from './runRow';
 import type { Spares } from './spares';
-
-export type HistoryChange =
-  | { kind: 'saved'; run: RunRef }
-  /** An amendment changes only whose a run is, or whether it is published. */
-  | { kind: 'amended' | 'added' | 'removed' };
 
 type Amendment = Partial<Publication & Pick<Run, 'owner'>>;
 
@@ -27,28 +25,30 @@ const keyOf = (run: RunRef): string => runKey('run', run);
 /** The stored runs, one key each, and the bests that follow from them. */
 export class History {
   private readonly indexes: Indexes;
-  private readonly listeners = new Set<(change: HistoryChange) => void>();
+  private readonly deletions: Deletions;
+  private readonly changes: HistoryChanges;
+  private readonly spares: Spares | undefined;
+  /** The latest checkpoint of each run that is waiting for the lock. */
   private readonly checkpoints = new Map<string, Run>();
 
   constructor(
     private readonly rows: Rows,
-    private readonly browser: { otherTabs?: Tabs; spares?: Spares } = {},
+    { otherTabs, spares }: { otherTabs?: Tabs; spares?: Spares } = {},
   ) {
     this.indexes = new Indexes(rows);
-    browser.otherTabs?.listen('history', (change) =>
-      this.announce(change as HistoryChange),
-    );
+    this.deletions = new Deletions(rows, this.indexes, spares);
+    this.changes = new HistoryChanges(otherTabs);
+    this.spares = spares;
   }
 
   /** Calls back after each change but a checkpoint, in any tab, until stopped. */
   subscribe(listener: (change: HistoryChange) => void): () => void {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
+    return this.changes.subscribe(listener);
   }
 
   /** Stores a run as it starts, and again as it ends. */
   async save(run: Run): Promise<void> {
-    this.browser.spares?.keep(run);
+    this.spares?.keep(run);
     await this.rows.exclusive(() =>
       this.indexes.put(run, async () => {
         let known = false;
@@ -59,8 +59,8 @@ export class History {
         return known;
       }),
     );
-    if (run.ending !== 'unfinished') this.browser.spares?.drop(keyOf(run));
-    this.announceEverywhere({ kind: 'saved', run: refOf(run) });
+    if (run.ending !== 'unfinished') this.spares?.drop(keyOf(run));
+    this.changes.announce({ kind: 'saved', run: refOf(run) });
   }
 
   /**
@@ -68,7 +68,7 @@ export class History {
    * Checkpoints that wait for the lock together become one write of the latest.
    */
   async checkpoint(run: Run): Promise<void> {
-    this.browser.spares?.keep(run);
+    this.spares?.keep(run);
     this.checkpoints.set(run.id, run);
     await this.rows.exclusive(async () => {
       const latest = this.checkpoints.get(run.id);
@@ -78,9 +78,12 @@ export class History {
     });
   }
 
-  /** Stores the spares that a closed page left. Returns ended ones refused. */
+  /**
+   * Stores the spares that a closed page left. If storage refuses them, the
+   * result holds those that had ended, so that Retry can be offered.
+   */
   async recoverSpares(): Promise<Run[]> {
-    const spares = this.browser.spares?.all() ?? [];
+    const spares = this.spares?.all() ?? [];
     if (spares.length === 0) return [];
     try {
       await this.add(spares);
@@ -89,13 +92,13 @@ export class History {
         .map(({ run }) => run)
         .filter(({ ending }) => ending !== 'unfinished');
     }
-    for (const { run } of spares) this.browser.spares?.drop(keyOf(run));
+    for (const { run } of spares) this.spares?.drop(keyOf(run));
     return [];
   }
 
   /** Has every screen read again, after runs were stored by other means. */
   announceAdded(): void {
-    this.announceEverywhere({ kind: 'added' });
+    this.changes.announce({ kind: 'added' });
   }
 
   /** Merges runs in by id, a batch at a time, and reports how many are done. */
@@ -104,7 +107,7 @@ export class History {
     onProgress?: (done: number) => void,
   ): Promise<void> {
     const grouped = [...byGroup(incoming, ({ run }) => run).values()].flat();
-    return this.change('added', async () => {
+    return this.changes.announceAfter('added', async () => {
       let done = 0;
       for (const batch of inBatches(grouped)) {
         await this.rows.exclusive(() => merge(this.rows, this.indexes, batch));
@@ -119,20 +122,15 @@ export class History {
     amendment: Amendment,
     when: (run: Run) => boolean = () => true,
   ): Promise<void> {
-    return this.change('amended', () =>
+    return this.changes.announceAfter('amended', () =>
       this.amend([keyOf(ref)], amendment, when),
     );
   }
 
   /** Makes a deleted account's runs a guest's, and unpublished. */
   disown(userId: string): Promise<void> {
-    const unowned = {
-      owner: null,
-      published: false,
-      remoteId: null,
-      unlisted: null,
-    };
-    return this.change('amended', async () => {
+    const unowned = { ...UNPUBLISHED, owner: null };
+    return this.changes.announceAfter('amended', async () => {
       for (const keys of inBatches(await this.rows.keys('run:')))
         await this.amend(keys, unowned, ({ owner }) => owner === userId);
     });
@@ -177,7 +175,7 @@ export class History {
     return this.rows.exclusive(() => this.indexes.read(group));
   }
 
-  /** A group's latest runs in full, and its new index if one was damaged. */
+  /** A group's latest runs in full. If one is damaged, the group is recounted. */
   latestRuns(
     group: GroupRef,
     latest: number,
@@ -200,39 +198,28 @@ export class History {
     return this.deleteRuns([ref]);
   }
 
-  /** Deletes runs, with any publish of theirs that is waiting. */
   deleteRuns(refs: readonly RunRef[]): Promise<void> {
-    return this.change('removed', async () => {
-      for (const doomed of byGroup(refs, (ref) => ref).values()) {
-        await this.rows.exclusive(() =>
-          this.indexes.drop(doomed, () => this.removeRuns(doomed)),
-        );
-      }
-    });
+    return this.changes.announceAfter('removed', () =>
+      this.deletions.runs(refs),
+    );
   }
 
   /** Deletes a group's damaged runs, and no others. */
   deleteDamaged(group: GroupRef): Promise<void> {
-    return this.change('removed', () =>
-      this.rows.exclusive(async () => {
-        const damaged = await this.rows.scan(
-          await this.rows.keys(groupKey('run', group)),
-          (row, key) => (runIn(row, key).state === 'damaged' ? refIn(key) : []),
-        );
-        await this.rows.remove([groupKey('best', group)]);
-        await this.removeRuns(damaged.flat());
-      }),
+    return this.changes.announceAfter('removed', () =>
+      this.deletions.damagedRuns(group),
     );
   }
 
   deleteGroup(group: GroupRef): Promise<void> {
-    return this.deleteRows(GROUP_KINDS.map((kind) => groupKey(kind, group)));
+    return this.changes.announceAfter('removed', () =>
+      this.deletions.group(group),
+    );
   }
 
-  /** The `progress` rows are derived from the runs, so they go too. */
   deleteAll(): Promise<void> {
-    return this.deleteRows(
-      [...GROUP_KINDS, 'progress'].map((kind) => `${kind}:`),
+    return this.changes.announceAfter('removed', () =>
+      this.deletions.everything(),
     );
   }
 
@@ -249,41 +236,5 @@ export class History {
         ),
       );
     });
-  }
-
-  private removeRuns(refs: readonly RunRef[]): Promise<void> {
-    refs.forEach((ref) => this.browser.spares?.drop(keyOf(ref)));
-    return this.rows.remove([
-      ...refs.map((ref) => runKey('queued', ref)),
-      ...refs.map(keyOf),
-    ]);
-  }
-
-  private deleteRows(prefixes: string[]): Promise<void> {
-    return this.change('removed', () =>
-      this.rows.exclusive(async () => {
-        for (const prefix of prefixes) {
-          this.browser.spares?.drop(prefix);
-          await this.rows.remove(await this.rows.keys(prefix));
-        }
-      }),
-    );
-  }
-
-  /** A task that fails may have done part of its work, so it is announced too. */
-  private async change(
-    kind: 'amended' | 'added' | 'removed',
-    task: () => Promise<unknown>,
-  ): Promise<void> {
-    await task().finally(() => this.announceEverywhere({ kind }));
-  }
-
-  private announceEverywhere(change: HistoryChange): void {
-    this.browser.otherTabs?.tell('history', change);
-    this.announce(change);
-  }
-
-  private announce(change: HistoryChange): void {
-    this.listeners.forEach((listener) => listener(change));
   }
 }

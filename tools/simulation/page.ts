@@ -34,7 +34,7 @@ const inDatabase = (work: string): string => `async (input) => {
 }`;
 
 /** Puts rows into the app's storage, behind the back of any open app. */
-export async function storeRows(
+async function storeRows(
   page: Page,
   rows: Record<string, string>,
 ): Promise<void> {
