@@ -14,8 +14,12 @@ export interface StoredSettings {
   closed: 'damaged' | 'newer' | null;
 }
 
-const NAMES = Object.keys(settingsSchema.shape) as (keyof Settings)[];
+/** Only a run has a tape's code. In the settings it would capture every Start. */
+const NAMES = Object.keys(settingsSchema.shape).filter(
+  (name) => name !== 'tape',
+) as (keyof Settings)[];
 
+/** Parts a row's valid settings from its invalid ones, and ignores the rest. */
 export function checkSettings(
   row: Record<string, unknown>,
 ): Omit<StoredSettings, 'closed'> {
