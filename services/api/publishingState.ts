@@ -19,8 +19,8 @@ export interface PublishingState {
   watch(): () => void;
   /** Queues a run that has just been saved, or asks about it, as agreed. */
   offer(run: Run): Promise<void>;
-  /** Queues a run for the account that is signed in, or retries it. */
-  publish(run: RunRef): Promise<void>;
+  /** Queues or retries a run, for the signed-in account unless one is named. */
+  publish(run: RunRef, userId?: string): Promise<void>;
   retryAll(): Promise<void>;
   askAbout(runId: string | null): void;
   /** Resolves once nothing is being sent. */
@@ -80,9 +80,8 @@ export const publishingState =
         await publisher.enqueue(run, profile.userId).catch(() => undefined);
       },
 
-      async publish(run) {
-        const { client } = account.getState();
-        if (client) await publisher.enqueue(run, client.userId);
+      async publish(run, userId = account.getState().client?.userId) {
+        if (userId) await publisher.enqueue(run, userId);
       },
 
       async retryAll() {

@@ -3,7 +3,14 @@ import papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
 
 import { BackupRefused, readBackup } from '@/core/backup/file';
+import { sourceOfList } from '@/core/calls/ownList';
+import { drillOf, missesId } from '@/core/progress/drill';
 import { DEFAULT_SETTINGS } from '@/core/settings';
+import { dailyTape } from '@/core/tape/daily';
+import { tapeSettings } from '@/core/tape/tape';
+import { sha256 } from '@/server/sha256';
+import { signedUp } from '@/services/api/testing/signedUp';
+import { OwnLists } from '@/services/lists/ownLists';
 import { runKey } from '@/services/storage/keys';
 import { PublishQueue } from '@/services/storage/publishQueue';
 import {
@@ -18,7 +25,9 @@ import {
   shown,
   storeWith,
 } from '@/services/storage/testing/runs';
+import { filesIn } from '@/tools/simulation/callFiles';
 import { historyOn, MemoryStore, rowsOn } from '@/tools/simulation/memoryStore';
+import { simulatedRun } from '@/tools/simulation/operator';
 import { practice } from '@/tools/simulation/practice';
 
 import { exportBackup, exportCsv } from './export';
@@ -92,6 +101,33 @@ test('a backup of release 1.1, with runs of format 2, opens whole', async () => 
   ]);
 });
 
+test('own lists, and runs of every kind, round-trip exactly', async () => {
+  const withLists = (store, files) => ({
+    ...device(store),
+    lists: new OwnLists(filesIn(files), async (text) => sha256(text)),
+  });
+  const [files, restoredFiles] = [new Map(), new Map()];
+  const from = withLists(new MemoryStore(), files);
+  const list = await from.lists.add('Club', ['W2XYZ', 'EA8/DK1AX', 'k1a']);
+  const callSource = sourceOfList(list.id);
+  const settings = { ...SETTINGS, callSource, farnsworthWpm: 10 };
+  const tape = tapeSettings(dailyTape('2027-01-01', 'slow'), SETTINGS);
+  const runs = [
+    { ...simulatedRun(1, settings), listId: list.id, owner: 'user-1' },
+    { ...simulatedRun(2, tape), published: true, remoteId: 'score-1' },
+    { ...simulatedRun(3, tape), heardBefore: true },
+    simulatedRun(4, { mode: 'ladder' }),
+    { ...simulatedRun(5, drillOf(SETTINGS)), listId: missesId(RUNS[0]) },
+  ];
+  for (const run of runs) await from.history.save(run);
+
+  const to = withLists(new MemoryStore(), restoredFiles);
+  const plan = await importTo(to, await backupOf(from, settings));
+  expect((await to.history.loadMany(runs)).map((it) => it.value)).toEqual(runs);
+  expect(await to.history.summaries()).toEqual(await from.history.summaries());
+  expect([restoredFiles, plan.settings]).toEqual([files, settings]);
+});
+
 test('an import merges, mends a damaged run, ends a checkpoint and replaces nothing else', async () => {
   const [kept, damaged, begun] = RUNS;
   const own = plainRun(9, { total: 5000 });
@@ -130,6 +166,16 @@ describe("a backup of an account's device", () => {
     expect([runs.length, settings.publishMode]).toEqual([3, 'auto']);
     expect(to.published).toEqual([sample.queue[0].run.id]);
     expect(await text()).not.toContain('operator');
+  });
+
+  test('queues nothing for an account that signs in after the plan was made', async () => {
+    const { device: to, posts } = await signedUp();
+    const plan = await planImport(device(undefined, 'user-1'), await text());
+    const { history, publishing } = to;
+    await applyImport({ history, publish: publishing.publish }, plan);
+    await to.idle();
+    expect(posts()).toBe(0);
+    expect(await to.queue.entries()).toMatchObject([{ userId: 'user-1' }]);
   });
 
   test.each(['user-2', null])('gives %s neither', async (userId) => {

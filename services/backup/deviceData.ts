@@ -9,8 +9,8 @@ export interface DeviceData {
   rows: Rows;
   history: History;
   queue: Pick<PublishQueue, 'entriesOf'>;
-  /** Queues a run for the account that is signed in. */
-  publish(run: RunRef): Promise<void>;
+  /** Queues a run for this account. */
+  publish(run: RunRef, userId: string): Promise<void>;
   lists: Pick<OwnLists, 'copies' | 'restore'>;
   /** The account that is signed in; null for a guest. */
   userId: string | null;

@@ -29,8 +29,8 @@ export interface ImportPlan {
   newer: number;
   lists: ListCopy[];
   damagedLists: number;
-  /** The ids of the runs that the signed-in account was waiting to publish. */
-  queued: Set<string>;
+  /** By run id, the account that was waiting to publish it and is signed in. */
+  queued: Map<string, string>;
   /** Null when the backup's settings are damaged. */
   settings: Partial<Settings> | null;
 }
@@ -99,7 +99,7 @@ export async function planImport(
     ...(await planRuns(device, backup.runs, onProgress)),
     lists: lists.filter(({ calls }) => !kept.has(calls)),
     damagedLists: backup.lists.length - lists.length,
-    queued: new Set(ownQueue.map(({ run }) => run.id)),
+    queued: new Map(ownQueue.map((entry) => [entry.run.id, entry.userId])),
     settings: settingsFor(userId, backup.settings),
   };
 }
@@ -114,8 +114,12 @@ export async function applyImport(
   onProgress?: OnProgress,
 ): Promise<number> {
   await history.add(plan.runs, (done) => onProgress?.(done / plan.runs.length));
-  for (const { run } of plan.runs)
-    if (plan.queued.has(run.id)) await publish(run);
+  for (const { run } of plan.runs) {
+    // Another tab may have signed someone else in since the plan was made.
+    const userId = plan.queued.get(run.id);
+    if (userId) await publish(run, userId);
+  }
+
   let taken = 0;
   for (const list of plan.lists) {
     try {
