@@ -9,10 +9,10 @@ import { usePublishing } from './usePublishing';
  * that storage refuses waits in memory, and Retry brings it here again.
  */
 export async function endRun(run: Run): Promise<void> {
+  // The run itself shows that its tape was heard, should this note fail.
+  hearings.note(run).catch(() => undefined);
   const saved = await useHistory.getState().save(run);
   if (!saved) return;
-  // The saved run shows that its tape was heard, should this note fail.
-  hearings.note(run).catch(() => undefined);
   await usePublishing.getState().offer(run);
 }
 

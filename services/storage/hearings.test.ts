@@ -21,7 +21,10 @@ function device() {
   const store = new MemoryStore();
   const history = historyOn(store);
   const hearings = new Hearings(rowsOn(store), history);
-  return { history, hearings, heard: () => hearings.has(tape.code, whole) };
+  /** Asks as the next launch would, which remembers only what is stored. */
+  const heard = () =>
+    new Hearings(rowsOn(store), history).has(tape.code, whole);
+  return { store, history, hearings, heard };
 }
 
 test.each([
@@ -46,4 +49,13 @@ test('deleting the runs does not make a tape new', async () => {
   await hearings.note(whole);
   await history.deleteAll();
   expect(await heard()).toBe(true);
+});
+
+test('a tape that full storage could not note has been heard all the same', async () => {
+  const { store, hearings } = device();
+  store.spy = (call) => {
+    if (call === 'write') throw new Error('storage is full');
+  };
+  await expect(hearings.note(whole)).rejects.toThrow();
+  expect(await hearings.has(tape.code, whole)).toBe(true);
 });

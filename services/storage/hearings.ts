@@ -10,6 +10,9 @@ const hearingKey = (code: string): string => `heard:${code}`;
 
 /** Which tapes this device has played. Deleting a run does not forget one. */
 export class Hearings {
+  /** Full storage may take neither the run nor its note. */
+  private readonly sinceLaunch = new Set<string>();
+
   constructor(
     private readonly rows: Rows,
     private readonly history: History,
@@ -17,11 +20,13 @@ export class Hearings {
 
   async note(run: Run): Promise<void> {
     if (run.setup.tape === null || !isHearing(run)) return;
+    this.sinceLaunch.add(run.setup.tape);
     await this.rows.write(hearingKey(run.setup.tape), {});
   }
 
   /** The runs are asked too, for one that was imported or ended by a kill. */
   async has(code: string, group: GroupRef): Promise<boolean> {
+    if (this.sinceLaunch.has(code)) return true;
     const noted = await this.rows.read(hearingKey(code), z.object({}));
     if (noted.state !== 'missing') return true;
     const { runs } = await this.history.index(group);
