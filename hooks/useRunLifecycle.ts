@@ -1,7 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import { holdScreenAwake } from '@/services/device/screenAwake';
+import { keepScreenAwake } from '@/services/device/screenAwake';
 import { useRun } from '@/store/useRun';
 import { letSettle } from '@/store/useSettling';
 
@@ -20,7 +20,7 @@ export function useRunLifecycle(): void {
 
   usePreventRemove(playing, stop);
   useEffect(() => leave, [leave]);
-  useEffect(() => (playing ? holdScreenAwake() : undefined), [playing]);
+  useEffect(() => (playing ? keepScreenAwake() : undefined), [playing]);
 
   useEffect(() => {
     if (stage.name === 'ended') {

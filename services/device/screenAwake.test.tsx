@@ -1,6 +1,6 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
 
-import { holdScreenAwake } from './screenAwake';
+import { keepScreenAwake } from './screenAwake';
 
 let mockRefuses = false;
 const mockLocks = new Set<string>();
@@ -28,7 +28,7 @@ beforeEach(() => {
 });
 
 test('the screen stays awake until the last of two holds is released', async () => {
-  const [releaseFirst, releaseSecond] = [holdScreenAwake(), holdScreenAwake()];
+  const [releaseFirst, releaseSecond] = [keepScreenAwake(), keepScreenAwake()];
   await waitForLocks();
 
   releaseFirst();
@@ -41,7 +41,7 @@ test('the screen stays awake until the last of two holds is released', async () 
 });
 
 test('a hold released before it is granted does not stay on', async () => {
-  holdScreenAwake()();
+  keepScreenAwake()();
   await waitForLocks();
   expect(mockLocks.size).toBe(0);
   expect(mockStrayReleases).toEqual([]);
@@ -49,7 +49,7 @@ test('a hold released before it is granted does not stay on', async () => {
 
 test('a refused hold has nothing to release', async () => {
   mockRefuses = true;
-  const release = holdScreenAwake();
+  const release = keepScreenAwake();
   await waitForLocks();
   release();
   await waitForLocks();
