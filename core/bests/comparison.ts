@@ -8,7 +8,7 @@ export interface Comparison {
   earlierBest: number | null;
   /** Today's best. A later run may have beaten both this run and that best. */
   best: number;
-  /** Points above or below that best. */
+  /** How many points it lies above or below the earlier best. */
   margin: number;
   /** Among all comparable runs kept now. The earlier wins a tie. */
   rank: number;

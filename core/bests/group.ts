@@ -57,7 +57,7 @@ export const scoredRuns = (runs: readonly RunSummary[]): Scored[] =>
 export const rankedRuns = (runs: readonly RunSummary[]): Scored[] =>
   runs.filter((run): run is Scored => run.ranked);
 
-/** The highest ranked run of an index's. On a tie the earlier stays. */
+/** The highest of the ranked runs, given oldest first. The earlier wins a tie. */
 export const bestOf = (runs: readonly RunSummary[]): Scored | null =>
   rankedRuns(runs).reduce<Scored | null>(
     (best, run) => (best && best.total >= run.total ? best : run),

@@ -18,7 +18,7 @@ export interface Caller extends Station {
   state: 'waiting' | 'sending' | 'finishing' | 'done';
   /** Drops when the pause after a send ends; null is unlimited. */
   sendsLeft: number | null;
-  /** When each send began. Replaced, never changed: forecasts share it. */
+  /** When each send began. Forecasts share the list, so it is only replaced. */
   sends: number[];
   wrongTexts: string[];
   copiedAtMs: number | null;

@@ -37,7 +37,7 @@ export class Ladder {
     return new Ladder(this.rungs, this.busyTimes, [...this.waiting, busy]);
   }
 
-  /** The climb once the copies that count by now have each raised it by one. */
+  /** The climb at this moment. Each copy that counts by now raises it by one. */
   at(nowMs: number): Ladder {
     const [busy, ...later] = this.waiting;
     if (!busy || busy.endMs + BEGUN_WITHIN_MS >= nowMs) return this;

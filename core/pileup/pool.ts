@@ -20,6 +20,7 @@ export interface CallGroup {
 export const sizeOf = (group: CallGroup): number =>
   group.calls.length / group.callLength;
 
+/** As in a raffle, each call holds as many tickets as its group's weight. */
 function callOnTicket(groups: readonly CallGroup[], ticket: number): string {
   let rest = ticket;
   for (const group of groups) {

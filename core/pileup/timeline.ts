@@ -132,6 +132,7 @@ export class Timeline {
     if (this.mode.recorded) return;
     this.ladder = this.ladder?.afterCopy(busyTime(sendsOf(caller), nowMs));
     const place = this.places.find((each) => each.caller === caller)!;
+    // A send that is this near is already with the audio device, so it begins.
     if (caller.state === 'waiting' && place.dueMs <= nowMs + BEGUN_WITHIN_MS) {
       const onLastPause = caller.sendsLeft === 1 && caller.sends.length > 0;
       if (!onLastPause) this.step(place);
@@ -140,6 +141,10 @@ export class Timeline {
     else this.vacate(place, caller, nowMs);
   }
 
+  /**
+   * Does what is due in one place: a send ends, a new caller joins, or a pause
+   * ends with another send or with giving up. A hold puts off the last two.
+   */
   private step(place: Place): void {
     const { caller, dueMs } = place;
     const clearMs = this.mode.recorded

@@ -21,7 +21,10 @@ const everyScoreOn = (db: Database, board: Board) =>
 const bestsOn = (db: Database, board: Board) =>
   db.selectFrom('boardBests').where('board', '=', nameOf(board));
 
-/** A signature's board is chosen without the filters that it stands for. */
+/**
+ * A signature alone chooses its board. This applies the other filters, which
+ * match either all of that board's scores or none.
+ */
 const agreesWith =
   ({ callers, wpmBand, runLengthSec }: Filter) =>
   (row: Score): boolean =>

@@ -9,7 +9,7 @@ import { COLUMNS, onEachBoard } from './board';
 /** Scores are counted in brackets of this many points. */
 export const BRACKET_POINTS = 100;
 
-/** One score, all of one user's, or with neither field every score. */
+/** Chooses one score, or all of one user's. With neither field it chooses all. */
 interface Which {
   id?: string;
   userId?: string;

@@ -82,7 +82,7 @@ export class PublicationSync {
     await this.history.disown(userId);
   }
 
-  /** Records what the server holds for this account, which needs no sending. */
+  /** Records what the server holds for this account, and drops its queue entry. */
   private async settle(
     ref: RunRef,
     { userId }: AccountClient,

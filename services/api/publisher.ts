@@ -72,7 +72,7 @@ export class Publisher {
     });
   }
 
-  /** For when storage has failed, or another tab is sending and may be closed. */
+  /** Used when storage has failed, or another tab that may close is sending. */
   lookAgainLater(): void {
     this.wakeIn(LOOK_AGAIN_MS);
   }

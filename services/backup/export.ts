@@ -21,7 +21,10 @@ export interface Exported {
   leftOut: number;
 }
 
-/** Digests every run, oldest first, with those that storage has refused. */
+/**
+ * Calls `digest` on every run, also on those that storage has refused, and
+ * gives the results with the oldest run's first.
+ */
 async function eachRun<T>(
   { rows }: DeviceData,
   unsaved: readonly Run[],

@@ -101,7 +101,8 @@ export class Indexes {
   async put(run: Run, write: () => Promise<boolean>): Promise<void> {
     const key = bestKey(run);
     const { value: summary } = await this.rows.read(key, bestRow);
-    // Full storage refuses this mark, and so the group stays sealed.
+    // Full storage refuses this mark before anything has changed, so the group
+    // stays sealed and needs no rebuilding.
     if (summary) await this.rows.write(key, { unsealed: true });
     const known = await write().catch(async (error: unknown) => {
       if (summary)
@@ -122,7 +123,7 @@ export class Indexes {
     });
   }
 
-  /** Changes groups' runs by `write`, after which `indexes` are true of them. */
+  /** Calls `write` to change some groups' runs, and stores their new indexes. */
   async replace(
     indexes: GroupIndex[],
     write: () => Promise<unknown>,

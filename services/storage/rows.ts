@@ -62,7 +62,7 @@ export class Rows {
     return this.scan(keys, (row) => validate(row, schema));
   }
 
-  /** Reads rows without validating them, and keeps a digest of each. */
+  /** Reads rows without validating them, and keeps what `digest` makes of each. */
   async scan<T>(
     keys: string[],
     digest: (row: Reading<Row>, key: string) => T,
