@@ -27,7 +27,7 @@ beforeEach(() => {
   mockStrayReleases.length = 0;
 });
 
-test('the screen stays awake until the last of two holds is released', async () => {
+test('the screen stays awake until the last of two locks is released', async () => {
   const [releaseFirst, releaseSecond] = [keepScreenAwake(), keepScreenAwake()];
   await waitForLocks();
 
@@ -40,14 +40,14 @@ test('the screen stays awake until the last of two holds is released', async () 
   expect(mockLocks.size).toBe(0);
 });
 
-test('a hold released before it is granted does not stay on', async () => {
+test('a lock released before it is granted does not stay on', async () => {
   keepScreenAwake()();
   await waitForLocks();
   expect(mockLocks.size).toBe(0);
   expect(mockStrayReleases).toEqual([]);
 });
 
-test('a refused hold has nothing to release', async () => {
+test('a refused lock has nothing to release', async () => {
   mockRefuses = true;
   const release = keepScreenAwake();
   await waitForLocks();
