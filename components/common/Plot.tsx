@@ -29,7 +29,7 @@ export function Plot({ height, description, children }: Props): ReactElement {
       }
     >
       {width > 0 && (
-        <Svg width={width} height={height}>
+        <Svg width={width} height={height} aria-hidden>
           {children(width)}
         </Svg>
       )}
