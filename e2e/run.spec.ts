@@ -129,6 +129,17 @@ test('acceptance 6: hiding the page stops the sound, and saves the run with no b
   await expect(app.id('bests-row')).toContainText('No best yet');
 });
 
+test('a Tab out of habit loses none of what is typed next', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await app.start();
+  for (const key of ['K', 'Tab', '1', 'Shift+Tab', 'A'])
+    await page.keyboard.press(key);
+  await expect(app.id('call-input')).toHaveValue('K1A');
+});
+
 test('nothing typed or pasted stops the run', async ({ app }) => {
   await app.open(PATIENT);
   await app.start();

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/common/Card';
 import { Choices } from '@/components/common/Choices';
 import { Words } from '@/components/common/Words';
-import { Toggle } from '@/components/settings/Toggle';
+import { OneEar } from '@/components/settings/OneEar';
 import { MODE_NAMES } from '@/constants/settings';
 import { useSetting } from '@/hooks/useSetting';
 import { t } from '@/i18n';
@@ -17,7 +17,6 @@ const MODES = MODE_NAMES.map((value) => ({
 /** What to play, what to do in it, and how a newcomer is listening. */
 export function ModeCard(): ReactElement {
   const [mode, setMode] = useSetting('mode');
-  const [binaural, setBinaural] = useSetting('binaural');
   return (
     <Card style={{ paddingBottom: space(1), gap: space(2) }}>
       <Choices
@@ -28,11 +27,7 @@ export function ModeCard(): ReactElement {
         quiet
       />
       <Words>{t(`home.modeHint.${mode}`)}</Words>
-      <Toggle
-        name={t('home.oneEar')}
-        on={!binaural}
-        onChange={(oneEar) => setBinaural(!oneEar)}
-      />
+      <OneEar />
     </Card>
   );
 }

@@ -93,9 +93,7 @@ interface RankingProps {
 function Ranking({ run, comparison, gold }: RankingProps): ReactElement {
   const { outcome, margin, earlierBest, best, rank, outOf } = comparison;
   const overtaken = isOvertaken(run, comparison);
-  const points = t(run.setup.tape ? 'review.calls' : 'common.points', {
-    count: margin,
-  });
+  const points = t('common.points', { count: margin });
   return (
     <View accessible testID="review-comparison">
       <Words as="strong" tone={gold ? 'gold' : 'text'}>
@@ -138,7 +136,10 @@ export function Outcome({ run }: { run: Run }): ReactElement {
           </View>
           <CopiedRing rate={copyRate(run.results)} gold={gold} />
         </View>
-        {comparison && <Ranking {...{ run, comparison, gold }} />}
+        {/* A tape has one ranked hearing, and so nothing to compare it with. */}
+        {comparison && !setup.tape && (
+          <Ranking {...{ run, comparison, gold }} />
+        )}
         {run.complete && !isRanked(run) && (
           <Words as="small" tone="secondary" testID="review-unranked">
             {whyUnranked(run)}

@@ -56,6 +56,8 @@ export function RunReview({ run, unsaved }: Props): ReactElement {
   const names: ListName[] = run.log
     ? ['callers', 'missed', 'entries']
     : ['callers', 'missed'];
+  // A guest's tape is often an exercise, whose result is to be handed in.
+  const publishFirst = signedIn || run.setup.tape !== null;
   const publishing = hasServer && run.complete && !unsaved && (
     <PublishCard run={run} />
   );
@@ -90,7 +92,7 @@ export function RunReview({ run, unsaved }: Props): ReactElement {
             {unsaved && <UnsavedNotice />}
             <Outcome run={run} />
             <GroupNotices group={run} />
-            {signedIn && publishing}
+            {publishFirst && publishing}
             {roomy && nextSteps}
             <Choices
               name={t('review.show')}
@@ -116,7 +118,7 @@ export function RunReview({ run, unsaved }: Props): ReactElement {
             <LadderCard run={run} />
             <Breakdown run={run} />
             {run.results.length > 0 && <RunPicture run={run} />}
-            {!signedIn && publishing}
+            {!publishFirst && publishing}
           </View>
         }
       />

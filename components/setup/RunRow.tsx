@@ -12,26 +12,24 @@ import { layout } from '@/theme/look';
 
 interface Props {
   run: RunSummary;
-  best: boolean;
+  /** Names what singles this run out, if anything does, and gilds its row. */
+  mark: string | false;
   onOpen: () => void;
   onDelete: () => void;
 }
 
-export function RunRow({ run, best, onOpen, onDelete }: Props): ReactElement {
+export function RunRow({ run, mark, onOpen, onDelete }: Props): ReactElement {
   const date = momentText(run.startedAt);
   const plain = run.total === null ? 'muted' : 'text';
   return (
     <Card
-      style={[cardStyles.listed, layout.row, best && cardStyles.gold]}
+      style={[cardStyles.listed, layout.row, !!mark && cardStyles.gold]}
       testID="run-row"
     >
       <Tap onPress={onOpen} style={layout.fill}>
         <View style={layout.spread}>
-          <Words as="heading" tone={best ? 'gold' : plain}>
-            {dotted(
-              String(run.total ?? t('setup.incomplete')),
-              best && t('setup.bestMark'),
-            )}
+          <Words as="heading" tone={mark ? 'gold' : plain}>
+            {dotted(String(run.total ?? t('setup.incomplete')), mark)}
           </Words>
           <Words as="small" tone="secondary">
             {date}

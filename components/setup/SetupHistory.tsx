@@ -87,7 +87,7 @@ export function SetupHistory({ setup, index }: Props): ReactElement {
         renderItem={({ item }) => (
           <RunRow
             run={item}
-            best={item.id === best?.id}
+            mark={item.id === best?.id && t('setup.bestMark')}
             onOpen={() =>
               stack.navigate('Review', refOf({ ...index, id: item.id }))
             }

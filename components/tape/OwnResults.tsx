@@ -26,7 +26,7 @@ export function OwnResults({
           <RunRow
             key={run.id}
             run={run}
-            best={run.ranked}
+            mark={run.ranked && t('tape.firstHearing')}
             onOpen={() =>
               stack.navigate('Review', refOf({ ...index, id: run.id }))
             }

@@ -15,7 +15,7 @@ import { useSettings } from '@/store/useSettings';
 import { CodeForm } from './CodeForm';
 import { DailyRow } from './DailyRow';
 
-/** Home's three ways to a tape: today's, a new one, or someone's code. */
+/** Home's three ways to a tape: today's, someone's code, or a new one. */
 export function TapeChooser(): ReactElement {
   const stack = useStack();
   const settings = useSettings((state) => state.settings);
@@ -36,6 +36,7 @@ export function TapeChooser(): ReactElement {
           <DailyRow key={speed} day={day} speed={speed} />
         ))}
       </Card>
+      <CodeForm onOpen={open} />
       <Pill
         label={t('tape.make')}
         icon="add"
@@ -46,7 +47,6 @@ export function TapeChooser(): ReactElement {
           {t('tape.makeNeedsBundled')}
         </Words>
       )}
-      <CodeForm onOpen={open} />
     </>
   );
 }
