@@ -10,8 +10,10 @@ import { layout, space } from '@/theme/look';
 
 import { RestsWhileHidden } from './RestsWhileHidden';
 
-/** More than fill any screen. */
-const FIRST_ROWS = 30;
+/** About as many as a phone shows under the cards above them. */
+const FIRST_ROWS = 4;
+
+const NO_END = { ListFooterComponent: null, onEndReached: null };
 
 interface Props<Row> extends FlashListProps<Row> {
   data: readonly Row[];
@@ -21,12 +23,13 @@ interface Props<Row> extends FlashListProps<Row> {
 }
 
 export function List<Row>({ above, data, ...rest }: Props<Row>): ReactElement {
-  // Rows beyond the screen are laid out only once those on it have been drawn.
+  // The rest of a list is laid out only once its first rows have been drawn.
   const [shown, setShown] = useState(false);
+  const whole = shown || data.length <= FIRST_ROWS;
   return (
     <RestsWhileHidden>
       <FlashList
-        data={shown ? data : data.slice(0, FIRST_ROWS)}
+        data={whole ? data : data.slice(0, FIRST_ROWS)}
         drawDistance={shown ? 1000 : 0}
         // Not a transition: FlashList changes its own state while it renders.
         onLoad={() =>
@@ -40,6 +43,7 @@ export function List<Row>({ above, data, ...rest }: Props<Row>): ReactElement {
           <View style={[layout.stack, styles.above]}>{above}</View>
         }
         {...rest}
+        {...(!whole && NO_END)}
       />
     </RestsWhileHidden>
   );

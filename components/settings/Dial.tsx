@@ -1,4 +1,3 @@
-import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { Platform, Pressable, StyleSheet, View } from 'react-native';
 
@@ -7,8 +6,9 @@ import { onWebKeys } from '@/components/common/webProps';
 import type { Range } from '@/constants/settings';
 import { clamp } from '@/core/numbers';
 import { t } from '@/i18n';
-import { layout, THUMB, tint } from '@/theme/look';
+import { layout } from '@/theme/look';
 
+import { SliderLine } from './SliderLine';
 import { useSlide } from './useSlide';
 
 interface Props {
@@ -77,17 +77,7 @@ export function Dial({
           })}
         >
           <View aria-hidden style={styles.untouchable}>
-            <Slider
-              accessibilityRole="none"
-              style={styles.slider}
-              minimumValue={min}
-              maximumValue={max}
-              step={step}
-              value={value}
-              minimumTrackTintColor={tint.action}
-              maximumTrackTintColor={tint.track}
-              thumbTintColor={tint.action}
-            />
+            <SliderLine range={range} value={value} />
           </View>
         </Pressable>
       </View>
@@ -110,5 +100,4 @@ const styles = StyleSheet.create({
     }),
   },
   untouchable: { pointerEvents: 'none' },
-  slider: { height: THUMB },
 });
