@@ -11,8 +11,8 @@ const UNCOMPILED = [
 /** The screens and the device services, once as each phone runs them. */
 module.exports = {
   testTimeout: 60_000,
-  // By default one core is left idle, which is half of a small machine.
-  maxWorkers: '100%',
+  // Vitest has the other half. On two cores, one process then runs both presets.
+  maxWorkers: '50%',
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,

@@ -4,13 +4,15 @@ import { defineConfig } from 'vitest/config';
 const SOUND = 'tests/{sound,hermes}/**/*.test.ts';
 const RELEASE = 'tests/release/**/*.test.ts';
 /** These replace modules or keep state in them, so each file loads its own. */
-const ISOLATED = '{store,server/admin,services/{api,storage}}/**/*.test.ts';
+const ISOLATED = 'store/**/*.test.ts';
 
 export default defineConfig({
   resolve: { alias: { '@': import.meta.dirname } },
   test: {
     setupFiles: ['tests/seedProperties.ts'],
     testTimeout: 60_000,
+    hookTimeout: 60_000,
+    expect: { poll: { timeout: 30_000 } },
     projects: [
       {
         extends: true,
@@ -20,6 +22,7 @@ export default defineConfig({
           exclude: ['node_modules', '.cache', SOUND, RELEASE, ISOLATED],
           // Loading the libraries anew for each file takes a third of the time.
           isolate: false,
+          unstubEnvs: true,
         },
       },
       { extends: true, test: { name: 'unit-isolated', include: [ISOLATED] } },

@@ -36,14 +36,28 @@ const withEsbuild = (platform) => ({
   },
 });
 
+/** What this process has compiled so far, for either platform. */
+const compiled = new Map();
+
+function compileOnce(compiler, platform, source, file, options) {
+  // Outside production, EXPO_OS is all that either compiler does by platform.
+  const key = [source.includes('EXPO_OS') && platform, file, source].join('\0');
+  if (!compiled.has(key)) {
+    compiled.set(key, compiler.process(source, file, options));
+  }
+  return compiled.get(key);
+}
+
 exports.createTransformer = ({ platform }) => {
   const esbuild = withEsbuild(platform);
   const babel = createTransformer({
     caller: { name: 'metro', bundler: 'jest', platform },
+    overrides: [{ test: /node_modules/, sourceMaps: false }],
   });
   const compilerFor = (source) => (BABEL_SYNTAX.test(source) ? babel : esbuild);
   return {
     getCacheKey: (...input) => compilerFor(...input).getCacheKey(...input),
-    process: (...input) => compilerFor(...input).process(...input),
+    process: (...input) =>
+      compileOnce(compilerFor(...input), platform, ...input),
   };
 };

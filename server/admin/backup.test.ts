@@ -1,7 +1,7 @@
 import { readdir, readFile, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { readConfig } from '../config';
 import { withSqliteFile } from '../db/sqliteCopy';
@@ -125,7 +125,6 @@ test('a backup replaces no file, and needs an SQLite database to copy', async ()
 test('under npm, a relative path starts from where the command was typed', async () => {
   const { admin, folder } = await start();
   vi.stubEnv('npm_lifecycle_event', 'admin').stubEnv('INIT_CWD', folder);
-  onTestFinished(() => void vi.unstubAllEnvs());
   await admin('backup', 'today.sqlite');
   expect(await readdir(folder)).toContain('today.sqlite');
 });

@@ -98,8 +98,8 @@ describe('sending', () => {
   });
 
   test('a reply that comes too late publishes the run once', async () => {
-    const { device, server, board } = await signedUp(1000);
-    server.misbehave({ route: POST, times: 1, delayMs: 5000 });
+    const { device, server, board } = await signedUp(2000);
+    server.misbehave({ route: POST, times: 1, delayMs: 3_600_000 });
     const run = await device.playAndPublish();
     expect(await device.queue.find(run)).toMatchObject({ attempts: 1 });
     await device.launch();
