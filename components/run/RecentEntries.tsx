@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Words } from '@/components/common/Words';
@@ -69,7 +69,8 @@ export function RecentEntries({ setup, within }: Props): ReactElement {
   );
   const hint = soundOver ? 'tapeOver' : verdicts.length === 0 && 'hint';
   const fitting = Math.max(1, Math.floor((within ?? Infinity) / LINE));
-  const earlier = verdicts.slice(-(hint ? 1 : fitting), -1);
+  // The earlier lines move up only after the latest one has been drawn.
+  const earlier = useDeferredValue(verdicts).slice(-(hint ? 1 : fitting), -1);
   const shared = { setup, narrow: within !== null };
   return (
     <View style={shared.narrow ? styles.beside : styles.below}>

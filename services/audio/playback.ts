@@ -67,12 +67,13 @@ export class Playback {
   }
 
   /**
-   * One scheduling pass, at a time that `now` has just given. Call it as well
-   * when the track has changed.
+   * Makes the queue match the track, at a time that `now` has just given. When
+   * the track has changed, call it with no `untilMs`: the queue then grows no
+   * longer, and so the operator waits for no more shaping than is needed.
    */
-  reschedule(nowMs: number): void {
+  reschedule(nowMs: number, untilMs = this.queuedUntilMs): void {
     if (!this.mixer || this.ended) return;
-    const sends = this.lookAhead(nowMs, LOOKAHEAD_MS);
+    const sends = this.lookAhead(nowMs, untilMs);
     this.mixer.update(sends, this.queuedUntilMs);
   }
 
@@ -107,7 +108,7 @@ export class Playback {
     if (this.ended) return;
     const nowMs = this.now();
     if (this.queuedUntilMs - nowMs <= LOOKAHEAD_MS - PASS_MS)
-      this.reschedule(nowMs);
+      this.fillQueue(nowMs);
     const next = this.track.tones?.[this.tonesPlayed];
     if (next && next.atMs <= nowMs) {
       this.playTone(next.tone);
@@ -123,10 +124,13 @@ export class Playback {
     const mixer = await this.output.wake(this.track);
     if (!mixer || this.ended) return;
     const fromMs = Math.max(this.track.fromMs, Math.ceil(this.clockMs));
-    const sends = this.lookAhead(this.clockMs, OPENING_MS);
+    const sends = this.lookAhead(
+      this.clockMs,
+      Math.ceil(this.clockMs) + OPENING_MS,
+    );
     mixer.open(fromMs, sends, this.queuedUntilMs);
     this.mixer = mixer;
-    this.reschedule(this.now());
+    this.fillQueue(this.now());
   }
 
   /** Carries on in a new context, from the very point where sound stopped. */
@@ -137,9 +141,13 @@ export class Playback {
     await this.open();
   }
 
-  private lookAhead(nowMs: number, aheadMs: number): Send[] {
-    this.queuedUntilMs = Math.ceil(nowMs) + aheadMs;
-    return this.track.sendsDue(nowMs, this.queuedUntilMs);
+  private fillQueue(nowMs: number): void {
+    this.reschedule(nowMs, Math.ceil(nowMs) + LOOKAHEAD_MS);
+  }
+
+  private lookAhead(nowMs: number, untilMs: number): Send[] {
+    this.queuedUntilMs = untilMs;
+    return this.track.sendsDue(nowMs, untilMs);
   }
 
   private end(end: PlaybackEnd): void {

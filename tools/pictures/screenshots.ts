@@ -3,14 +3,29 @@
 import { chromium } from '@playwright/test';
 import path from 'node:path';
 
+import { upTo } from '@/core/numbers';
+import type { Run } from '@/core/run';
 import { bundledPool } from '@/data/bundledList';
 import { chromiumOptions } from '@/tools/simulation/chromium';
+import { modelWithLimit, runByModel } from '@/tools/simulation/modelOperator';
 import { fixSeed, openWith } from '@/tools/simulation/page';
-import { practice, rowsFor } from '@/tools/simulation/practice';
+import { rowsFor } from '@/tools/simulation/practice';
 import { whileServed } from '@/tools/simulation/served';
 
 const FOLDER = path.resolve(__dirname, '../../docs/images');
 const SEED = 5;
+
+const RUNS = 60;
+const DAY_MS = 86_400_000;
+
+/** Default runs up to today, while the operator's limit rises from 18 to 24 WPM. */
+const sixWeeks = (): Run[] =>
+  upTo(RUNS).map((n) => ({
+    ...runByModel(n + 1, {}, modelWithLimit(18 + (6 * n) / RUNS, SEED)),
+    startedAt: new Date(
+      Date.now() - (1 - n / RUNS) * 42 * DAY_MS,
+    ).toISOString(),
+  }));
 
 void whileServed(async (baseURL) => {
   const browser = await chromium.launch(chromiumOptions());
@@ -28,17 +43,12 @@ void whileServed(async (baseURL) => {
     await page.screenshot({ path: path.join(FOLDER, `${name}.png`) });
   }
 
-  await openWith(page, await rowsFor(practice(90, 3)));
+  await openWith(page, await rowsFor(sixWeeks()));
+  await page.getByTestId('next-step').waitFor();
   await shoot('home');
-  await page.getByTestId('home-best').click();
-  await shoot('setup');
-  await page.mouse.wheel(0, 1300);
-  await page
-    .getByTestId('run-row')
-    .filter({ hasText: 'Best' })
-    .getByRole('button')
-    .first()
-    .click();
+  await page.getByRole('tab', { name: 'Progress' }).click();
+  await shoot('progress');
+  await page.getByTestId('recent-run').first().click();
   await shoot('review');
   await page.getByTestId('run-again').click();
   await page.waitForTimeout(6000);
