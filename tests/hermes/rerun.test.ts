@@ -25,12 +25,10 @@ const anyTape = fc.oneof(
 
 const anyStart = fc.oneof(
   fc.record({ setup: anyRunSettings('pileup', 'ladder'), seed: anySeed }),
-  fc
-    .tuple(anyTape, anyEars)
-    .map(([tape, ears]) => ({
-      setup: tapeSettings(tape, ears),
-      seed: tape.seed,
-    })),
+  fc.tuple(anyTape, anyEars).map(([tape, ears]) => ({
+    setup: tapeSettings(tape, ears),
+    seed: tape.seed,
+  })),
 );
 
 test('runs and tapes played in Node come out the same under Hermes, whatever is typed', () => {
