@@ -7,6 +7,7 @@ import { refOf, type RunRef, type RunStart } from '@/core/run';
 import type { RunSettings } from '@/core/settings';
 import { deviceHost } from '@/services/audio/deviceHost';
 import { NoCalls } from '@/services/callLists';
+import { afterPaint } from '@/services/device/afterPaint';
 import { vibrateRight, vibrateWrong } from '@/services/device/haptics';
 import { prepareKeyboard } from '@/services/device/keyboard';
 import { LiveRun, type Readout } from '@/services/game/liveRun';
@@ -137,7 +138,7 @@ export const useRun = create<RunState>((set, get) => {
       const numbered = judged.map((it, i) => ({ ...it, serial: first + i }));
       set({ verdicts: [...verdicts, ...numbered].slice(-RECENT_ENTRIES) });
       // Saved straight after the points are drawn, which a long run would delay.
-      requestAnimationFrame(() => setTimeout(() => checkpoints?.write()));
+      afterPaint(() => checkpoints?.write());
       (judged.at(-1)?.kind === 'copied' ? vibrateRight : vibrateWrong)();
       return judged;
     },

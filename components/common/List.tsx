@@ -6,6 +6,7 @@ import {
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { afterPaint } from '@/services/device/afterPaint';
 import { layout, space } from '@/theme/look';
 
 import { RestsWhileHidden } from './RestsWhileHidden';
@@ -32,9 +33,7 @@ export function List<Row>({ above, data, ...rest }: Props<Row>): ReactElement {
         data={whole ? data : data.slice(0, FIRST_ROWS)}
         drawDistance={shown ? 1000 : 0}
         // Not a transition: FlashList changes its own state while it renders.
-        onLoad={() =>
-          requestAnimationFrame(() => setTimeout(() => setShown(true)))
-        }
+        onLoad={() => afterPaint(() => setShown(true))}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={layout.content}
         // Rows are re-sorted and deleted here, never streamed in above.

@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 
 import type { CallList } from '@/core/calls/callList';
@@ -29,6 +30,7 @@ export function StartButton({
 }: Props): ReactElement {
   const stack = useStack();
   const goToTab = useGoToTab();
+  const onHome = useRoute().name === 'Home';
   const [slow, setSlow] = useState(false);
 
   // Noise is the slowest part of a first start, so it is made beforehand.
@@ -49,7 +51,8 @@ export function StartButton({
     clearTimeout(patience);
     setSlow(false);
     if (!started) return;
-    goToTab('Home');
+    // Only Home lies under a run.
+    if (!onHome) goToTab('Home');
     stack.navigate('Run');
   }
 

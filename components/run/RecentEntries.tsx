@@ -1,9 +1,10 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Words } from '@/components/common/Words';
 import { AFTER_TAPE_MS } from '@/constants/rules';
 import type { RunSettings } from '@/core/settings';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { t } from '@/i18n';
 import { RECENT_ENTRIES, useRun, type NumberedVerdict } from '@/store/useRun';
 import { layout, space } from '@/theme/look';
@@ -70,7 +71,7 @@ export function RecentEntries({ setup, within }: Props): ReactElement {
   const hint = soundOver ? 'tapeOver' : verdicts.length === 0 && 'hint';
   const fitting = Math.max(1, Math.floor((within ?? Infinity) / LINE));
   // The earlier lines move up only after the latest one has been drawn.
-  const earlier = useDeferredValue(verdicts).slice(-(hint ? 1 : fitting), -1);
+  const earlier = useAfterPaint(verdicts).slice(-(hint ? 1 : fitting), -1);
   const shared = { setup, narrow: within !== null };
   return (
     <View style={shared.narrow ? styles.beside : styles.below}>

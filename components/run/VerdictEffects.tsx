@@ -1,6 +1,7 @@
-import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useRun } from '@/store/useRun';
 import { tint } from '@/theme/look';
 
@@ -11,8 +12,8 @@ const SHAKE = { offsets: [-9, 9, -6, 6, 0], stepMs: 50 };
 
 /** Washes its card green at a copy, and red at anything else. */
 export function Flash(): ReactElement | null {
-  // Deferred, so that the points are drawn first.
-  const verdict = useDeferredValue(useRun(({ verdicts }) => verdicts.at(-1)));
+  // It follows a frame later, so that the points are drawn first.
+  const verdict = useAfterPaint(useRun(({ verdicts }) => verdicts.at(-1)));
   if (!verdict) return null;
   const wash = verdict.kind === 'copied' ? styles.right : styles.wrong;
   return (
