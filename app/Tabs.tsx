@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/common/Icon';
@@ -38,7 +39,8 @@ export function Tabs(): ReactElement {
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
-        animation: 'fade',
+        // A browser would run the fade in JavaScript, and so open a tab later.
+        animation: Platform.OS === 'web' ? 'none' : 'fade',
         tabBarActiveTintColor: tint.action,
         tabBarInactiveTintColor: tint.secondary,
         tabBarStyle: { height: 58 + bottom },

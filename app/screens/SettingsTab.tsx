@@ -13,7 +13,7 @@ import { usePlayer } from '@/hooks/usePlayer';
 import { t } from '@/i18n';
 import { useSettings } from '@/store/useSettings';
 
-/** A tab fades in for about this long. */
+/** On a phone, a tab fades in for about this long. */
 const FADE_MS = 150;
 
 /** The standard run's controls come first, and the options are folded away. */
