@@ -152,12 +152,11 @@ for (const [reducedMotion, shakes] of [
     await app.start();
     await app.id('call-input').evaluate((input) => {
       window.places = new Set();
-      const note = () => window.places.add(input.getBoundingClientRect().x);
-      note();
-      new MutationObserver(note).observe(document.body, {
-        subtree: true,
-        attributes: true,
-      });
+      // The browser plays the shake itself, so only its frames show it.
+      (function note() {
+        window.places.add(input.getBoundingClientRect().x);
+        requestAnimationFrame(note);
+      })();
     });
     await app.type('ZZZZZZZZZ');
     await expect(page.getByRole('status')).toContainText('No match');
