@@ -2,6 +2,7 @@ import { rm, writeFile } from 'node:fs/promises';
 
 import { bundleServer } from './lib/bundleServer.mjs';
 import { bundleServiceWorker } from './lib/bundleServiceWorker.mjs';
+import { compileEarly } from './lib/compileEarly.mjs';
 import { exportWeb } from './lib/exportWeb.mjs';
 import { fingerprintFile, fingerprintOf } from './lib/fingerprint.mjs';
 import {
@@ -22,6 +23,7 @@ await bundleServer(SERVER_BUNDLE);
 await trimFonts(TRIMMED_FONTS);
 exportWeb(WEB_BUILD, TRIMMED_FONTS);
 await rm(TRIMMED_FONTS, { recursive: true });
+await compileEarly(WEB_BUILD);
 await bundleServiceWorker(WEB_BUILD);
 await precompress(WEB_BUILD);
 await writeFile(fingerprintFile(ROOT), fingerprint);
