@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { enableScreens } from 'react-native-screens';
 
 import { Icon } from '@/components/common/Icon';
 import type { TabRoutes } from '@/hooks/routes';
@@ -10,6 +11,10 @@ import { tint } from '@/theme/look';
 import { later } from './later';
 import { HomeScreen } from './screens/HomeScreen';
 import { TITLES } from './titles';
+
+// Phones do this by default. Without it, a browser leaves the other tabs behind
+// the open one, where the keyboard can still reach their buttons.
+enableScreens();
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 

@@ -115,6 +115,9 @@ export const isPublishable = (run: Run): boolean =>
 
 /** Runs compare only with those of the same group. */
 export type GroupRef = Pick<Run, 'algoVersion' | 'setupSignature'>;
+export const isSameGroup = (a: GroupRef, b: GroupRef): boolean =>
+  a.algoVersion === b.algoVersion && a.setupSignature === b.setupSignature;
+
 export type RunRef = GroupRef & Pick<Run, 'id'>;
 
 export const refOf = ({ algoVersion, setupSignature, id }: RunRef): RunRef => ({

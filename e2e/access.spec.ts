@@ -165,3 +165,21 @@ for (const [reducedMotion, shakes] of [
     expect(await page.evaluate(() => window.places.size > 1)).toBe(shakes);
   });
 }
+
+test('the keyboard reaches nothing on a tab that is not open, which keeps its place', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await app.tab('Settings');
+  const backup = app.button(/^Backup/);
+  await backup.scrollIntoViewIfNeeded();
+  await app.tab('Bests');
+  await expect(app.text('No runs yet')).toBeVisible();
+  for (let presses = 0; presses < 12; presses++) {
+    await page.keyboard.press('Tab');
+    await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0);
+  }
+  await app.tab('Settings');
+  await expect(backup).toBeInViewport();
+});

@@ -11,7 +11,7 @@ import { compareRun, type Comparison } from '@/core/bests/comparison';
 import type { GroupIndex, GroupSummary } from '@/core/bests/group';
 import { insightsFrom, type Insights } from '@/core/bests/insights';
 import { signatureText } from '@/core/bests/signature';
-import type { GroupRef, Run, RunRef } from '@/core/run';
+import { isSameGroup, type GroupRef, type Run, type RunRef } from '@/core/run';
 import type { FullSetup } from '@/core/settings';
 import { isRecent, lastBackupAt } from '@/services/backup/lastBackup';
 import { signatureOf } from '@/services/identity';
@@ -53,7 +53,17 @@ export function useBestIsRead(setup: FullSetup): boolean {
   return read;
 }
 
-const SEALED = ['history', 'sealed'];
+/** The summaries that screens have read since the history last changed. */
+const useKnownSummaries = (queryKey: string[]): GroupSummary[] =>
+  useQueryClient()
+    .getQueriesData<GroupSummary | GroupSummary[]>({
+      queryKey,
+      predicate: ({ state }) => !state.isInvalidated,
+    })
+    .flatMap(([, known]) => known ?? []);
+
+const SUMMARIES = ['history', 'summary'];
+const SEALED = [...SUMMARIES, 'sealed'];
 
 /** Home reads the stored bests ahead, so that Bests has rows in its first frame. */
 export function useBestsAhead(): void {
@@ -66,15 +76,19 @@ export function useBestsAhead(): void {
 }
 
 export function useGroupSummaries(): UseQueryResult<GroupSummary[]> {
-  const ahead = useQueryClient().getQueryData<GroupSummary[]>(SEALED);
+  const ahead = useKnownSummaries(SEALED);
   return useQuery({
-    queryKey: ['history', 'summaries'],
+    queryKey: [...SUMMARIES, 'all'],
     queryFn: () => history.summaries(),
     enabled: useIsFocused(),
     // An empty list may only mean that nothing is sealed yet.
-    placeholderData: ahead?.length ? ahead : undefined,
+    placeholderData: ahead.length > 0 ? ahead : undefined,
   });
 }
+
+/** A group's summary as Home or Bests shows it, for use until its index is read. */
+export const useKnownSummary = (group: GroupRef): GroupSummary | undefined =>
+  useKnownSummaries(SUMMARIES).find((each) => isSameGroup(each, group));
 
 const indexKey = (group: GroupRef): unknown[] => [
   'index',

@@ -1,10 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import type { GroupIndex } from '@/core/bests/group';
 import { CODE_PROBLEMS, readTapeCode } from '@/core/tape/readCode';
 import { isFutureTape, type Tape } from '@/core/tape/tape';
-import { groupOfTape, hasHeard } from '@/services/game/tapes';
-import { history } from '@/services/storage/device';
+import { historyOf, type TapeHistory } from '@/services/game/tapes';
 
 import { useStored } from './historyQueries';
 
@@ -18,11 +16,5 @@ export function playableTape(
   return { tape };
 }
 
-/** What this device has made of a tape so far. */
-export const useTapeHistory = (
-  tape: Tape,
-): UseQueryResult<{ heard: boolean; index: GroupIndex }> =>
-  useStored(['tape', tape.code], async () => ({
-    heard: await hasHeard(tape),
-    index: await history.index(await groupOfTape(tape)),
-  }));
+export const useTapeHistory = (tape: Tape): UseQueryResult<TapeHistory> =>
+  useStored(['tape', tape.code], () => historyOf(tape));

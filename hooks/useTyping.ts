@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type Dispatch, type SetStateAction } from 'react';
 import { Platform, type TextInputProps } from 'react-native';
 
 import { Draft } from '@/core/typing/draft';
@@ -24,12 +24,11 @@ const ON_PHONE = Platform.OS !== 'web';
 const inCapitals = (text: string): string =>
   ON_PHONE ? text.replace(/[a-zø]/g, (letter) => letter.toUpperCase()) : text;
 
-/** A field's text, shared between the keyboard and keys of our own. */
-export function useTyping(): Typing {
-  // Kept apart from the drawn state, so that typing redraws none of our keys.
-  const [draft] = useState(() => new Draft(ON_PHONE));
-  const [shown, setShown] = useState<Shown>({ value: '' });
-
+/** The ways of changing a draft. Each then shows the draft as it has become. */
+function editsOf(
+  draft: Draft,
+  setShown: Dispatch<SetStateAction<Shown>>,
+): Typing {
   /** Text that the field did not type itself needs its caret put back. */
   function show(reported?: string): void {
     const { text, caret } = draft;
@@ -42,7 +41,6 @@ export function useTyping(): Typing {
 
   return {
     field: {
-      ...shown,
       onChangeText(reported) {
         draft.typed(inCapitals(reported), Date.now());
         show(reported);
@@ -65,4 +63,12 @@ export function useTyping(): Typing {
       return taken;
     },
   };
+}
+
+/** A field's text, shared between the keyboard and keys of our own. */
+export function useTyping(): Typing {
+  const [shown, setShown] = useState<Shown>({ value: '' });
+  // The edits are made once, so that typing redraws none of our keys.
+  const [edits] = useState(() => editsOf(new Draft(ON_PHONE), setShown));
+  return { ...edits, field: { ...edits.field, ...shown } };
 }

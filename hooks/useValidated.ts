@@ -13,12 +13,11 @@ interface Validated<Values> {
     typed: Values,
     action: (values: Values) => Promise<void>,
   ): void;
-  reset(): void;
 }
 
 /** Checks a form by the schema that the server uses, and only then acts. */
 export function useValidated<Values>(): Validated<Values> {
-  const { error, isPending, isSuccess, mutate, reset } = useMutation({
+  const { error, isPending, isSuccess, mutate } = useMutation({
     mutationFn: (task: () => Promise<void>) => task(),
     // The task holds a password.
     gcTime: 0,
@@ -33,6 +32,5 @@ export function useValidated<Values>(): Validated<Values> {
     submit(schema, typed, action) {
       if (!isPending) mutate(async () => action(schema.parse(typed)));
     },
-    reset,
   };
 }

@@ -1,7 +1,7 @@
 import { expect, test, vi } from 'vitest';
 
 import { plainRun } from '@/services/storage/testing/runs';
-import { historyOn, MemoryStore } from '@/tools/simulation/memoryStore';
+import { historyOn, WatchedStore } from '@/tools/simulation/watchedStore';
 
 import { useHistory } from './useHistory';
 
@@ -20,7 +20,7 @@ test.each([
   ['deleteGroup', RUNS.slice(2)],
   ['deleteAll', []],
 ])('%s leaves Retry no deleted run to bring back', async (deletion, left) => {
-  const store = new MemoryStore();
+  const store = new WatchedStore();
   device.history = historyOn(store);
   store.spy = (call) => {
     if (call === 'write') throw new Error('storage is full');

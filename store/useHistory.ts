@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import type { GroupRef, Run, RunRef } from '@/core/run';
+import { isSameGroup, type GroupRef, type Run, type RunRef } from '@/core/run';
 import { history } from '@/services/storage/device';
 import { deviceStore } from '@/services/storage/deviceStore';
 
@@ -61,13 +61,7 @@ export const useHistory = create<HistoryState>((set, get) => {
       deleting(history.deleteRun(run), ({ id }) => id === run.id),
 
     deleteGroup: (group) =>
-      deleting(
-        history.deleteGroup(group),
-        ({ algoVersion, setupSignature }) =>
-          algoVersion === group.algoVersion &&
-          setupSignature === group.setupSignature,
-      ),
-
+      deleting(history.deleteGroup(group), (run) => isSameGroup(run, group)),
     deleteAll: () => deleting(history.deleteAll(), () => true),
   };
 });

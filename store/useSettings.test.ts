@@ -1,6 +1,6 @@
 import { beforeEach, expect, test, vi } from 'vitest';
 
-import { MemoryStore, rowsOn } from '@/tools/simulation/memoryStore';
+import { WatchedStore, rowsOn } from '@/tools/simulation/watchedStore';
 
 const device = vi.hoisted(() => ({ rows: null, setScreenReader: null }));
 vi.mock('@/services/storage/device', () => ({
@@ -14,7 +14,7 @@ vi.mock('@/services/device/screenReader', () => ({
 
 let store;
 beforeEach(() => {
-  store = new MemoryStore();
+  store = new WatchedStore();
   device.rows = rowsOn(store);
 });
 

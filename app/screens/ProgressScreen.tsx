@@ -1,6 +1,7 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { DrawnLater } from '@/components/common/DrawnLater';
 import { Page } from '@/components/common/Page';
 import { Scroll } from '@/components/common/Scroll';
 import { SectionLabel } from '@/components/common/SectionLabel';
@@ -40,15 +41,13 @@ function Cards({
   nowMs: number;
 }): ReactElement {
   const { weeks, notes, dueCount } = overview;
-  // The first frame holds only the top cards, so that the screen opens at once.
-  const whole = useDeferredValue(true, false);
   return (
     <Scroll>
       <SpeedCard overview={overview} />
       <WeeksCard weeks={weeks} />
       {notes.length === 0 && <FirstStart />}
-      {notes.length > 0 && whole && (
-        <>
+      {notes.length > 0 && (
+        <DrawnLater>
           <TimeCard weeks={weeks} nowMs={nowMs} />
           <Confusions
             title={t('progress.confusions.lately')}
@@ -61,7 +60,7 @@ function Cards({
               <RecentRun key={note.id} note={note} />
             ))}
           </View>
-        </>
+        </DrawnLater>
       )}
     </Scroll>
   );

@@ -1,5 +1,6 @@
-import { startTransition, useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
+import { DrawnLater } from '@/components/common/DrawnLater';
 import { Page } from '@/components/common/Page';
 import { Scroll } from '@/components/common/Scroll';
 import { ImpairmentSettings } from '@/components/settings/ImpairmentSettings';
@@ -13,22 +14,11 @@ import { usePlayer } from '@/hooks/usePlayer';
 import { t } from '@/i18n';
 import { useSettings } from '@/store/useSettings';
 
-/** On a phone, a tab fades in for about this long. */
-const FADE_MS = 150;
-
 /** The standard run's controls come first, and the options are folded away. */
 export function SettingsTab(): ReactElement {
   const player: SamplePlayer = usePlayer();
   // A failed save must be seen wherever the page has been scrolled to.
   const unsaved = useSettings(({ fault }) => fault === 'unsaved');
-  // The first cards fill a phone's screen, so the rest waits until they show.
-  const [whole, setWhole] = useState(false);
-  useEffect(() => {
-    const drawRest = (): void => startTransition(() => setWhole(true));
-    const timer = setTimeout(drawRest, FADE_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
   return (
     <Page
       tab
@@ -43,14 +33,12 @@ export function SettingsTab(): ReactElement {
       <Scroll>
         {!unsaved && <SettingsNotice />}
         <PileupSettings />
-        {whole && (
-          <>
-            <ListeningSettings player={player} />
-            <ImpairmentSettings />
-            <PublishSettings />
-            <MoreSettings />
-          </>
-        )}
+        <DrawnLater>
+          <ListeningSettings player={player} />
+          <ImpairmentSettings />
+          <PublishSettings />
+          <MoreSettings />
+        </DrawnLater>
       </Scroll>
     </Page>
   );

@@ -10,22 +10,23 @@ import { UnreadableNotices } from '@/components/common/UnreadableNotices';
 import { Waiting } from '@/components/common/Waiting';
 import { Words } from '@/components/common/Words';
 import { SetupHistory } from '@/components/setup/SetupHistory';
-import type { GroupIndex } from '@/core/bests/group';
+import { isListed } from '@/core/bests/listing';
+import { summariseGroup, type GroupSummary } from '@/core/bests/group';
 import type { FullSetup } from '@/core/settings';
 import { useGoToTab, useStack, type ScreenProps } from '@/hooks/routes';
-import { useGroupIndex } from '@/hooks/historyQueries';
+import { useGroupIndex, useKnownSummary } from '@/hooks/historyQueries';
 import { t } from '@/i18n';
 import { setupTitle } from '@/i18n/format';
 import { useSettings } from '@/store/useSettings';
 import { useHistory } from '@/store/useHistory';
 
 /** What a link to a setup shows on a device that has no run of it. */
-function NoRuns({ index }: { index: GroupIndex }): ReactElement {
+function NoRuns({ summary }: { summary: GroupSummary }): ReactElement {
   const stack = useStack();
   const goToTab = useGoToTab();
   return (
     <Scroll>
-      <UnreadableNotices groups={[index]} />
+      <UnreadableNotices groups={[summary]} />
       <Card>
         <Words as="heading">{t('setup.gone')}</Words>
         <Words tone="secondary">{t('setup.goneWhy')}</Words>
@@ -62,17 +63,22 @@ export function SetupScreen({
   const query = useGroupIndex(params);
   const [deleting, setDeleting] = useState(false);
 
+  const known = useKnownSummary(params);
   const index = query.data;
-  if (!index?.setup || index.runs.length === 0) {
+  const summary = index ? summariseGroup(index) : query.isPending && known;
+  if (!summary || !isListed(summary)) {
     return (
       <Page title={t('setup.title')}>
-        {index ? <NoRuns index={index} /> : <Waiting query={query} />}
+        {index && summary ? (
+          <NoRuns summary={summary} />
+        ) : (
+          <Waiting query={query} />
+        )}
       </Page>
     );
   }
-
-  const { setup } = index;
-  const runs = t('common.runs', { count: index.runs.length + index.damaged });
+  const { setup, runCount, damaged } = summary;
+  const runs = t('common.runs', { count: runCount + damaged });
   return (
     <Page
       title={t('setup.title')}
@@ -85,7 +91,7 @@ export function SetupScreen({
       }
       footer={<UseButton setup={setup} />}
     >
-      <SetupHistory setup={setup} index={index} />
+      <SetupHistory summary={summary} index={index} />
       {deleting && (
         <Confirm
           title={t('setup.deleteTitle')}

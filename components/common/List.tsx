@@ -14,6 +14,7 @@ import { RestsWhileHidden } from './RestsWhileHidden';
 /** About as many as a phone shows under the cards above them. */
 const FIRST_ROWS = 4;
 
+const IN_ONE_PASS = { initialDrawBatchSize: FIRST_ROWS };
 const NO_END = { ListFooterComponent: null, onEndReached: null };
 
 interface Props<Row> extends FlashListProps<Row> {
@@ -34,6 +35,7 @@ export function List<Row>({ above, data, ...rest }: Props<Row>): ReactElement {
         drawDistance={shown ? 1000 : 0}
         // Not a transition: FlashList changes its own state while it renders.
         onLoad={() => afterPaint(() => setShown(true))}
+        overrideProps={IN_ONE_PASS}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={layout.content}
         // Rows are re-sorted and deleted here, never streamed in above.

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Choices } from '@/components/common/Choices';
+import { DrawnLater } from '@/components/common/DrawnLater';
 import { List } from '@/components/common/List';
 import { Words } from '@/components/common/Words';
 import { LadderCard } from '@/components/progress/LadderCard';
@@ -113,13 +114,15 @@ export function RunReview({ run, unsaved }: Props): ReactElement {
           </>
         }
         ListFooterComponent={
-          <View style={layout.stack}>
-            {!roomy && nextSteps}
-            <LadderCard run={run} />
-            <Breakdown run={run} />
-            {run.results.length > 0 && <RunPicture run={run} />}
-            {!publishFirst && publishing}
-          </View>
+          <DrawnLater>
+            <View style={layout.stack}>
+              {!roomy && nextSteps}
+              <LadderCard run={run} />
+              <Breakdown run={run} />
+              {run.results.length > 0 && <RunPicture run={run} />}
+              {!publishFirst && publishing}
+            </View>
+          </DrawnLater>
         }
       />
       <PublishPrompt run={run} unsaved={unsaved} />

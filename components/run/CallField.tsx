@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import {
   Platform,
   StyleSheet,
@@ -45,6 +45,7 @@ export function CallField({ setup }: { setup: RunSettings }): ReactElement {
   const stop = useRun((state) => state.stop);
   const input = useRef<TextInput>(null);
   const { field, insert, take } = useTyping();
+  const [touch] = useState(isTouchDevice);
   const { say, region } = useSpeech();
   const sayStatus = (): void => say(statusText(setup));
 
@@ -84,7 +85,7 @@ export function CallField({ setup }: { setup: RunSettings }): ReactElement {
           returnKeyType="send"
           keyboardAppearance="dark"
           aria-label={t('run.field')}
-          aria-describedby={isTouchDevice() ? undefined : 'run-keys'}
+          aria-describedby={touch ? undefined : 'run-keys'}
           placeholder={t('run.field')}
           placeholderTextColor={tint.muted}
           selectionColor={tint.action}
@@ -99,7 +100,7 @@ export function CallField({ setup }: { setup: RunSettings }): ReactElement {
           filled
         />
       </View>
-      {isTouchDevice() ? (
+      {touch ? (
         <DigitRow onKey={onKey} />
       ) : (
         <Words as="caption" tone="muted" centred id="run-keys">

@@ -7,17 +7,20 @@ import {
   type GroupIndex,
   type RunSummary,
 } from '@/core/bests/group';
+import type { GroupRef } from '@/core/run';
 import { t } from '@/i18n';
 import { momentText } from '@/i18n/format';
 import { useHistory } from '@/store/useHistory';
 
+export type GroupRuns = GroupRef & Pick<GroupIndex, 'runs'>;
+
 interface Props {
-  index: GroupIndex;
+  group: GroupRuns;
   run: RunSummary;
   onClose: () => void;
 }
 
-function consequence({ runs }: GroupIndex, id: string): string {
+function consequence({ runs }: GroupRuns, id: string): string {
   if (bestOf(runs)?.id !== id) return '';
   const next = bestOf(withoutRun(runs, id));
   return next
@@ -25,14 +28,14 @@ function consequence({ runs }: GroupIndex, id: string): string {
     : t('setup.lastBest');
 }
 
-export function ConfirmDeleteRun({ index, run, onClose }: Props): ReactElement {
+export function ConfirmDeleteRun({ group, run, onClose }: Props): ReactElement {
   const deleteRun = useHistory((state) => state.deleteRun);
   const what = t('setup.deleteRunBody', { date: momentText(run.startedAt) });
   return (
     <Confirm
       title={t('setup.deleteRunTitle')}
-      body={`${what} ${consequence(index, run.id)}`}
-      onConfirm={() => deleteRun({ ...index, id: run.id })}
+      body={`${what} ${consequence(group, run.id)}`}
+      onConfirm={() => deleteRun({ ...group, id: run.id })}
       onClose={onClose}
     />
   );

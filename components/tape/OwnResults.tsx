@@ -1,12 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { SectionLabel } from '@/components/common/SectionLabel';
-import { ConfirmDeleteRun } from '@/components/setup/ConfirmDeleteRun';
-import { RunRow } from '@/components/setup/RunRow';
-import type { GroupIndex, RunSummary } from '@/core/bests/group';
-import { refOf } from '@/core/run';
-import { useStack } from '@/hooks/routes';
+import { useRunRows } from '@/components/setup/useRunRows';
+import type { GroupIndex } from '@/core/bests/group';
 import { t } from '@/i18n';
 
 /** This device's runs of a tape, from the first hearing on. */
@@ -15,32 +12,19 @@ export function OwnResults({
 }: {
   index: GroupIndex;
 }): ReactElement | null {
-  const stack = useStack();
-  const [doomed, setDoomed] = useState<RunSummary | null>(null);
+  const { rowFor, confirmation } = useRunRows(index);
   if (index.runs.length === 0) return null;
   return (
     <>
       <SectionLabel>{t('tape.results')}</SectionLabel>
       <View>
         {index.runs.map((run) => (
-          <RunRow
-            key={run.id}
-            run={run}
-            mark={run.ranked && t('tape.firstHearing')}
-            onOpen={() =>
-              stack.navigate('Review', refOf({ ...index, id: run.id }))
-            }
-            onDelete={() => setDoomed(run)}
-          />
+          <Fragment key={run.id}>
+            {rowFor(run, run.ranked && t('tape.firstHearing'))}
+          </Fragment>
         ))}
       </View>
-      {doomed && (
-        <ConfirmDeleteRun
-          index={index}
-          run={doomed}
-          onClose={() => setDoomed(null)}
-        />
-      )}
+      {confirmation}
     </>
   );
 }

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { Pileup } from '@/core/pileup/pileup';
 import { DEFAULT_SETTINGS } from '@/core/settings';
 import { bundledPool } from '@/data/bundledList';
-import { historyOn, MemoryStore } from '@/tools/simulation/memoryStore';
+import { historyOn, WatchedStore } from '@/tools/simulation/watchedStore';
 import {
   fixSeed,
   openWith,
@@ -131,7 +131,7 @@ export class App {
 
   /** The runs in this browser's storage, read as the app reads them. */
   async storedRuns() {
-    const store = new MemoryStore();
+    const store = new WatchedStore();
     for (const [key, text] of Object.entries(await storedRows(this.page)))
       store.texts.set(key, text);
     const history = historyOn(store);

@@ -26,7 +26,11 @@ import {
   storeWith,
 } from '@/services/storage/testing/runs';
 import { filesIn } from '@/tools/simulation/callFiles';
-import { historyOn, MemoryStore, rowsOn } from '@/tools/simulation/memoryStore';
+import {
+  historyOn,
+  WatchedStore,
+  rowsOn,
+} from '@/tools/simulation/watchedStore';
 import { simulatedRun } from '@/tools/simulation/operator';
 import { practice } from '@/tools/simulation/practice';
 
@@ -38,7 +42,7 @@ const RUNS = practice(4, 2);
 const LIST = { name: 'Club', calls: 'K1ABC W2XYZ' };
 const SETTINGS = { ...DEFAULT_SETTINGS, baseWpm: 31, publishMode: 'prompt' };
 
-function device(store = new MemoryStore(), userId = null, lists = []) {
+function device(store = new WatchedStore(), userId = null, lists = []) {
   const published = [];
   return {
     store,
@@ -107,7 +111,7 @@ test('own lists, and runs of every kind, round-trip exactly', async () => {
     lists: new OwnLists(filesIn(files), async (text) => sha256(text)),
   });
   const [files, restoredFiles] = [new Map(), new Map()];
-  const from = withLists(new MemoryStore(), files);
+  const from = withLists(new WatchedStore(), files);
   const list = await from.lists.add('Club', ['W2XYZ', 'EA8/DK1AX', 'k1a']);
   const callSource = sourceOfList(list.id);
   const settings = { ...SETTINGS, callSource, farnsworthWpm: 10 };
@@ -121,7 +125,7 @@ test('own lists, and runs of every kind, round-trip exactly', async () => {
   ];
   for (const run of runs) await from.history.save(run);
 
-  const to = withLists(new MemoryStore(), restoredFiles);
+  const to = withLists(new WatchedStore(), restoredFiles);
   const plan = await importTo(to, await backupOf(from, settings));
   expect((await to.history.loadMany(runs)).map((it) => it.value)).toEqual(runs);
   expect(await to.history.summaries()).toEqual(await from.history.summaries());
@@ -155,7 +159,7 @@ test('a backup has the runs that storage refused, and counts those that it canno
 
 describe("a backup of an account's device", () => {
   const text = () =>
-    backupOf(device(new MemoryStore(format1Texts()), 'user-1'), {
+    backupOf(device(new WatchedStore(format1Texts()), 'user-1'), {
       ...DEFAULT_SETTINGS,
       ...sample.settings,
     });
@@ -246,7 +250,7 @@ describe('bad input', () => {
       await atEachCall(fails, async (spy) => {
         const store = Object.assign(await storeWith([own]), { spy });
         await importTo(device(store), text).catch(() => undefined);
-        const next = device(new MemoryStore(store.texts));
+        const next = device(new WatchedStore(store.texts));
         const kept = [own, ...runs].filter((run) =>
           store.texts.has(runKey('run', run)),
         );

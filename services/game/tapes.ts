@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 
 import { ALGO_VERSION } from '@/constants/rules';
-import type { GroupRef } from '@/core/run';
+import type { GroupIndex } from '@/core/bests/group';
 import { DEFAULT_RUN_SETTINGS } from '@/core/settings';
 import { tapeSettings, type Tape } from '@/core/tape/tape';
 import { hasServer, serverAddress } from '@/services/api/server';
@@ -11,15 +11,28 @@ import { Hearings } from '@/services/storage/hearings';
 
 export const hearings = new Hearings(deviceRows, history);
 
-/** The group that holds a tape's runs. No listener's ears change it. */
-export const groupOfTape = async (tape: Tape): Promise<GroupRef> => ({
-  algoVersion: ALGO_VERSION,
-  setupSignature: await signatureOf(tapeSettings(tape, DEFAULT_RUN_SETTINGS)),
-});
+/** What this device has made of a tape so far. */
+export interface TapeHistory {
+  heard: boolean;
+  index: GroupIndex;
+}
+
+export async function historyOf(tape: Tape): Promise<TapeHistory> {
+  // A listener's ears are in no signature, so any will do here.
+  const setup = tapeSettings(tape, DEFAULT_RUN_SETTINGS);
+  const index = await history.index({
+    algoVersion: ALGO_VERSION,
+    setupSignature: await signatureOf(setup),
+  });
+  return { heard: await hearings.has(tape.code, index), index };
+}
 
 /** A tape that storage cannot answer for plays all the same, as a new one. */
-export const hasHeard = async (tape: Tape): Promise<boolean> =>
-  hearings.has(tape.code, await groupOfTape(tape)).catch(() => false);
+export const hasHeard = (tape: Tape): Promise<boolean> =>
+  historyOf(tape).then(
+    ({ heard }) => heard,
+    () => false,
+  );
 
 /** The tape's page on the web app; null in a phone build with no server. */
 export function linkToTape(code: string): string | null {

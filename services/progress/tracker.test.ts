@@ -7,7 +7,7 @@ import { evidenceIn, measuresSpeed, pooled } from '@/core/progress/evidence';
 import { packRun } from '@/services/storage/runRow';
 import { format1Texts } from '@/services/storage/testing/browser';
 import sample from '@/services/storage/testing/format1.json';
-import { MemoryStore } from '@/tools/simulation/memoryStore';
+import { WatchedStore } from '@/tools/simulation/watchedStore';
 import { simulatedRun } from '@/tools/simulation/operator';
 import { rowsFor } from '@/tools/simulation/practice';
 import { progressOn, readToEnd } from '@/tools/simulation/progress';
@@ -24,7 +24,7 @@ const RUNS = upTo(60).map((n) =>
 );
 const arrivals = (runs) => runs.map((run) => ({ run, row: packRun(run) }));
 const storeWith = async (runs) =>
-  new MemoryStore(new Map(Object.entries(await rowsFor(runs))));
+  new WatchedStore(new Map(Object.entries(await rowsFor(runs))));
 const checkpointOf = (run) => ({
   ...run,
   ending: 'unfinished',
@@ -71,7 +71,7 @@ test('progress follows saves, imports and deletions, across kills at any step', 
   );
   await fc.assert(
     fc.asyncProperty(fc.array(step, { maxLength: 10 }), async (steps) => {
-      const store = new MemoryStore();
+      const store = new WatchedStore();
       const kept = new Set();
       let app = progressOn(store);
       for (const [action, runs] of [...steps, ['read', []]]) {
@@ -184,7 +184,7 @@ test('nothing of deleted runs stays behind', async () => {
 });
 
 test('runs of format 1 count', async () => {
-  const { tracker } = progressOn(new MemoryStore(format1Texts()));
+  const { tracker } = progressOn(new WatchedStore(format1Texts()));
   const { notes, speedRuns } = await readToEnd(tracker);
   expect(notes.map(({ id }) => id).sort()).toEqual(
     sample.runs.map(({ id }) => id).sort(),

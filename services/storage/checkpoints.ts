@@ -10,13 +10,18 @@ export interface Checkpoints {
   stop(): void;
 }
 
-/** Stores a run in progress now and every few seconds, until told to stop. */
+/** Stores a run in progress now, and a few seconds after each write, until stopped. */
 export function keepCheckpoints(
   history: History,
   snapshot: () => Run,
 ): Checkpoints {
   let listed = false;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const stop = (): void => clearTimeout(timer);
+
   function write(): void {
+    stop();
+    timer = setTimeout(write, CHECKPOINT_MS);
     const run = snapshot();
     (listed ? history.checkpoint(run) : history.save(run)).then(
       () => (listed = true),
@@ -24,7 +29,7 @@ export function keepCheckpoints(
       () => undefined,
     );
   }
+
   write();
-  const timer = setInterval(write, CHECKPOINT_MS);
-  return { write, stop: () => clearInterval(timer) };
+  return { write, stop };
 }

@@ -2,7 +2,7 @@ import { BrowserStore } from './browserStore';
 import { openDatabase } from './database';
 import type { DeviceStore } from './deviceStore';
 import { exclusive as withinThisTab } from './exclusive';
-import { StoreInMemory } from './memoryStore';
+import { MemoryStore } from './memoryStore';
 import type { Exclusive } from './rows';
 import { Spares } from './spares';
 
@@ -38,7 +38,7 @@ function open(): DeviceStore {
     return browserStore(localStorage);
   } catch {
     // With cookies blocked, a browser throws at the mere mention of storage.
-    const texts = new StoreInMemory();
+    const texts = new MemoryStore();
     return { texts, exclusive: withinThisTab, blocked: true };
   }
 }

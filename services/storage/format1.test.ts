@@ -1,7 +1,11 @@
 import { expect, test } from 'vitest';
 
 import { replayTrack } from '@/core/track/replay';
-import { historyOn, MemoryStore, rowsOn } from '@/tools/simulation/memoryStore';
+import {
+  historyOn,
+  WatchedStore,
+  rowsOn,
+} from '@/tools/simulation/watchedStore';
 import { busiestRun, simulatedRun } from '@/tools/simulation/operator';
 
 import { PublishQueue } from './publishQueue';
@@ -11,7 +15,7 @@ import sample from './testing/format1.json';
 
 // Users have this on their devices. Every later release must open it whole, so
 // the sample may not be edited.
-const stored = () => new MemoryStore(format1Texts());
+const stored = () => new WatchedStore(format1Texts());
 
 test('a device that holds format 1 opens whole', async () => {
   const store = stored();
@@ -45,14 +49,14 @@ test('a device that holds format 1 opens whole', async () => {
 test.each([simulatedRun(1), busiestRun(2)])(
   'a run of $durationSec s comes back as it was saved',
   async (run) => {
-    const history = historyOn(new MemoryStore());
+    const history = historyOn(new WatchedStore());
     await history.save(run);
     expect((await history.load(run)).value).toEqual(run);
   },
 );
 
 test('settings from a newer format are not overwritten', async () => {
-  const store = new MemoryStore(new Map([['settings', '{"format":2}']]));
+  const store = new WatchedStore(new Map([['settings', '{"format":2}']]));
   const { closed } = await saveSettings(rowsOn(store), sample.settings, true);
   expect(closed).toBe('newer');
   expect(store.texts.get('settings')).toBe('{"format":2}');

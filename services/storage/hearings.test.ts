@@ -3,7 +3,11 @@ import { expect, test } from 'vitest';
 import { DEFAULT_RUN_SETTINGS } from '@/core/settings';
 import { dailyTape } from '@/core/tape/daily';
 import { tapeSettings } from '@/core/tape/tape';
-import { historyOn, MemoryStore, rowsOn } from '@/tools/simulation/memoryStore';
+import {
+  historyOn,
+  WatchedStore,
+  rowsOn,
+} from '@/tools/simulation/watchedStore';
 import { simulatedRun } from '@/tools/simulation/operator';
 
 import { Hearings } from './hearings';
@@ -18,12 +22,12 @@ const endedAt = (endedAtMs, ending) => ({
 });
 
 function device() {
-  const store = new MemoryStore();
+  const store = new WatchedStore();
   const history = historyOn(store);
   const hearings = new Hearings(rowsOn(store), history);
   /** Asks as the next launch would, which remembers only what is stored. */
-  const heard = () =>
-    new Hearings(rowsOn(store), history).has(tape.code, whole);
+  const heard = async (asked = new Hearings(rowsOn(store), history)) =>
+    asked.has(tape.code, await history.index(whole));
   return { store, history, hearings, heard };
 }
 
@@ -37,9 +41,11 @@ test.each([
   expect(await heard()).toBe(expected);
 });
 
-test('a tape during which the app was killed has been heard', async () => {
+test('a tape during which the app was killed has been heard, also once its run is deleted', async () => {
   const { history, heard } = device();
   await history.save(endedAt(30_000, 'unfinished'));
+  expect(await heard()).toBe(true);
+  await history.deleteAll();
   expect(await heard()).toBe(true);
 });
 
@@ -52,10 +58,10 @@ test('deleting the runs does not make a tape new', async () => {
 });
 
 test('a tape that full storage could not note has been heard all the same', async () => {
-  const { store, hearings } = device();
+  const { store, hearings, heard } = device();
   store.spy = (call) => {
     if (call === 'write') throw new Error('storage is full');
   };
   await expect(hearings.note(whole)).rejects.toThrow();
-  expect(await hearings.has(tape.code, whole)).toBe(true);
+  expect(await heard(hearings)).toBe(true);
 });

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
-import type { GroupRef, Run } from '@/core/run';
+import type { GroupIndex } from '@/core/bests/group';
+import { refOf, type Run } from '@/core/run';
 import { isHearing } from '@/core/tape/result';
 
 import type { History } from './history';
@@ -24,14 +25,18 @@ export class Hearings {
     await this.rows.write(hearingKey(run.setup.tape), {});
   }
 
-  /** The runs are asked too, for one that was imported or ended by a kill. */
-  async has(code: string, group: GroupRef): Promise<boolean> {
+  /**
+   * The tape's runs are asked too, for one that was imported or ended by a kill.
+   * Such a run is noted now, so that deleting it does not forget the hearing.
+   */
+  async has(code: string, index: GroupIndex): Promise<boolean> {
     if (this.sinceLaunch.has(code)) return true;
     const noted = await this.rows.read(hearingKey(code), z.object({}));
     if (noted.state !== 'missing') return true;
-    const { runs } = await this.history.index(group);
-    const refs = runs.map(({ id }) => ({ ...group, id }));
-    const readings = await this.history.loadMany(refs);
-    return readings.some(({ value }) => value && isHearing(value));
+    const refs = index.runs.map(({ id }) => refOf({ ...index, id }));
+    for (const { value: run } of await this.history.loadMany(refs)) {
+      if (run) await this.note(run).catch(() => undefined);
+    }
+    return this.sinceLaunch.has(code);
   }
 }

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { historyOn, MemoryStore } from '@/tools/simulation/memoryStore';
+import { historyOn, WatchedStore } from '@/tools/simulation/watchedStore';
 
 import { runKey } from './keys';
 import { atEachCall, FAULTS } from './testing/browser';
@@ -73,7 +73,7 @@ async function expectSound(store, { before, after }, acknowledged) {
     const text = store.texts.get(runKey('run', ref));
     const found =
       text &&
-      (await historyOn(new MemoryStore(new Map(store.texts))).load(ref)).value;
+      (await historyOn(new WatchedStore(new Map(store.texts))).load(ref)).value;
     const versionIn = (runs) => runs.find(({ id }) => id === ref.id);
     expect(
       acknowledged ? [versionIn(after)] : [versionIn(before), versionIn(after)],
@@ -99,7 +99,11 @@ describe.each(Object.entries(FAULTS))(
             () => true,
             () => false,
           );
-          await expectSound(new MemoryStore(store.texts), action, acknowledged);
+          await expectSound(
+            new WatchedStore(store.texts),
+            action,
+            acknowledged,
+          );
         });
         expect(calls).toBeGreaterThan(1);
       },

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { historyOn, MemoryStore } from '@/tools/simulation/memoryStore';
+import { historyOn, WatchedStore } from '@/tools/simulation/watchedStore';
 
 import { plainRun, recomputed, shown } from './testing/runs';
 
@@ -78,7 +78,7 @@ test('bests always agree with a plain recomputation from the runs', async () => 
     fc.asyncProperty(
       fc.array(fc.tuple(anyStep, fc.boolean()), { maxLength: 30, size: 'max' }),
       async (steps) => {
-        const store = new MemoryStore();
+        const store = new WatchedStore();
         const world = {
           store,
           history: historyOn(store),

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { upTo } from '@/core/numbers';
-import { historyOn, rowsOn } from '@/tools/simulation/memoryStore';
+import { historyOn, rowsOn } from '@/tools/simulation/watchedStore';
 import { simulatedRun } from '@/tools/simulation/operator';
 
 import { PAGE_RUNS } from './indexes';

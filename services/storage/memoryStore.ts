@@ -1,7 +1,7 @@
 import type { KeyValueStore } from './rows';
 
 /** Holds rows only until the app closes. */
-export class StoreInMemory implements KeyValueStore {
+export class MemoryStore implements KeyValueStore {
   constructor(readonly texts = new Map<string, string>()) {}
 
   async keys(prefix: string): Promise<string[]> {

@@ -3,14 +3,14 @@ import { describe, expect, test } from 'vitest';
 import { upTo } from '@/core/numbers';
 import { replayTrack } from '@/core/track/replay';
 import { ENGINES } from '@/tools/render/engines';
-import { historyOn, MemoryStore } from '@/tools/simulation/memoryStore';
+import { historyOn, WatchedStore } from '@/tools/simulation/watchedStore';
 
 import { demodulate, idealLengths, lengthsBetween, peak, rms } from './measure';
 import { playTrack, render, solo, WORST } from './takes';
 
 /** Replays a caller's second send from storage, on the run's own clock. */
 async function replay(engine, played, mode) {
-  const history = historyOn(new MemoryStore());
+  const history = historyOn(new WatchedStore());
   await history.save(played);
   const { value: run } = await history.load(played);
   const track = replayTrack(

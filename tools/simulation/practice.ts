@@ -3,7 +3,7 @@ import type { Run } from '@/core/run';
 import type { Settings } from '@/core/settings';
 import { packRun } from '@/services/storage/runRow';
 
-import { historyOn, MemoryStore } from './memoryStore';
+import { historyOn, WatchedStore } from './watchedStore';
 import { simulatedRun } from './operator';
 import { runStartFor } from './runStart';
 
@@ -33,7 +33,7 @@ export function longPractice(runs: number, setups: number): Run[] {
 
 /** The rows that the app stores for these runs. */
 export async function rowsFor(runs: Run[]): Promise<Record<string, string>> {
-  const store = new MemoryStore();
+  const store = new WatchedStore();
   await historyOn(store).add(runs.map((run) => ({ run, row: packRun(run) })));
   return Object.fromEntries(store.texts);
 }

@@ -3,7 +3,7 @@ import { ProgressTracker } from '@/services/progress/tracker';
 import { History } from '@/services/storage/history';
 import type { KeyValueStore } from '@/services/storage/rows';
 
-import { rowsOn } from './memoryStore';
+import { rowsOn } from './watchedStore';
 
 /** The history and its progress, as a freshly started app would open them. */
 export function progressOn(store: KeyValueStore): {

@@ -4,7 +4,11 @@ import { DEFAULT_SETTINGS } from '@/core/settings';
 import { otherTabs } from '@/services/storage/otherTabs';
 import { PublishQueue } from '@/services/storage/publishQueue';
 import { SignInRecord } from '@/services/storage/signInRecord';
-import { historyOn, MemoryStore, rowsOn } from '@/tools/simulation/memoryStore';
+import {
+  historyOn,
+  WatchedStore,
+  rowsOn,
+} from '@/tools/simulation/watchedStore';
 import { simulatedRun } from '@/tools/simulation/operator';
 
 import { accountState } from '../accountState';
@@ -23,7 +27,7 @@ export const honestRun = (changes = {}) =>
 
 /** The app without its screens, on one device, as `store/` puts it together. */
 export class Device {
-  store = new MemoryStore();
+  store = new WatchedStore();
   secret = null;
   online = true;
   consent = DEFAULT_SETTINGS;

@@ -1,4 +1,4 @@
-import { MemoryStore, rowsOn } from '@/tools/simulation/memoryStore';
+import { WatchedStore, rowsOn } from '@/tools/simulation/watchedStore';
 
 import { BrowserStore } from '../browserStore';
 import { History } from '../history';
@@ -14,7 +14,7 @@ export const format1Texts = () =>
 /** A browser's two stores. `spy` sees each change to either, and may throw. */
 export function fakeBrowser(
   localTexts = new Map(),
-  database = new MemoryStore(),
+  database = new WatchedStore(),
 ) {
   const local = {
     get length() {
@@ -33,7 +33,7 @@ export function fakeBrowser(
   const history = new History(rows, { spares: new Spares(local) });
   /** The same stores as a new page finds them, free of faults. */
   const reload = () =>
-    fakeBrowser(new Map(localTexts), new MemoryStore(new Map(database.texts)));
+    fakeBrowser(new Map(localTexts), new WatchedStore(new Map(database.texts)));
   return { localTexts, local, database, store, rows, history, reload };
 }
 

@@ -1,6 +1,6 @@
 import { runFrom } from '@/core/run';
 import { DEFAULT_SETTINGS } from '@/core/settings';
-import { MemoryStore } from '@/tools/simulation/memoryStore';
+import { WatchedStore } from '@/tools/simulation/watchedStore';
 import { rowsFor } from '@/tools/simulation/practice';
 import { runStartFor } from '@/tools/simulation/runStart';
 
@@ -31,7 +31,7 @@ export function plainRun(
 }
 
 export const storeWith = async (runs) =>
-  new MemoryStore(new Map(Object.entries(await rowsFor(runs))));
+  new WatchedStore(new Map(Object.entries(await rowsFor(runs))));
 
 const nameOf = (group) => `${group.algoVersion}:${group.setupSignature}`;
 

@@ -1,10 +1,10 @@
 import { exclusive } from '@/services/storage/exclusive';
 import { History } from '@/services/storage/history';
-import { StoreInMemory } from '@/services/storage/memoryStore';
+import { MemoryStore } from '@/services/storage/memoryStore';
 import { Rows, type KeyValueStore } from '@/services/storage/rows';
 
 /** A store in memory that can be watched, or made to fail at any key. */
-export class MemoryStore extends StoreInMemory {
+export class WatchedStore extends MemoryStore {
   /** Called before each read, write or removal of a key. It may throw. */
   spy: (call: 'list' | 'read' | 'write' | 'remove', key: string) => void = () =>
     undefined;

@@ -1,41 +1,29 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Icon } from '@/components/common/Icon';
+import { Words } from '@/components/common/Words';
 import type { Scored } from '@/core/bests/group';
 import { t } from '@/i18n';
 import { dayText, dotted, listeningText } from '@/i18n/format';
 import { layout } from '@/theme/look';
 
-import { Icon } from './Icon';
-import { Words } from './Words';
-
 interface Props {
-  label: string;
   best: Scored | null;
   runCount: number;
-  testID?: string;
 }
 
 /** A setup's personal best, or the invitation to set one. */
-export function BestFigure({
-  label,
-  best,
-  runCount,
-  testID,
-}: Props): ReactElement {
+export function BestFigure({ best, runCount }: Props): ReactElement {
   return (
     <View style={layout.tight}>
       <View style={layout.row}>
         <Icon name={best ? 'trophy' : 'trophy-outline'} tone="gold" size={16} />
         <Words as="label" tone="secondary" style={layout.fill}>
-          {label}
+          {t('setup.best')}
         </Words>
       </View>
-      <Words
-        as={best ? 'hero' : 'title'}
-        tone={best ? 'gold' : 'text'}
-        testID={testID}
-      >
+      <Words as={best ? 'hero' : 'title'} tone={best ? 'gold' : 'text'}>
         {best ? best.total : t('home.noBest')}
       </Words>
       <Words as="small" tone="muted">

@@ -1,0 +1,13 @@
+import { startTransition, useEffect, useState, type ReactNode } from 'react';
+
+import { afterPaint } from '@/services/device/afterPaint';
+
+/**
+ * Leaves its children out of a screen's first frame, so that the screen opens
+ * sooner. They must lie below all that the first frame shows.
+ */
+export function DrawnLater({ children }: { children: ReactNode }): ReactNode {
+  const [due, setDue] = useState(false);
+  useEffect(() => afterPaint(() => startTransition(() => setDue(true))), []);
+  return due && children;
+}

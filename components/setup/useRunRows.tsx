@@ -1,0 +1,37 @@
+import { useState, type ReactElement } from 'react';
+
+import type { RunSummary } from '@/core/bests/group';
+import { refOf } from '@/core/run';
+import { useStack } from '@/hooks/routes';
+
+import { ConfirmDeleteRun, type GroupRuns } from './ConfirmDeleteRun';
+import { RunRow } from './RunRow';
+
+interface RunRows {
+  /** A row that opens the run's Review, and offers to delete the run. */
+  rowFor(run: RunSummary, mark: string | false): ReactElement;
+  /** Draw this outside the list, so that it outlasts the row that it deletes. */
+  confirmation: ReactElement | null;
+}
+
+export function useRunRows(group: GroupRuns): RunRows {
+  const stack = useStack();
+  const [doomed, setDoomed] = useState<RunSummary | null>(null);
+  return {
+    rowFor: (run, mark) => (
+      <RunRow
+        run={run}
+        mark={mark}
+        onOpen={() => stack.navigate('Review', refOf({ ...group, id: run.id }))}
+        onDelete={() => setDoomed(run)}
+      />
+    ),
+    confirmation: doomed && (
+      <ConfirmDeleteRun
+        group={group}
+        run={doomed}
+        onClose={() => setDoomed(null)}
+      />
+    ),
+  };
+}
