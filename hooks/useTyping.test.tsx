@@ -110,3 +110,12 @@ test('however the two threads interleave, what was typed is what is entered', ()
     { seed: 1, numRuns: 150 },
   );
 });
+
+test('typing gives our own keys no reason to be drawn again', () => {
+  const { result } = renderHook(useTyping);
+  const { insert, take } = result.current;
+  act(() => result.current.field.onChangeText('K1'));
+  expect(result.current.field.value).toBe('K1');
+  expect(result.current.insert).toBe(insert);
+  expect(result.current.take).toBe(take);
+});

@@ -10,10 +10,34 @@ import { clockText } from '@/i18n/format';
 import { useRun } from '@/store/useRun';
 import { layout, space } from '@/theme/look';
 
-export function RunHeader(): ReactElement {
-  const lengthSec = useRun((state) => state.lengthSec);
+// Each figure is a component of its own, so that a change redraws nothing else.
+
+function TimeLeft(): ReactElement {
   const secondsLeft = useRun(({ readout }) => readout.secondsLeft);
+  return (
+    <Words as="display" testID="time-left">
+      {clockText(secondsLeft)}
+    </Words>
+  );
+}
+
+function ActiveCount(): ReactElement {
   const activeCount = useRun(({ readout }) => readout.activeCount);
+  return (
+    <Words as="title" tone="action" testID="active-count">
+      {activeCount}
+    </Words>
+  );
+}
+
+function TimeUsed(): ReactElement {
+  const share = useRun(
+    ({ readout, lengthSec }) => 1 - readout.secondsLeft / lengthSec,
+  );
+  return <Meter share={share} gold />;
+}
+
+export function RunHeader(): ReactElement {
   const stop = useRun((state) => state.stop);
   return (
     <>
@@ -32,9 +56,7 @@ export function RunHeader(): ReactElement {
             <Words as="caption" tone="muted" maxFontSizeMultiplier={1.3}>
               {t('run.calling')}
             </Words>
-            <Words as="title" tone="action" testID="active-count">
-              {activeCount}
-            </Words>
+            <ActiveCount />
           </View>
         }
       >
@@ -42,13 +64,11 @@ export function RunHeader(): ReactElement {
           <Words as="caption" tone="muted" maxFontSizeMultiplier={1.3}>
             {t('run.timeLeft')}
           </Words>
-          <Words as="display" testID="time-left">
-            {clockText(secondsLeft)}
-          </Words>
+          <TimeLeft />
         </View>
       </TitleCard>
       <View style={styles.meter}>
-        <Meter share={1 - secondsLeft / lengthSec} gold />
+        <TimeUsed />
       </View>
     </>
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Card } from '@/components/common/Card';
 import { Choices } from '@/components/common/Choices';
+import { DrawnLater } from '@/components/common/DrawnLater';
 import { optionsIn } from '@/components/common/Filter';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { CALLER_WPM } from '@/constants/rules';
@@ -75,7 +76,9 @@ export function PileupSettings(): ReactElement {
         name={t('settings.runLength')}
         textOf={lengthText}
       />
-      <RepeatsSetting />
+      <DrawnLater>
+        <RepeatsSetting />
+      </DrawnLater>
     </>
   );
 }
