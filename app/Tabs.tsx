@@ -19,7 +19,7 @@ import { TITLES } from './titles';
 
 // Phones do this by default. Without it, a browser leaves the other tabs behind
 // the open one, where the keyboard can still reach their buttons.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 

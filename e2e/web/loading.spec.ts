@@ -31,3 +31,19 @@ test('a run needs none of the later screens, and Retry fetches them if the netwo
   await app.button('Retry').click();
   await expect(app.id('review-incomplete')).toBeVisible();
 });
+
+test('each script asks to be compiled while it downloads', async ({
+  app,
+  page,
+}) => {
+  const scripts = [];
+  page.on('response', (response) => {
+    if (response.url().endsWith('.js')) scripts.push(response.text());
+  });
+  await app.open({}, {}, '/bests');
+  await expect(app.text('No runs yet')).toBeVisible();
+  expect(scripts.length).toBeGreaterThan(1);
+  for (const script of await Promise.all(scripts)) {
+    expect(script.split('\n', 1)).toEqual(['//# allFunctionsCalledOnLoad']);
+  }
+});
