@@ -47,6 +47,8 @@ interface RunState {
   lengthSec: number;
   /** Those of the latest entries, oldest first. */
   verdicts: NumberedVerdict[];
+  /** The same a frame later, for whatever must not hold up the points. */
+  paintedVerdicts: NumberedVerdict[];
   /**
    * Call it within a press. It resolves, once sound has started or failed, to
    * whether to show Run.
@@ -106,13 +108,14 @@ export const useRun = create<RunState>((set, get) => {
     readout: { secondsLeft: 0, score: 0, activeCount: 0, rungWpm: null },
     lengthSec: 0,
     verdicts: [],
+    paintedVerdicts: [],
 
     async start(setup, list) {
       if (live || get().stage.name === 'starting') return false;
       const dropKeyboard = prepareKeyboard();
       const retry = (): void => void get().start(setup, list);
       const starting: Stage = { name: 'starting' };
-      set({ stage: starting, lengthSec: 0, verdicts: [] });
+      set({ stage: starting, lengthSec: 0, verdicts: [], paintedVerdicts: [] });
       try {
         const owner = useAccount.getState().profile?.userId ?? null;
         const { start, pool } = await prepareRun(setup, owner, list);
@@ -138,7 +141,10 @@ export const useRun = create<RunState>((set, get) => {
       const numbered = judged.map((it, i) => ({ ...it, serial: first + i }));
       set({ verdicts: [...verdicts, ...numbered].slice(-RECENT_ENTRIES) });
       // Saved straight after the points are drawn, which a long run would delay.
-      afterPaint(() => checkpoints?.write());
+      afterPaint(() => {
+        checkpoints?.write();
+        set({ paintedVerdicts: get().verdicts });
+      });
       (judged.at(-1)?.kind === 'copied' ? vibrateRight : vibrateWrong)();
       return judged;
     },

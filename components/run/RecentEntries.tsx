@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { Words } from '@/components/common/Words';
 import { AFTER_TAPE_MS } from '@/constants/rules';
 import type { RunSettings } from '@/core/settings';
-import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { t } from '@/i18n';
 import { RECENT_ENTRIES, useRun, type NumberedVerdict } from '@/store/useRun';
 import { layout, space } from '@/theme/look';
@@ -55,6 +54,11 @@ function Line({ verdict, setup, latest, narrow }: LineProps): ReactElement {
   );
 }
 
+function LatestLine(props: Pick<LineProps, 'setup' | 'narrow'>): ReactElement {
+  const verdict = useRun(({ verdicts }) => verdicts.at(-1));
+  return <Line verdict={verdict} {...props} latest />;
+}
+
 interface Props {
   setup: RunSettings;
   /** The height to keep within, beside the score; null if it is below it. */
@@ -63,15 +67,15 @@ interface Props {
 
 /** The last few entries and what each came to, the latest nearest the field. */
 export function RecentEntries({ setup, within }: Props): ReactElement {
-  const verdicts = useRun((state) => state.verdicts);
+  // The earlier lines move up only after the latest one has been drawn.
+  const verdicts = useRun((state) => state.paintedVerdicts);
   const soundOver = useRun(
     ({ readout }) =>
       setup.mode === 'tape' && readout.secondsLeft * 1000 <= AFTER_TAPE_MS,
   );
   const hint = soundOver ? 'tapeOver' : verdicts.length === 0 && 'hint';
   const fitting = Math.max(1, Math.floor((within ?? Infinity) / LINE));
-  // The earlier lines move up only after the latest one has been drawn.
-  const earlier = useAfterPaint(verdicts).slice(-(hint ? 1 : fitting), -1);
+  const earlier = verdicts.slice(-(hint ? 1 : fitting), -1);
   const shared = { setup, narrow: within !== null };
   return (
     <View style={shared.narrow ? styles.beside : styles.below}>
@@ -83,7 +87,7 @@ export function RecentEntries({ setup, within }: Props): ReactElement {
       {earlier.map((verdict) => (
         <Line key={verdict.serial} verdict={verdict} {...shared} />
       ))}
-      <Line verdict={verdicts.at(-1)} {...shared} latest />
+      <LatestLine {...shared} />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
@@ -25,10 +25,19 @@ interface ScoreProps {
   roomy: boolean;
 }
 
-function Score({ mode, best, roomy }: ScoreProps): ReactElement {
+/** It stands alone, so that a copy redraws nothing else around it. */
+function ScoreFigure(look: ComponentProps<typeof Words>): ReactElement {
   const score = useRun(({ readout }) => readout.score);
+  return (
+    <Words {...look} testID="score">
+      {score}
+    </Words>
+  );
+}
+
+function Score({ mode, best, roomy }: ScoreProps): ReactElement {
   const rungWpm = useRun(({ readout }) => readout.rungWpm);
-  const beaten = best !== undefined && score > best;
+  const beaten = useRun(({ readout }) => readout.score > (best ?? Infinity));
   return (
     <View accessible style={roomy ? [layout.fill, layout.centre] : styles.side}>
       {roomy && (
@@ -36,13 +45,10 @@ function Score({ mode, best, roomy }: ScoreProps): ReactElement {
           {t(mode === 'tape' ? 'common.callsCopied' : 'run.score')}
         </Words>
       )}
-      <Words
+      <ScoreFigure
         as={roomy ? 'hero' : 'display'}
         tone={beaten ? 'gold' : 'text'}
-        testID="score"
-      >
-        {score}
-      </Words>
+      />
       <Words
         as={roomy ? 'small' : 'caption'}
         tone="secondary"
