@@ -17,22 +17,23 @@ export interface TapeHistory {
   index: GroupIndex;
 }
 
-export async function historyOf(tape: Tape): Promise<TapeHistory> {
+async function indexOf(tape: Tape): Promise<GroupIndex> {
   // A listener's ears are in no signature, so any will do here.
   const setup = tapeSettings(tape, DEFAULT_RUN_SETTINGS);
-  const index = await history.index({
+  return history.index({
     algoVersion: ALGO_VERSION,
     setupSignature: await signatureOf(setup),
   });
-  return { heard: await hearings.has(tape.code, index), index };
+}
+
+export async function historyOf(tape: Tape): Promise<TapeHistory> {
+  const index = await indexOf(tape);
+  return { heard: await hearings.has(tape.code, async () => index), index };
 }
 
 /** A tape that storage cannot answer for plays all the same, as a new one. */
 export const hasHeard = (tape: Tape): Promise<boolean> =>
-  historyOf(tape).then(
-    ({ heard }) => heard,
-    () => false,
-  );
+  hearings.has(tape.code, () => indexOf(tape)).catch(() => false);
 
 /** The tape's page on the web app; null in a phone build with no server. */
 export function linkToTape(code: string): string | null {

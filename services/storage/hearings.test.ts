@@ -27,7 +27,7 @@ function device() {
   const hearings = new Hearings(rowsOn(store), history);
   /** Asks as the next launch would, which remembers only what is stored. */
   const heard = async (asked = new Hearings(rowsOn(store), history)) =>
-    asked.has(tape.code, await history.index(whole));
+    asked.has(tape.code, () => history.index(whole));
   return { store, history, hearings, heard };
 }
 
@@ -63,5 +63,14 @@ test('a tape that full storage could not note has been heard all the same', asyn
     if (call === 'write') throw new Error('storage is full');
   };
   await expect(hearings.note(whole)).rejects.toThrow();
+  expect(await heard(hearings)).toBe(true);
+});
+
+test('a tape heard since the launch stays heard when storage cannot be read', async () => {
+  const { store, hearings, heard } = device();
+  await hearings.note(whole);
+  store.spy = () => {
+    throw new Error('storage is gone');
+  };
   expect(await heard(hearings)).toBe(true);
 });

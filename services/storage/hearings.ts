@@ -29,10 +29,14 @@ export class Hearings {
    * The tape's runs are asked too, for one that was imported or ended by a kill.
    * Such a run is noted now, so that deleting it does not forget the hearing.
    */
-  async has(code: string, index: GroupIndex): Promise<boolean> {
+  async has(
+    code: string,
+    readIndex: () => Promise<GroupIndex>,
+  ): Promise<boolean> {
     if (this.sinceLaunch.has(code)) return true;
     const noted = await this.rows.read(hearingKey(code), z.object({}));
     if (noted.state !== 'missing') return true;
+    const index = await readIndex();
     const refs = index.runs.map(({ id }) => refOf({ ...index, id }));
     for (const { value: run } of await this.history.loadMany(refs)) {
       if (run) await this.note(run).catch(() => undefined);
