@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { Words } from '@/components/common/Words';
-import type { ModeName } from '@/constants/settings';
 import type { RunStart } from '@/core/run';
 import { isDrill } from '@/core/settings';
 import { useGroupSummary } from '@/hooks/historyQueries';
@@ -19,9 +18,7 @@ import { Flash } from './VerdictEffects';
 const ROOMY = 220;
 
 interface ScoreProps {
-  mode: ModeName;
-  /** The total to beat, if there is one. */
-  best: number | undefined;
+  start: RunStart;
   roomy: boolean;
 }
 
@@ -35,14 +32,17 @@ function ScoreFigure(look: ComponentProps<typeof Words>): ReactElement {
   );
 }
 
-function Score({ mode, best, roomy }: ScoreProps): ReactElement {
+function Score({ start, roomy }: ScoreProps): ReactElement {
+  const { setup, heardBefore } = start;
+  const stored = useGroupSummary(setup).data?.best?.total;
+  const best = isDrill(setup) || heardBefore ? undefined : stored;
   const rungWpm = useRun(({ readout }) => readout.rungWpm);
   const beaten = useRun(({ readout }) => readout.score > (best ?? Infinity));
   return (
     <View accessible style={roomy ? [layout.fill, layout.centre] : styles.side}>
       {roomy && (
         <Words as="label" tone="muted" maxFontSizeMultiplier={1.3}>
-          {t(mode === 'tape' ? 'common.callsCopied' : 'run.score')}
+          {t(setup.mode === 'tape' ? 'common.callsCopied' : 'run.score')}
         </Words>
       )}
       <ScoreFigure
@@ -66,9 +66,6 @@ function Score({ mode, best, roomy }: ScoreProps): ReactElement {
 }
 
 export function ScoreCard({ start }: { start: RunStart }): ReactElement {
-  const { setup, heardBefore } = start;
-  const stored = useGroupSummary(setup).data?.best?.total;
-  const best = isDrill(setup) || heardBefore ? undefined : stored;
   // The card's height matters only where it is too small for everything.
   const [height, setHeight] = useState(ROOMY);
   const roomy = height === ROOMY;
@@ -80,8 +77,8 @@ export function ScoreCard({ start }: { start: RunStart }): ReactElement {
       }
     >
       <Flash />
-      <Score mode={setup.mode} best={best} roomy={roomy} />
-      <RecentEntries setup={setup} within={roomy ? null : height} />
+      <Score start={start} roomy={roomy} />
+      <RecentEntries setup={start.setup} within={roomy ? null : height} />
     </Card>
   );
 }
