@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { Words } from '@/components/common/Words';
+import type { ModeName } from '@/constants/settings';
 import type { RunStart } from '@/core/run';
 import { isDrill } from '@/core/settings';
 import { useGroupSummary } from '@/hooks/historyQueries';
@@ -18,7 +19,9 @@ import { Flash } from './VerdictEffects';
 const ROOMY = 220;
 
 interface ScoreProps {
-  start: RunStart;
+  mode: ModeName;
+  /** The total to beat, if there is one. */
+  best: number | undefined;
   roomy: boolean;
 }
 
@@ -32,17 +35,14 @@ function ScoreFigure(look: ComponentProps<typeof Words>): ReactElement {
   );
 }
 
-function Score({ start, roomy }: ScoreProps): ReactElement {
-  const { setup, heardBefore } = start;
-  const stored = useGroupSummary(setup).data?.best?.total;
-  const best = isDrill(setup) || heardBefore ? undefined : stored;
+function Score({ mode, best, roomy }: ScoreProps): ReactElement {
   const rungWpm = useRun(({ readout }) => readout.rungWpm);
   const beaten = useRun(({ readout }) => readout.score > (best ?? Infinity));
   return (
     <View accessible style={roomy ? [layout.fill, layout.centre] : styles.side}>
       {roomy && (
         <Words as="label" tone="muted" maxFontSizeMultiplier={1.3}>
-          {t(setup.mode === 'tape' ? 'common.callsCopied' : 'run.score')}
+          {t(mode === 'tape' ? 'common.callsCopied' : 'run.score')}
         </Words>
       )}
       <ScoreFigure
@@ -66,6 +66,9 @@ function Score({ start, roomy }: ScoreProps): ReactElement {
 }
 
 export function ScoreCard({ start }: { start: RunStart }): ReactElement {
+  const { setup, heardBefore } = start;
+  const stored = useGroupSummary(setup).data?.best?.total;
+  const best = isDrill(setup) || heardBefore ? undefined : stored;
   // The card's height matters only where it is too small for everything.
   const [height, setHeight] = useState(ROOMY);
   const roomy = height === ROOMY;
@@ -77,8 +80,8 @@ export function ScoreCard({ start }: { start: RunStart }): ReactElement {
       }
     >
       <Flash />
-      <Score start={start} roomy={roomy} />
-      <RecentEntries setup={start.setup} within={roomy ? null : height} />
+      <Score mode={setup.mode} best={best} roomy={roomy} />
+      <RecentEntries setup={setup} within={roomy ? null : height} />
     </Card>
   );
 }
