@@ -1,3 +1,4 @@
+import { RANGES } from '@/constants/settings';
 import { sendLengthMs } from '@/core/morse/timing';
 
 /** Everything that decides how one caller sounds. */
@@ -15,21 +16,49 @@ export interface Station {
   seed: number;
 }
 
+/** The place of the operator's own station, which is outside the pileup. */
+export const OWN_PLACE = -1;
+
+/**
+ * The operator's station, centred and at the tone centre. It is heard clean and
+ * past the filter, and the receiver is muted while it sends. Give each of its
+ * sends a text, since it has no call.
+ */
+export const ownStation = (wpm: number): Station => ({
+  call: '',
+  wpm,
+  farnsworthWpm: null,
+  pitchHz: RANGES.toneCentreHz.initial,
+  gainDb: 0,
+  pan: 0,
+  place: OWN_PLACE,
+  seed: 0,
+});
+
 /** One transmission, on the run's clock, which starts with the lead-in. */
 export interface Send {
   station: Station;
+  /** It matches `SENDABLE_MESSAGE`. */
+  text: string;
   /** The first key-down at half amplitude, in whole milliseconds. */
   startMs: number;
   /** The last key-up at half amplitude. */
   endMs: number;
 }
 
-export const sendAt = (station: Station, startMs: number): Send => ({
+export const sendAt = (
+  station: Station,
+  startMs: number,
+  text = station.call,
+): Send => ({
   station,
+  text,
   startMs,
-  endMs:
-    startMs + sendLengthMs(station.call, station.wpm, station.farnsworthWpm),
+  endMs: startMs + sendLengthMs(text, station.wpm, station.farnsworthWpm),
 });
+
+export const isOwn = ({ station }: Send): boolean =>
+  station.place === OWN_PLACE;
 
 /** Each send of a caller that began, in order. */
 export const sendsOf = (caller: Station & { sends: number[] }): Send[] =>
