@@ -38,8 +38,12 @@ export function afterSettling(act: () => void): void {
   });
 }
 
-/** The stack's `screenListeners`. Browsers do not animate, and send neither. */
+const stopMoving = (): void => useSettling.setState({ moving: false });
+
+/** The stack's `screenListeners`. Browsers do not animate, and send none. */
 export const TRANSITION_LISTENERS = {
   transitionStart: (): void => useSettling.setState({ moving: true }),
-  transitionEnd: (): void => useSettling.setState({ moving: false }),
+  transitionEnd: stopMoving,
+  // On iOS, a swipe back that is given up halfway ends with this event alone.
+  gestureCancel: stopMoving,
 };

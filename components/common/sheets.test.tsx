@@ -64,6 +64,13 @@ test('a sheet opens only once its screen has stopped moving', async () => {
   expect(screen.getByText('Sure?')).toBeOnTheScreen();
 });
 
+test('a sheet opens after a swipe back that was given up halfway', () => {
+  TRANSITION_LISTENERS.transitionStart();
+  TRANSITION_LISTENERS.gestureCancel();
+  render(<Asking />);
+  expect(screen.getByText('Sure?')).toBeOnTheScreen();
+});
+
 test('work that has begun cannot be cancelled, and the screen is left after the sheet', async () => {
   const [work, leave] = [slowWork(), jest.fn()];
   render(<Asking onConfirm={work.begin} afterClose={leave} />);
