@@ -1,8 +1,4 @@
-import {
-  BottomTabBar,
-  createBottomTabNavigator,
-  type BottomTabBarProps,
-} from '@react-navigation/bottom-tabs';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,7 +6,6 @@ import { enableScreens } from 'react-native-screens';
 
 import { Icon } from '@/components/common/Icon';
 import type { TabRoutes } from '@/hooks/routes';
-import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { tint } from '@/theme/look';
 
 import { later } from './later';
@@ -43,16 +38,10 @@ const TABS = [
   },
 ] as const;
 
-/** The bar is slow to draw again, so it follows a frame behind the tab. */
-function TabBar(props: BottomTabBarProps): ReactElement {
-  return <BottomTabBar {...useAfterPaint(props)} />;
-}
-
 export function Tabs(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
-      tabBar={(props) => <TabBar {...props} />}
       screenOptions={{
         headerShown: false,
         // A browser would run the fade in JavaScript, and so open a tab later.

@@ -1,9 +1,4 @@
-import {
-  startTransition,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
@@ -23,10 +18,7 @@ export function Plot({ height, description, children }: Props): ReactElement {
       role="img"
       aria-label={description}
       style={{ height }}
-      // A transition, so that a long drawing holds up nothing else.
-      onLayout={({ nativeEvent: { layout } }) =>
-        startTransition(() => setWidth(layout.width))
-      }
+      onLayout={({ nativeEvent: { layout } }) => setWidth(layout.width)}
     >
       {width > 0 && (
         <Svg width={width} height={height} aria-hidden>

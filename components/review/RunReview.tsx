@@ -14,7 +14,6 @@ import { UnsavedNotice } from '@/components/storage/UnsavedNotice';
 import { TapeResult } from '@/components/tape/TapeResult';
 import { fateOf } from '@/core/review/figures';
 import type { CallerResult, JudgedEntry, Run } from '@/core/run';
-import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useReplay } from '@/hooks/useReplay';
 import { t } from '@/i18n';
 import { hasServer } from '@/services/api/server';
@@ -46,8 +45,6 @@ export function RunReview({ run, unsaved }: Props): ReactElement {
   const replay = useReplay(run);
   const { list, reveal } = useReveal<Row>();
   const [shown, setShown] = useState<ListName>('callers');
-  // The outcome is drawn first, and the rows follow in the next frame.
-  const opened = useAfterPaint(true, false);
   const roomy = useWindowDimensions().height >= ROOMY;
   const signedIn = useAccount(({ profile }) => profile !== null);
 
@@ -76,7 +73,7 @@ export function RunReview({ run, unsaved }: Props): ReactElement {
     <>
       <List
         ref={list}
-        data={opened ? lists[shown] : []}
+        data={lists[shown]}
         keyExtractor={(row, i) => (isEntryRow(row) ? String(i) : row.call)}
         getItemType={(row) => (isEntryRow(row) ? 'entry' : 'caller')}
         renderItem={({ item, index }) =>

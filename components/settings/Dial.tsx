@@ -1,3 +1,4 @@
+import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { Platform, Pressable, StyleSheet, View } from 'react-native';
 
@@ -6,9 +7,8 @@ import { onWebKeys } from '@/components/common/webProps';
 import type { Range } from '@/constants/settings';
 import { clamp } from '@/core/numbers';
 import { t } from '@/i18n';
-import { layout } from '@/theme/look';
+import { layout, THUMB, tint } from '@/theme/look';
 
-import { SliderLine } from './SliderLine';
 import { useSlide } from './useSlide';
 
 interface Props {
@@ -77,7 +77,17 @@ export function Dial({
           })}
         >
           <View aria-hidden style={styles.untouchable}>
-            <SliderLine range={range} value={value} />
+            <Slider
+              accessibilityRole="none"
+              style={{ height: THUMB }}
+              minimumValue={min}
+              maximumValue={max}
+              step={step}
+              value={value}
+              minimumTrackTintColor={tint.action}
+              maximumTrackTintColor={tint.track}
+              thumbTintColor={tint.action}
+            />
           </View>
         </Pressable>
       </View>
