@@ -15,7 +15,6 @@ async function savePasted(app, calls, name) {
   await app.button('Read these calls').click();
   await app.page.getByLabel('List name').fill(name);
   await app.button('Save list').click();
-  await expect(app.text(/your next run uses it/)).toBeVisible();
 }
 
 test('a pasted list is played to its end, and its run outlives it', async ({
@@ -24,6 +23,9 @@ test('a pasted list is played to its end, and its run outlives it', async ({
 }) => {
   await app.open({ baseWpm: 40 }, {}, '/lists');
   await savePasted(app, 'n3qq, N3QQ, hello', 'Club');
+  await expect(app.text(/your next run uses it/)).toBeVisible();
+  await savePasted(app, 'N3QQ', 'Another name');
+  await expect(app.text(/already saved as “Club”/)).toBeVisible();
   await app.button('Rename Club').click();
   await page.getByLabel('List name').fill('Tuesday net');
   await app.button('Save name').click();
@@ -67,18 +69,35 @@ test('a file is previewed before it is saved, and a bad one changes nothing', as
   await chooseFile(app, 'cqww.log', CALL_FILES.cabrillo(calls));
   await expect(app.text('20,000 calls')).toBeVisible();
   await expect(app.text('Read as a Cabrillo log')).toBeVisible();
-  await expect(app.text(/1 duplicate was left out\. 1 entry/)).toBeVisible();
+  await expect(app.text('1 duplicate was left out.')).toBeVisible();
+  await expect(app.text(/1 entry was left out.*: NIL/)).toBeVisible();
   await expect(page.getByLabel('List name')).toHaveValue('cqww');
   await app.button('Cancel').click();
   await expect(app.button('Choose a file')).toBeVisible();
   await expect(app.text('Your lists')).toHaveCount(0);
+
+  await chooseFile(
+    app,
+    'net.csv',
+    'Call,Name,Guest\nN3QQ,Cy,G3YY\nW4RR,Di,F5ZZ',
+  );
+  await expect(app.text('4 calls')).toBeVisible();
+  await page.getByRole('switch', { name: 'Column 3: Guest' }).click();
+  await expect(app.text(/not taken: G3YY, F5ZZ/)).toBeVisible();
+  await page.getByRole('switch', { name: 'Column 1: Call' }).click();
+  await expect(app.text(/at least one column/)).toBeVisible();
+  await app.button('Save list').click();
+  await expect(app.text('2 calls · In use')).toBeVisible();
 });
 
 test('a filter that leaves no calls says so in place of Start', async ({
   app,
 }) => {
   await app.open({ noPortables: true }, {}, '/lists');
+  await savePasted(app, 'F/G3KK W4RR/M N3QQ', 'Mixed');
+  await expect(app.text(/allow only 1 of its 3 calls/)).toBeVisible();
   await savePasted(app, 'F/G3KK W4RR/M', 'Portables');
+  await expect(app.text(/“Portables” is saved\. No call/)).toBeVisible();
   await app.button('Back').click();
   await expect(app.text(/No call in the chosen list passes/)).toBeVisible();
   await expect(app.id('start-run')).toHaveCount(0);

@@ -2,28 +2,26 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card, cardStyles } from '@/components/common/Card';
+import { Card } from '@/components/common/Card';
 import { Field } from '@/components/common/Field';
 import { Notice } from '@/components/common/Notice';
 import { Pill } from '@/components/common/Pill';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { Words } from '@/components/common/Words';
-import { ListRefused, sourceOfList } from '@/core/calls/ownList';
+import { ListRefused } from '@/core/calls/ownList';
 import { t } from '@/i18n';
 import { refusalText } from '@/i18n/format';
-import { ownLists } from '@/services/callLists';
 import { readPastedList, readPickedList } from '@/services/lists/importList';
-import { useSettings } from '@/store/useSettings';
+import type { AddedList } from '@/services/lists/ownLists';
 import { space } from '@/theme/look';
 
-import { ListPreview } from './ListPreview';
-import { NameForm } from './NameForm';
+import { DraftCard } from './DraftCard';
 
 /** Reads a file or a paste, shows what it holds, and only then saves it. */
 export function AddList({
-  onNews,
+  onSaved,
 }: {
-  onNews: (news: string) => void;
+  onSaved: (list: AddedList) => void;
 }): ReactElement {
   const [pasted, setPasted] = useState('');
   const reading = useMutation({
@@ -33,29 +31,14 @@ export function AddList({
   });
   const { data: draft, error, isPending, variables: from } = reading;
 
-  async function save(name: string, calls: string[]): Promise<void> {
-    const list = await ownLists.add(name, calls);
-    useSettings.getState().change({ callSource: sourceOfList(list.id) });
+  function saved(list: AddedList): void {
     if (from === 'paste') setPasted('');
     reading.reset();
-    onNews(t('lists.nowInUse', { name: list.name }));
+    onSaved(list);
   }
 
   if (draft) {
-    return (
-      <>
-        <SectionLabel>{t('lists.preview')}</SectionLabel>
-        <Card style={cardStyles.neon}>
-          <ListPreview found={draft} />
-          <NameForm
-            initialName={draft.name}
-            saveLabel={t('lists.save')}
-            onSave={(name) => save(name, draft.calls)}
-            onCancel={reading.reset}
-          />
-        </Card>
-      </>
-    );
+    return <DraftCard first={draft} onSaved={saved} onCancel={reading.reset} />;
   }
 
   const problem =

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Words } from '@/components/common/Words';
@@ -9,22 +9,21 @@ import { layout, space } from '@/theme/look';
 
 const CALLS_SHOWN = 6;
 
-function leftOutText({
-  repeated,
-  leftOut,
-  leftOutExamples,
-}: FoundCalls): string {
-  const counted = (count: number): { count: number; text: string } => ({
-    count,
-    text: countText(count),
-  });
-  const sentences = [
-    repeated > 0 && t('lists.repeated', counted(repeated)),
-    leftOut > 0 && t('lists.leftOut', counted(leftOut)),
-    leftOutExamples.length > 0 &&
-      t('lists.examples', { examples: leftOutExamples.join(', ') }),
-  ];
-  return sentences.filter(Boolean).join(' ') || t('lists.nothingLeftOut');
+interface NotTakenProps {
+  why: 'repeated' | 'leftOut' | 'others';
+  count: number;
+  examples?: string[];
+}
+
+function NotTaken({ why, count, examples = [] }: NotTakenProps): ReactNode {
+  if (count === 0) return null;
+  const shown = count > examples.length ? [...examples, '…'] : examples;
+  return (
+    <Words as="small" tone="secondary">
+      {t(`lists.${why}`, { count, text: countText(count) })}
+      {examples.length > 0 ? `: ${shown.join(', ')}` : '.'}
+    </Words>
+  );
 }
 
 /** What was read, so that a misreading shows before anything is saved. */
@@ -37,7 +36,7 @@ export function ListPreview({ found }: { found: FoundCalls }): ReactElement {
           {callsText(calls.length)}
         </Words>
         <Words as="small" tone="muted">
-          {t(`lists.kind.${kind}`)}
+          {t(`lists.kind.${found.facts ? 'withExchanges' : kind}`)}
         </Words>
       </View>
       <View style={[layout.wrap, { columnGap: space(5) }]}>
@@ -48,9 +47,17 @@ export function ListPreview({ found }: { found: FoundCalls }): ReactElement {
         ))}
         {calls.length > CALLS_SHOWN && <Words aria-hidden>…</Words>}
       </View>
-      <Words as="small" tone="secondary">
-        {leftOutText(found)}
-      </Words>
+      <NotTaken why="repeated" count={found.repeated} />
+      <NotTaken
+        why="leftOut"
+        count={found.leftOut}
+        examples={found.leftOutExamples}
+      />
+      <NotTaken
+        why="others"
+        count={found.others}
+        examples={found.otherExamples}
+      />
     </>
   );
 }

@@ -18,8 +18,8 @@ import { NameForm } from './NameForm';
 
 interface Props {
   list: OwnList;
-  /** Takes a sentence that must outlast this card. */
-  onNews: (news: string) => void;
+  /** Takes a sentence that must outlast this card, or withdraws the last. */
+  onNews: (news: string | undefined) => void;
 }
 
 export function SavedList({ list, onNews }: Props): ReactElement {
@@ -28,6 +28,12 @@ export function SavedList({ list, onNews }: Props): ReactElement {
   const [doing, setDoing] = useState<'rename' | 'delete'>();
   const close = (): void => setDoing(undefined);
   const inUse = source === sourceOfList(id);
+
+  async function rename(next: string): Promise<void> {
+    await ownLists.rename(list, next);
+    onNews(undefined);
+    close();
+  }
 
   async function remove(): Promise<void> {
     await ownLists.remove(id);
@@ -45,7 +51,7 @@ export function SavedList({ list, onNews }: Props): ReactElement {
         <NameForm
           initialName={name}
           saveLabel={t('lists.saveName')}
-          onSave={(next) => ownLists.rename(list, next).then(close)}
+          onSave={rename}
           onCancel={close}
         />
       ) : (

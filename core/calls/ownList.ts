@@ -31,8 +31,16 @@ export const listNameSchema = z
 export const listCopySchema = z.object({
   name: listNameSchema,
   calls: z.string(),
+  /** The lines that `factsLine` wrote, if it was read from a call history. */
+  facts: z.string().optional(),
 });
 export type ListCopy = z.infer<typeof listCopySchema>;
+
+/** Whether a backup's list has calls or facts that none of the kept ones has. */
+export const addsTo = (kept: readonly ListCopy[], copy: ListCopy): boolean =>
+  !kept.some(
+    ({ calls, facts }) => calls === copy.calls && (facts || !copy.facts),
+  );
 
 type CallSource = PracticeOptions['callSource'];
 const OWN_SOURCE = 'list:';
@@ -48,6 +56,10 @@ const isSendable = (call: string): boolean =>
   call.length <= CALL_LENGTH.max &&
   SENDABLE.test(call);
 
+/** Tidying is slow on a phone, and most calls are tidy already. */
+export const tidied = (call: string): string =>
+  SENDABLE.test(call) ? call : tidyCall(call);
+
 /**
  * The one door through which outside calls reach a pileup. A call that cannot
  * be sent would stop the run, and one that is listed twice would hang the draw,
@@ -57,15 +69,18 @@ export class CallSet {
   private readonly kept = new Set<string>();
 
   add(given: string): 'added' | 'repeated' | 'unsendable' {
-    const tidy = isSendable(given);
-    const call = tidy ? given : tidyCall(given);
-    if (!tidy && !isSendable(call)) return 'unsendable';
+    const call = tidied(given);
+    if (!isSendable(call)) return 'unsendable';
     if (this.kept.has(call)) return 'repeated';
     if (this.kept.size === MAX_LIST_CALLS) {
       throw new ListRefused('tooManyCalls');
     }
     this.kept.add(call);
     return 'added';
+  }
+
+  has(call: string): boolean {
+    return this.kept.has(call);
   }
 
   /** The calls in the order in which they came. A list needs at least one. */

@@ -2,8 +2,9 @@ import { CALL_LENGTH } from '@/constants/rules';
 import { tidyCall } from '@/core/callsign';
 import { SENDABLE } from '@/core/morse/timing';
 
+const PREFIX = '(?:[A-Z]{1,3}|\\d[A-Z]{1,2})';
 /** A prefix, a number and a suffix that ends in a letter, as the ITU has it. */
-const HOME_CALL = '(?:[A-Z]{1,3}|\\d[A-Z]{1,2})\\d[A-Z\\d]*[A-Z]';
+const HOME_CALL = `${PREFIX}\\d[A-Z\\d]*[A-Z]`;
 const CALL = new RegExp(`^(?:[A-Z\\d]+/)*${HOME_CALL}(?:/[A-Z\\d]+)*$`);
 
 /** A Maidenhead locator, such as FN42AB. A few special calls look the same. */
@@ -15,10 +16,24 @@ const LOCATOR = /^[A-R]{2}\d\d[A-X]{2}$/i;
  */
 export const WORD = /[^\s,;:.|"'`*!=+&()<>[\]{}\u2010-\u2027-]+/g;
 
+/** Finds the words that begin as calls do, without stopping at any others. */
+export const CALL_LIKE = new RegExp(
+  `\\b(?:[A-Z\\d]{1,4}/)?${PREFIX}[\\dØ]${WORD.source}`,
+  'i',
+);
+
 /** Tidying is slow on a phone, and most calls are tidy already. */
 export const isCall = (word: string): boolean =>
   word.length <= 2 * CALL_LENGTH.max &&
   (CALL.test(word) || (!SENDABLE.test(word) && CALL.test(tidyCall(word))));
+
+/** A log says which field is the call, so special ones such as BV100 pass. */
+export const isLoggedCall = (field: string): boolean =>
+  /[A-Z]/i.test(field) && /[\dØ]/i.test(field);
+
+/** The longest part of a portable call: DK1AX of `EA8/DK1AX/P`. */
+export const homeCallOf = (call: string): string =>
+  call.split('/').reduce((a, b) => (b.length >= a.length ? b : a));
 
 export const isLocator = (word: string): boolean => LOCATOR.test(word);
 
@@ -33,4 +48,10 @@ export function callOfField(field: string): string {
   if (isCall(field) && !field.includes(' ')) return field;
   const [first = ''] = wordsOf(field);
   return isCall(first) ? first : field.trim();
+}
+
+/** The calls of a cell that holds nothing else, but for a note in brackets. */
+export function callsOfCell(cell: string): string[] {
+  const words = cell.split('(', 1)[0]!.match(/[^\s,;]+/g) ?? [];
+  return words.every(isCall) ? words : [];
 }

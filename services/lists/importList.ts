@@ -10,16 +10,26 @@ import { FileTooLarge } from '@/services/device/pickedFile';
 
 import { betweenFrames } from './betweenFrames';
 
-/** Calls that have been read and not yet saved, with a name to suggest. */
-export type ListDraft = FoundCalls & { name: string };
+/** Calls that have been read and not yet saved. */
+export interface ListDraft extends FoundCalls {
+  /** A name to suggest. */
+  name: string;
+  /** Reads the same table again, taking the columns of these indexes. */
+  withColumns(chosen: readonly number[]): Promise<ListDraft>;
+}
 
 async function draftOf(
   name: string,
   input: string | Uint8Array,
+  columns?: readonly number[],
 ): Promise<ListDraft> {
-  // Few sessions import a list, so the reader is not in a browser's first load.
+  // Few visits import a list, so the reader is not in a browser's first load.
   const { readCalls } = await import('@/core/calls/readCalls');
-  return { ...(await betweenFrames(readCalls(input))), name };
+  return {
+    ...(await betweenFrames(readCalls(input, columns))),
+    name,
+    withColumns: (chosen) => draftOf(name, input, chosen),
+  };
 }
 
 export const readPastedList = (text: string): Promise<ListDraft> =>

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { expect, test } from 'vitest';
 
+import { addsTo, listCopySchema } from '@/core/calls/ownList';
 import { upTo } from '@/core/numbers';
 import { Pileup } from '@/core/pileup/pileup';
 import { DEFAULT_RUN_SETTINGS as settings } from '@/core/settings';
@@ -8,6 +9,8 @@ import { filesIn } from '@/tools/simulation/callFiles';
 
 import { betweenFrames } from './betweenFrames';
 import { OwnLists } from './ownLists';
+import callsOnly from './testing/callsOnly.json';
+import withFacts from './testing/withFacts.json';
 
 const sha256Of = async (text) =>
   createHash('sha256').update(text).digest('hex');
@@ -44,7 +47,9 @@ test('a list outlasts a restart and a new name, and is gone once deleted', async
 
   const lists = listsOn(texts);
   await lists.rename(list, 'Old club');
-  expect(await lists.all()).toEqual([{ ...list, name: 'Old club' }]);
+  expect(await lists.all()).toEqual([
+    { id: list.id, name: 'Old club', count: 4 },
+  ]);
   const opened = await lists.open(list.id);
   expect(opened.count({ longestCall: 4, noPortables: false })).toBe(2);
   expect(opened.count({ longestCall: null, noPortables: true })).toBe(3);
@@ -54,10 +59,13 @@ test('a list outlasts a restart and a new name, and is gone once deleted', async
   expect(texts.size).toBe(0);
 });
 
-test('the same calls are one list, and two lists never share a name', async () => {
+test('the same calls stay one list under its name, and two lists never share a name', async () => {
   const lists = listsOn();
-  await lists.add('First', CLUB);
   await lists.add('Club', CLUB);
+  expect(await lists.add('Second', CLUB)).toMatchObject({
+    name: 'Club',
+    wasKept: true,
+  });
   await lists.add('Club', ['G3YY']);
   expect((await lists.all()).map(({ name }) => name)).toEqual([
     'Club',
@@ -73,7 +81,48 @@ test('a backup brings a list back under its id, and renames none that is here', 
 
   await fresh.rename(list, 'Renamed');
   await fresh.restore(copy);
-  expect(await fresh.all()).toEqual([{ ...list, name: 'Renamed' }]);
+  expect(await fresh.all()).toEqual([
+    { id: list.id, name: 'Renamed', count: 4 },
+  ]);
+});
+
+const PINNED_ID = Object.keys(callsOnly.files)[0].split('.')[0];
+const filesOf = (sample) => new Map(Object.entries(sample.files));
+
+test.each([
+  ['1.1', callsOnly],
+  ['1.2', withFacts],
+])(
+  'a list that release %s stored or backed up opens whole',
+  async (_, sample) => {
+    const stored = listsOn(filesOf(sample));
+    expect(await stored.all()).toEqual([
+      { id: PINNED_ID, name: 'Club', count: 4 },
+    ]);
+    expect(await stored.copies()).toEqual(sample.copies);
+
+    const restored = new Map();
+    await listsOn(restored).restore(listCopySchema.parse(sample.copies[0]));
+    expect(restored).toEqual(filesOf(sample));
+  },
+);
+
+test("a stored list keeps its id as it gains a history's facts, which go only when it does", async () => {
+  const texts = filesOf(callsOnly);
+  const lists = listsOn(texts);
+  expect((await lists.add('New', CLUB, 'W4RR,DI,,,')).id).toBe(PINNED_ID);
+  await lists.add('Calls alone', CLUB, '');
+  await lists.restore(withFacts.copies[0]);
+  expect(await lists.factsOf(PINNED_ID)).toBe('W4RR,DI,,,');
+
+  await lists.remove(PINNED_ID);
+  expect(texts.size).toBe(0);
+});
+
+test("a backup's list is new if it has facts that the kept one lacks", () => {
+  expect(addsTo(callsOnly.copies, withFacts.copies[0])).toBe(true);
+  expect(addsTo(withFacts.copies, callsOnly.copies[0])).toBe(false);
+  expect(addsTo(withFacts.copies, withFacts.copies[0])).toBe(false);
 });
 
 test('altered calls are never played, and a damaged label loses no calls', async () => {

@@ -25,13 +25,18 @@ const labelSchema = z.object({ name: listNameSchema, count: z.int() });
 
 export type OwnList = z.infer<typeof labelSchema> & { id: string };
 
+/** A list that has just been saved, and whether its calls were here before. */
+export type AddedList = OwnList & { wasKept: boolean };
+
 const ID_LENGTH = 16;
 const LABEL = '.label.json';
 const CALLS = '.calls.json';
+const FACTS = '.facts.csv';
 
 /**
  * The operator's own call lists. Each is two files: its calls, which never
- * change, and a small label, so that listing and renaming read no calls.
+ * change, and a small label, so that listing and renaming read no calls. A
+ * call history has a third, with its facts, which are no part of the list's id.
  */
 export class OwnLists {
   private readonly listeners = new Set<() => void>();
@@ -63,9 +68,18 @@ export class OwnLists {
     return groups && (this.lastOpened = listOfGroups(id, groups));
   }
 
-  /** Adding the same calls again only renames their list. */
-  add(name: string, calls: readonly string[]): Promise<OwnList> {
-    return this.store(calls, () => name);
+  /** What the call history that a list was read from says of its calls. */
+  factsOf(id: string): Promise<string | undefined> {
+    return this.files.read(id + FACTS);
+  }
+
+  /** Calls that are here already keep their list's name, and take the new facts. */
+  add(
+    name: string,
+    calls: readonly string[],
+    facts?: string,
+  ): Promise<AddedList> {
+    return this.store(name, calls, async () => facts);
   }
 
   async rename(list: OwnList, name: string): Promise<void> {
@@ -77,6 +91,7 @@ export class OwnLists {
     await this.files.remove(id + CALLS);
     if (this.lastOpened?.id === id) this.lastOpened = undefined;
     this.changed();
+    await this.files.remove(id + FACTS);
     await this.files.remove(id + LABEL);
   }
 
@@ -85,33 +100,39 @@ export class OwnLists {
     const copies: ListCopy[] = [];
     for (const { id, name } of await this.all()) {
       const groups = await this.groupsOf(id);
-      if (groups) copies.push({ name, calls: callsIn(groups).join(' ') });
+      if (!groups) continue;
+      const calls = callsIn(groups).join(' ');
+      copies.push({ name, calls, facts: await this.factsOf(id) });
     }
     return copies;
   }
 
-  /** Brings a list back from a backup. One that is still here keeps its name. */
-  async restore({ name, calls }: ListCopy): Promise<OwnList> {
-    const here = await this.all();
+  /** Brings a list back from a backup, and replaces nothing that is here. */
+  restore({ name, calls, facts }: ListCopy): Promise<AddedList> {
     return this.store(
+      name,
       calls.split(' '),
-      (id) => here.find((list) => list.id === id)?.name ?? name,
+      async (id) => (await this.factsOf(id)) ?? facts,
     );
   }
 
   private async store(
+    name: string,
     calls: readonly string[],
-    nameFor: (id: string) => string,
-  ): Promise<OwnList> {
+    factsFor: (id: string) => Promise<string | undefined>,
+  ): Promise<AddedList> {
     const groups = await betweenFrames(groupCalls(calls));
     const text = JSON.stringify(groups);
     const id = await this.idOf(text);
     const count = listOfGroups(id, groups).count(DEFAULT_OPTIONS);
+    const kept = (await this.all()).find((list) => list.id === id);
+    const list = await this.label({ id, name: kept?.name ?? name, count });
+    const facts = await factsFor(id);
+    if (facts) await this.files.write(id + FACTS, facts);
     // A list appears with its calls, so they are written last.
-    const list = await this.label({ id, name: nameFor(id), count });
     await this.files.write(id + CALLS, text);
     this.changed();
-    return list;
+    return { ...list, wasKept: kept !== undefined };
   }
 
   private async idOf(text: string): Promise<string> {

@@ -1,3 +1,4 @@
+import { factsIn, type KeptFact } from '../facts';
 import { callOfField } from '../shape';
 import { eachMatch } from '../steps';
 import type { Format, Reader } from './format';
@@ -7,27 +8,45 @@ const ORDER = /^"?!!Order!!/im;
 const LINE = /(\S.{0,999}).*/;
 const SEPARATORS = [',', ';', '\t'];
 
+/** The fields that an exchange can use. A section is often a whole state. */
+const FACT_FIELDS = new Map<string, KeptFact>([
+  ['name', 'name'],
+  ['exch1', 'member'],
+  ['number', 'member'],
+  ['nr', 'member'],
+  ['state', 'state'],
+  ['sect', 'state'],
+  ['cqzone', 'zone'],
+  ['zone', 'zone'],
+]);
+
 /** With no separator in a line, spaces part its fields, as in qrq's lists. */
 const fieldsOf = (line: string, separator?: string): string[] =>
   line.split(separator && line.includes(separator) ? separator : /[\s,;]+/);
 
 /** Each `!!Order!!` line names the fields of the lines that follow it. */
-const read: Reader = (text, offer) => {
+const read: Reader['read'] = (text, offer) => {
   let column = 0;
+  let factColumns: (KeptFact | undefined)[] = [];
   let separator: string | undefined;
   return eachMatch(text, LINE, ([, line = '']) => {
     const mark = line[0] === '"' ? line[1] : line[0];
-    if (mark === '#') return;
-    if (mark === '!') separator = SEPARATORS.find((it) => line.includes(it));
+    if (mark === '!' && ORDER.test(line)) {
+      separator = SEPARATORS.find((it) => line.includes(it));
+      const names = fieldsOf(line, separator)
+        .slice(1)
+        .map((name) => name.replace(/\W/g, '').toLowerCase());
+      column = Math.max(0, names.indexOf('call'));
+      factColumns = names.map((name) => FACT_FIELDS.get(name));
+    }
+    if (mark === '#' || mark === '!') return;
     const fields = fieldsOf(line, separator);
-    if (mark === '!') {
-      const named = fields.findIndex((name) => /^\W?\s*call\W*$/i.test(name));
-      column = Math.max(0, named - 1);
-    } else if (fields.some(Boolean)) {
-      offer(callOfField(fields[column] ?? ''));
+    if (fields.some(Boolean)) {
+      offer(callOfField(fields[column] ?? ''), factsIn(fields, factColumns));
     }
   });
 };
 
 /** The call history files of N1MM, which Morse Runner uses too. */
-export const callHistory: Format = (start) => (ORDER.test(start) ? read : null);
+export const callHistory: Format = (start) =>
+  ORDER.test(start) ? { read } : null;

@@ -21,8 +21,10 @@ function listsLocators(start: string): boolean {
 /** Any text at all: MASTER.SCP, one of qrq's lists, or calls in a message. */
 export function plainList(start: string): Reader {
   const skipsLocators = listsLocators(start);
-  return (text, offer) =>
-    eachMatch(text, REMARK_OR_WORD, ([word, remark]) => {
-      if (!remark && !(skipsLocators && isLocator(word))) offer(word);
-    });
+  return {
+    read: (text, offer) =>
+      eachMatch(text, REMARK_OR_WORD, ([word, remark]) => {
+        if (!remark && !(skipsLocators && isLocator(word))) offer(word);
+      }),
+  };
 }

@@ -1,0 +1,63 @@
+import type { Directory, Facts } from '@/core/onAir/exchanges/exchange';
+
+import { STATES } from './districts';
+
+/** What a list keeps of a call history, in the order in which it is stored. */
+const KEPT = ['name', 'member', 'state', 'zone'] as const;
+export type KeptFact = (typeof KEPT)[number];
+
+const NAME = /^[A-Z]{2,12}$/;
+
+/** `Jörg (Joe)` is keyed as JORG. */
+function firstName(text: string): string | undefined {
+  if (NAME.test(text)) return text;
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036F']/g, '')
+    .replace(/Ø/g, 'O')
+    .split(/[\s().,/-]+/)
+    .find((word) => NAME.test(word));
+}
+
+/** Each gives what can be keyed of a field in capitals, if anything can. */
+const TIDY: Record<KeptFact, (text: string) => string | undefined> = {
+  name: firstName,
+  member: (text) => /^#?0*([A-Z1-9][A-Z\d]{0,5})$/.exec(text)?.[1],
+  state: (text) => (STATES.includes(text) ? text : undefined),
+  zone: (text) => /^0?([1-9]|[1-3]\d|40)$/.exec(text)?.[1],
+};
+
+/**
+ * The one door through which outside text reaches an exchange. `columns` says
+ * which fact each field holds, if any.
+ */
+export function factsIn(
+  fields: readonly string[],
+  columns: readonly (KeptFact | undefined)[],
+): Facts {
+  const facts: Facts = {};
+  columns.forEach((fact, index) => {
+    const field = fields[index];
+    if (!fact || !field) return;
+    const value = TIDY[fact](field.replace(/"/g, '').trim().toUpperCase());
+    if (value) facts[fact] = value;
+  });
+  // A club's history gives a guest's state in place of a number.
+  const guestState = facts.member && TIDY.state(facts.member);
+  return guestState ? { state: guestState, ...facts } : facts;
+}
+
+/** A list's facts are stored as lines such as `K1ABC,AL,1204,CT,5`. */
+export const factsLine = (call: string, facts: Facts): string =>
+  `${call},${KEPT.map((fact) => facts[fact]).join()}`;
+
+/** A run meets few of a list's calls, so each is searched for when it is needed. */
+export function directoryOfLines(lines: string): Directory {
+  const text = `\n${lines}\n`;
+  return (call) => {
+    const at = text.indexOf(`\n${call},`);
+    if (at < 0) return {};
+    const line = text.slice(at, text.indexOf('\n', at + 1));
+    return factsIn(line.split(',').slice(1), KEPT);
+  };
+}
