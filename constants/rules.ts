@@ -1,14 +1,16 @@
 /**
- * Runs compare only within one version. Raise it with any change to scoring or
- * difficulty. Version 1 stands for runs in which caller speeds did not vary.
+ * The newest version of the standard run's rules, which the leaderboard shows.
+ * Version 1 stands for runs in which caller speeds did not vary.
  */
 export const ALGO_VERSION = 2;
 
 /**
- * The start of the SHA-256 of the bundled list's groups, as JSON. Records and
- * tapes name the list by it, so that list is never changed in place.
+ * Every bundled list that was ever released, the newest first. An id is the
+ * start of the SHA-256 of the list's groups, as JSON. Records and tapes name
+ * their list by it, so a list is never changed in place.
  */
-export const BUNDLED_LIST_ID = '3d8020ad';
+export const BUNDLED_LIST_IDS = ['3d8020ad'];
+export const BUNDLED_LIST_ID = BUNDLED_LIST_IDS[0]!;
 
 export interface Span {
   min: number;

@@ -1,3 +1,5 @@
+import { choice, offAtFirst, range, text, toggle } from './settingTypes';
+
 export const IMPAIRMENTS = [
   'fist',
   'chirp',
@@ -13,28 +15,69 @@ export type ModeName = (typeof MODE_NAMES)[number];
 
 export const PUBLISH_MODES = ['manual', 'prompt', 'auto'] as const;
 
-export interface Range {
-  min: number;
-  max: number;
-  step: number;
-  initial: number;
-}
+/** An own list is named by `list:` and its id. */
+type CallSource = 'bundled' | 'weakSpots' | `list:${string}`;
+
+/*
+ * These tables are the one declaration of each setting. The types, validation,
+ * storage, signature, controls, summaries and CSV all follow from them. A
+ * setting's words stand under its name in i18n/en/settings.json.
+ */
+
+export const LEVEL = range(0, 3, 0);
+
+/** The ten settings that are always in the signature, in its order. */
+export const SETUP = {
+  callers: range(1, 10, 3),
+  baseWpm: range(10, 50, 20),
+  runLengthSec: range(60, 600, 120, 30),
+  /** The total number of sends; null is unlimited. */
+  repeats: { ...range(1, 5, 3), nullable: true },
+  fist: LEVEL,
+  chirp: LEVEL,
+  clicks: LEVEL,
+  hum: LEVEL,
+  qsb: LEVEL,
+  noise: LEVEL,
+};
 
 /**
- * The one table behind the sliders, validation and the server. Farnsworth
- * spacing and the longest call are off by default, so their `initial` is the
- * value that they take when they are turned on.
+ * The practice options. The signature lists, in this order, those that differ
+ * from their defaults. So a new one goes last, its default is how runs were
+ * played before it, and no default ever changes.
  */
-export const RANGES = {
-  callers: { min: 1, max: 10, step: 1, initial: 3 },
-  baseWpm: { min: 10, max: 50, step: 1, initial: 20 },
-  runLengthSec: { min: 60, max: 600, step: 30, initial: 120 },
-  repeats: { min: 1, max: 5, step: 1, initial: 3 },
-  level: { min: 0, max: 3, step: 1, initial: 0 },
-  speedSpread: { min: 0, max: 10, step: 1, initial: 10 },
-  strengthSpreadDb: { min: 0, max: 20, step: 1, initial: 20 },
-  farnsworthWpm: { min: 5, max: 30, step: 1, initial: 10 },
-  longestCall: { min: 3, max: 20, step: 1, initial: 5 },
-  pitchSpreadHz: { min: 300, max: 900, step: 50, initial: 500 },
-  toneCentreHz: { min: 450, max: 900, step: 10, initial: 750 },
-} as const satisfies Record<string, Range>;
+export const OPTIONS = {
+  mode: choice(MODE_NAMES, 'pileup'),
+  /** How many WPM a caller may be on either side of the base speed. */
+  speedSpread: range(0, 10, 10),
+  /** How far below full strength a caller may be. */
+  strengthSpreadDb: range(0, 20, 20),
+  /** The overall speed to which letter gaps are stretched, if they are. */
+  farnsworthWpm: offAtFirst(range(5, 30, 10)),
+  callSource: text<CallSource>(
+    /^(bundled|weakSpots|list:[0-9a-f]+)$/,
+    'bundled',
+  ),
+  longestCall: offAtFirst(range(3, 20, 5)),
+  noPortables: toggle(false),
+  /** The code of the tape that is played. Only a run has one. */
+  tape: offAtFirst(text(/./, '')),
+};
+
+/** The listener's own choices, which no exercise, link or stored setup changes. */
+export const EARS = {
+  binaural: toggle(true),
+  toneCentreHz: range(450, 900, 750, 10),
+  resultTones: toggle(false),
+  keepEarphonesAwake: toggle(false),
+};
+
+/** All that a run is played with. The last two parts are in no signature. */
+export const SETTINGS = {
+  ...SETUP,
+  ...OPTIONS,
+  pitchSpreadHz: range(300, 900, 500, 50),
+  ...EARS,
+};
+
+export const RANGES = { ...SETTINGS, level: LEVEL };

@@ -1,10 +1,7 @@
+import { isPublishable } from '@/core/kinds';
+
 import type { ScoreFilter } from './api/scores';
-import {
-  isPublishable,
-  type Publication,
-  type Run,
-  type Unlisted,
-} from './run';
+import type { Publication, Run, Unlisted } from './run';
 import type { Consent } from './settings';
 
 /** Automatic publishing is on, but this account has not confirmed it. */

@@ -1,10 +1,8 @@
-import { ALGO_VERSION } from '@/constants/rules';
-
 import type { Hold } from './pileup/holds';
 import type { Rung } from './pileup/ladder';
 import type { MatchKind } from './pileup/matching';
 import type { Station } from './pileup/send';
-import { isDrill, isStandard, type RunSettings } from './settings';
+import type { RunSettings } from './settings';
 
 export const ENDINGS = [
   'timeUp',
@@ -42,9 +40,11 @@ export interface Entry {
 }
 
 /** All that comes from outside the rules: an entry, or a stall's hold. */
-export type RunEvent = Entry | Hold;
+export type RunEvent = ({ type: 'entry' } & Entry) | ({ type: 'hold' } & Hold);
 
-export const isEntry = (event: RunEvent): event is Entry => 'text' in event;
+/** A log as the API and `render` give it, where an event's fields tell its type. */
+export const withoutTags = (log: readonly RunEvent[]): (Entry | Hold)[] =>
+  log.map(({ type, ...event }) => event);
 
 export interface JudgedEntry extends Entry {
   match: MatchKind;
@@ -52,19 +52,23 @@ export interface JudgedEntry extends Entry {
   call: string | null;
 }
 
-export interface Tally {
-  durationSec: number;
-  endedAtMs: number;
+/** What a run's game came to. */
+export interface Outcome {
   results: CallerResult[];
-  /** The events in the order of their coming; null in a run of format 1. */
-  log: RunEvent[] | null;
-  /** What each entry of the log came to. */
-  entries: JudgedEntry[];
-  /** Each rung that a Ladder stood on. Other modes have none. */
+  /** Each rung that a Ladder stood on. Other kinds have none. */
   rungs: Rung[];
   basePoints: number;
   challengePoints: number;
   total: number;
+}
+
+export interface Tally extends Outcome {
+  durationSec: number;
+  endedAtMs: number;
+  /** The events in the order of their coming; null in a run of format 1. */
+  log: RunEvent[] | null;
+  /** What each entry of the log came to. */
+  entries: JudgedEntry[];
 }
 
 /** What is known of a run when it starts. */
@@ -73,6 +77,8 @@ export interface RunStart {
   startedAt: string;
   setup: RunSettings;
   setupSignature: string;
+  /** The version of its kind's rules. */
+  algoVersion: number;
   /** With the call list and the log, this reproduces the whole run. */
   seed: number;
   /** The id of its call list; null in a run of format 1. */
@@ -100,18 +106,9 @@ export const UNPUBLISHED: Publication = {
 };
 
 export interface Run extends RunStart, Tally, Publication {
-  algoVersion: number;
   ending: Ending;
   complete: boolean;
 }
-
-/** Whether a run can be a personal best, and has a rank among others. */
-export const isRanked = (run: Run): boolean =>
-  run.complete && run.total > 0 && !isDrill(run.setup) && !run.heardBefore;
-
-/** Whether a run is of a kind that a leaderboard or a tape's board takes. */
-export const isPublishable = (run: Run): boolean =>
-  isRanked(run) && (isStandard(run.setup) || run.setup.tape !== null);
 
 /** Runs compare only with those of the same group. */
 export type GroupRef = Pick<Run, 'algoVersion' | 'setupSignature'>;
@@ -133,7 +130,6 @@ export const runFrom = (
 ): Run => ({
   ...start,
   ...tally,
-  algoVersion: ALGO_VERSION,
   ending,
   complete: isComplete(ending),
   ...UNPUBLISHED,

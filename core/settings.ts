@@ -1,68 +1,72 @@
 import * as z from 'zod';
 
 import {
+  EARS,
   IMPAIRMENTS,
-  MODE_NAMES,
+  OPTIONS,
   PUBLISH_MODES,
-  RANGES,
+  SETTINGS,
+  SETUP,
   type Impairment,
-  type Range,
 } from '@/constants/settings';
+import type { Range, Setting, ValuesOf } from '@/constants/settingTypes';
 
-const within = ({ min, max }: Range): z.ZodInt => z.int().min(min).max(max);
-
-const eachImpairment = <T>(value: T): Record<Impairment, T> =>
-  Object.fromEntries(IMPAIRMENTS.map((name) => [name, value])) as Record<
-    Impairment,
-    T
-  >;
-
-/** The ten settings that are always in the signature. */
-export const setupSchema = z.object({
-  callers: within(RANGES.callers),
-  baseWpm: within(RANGES.baseWpm),
-  runLengthSec: within(RANGES.runLengthSec).multipleOf(
-    RANGES.runLengthSec.step,
-  ),
-  /** The total number of sends; null is unlimited. */
-  repeats: within(RANGES.repeats).nullable(),
-  ...eachImpairment(within(RANGES.level)),
-});
-export type Setup = z.infer<typeof setupSchema>;
-
-/** Each of these is in the signature only when it differs from its default. */
-const optionsSchema = z.object({
-  mode: z.enum(MODE_NAMES),
-  /** How many WPM a caller may be on either side of the base speed. */
-  speedSpread: within(RANGES.speedSpread),
-  /** How far below full strength a caller may be. */
-  strengthSpreadDb: within(RANGES.strengthSpreadDb),
-  /** The overall speed to which letter gaps are stretched, if they are. */
-  farnsworthWpm: within(RANGES.farnsworthWpm).nullable(),
-  /** An own list is named by `list:` and its id. */
-  callSource: z.union([
-    z.enum(['bundled', 'weakSpots']),
-    z.templateLiteral(['list:', z.string().regex(/^[0-9a-f]+$/)]),
-  ]),
-  longestCall: within(RANGES.longestCall).nullable(),
-  noPortables: z.boolean(),
-  /** The code of the tape that is played. Only a run has one. */
-  tape: z.string().nullable(),
-});
-export type PracticeOptions = z.infer<typeof optionsSchema>;
-
+export type Setup = ValuesOf<typeof SETUP>;
+export type PracticeOptions = ValuesOf<typeof OPTIONS>;
+export type Ears = ValuesOf<typeof EARS>;
+export type RunSettings = ValuesOf<typeof SETTINGS>;
+/** All that decides which runs compare: the fields of the signature. */
+export type FullSetup = Setup & PracticeOptions;
 /** These are stored with a run, but are never in its signature. */
-const listeningSchema = z.object({
-  pitchSpreadHz: within(RANGES.pitchSpreadHz),
-  binaural: z.boolean(),
-  toneCentreHz: within(RANGES.toneCentreHz),
-  resultTones: z.boolean(),
-  keepEarphonesAwake: z.boolean(),
-});
-export type Listening = z.infer<typeof listeningSchema>;
+export type Listening = Omit<RunSettings, keyof FullSetup>;
+export type Levels = Record<Impairment, number>;
 
-/** The listener's own choices, which no preset, link or stored setup changes. */
-export type Ears = Omit<Listening, 'pitchSpreadHz'>;
+type Table = Record<string, Setting>;
+type SchemaOf<T extends Table> = z.ZodObject<{
+  [Name in keyof T & string]: z.ZodType<ValuesOf<T>[Name], ValuesOf<T>[Name]>;
+}>;
+
+const mapped = (
+  table: Table,
+  valueOf: (setting: Setting, name: string) => unknown,
+): object =>
+  Object.fromEntries(
+    Object.entries(table).map(([name, it]) => [name, valueOf(it, name)]),
+  );
+
+/** Validates a table's settings, with the given check for those that are ranges. */
+export function schemaOf<T extends Table>(
+  table: T,
+  numberIn: (range: Range, name: string) => z.ZodType,
+): SchemaOf<T> {
+  function valueIn(setting: Setting, name: string): z.ZodType {
+    switch (setting.type) {
+      case 'range':
+        return numberIn(setting, name);
+      case 'toggle':
+        return z.boolean();
+      case 'choice':
+        return z.literal(setting.choices);
+      case 'text':
+        return z.string().regex(setting.pattern);
+    }
+  }
+  return z.object(
+    mapped(table, (it, name) =>
+      it.nullable ? valueIn(it, name).nullable() : valueIn(it, name),
+    ),
+  ) as SchemaOf<T>;
+}
+
+/** Only the run length's step is a rule. Any other is for its slider alone. */
+const within = ({ min, max, step }: Range, name: string): z.ZodInt =>
+  z
+    .int()
+    .min(min)
+    .max(max)
+    .multipleOf(name in SETUP ? step : 1);
+
+export const setupSchema = schemaOf(SETUP, within);
 
 /** What the operator has agreed to publish. It is never stored with a run. */
 const consentSchema = z.object({
@@ -73,104 +77,49 @@ const consentSchema = z.object({
 });
 export type Consent = z.infer<typeof consentSchema>;
 
-/** All that decides which runs compare: the fields of the signature. */
-export type FullSetup = Setup & PracticeOptions;
+export const settingsSchema = schemaOf(SETTINGS, within).extend(
+  consentSchema.shape,
+);
+export type Settings = RunSettings & Consent;
 
-/** All that a run is played with. */
-export const runSettingsSchema = setupSchema
-  .extend(optionsSchema.shape)
-  .extend(listeningSchema.shape);
-export type RunSettings = z.infer<typeof runSettingsSchema>;
+const defaultsOf = <T extends Table>(table: T): ValuesOf<T> =>
+  mapped(table, ({ initial }) => initial) as ValuesOf<T>;
 
-export const settingsSchema = runSettingsSchema.extend(consentSchema.shape);
-export type Settings = z.infer<typeof settingsSchema>;
-
-export type Levels = Record<Impairment, number>;
-export const NO_IMPAIRMENTS: Levels = eachImpairment(RANGES.level.initial);
-
-export const DEFAULT_SETUP: Setup = {
-  callers: RANGES.callers.initial,
-  baseWpm: RANGES.baseWpm.initial,
-  runLengthSec: RANGES.runLengthSec.initial,
-  repeats: RANGES.repeats.initial,
-  ...NO_IMPAIRMENTS,
-};
-
-/** The signature lists them in this order, and relies on these defaults. */
-export const DEFAULT_OPTIONS: PracticeOptions = {
-  mode: 'pileup',
-  speedSpread: RANGES.speedSpread.initial,
-  strengthSpreadDb: RANGES.strengthSpreadDb.initial,
-  farnsworthWpm: null,
-  callSource: 'bundled',
-  longestCall: null,
-  noPortables: false,
-  tape: null,
-};
-
-const DEFAULT_EARS: Ears = {
-  binaural: true,
-  toneCentreHz: RANGES.toneCentreHz.initial,
-  resultTones: false,
-  keepEarphonesAwake: false,
-};
-
-const DEFAULT_CONSENT: Consent = {
+export const DEFAULT_SETUP = defaultsOf(SETUP);
+export const DEFAULT_OPTIONS = defaultsOf(OPTIONS);
+export const DEFAULT_RUN_SETTINGS = defaultsOf(SETTINGS);
+export const DEFAULT_SETTINGS: Settings = {
+  ...DEFAULT_RUN_SETTINGS,
   publishMode: 'manual',
   autoConfirmedAt: null,
   autoConfirmedFor: null,
 };
+export const NO_IMPAIRMENTS = Object.fromEntries(
+  IMPAIRMENTS.map((name) => [name, 0]),
+) as Levels;
 
-export const DEFAULT_RUN_SETTINGS: RunSettings = {
-  ...DEFAULT_SETUP,
-  ...DEFAULT_OPTIONS,
-  pitchSpreadHz: RANGES.pitchSpreadHz.initial,
-  ...DEFAULT_EARS,
-};
+/** Makes a function that copies one table's part out of larger settings. */
+const partFor =
+  <T extends Table>(table: T) =>
+  (whole: ValuesOf<T>): ValuesOf<T> =>
+    mapped(table, (_, name) => whole[name]) as ValuesOf<T>;
 
-export const DEFAULT_SETTINGS: Settings = {
-  ...DEFAULT_RUN_SETTINGS,
-  ...DEFAULT_CONSENT,
-};
-
-const namesIn = <Part extends object>(part: Part): (keyof Part)[] =>
-  Object.keys(part) as (keyof Part)[];
-
-/** Makes a function that copies one part out of larger settings. */
-const partLike =
-  <Part extends object>(defaults: Part) =>
-  (whole: Part): Part =>
-    Object.fromEntries(
-      namesIn(defaults).map((name) => [name, whole[name]]),
-    ) as Part;
-
-export const setupOf = partLike(DEFAULT_SETUP);
-export const fullSetupOf = partLike<FullSetup>({
-  ...DEFAULT_SETUP,
-  ...DEFAULT_OPTIONS,
+export const setupOf = partFor(SETUP);
+export const fullSetupOf: (whole: FullSetup) => FullSetup = partFor({
+  ...SETUP,
+  ...OPTIONS,
 });
-export const earsOf = partLike(DEFAULT_EARS);
-export const consentOf = partLike(DEFAULT_CONSENT);
+export const earsOf = partFor(EARS);
+export const consentOf = (whole: Consent): Consent =>
+  consentSchema.parse(whole);
 
-/**
- * What a run started from these settings is played with. A Ladder sets each
- * caller's speed itself, and could never go down if callers never gave up.
- */
-export function runSettingsOf(settings: RunSettings): RunSettings {
-  const chosen = partLike(DEFAULT_RUN_SETTINGS)(settings);
-  if (chosen.mode !== 'ladder') return chosen;
-  return {
-    ...chosen,
-    speedSpread: DEFAULT_OPTIONS.speedSpread,
-    repeats: chosen.repeats ?? RANGES.repeats.max,
-  };
-}
+export const OPTION_NAMES = Object.keys(OPTIONS) as (keyof PracticeOptions)[];
 
 /** The options that differ from their defaults. One left out does not. */
 export const changedOptions = (
   options: Partial<PracticeOptions>,
 ): (keyof PracticeOptions)[] =>
-  namesIn(DEFAULT_OPTIONS).filter(
+  OPTION_NAMES.filter(
     (name) =>
       options[name] !== undefined && options[name] !== DEFAULT_OPTIONS[name],
   );
@@ -178,9 +127,6 @@ export const changedOptions = (
 /** A standard run has every practice option at its default. */
 export const isStandard = (options: PracticeOptions): boolean =>
   changedOptions(options).length === 0;
-
-export const isDrill = ({ callSource }: PracticeOptions): boolean =>
-  callSource === 'weakSpots';
 
 export const impairmentSum = (levels: Levels): number =>
   IMPAIRMENTS.reduce((total, name) => total + levels[name], 0);

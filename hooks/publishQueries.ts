@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 
-import { isPublishable, type Run, type RunRef } from '@/core/run';
+import { isPublishable } from '@/core/kinds';
+import type { Run, RunRef } from '@/core/run';
 import { publicationSync } from '@/services/api/server';
 import { TOPICS } from '@/services/queryClient';
 import { publishQueue } from '@/services/storage/device';

@@ -17,12 +17,9 @@ interface ChosenCalls {
 
 /** Opens the calls that Settings has chosen, so that Start finds them ready. */
 export function useChosenCalls(): ChosenCalls {
-  const [mode] = useSetting('mode');
-  const [source] = useSetting('callSource');
+  const [callSource] = useSetting('callSource');
   const [longestCall] = useSetting('longestCall');
   const [noPortables] = useSetting('noPortables');
-  // A tape is the same for everyone, so its calls are always the bundled ones.
-  const callSource = mode === 'tape' ? 'bundled' : source;
   const choice = { callSource, longestCall, noPortables };
   const {
     data: list,

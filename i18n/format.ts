@@ -1,19 +1,22 @@
-import { IMPAIRMENTS, RANGES } from '@/constants/settings';
+import { IMPAIRMENTS, SETTINGS } from '@/constants/settings';
 import {
   MAX_LIST_BYTES,
   MAX_LIST_CALLS,
   type ListProblem,
 } from '@/core/calls/ownList';
+import { kindOf, type Kinded } from '@/core/kinds';
 import {
   changedOptions,
   DEFAULT_OPTIONS,
   type Levels,
   type Listening,
   type PracticeOptions,
+  type RunSettings,
   type Setup,
 } from '@/core/settings';
 
 import { t } from '.';
+import type kinds from './en/kinds.json';
 
 const DAY = { day: 'numeric', month: 'short', year: 'numeric' } as const;
 const days = new Intl.DateTimeFormat('en-GB', DAY);
@@ -52,6 +55,31 @@ export const signedText = (value: number): string =>
 export const dotted = (...parts: (string | false)[]): string =>
   parts.filter(Boolean).join(' · ');
 
+type Bare<Key> = Key extends `${infer Stem}_${string}` ? Stem : Key;
+
+/** A kind of run's own words for something, or else those of the kind that it builds on. */
+export const kindText = (
+  setup: Kinded,
+  key: Bare<keyof typeof kinds.pileup>,
+  values: object = {},
+): string =>
+  t(
+    kindOf(setup).names.map((name) => `kinds.${name}.${key}`),
+    { ...values, defaultValue: '' },
+  );
+
+/** One of a setting's texts, or none. A key such as `value_2` is for that value alone. */
+export const settingText = (
+  name: keyof RunSettings,
+  part: 'name' | 'hint' | 'dial' | 'value' | 'summary',
+  value?: unknown,
+): string =>
+  t(`settings.of.${name}.${part}`, {
+    context: String(value),
+    count: typeof value === 'number' ? value : undefined,
+    defaultValue: '',
+  });
+
 export const setupTitle = (setup: Setup): string =>
   dotted(
     t('common.callers', { count: setup.callers }),
@@ -83,20 +111,12 @@ export function optionsText(
   listName?: string,
 ): string {
   const options = { ...DEFAULT_OPTIONS, ...given };
-  const { speedSpread: wpm, strengthSpreadDb: db, tape } = options;
-  const texts: Record<keyof PracticeOptions, () => string | false> = {
-    mode: () => tape === null && t(`home.mode.${options.mode}`),
-    speedSpread: () => t('settings.changed.speedSpread', { count: wpm }),
-    strengthSpreadDb: () => t('settings.changed.strengthSpread', { count: db }),
-    farnsworthWpm: () =>
-      t('settings.changed.farnsworth', { wpm: options.farnsworthWpm }),
-    callSource: () => sourceText(options.callSource, listName),
-    longestCall: () =>
-      t('settings.changed.longestCall', { length: options.longestCall }),
-    noPortables: () => t('settings.noPortables'),
-    tape: () => t('settings.changed.tape', { code: tape }),
+  const textOf = (name: keyof PracticeOptions): string => {
+    if (name === 'mode') return kindText(options, 'name');
+    if (name === 'callSource') return sourceText(options.callSource, listName);
+    return settingText(name, 'summary', options[name]);
   };
-  return dotted(...changedOptions(given).map((name) => texts[name]()));
+  return dotted(...changedOptions(given).map(textOf));
 }
 
 /** With its title, this names every field of a setup's signature. */
@@ -116,7 +136,7 @@ export const setupDetail = (
 export const listeningText = ({
   binaural,
   pitchSpreadHz,
-  toneCentreHz = RANGES.toneCentreHz.initial,
+  toneCentreHz = SETTINGS.toneCentreHz.initial,
   resultTones = false,
   keepEarphonesAwake = false,
 }: Pick<Listening, 'binaural' | 'pitchSpreadHz'> &
@@ -124,9 +144,9 @@ export const listeningText = ({
   dotted(
     t(binaural ? 'common.binaural' : 'common.mono'),
     t('common.spread', { hz: pitchSpreadHz }),
-    toneCentreHz !== RANGES.toneCentreHz.initial &&
+    toneCentreHz !== SETTINGS.toneCentreHz.initial &&
       t('settings.changed.toneCentre', { hz: toneCentreHz }),
-    resultTones && t('settings.resultTones'),
+    resultTones && settingText('resultTones', 'name'),
     keepEarphonesAwake && t('settings.changed.earphonesAwake'),
   );
 

@@ -6,6 +6,7 @@ import backup from './en/backup.json';
 import bests from './en/bests.json';
 import common from './en/common.json';
 import home from './en/home.json';
+import kinds from './en/kinds.json';
 import leaderboard from './en/leaderboard.json';
 import lists from './en/lists.json';
 import progress from './en/progress.json';
@@ -24,6 +25,7 @@ const translation = {
   bests,
   common,
   home,
+  kinds,
   leaderboard,
   lists,
   progress,

@@ -1,5 +1,6 @@
 import type { CallFilters, CallList } from '@/core/calls/callList';
 import { listIdOf } from '@/core/calls/ownList';
+import { drillListNamed } from '@/core/progress/drill';
 import type { PracticeOptions } from '@/core/settings';
 import { t } from '@/i18n';
 
@@ -20,6 +21,12 @@ export const loadBundledList = (): Promise<
 
 type CallChoice = CallFilters & Pick<PracticeOptions, 'callSource'>;
 
+/** The bundled list or the drill that a plan names. */
+async function listNamed(id: string): Promise<CallList | undefined> {
+  const { bundledListNamed, BUNDLED_GROUPS } = await loadBundledList();
+  return bundledListNamed(id) ?? drillListNamed(id, BUNDLED_GROUPS);
+}
+
 async function listFor({ callSource }: CallChoice): Promise<CallList | null> {
   const id = listIdOf(callSource);
   if (id !== null) return ownLists.open(id);
@@ -30,13 +37,18 @@ async function listFor({ callSource }: CallChoice): Promise<CallList | null> {
 }
 
 /**
- * The list that a run with these options draws from. Home opens it ahead of
- * time, so that Start finds it in memory.
+ * The list that a run with these options draws from, unless its plan names one.
+ * Home opens it ahead of time, so that Start finds it in memory.
  */
-export async function openCallList(choice: CallChoice): Promise<CallList> {
-  const list = await listFor(choice).catch(() => {
-    throw new NoCalls(t('lists.noCalls.unloaded'));
-  });
+export async function openCallList(
+  choice: CallChoice,
+  listId?: string,
+): Promise<CallList> {
+  const list = await (listId ? listNamed(listId) : listFor(choice)).catch(
+    () => {
+      throw new NoCalls(t('lists.noCalls.unloaded'));
+    },
+  );
   if (!list) throw new NoCalls(t('lists.noCalls.missing'));
   if (list.count(choice) === 0) throw new NoCalls(t('lists.noCalls.filtered'));
   return list;

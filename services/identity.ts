@@ -17,10 +17,12 @@ export const signatureOf = (setup: FullSetup): Promise<string> =>
 
 export const newSeed = (): number => getRandomValues(new Uint32Array(1))[0]!;
 
+type NewStart = Omit<RunStart, 'heardBefore'>;
+
 /** Gives a run that starts now its id, its date and its signature. */
 export const newRunStart = async (
-  chosen: Omit<RunStart, 'id' | 'startedAt' | 'setupSignature'>,
-): Promise<RunStart> => ({
+  chosen: Omit<NewStart, 'id' | 'startedAt' | 'setupSignature'>,
+): Promise<NewStart> => ({
   ...chosen,
   id: randomUUID(),
   startedAt: new Date().toISOString(),

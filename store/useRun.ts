@@ -1,13 +1,11 @@
 import { create } from 'zustand';
 
-import type { CallList } from '@/core/calls/callList';
-import type { Verdict } from '@/core/pileup/pileup';
+import type { Plan } from '@/core/kinds/kind';
+import type { Verdict } from '@/core/pileup/game';
 import type { Pool } from '@/core/pileup/pool';
 import { refOf, type RunRef, type RunStart } from '@/core/run';
-import type { RunSettings } from '@/core/settings';
 import { deviceHost } from '@/services/audio/deviceHost';
 import { NoCalls } from '@/services/callLists';
-import { afterPaint } from '@/services/device/afterPaint';
 import { vibrateRight, vibrateWrong } from '@/services/device/haptics';
 import { prepareKeyboard } from '@/services/device/keyboard';
 import { LiveRun, type Readout } from '@/services/game/liveRun';
@@ -20,6 +18,7 @@ import { history } from '@/services/storage/device';
 
 import { endRun } from './endRun';
 import { useAccount } from './useAccount';
+import { useSettings } from './useSettings';
 
 /** How many of the latest entries stay on screen. */
 export const RECENT_ENTRIES = 3;
@@ -47,13 +46,11 @@ interface RunState {
   lengthSec: number;
   /** Those of the latest entries, oldest first. */
   verdicts: NumberedVerdict[];
-  /** The same a frame later, for whatever must not hold up the points. */
-  paintedVerdicts: NumberedVerdict[];
   /**
    * Call it within a press. It resolves, once sound has started or failed, to
    * whether to show Run.
    */
-  start(setup: RunSettings, list?: CallList): Promise<boolean>;
+  start(plan: Plan): Promise<boolean>;
   /** Judges each call in what was typed, and returns the verdicts. */
   enter(typed: string): Verdict[];
   stop(): void;
@@ -105,20 +102,20 @@ export const useRun = create<RunState>((set, get) => {
 
   return {
     stage: { name: 'idle' },
-    readout: { secondsLeft: 0, score: 0, activeCount: 0, rungWpm: null },
+    readout: { secondsLeft: 0, soundOver: false, score: 0, activeCount: 0 },
     lengthSec: 0,
     verdicts: [],
-    paintedVerdicts: [],
 
-    async start(setup, list) {
+    async start(plan) {
       if (live || get().stage.name === 'starting') return false;
       const dropKeyboard = prepareKeyboard();
-      const retry = (): void => void get().start(setup, list);
+      const retry = (): void => void get().start(plan);
       const starting: Stage = { name: 'starting' };
-      set({ stage: starting, lengthSec: 0, verdicts: [], paintedVerdicts: [] });
+      set({ stage: starting, lengthSec: 0, verdicts: [] });
       try {
         const owner = useAccount.getState().profile?.userId ?? null;
-        const { start, pool } = await prepareRun(setup, owner, list);
+        const ears = useSettings.getState().settings;
+        const { start, pool } = await prepareRun(plan, ears, owner);
         // The operator may have left Run while a retry was being prepared.
         if (get().stage === starting) await play(start, pool, retry);
       } catch (error) {
@@ -140,11 +137,7 @@ export const useRun = create<RunState>((set, get) => {
       const first = (verdicts.at(-1)?.serial ?? 0) + 1;
       const numbered = judged.map((it, i) => ({ ...it, serial: first + i }));
       set({ verdicts: [...verdicts, ...numbered].slice(-RECENT_ENTRIES) });
-      // Saved straight after the points are drawn, which a long run would delay.
-      afterPaint(() => {
-        checkpoints?.write();
-        set({ paintedVerdicts: get().verdicts });
-      });
+      checkpoints?.write();
       (judged.at(-1)?.kind === 'copied' ? vibrateRight : vibrateWrong)();
       return judged;
     },

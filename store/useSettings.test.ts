@@ -103,10 +103,10 @@ test('result tones follow the screen reader until the operator chooses', async (
   expect(later().settings.resultTones).toBe(false);
 });
 
-test("settings never hold a tape's code, whether it is stored or given", async () => {
+test('settings never hold a tape or its code, whether it is stored or given', async () => {
   store.texts.set('settings', '{"format":1,"tape":"2027-01-01-slow"}');
   const tab = await openTab();
   expect(tab()).toMatchObject({ fault: null, settings: { tape: null } });
   await change(tab, { mode: 'tape', tape: '2027-01-01-fast' });
-  expect(tab().settings).toMatchObject({ mode: 'tape', tape: null });
+  expect(tab().settings).toMatchObject({ mode: 'pileup', tape: null });
 });

@@ -1,5 +1,5 @@
 import { DrawerActions } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Page } from '@/components/common/Page';
 import { RoundButton } from '@/components/common/RoundButton';
@@ -12,7 +12,7 @@ import { HomeProgress } from '@/components/progress/HomeProgress';
 import { QueueNotice } from '@/components/publish/QueueNotice';
 import { StorageNotices } from '@/components/storage/StorageNotices';
 import { TapeChooser } from '@/components/tape/TapeChooser';
-import { runSettingsOf } from '@/core/settings';
+import { runSettingsOf } from '@/core/kinds';
 import { useStack } from '@/hooks/routes';
 import { t } from '@/i18n';
 import { useSettings } from '@/store/useSettings';
@@ -22,7 +22,7 @@ export function HomeScreen(): ReactElement {
   const stack = useStack();
   const setup = runSettingsOf(useSettings((state) => state.settings));
   // A tape starts from its own screen, once one has been chosen.
-  const tape = setup.mode === 'tape';
+  const [tape, showTapes] = useState(false);
   return (
     <Page
       tab
@@ -48,7 +48,7 @@ export function HomeScreen(): ReactElement {
       <Scroll>
         <StorageNotices />
         <QueueNotice />
-        <ModeCard />
+        <ModeCard tapesShown={tape} showTapes={showTapes} />
         {tape ? <TapeChooser /> : <CurrentBest setup={setup} />}
         {!tape && <HomeProgress setup={setup} />}
         <SetupCard setup={setup} />

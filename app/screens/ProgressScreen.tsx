@@ -26,7 +26,7 @@ function FirstStart(): ReactElement {
   const settings = useSettings((state) => state.settings);
   return (
     <StartButton
-      setup={{ ...settings, mode: 'pileup' }}
+      plan={{ setup: settings }}
       label={t('progress.start')}
       icon="play"
     />

@@ -9,21 +9,19 @@ import { StartButton } from '@/components/common/StartButton';
 import { Waiting } from '@/components/common/Waiting';
 import { RunReview } from '@/components/review/RunReview';
 import { GroupNotices } from '@/components/storage/GroupNotices';
-import { listToRepeat } from '@/core/progress/drill';
-import { earsOf } from '@/core/settings';
+import { kindOf } from '@/core/kinds';
 import { useGoToTab, type ScreenProps } from '@/hooks/routes';
 import { useReviewedRun } from '@/hooks/useReviewedRun';
 import { useFollowsRun } from '@/hooks/useRunLifecycle';
 import { t } from '@/i18n';
 import { momentText } from '@/i18n/format';
-import { useSettings } from '@/store/useSettings';
 
 export function ReviewScreen({
   route: { params },
 }: ScreenProps<'Review'>): ReactElement {
   const goToTab = useGoToTab();
   const { run, unsaved, query } = useReviewedRun(params);
-  const settings = useSettings((state) => state.settings);
+  const again = run && kindOf(run.setup).again(run);
   // After a run there is no list to go back to.
   const afterRun = useFollowsRun(params.id);
 
@@ -40,10 +38,9 @@ export function ReviewScreen({
             testID="go-home"
             large
           />
-          {run && (
+          {again && (
             <StartButton
-              setup={{ ...run.setup, ...earsOf(settings) }}
-              list={listToRepeat(run)}
+              plan={again}
               label={t('review.again')}
               testID="run-again"
               filled

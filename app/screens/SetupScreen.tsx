@@ -9,10 +9,11 @@ import { Scroll } from '@/components/common/Scroll';
 import { UnreadableNotices } from '@/components/common/UnreadableNotices';
 import { Waiting } from '@/components/common/Waiting';
 import { Words } from '@/components/common/Words';
+import { viewOf } from '@/components/kinds';
 import { SetupHistory } from '@/components/setup/SetupHistory';
-import { isListed } from '@/core/bests/listing';
+import { isListed, type Listed } from '@/core/bests/listing';
 import { summariseGroup, type GroupSummary } from '@/core/bests/group';
-import type { FullSetup } from '@/core/settings';
+import { kindOf } from '@/core/kinds';
 import { useGoToTab, useStack, type ScreenProps } from '@/hooks/routes';
 import { useGroupIndex, useKnownSummary } from '@/hooks/historyQueries';
 import { t } from '@/i18n';
@@ -42,16 +43,17 @@ function NoRuns({ summary }: { summary: GroupSummary }): ReactElement {
 }
 
 /** A full setup holds none of the listener's own choices, so they stay. */
-function UseButton({ setup }: { setup: FullSetup }): ReactElement {
+function UseButton({ group }: { group: Listed }): ReactElement {
+  const { handedIn } = kindOf(group.setup);
   const stack = useStack();
   const goToTab = useGoToTab();
   const change = useSettings((state) => state.change);
   function use(): void {
-    if (setup.tape) return stack.navigate('Tape', { code: setup.tape });
-    change(setup);
+    if (handedIn) return viewOf(group.setup).openGroup(stack, group);
+    change(group.setup);
     goToTab('Home');
   }
-  const label = t(setup.tape ? 'setup.openTape' : 'setup.use');
+  const label = t(handedIn ? 'setup.openTape' : 'setup.use');
   return <Pill label={label} onPress={use} filled large />;
 }
 
@@ -89,7 +91,7 @@ export function SetupScreen({
           onPress={() => setDeleting(true)}
         />
       }
-      footer={<UseButton setup={setup} />}
+      footer={<UseButton group={summary} />}
     >
       <SetupHistory summary={summary} index={index} />
       {deleting && (

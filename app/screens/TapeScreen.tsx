@@ -8,21 +8,20 @@ import { TapeBoard } from '@/components/publish/TapeBoard';
 import { CodeForm } from '@/components/tape/CodeForm';
 import { OwnResults } from '@/components/tape/OwnResults';
 import { TapeCard } from '@/components/tape/TapeCard';
-import { tapeSettings, type Tape } from '@/core/tape/tape';
+import { tapePlan } from '@/core/kinds/tape';
+import type { Tape } from '@/core/tape/tape';
 import type { ScreenProps } from '@/hooks/routes';
 import { playableTape, useTapeHistory } from '@/hooks/useTape';
 import { t } from '@/i18n';
-import { useSettings } from '@/store/useSettings';
 
 function TapePage({ tape }: { tape: Tape }): ReactElement {
-  const settings = useSettings((state) => state.settings);
   const { heard = false, index } = useTapeHistory(tape).data ?? {};
   return (
     <Page
       title={t('tape.title')}
       footer={
         <StartButton
-          setup={tapeSettings(tape, settings)}
+          plan={tapePlan(tape)}
           label={t(heard ? 'tape.again' : 'tape.start')}
           icon="play"
           testID="start-tape"

@@ -11,7 +11,6 @@ import { SectionLabel } from '@/components/common/SectionLabel';
 import { UnreadableNotices } from '@/components/common/UnreadableNotices';
 import { Words } from '@/components/common/Words';
 import { EvictionNotice } from '@/components/storage/EvictionNotice';
-import { ALGO_VERSION } from '@/constants/rules';
 import type { GroupSummary } from '@/core/bests/group';
 import {
   arrangeBests,
@@ -23,7 +22,7 @@ import { useStack } from '@/hooks/routes';
 import { t } from '@/i18n';
 import { layout, space } from '@/theme/look';
 
-import { SetupRow, TapeRow } from './GroupRow';
+import { GroupRow } from './GroupRow';
 
 const ORDERS = BESTS_ORDERS.map((value) => ({
   value,
@@ -68,11 +67,10 @@ export function BestsList({
   const [order, setOrder] = useState<BestsOrder>('recent');
   const [callers, setCallers] = useState<number>();
   const [tapesShown, setTapesShown] = useState(false);
-  const { current, notComparable, tapes } = arrangeBests(
-    summaries,
-    { order, callers },
-    ALGO_VERSION,
-  );
+  const { current, notComparable, tapes } = arrangeBests(summaries, {
+    order,
+    callers,
+  });
   const rows = [...(tapesShown ? tapes : []), ...current, ...notComparable];
   const any = summaries.some(isListed);
   return (
@@ -87,11 +85,7 @@ export function BestsList({
               <SectionLabel>{t('bests.setups')}</SectionLabel>
             </View>
           )}
-          {item.setup.tape ? (
-            <TapeRow summary={item} code={item.setup.tape} />
-          ) : (
-            <SetupRow summary={item} />
-          )}
+          <GroupRow summary={item} />
         </>
       )}
       above={

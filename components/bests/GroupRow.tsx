@@ -1,52 +1,45 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { cardStyles } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { Tap } from '@/components/common/Tap';
 import { Words } from '@/components/common/Words';
-import { tapeName } from '@/components/tape/tapeText';
-import { ALGO_VERSION } from '@/constants/rules';
-import type { Listed } from '@/core/bests/listing';
-import { isDrill } from '@/core/settings';
-import { readTapeCode } from '@/core/tape/readCode';
+import { viewOf } from '@/components/kinds';
+import { isComparable, type Listed } from '@/core/bests/listing';
+import { kindOf } from '@/core/kinds';
 import { useStack } from '@/hooks/routes';
 import { useListName } from '@/hooks/useOwnLists';
 import { t } from '@/i18n';
-import {
-  dayText,
-  dotted,
-  listeningText,
-  setupDetail,
-  setupTitle,
-} from '@/i18n/format';
+import { dayText, dotted, kindText, listeningText } from '@/i18n/format';
 import { layout } from '@/theme/look';
 
-interface Props {
-  summary: Listed;
-}
-
-/** The date is the one by which the list is sorted under Recent. */
-function Row({
-  summary: { algoVersion, best, runCount, lastPlayedAt },
-  noBest,
-  children,
-  ...tap
-}: Props & {
-  noBest: string;
-  onPress: () => void;
-  testID: string;
-  children: ReactNode;
-}): ReactElement {
+/** One group in Bests. The date is the one by which Recent sorts the list. */
+export function GroupRow({ summary }: { summary: Listed }): ReactElement {
+  const stack = useStack();
+  const { setup, best, runCount, lastPlayedAt } = summary;
+  const view = viewOf(setup);
+  const [title, detail] = view.linesFor(setup, useListName(setup));
+  const comparable = isComparable(summary);
+  const beside = dotted(
+    !!best && listeningText(best),
+    !comparable && t('common.notComparable'),
+  );
   return (
-    <Tap {...tap} style={[cardStyles.card, cardStyles.listed, layout.row]}>
+    <Tap
+      onPress={() => view.openGroup(stack, summary)}
+      testID={kindOf(setup).handedIn ? 'tape-row' : 'bests-row'}
+      style={[cardStyles.card, cardStyles.listed, layout.row]}
+    >
       <View style={layout.fill}>
         <View style={layout.spread}>
           <Words
             as={best ? 'display' : 'strong'}
-            tone={best && algoVersion === ALGO_VERSION ? 'gold' : 'muted'}
+            tone={best && comparable ? 'gold' : 'muted'}
           >
-            {best ? best.total : noBest}
+            {best
+              ? kindText(setup, 'figure', { count: best.total })
+              : kindText(setup, 'noBest')}
           </Words>
           <Words as="small" tone="muted">
             {t('bests.played', {
@@ -55,60 +48,17 @@ function Row({
             })}
           </Words>
         </View>
-        {children}
+        <Words as="strong">{title}</Words>
+        <Words as="small" tone="secondary">
+          {detail}
+        </Words>
+        {beside !== '' && (
+          <Words as="small" tone="muted">
+            {beside}
+          </Words>
+        )}
       </View>
       <Icon name="chevron-forward" size={18} />
     </Tap>
-  );
-}
-
-export function SetupRow({ summary }: Props): ReactElement {
-  const stack = useStack();
-  const { algoVersion, setupSignature, setup, best } = summary;
-  const listName = useListName(setup);
-  const beside = dotted(
-    !!best && listeningText(best),
-    algoVersion !== ALGO_VERSION && t('common.notComparable'),
-  );
-  return (
-    <Row
-      summary={summary}
-      noBest={t(isDrill(setup) ? 'bests.drills' : 'bests.noBest')}
-      onPress={() => stack.navigate('Setup', { algoVersion, setupSignature })}
-      testID="bests-row"
-    >
-      <Words as="strong">{setupTitle(setup)}</Words>
-      <Words as="small" tone="secondary">
-        {setupDetail(setup, listName)}
-      </Words>
-      {beside !== '' && (
-        <Words as="small" tone="muted">
-          {beside}
-        </Words>
-      )}
-    </Row>
-  );
-}
-
-export function TapeRow({
-  summary,
-  code,
-}: Props & { code: string }): ReactElement {
-  const stack = useStack();
-  const { tape } = readTapeCode(code);
-  return (
-    <Row
-      summary={summary}
-      noBest={t('bests.notRanked')}
-      onPress={() => stack.navigate('Tape', { code })}
-      testID="tape-row"
-    >
-      <Words as="strong">
-        {tape?.daily ? tapeName(tape) : t('bests.tape', { code })}
-      </Words>
-      <Words as="small" tone="secondary">
-        {setupTitle(summary.setup)}
-      </Words>
-    </Row>
   );
 }

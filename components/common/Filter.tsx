@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RANGES, type Range } from '@/constants/settings';
+import { RANGES } from '@/constants/settings';
+import type { Range } from '@/constants/settingTypes';
 import { upTo } from '@/core/numbers';
 import { t } from '@/i18n';
 import { corner, layout, space, tint } from '@/theme/look';

@@ -1,9 +1,9 @@
 import { useRoute } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 
-import type { CallList } from '@/core/calls/callList';
-import type { RunSettings } from '@/core/settings';
+import type { Plan } from '@/core/kinds/kind';
 import { useGoToTab, useStack } from '@/hooks/routes';
+import { useSetting } from '@/hooks/useSetting';
 import { t } from '@/i18n';
 import { sharedLoop } from '@/services/audio/bandNoise';
 import { deviceHost } from '@/services/audio/deviceHost';
@@ -16,26 +16,19 @@ const SETTLED_MS = 300;
 const SLOW_MS = 250;
 
 interface Props extends Omit<PillProps, 'onPress'> {
-  setup: RunSettings;
-  /** Takes the place of the setup's call source, as in a drill of one run. */
-  list?: CallList;
+  plan: Plan;
 }
 
 /** Starts a run. Sound comes first, so that drawing Run overlaps the lead-in. */
-export function StartButton({
-  setup,
-  list,
-  label,
-  ...pill
-}: Props): ReactElement {
+export function StartButton({ plan, label, ...pill }: Props): ReactElement {
   const stack = useStack();
   const goToTab = useGoToTab();
   const onHome = useRoute().name === 'Home';
   const [slow, setSlow] = useState(false);
 
   // Noise is the slowest part of a first start, so it is made beforehand.
-  const noisy = setup.noise > 0;
-  const { toneCentreHz } = setup;
+  const noisy = plan.setup.noise > 0;
+  const [toneCentreHz] = useSetting('toneCentreHz');
   useEffect(() => {
     if (!noisy) return;
     // A browser's own rate is unknown yet, but is above the highest loop's.
@@ -47,7 +40,7 @@ export function StartButton({
 
   async function start(): Promise<void> {
     const patience = setTimeout(() => setSlow(true), SLOW_MS);
-    const started = await useRun.getState().start(setup, list);
+    const started = await useRun.getState().start(plan);
     clearTimeout(patience);
     setSlow(false);
     if (!started) return;

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 
-import { ALGO_VERSION } from '@/constants/rules';
+import { isComparable, type Listed } from '@/core/bests/listing';
 import { t } from '@/i18n';
 
 import { Notice } from './Notice';
 
 /** Says so when runs were made under another version of the rules. */
 export function VersionNotice({
-  algoVersion,
+  group,
 }: {
-  algoVersion: number;
+  group: Pick<Listed, 'algoVersion' | 'setup'>;
 }): ReactElement | null {
-  if (algoVersion === ALGO_VERSION) return null;
+  if (isComparable(group)) return null;
   return (
     <Notice
       title={t('common.notComparable')}

@@ -8,21 +8,21 @@ import { UnreadableNotices } from '@/components/common/UnreadableNotices';
 import { Waiting } from '@/components/common/Waiting';
 import { Words } from '@/components/common/Words';
 import type { GroupSummary } from '@/core/bests/group';
-import { isDrill, type FullSetup } from '@/core/settings';
+import type { FullSetup } from '@/core/settings';
 import { useGroupSummary } from '@/hooks/historyQueries';
 import { useStack } from '@/hooks/routes';
 import { t } from '@/i18n';
-import { dayText, dotted, listeningText } from '@/i18n/format';
+import { dayText, dotted, kindText, listeningText } from '@/i18n/format';
 import { layout, space } from '@/theme/look';
 
 interface LineProps {
   summary: GroupSummary;
-  drill: boolean;
+  setup: FullSetup;
 }
 
 function BestLine({
   summary: { best, runCount },
-  drill,
+  setup,
 }: LineProps): ReactElement {
   return (
     <>
@@ -41,13 +41,13 @@ function BestLine({
           </Words>
         ) : (
           <Words as="small" tone="muted" testID="home-best">
-            {t(drill ? 'home.drillHasNoBest' : 'home.noBest')}
+            {kindText(setup, 'noBest')}
           </Words>
         )}
       </View>
       {best && (
         <Words as="display" tone="gold" testID="home-best">
-          {best.total}
+          {kindText(setup, 'figure', { count: best.total })}
         </Words>
       )}
     </>
@@ -62,7 +62,7 @@ export function CurrentBest({ setup }: { setup: FullSetup }): ReactElement {
   if (!query.data) return <Card style={styles.card} />;
 
   const { algoVersion, setupSignature, best } = query.data;
-  const line = <BestLine summary={query.data} drill={isDrill(setup)} />;
+  const line = <BestLine summary={query.data} setup={setup} />;
   return (
     <>
       <UnreadableNotices groups={[query.data]} />

@@ -15,15 +15,25 @@ const MODES = MODE_NAMES.map((value) => ({
 }));
 
 /** What to play, what to do in it, and how a newcomer is listening. */
-export function ModeCard(): ReactElement {
-  const [mode, setMode] = useSetting('mode');
+export function ModeCard({
+  tapesShown,
+  showTapes,
+}: {
+  tapesShown: boolean;
+  showTapes: (shown: boolean) => void;
+}): ReactElement {
+  const [chosen, choose] = useSetting('mode');
+  const mode = tapesShown ? 'tape' : chosen;
   return (
     <Card style={{ paddingBottom: space(1), gap: space(2) }}>
       <Choices
         name={t('home.modeName')}
         options={MODES}
         value={mode}
-        onChange={setMode}
+        onChange={(next) => {
+          showTapes(next === 'tape');
+          if (next !== 'tape') choose(next);
+        }}
         quiet
       />
       <Words>{t(`home.modeHint.${mode}`)}</Words>

@@ -23,7 +23,7 @@ export function SetupCard({ setup }: { setup: RunSettings }): ReactElement {
     <Card style={{ paddingTop: space(1) }}>
       <View style={layout.spread}>
         <Words as="label" tone="secondary">
-          {t(setup.mode === 'tape' ? 'home.tapeSetup' : 'home.setup')}
+          {t('home.setup')}
         </Words>
         <Tap
           aria-label={t('home.changeSetup')}

@@ -24,7 +24,7 @@ export function StartRun({ setup }: { setup: RunSettings }): ReactElement {
   }
   return (
     <StartButton
-      setup={setup}
+      plan={{ setup }}
       label={t('home.start')}
       icon="play"
       testID="start-run"

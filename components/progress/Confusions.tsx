@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -8,7 +7,8 @@ import { PlayerNotices } from '@/components/common/SoundNotices';
 import { StartButton } from '@/components/common/StartButton';
 import { Tap } from '@/components/common/Tap';
 import { Words } from '@/components/common/Words';
-import { drillOf, weakSpotsId, weakSpotsListOf } from '@/core/progress/drill';
+import { drillPlan } from '@/core/kinds/drill';
+import { weakSpotsId } from '@/core/progress/drill';
 import {
   MOST_CONFUSIONS,
   type ConfusionTrend,
@@ -18,7 +18,6 @@ import { charactersTrack } from '@/core/track/listen';
 import { usePlayer } from '@/hooks/usePlayer';
 import { t } from '@/i18n';
 import { dotted } from '@/i18n/format';
-import { loadBundledList } from '@/services/callLists';
 import { useSettings } from '@/store/useSettings';
 import { layout } from '@/theme/look';
 
@@ -36,18 +35,9 @@ function trendText({ sent, percent, earlierPercent }: ConfusionTrend): string {
 
 function DrillButton({ confusion }: { confusion: Confusion }): ReactElement {
   const settings = useSettings((state) => state.settings);
-  const id = weakSpotsId([confusion], []);
-  // If this fails, so does the start, which then says why.
-  const { data: list, isPending } = useQuery({
-    queryKey: ['drill', id],
-    queryFn: async () =>
-      weakSpotsListOf(id, (await loadBundledList()).bundledGroups),
-  });
   return (
     <StartButton
-      setup={drillOf(settings)}
-      list={list}
-      disabled={isPending}
+      plan={drillPlan(settings, weakSpotsId([confusion], []))}
       label={t('progress.confusions.drill', { ...confusion })}
       icon="barbell-outline"
       large={false}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Card } from '@/components/common/Card';
 import { Words } from '@/components/common/Words';
-import { drillOf } from '@/core/progress/drill';
+import { drillPlan } from '@/core/kinds/drill';
 import { MOST_DUE } from '@/core/progress/weakSpots';
 import { t } from '@/i18n';
 import { useSettings } from '@/store/useSettings';
@@ -20,7 +20,7 @@ export function DueCard({ count }: { count: number }): ReactElement {
       </Words>
       {count > 0 && (
         <StepButton
-          step={{ kind: 'drill', setup: drillOf(settings) }}
+          step={{ kind: 'drill', plan: drillPlan(settings) }}
           testID="drill-weak-spots"
         />
       )}

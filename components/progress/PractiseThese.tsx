@@ -1,23 +1,20 @@
 import type { ReactElement } from 'react';
 
 import { StartButton } from '@/components/common/StartButton';
-import { drillOf, missesId, missesList } from '@/core/progress/drill';
+import { drillPlan } from '@/core/kinds/drill';
+import { missesId, missesList } from '@/core/progress/drill';
 import type { Run } from '@/core/run';
-import { earsOf } from '@/core/settings';
 import { t } from '@/i18n';
 import { dotted } from '@/i18n/format';
-import { useSettings } from '@/store/useSettings';
 
 /** Starts a drill of this run's misses, in the run's own conditions. */
 export function PractiseThese({ run }: { run: Run }): ReactElement | null {
-  const settings = useSettings((state) => state.settings);
   const list = missesList(missesId(run));
   const count = list.count(run.setup);
   if (count === 0) return null;
   return (
     <StartButton
-      setup={drillOf({ ...run.setup, ...earsOf(settings) })}
-      list={list}
+      plan={drillPlan(run.setup, list.id)}
       label={dotted(t('progress.practise'), t('progress.missed', { count }))}
       icon="barbell-outline"
       large={false}

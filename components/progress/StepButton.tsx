@@ -12,7 +12,7 @@ const ICONS = {
 } as const;
 
 export function StepButton({
-  step: { kind, setup },
+  step: { kind, plan },
   testID,
 }: {
   step: NextStep;
@@ -20,8 +20,8 @@ export function StepButton({
 }): ReactElement {
   return (
     <StartButton
-      setup={setup}
-      label={t(`progress.step.${kind}`, { wpm: setup.baseWpm })}
+      plan={plan}
+      label={t(`progress.step.${kind}`, { wpm: plan.setup.baseWpm })}
       icon={ICONS[kind]}
       large={false}
       testID={testID}

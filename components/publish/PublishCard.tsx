@@ -1,21 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { filterFor } from '@/core/api/scores';
-import type { BoardLink } from '@/core/publishing';
+import { viewOf } from '@/components/kinds';
 import type { Run } from '@/core/run';
 import { useCallsignCheck, useRunCheck } from '@/hooks/publishQueries';
 import { useStack } from '@/hooks/routes';
-import { t } from '@/i18n';
+import { kindText } from '@/i18n/format';
 import { usePublishing } from '@/store/usePublishing';
 
 import { PublishLine } from './PublishLine';
-import { listingOf } from './publishState';
 import { usePublishState } from './usePublishState';
-
-const boardLinkTo = (run: Run): BoardLink => ({
-  ...filterFor(run.setup),
-  ...(listingOf(run) === 'unrecorded' && { view: 'all' }),
-});
 
 /** Where a complete, saved run stands with its board, and what to do next. */
 export function PublishCard({ run }: { run: Run }): ReactElement {
@@ -25,16 +18,10 @@ export function PublishCard({ run }: { run: Run }): ReactElement {
   useCallsignCheck();
   useRunCheck(run);
 
-  const code = run.setup.tape;
-  const board = code
-    ? {
-        label: t('publish.tapeBoard'),
-        onPress: () => stack.navigate('Tape', { code }, { pop: true }),
-      }
-    : {
-        label: t('publish.leaderboard'),
-        onPress: () => stack.navigate('Leaderboard', boardLinkTo(run)),
-      };
+  const board = {
+    label: kindText(run.setup, 'board'),
+    onPress: () => viewOf(run.setup).openBoard(stack, run),
+  };
   return (
     <PublishLine
       state={state}

@@ -9,18 +9,17 @@ import { Sheet } from '@/components/common/Sheet';
 import { Words } from '@/components/common/Words';
 import type { Run } from '@/core/run';
 import { t } from '@/i18n';
+import { kindText } from '@/i18n/format';
 import { useAccount } from '@/store/useAccount';
 import { usePublishing } from '@/store/usePublishing';
 
 import { usePublishState } from './usePublishState';
 
 const question = ({ total: count, setup }: Run, callsign: string): string =>
-  setup.tape
-    ? t('publish.askTapeBody', {
-        copied: t('leaderboard.tape.copied', { count }),
-        callsign,
-      })
-    : t('publish.askBody', { points: t('common.points', { count }), callsign });
+  kindText(setup, 'ask', {
+    amount: kindText(setup, 'amount', { count }),
+    callsign,
+  });
 
 /** It stays open until the server has answered, so that a refusal is seen. */
 function PublishSheet({

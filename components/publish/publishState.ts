@@ -1,8 +1,8 @@
+import { kindOf, whyUncounted } from '@/core/kinds';
 import { mayPublish } from '@/core/publishing';
-import { isPublishable, type Run } from '@/core/run';
-import { isDrill } from '@/core/settings';
+import type { Run } from '@/core/run';
 import { t } from '@/i18n';
-import { momentText } from '@/i18n/format';
+import { kindText, momentText } from '@/i18n/format';
 import { stageOf, type EntryStage } from '@/services/api/attempts';
 import type { PendingPublish } from '@/services/storage/publishQueue';
 import type { Profile } from '@/services/storage/signInRecord';
@@ -58,19 +58,6 @@ export function queueState(
   return entry && entryState(entry, connection);
 }
 
-/** Where a run's score is listed, once it is published. */
-export function listingOf(run: Run): 'tape' | 'replayed' | 'unrecorded' {
-  if (run.setup.tape !== null) return 'tape';
-  return run.log === null ? 'unrecorded' : 'replayed';
-}
-
-function whyNever({ setup, heardBefore, total }: Run): string {
-  if (heardBefore) return t('publish.never.heardBefore');
-  if (isDrill(setup)) return t('publish.never.drill');
-  if (setup.mode === 'ladder') return t('publish.never.ladder');
-  return t(total > 0 ? 'publish.never.options' : 'publish.never.noCopy');
-}
-
 /** What a complete run's review says of publishing, and what it offers. */
 export function publishState(
   run: Run,
@@ -78,16 +65,20 @@ export function publishState(
   connection: Connection,
 ): PublishState {
   const { profile } = connection;
-  const listing = listingOf(run);
+  const unrecorded = run.log === null;
   if (run.published) {
-    return { text: t(`publish.published.${listing}`), action: 'board' };
+    return {
+      text: t(unrecorded ? 'publish.publishedUnrecorded' : 'publish.published'),
+      action: 'board',
+    };
   }
   if (pending) return entryState(pending, connection);
   if (run.unlisted?.reason === 'removed') return { text: t('publish.removed') };
-  if (!isPublishable(run)) {
+  const never = whyUncounted(run, 'publishing');
+  if (never) {
     return {
-      text: whyNever(run),
-      ...(listing === 'tape' && { action: 'board' }),
+      text: t(`publish.never.${never}`, { defaultValue: '' }),
+      ...(kindOf(run.setup).handedIn && { action: 'board' }),
     };
   }
   if (!profile) return { text: t('publish.signIn'), action: 'account' };
@@ -101,7 +92,10 @@ export function publishState(
       wrong: true,
     };
   }
+  const text = unrecorded
+    ? t('publish.readyUnrecorded', { callsign })
+    : kindText(run.setup, 'ready', { callsign });
   return callsign
-    ? { text: t(`publish.ready.${listing}`, { callsign }), action: 'publish' }
+    ? { text, action: 'publish' }
     : { text: t('publish.needsCallsign'), action: 'account' };
 }

@@ -5,13 +5,13 @@ import { Card, cardStyles } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { Tap } from '@/components/common/Tap';
 import { Words } from '@/components/common/Words';
-import { OthersCopied } from '@/components/tape/OthersCopied';
+import { viewOf } from '@/components/kinds';
 import { fateOf } from '@/core/review/figures';
 import type { CallerResult, Run } from '@/core/run';
 import { heardHz } from '@/core/signal/toneCentre';
 import type { Replay } from '@/hooks/useReplay';
 import { t } from '@/i18n';
-import { dotted, signedText, spelled } from '@/i18n/format';
+import { dotted, kindText, signedText, spelled } from '@/i18n/format';
 import { layout } from '@/theme/look';
 
 import { MissFacts } from './MissFacts';
@@ -38,8 +38,11 @@ export function CallerRow({
   const { call, wpm, pitchHz, gainDb, points, wrongAttempts } = caller;
   const open = replay.choice?.caller.call === call;
   const status = fateOf(caller);
-  const scored = points > 0 && run.setup.mode !== 'tape';
-  const result = t(`review.status.${status}`) + (scored ? ` +${points}` : '');
+  const { CallerLine } = viewOf(run.setup);
+  const result =
+    status === 'copied'
+      ? kindText(run.setup, status, { points, context: 'listed' })
+      : t(`review.status.${status}`);
   const signal = dotted(
     t('common.wpm', { wpm }),
     t('common.hz', { hz: heardHz(pitchHz, run.setup) }),
@@ -80,7 +83,7 @@ export function CallerRow({
           </Words>
         </View>
       </Tap>
-      <OthersCopied run={run} call={call} />
+      {CallerLine && <CallerLine run={run} call={call} />}
       {status === 'missed' && <MissFacts caller={caller} run={run} />}
       {[...new Set(caller.wrongTexts)].map((text) => (
         <TypedAgainst key={text} call={call} text={text} />

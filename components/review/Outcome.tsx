@@ -5,80 +5,18 @@ import { Card, cardStyles } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
 import { VersionNotice } from '@/components/common/VersionNotice';
 import { Words } from '@/components/common/Words';
+import { viewOf } from '@/components/kinds';
 import type { Comparison } from '@/core/bests/comparison';
-import { settledWpm } from '@/core/pileup/ladder';
-import { copyRate, fastestCopiedWpm } from '@/core/review/figures';
-import { isComplete, isRanked, type Run } from '@/core/run';
-import { isDrill } from '@/core/settings';
+import { kindOf, whyUncounted } from '@/core/kinds';
+import { copyRate } from '@/core/review/figures';
+import { isComplete, type Run } from '@/core/run';
 import { useComparison } from '@/hooks/historyQueries';
 import { useListName } from '@/hooks/useOwnLists';
 import { t } from '@/i18n';
-import { dotted, setupDetail, setupTitle } from '@/i18n/format';
+import { dotted, kindText, setupDetail, setupTitle } from '@/i18n/format';
 import { layout, space } from '@/theme/look';
 
 import { CopiedRing } from './CopiedRing';
-
-interface FigureProps {
-  label: string;
-  value: string | number;
-  large?: boolean;
-  gold?: boolean;
-  testID?: string;
-}
-
-function Figure(props: FigureProps): ReactElement {
-  const { label, value, large, gold, testID } = props;
-  const size = String(value).length < 5 ? 'hero' : 'display';
-  return (
-    <View accessible>
-      <Words as={large ? 'label' : 'caption'} tone="muted">
-        {label}
-      </Words>
-      <Words
-        as={large ? size : 'strong'}
-        tone={gold ? 'gold' : large ? 'action' : 'text'}
-        testID={testID}
-      >
-        {value}
-      </Words>
-    </View>
-  );
-}
-
-/** The total, or on a Ladder the settled speed with the total beneath it. */
-function Headline({ run, gold }: { run: Run; gold: boolean }): ReactElement {
-  const ladder = run.rungs.length > 0;
-  const total = (
-    <Figure
-      label={t(run.setup.tape ? 'common.callsCopied' : 'review.total')}
-      value={run.total}
-      large={!ladder}
-      gold={gold}
-      testID="review-total"
-    />
-  );
-  if (!ladder) return total;
-  const wpm = Math.round(settledWpm(run.rungs, run.endedAtMs));
-  const fastest = fastestCopiedWpm(run.results);
-  return (
-    <>
-      <Figure
-        label={t('review.settled')}
-        value={t('common.wpm', { wpm })}
-        large
-        testID="review-settled"
-      />
-      <View style={[layout.wrap, styles.apart]}>
-        <Figure
-          label={t('review.fastest')}
-          value={fastest === null ? '–' : t('common.wpm', { wpm: fastest })}
-          testID="review-fastest"
-        />
-        {total}
-      </View>
-    </>
-  );
-}
 
 /** A later run has beaten the best that this one set or was measured against. */
 const isOvertaken = (run: Run, { best, earlierBest }: Comparison): boolean =>
@@ -93,7 +31,7 @@ interface RankingProps {
 function Ranking({ run, comparison, gold }: RankingProps): ReactElement {
   const { outcome, margin, earlierBest, best, rank, outOf } = comparison;
   const overtaken = isOvertaken(run, comparison);
-  const points = t('common.points', { count: margin });
+  const points = kindText(run.setup, 'amount', { count: margin });
   return (
     <View accessible testID="review-comparison">
       <Words as="strong" tone={gold ? 'gold' : 'text'}>
@@ -116,16 +54,13 @@ function Ranking({ run, comparison, gold }: RankingProps): ReactElement {
   );
 }
 
-const whyUnranked = ({ setup, heardBefore }: Run): string =>
-  t(
-    `review.unranked.${isDrill(setup) ? 'drill' : heardBefore ? 'heardBefore' : 'noCopy'}`,
-  );
-
 /** What a run came to, how it stands against others, and what it was. */
 export function Outcome({ run }: { run: Run }): ReactElement {
   const { setup, ending } = run;
   const comparison = useComparison(run).data;
   const listName = useListName(setup);
+  const { Headline } = viewOf(setup);
+  const unranked = whyUncounted(run, 'bests');
   const gold = comparison?.rank === 1;
   return (
     <>
@@ -136,13 +71,12 @@ export function Outcome({ run }: { run: Run }): ReactElement {
           </View>
           <CopiedRing rate={copyRate(run.results)} gold={gold} />
         </View>
-        {/* A tape has one ranked hearing, and so nothing to compare it with. */}
-        {comparison && !setup.tape && (
+        {comparison && !kindOf(setup).handedIn && (
           <Ranking {...{ run, comparison, gold }} />
         )}
-        {run.complete && !isRanked(run) && (
+        {run.complete && unranked && (
           <Words as="small" tone="secondary" testID="review-unranked">
-            {whyUnranked(run)}
+            {t(`review.unranked.${unranked}`, { defaultValue: '' })}
           </Words>
         )}
         <Words as="caption" tone="muted" testID="review-setup">
@@ -156,12 +90,11 @@ export function Outcome({ run }: { run: Run }): ReactElement {
           testID="review-incomplete"
         />
       )}
-      <VersionNotice algoVersion={run.algoVersion} />
+      <VersionNotice group={run} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: space(1), paddingVertical: space(3) },
-  apart: { columnGap: space(4) },
 });

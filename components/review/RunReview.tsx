@@ -5,13 +5,13 @@ import { Choices } from '@/components/common/Choices';
 import { DrawnLater } from '@/components/common/DrawnLater';
 import { List } from '@/components/common/List';
 import { Words } from '@/components/common/Words';
-import { LadderCard } from '@/components/progress/LadderCard';
+import { viewOf } from '@/components/kinds';
 import { PractiseThese } from '@/components/progress/PractiseThese';
 import { PublishCard } from '@/components/publish/PublishCard';
 import { PublishPrompt } from '@/components/publish/PublishPrompt';
 import { GroupNotices } from '@/components/storage/GroupNotices';
 import { UnsavedNotice } from '@/components/storage/UnsavedNotice';
-import { TapeResult } from '@/components/tape/TapeResult';
+import { kindOf } from '@/core/kinds';
 import { fateOf } from '@/core/review/figures';
 import type { CallerResult, JudgedEntry, Run } from '@/core/run';
 import { useReplay } from '@/hooks/useReplay';
@@ -57,14 +57,14 @@ export function RunReview({ run, unsaved }: Props): ReactElement {
   const names: ListName[] = run.log
     ? ['callers', 'missed', 'entries']
     : ['callers', 'missed'];
-  // A guest's tape is often an exercise, whose result is to be handed in.
-  const publishFirst = signedIn || run.setup.tape !== null;
+  const { Actions, Cards } = viewOf(run.setup);
+  const publishFirst = signedIn || kindOf(run.setup).handedIn;
   const publishing = hasServer && run.complete && !unsaved && (
     <PublishCard run={run} />
   );
   const nextSteps = (
     <>
-      <TapeResult run={run} />
+      {Actions && <Actions run={run} />}
       <PractiseThese run={run} />
     </>
   );
@@ -117,8 +117,9 @@ export function RunReview({ run, unsaved }: Props): ReactElement {
           <DrawnLater>
             <View style={layout.stack}>
               {!roomy && nextSteps}
-              <LadderCard run={run} />
+
               <Breakdown run={run} />
+              {Cards && <Cards run={run} />}
               {run.results.length > 0 && <RunPicture run={run} />}
               {!publishFirst && publishing}
             </View>

@@ -14,13 +14,13 @@ import { Words } from '@/components/common/Words';
 import type { RunSettings } from '@/core/settings';
 import { useTyping } from '@/hooks/useTyping';
 import { t } from '@/i18n';
+import { kindText } from '@/i18n/format';
 import { isTouchDevice } from '@/services/device/touch';
 import { useRun } from '@/store/useRun';
 import { CALL_FONT, corner, layout, space, tint } from '@/theme/look';
 
 import { DigitRow } from './DigitRow';
 import { useSpeech } from './useSpeech';
-import { verdictSpoken } from './verdictText';
 
 /**
  * Some Android keyboards go on suggesting in any other kind of field. This kind
@@ -32,9 +32,9 @@ const NO_SUGGESTIONS: TextInputProps =
 const STATUS_ACTION = [{ name: 'status', label: t('run.statusAction') }];
 
 /** The time and the score in words, read when they are asked for. */
-function statusText({ mode }: RunSettings): string {
+function statusText(setup: RunSettings): string {
   const { secondsLeft, score } = useRun.getState().readout;
-  return t(mode === 'tape' ? 'run.tapeStatus' : 'run.status', {
+  return kindText(setup, 'status', {
     count: secondsLeft,
     score,
   });
@@ -58,7 +58,13 @@ export function CallField({ setup }: { setup: RunSettings }): ReactElement {
     const verdicts = enter(take());
     // A browser speaks the verdict where it is drawn.
     if (Platform.OS !== 'web' && !setup.resultTones && verdicts.length > 0) {
-      say(verdicts.map((verdict) => verdictSpoken(verdict, setup)).join('. '));
+      say(
+        verdicts
+          .map((verdict) =>
+            kindText(setup, verdict.kind, { ...verdict, context: 'spoken' }),
+          )
+          .join('. '),
+      );
     }
     input.current?.focus();
   }

@@ -2,13 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Words } from '@/components/common/Words';
-import { AFTER_TAPE_MS } from '@/constants/rules';
 import type { RunSettings } from '@/core/settings';
 import { t } from '@/i18n';
+import { kindText } from '@/i18n/format';
 import { RECENT_ENTRIES, useRun, type NumberedVerdict } from '@/store/useRun';
 import { layout, space } from '@/theme/look';
-
-import { verdictText } from './verdictText';
 
 const LINE = 28;
 const SIZED = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
@@ -46,17 +44,12 @@ function Line({ verdict, setup, latest, narrow }: LineProps): ReactElement {
             tone={copied ? 'right' : 'wrong'}
             {...SIZED}
           >
-            {verdictText(verdict, setup)}
+            {kindText(setup, verdict.kind, verdict)}
           </Words>
         )}
       </View>
     </View>
   );
-}
-
-function LatestLine(props: Pick<LineProps, 'setup' | 'narrow'>): ReactElement {
-  const verdict = useRun(({ verdicts }) => verdicts.at(-1));
-  return <Line verdict={verdict} {...props} latest />;
 }
 
 interface Props {
@@ -67,12 +60,8 @@ interface Props {
 
 /** The last few entries and what each came to, the latest nearest the field. */
 export function RecentEntries({ setup, within }: Props): ReactElement {
-  // The earlier lines move up only after the latest one has been drawn.
-  const verdicts = useRun((state) => state.paintedVerdicts);
-  const soundOver = useRun(
-    ({ readout }) =>
-      setup.mode === 'tape' && readout.secondsLeft * 1000 <= AFTER_TAPE_MS,
-  );
+  const verdicts = useRun((state) => state.verdicts);
+  const soundOver = useRun(({ readout }) => readout.soundOver);
   const hint = soundOver ? 'tapeOver' : verdicts.length === 0 && 'hint';
   const fitting = Math.max(1, Math.floor((within ?? Infinity) / LINE));
   const earlier = verdicts.slice(-(hint ? 1 : fitting), -1);
@@ -87,7 +76,7 @@ export function RecentEntries({ setup, within }: Props): ReactElement {
       {earlier.map((verdict) => (
         <Line key={verdict.serial} verdict={verdict} {...shared} />
       ))}
-      <LatestLine {...shared} />
+      <Line verdict={verdicts.at(-1)} {...shared} latest />
     </View>
   );
 }

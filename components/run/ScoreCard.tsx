@@ -1,14 +1,14 @@
-import { useState, type ComponentProps, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { Words } from '@/components/common/Words';
-import type { ModeName } from '@/constants/settings';
+import { kindOf } from '@/core/kinds';
 import type { RunStart } from '@/core/run';
-import { isDrill } from '@/core/settings';
+import type { RunSettings } from '@/core/settings';
 import { useGroupSummary } from '@/hooks/historyQueries';
 import { t } from '@/i18n';
-import { dotted } from '@/i18n/format';
+import { dotted, kindText } from '@/i18n/format';
 import { useRun } from '@/store/useRun';
 import { layout, space } from '@/theme/look';
 
@@ -19,36 +19,29 @@ import { Flash } from './VerdictEffects';
 const ROOMY = 220;
 
 interface ScoreProps {
-  mode: ModeName;
+  setup: RunSettings;
   /** The total to beat, if there is one. */
   best: number | undefined;
   roomy: boolean;
 }
 
-/** It stands alone, so that a copy redraws nothing else around it. */
-function ScoreFigure(look: ComponentProps<typeof Words>): ReactElement {
-  const score = useRun(({ readout }) => readout.score);
-  return (
-    <Words {...look} testID="score">
-      {score}
-    </Words>
-  );
-}
-
-function Score({ mode, best, roomy }: ScoreProps): ReactElement {
-  const rungWpm = useRun(({ readout }) => readout.rungWpm);
-  const beaten = useRun(({ readout }) => readout.score > (best ?? Infinity));
+function Score({ setup, best, roomy }: ScoreProps): ReactElement {
+  const readout = useRun((state) => state.readout);
+  const beaten = readout.score > (best ?? Infinity);
   return (
     <View accessible style={roomy ? [layout.fill, layout.centre] : styles.side}>
       {roomy && (
         <Words as="label" tone="muted" maxFontSizeMultiplier={1.3}>
-          {t(mode === 'tape' ? 'common.callsCopied' : 'run.score')}
+          {kindText(setup, 'score')}
         </Words>
       )}
-      <ScoreFigure
+      <Words
         as={roomy ? 'hero' : 'display'}
         tone={beaten ? 'gold' : 'text'}
-      />
+        testID="score"
+      >
+        {readout.score}
+      </Words>
       <Words
         as={roomy ? 'small' : 'caption'}
         tone="secondary"
@@ -56,7 +49,7 @@ function Score({ mode, best, roomy }: ScoreProps): ReactElement {
         testID="run-aims"
       >
         {dotted(
-          rungWpm !== null && t('run.rung', { wpm: rungWpm }),
+          kindText(setup, 'aim', readout),
           best !== undefined &&
             t(beaten ? 'run.beaten' : 'run.toBeat', { total: best }),
         )}
@@ -66,9 +59,9 @@ function Score({ mode, best, roomy }: ScoreProps): ReactElement {
 }
 
 export function ScoreCard({ start }: { start: RunStart }): ReactElement {
-  const { setup, heardBefore } = start;
+  const { setup } = start;
   const stored = useGroupSummary(setup).data?.best?.total;
-  const best = isDrill(setup) || heardBefore ? undefined : stored;
+  const best = kindOf(setup).excludes(start, 'bests') ? undefined : stored;
   // The card's height matters only where it is too small for everything.
   const [height, setHeight] = useState(ROOMY);
   const roomy = height === ROOMY;
@@ -80,7 +73,7 @@ export function ScoreCard({ start }: { start: RunStart }): ReactElement {
       }
     >
       <Flash />
-      <Score mode={setup.mode} best={best} roomy={roomy} />
+      <Score setup={setup} best={best} roomy={roomy} />
       <RecentEntries setup={setup} within={roomy ? null : height} />
     </Card>
   );

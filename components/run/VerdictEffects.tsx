@@ -11,8 +11,7 @@ const SHAKE = { offsets: [-9, 9, -6, 6, 0], stepMs: 50 };
 
 /** Washes its card green at a copy, and red at anything else. */
 export function Flash(): ReactElement | null {
-  // It follows a frame later, so that the points are drawn first.
-  const verdict = useRun(({ paintedVerdicts }) => paintedVerdicts.at(-1));
+  const verdict = useRun(({ verdicts }) => verdicts.at(-1));
   if (!verdict) return null;
   const wash = verdict.kind === 'copied' ? styles.right : styles.wrong;
   return (

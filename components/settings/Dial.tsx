@@ -4,7 +4,7 @@ import { Platform, Pressable, StyleSheet, View } from 'react-native';
 
 import { RoundButton } from '@/components/common/RoundButton';
 import { onWebKeys } from '@/components/common/webProps';
-import type { Range } from '@/constants/settings';
+import type { Range } from '@/constants/settingTypes';
 import { clamp } from '@/core/numbers';
 import { t } from '@/i18n';
 import { layout, THUMB, tint } from '@/theme/look';

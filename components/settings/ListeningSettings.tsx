@@ -8,10 +8,7 @@ import { useSetting } from '@/hooks/useSetting';
 import { t } from '@/i18n';
 
 import { EarCheck, type SamplePlayer } from './Samples';
-import { RangeSetting } from './RangeSetting';
-import { SwitchSetting } from './SwitchSetting';
-
-const hzText = (hz: number): string => t('common.hz', { hz });
+import { SettingCard } from './SettingCard';
 
 /** The band in which callers are heard, and whether it can be no wider. */
 function useBand(): Span & { full: boolean } {
@@ -34,18 +31,16 @@ export function ListeningSettings({
   return (
     <>
       <SectionLabel>{t('settings.listening')}</SectionLabel>
-      <RangeSetting
+      <SettingCard
         field="pitchSpreadHz"
-        name={t('settings.spread')}
         hint={t(full ? 'settings.spreadFull' : 'settings.spreadHint', {
           min,
           max,
         })}
-        textOf={hzText}
       />
-      <SwitchSetting field="binaural">
+      <SettingCard field="binaural">
         <EarCheck player={player} />
-      </SwitchSetting>
+      </SettingCard>
     </>
   );
 }
@@ -55,14 +50,12 @@ export function ListeningOptions(): ReactElement {
   const { min, max } = useBand();
   return (
     <>
-      <RangeSetting
+      <SettingCard
         field="toneCentreHz"
-        name={t('settings.toneCentre')}
         hint={t('settings.toneCentreHint', { min, max })}
-        textOf={hzText}
       />
-      <SwitchSetting field="resultTones" />
-      <SwitchSetting field="keepEarphonesAwake" />
+      <SettingCard field="resultTones" />
+      <SettingCard field="keepEarphonesAwake" />
     </>
   );
 }

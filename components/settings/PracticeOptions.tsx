@@ -5,7 +5,8 @@ import { Choices } from '@/components/common/Choices';
 import { Pill } from '@/components/common/Pill';
 import { Words } from '@/components/common/Words';
 import { sourceOfList } from '@/core/calls/ownList';
-import { DEFAULT_OPTIONS, isStandard } from '@/core/settings';
+import { kindOf } from '@/core/kinds';
+import { DEFAULT_OPTIONS, isStandard, OPTION_NAMES } from '@/core/settings';
 import { useChosenCalls } from '@/hooks/useChosenCalls';
 import { useOwnLists } from '@/hooks/useOwnLists';
 import { useSetting } from '@/hooks/useSetting';
@@ -14,9 +15,7 @@ import { callsText, dotted } from '@/i18n/format';
 import { useSettings } from '@/store/useSettings';
 
 import { Caption } from './Caption';
-import { useSpeedHint } from './PileupSettings';
-import { OptionalRangeSetting, RangeSetting } from './RangeSetting';
-import { SwitchSetting } from './SwitchSetting';
+import { SettingCard } from './SettingCard';
 
 const BUILT_IN_SOURCES = (['bundled', 'weakSpots'] as const).map((value) => ({
   value,
@@ -50,48 +49,31 @@ function SourceSetting(): ReactElement {
   );
 }
 
+const CHOSEN_ELSEWHERE = ['mode', 'tape'];
+
 /** The options that make a run easier, or other, than the standard one. */
 export function PracticeOptions(): ReactElement {
-  const standard = useSettings(({ settings }) => isStandard(settings));
+  const settings = useSettings((state) => state.settings);
+  const hidden = [...CHOSEN_ELSEWHERE, ...kindOf(settings).unusedOptions];
+  const shown = OPTION_NAMES.filter((name) => !hidden.includes(name));
   const change = useSettings((state) => state.change);
   return (
     <>
       <Words as="small" tone="secondary">
         {t('settings.ownBests')}
       </Words>
-      <RangeSetting
-        field="speedSpread"
-        name={t('settings.speedSpread')}
-        hint={useSpeedHint()}
-        textOf={(wpm) => t('settings.speedSpreadValue', { wpm })}
-      />
-      <RangeSetting
-        field="strengthSpreadDb"
-        name={t('settings.strengthSpread')}
-        hint={t('settings.strengthSpreadHint')}
-        textOf={(db) => t('common.db', { db })}
-      />
-      <OptionalRangeSetting
-        field="farnsworthWpm"
-        name={t('settings.farnsworth')}
-        dialName={t('settings.farnsworthSpeed')}
-        hint={t('settings.farnsworthHint')}
-        textOf={(wpm) => t('common.wpm', { wpm })}
-      />
-      <SourceSetting />
-      <OptionalRangeSetting
-        field="longestCall"
-        name={t('settings.shortCalls')}
-        dialName={t('settings.longestCall')}
-        hint={t('settings.shortCallsHint')}
-        textOf={(length) => t('settings.longestCallValue', { length })}
-      />
-      <SwitchSetting field="noPortables" />
+      {shown.map((name) =>
+        name === 'callSource' ? (
+          <SourceSetting key={name} />
+        ) : (
+          <SettingCard key={name} field={name} />
+        ),
+      )}
       <Pill
         label={t('settings.backToStandard')}
         icon="refresh"
         onPress={() => change(DEFAULT_OPTIONS)}
-        disabled={standard}
+        disabled={isStandard(settings)}
       />
     </>
   );

@@ -4,7 +4,7 @@ import { Notice } from '@/components/common/Notice';
 import { Pill } from '@/components/common/Pill';
 import { PlayerNotices } from '@/components/common/SoundNotices';
 import { Words } from '@/components/common/Words';
-import { runSettingsOf } from '@/core/settings';
+import { runSettingsOf } from '@/core/kinds';
 import { earCheckTrack, sampleTrack } from '@/core/track/listen';
 import { useChosenCalls } from '@/hooks/useChosenCalls';
 import type { Player } from '@/hooks/usePlayer';

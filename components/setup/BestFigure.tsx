@@ -4,17 +4,19 @@ import { View } from 'react-native';
 import { Icon } from '@/components/common/Icon';
 import { Words } from '@/components/common/Words';
 import type { Scored } from '@/core/bests/group';
+import type { FullSetup } from '@/core/settings';
 import { t } from '@/i18n';
-import { dayText, dotted, listeningText } from '@/i18n/format';
+import { dayText, dotted, kindText, listeningText } from '@/i18n/format';
 import { layout } from '@/theme/look';
 
 interface Props {
+  setup: FullSetup;
   best: Scored | null;
   runCount: number;
 }
 
 /** A setup's personal best, or the invitation to set one. */
-export function BestFigure({ best, runCount }: Props): ReactElement {
+export function BestFigure({ setup, best, runCount }: Props): ReactElement {
   return (
     <View style={layout.tight}>
       <View style={layout.row}>
@@ -24,7 +26,9 @@ export function BestFigure({ best, runCount }: Props): ReactElement {
         </Words>
       </View>
       <Words as={best ? 'hero' : 'title'} tone={best ? 'gold' : 'text'}>
-        {best ? best.total : t('home.noBest')}
+        {best
+          ? kindText(setup, 'figure', { count: best.total })
+          : kindText(setup, 'noBest')}
       </Words>
       <Words as="small" tone="muted">
         {best
@@ -33,7 +37,7 @@ export function BestFigure({ best, runCount }: Props): ReactElement {
               t('common.runs', { count: runCount }),
               listeningText(best),
             )
-          : t('home.invitation')}
+          : kindText(setup, 'noBestHint')}
       </Words>
     </View>
   );

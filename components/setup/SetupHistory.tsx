@@ -32,7 +32,7 @@ export function SetupHistory({ summary, index }: Props): ReactElement {
   const above = (
     <>
       <UnreadableNotices groups={[summary]} />
-      <VersionNotice algoVersion={summary.algoVersion} />
+      <VersionNotice group={summary} />
       <SetupOverview summary={summary} />
       {runs.length > 0 && (
         <>

@@ -4,9 +4,7 @@ import { View } from 'react-native';
 import { Card, cardStyles } from '@/components/common/Card';
 import { Words } from '@/components/common/Words';
 import type { Listed } from '@/core/bests/listing';
-import { isDrill } from '@/core/settings';
 import { useListName } from '@/hooks/useOwnLists';
-import { t } from '@/i18n';
 import { setupDetail, setupTitle } from '@/i18n/format';
 
 import { BestFigure } from './BestFigure';
@@ -26,13 +24,7 @@ export function SetupOverview({
           {setupDetail(setup, listName)}
         </Words>
       </View>
-      {isDrill(setup) ? (
-        <Words as="small" tone="muted">
-          {t('setup.drill')}
-        </Words>
-      ) : (
-        <BestFigure best={best} runCount={runCount} />
-      )}
+      <BestFigure {...{ setup, best, runCount }} />
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { runSettingsOf } from '@/core/settings';
+import { runSettingsOf } from '@/core/kinds';
 import { useBestIsRead, useBestsAhead } from '@/hooks/historyQueries';
 import { t } from '@/i18n';
 import { useHistory } from '@/store/useHistory';

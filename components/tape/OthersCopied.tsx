@@ -10,7 +10,8 @@ interface Props {
   call: string;
 }
 
-function Count({ run, call }: Props): ReactElement | null {
+/** How many of the other operators on a tape's board copied this call. */
+export function OthersCopied({ run, call }: Props): ReactElement | null {
   const { others = 0, copiedBy } = useOthersCopied(run) ?? {};
   if (others === 0) return null;
   return (
@@ -18,9 +19,4 @@ function Count({ run, call }: Props): ReactElement | null {
       {t('tape.others', { copied: copiedBy?.[call] ?? 0, count: others })}
     </Words>
   );
-}
-
-/** How many of the other operators on a tape's board copied this call. */
-export function OthersCopied(props: Props): ReactElement | null {
-  return props.run.setup.tape === null ? null : <Count {...props} />;
 }

@@ -1,7 +1,8 @@
 import * as z from 'zod';
 
 import { MAX_ENTRY_LENGTH } from '@/constants/rules';
-import { isPublishable, type Run } from '@/core/run';
+import { isPublishable } from '@/core/kinds';
+import { withoutTags, type Run, type RunEvent } from '@/core/run';
 import { setupOf, setupSchema, type Setup } from '@/core/settings';
 
 export const WPM_BANDS = ['10-19', '20-29', '30-39', '40-50'] as const;
@@ -16,10 +17,19 @@ const wholeMs = z.int().min(0);
 
 /** A run's entries and holds, in the order of their coming. */
 export const logSchema = z.array(
-  z.union([
-    z.object({ atMs: wholeMs, text: z.string().min(1).max(MAX_ENTRY_LENGTH) }),
-    z.object({ fromMs: wholeMs, toMs: wholeMs }),
-  ]),
+  z
+    .union([
+      z.object({
+        atMs: wholeMs,
+        text: z.string().min(1).max(MAX_ENTRY_LENGTH),
+      }),
+      z.object({ fromMs: wholeMs, toMs: wholeMs }),
+    ])
+    .transform((event): RunEvent =>
+      'text' in event
+        ? { type: 'entry', ...event }
+        : { type: 'hold', ...event },
+    ),
 );
 
 /** With its setup, this is all that the server needs to re-run a run. */
@@ -54,7 +64,8 @@ export function submissionFor(run: Run): Submission | null {
   return {
     ...{ runId, setupSignature, algoVersion, callers, baseWpm, total },
     setup: setupOf(run.setup),
-    ...(listId !== null && log !== null && { record: { seed, listId, log } }),
+    ...(listId !== null &&
+      log !== null && { record: { seed, listId, log: withoutTags(log) } }),
     ...(tape !== null && { tape }),
   };
 }

@@ -40,6 +40,7 @@ describe('a run against its group', () => {
   test('a run with no copy, a drill and a tape heard before are no best, but keep their totals', () => {
     const [nothing, drill, again] = runsOf(0, 300, 400);
     drill.setup = { ...DEFAULT_SETTINGS, callSource: 'weakSpots' };
+    again.setup = { ...DEFAULT_SETTINGS, mode: 'tape' };
     again.heardBefore = true;
     const summaries = [nothing, drill, again].map(summaryOf);
     expect(bestOf(summaries)).toBeNull();
@@ -59,7 +60,7 @@ test('the list sorts and filters, with other versions and tapes apart', () => {
   const summary = (name, algoVersion, callers, total, day, tape = null) => ({
     setupSignature: name,
     algoVersion,
-    setup: { callers, tape },
+    setup: { callers, tape, mode: tape ? 'tape' : 'pileup' },
     best: { total },
     runCount: 1,
     lastPlayedAt: `2027-01-0${day}`,
@@ -71,7 +72,7 @@ test('the list sorts and filters, with other versions and tapes apart', () => {
     summary('tape', 2, 3, 40, 8, '2027-01-08-slow'),
   ];
   const names = (view) =>
-    Object.values(arrangeBests(all, view, 2)).map((list) =>
+    Object.values(arrangeBests(all, view)).map((list) =>
       list.map((each) => each.setupSignature),
     );
   expect(names({ order: 'recent' })).toEqual([

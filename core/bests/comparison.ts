@@ -1,4 +1,5 @@
-import { isRanked, type Run } from '@/core/run';
+import { isRanked } from '@/core/kinds';
+import type { Run } from '@/core/run';
 
 import { bestOf, rankedRuns, withRun, type RunSummary } from './group';
 

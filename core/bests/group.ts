@@ -1,4 +1,5 @@
-import { isRanked, type GroupRef, type Run } from '@/core/run';
+import { isRanked } from '@/core/kinds';
+import type { GroupRef, Run } from '@/core/run';
 import { fullSetupOf, type FullSetup } from '@/core/settings';
 
 /** What a list of runs needs. No checkpoint of a run changes it. */

@@ -1,3 +1,4 @@
+import { kindOf, versionOf } from '@/core/kinds';
 import type { FullSetup } from '@/core/settings';
 
 import { compareText, type GroupSummary } from './group';
@@ -16,6 +17,13 @@ const byScore = (a: Listed, b: Listed): number =>
 export const isListed = (summary: GroupSummary): summary is Listed =>
   summary.runCount > 0;
 
+/** Whether runs were played under the newest rules of their kind. */
+export const isComparable = ({
+  algoVersion,
+  setup,
+}: Pick<Listed, 'algoVersion' | 'setup'>): boolean =>
+  algoVersion === versionOf(setup);
+
 /**
  * Sorts each version apart, so that no score is ranked against another's. Each
  * played tape is a group too, and they stand apart so as not to bury the setups.
@@ -23,17 +31,16 @@ export const isListed = (summary: GroupSummary): summary is Listed =>
 export function arrangeBests(
   summaries: readonly GroupSummary[],
   view: { order: BestsOrder; callers: number | undefined },
-  algoVersion: number,
 ): Record<'current' | 'notComparable' | 'tapes', Listed[]> {
   const within = view.order === 'score' ? byScore : byRecency;
   const shown = summaries
     .filter(isListed)
     .filter(({ setup }) => setup.callers === (view.callers ?? setup.callers))
     .sort((a, b) => b.algoVersion - a.algoVersion || within(a, b));
-  const setups = shown.filter(({ setup }) => !setup.tape);
+  const setups = shown.filter(({ setup }) => !kindOf(setup).handedIn);
   return {
-    current: setups.filter((each) => each.algoVersion === algoVersion),
-    notComparable: setups.filter((each) => each.algoVersion !== algoVersion),
-    tapes: shown.filter(({ setup }) => setup.tape),
+    current: setups.filter(isComparable),
+    notComparable: setups.filter((each) => !isComparable(each)),
+    tapes: shown.filter(({ setup }) => kindOf(setup).handedIn),
   };
 }

@@ -1,17 +1,11 @@
-import { IMPAIRMENTS } from '@/constants/settings';
+import { SETUP } from '@/constants/settings';
 import {
   changedOptions,
   type PracticeOptions,
   type Setup,
 } from '@/core/settings';
 
-const FIELDS = [
-  'callers',
-  'baseWpm',
-  'runLengthSec',
-  'repeats',
-  ...IMPAIRMENTS,
-] as const;
+const FIELDS = Object.keys(SETUP) as (keyof Setup)[];
 
 /** The text whose lowercase hex SHA-256 is a setup's signature. */
 export const signatureText = (

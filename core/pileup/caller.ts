@@ -1,15 +1,11 @@
-import {
-  CALLER_WPM,
-  LAST_PAUSE_MS,
-  LISTENING_PAUSE_MS,
-  REPLACEMENT_GAP_MS,
-} from '@/constants/rules';
+import { CALLER_WPM } from '@/constants/rules';
 import { clamp } from '@/core/numbers';
 import { Dice } from '@/core/random';
 import type { Award } from '@/core/scoring/points';
 import type { FullSetup } from '@/core/settings';
 
 import type { Entrant } from './pool';
+import type { Seat } from './seats';
 import type { Station } from './send';
 
 export interface Caller extends Station {
@@ -30,7 +26,7 @@ export function newCaller(
   id: number,
   setup: FullSetup,
   entrant: Entrant,
-  spot: Pick<Station, 'place' | 'pitchHz' | 'pan'>,
+  { place, pitchHz, pan }: Seat,
 ): Caller {
   const dice = new Dice(runSeed, 'caller', id);
   const { speedSpread, strengthSpreadDb, farnsworthWpm } = setup;
@@ -40,7 +36,9 @@ export function newCaller(
     farnsworthWpm,
     gainDb: dice.integer({ min: -strengthSpreadDb, max: 0 }),
     seed: dice.seed(),
-    ...spot,
+    place,
+    pitchHz,
+    pan,
     ...entrant,
     id,
     state: 'waiting',
@@ -51,13 +49,3 @@ export function newCaller(
     award: null,
   };
 }
-
-/** How long it listens after the send that it has just ended. */
-export const pauseMs = ({ seed, sends, sendsLeft }: Caller): number =>
-  sendsLeft === 1
-    ? LAST_PAUSE_MS
-    : new Dice(seed, 'pause', sends.length).integer(LISTENING_PAUSE_MS);
-
-/** How long its place stays empty once it is done. */
-export const vacancyMs = ({ seed }: Caller): number =>
-  new Dice(seed, 'vacancy').integer(REPLACEMENT_GAP_MS);

@@ -4,8 +4,9 @@ import { expect, test } from 'vitest';
 import * as rules from '@/constants/rules';
 import { IMPAIRMENTS } from '@/constants/settings';
 import { listOfGroups } from '@/core/calls/callList';
+import { runSettingsOf } from '@/core/kinds';
 import { upTo } from '@/core/numbers';
-import { DEFAULT_RUN_SETTINGS, runSettingsOf } from '@/core/settings';
+import { DEFAULT_RUN_SETTINGS } from '@/core/settings';
 import { mainsLoop } from '@/core/signal/hum';
 import { fullStrength } from '@/core/signal/loudness';
 import { noiseLoop, noiseRms } from '@/core/signal/noise';
@@ -84,7 +85,7 @@ function played(changes) {
     const call = pileup.active[turn % 3]?.call ?? '';
     const idle = turn % 40 > 22;
     if (!idle) pileup.enter(call + '/'.repeat(Math.max(0, (turn % 7) - 3)));
-    if (turn === 20) pileup.apply({ fromMs: 29_000, toMs: 33_000 });
+    if (turn === 20) pileup.hold({ fromMs: 29_000, toMs: 33_000 });
   }
   const { results, entries, rungs, total, endedAtMs } = pileup.tally();
   const course = digest([

@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { DEFAULT_RUN_SETTINGS, runSettingsOf } from '@/core/settings';
+import { runSettingsOf } from '@/core/kinds';
+import { DEFAULT_RUN_SETTINGS } from '@/core/settings';
 import { anySeed } from '@/core/testing/arbitraries';
 import { anyRunSettings, playLive, scenarioOf } from '@/core/testing/played';
 

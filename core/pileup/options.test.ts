@@ -3,8 +3,9 @@ import { expect, test } from 'vitest';
 
 import { signatureText } from '@/core/bests/signature';
 import { listOfGroups } from '@/core/calls/callList';
+import { runSettingsOf } from '@/core/kinds';
 import { sendLengthMs } from '@/core/morse/timing';
-import { DEFAULT_SETTINGS, runSettingsOf } from '@/core/settings';
+import { DEFAULT_SETTINGS } from '@/core/settings';
 import { anySeed } from '@/core/testing/arbitraries';
 import { anyRunSettings, scenarioOf } from '@/core/testing/played';
 

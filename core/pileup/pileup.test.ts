@@ -57,7 +57,7 @@ describe('a copy', () => {
     expect(at(pileup, 9000).enter('K1ABC')).toMatchObject([
       { kind: 'alreadyCopied' },
     ]);
-    expect(pileup.score).toBe(22);
+    expect(pileup.figures.score).toBe(22);
   });
 
   test("is multiplied by the pileup's own active count, itself included", () => {
@@ -114,7 +114,7 @@ describe('typing', () => {
       fc.property(fc.string({ unit: 'binary', maxLength: 200 }), (typed) => {
         const pileup = at(scripted(['K1ABC']), 500);
         pileup.enter(typed);
-        expect([pileup.completion, pileup.score]).toEqual([null, 0]);
+        expect([pileup.completion, pileup.figures.score]).toEqual([null, 0]);
       }),
     );
   });
@@ -145,7 +145,7 @@ describe('the end of a run', () => {
 test('a send that the audio was too late for moves whole, in the record too', () => {
   const planned = scripted(['K1ABC']).forecast(10_000)[1].startMs;
   const pileup = scripted(['K1ABC']);
-  pileup.apply({ fromMs: planned - 100, toMs: planned + 400 });
+  pileup.hold({ fromMs: planned - 100, toMs: planned + 400 });
   expect(at(pileup, planned + 600).tally().results[0].sends).toEqual([
     FIRST_MS,
     planned + 500,

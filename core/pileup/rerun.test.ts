@@ -2,7 +2,6 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { MAX_ENTRIES } from '@/constants/rules';
-import { isEntry } from '@/core/run';
 import { DEFAULT_RUN_SETTINGS } from '@/core/settings';
 import { anySeed } from '@/core/testing/arbitraries';
 import { anyRunSettings, playLive, scenarioOf } from '@/core/testing/played';
@@ -25,7 +24,7 @@ test('a record gives its run again exactly, with stalls and with an early stop',
         stopAtMs,
       });
       const log = JSON.parse(JSON.stringify(tally.log));
-      holds += log.filter((event) => !isEntry(event)).length;
+      holds += log.filter((event) => event.type === 'hold').length;
       expect(rerun(scenarioOf(settings, seed), log, tally.endedAtMs)).toEqual(
         tally,
       );
@@ -51,29 +50,38 @@ test('every send in a record was given to audio, however long the stalls', () =>
 
 test('a second hold does not undo the first', () => {
   const pileup = scripted(['K1ABC', 'W2XYZ', 'G4XX'], { repeats: null });
-  pileup.apply({ fromMs: 3000, toMs: 15_150 });
-  pileup.apply({ fromMs: 15_150, toMs: 15_153 });
+  pileup.hold({ fromMs: 3000, toMs: 15_150 });
+  pileup.hold({ fromMs: 15_150, toMs: 15_153 });
   pileup.advanceTo(30_000);
   const starts = pileup.tally().results.flatMap(({ sends }) => sends);
   expect(starts.filter((ms) => ms > 3000 && ms <= 15_153)).toEqual([]);
   expect(starts.filter((ms) => ms > 15_153).length).toBeGreaterThan(3);
 });
 
-const entry = (atMs) => ({ atMs, text: 'K1ABC' });
+const entry = (atMs) => ({ type: 'entry', atMs, text: 'K1ABC' });
 
 test.each([
   ['entries that go back in time', [entry(900), entry(800)]],
   ['an entry after the end', [entry(120_000)]],
-  ['a hold in the past', [entry(9000), { fromMs: 8000, toMs: 9500 }]],
-  ['a hold that ends before it starts', [{ fromMs: 8000, toMs: 7000 }]],
+  [
+    'a hold in the past',
+    [entry(9000), { type: 'hold', fromMs: 8000, toMs: 9500 }],
+  ],
+  [
+    'a hold that ends before it starts',
+    [{ type: 'hold', fromMs: 8000, toMs: 7000 }],
+  ],
   [
     'holds that overlap',
     [
-      { fromMs: 4000, toMs: 9000 },
-      { fromMs: 8000, toMs: 9500 },
+      { type: 'hold', fromMs: 4000, toMs: 9000 },
+      { type: 'hold', fromMs: 8000, toMs: 9500 },
     ],
   ],
-  ['an entry during a stall', [{ fromMs: 4000, toMs: 9000 }, entry(6000)]],
+  [
+    'an entry during a stall',
+    [{ type: 'hold', fromMs: 4000, toMs: 9000 }, entry(6000)],
+  ],
   ['an untidied entry', [{ atMs: 500, text: 'k1abc' }]],
   ['too many entries', Array(MAX_ENTRIES + 1).fill(entry(500))],
 ])('no run has a log with %s', (_, log) => {

@@ -1,8 +1,8 @@
 import { MAX_ENTRIES } from '@/constants/rules';
-import { isEntry, type RunEvent, type Tally } from '@/core/run';
+import type { RunEvent, Tally } from '@/core/run';
 
+import type { Scenario } from './game';
 import { Pileup } from './pileup';
-import type { Scenario } from './timeline';
 
 /** Far more stalls than a run can have: a new one needs the queue to run dry. */
 export const MAX_HOLDS = 1000;
@@ -18,7 +18,7 @@ function isInOrder(log: readonly RunEvent[]): boolean {
   let enteredAtMs = 0;
   let heldUntilMs = 0;
   return log.every((event) => {
-    if (isEntry(event)) {
+    if (event.type === 'entry') {
       const inOrder =
         event.atMs >= Math.max(enteredAtMs, heldUntilMs - HOLD_AHEAD_MS);
       enteredAtMs = event.atMs;
@@ -39,7 +39,7 @@ export function rerun(
   log: readonly RunEvent[],
   endedAtMs = Infinity,
 ): Tally | null {
-  const entries = log.filter(isEntry);
+  const entries = log.filter((event) => event.type === 'entry');
   const possible =
     entries.length <= MAX_ENTRIES &&
     log.length - entries.length <= MAX_HOLDS &&

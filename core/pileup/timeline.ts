@@ -1,35 +1,15 @@
-import {
-  BEGUN_WITHIN_MS,
-  FIRST_KEY_DOWN_MS,
-  FIRST_SENDS_WITHIN_MS,
-} from '@/constants/rules';
-import { Dice } from '@/core/random';
-import type { RunSettings } from '@/core/settings';
+import { BEGUN_WITHIN_MS, FIRST_KEY_DOWN_MS } from '@/constants/rules';
 
 import { busyTime } from './busy';
-import { newCaller, pauseMs, vacancyMs, type Caller } from './caller';
+import { newCaller, type Caller } from './caller';
+import type { CopyRules } from './copyRules';
+import type { Scenario } from './game';
 import { clearOfHolds, runTimeOf, tapeTimeOf, type Hold } from './holds';
-import { Ladder, type Rung } from './ladder';
-import { MODES, type Mode } from './modes';
-import { placePans } from './pan';
-import { freePitch, openingPitches, pitchBand } from './pitch';
-import type { Pool } from './pool';
+import type { Ladder } from './ladder';
+import { newcomerPitch, openingSeats, type Seat } from './seats';
 import { sendAt, sendsOf, type Send } from './send';
 
-/** A tape's last send ends this early, so that the fade out leaves it whole. */
-const CLEAR_OF_THE_END_MS = 20;
-
-export interface Scenario {
-  settings: RunSettings;
-  seed: number;
-  pool: Pool;
-}
-
-interface Place {
-  index: number;
-  pan: number;
-  /** Stays reserved while the place is empty, so a replacement always fits. */
-  pitchHz: number;
+interface Place extends Seat {
   caller: Caller | null;
   send: Send | null;
   /** When the next thing happens here. On a tape, holds are not counted. */
@@ -37,43 +17,31 @@ interface Place {
 }
 
 /**
- * What the callers do by themselves: join, send, listen and leave. It is cheap
+ * When the callers join, send, listen and leave, as their rules decide. It is cheap
  * to fork, and a fork run forward is the forecast that audio is scheduled from.
  */
 export class Timeline {
   /** Those who have joined, and the sends begun, since it was made or forked. */
   readonly joined = new Map<string, Caller>();
   readonly begun: Send[] = [];
-  private readonly mode: Mode;
 
   private constructor(
     private readonly scenario: Scenario,
+    private readonly rules: CopyRules,
     private readonly places: Place[],
-    private ladder: Ladder | undefined,
+    public ladder: Ladder | undefined,
     private turn = 0,
     private readonly holds: Hold[] = [],
-  ) {
-    this.mode = MODES[scenario.settings.mode];
-  }
+  ) {}
 
-  static open(scenario: Scenario): Timeline {
-    const { settings, seed } = scenario;
-    const dice = new Dice(seed, 'opening');
-    const band = pitchBand(settings.pitchSpreadHz);
-    const pitches = openingPitches(band, settings.callers, dice);
-    const pans = placePans(settings).map((pan, index) => ({ pan, index }));
-    const stagger = { min: 0, max: FIRST_SENDS_WITHIN_MS };
-    const places = dice.shuffled(pans).map((spot, turn) => ({
-      ...spot,
-      pitchHz: pitches[turn]!,
+  static open(scenario: Scenario, rules: CopyRules): Timeline {
+    const places = openingSeats(scenario).map(({ delayMs, ...seat }) => ({
+      ...seat,
       caller: null,
       send: null,
-      dueMs: FIRST_KEY_DOWN_MS + (turn === 0 ? 0 : dice.integer(stagger)),
+      dueMs: FIRST_KEY_DOWN_MS + delayMs,
     }));
-    const ladder = MODES[settings.mode].climbs
-      ? Ladder.startingAt(settings.baseWpm)
-      : undefined;
-    const timeline = new Timeline(scenario, places, ladder);
+    const timeline = new Timeline(scenario, rules, places, rules.ladder);
     places.forEach((place) => timeline.seat(place));
     return timeline;
   }
@@ -91,17 +59,13 @@ export class Timeline {
     );
   }
 
-  get rungs(): readonly Rung[] {
-    return this.ladder?.rungs ?? [];
-  }
-
   /** When a planned moment really comes. Only on a tape can the two differ. */
   heardAt(plannedMs: number): number {
-    return this.mode.recorded ? runTimeOf(plannedMs, this.holds) : plannedMs;
+    return this.rules.recorded ? runTimeOf(plannedMs, this.holds) : plannedMs;
   }
 
   advanceTo(nowMs: number): void {
-    const untilMs = this.mode.recorded ? tapeTimeOf(nowMs, this.holds) : nowMs;
+    const untilMs = this.rules.recorded ? tapeTimeOf(nowMs, this.holds) : nowMs;
     for (;;) {
       const next = this.places.reduce((a, b) => (b.dueMs < a.dueMs ? b : a));
       this.ladder = this.ladder?.at(Math.min(next.dueMs, untilMs));
@@ -112,12 +76,12 @@ export class Timeline {
 
   /** The sends in progress, and those that begin by then if nobody is copied. */
   forecast(untilMs: number): Send[] {
-    const { scenario, ladder, turn, holds } = this;
+    const { scenario, rules, ladder, turn, holds } = this;
     const places = this.places.map((place) => ({
       ...place,
       caller: place.caller && { ...place.caller },
     }));
-    const fork = new Timeline(scenario, places, ladder, turn, holds);
+    const fork = new Timeline(scenario, rules, places, ladder, turn, holds);
     fork.advanceTo(untilMs);
     return [...this.places.flatMap(({ send }) => send ?? []), ...fork.begun];
   }
@@ -129,7 +93,7 @@ export class Timeline {
 
   /** A copied caller plays out the send that it is in, and no other. */
   dismiss(caller: Caller, nowMs: number): void {
-    if (this.mode.recorded) return;
+    if (this.rules.recorded) return;
     this.ladder = this.ladder?.afterCopy(busyTime(sendsOf(caller), nowMs));
     const place = this.places.find((each) => each.caller === caller)!;
     // A send that is this near is already with the audio device, so it begins.
@@ -147,7 +111,7 @@ export class Timeline {
    */
   private step(place: Place): void {
     const { caller, dueMs } = place;
-    const clearMs = this.mode.recorded
+    const clearMs = this.rules.recorded
       ? dueMs
       : clearOfHolds(dueMs, this.holds);
     if (caller?.state === 'finishing') {
@@ -155,37 +119,21 @@ export class Timeline {
     } else if (caller?.state === 'sending') {
       caller.state = 'waiting';
       place.send = null;
-      place.dueMs += pauseMs(caller);
+      place.dueMs += this.rules.pauseMs(caller);
     } else if (clearMs > dueMs) {
       place.dueMs = clearMs;
     } else if (!caller) {
-      this.retune(place);
+      const { scenario, places, turn } = this;
+      place.pitchHz = newcomerPitch(scenario, places, place, turn);
       this.seat(place);
     } else {
       if (caller.sends.length > 0 && caller.sendsLeft) caller.sendsLeft--;
-      if (this.sendsAgain(caller, dueMs)) return this.begin(place, caller);
+      if (caller.sendsLeft !== 0 && this.rules.sendsAt(caller, dueMs)) {
+        return this.begin(place, caller);
+      }
       this.ladder = this.ladder?.afterMiss(sendsOf(caller), dueMs);
       this.vacate(place, caller, dueMs);
     }
-  }
-
-  /** On a tape, a send that the end would cut off is never begun. */
-  private sendsAgain(caller: Caller, atMs: number): boolean {
-    if (caller.sendsLeft === 0) return false;
-    if (!this.mode.recorded) return true;
-    const lengthMs = this.scenario.settings.runLengthSec * 1000;
-    return sendAt(caller, atMs).endMs <= lengthMs - CLEAR_OF_THE_END_MS;
-  }
-
-  private retune(place: Place): void {
-    const { settings, seed } = this.scenario;
-    const others = this.places.filter((other) => other !== place);
-    place.pitchHz =
-      freePitch(
-        pitchBand(settings.pitchSpreadHz),
-        others.map(({ pitchHz }) => pitchHz),
-        new Dice(seed, 'pitch', this.turn),
-      ) ?? place.pitchHz;
   }
 
   private seat(place: Place): void {
@@ -196,8 +144,7 @@ export class Timeline {
       return;
     }
     const entrant = this.ladder ? { ...drawn, wpm: this.ladder.wpm } : drawn;
-    const spot = { place: place.index, pitchHz: place.pitchHz, pan: place.pan };
-    place.caller = newCaller(seed, this.turn++, settings, entrant, spot);
+    place.caller = newCaller(seed, this.turn++, settings, entrant, place);
     place.pitchHz = place.caller.pitchHz;
     this.joined.set(entrant.call, place.caller);
   }
@@ -215,6 +162,6 @@ export class Timeline {
     caller.state = 'done';
     place.caller = null;
     place.send = null;
-    place.dueMs = atMs + vacancyMs(caller);
+    place.dueMs = atMs + this.rules.vacancyMs(caller);
   }
 }

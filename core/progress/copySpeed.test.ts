@@ -61,7 +61,7 @@ describe('the evidence in a run', () => {
       set({ callSource: 'weakSpots' }),
       set({ callSource: 'list:0a' }),
       set({ farnsworthWpm: 10 }),
-      { ...run, heardBefore: true },
+      { ...set({ mode: 'tape' }), heardBefore: true },
       { ...run, durationSec: 5 },
       simulatedRun(1, {}, 0),
     ];

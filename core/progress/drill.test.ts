@@ -1,16 +1,16 @@
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
+import { isPublishable, isRanked } from '@/core/kinds';
+import { drillPlan } from '@/core/kinds/drill';
 import { upTo } from '@/core/numbers';
 import { rerun } from '@/core/pileup/rerun';
-import { isPublishable, isRanked } from '@/core/run';
 import { DEFAULT_OPTIONS, DEFAULT_RUN_SETTINGS } from '@/core/settings';
 import { bundledGroups, bundledList } from '@/data/bundledList';
 import { playedRun, simulatedRun } from '@/tools/simulation/operator';
 
 import {
-  drillOf,
-  listToRepeat,
+  drillListNamed,
   missesId,
   missesList,
   weakSpotsId,
@@ -85,7 +85,7 @@ describe('missed calls', () => {
       Object.fromEntries(results.map(({ call, wpm }) => [call, wpm]));
     const misses = run.results.filter((it) => !it.copiedAtMs && !it.cutOff);
     const list = missesList(missesId(run));
-    const settings = drillOf({ ...run.setup, runLengthSec: 600 });
+    const settings = drillPlan({ ...run.setup, runLengthSec: 600 }).setup;
     const copyAll = (pileup) => {
       pileup.advanceTo(pileup.elapsedMs + 2000);
       pileup.active.forEach(({ call }) => pileup.enter(call));
@@ -96,11 +96,11 @@ describe('missed calls', () => {
     expect(drill.ending).toBe('poolExhausted');
     expect([isRanked(drill), isPublishable(drill)]).toEqual([false, false]);
 
-    const pool = listToRepeat({ listId: list.id }).pool(9, settings);
+    const pool = drillListNamed(list.id, new Map()).pool(9, settings);
     expect(drill).toMatchObject(
       rerun({ settings, seed: 9, pool }, drill.log, drill.endedAtMs),
     );
-    expect(listToRepeat(run)).toBeUndefined();
+    expect(drillListNamed(run.listId, new Map())).toBeUndefined();
   });
 });
 
@@ -165,7 +165,7 @@ describe('the weak spots', () => {
 
   test('a drill is neither a Ladder nor a tape', () => {
     expect(
-      drillOf({ ...DEFAULT_RUN_SETTINGS, mode: 'tape', tape: 'code' }),
+      drillPlan({ ...DEFAULT_RUN_SETTINGS, mode: 'tape', tape: 'code' }).setup,
     ).toEqual({ ...DEFAULT_RUN_SETTINGS, callSource: 'weakSpots' });
   });
 

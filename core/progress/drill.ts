@@ -17,7 +17,6 @@ import { Dice } from '@/core/random';
 import type { Confusion } from '@/core/review/confusions';
 import { wasMissed } from '@/core/review/figures';
 import type { Run } from '@/core/run';
-import type { RunSettings } from '@/core/settings';
 
 /*
  * A drill's list is made from its id alone, so that the record of a drill can
@@ -54,14 +53,6 @@ export const weakSpotsId = (
     calls,
   ].join(':');
 
-/** The same settings as a drill, which is neither a Ladder nor a tape. */
-export const drillOf = (settings: RunSettings): RunSettings => ({
-  ...settings,
-  mode: 'pileup',
-  tape: null,
-  callSource: 'weakSpots',
-});
-
 const itemsIn = (field = ''): string[] => field.split(',').filter(Boolean);
 
 /** One run's misses, in a new order. */
@@ -81,10 +72,6 @@ export function missesList(id: string): CallList {
     },
   };
 }
-
-/** The list with which a drill of one run's misses is run again. */
-export const listToRepeat = ({ listId }: Run): CallList | undefined =>
-  listId?.startsWith('misses:') ? missesList(listId) : undefined;
 
 function timesIn(text: string, character: string): number {
   let times = 0;
@@ -188,4 +175,15 @@ export function weakSpotsListOf(
         seed,
       ),
   };
+}
+
+/** The drill that an id names, if it names one that these bundled lists can make. */
+export function drillListNamed(
+  id: string,
+  bundled: ReadonlyMap<string, readonly CallGroup[]>,
+): CallList | undefined {
+  const [sort, listId = ''] = id.split(':');
+  if (sort === 'misses') return missesList(id);
+  const groups = bundled.get(listId);
+  return sort === 'weak' && groups ? weakSpotsListOf(id, groups) : undefined;
 }

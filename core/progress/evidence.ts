@@ -1,3 +1,4 @@
+import { whyUncounted } from '@/core/kinds';
 import { busyTime, sendCopied, type Period } from '@/core/pileup/busy';
 import { sendsOf, type Send } from '@/core/pileup/send';
 import type { Run, Tally } from '@/core/run';
@@ -89,7 +90,7 @@ const SHORTEST_SEC = 20;
 export const measuresSpeed = (run: Run): boolean =>
   run.setup.callSource === 'bundled' &&
   run.setup.farnsworthWpm === null &&
-  !run.heardBefore &&
+  !whyUncounted(run, 'copySpeed') &&
   run.durationSec >= SHORTEST_SEC &&
   run.results.some(
     ({ status, wrongAttempts }) => status === 'copied' || wrongAttempts > 0,

@@ -1,19 +1,19 @@
 import { expect, test } from 'vitest';
 
+import { drillPlan } from '@/core/kinds/drill';
 import { DEFAULT_RUN_SETTINGS } from '@/core/settings';
 
-import { drillOf } from './drill';
 import { nextStep } from './nextStep';
 
 const at = (changes) => ({ ...DEFAULT_RUN_SETTINGS, ...changes });
 const ran = (baseWpm) => ({ setup: at({ baseWpm }), evidence: [] });
-const drilled = { setup: drillOf(at({})), evidence: null };
+const drilled = { ...drillPlan(at({})), evidence: null };
 const measured = (wpm) => ({ kind: 'measured', wpm, marginWpm: 1 });
 const TOO_FEW = { kind: 'tooFew', sends: 3 };
 
 function step(speed, notes, dueCount = 0, changes = {}) {
   const next = nextStep({ speed, notes, dueCount }, at(changes));
-  return next && `${next.kind} ${next.setup.baseWpm}`;
+  return next && `${next.kind} ${next.plan.setup.baseWpm}`;
 }
 
 test('a newcomer is told nothing', () => {

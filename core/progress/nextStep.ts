@@ -1,15 +1,16 @@
 import { RANGES } from '@/constants/settings';
+import { drillPlan, isDrill } from '@/core/kinds/drill';
+import type { Plan } from '@/core/kinds/kind';
 import { clamp } from '@/core/numbers';
-import { isDrill, type RunSettings } from '@/core/settings';
+import type { RunSettings } from '@/core/settings';
 
 import type { CopySpeed } from './copySpeed';
-import { drillOf } from './drill';
 import type { RunNote } from './note';
 
 /** A run to suggest. It is played once, and changes no setting. */
 export interface NextStep {
   kind: 'drill' | 'faster' | 'slower' | 'ladder';
-  setup: RunSettings;
+  plan: Plan;
 }
 
 /** A drill is suggested after this many other runs, for this many misses. */
@@ -49,7 +50,7 @@ export function nextStep(
     latest.length === RUNS_BETWEEN_DRILLS &&
     !latest.some(({ setup }) => isDrill(setup));
   if (timeToDrill && dueCount >= FEWEST_DUE && !isDrill(settings)) {
-    return { kind: 'drill', setup: drillOf(settings) };
+    return { kind: 'drill', plan: drillPlan(settings) };
   }
   // With stretched gaps the copy speed says nothing of what would be heard.
   if (speed.kind === 'tooFew' || settings.farnsworthWpm !== null) return null;
@@ -64,8 +65,8 @@ export function nextStep(
   const change = baseWpm - settings.baseWpm;
   if (Math.abs(change) >= CHANGE_WPM.min) {
     const kind = change > 0 ? 'faster' : 'slower';
-    return { kind, setup: { ...setup, baseWpm } };
+    return { kind, plan: { setup: { ...setup, baseWpm } } };
   }
   if (settings.mode === 'ladder') return null;
-  return { kind: 'ladder', setup: { ...setup, mode: 'ladder' } };
+  return { kind: 'ladder', plan: { setup: { ...setup, mode: 'ladder' } } };
 }

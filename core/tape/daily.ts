@@ -47,9 +47,14 @@ const RECIPES: Record<DailySpeed, Recipe> = {
   },
 };
 
-/** The tape of a UTC date, which is given as 2027-03-01. */
+/**
+ * The tape of a UTC date, which is given as 2027-03-01. The date is all that
+ * names its rules and list, so a release can change them only for days to come.
+ */
 export const dailyTape = (day: string, speed: DailySpeed): Tape => ({
   code: `${day}-${speed}`,
+  algoVersion: 2,
+  listId: '3d8020ad',
   seed: new Dice(Number(day.replace(/-/g, '')), speed).seed(),
   recipe: RECIPES[speed],
   daily: { day, speed },

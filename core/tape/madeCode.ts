@@ -1,6 +1,5 @@
-import { ALGO_VERSION, BUNDLED_LIST_ID } from '@/constants/rules';
-import { upTo } from '@/core/numbers';
-import { runSettingsSchema } from '@/core/settings';
+import { BUNDLED_LIST_ID, BUNDLED_LIST_IDS } from '@/constants/rules';
+import { sum, upTo } from '@/core/numbers';
 
 import type { Recipe, Tape } from './tape';
 
@@ -8,37 +7,68 @@ import type { Recipe, Tape } from './tape';
 const ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
 const CHARACTER_BITS = 5;
 
-/**
- * What a code holds, in order, and in how many bits. In every version the code
- * starts with the rules' version and ends with the check, so that an older app
- * can tell a newer code from a mistyped one.
- */
-const LAYOUT = Object.entries({
-  algoVersion: 5,
-  list: 18,
-  seed: 32,
-  callers: 4,
-  baseWpm: 6,
-  halfMinutes: 5,
-  repeats: 3,
-  fist: 2,
-  chirp: 2,
-  clicks: 2,
-  hum: 2,
-  qsb: 2,
-  noise: 2,
-  pitchSpreadHz: 10,
-  speedSpread: 4,
-  strengthSpreadDb: 5,
-  farnsworthWpm: 5,
-  longestCall: 5,
-  noPortables: 1,
-});
-const CHECK_LENGTH = 3;
-const CODE_LENGTH = 23 + CHECK_LENGTH;
+/** How one setting is written. A null, where there can be one, is written as 0. */
+interface Field {
+  bits: number;
+  min: number;
+  max: number;
+  /** The value is written as so many of these. */
+  unit?: number;
+  as?: 'nullable' | 'toggle';
+}
+type Layout = Record<keyof Recipe, Field>;
 
-/** The first 18 bits of the list's id. */
-const LIST = parseInt(BUNDLED_LIST_ID, 16) >>> 14;
+const LEVEL = { bits: 2, min: 0, max: 3 };
+
+/**
+ * The recipe's fields in their order, for each version of the tape's rules. They
+ * owe nothing to today's settings, because a released layout never changes.
+ */
+export const LAYOUTS: Record<number, Layout> = {
+  2: {
+    callers: { bits: 4, min: 1, max: 10 },
+    baseWpm: { bits: 6, min: 10, max: 50 },
+    runLengthSec: { bits: 5, min: 60, max: 600, unit: 30 },
+    repeats: { bits: 3, min: 1, max: 5, as: 'nullable' },
+    fist: LEVEL,
+    chirp: LEVEL,
+    clicks: LEVEL,
+    hum: LEVEL,
+    qsb: LEVEL,
+    noise: LEVEL,
+    pitchSpreadHz: { bits: 10, min: 300, max: 900 },
+    speedSpread: { bits: 4, min: 0, max: 10 },
+    strengthSpreadDb: { bits: 5, min: 0, max: 20 },
+    farnsworthWpm: { bits: 5, min: 5, max: 30, as: 'nullable' },
+    longestCall: { bits: 5, min: 3, max: 20, as: 'nullable' },
+    noPortables: { bits: 1, min: 0, max: 1, as: 'toggle' },
+  },
+};
+
+/*
+ * A code is its version, the start of its list's id, its seed, its recipe and a
+ * check. The first and last stand where they do in every version, so that an
+ * older app can tell a newer code from a mistyped one.
+ */
+const LIST_BITS = 18;
+const SEED_BITS = 32;
+const CHECK_LENGTH = 3;
+
+const newestVersion = (): number =>
+  Math.max(...Object.keys(LAYOUTS).map(Number));
+
+const lengthOf = (layout: Layout): number =>
+  1 +
+  sum([
+    LIST_BITS,
+    SEED_BITS,
+    ...Object.values(layout).map(({ bits }) => bits),
+  ]) /
+    CHARACTER_BITS +
+  CHECK_LENGTH;
+
+const startOf = (listId: string): number =>
+  parseInt(listId, 16) >>> (32 - LIST_BITS);
 
 /** A prime, so that one wrong character or two swapped always change the check. */
 const CHECK_MODULUS = 32_749;
@@ -68,61 +98,54 @@ function checkOf(body: string): string {
 /** Adds the check to the characters before it. */
 export const withCheck = (body: string): string => body + checkOf(body);
 
-const recipeSchema = runSettingsSchema.omit({
-  mode: true,
-  callSource: true,
-  tape: true,
-  binaural: true,
-  toneCentreHz: true,
-  resultTones: true,
-  keepEarphonesAwake: true,
-});
+/** A field's value, or undefined if the number lies outside its range. */
+function valueIn({ min, max, unit = 1, as }: Field, written: number): unknown {
+  if (as === 'toggle') return written === 1;
+  if (as === 'nullable' && written === 0) return null;
+  const value = written * unit;
+  return value >= min && value <= max ? value : undefined;
+}
 
 /** A new tape. Whatever else the settings hold is left out of it. */
 export function makeTape(settings: Recipe, seed: number): Tape {
-  const recipe = recipeSchema.parse(settings);
-  const fields: Record<string, number | boolean | null> = {
-    ...recipe,
-    algoVersion: ALGO_VERSION,
-    list: LIST,
-    seed: seed >>> 0,
-    halfMinutes: recipe.runLengthSec / 30,
-  };
-  // Null and false are both written as 0.
-  const bits = LAYOUT.map(([name, width]) =>
-    bitsOf(Number(fields[name]), width),
-  );
-  const code = withCheck(spell(bits.join('')));
-  return { code, seed: seed >>> 0, recipe, daily: null };
+  const version = newestVersion();
+  const written = [
+    bitsOf(version, CHARACTER_BITS),
+    bitsOf(startOf(BUNDLED_LIST_ID), LIST_BITS),
+    bitsOf(seed >>> 0, SEED_BITS),
+    ...Object.entries(LAYOUTS[version]!).map(([name, { bits, unit = 1 }]) =>
+      bitsOf(Number(settings[name as keyof Recipe]) / unit, bits),
+    ),
+  ];
+  const tape = readMadeCode(withCheck(spell(written.join(''))));
+  if (typeof tape === 'string')
+    throw new RangeError('A tape code cannot hold these settings');
+  return tape;
 }
 
 /** Reads a code that is in upper case and holds no spaces or dashes. */
 export function readMadeCode(code: string): Tape | CodeProblem {
-  const digits = digitsOf(code);
-  if (digits.includes(-1)) return 'mistyped';
-  const ofThisVersion = digits[0] === ALGO_VERSION;
-  if (ofThisVersion && code.length < CODE_LENGTH) return 'cut';
+  const [algoVersion = -1, ...digits] = digitsOf(code);
+  if (algoVersion < 0 || digits.includes(-1)) return 'mistyped';
+  const layout = LAYOUTS[algoVersion];
+  if (layout && code.length < lengthOf(layout)) return 'cut';
   if (withCheck(code.slice(0, -CHECK_LENGTH)) !== code) return 'mistyped';
-  if (!ofThisVersion) return digits[0]! > ALGO_VERSION ? 'newer' : 'mistyped';
-  if (code.length > CODE_LENGTH) return 'mistyped';
+  if (!layout) return algoVersion > newestVersion() ? 'newer' : 'mistyped';
+  if (code.length > lengthOf(layout)) return 'mistyped';
 
-  const bits = digits.map((digit) => bitsOf(digit, CHARACTER_BITS)).join('');
+  const written = digits.map((digit) => bitsOf(digit, CHARACTER_BITS)).join('');
   let at = 0;
-  const fields = Object.fromEntries(
-    LAYOUT.map(([name, width]) => [
-      name,
-      parseInt(bits.slice(at, (at += width)), 2),
-    ]),
-  );
-  const { data: recipe } = recipeSchema.safeParse({
-    ...fields,
-    runLengthSec: 30 * fields.halfMinutes!,
-    repeats: fields.repeats || null,
-    farnsworthWpm: fields.farnsworthWpm || null,
-    longestCall: fields.longestCall || null,
-    noPortables: fields.noPortables === 1,
-  });
+  const next = (bits: number): number =>
+    parseInt(written.slice(at, (at += bits)), 2);
+  const [list, seed] = [next(LIST_BITS), next(SEED_BITS)];
+  const listId = BUNDLED_LIST_IDS.find((id) => startOf(id) === list);
+  const fields = Object.entries(layout).map(([name, field]) => [
+    name,
+    valueIn(field, next(field.bits)),
+  ]);
   // A sound code with another list or wider settings is from a later release.
-  if (!recipe || fields.list !== LIST) return 'newer';
-  return { code, seed: fields.seed!, recipe, daily: null };
+  if (!listId || fields.some(([, value]) => value === undefined))
+    return 'newer';
+  const recipe = Object.fromEntries(fields) as Recipe;
+  return { code, algoVersion, listId, seed, recipe, daily: null };
 }

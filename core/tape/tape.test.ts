@@ -72,7 +72,8 @@ test('a call counts once, from its first send until 5 s after the sound ends', (
   const tape = makeTape({ ...DEFAULT_RUN_SETTINGS, runLengthSec: 60 }, 1);
   const [first, second, third] = untouched(tape);
   const pileup = new Pileup(scenarioFor(tape));
-  const enter = (atMs, text) => pileup.apply({ atMs, text })?.kind;
+  const enter = (atMs, text) =>
+    pileup.apply({ type: 'entry', atMs, text })?.kind;
   expect([
     enter(second.sends[0] - 1, second.call),
     enter(second.sends[0], second.call),
@@ -80,7 +81,7 @@ test('a call counts once, from its first send until 5 s after the sound ends', (
     enter(64_999, first.call),
     enter(65_000, third.call),
   ]).toEqual(['noMatch', 'copied', 'alreadyCopied', 'copied', undefined]);
-  expect([pileup.completion, pileup.score]).toEqual(['timeUp', 2]);
+  expect([pileup.completion, pileup.figures.score]).toEqual(['timeUp', 2]);
 });
 
 test('the fast daily tape has 85 to 115 calls, sent once or twice, on every day of a year', () => {
@@ -123,7 +124,10 @@ test('pinned codes give the tapes that they always gave', async () => {
       ]),
     }));
     const calls = results.slice(0, 5).map(({ call }) => call);
-    return `${code}\n${JSON.stringify(tape.recipe)}\n${results.length} calls, from ${calls.join(' ')}\n${sha256(whole)}\n`;
+    // The pinned file lists a made tape's pitch spread last.
+    const { pitchSpreadHz, ...others } = tape.recipe;
+    const recipe = tape.daily ? tape.recipe : { ...others, pitchSpreadHz };
+    return `${code}\n${JSON.stringify(recipe)}\n${results.length} calls, from ${calls.join(' ')}\n${sha256(whole)}\n`;
   });
   await expect(lines.join('\n')).toMatchFileSnapshot('pinned/tapes.txt');
 });

@@ -1,38 +1,51 @@
+import type { PlannedSetup } from '@/core/kinds/kind';
 import {
   DEFAULT_OPTIONS,
   earsOf,
   type Ears,
-  type Listening,
-  type PracticeOptions,
   type RunSettings,
   type Setup,
 } from '@/core/settings';
 
-/** The settings that a tape fixes for everyone who plays it. */
+/** The settings that a tape fixes for everyone. Any other option has its default. */
 export type Recipe = Setup &
-  Omit<PracticeOptions, 'mode' | 'callSource' | 'tape'> &
-  Pick<Listening, 'pitchSpreadHz'>;
+  Pick<
+    RunSettings,
+    | 'speedSpread'
+    | 'strengthSpreadDb'
+    | 'farnsworthWpm'
+    | 'longestCall'
+    | 'noPortables'
+    | 'pitchSpreadHz'
+  >;
 
 export const DAILY_SPEEDS = ['slow', 'medium', 'fast'] as const;
 export type DailySpeed = (typeof DAILY_SPEEDS)[number];
 
-/** One pileup that is the same for everyone. Its calls are the bundled ones. */
+/** One pileup that is the same for everyone. */
 export interface Tape {
   /** The one spelling under which it is stored, shared and ranked. */
   code: string;
+  /** The version of the tape's rules, and the bundled list, that its code names. */
+  algoVersion: number;
+  listId: string;
   seed: number;
   recipe: Recipe;
   /** A daily tape's UTC date, such as 2027-03-01; null for a made tape. */
   daily: { day: string; speed: DailySpeed } | null;
 }
 
+export const tapeSetup = ({ recipe, code }: Tape): PlannedSetup => ({
+  ...DEFAULT_OPTIONS,
+  ...recipe,
+  mode: 'tape',
+  tape: code,
+});
+
 /** What a tape is played with: its own recipe, through the listener's ears. */
 export const tapeSettings = (tape: Tape, listener: Ears): RunSettings => ({
-  ...DEFAULT_OPTIONS,
-  ...tape.recipe,
+  ...tapeSetup(tape),
   ...earsOf(listener),
-  mode: 'tape',
-  tape: tape.code,
 });
 
 /** The UTC date of a moment, as daily tapes are named. */

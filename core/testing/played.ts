@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
 import { RANGES } from '@/constants/settings';
+import { runSettingsOf } from '@/core/kinds';
 import { Pileup } from '@/core/pileup/pileup';
 import { Dice } from '@/core/random';
-import { runSettingsOf } from '@/core/settings';
 import { bundledList } from '@/data/bundledList';
 
 import { anySettings, within } from './arbitraries';
@@ -61,7 +61,7 @@ export function playLive(
     clockMs += dice.between({ min: 0, max: stalled ? 12_000 : 1200 });
     const safeMs = Math.ceil(clockMs) + 150;
     if (safeMs > queuedUntilMs) {
-      pileup.apply({ fromMs: queuedUntilMs, toMs: safeMs });
+      pileup.hold({ fromMs: queuedUntilMs, toMs: safeMs });
     }
     pileup.advanceTo(clockMs);
     const [first, second] = dice

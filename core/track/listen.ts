@@ -1,8 +1,8 @@
 import { FIRST_KEY_DOWN_MS, LEAD_IN_MS } from '@/constants/rules';
 import { ditMs } from '@/core/morse/timing';
+import type { Scenario } from '@/core/pileup/game';
 import { Pileup } from '@/core/pileup/pileup';
 import { sendAt, type Send, type Station } from '@/core/pileup/send';
-import type { Scenario } from '@/core/pileup/timeline';
 import { earsOf, NO_IMPAIRMENTS, type Ears } from '@/core/settings';
 import { PLAIN_STATION } from '@/core/signal/plainStation';
 

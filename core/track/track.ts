@@ -39,7 +39,7 @@ export function pileupTrack(pileup: Pileup): Track {
       pileup.advanceTo(nowMs);
       return pileup.forecast(untilMs);
     },
-    hold: (hold) => void pileup.apply(hold),
+    hold: (hold) => pileup.hold(hold),
   };
 }
 

@@ -75,13 +75,14 @@ export class App {
   async score(total) {
     const settings = { ...DEFAULT_SETTINGS, ...PATIENT };
     const twin = new Pileup({ settings, seed: SEED, pool: bundledPool(SEED) });
-    while (twin.score < total) {
+    while (twin.figures.score < total) {
       while (twin.active[0]?.state !== 'sending')
         twin.advanceTo(twin.elapsedMs + 100);
       const [{ call, wpm, gainDb }] = twin.active;
       const excess =
-        Math.round(wpm * (1 - gainDb / 50) + 1e-9) - (total - twin.score);
-      if (twin.score > 0) {
+        Math.round(wpm * (1 - gainDb / 50) + 1e-9) -
+        (total - twin.figures.score);
+      if (twin.figures.score > 0) {
         await expect(this.id('active-count')).toHaveText('0');
         await expect(this.id('active-count')).toHaveText('1');
       }
@@ -92,7 +93,7 @@ export class App {
         twin.enter(text);
         await this.type(text);
       }
-      await expect(this.id('score')).toHaveText(String(twin.score));
+      await expect(this.id('score')).toHaveText(String(twin.figures.score));
     }
   }
 

@@ -5,9 +5,9 @@ import { describe, expect, test } from 'vitest';
 
 import { MAX_ENTRIES } from '@/constants/rules';
 import { submissionFor } from '@/core/api/scores';
+import { runSettingsOf } from '@/core/kinds';
 import { MAX_HOLDS } from '@/core/pileup/rerun';
-import { isEntry, runFrom } from '@/core/run';
-import { runSettingsOf } from '@/core/settings';
+import { runFrom } from '@/core/run';
 import { makeTape } from '@/core/tape/madeCode';
 import { tapeSettings } from '@/core/tape/tape';
 import { anySeed, anySettings } from '@/core/testing/arbitraries';
@@ -65,7 +65,7 @@ test.each([
             'timeUp',
           );
           fc.pre(run.total > 0);
-          holds += run.log!.filter((event) => !isEntry(event)).length;
+          holds += run.log!.filter((event) => event.type === 'hold').length;
 
           const changed = { ...submissionFor(run), total: run.total + error };
           expect((await ann.api.post('/scores', changed)).status).toBe(422);

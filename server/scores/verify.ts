@@ -1,6 +1,8 @@
-import { ALGO_VERSION, MAX_ENTRIES, MAX_ENTRY_LENGTH } from '@/constants/rules';
+import { MAX_ENTRIES, MAX_ENTRY_LENGTH } from '@/constants/rules';
 import { logSchema, type Submission } from '@/core/api/scores';
 import { signatureText } from '@/core/bests/signature';
+import { kindOf } from '@/core/kinds';
+import type { Scenario } from '@/core/pileup/game';
 import { MAX_HOLDS, rerun } from '@/core/pileup/rerun';
 import type { Tally } from '@/core/run';
 import {
@@ -10,7 +12,7 @@ import {
 } from '@/core/settings';
 import { wrongEntries } from '@/core/tape/result';
 import { tapeSettings } from '@/core/tape/tape';
-import { bundledList } from '@/data/bundledList';
+import { bundledListNamed } from '@/data/bundledList';
 
 import type { Tables } from '../db/tables';
 import { MAX_BODY_BYTES } from '../http/bodies';
@@ -32,22 +34,25 @@ type RunRecord = NonNullable<Submission['record']>;
 
 const refusal = (message: string): HttpError => new HttpError(422, message);
 
-/** This server has only today's rules and today's list to play a record with. */
-const canRerun = (
-  { algoVersion }: Submission,
-  { listId }: RunRecord,
-): boolean => algoVersion === ALGO_VERSION && listId === bundledList.id;
+/** What a record was played from, if this server has the rules and list that it names. */
+function scenarioOf(
+  settings: RunSettings,
+  algoVersion: number,
+  { seed, listId }: RunRecord,
+): Scenario | undefined {
+  const list = bundledListNamed(listId);
+  if (!list || !kindOf(settings).rules[algoVersion]) return undefined;
+  return { settings, seed, algoVersion, pool: list.pool(seed, settings) };
+}
 
 function rerunOrRefuse(
-  settings: RunSettings,
-  { seed, log }: RunRecord,
+  scenario: Scenario,
+  { log }: RunRecord,
   total: number,
 ): Tally {
   const events =
     log.length <= MAX_ENTRIES + MAX_HOLDS && logSchema.safeParse(log).data;
-  const tally =
-    events &&
-    rerun({ settings, seed, pool: bundledList.pool(seed, settings) }, events);
+  const tally = events && rerun(scenario, events);
   if (!tally) throw refusal('No run could have had the record of this score.');
   if (tally.total !== total)
     throw refusal('This score is not the total that its record gives.');
@@ -55,29 +60,34 @@ function rerunOrRefuse(
 }
 
 function verifyStandard(submission: Submission): Findings {
-  const { setup, record, total } = submission;
+  const { algoVersion, setup, record, total } = submission;
   const objection = objectionTo(submission);
   if (objection) throw refusal(objection);
-  if (!record || !canRerun(submission, record)) return { replayed: 0 };
+  const settings = { ...DEFAULT_RUN_SETTINGS, ...setup };
+  const scenario = record && scenarioOf(settings, algoVersion, record);
+  if (!scenario) return { replayed: 0 };
   if (!setup) throw refusal('A record can be checked only with its setup.');
-  rerunOrRefuse({ ...DEFAULT_RUN_SETTINGS, ...setup }, record, total);
+  rerunOrRefuse(scenario, record, total);
   return { replayed: 1 };
 }
 
 function verifyTape(submission: Submission, code: string): Findings {
-  const { setup, record, total } = submission;
+  const { algoVersion, setup, record, total } = submission;
   const tape = tapeOrRefuse(code, 422);
   const settings = tapeSettings(tape, DEFAULT_RUN_SETTINGS);
   if (!setup || !record)
     throw refusal("A tape's score needs its setup and its record.");
+  const scenario = scenarioOf(settings, algoVersion, record);
   const isOfThisTape =
-    canRerun(submission, record) &&
+    scenario &&
+    algoVersion === tape.algoVersion &&
+    record.listId === tape.listId &&
     record.seed === tape.seed &&
     describes(settings, submission) &&
     signatureText(setup) === signatureText(setupOf(settings));
   if (!isOfThisTape) throw refusal('This score was not made on that tape.');
 
-  const tally = rerunOrRefuse(settings, record, total);
+  const tally = rerunOrRefuse(scenario, record, total);
   const copied = tally.results.filter(({ status }) => status === 'copied');
   return {
     replayed: 1,

@@ -55,6 +55,6 @@ export function longestRun(
     pileup.enter(sending?.call ?? stray.repeat(MAX_ENTRY_LENGTH));
     if (steps++ % (MAX_ENTRIES / MAX_HOLDS) > 0) return;
     const fromMs = pileup.elapsedMs + STEP_MS;
-    pileup.apply({ fromMs, toMs: fromMs + STEP_MS });
+    pileup.hold({ fromMs, toMs: fromMs + STEP_MS });
   });
 }

@@ -4,7 +4,8 @@ import { describe, expect, test } from 'vitest';
 
 import { BackupRefused, readBackup } from '@/core/backup/file';
 import { sourceOfList } from '@/core/calls/ownList';
-import { drillOf, missesId } from '@/core/progress/drill';
+import { drillPlan } from '@/core/kinds/drill';
+import { missesId } from '@/core/progress/drill';
 import { DEFAULT_SETTINGS } from '@/core/settings';
 import { dailyTape } from '@/core/tape/daily';
 import { tapeSettings } from '@/core/tape/tape';
@@ -121,7 +122,10 @@ test('own lists, and runs of every kind, round-trip exactly', async () => {
     { ...simulatedRun(2, tape), published: true, remoteId: 'score-1' },
     { ...simulatedRun(3, tape), heardBefore: true },
     simulatedRun(4, { mode: 'ladder' }),
-    { ...simulatedRun(5, drillOf(SETTINGS)), listId: missesId(RUNS[0]) },
+    {
+      ...simulatedRun(5, drillPlan(SETTINGS).setup),
+      listId: missesId(RUNS[0]),
+    },
   ];
   for (const run of runs) await from.history.save(run);
 

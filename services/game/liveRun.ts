@@ -1,4 +1,5 @@
-import { Pileup, type Verdict } from '@/core/pileup/pileup';
+import type { Figures, Verdict } from '@/core/pileup/game';
+import { Pileup } from '@/core/pileup/pileup';
 import type { Pool } from '@/core/pileup/pool';
 import { runFrom, type Run, type RunStart } from '@/core/run';
 import { pileupTrack } from '@/core/track/track';
@@ -6,12 +7,10 @@ import type { AudioHost } from '@/services/audio/host';
 import { Playback, type PlaybackEnd } from '@/services/audio/playback';
 
 /** All that may be shown during a run: nothing here reveals a callsign. */
-export interface Readout {
+export interface Readout extends Figures {
   secondsLeft: number;
-  score: number;
-  activeCount: number;
-  /** The speed at which a Ladder's next caller joins; null in other modes. */
-  rungWpm: number | null;
+  /** The sound has ended, and entries are still taken. */
+  soundOver: boolean;
 }
 
 export interface LiveRunListener {
@@ -35,8 +34,8 @@ export class LiveRun {
     pool: Pool,
     private readonly listener: LiveRunListener,
   ) {
-    const { setup: settings, seed } = start;
-    this.pileup = new Pileup({ settings, seed, pool });
+    const { setup: settings, seed, algoVersion } = start;
+    this.pileup = new Pileup({ settings, seed, pool, algoVersion });
     this.playback = new Playback(host, pileupTrack(this.pileup), {
       onStart: () => this.show(0),
       onTick: (nowMs) => this.show(nowMs),
@@ -50,9 +49,7 @@ export class LiveRun {
     const nowMs = this.playback.now();
     this.pileup.advanceTo(nowMs);
     const verdicts = this.pileup.enter(typed);
-    if (verdicts.some(({ kind }) => kind === 'copied')) {
-      this.playback.reschedule(nowMs);
-    }
+    if (verdicts.length > 0) this.playback.reschedule(nowMs);
     for (const { kind } of verdicts) {
       this.playback.playTone(kind === 'copied' ? 'copy' : 'miss');
     }
@@ -75,9 +72,8 @@ export class LiveRun {
     pileup.advanceTo(nowMs);
     const readout: Readout = {
       secondsLeft: Math.ceil((pileup.lengthMs - pileup.elapsedMs) / 1000),
-      score: pileup.score,
-      activeCount: pileup.active.length,
-      rungWpm: pileup.rungWpm,
+      soundOver: pileup.elapsedMs >= pileup.soundEndMs && !pileup.completion,
+      ...pileup.figures,
     };
     const figures = Object.keys(readout) as (keyof Readout)[];
     if (figures.some((name) => readout[name] !== shown?.[name])) {

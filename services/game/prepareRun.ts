@@ -1,27 +1,31 @@
-import type { CallList } from '@/core/calls/callList';
+import { runSettingsOf, versionOf } from '@/core/kinds';
+import type { Plan } from '@/core/kinds/kind';
 import type { Pool } from '@/core/pileup/pool';
 import type { RunStart } from '@/core/run';
-import type { RunSettings } from '@/core/settings';
-import { chosenIn } from '@/core/tape/choice';
-import { CODE_PROBLEMS } from '@/core/tape/readCode';
-import { NoCalls, openCallList } from '@/services/callLists';
+import { earsOf, type Ears } from '@/core/settings';
+import { openCallList } from '@/services/callLists';
 import { newRunStart, newSeed } from '@/services/identity';
 
 import { hasHeard } from './tapes';
 
-/** Draws up a run. Its calls come from its call source, unless a list is given. */
+/** Draws up a run from a plan, and chooses whatever the plan leaves open. */
 export async function prepareRun(
-  settings: RunSettings,
+  plan: Plan,
+  ears: Ears,
   owner: string | null,
-  givenList?: CallList,
 ): Promise<{ start: RunStart; pool: Pool }> {
-  const { setup, tape, problem } = chosenIn(settings);
-  if (!setup) throw new NoCalls(CODE_PROBLEMS[problem]);
-  const seed = tape?.seed ?? newSeed();
-  const [list, heardBefore] = await Promise.all([
-    givenList ?? openCallList(setup),
-    tape ? hasHeard(tape) : false,
-  ]);
-  const chosen = { setup, seed, listId: list.id, owner, heardBefore };
-  return { start: await newRunStart(chosen), pool: list.pool(seed, setup) };
+  const setup = runSettingsOf({ ...plan.setup, ...earsOf(ears) });
+  const { seed = newSeed(), algoVersion = versionOf(setup) } = plan;
+  const list = await openCallList(setup, plan.listId);
+  const start = await newRunStart({
+    setup,
+    algoVersion,
+    seed,
+    listId: list.id,
+    owner,
+  });
+  return {
+    start: { ...start, heardBefore: await hasHeard(start) },
+    pool: list.pool(seed, setup),
+  };
 }

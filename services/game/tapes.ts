@@ -1,9 +1,8 @@
 import { Platform } from 'react-native';
 
-import { ALGO_VERSION } from '@/constants/rules';
 import type { GroupIndex } from '@/core/bests/group';
-import { DEFAULT_RUN_SETTINGS } from '@/core/settings';
-import { tapeSettings, type Tape } from '@/core/tape/tape';
+import type { GroupRef, RunStart } from '@/core/run';
+import { tapeSetup, type Tape } from '@/core/tape/tape';
 import { hasServer, serverAddress } from '@/services/api/server';
 import { signatureOf } from '@/services/identity';
 import { deviceRows, history } from '@/services/storage/device';
@@ -18,11 +17,9 @@ export interface TapeHistory {
 }
 
 async function indexOf(tape: Tape): Promise<GroupIndex> {
-  // A listener's ears are in no signature, so any will do here.
-  const setup = tapeSettings(tape, DEFAULT_RUN_SETTINGS);
   return history.index({
-    algoVersion: ALGO_VERSION,
-    setupSignature: await signatureOf(setup),
+    algoVersion: tape.algoVersion,
+    setupSignature: await signatureOf(tapeSetup(tape)),
   });
 }
 
@@ -32,8 +29,13 @@ export async function historyOf(tape: Tape): Promise<TapeHistory> {
 }
 
 /** A tape that storage cannot answer for plays all the same, as a new one. */
-export const hasHeard = (tape: Tape): Promise<boolean> =>
-  hearings.has(tape.code, () => indexOf(tape)).catch(() => false);
+export async function hasHeard(
+  start: GroupRef & Pick<RunStart, 'setup'>,
+): Promise<boolean> {
+  const code = start.setup.tape;
+  if (code === null) return false;
+  return hearings.has(code, () => history.index(start)).catch(() => false);
+}
 
 /** The tape's page on the web app; null in a phone build with no server. */
 export function linkToTape(code: string): string | null {

@@ -26,7 +26,11 @@ test('a record comes back exactly, with its holds, entries and rungs', async () 
   const stray = { atMs: ladder.endedAtMs, text: '=1+1' };
   const run = {
     ...ladder,
-    log: [{ fromMs: 5, toMs: 90 }, ...ladder.log, stray],
+    log: [
+      { type: 'hold', fromMs: 5, toMs: 90 },
+      ...ladder.log,
+      { type: 'entry', ...stray },
+    ],
     entries: [...ladder.entries, { ...stray, match: 'unknown', call: null }],
   };
   const history = historyOn(await storeWith([run]));

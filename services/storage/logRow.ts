@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import type { MatchKind } from '@/core/pileup/matching';
-import { isEntry, type JudgedEntry, type Tally } from '@/core/run';
+import type { JudgedEntry, Tally } from '@/core/run';
 
 /** The letter under which each result of an entry is stored. */
 const LETTERS: Record<MatchKind, string> = {
@@ -44,7 +44,7 @@ export function packLog({ log, entries }: Logged): LogRow {
   return (
     log &&
     log.map((event) =>
-      isEntry(event)
+      event.type === 'entry'
         ? packEntry(entries[judged++]!)
         : [event.fromMs, event.toMs],
     )
@@ -56,8 +56,8 @@ export const unpackLog = (rows: LogRow): Logged => ({
     rows &&
     rows.map((row) =>
       isEntryRow(row)
-        ? { atMs: row[0], text: row[1] }
-        : { fromMs: row[0], toMs: row[1] },
+        ? { type: 'entry', atMs: row[0], text: row[1] }
+        : { type: 'hold', fromMs: row[0], toMs: row[1] },
     ),
   entries: (rows ?? [])
     .filter(isEntryRow)

@@ -29,6 +29,8 @@ export function checkSettings(
   );
   const valid = present.filter((name) => !invalid.includes(name));
   const chosen = Object.fromEntries(valid.map((name) => [name, row[name]]));
+  // Release 1.1 stored this mode while Home listed the tapes.
+  if (chosen.mode === 'tape') chosen.mode = 'pileup';
   return { chosen, invalid };
 }
 

@@ -1,41 +1,33 @@
 import * as z from 'zod';
 
-import { MODE_NAMES } from '@/constants/settings';
-
-// These say only what kind of value each setting is. They know nothing of the
-// sliders' ranges, so narrowing a range never makes a stored run unreadable.
+import { OPTIONS, SETTINGS, SETUP } from '@/constants/settings';
+import type { Range } from '@/constants/settingTypes';
+import {
+  DEFAULT_OPTIONS,
+  DEFAULT_RUN_SETTINGS,
+  earsOf,
+  schemaOf,
+} from '@/core/settings';
 
 export const count = z.int().min(0);
-const positive = z.int().positive();
 
-export const storedFullSetup = z.object({
-  callers: positive,
-  baseWpm: positive,
-  runLengthSec: positive,
-  repeats: positive.nullable(),
-  fist: count,
-  chirp: count,
-  clicks: count,
-  hum: count,
-  qsb: count,
-  noise: count,
-  mode: z.enum(MODE_NAMES),
-  speedSpread: count,
-  strengthSpreadDb: count,
-  farnsworthWpm: positive.nullable(),
-  callSource: z.union([
-    z.enum(['bundled', 'weakSpots']),
-    z.templateLiteral(['list:', z.string()]),
-  ]),
-  longestCall: positive.nullable(),
-  noPortables: z.boolean(),
-  tape: z.string().nullable(),
+/** It ignores the slider's range, so narrowing one never makes a run unreadable. */
+const anyNumber = ({ min }: Range): z.ZodInt =>
+  min > 0 ? count.min(1) : count;
+
+/** A run that was stored before a setting existed was played with its default. */
+const ADDABLE = { ...DEFAULT_OPTIONS, ...earsOf(DEFAULT_RUN_SETTINGS) };
+const withDefaults = (stored: unknown): unknown => ({
+  ...ADDABLE,
+  ...(stored as object),
 });
 
-export const storedRunSettings = storedFullSetup.extend({
-  pitchSpreadHz: positive,
-  binaural: z.boolean(),
-  toneCentreHz: positive,
-  resultTones: z.boolean(),
-  keepEarphonesAwake: z.boolean(),
-});
+export const storedFullSetup = z.preprocess(
+  withDefaults,
+  schemaOf({ ...SETUP, ...OPTIONS }, anyNumber),
+);
+
+export const storedRunSettings = z.preprocess(
+  withDefaults,
+  schemaOf(SETTINGS, anyNumber),
+);

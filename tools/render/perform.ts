@@ -1,9 +1,11 @@
 import { START_TIMEOUT_MS } from '@/constants/audio';
+import { BUNDLED_LIST_ID } from '@/constants/rules';
+import { versionOf } from '@/core/kinds';
 import type { Run } from '@/core/run';
 import { LiveRun, type Readout } from '@/services/game/liveRun';
 import type { PlaybackEnd } from '@/services/audio/playback';
 import { sha256 } from '@/server/sha256';
-import { bundledList } from '@/data/bundledList';
+import { bundledListNamed } from '@/data/bundledList';
 import { runStartFor } from '@/tools/simulation/runStart';
 
 import type { Scene } from './scene';
@@ -25,14 +27,15 @@ export interface Take {
 
 /** Presses Start, and waits until the lead-in begins or audio fails. */
 export async function startTake(studio: Studio, scene: Scene): Promise<Take> {
-  const { settings, seed, callers } = scene;
+  const { settings, seed, callers, algoVersion = versionOf(settings) } = scene;
+  const list = bundledListNamed(scene.listId ?? BUNDLED_LIST_ID)!;
   const listId = callers
-    ? sha256(JSON.stringify(callers)).slice(0, bundledList.id.length)
-    : bundledList.id;
-  const start = { ...runStartFor(settings, seed), listId };
+    ? sha256(JSON.stringify(callers)).slice(0, list.id.length)
+    : list.id;
+  const start = { ...runStartFor(settings, seed), algoVersion, listId };
   const pool = callers
     ? (turn: number) => callers[turn]
-    : bundledList.pool(seed, settings);
+    : list.pool(seed, settings);
   const take: Take = {
     zeroMs: 0,
     live: new LiveRun(studio, start, pool, {

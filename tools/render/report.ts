@@ -1,7 +1,7 @@
 import { submissionFor } from '@/core/api/scores';
 import { csvLines } from '@/core/csv';
 import { sendsOf } from '@/core/pileup/send';
-import type { Run } from '@/core/run';
+import { withoutTags, type Run } from '@/core/run';
 import { heardHz } from '@/core/signal/toneCentre';
 
 import type { Scene } from './scene';
@@ -19,7 +19,7 @@ export function reportOf(run: Run, scene: Scene): object {
   const entries = run.entries.map(({ atMs, text }) => ({ atMs, text }));
   return {
     callers,
-    run: { ...run, entries },
+    run: { ...run, entries, log: run.log && withoutTags(run.log) },
     // The server could not play a scene's own callers again.
     publish: scene.callers ? null : submissionFor(run),
     tape: run.setup.tape,

@@ -8,6 +8,7 @@ import {
 } from '@/constants/rules';
 import { passesFilters } from '@/core/calls/callList';
 import { tidyCall } from '@/core/callsign';
+import type { Plan } from '@/core/kinds/kind';
 import { SENDABLE } from '@/core/morse/timing';
 import {
   DEFAULT_SETTINGS,
@@ -56,8 +57,9 @@ const writtenSchema = z.strictObject({
 });
 type Written = z.output<typeof writtenSchema>;
 
-/** A scene that is ready to play. A tape has become its settings and seed. */
-export type Scene = Omit<Written, 'seconds' | 'tape'> & { seconds: number };
+/** A scene that is ready to play. A tape has become its settings, seed, rules and list. */
+export type Scene = Omit<Written, 'seconds' | 'tape'> &
+  Pick<Plan, 'algoVersion' | 'listId'> & { seconds: number };
 
 function refuse(message: string): never {
   throw new Error(message);
@@ -108,6 +110,8 @@ export function readScene(json: unknown): Scene {
       written.seconds ??
       wholeTapeSec ??
       refuse('A scene that is not a tape needs "seconds".'),
+    algoVersion: tape?.algoVersion,
+    listId: tape?.listId,
     seed: tape?.seed ?? written.seed,
     settings: tape ? tapeSettings(tape, written.settings) : written.settings,
     callers: callersOf(written),

@@ -1,13 +1,10 @@
+import { runSettingsOf } from '@/core/kinds';
 import type { Caller } from '@/core/pileup/caller';
 import { Pileup } from '@/core/pileup/pileup';
 import type { Pool } from '@/core/pileup/pool';
 import { Dice } from '@/core/random';
 import { runFrom, type Run } from '@/core/run';
-import {
-  DEFAULT_RUN_SETTINGS,
-  runSettingsOf,
-  type RunSettings,
-} from '@/core/settings';
+import { DEFAULT_RUN_SETTINGS, type RunSettings } from '@/core/settings';
 import { bundledList } from '@/data/bundledList';
 
 import { runStartFor } from './runStart';

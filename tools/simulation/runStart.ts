@@ -1,7 +1,8 @@
 import { BUNDLED_LIST_ID } from '@/constants/rules';
 import { signatureText } from '@/core/bests/signature';
+import { runSettingsOf, versionOf } from '@/core/kinds';
 import type { RunStart } from '@/core/run';
-import { runSettingsOf, type RunSettings } from '@/core/settings';
+import type { RunSettings } from '@/core/settings';
 import { sha256 } from '@/server/sha256';
 
 const FIRST_RUN_MS = Date.UTC(2025, 0, 1, 18);
@@ -19,6 +20,7 @@ export function runStartFor(settings: RunSettings, seed: number): RunStart {
     startedAt: new Date(FIRST_RUN_MS + laterMs).toISOString(),
     setup,
     setupSignature: sha256(signatureText(setup)),
+    algoVersion: versionOf(setup),
     seed,
     listId: BUNDLED_LIST_ID,
     owner: null,

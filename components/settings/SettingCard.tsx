@@ -1,0 +1,75 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { Card } from '@/components/common/Card';
+import { Choices } from '@/components/common/Choices';
+import { SETTINGS } from '@/constants/settings';
+import type { Setting } from '@/constants/settingTypes';
+import type { RunSettings } from '@/core/settings';
+import { useSetting } from '@/hooks/useSetting';
+import { settingText } from '@/i18n/format';
+
+import { Caption } from './Caption';
+import { Dial } from './Dial';
+import { Toggle } from './Toggle';
+
+interface Props {
+  field: keyof RunSettings;
+  /** These two take the place of the setting's own words. */
+  hint?: string;
+  textOf?: (value: number) => string;
+  children?: ReactNode;
+}
+
+/** The control that a setting's declaration calls for: a switch, a slider or choices. */
+export function SettingCard({
+  field,
+  hint = settingText(field, 'hint'),
+  textOf = (value) => settingText(field, 'value', value),
+  children,
+}: Props): ReactElement {
+  const setting: Setting = SETTINGS[field];
+  const [value, onChange] = useSetting(field);
+  const name = settingText(field, 'name');
+  const caption = {
+    name,
+    hint,
+    valueText:
+      typeof value === 'number' && setting.type === 'range'
+        ? textOf(value)
+        : undefined,
+  };
+  const { whenOn } = setting;
+  return (
+    <Card>
+      {typeof value === 'boolean' ? (
+        <Toggle {...caption} on={value} onChange={onChange} />
+      ) : typeof whenOn === 'number' ? (
+        <Toggle
+          {...caption}
+          on={value !== null}
+          onChange={(on) => onChange(on ? whenOn : null)}
+        />
+      ) : (
+        <Caption {...caption} />
+      )}
+      {setting.type === 'range' && typeof value === 'number' && (
+        <Dial
+          name={settingText(field, 'dial') || name}
+          range={setting}
+          valueText={textOf(value)}
+          {...{ value, onChange }}
+        />
+      )}
+      {setting.type === 'choice' && (
+        <Choices
+          options={setting.choices.map((each) => ({
+            value: each,
+            label: settingText(field, 'value', each),
+          }))}
+          {...{ name, value, onChange }}
+        />
+      )}
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,21 @@
+import type { PracticeOptions } from '@/core/settings';
+
+import type { Kind, Plan, PlannedSetup } from './kind';
+
+export const isDrill = ({
+  callSource,
+}: Pick<PracticeOptions, 'callSource'>): boolean => callSource === 'weakSpots';
+
+/** A drill in these conditions: of the named list, or else of the weak spots. */
+export const drillPlan = (setup: PlannedSetup, listId?: string): Plan => ({
+  setup: { ...setup, mode: 'pileup', tape: null, callSource: 'weakSpots' },
+  listId,
+});
+
+/** A kind of run played on known calls. It counts for nothing, and repeats its list. */
+export const drill = (kind: Kind): Kind => ({
+  ...kind,
+  names: ['drill', ...kind.names],
+  again: ({ setup, listId }) => ({ setup, listId: listId ?? undefined }),
+  excludes: () => 'drill',
+});

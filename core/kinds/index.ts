@@ -1,0 +1,72 @@
+import type { ModeName } from '@/constants/settings';
+import type { Game, Scenario } from '@/core/pileup/game';
+import type { Run } from '@/core/run';
+import {
+  DEFAULT_OPTIONS,
+  earsOf,
+  fullSetupOf,
+  type PracticeOptions,
+  type RunSettings,
+} from '@/core/settings';
+
+import { drill, isDrill } from './drill';
+import type { Kind, Purpose, Uncounted } from './kind';
+import { ladder } from './ladder';
+import { pileup } from './pileup';
+import { tape } from './tape';
+
+const KINDS: Record<ModeName, Kind> = { pileup, ladder, tape };
+
+/** The part of a setup that says which kind of run it is. */
+export type Kinded = Pick<PracticeOptions, 'mode' | 'callSource'>;
+
+export const kindOf = (setup: Kinded): Kind =>
+  isDrill(setup) ? drill(KINDS[setup.mode]) : KINDS[setup.mode];
+
+/** The newest version of a kind's rules. Only runs of one version compare. */
+export const versionOf = (setup: Kinded): number =>
+  Math.max(...Object.keys(kindOf(setup).rules).map(Number));
+
+/** Looks up the rules that a scenario names, and starts a game under them. */
+export function gameOf(scenario: Scenario): Game {
+  const { settings, algoVersion = versionOf(settings) } = scenario;
+  const start = kindOf(settings).rules[algoVersion];
+  if (!start)
+    throw new RangeError(`There are no rules of version ${algoVersion}`);
+  return start(scenario);
+}
+
+/** What a run that is started from these settings is played with. */
+export function runSettingsOf(settings: RunSettings): RunSettings {
+  const { unusedOptions, fit } = kindOf(settings);
+  const unused = unusedOptions.map((name) => [name, DEFAULT_OPTIONS[name]]);
+  const { pitchSpreadHz } = settings;
+  return {
+    ...fit({
+      ...fullSetupOf(settings),
+      ...Object.fromEntries(unused),
+      pitchSpreadHz,
+    }),
+    ...earsOf(settings),
+  };
+}
+
+/** The figure by which a run is listed and ranked. An incomplete run has none. */
+export const figureOf = (run: Run): number | null =>
+  run.complete ? kindOf(run.setup).figure(run) : null;
+
+/** The one answer to whether a run counts for something: null, or why not. */
+export function whyUncounted(run: Run, purpose: Purpose): Uncounted | null {
+  const excluded = kindOf(run.setup).excludes(run, purpose);
+  // Part of a run shows the copy speed as well as a whole one does.
+  if (purpose === 'copySpeed') return excluded;
+  if (!run.complete) return 'incomplete';
+  return excluded ?? (run.total > 0 ? null : 'noCopy');
+}
+
+/** Whether a run can be a personal best, and has a rank among others. */
+export const isRanked = (run: Run): boolean => !whyUncounted(run, 'bests');
+
+/** Whether the leaderboard or a tape's board takes a run. */
+export const isPublishable = (run: Run): boolean =>
+  !whyUncounted(run, 'publishing');

@@ -1,0 +1,45 @@
+import type { Game, Scenario } from '@/core/pileup/game';
+import type { Run, RunStart } from '@/core/run';
+import type { Ears, PracticeOptions, RunSettings } from '@/core/settings';
+
+/** A run's settings without the listener's ears, which are added as it starts. */
+export type PlannedSetup = Omit<RunSettings, keyof Ears>;
+
+/** What is to be played. Start, Run again, a link and a suggestion all pass one. */
+export interface Plan {
+  setup: PlannedSetup;
+  /*
+   * Unless the plan fixes them, a run takes the newest rules of its kind, the
+   * list that its call source gives when it starts, and a new seed.
+   */
+  algoVersion?: number;
+  listId?: string;
+  seed?: number;
+}
+
+/** What a run can count for. */
+export type Purpose = 'bests' | 'publishing' | 'copySpeed';
+
+/** Why a run does not count for one of them. */
+export type Uncounted =
+  'incomplete' | 'noCopy' | 'drill' | 'heardBefore' | 'ladder' | 'options';
+
+/** The rules of one kind of run. How it is shown is in components/kinds/. */
+export interface Kind {
+  /** Its words stand under the first of these names in i18n/en/kinds.json that has them. */
+  names: readonly string[];
+  /** Each version of its rules. A released one stays, for the records that name it. */
+  rules: Record<number, (scenario: Scenario) => Game>;
+  /** The options that mean nothing in it, and so stay at their defaults. */
+  unusedOptions: readonly (keyof PracticeOptions)[];
+  /** It is played once and handed in, where others are repeated for a best. */
+  handedIn: boolean;
+  /** The nearest setup to this one with which it can be played. */
+  fit(setup: PlannedSetup): PlannedSetup;
+  /** What Run again plays; null if this release cannot play it. */
+  again(run: Run): Plan | null;
+  /** The figure by which a complete run is listed and ranked, if it has one. */
+  figure(run: Run): number | null;
+  /** Why a run of this kind does not count, as far as its start can tell. */
+  excludes(start: RunStart, purpose: Purpose): Uncounted | null;
+}

@@ -1,0 +1,18 @@
+import { CopyGame } from '@/core/pileup/copyGame';
+import { SPECIFIED } from '@/core/pileup/copyRules';
+import { isStandard } from '@/core/settings';
+
+import type { Kind } from './kind';
+
+/** The specification's run. Every other kind says how it differs from this. */
+export const pileup: Kind = {
+  names: ['pileup'],
+  rules: { 2: (scenario) => new CopyGame(scenario, SPECIFIED) },
+  unusedOptions: [],
+  handedIn: false,
+  fit: (setup) => setup,
+  again: ({ setup }) => ({ setup }),
+  figure: ({ total }) => total,
+  excludes: ({ setup }, purpose) =>
+    purpose === 'publishing' && !isStandard(setup) ? 'options' : null,
+};
