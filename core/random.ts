@@ -51,6 +51,10 @@ export class Dice {
     return this.fraction() < probability;
   }
 
+  oneOf<T>(items: readonly T[]): T {
+    return items[this.integer({ min: 0, max: items.length - 1 })]!;
+  }
+
   /** In radians. */
   angle(): number {
     return 2 * Math.PI * this.fraction();

@@ -76,6 +76,8 @@ const FILES = [
     'Day;Heard', 'Friday;N3QQ, W4RR', 'Sunday;G3YY']],
   ['a log whose own call is the one headed Callsign', 'table', 'W4RR G3YY ON4UU', [
     'Callsign,Summit,Worked', 'N3QQ,W3A/PD-001,W4RR', 'N3QQ/P,W3B/PH-002,G3YY', 'N3QQ,W3C/PW-003,ON4UU']],
+  ['a log copied from a web page', 'cabrillo', 'W4RR', ['QSO: 7021 CW 2026-08-08\xA00102\xA0N3QQ 599\xA0W4RR 599']],
+  ['a roster copied from a web page', 'table', 'N3QQ', ['Nr,Call', '1,N3QQ\xA0Cy']],
   ['a log of one contact', 'table', 'W4RR', ['My call,Call,Band', 'N3QQ,W4RR,40']],
   ['a roster with postcodes', 'table', 'VE3QQ G3YY', ['Who,Name,Post', 'VE3QQ,Cy,K1A 0B1', 'G3YY,Ed,M1 1AE']],
   ['a history with other directives', 'callHistory', 'N3QQ W4RR', [

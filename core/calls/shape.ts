@@ -45,7 +45,7 @@ export const wordsOf = (text: string): string[] => text.match(WORD) ?? [];
 
 /** The call of a field: `K1ABC (SK)` holds K1ABC, and `DL 1 ABC` holds DL1ABC. */
 export function callOfField(field: string): string {
-  if (isCall(field) && !field.includes(' ')) return field;
+  if (isCall(field) && !/\s/.test(field)) return field;
   const [first = ''] = wordsOf(field);
   return isCall(first) ? first : field.trim();
 }

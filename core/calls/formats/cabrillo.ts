@@ -14,7 +14,10 @@ const TRANSMITTER = /^[01]$/;
  * that looks like a locator, is taken only from the very middle.
  */
 function receivedCall(contact: string): string {
-  const words = contact.replace(/\t/g, ' ').split(' ').filter(Boolean);
+  const words = contact
+    .replace(/[\t\xA0]/g, ' ')
+    .split(' ')
+    .filter(Boolean);
   const own = words[OWN_CALL_AT];
   const rest = words.slice(OWN_CALL_AT + 1);
   if (rest.length % 2 === 0 && TRANSMITTER.test(rest[rest.length - 1] ?? '')) {

@@ -1,0 +1,39 @@
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { SENDABLE } from '@/core/morse/timing';
+
+import { directoryOfLines } from './facts';
+import { readCalls } from './readCalls';
+import { atOnce } from './steps';
+
+test("a call history's exchanges are kept as they can be keyed", () => {
+  const history = [
+    '!!Order!!,Call,Name,Exch1,UserText,',
+    'dkøqq,Jörg (Joe),0412,Bonn',
+    'W4RR,Mary Ann,ga,',
+    'KN3QQ,J. Ed,812T',
+    'G3YY,?,,',
+    '!!Order!!;Sect;Call;CQZone',
+    'EPA;N3QQ;05',
+    'DX;DK0QQ;14',
+  ];
+  const factsOf = directoryOfLines(atOnce(readCalls(history.join('\n'))).facts);
+  expect(['DK0QQ', 'W4RR', 'KN3QQ', 'N3QQ', 'G3YY'].map(factsOf)).toEqual([
+    { name: 'JORG', member: '412', zone: '14' },
+    { name: 'MARY', member: 'GA', state: 'GA' },
+    { name: 'ED', member: '812T' },
+    { zone: '5' },
+    {},
+  ]);
+});
+
+test('damaged facts give nothing that cannot be keyed', () => {
+  const fields = fc.array(fc.string({ unit: 'grapheme-ascii', maxLength: 4 }));
+  fc.assert(
+    fc.property(fields, (damaged) => {
+      const facts = directoryOfLines(`N3QQ,${damaged.join()}`)('N3QQ');
+      for (const value of Object.values(facts)) expect(value).toMatch(SENDABLE);
+    }),
+  );
+});

@@ -1,0 +1,85 @@
+// Makes data/countries.json from AD1C's country file, and prints the table's id.
+import { createHash } from 'node:crypto';
+import { readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import {
+  directoryOfCountries,
+  type CountryTable,
+} from '@/core/calls/countries';
+import { callsIn } from '@/core/calls/ownList';
+import { bundledGroups } from '@/data/bundledList';
+
+const [source = '/usr/share/hamradio-files/cty.csv'] = process.argv.slice(2);
+const TARGET = path.resolve(__dirname, '../../data/countries.json');
+
+/** By the file's name for a country, the letters that its districts begin with. */
+const DISTRICT_LETTERS: Record<string, string> = {
+  K: 'W',
+  KL: 'KL7',
+  KH6: 'KH6',
+  VE: 'VE',
+};
+
+/** Canada has special prefixes that stand for VO and for VY. */
+function lettersOf(country: string, key: string): string | undefined {
+  if (country === 'VE') {
+    if (/\b(?:VO|CH|CY|VD|XJ|XN)\d/.test(key)) return 'VO';
+    if (/\b(?:VY|CI|CZ|VF|XK|XO)\d/.test(key)) return 'VY';
+  }
+  return DISTRICT_LETTERS[country];
+}
+
+/** The place of every prefix and listed call. A zone in brackets overrides. */
+function placesIn(text: string): Map<string, string> {
+  const places = new Map<string, string>();
+  for (const line of text.trim().split(/;\s*/).filter(Boolean)) {
+    const fields = line.split(',');
+    for (const entry of fields.at(-1)!.split(' ')) {
+      const [, key = '', zone = fields.at(-6)] =
+        /^([=\w/]+)(?:\((\d+)\))?/.exec(entry)!;
+      places.set(
+        key,
+        `${Number(zone)} ${lettersOf(fields[0]!, key) ?? ''}`.trim(),
+      );
+    }
+  }
+  return places;
+}
+
+const text = readFileSync(source, 'utf8');
+const places = placesIn(text);
+
+function tableOf(keys: string[]): CountryTable {
+  const table: Record<string, string> = {};
+  for (const key of [...keys].sort()) {
+    const place = places.get(key)!;
+    table[place] = place in table ? `${table[place]} ${key}` : key;
+  }
+  return table;
+}
+
+const placeByPrefix = (call: string): string | undefined =>
+  call ? (places.get(call) ?? placeByPrefix(call.slice(0, -1))) : undefined;
+
+// A prefix or a call is kept only if it would be somewhere else without that.
+const prefixes = [...places.keys()].filter(
+  (key) =>
+    key[0] !== '=' && places.get(key) !== placeByPrefix(key.slice(0, -1)),
+);
+const byWholeFile = directoryOfCountries(tableOf([...places.keys()]));
+const byPrefixes = directoryOfCountries(tableOf(prefixes));
+const isException = (call: string): boolean =>
+  JSON.stringify(byWholeFile(call)) !== JSON.stringify(byPrefixes(call));
+const exceptions = callsIn(bundledGroups)
+  .map((call) => [call, ...call.split('/')])
+  .flatMap((forms) => (forms.some(isException) ? forms : []))
+  .map((call) => `=${call}`)
+  .filter((key) => places.has(key));
+
+const table = tableOf([...prefixes, ...new Set(exceptions)]);
+const credit = `From cty.csv ${/=VER(\d{8})/.exec(text)?.[1]} (country-files.com), copyright Jim Reisert AD1C, under the MIT License`;
+writeFileSync(TARGET, `${JSON.stringify({ credit, table }, null, 2)}\n`);
+console.log(
+  createHash('sha256').update(JSON.stringify(table)).digest('hex').slice(0, 8),
+);
