@@ -1,9 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import {
-  useQuery,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { ALGO_VERSION } from '@/constants/rules';
@@ -11,7 +7,7 @@ import { compareRun, type Comparison } from '@/core/bests/comparison';
 import type { GroupIndex, GroupSummary } from '@/core/bests/group';
 import { insightsFrom, type Insights } from '@/core/bests/insights';
 import { signatureText } from '@/core/bests/signature';
-import { isSameGroup, type GroupRef, type Run, type RunRef } from '@/core/run';
+import type { GroupRef, Run, RunRef } from '@/core/run';
 import type { FullSetup } from '@/core/settings';
 import { isRecent, lastBackupAt } from '@/services/backup/lastBackup';
 import { signatureOf } from '@/services/identity';
@@ -53,42 +49,8 @@ export function useBestIsRead(setup: FullSetup): boolean {
   return read;
 }
 
-/** The summaries that screens have read since the history last changed. */
-const useKnownSummaries = (queryKey: string[]): GroupSummary[] =>
-  useQueryClient()
-    .getQueriesData<GroupSummary | GroupSummary[]>({
-      queryKey,
-      predicate: ({ state }) => !state.isInvalidated,
-    })
-    .flatMap(([, known]) => known ?? []);
-
-const SUMMARIES = ['history', 'summary'];
-const SEALED = [...SUMMARIES, 'sealed'];
-
-/** Home reads the stored bests ahead, so that Bests has rows in its first frame. */
-export function useBestsAhead(): void {
-  useQuery({
-    queryKey: SEALED,
-    queryFn: () => history.sealedSummaries(),
-    enabled: useIsFocused(),
-    notifyOnChangeProps: [],
-  });
-}
-
-export function useGroupSummaries(): UseQueryResult<GroupSummary[]> {
-  const ahead = useKnownSummaries(SEALED);
-  return useQuery({
-    queryKey: [...SUMMARIES, 'all'],
-    queryFn: () => history.summaries(),
-    enabled: useIsFocused(),
-    // An empty list may only mean that nothing is sealed yet.
-    placeholderData: ahead.length > 0 ? ahead : undefined,
-  });
-}
-
-/** A group's summary as Home or Bests shows it, for use until its index is read. */
-export const useKnownSummary = (group: GroupRef): GroupSummary | undefined =>
-  useKnownSummaries(SUMMARIES).find((each) => isSameGroup(each, group));
+export const useGroupSummaries = (): UseQueryResult<GroupSummary[]> =>
+  useStored(['summaries'], () => history.summaries());
 
 const indexKey = (group: GroupRef): unknown[] => [
   'index',
@@ -99,16 +61,11 @@ const indexKey = (group: GroupRef): unknown[] => [
 export const useGroupIndex = (group: GroupRef): UseQueryResult<GroupIndex> =>
   useStored(indexKey(group), () => history.index(group));
 
-/** Reads a group's latest runs in full, which may find one of them damaged. */
-export function useInsights(group: GroupRef): UseQueryResult<Insights> {
-  const client = useQueryClient();
-  return useStored(['insights', indexKey(group)], async () => {
-    const { runs, recounted } = await history.latestRuns(group, STUDIED_RUNS);
-    if (recounted)
-      client.setQueryData(['history', ...indexKey(group)], recounted);
+export const useInsights = (group: GroupRef): UseQueryResult<Insights> =>
+  useStored(['insights', indexKey(group)], async () => {
+    const runs = await history.latestRuns(group, STUDIED_RUNS);
     return insightsFrom(runs.flatMap((run) => run.results));
   });
-}
 
 export const useStoredRun = (run: RunRef): UseQueryResult<Reading<Run>> =>
   useStored(['run', run.id], () => history.load(run));

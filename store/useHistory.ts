@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { isSameGroup, type GroupRef, type Run, type RunRef } from '@/core/run';
 import { history } from '@/services/storage/device';
 import { deviceStore } from '@/services/storage/deviceStore';
+import { dropOldIndexes } from '@/services/storage/migrations';
 
 interface HistoryState {
   /** The run that ended last, so that its review waits for no storage. */
@@ -36,7 +37,8 @@ export const useHistory = create<HistoryState>((set, get) => {
     unsaved: [],
 
     async open() {
-      await deviceStore.watchOldRows?.(() => history.announceAdded());
+      // If this fails, the next launch does it.
+      await dropOldIndexes(deviceStore.texts).catch(() => undefined);
       const refused = await history.recoverSpares();
       set({ unsaved: [...refused, ...get().unsaved] });
     },

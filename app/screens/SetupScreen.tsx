@@ -15,7 +15,7 @@ import { isListed, type Listed } from '@/core/bests/listing';
 import { summariseGroup, type GroupSummary } from '@/core/bests/group';
 import { kindOf } from '@/core/kinds';
 import { useGoToTab, useStack, type ScreenProps } from '@/hooks/routes';
-import { useGroupIndex, useKnownSummary } from '@/hooks/historyQueries';
+import { useGroupIndex } from '@/hooks/historyQueries';
 import { t } from '@/i18n';
 import { setupTitle } from '@/i18n/format';
 import { useSettings } from '@/store/useSettings';
@@ -65,17 +65,12 @@ export function SetupScreen({
   const query = useGroupIndex(params);
   const [deleting, setDeleting] = useState(false);
 
-  const known = useKnownSummary(params);
   const index = query.data;
-  const summary = index ? summariseGroup(index) : query.isPending && known;
-  if (!summary || !isListed(summary)) {
+  const summary = index && summariseGroup(index);
+  if (!index || !summary || !isListed(summary)) {
     return (
       <Page title={t('setup.title')}>
-        {index && summary ? (
-          <NoRuns summary={summary} />
-        ) : (
-          <Waiting query={query} />
-        )}
+        {summary ? <NoRuns summary={summary} /> : <Waiting query={query} />}
       </Page>
     );
   }

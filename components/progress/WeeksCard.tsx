@@ -5,6 +5,7 @@ import { Circle } from 'react-native-svg';
 import { Card } from '@/components/common/Card';
 import { Words } from '@/components/common/Words';
 import type { Overview } from '@/core/progress/overview';
+import { weekSpeeds } from '@/core/progress/week';
 import { t } from '@/i18n';
 import { dayText } from '@/i18n/format';
 import { layout, tint } from '@/theme/look';
@@ -12,7 +13,6 @@ import { layout, tint } from '@/theme/look';
 import { Chart, Course, type Place } from './Chart';
 import { speedText } from './speedText';
 
-const MOST_WEEKS = 26;
 /** The scale reaches this far past the figures, so that luck does not look large. */
 const ROOM_WPM = 2;
 
@@ -23,11 +23,7 @@ const mondayText = (monday: string): string => dayText(`${monday}T12:00:00`);
 export function WeeksCard({
   weeks,
 }: Pick<Overview, 'weeks'>): ReactElement | null {
-  const shown = weeks
-    .flatMap(({ monday, speed }) =>
-      speed.kind === 'tooFew' ? [] : { monday, speed },
-    )
-    .slice(-MOST_WEEKS);
+  const shown = weekSpeeds(weeks);
   const [first, last] = [shown[0], shown[shown.length - 1]];
   if (!first || !last) return null;
 

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { progressTracker } from '@/services/progress/device';
-import type { Progress } from '@/services/progress/tracker';
+import { readProgress, type Progress } from '@/services/progress/progress';
+import { history } from '@/services/storage/device';
 import { useRun } from '@/store/useRun';
 
 /** The pause between two steps of a long reading, in which taps are handled. */
@@ -15,7 +15,7 @@ export function useProgress(): UseQueryResult<Progress> {
   );
   return useQuery({
     queryKey: ['history', 'progress'],
-    queryFn: () => progressTracker.read(),
+    queryFn: () => readProgress(history),
     enabled: useIsFocused() && !running,
     refetchInterval: ({ state }) =>
       state.status === 'success' && !state.data?.overview && BETWEEN_STEPS_MS,

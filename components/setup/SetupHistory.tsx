@@ -17,8 +17,7 @@ import { useRunRows } from './useRunRows';
 
 interface Props {
   summary: Listed;
-  /** It is undefined until it has been read. */
-  index: GroupIndex | undefined;
+  index: GroupIndex;
 }
 
 export function SetupHistory({ summary, index }: Props): ReactElement {
@@ -26,7 +25,7 @@ export function SetupHistory({ summary, index }: Props): ReactElement {
   // The insights read many runs in full. The best is drawn without waiting,
   // and all that lies under it comes together, so that nothing jumps.
   const { data: insights, isPending } = useInsights(summary);
-  const runs = index && !isPending ? index.runs : [];
+  const runs = isPending ? [] : index.runs;
   const { rowFor, confirmation } = useRunRows({ ...summary, runs });
 
   const above = (

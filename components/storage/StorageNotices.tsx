@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { runSettingsOf } from '@/core/kinds';
-import { useBestIsRead, useBestsAhead } from '@/hooks/historyQueries';
+import { useBestIsRead } from '@/hooks/historyQueries';
 import { t } from '@/i18n';
 import { useHistory } from '@/store/useHistory';
 import { useSettings } from '@/store/useSettings';
@@ -10,11 +10,6 @@ import { RoomNotice } from './RoomNotice';
 import { SettingsNotice } from './SettingsNotice';
 import { UnsavedRuns } from './UnsavedRuns';
 
-function AfterBest(): ReactElement {
-  useBestsAhead();
-  return <RoomNotice />;
-}
-
 /** On Home: whatever is wrong with storage that the next run would meet. */
 export function StorageNotices(): ReactElement {
   const settings = useSettings((state) => state.settings);
@@ -22,7 +17,7 @@ export function StorageNotices(): ReactElement {
   const count = useHistory(({ unsaved }) => unsaved.length);
   return (
     <>
-      {bestIsRead && <AfterBest />}
+      {bestIsRead && <RoomNotice />}
       {count > 0 && (
         <UnsavedRuns title={t('storage.unsaved.title', { count })} />
       )}

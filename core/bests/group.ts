@@ -1,8 +1,8 @@
 import { isRanked } from '@/core/kinds';
 import type { GroupRef, Run } from '@/core/run';
-import { fullSetupOf, type FullSetup } from '@/core/settings';
+import type { FullSetup } from '@/core/settings';
 
-/** What a list of runs needs. No checkpoint of a run changes it. */
+/** What a list of runs needs. */
 export interface RunSummary {
   id: string;
   startedAt: string;
@@ -10,6 +10,10 @@ export interface RunSummary {
   total: number | null;
   /** It can be a best, which a drill or a run with no copy cannot. */
   ranked: boolean;
+  owner: string | null;
+  /** How long it lasted, in whole seconds and exactly. */
+  seconds: number;
+  endedAtMs: number;
   binaural: boolean;
   pitchSpreadHz: number;
 }
@@ -22,10 +26,10 @@ export interface Unreadable {
 }
 
 /** The runs of one signature and version, oldest first. */
-export interface GroupIndex extends GroupRef, Unreadable {
+export interface GroupIndex<Entry = RunSummary> extends GroupRef, Unreadable {
   /** Null when no run can be read. */
   setup: FullSetup | null;
-  runs: RunSummary[];
+  runs: Entry[];
 }
 
 /** An index in brief: the personal best, and what stands beside it. */
@@ -40,6 +44,9 @@ export const summaryOf = (run: Run): RunSummary => ({
   startedAt: run.startedAt,
   total: run.complete ? run.total : null,
   ranked: isRanked(run),
+  owner: run.owner,
+  seconds: run.durationSec,
+  endedAtMs: run.endedAtMs,
   binaural: run.setup.binaural,
   pitchSpreadHz: run.setup.pitchSpreadHz,
 });
@@ -81,17 +88,4 @@ export const summariseGroup = ({
   best: bestOf(runs),
   runCount: runs.length,
   lastPlayedAt: runs[runs.length - 1]?.startedAt ?? null,
-});
-
-/** A summary once a run that was not its best has been added, or has ended. */
-export const summaryWith = (
-  summary: GroupSummary,
-  run: Run,
-  runCount: number,
-): GroupSummary => ({
-  ...summary,
-  setup: fullSetupOf(run.setup),
-  best: bestOf(withRun(summary.best ? [summary.best] : [], run)),
-  runCount,
-  lastPlayedAt: [summary.lastPlayedAt ?? '', run.startedAt].sort()[1]!,
 });

@@ -1,19 +1,19 @@
+import { summaryOf, type RunSummary } from '@/core/bests/group';
 import { confusionsIn, type Confusion } from '@/core/review/confusions';
 import { wasMissed } from '@/core/review/figures';
-import { refOf, type CallerResult, type Run, type RunRef } from '@/core/run';
-import { fullSetupOf, type FullSetup } from '@/core/settings';
+import type { CallerResult, GroupRef, Run } from '@/core/run';
+import type { FullSetup } from '@/core/settings';
 
 import { evidenceIn, measuresSpeed, type Evidence } from './evidence';
 
-/** The little that progress needs of one run. */
-export interface RunNote extends RunRef {
-  startedAt: string;
-  setup: FullSetup;
-  seconds: number;
-  /** Null for an incomplete run. */
-  total: number | null;
-  /** Null for a run that does not measure the copy speed. */
-  evidence: Evidence | null;
+/**
+ * Raise this with any change to what `digestOf` gives, or to which runs are
+ * damaged. Every device then makes its stored digests again from its runs.
+ */
+export const DIGEST_VERSION = 1;
+
+/** What became of a run's calls. */
+interface Calls {
   missed: string[];
   /** The calls that were copied with no wrong attempt. */
   clean: string[];
@@ -22,19 +22,54 @@ export interface RunNote extends RunRef {
   confusions: Confusion[];
 }
 
-export function noteOf(run: Run): RunNote {
+/**
+ * All that lists and Progress need of a run. Thousands are read at a launch and
+ * few are looked into, so the long parts stay JSON text until they are wanted.
+ */
+export interface Digest extends RunSummary {
+  /** Null for a run that does not measure the copy speed. */
+  evidence: string | null;
+  calls: string;
+}
+
+export function digestOf(run: Run): Digest {
   const calls = (test: (result: CallerResult) => boolean): string[] =>
     run.results.filter(test).map(({ call }) => call);
   return {
-    ...refOf(run),
-    startedAt: new Date(run.startedAt).toISOString(),
-    setup: fullSetupOf(run.setup),
-    seconds: run.durationSec,
-    total: run.complete ? run.total : null,
-    evidence: measuresSpeed(run) ? evidenceIn(run) : null,
-    missed: calls(wasMissed),
-    clean: calls((each) => each.status === 'copied' && !each.wrongAttempts),
-    mistyped: calls((each) => each.wrongAttempts > 0),
-    confusions: confusionsIn(run.results),
+    ...summaryOf(run),
+    evidence: measuresSpeed(run) ? JSON.stringify(evidenceIn(run)) : null,
+    calls: JSON.stringify({
+      missed: calls(wasMissed),
+      clean: calls((each) => each.status === 'copied' && !each.wrongAttempts),
+      mistyped: calls((each) => each.wrongAttempts > 0),
+      confusions: confusionsIn(run.results),
+    } satisfies Calls),
   };
 }
+
+export const evidenceOf = ({ evidence }: Digest): Evidence | null =>
+  evidence === null ? null : JSON.parse(evidence);
+
+/** A digest that has been opened, with its group. */
+export interface RunNote extends GroupRef, RunSummary, Calls {
+  setup: FullSetup;
+  evidence: Evidence | null;
+}
+
+export const noteFrom = (
+  {
+    algoVersion,
+    setupSignature,
+    setup,
+  }: GroupRef & { setup: FullSetup | null },
+  digest: Digest,
+): RunNote => ({
+  ...digest,
+  ...(JSON.parse(digest.calls) as Calls),
+  evidence: evidenceOf(digest),
+  algoVersion,
+  setupSignature,
+  setup: setup!,
+});
+
+export const noteOf = (run: Run): RunNote => noteFrom(run, digestOf(run));

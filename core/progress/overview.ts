@@ -1,38 +1,48 @@
+import { oldestFirst, type GroupIndex } from '@/core/bests/group';
+
 import { copySpeedFrom, RUNS_IN_FIGURE, type CopySpeed } from './copySpeed';
 import { pooled } from './evidence';
-import type { RunNote } from './note';
-import { fitted, type Week } from './week';
+import { evidenceOf, noteFrom, type Digest, type RunNote } from './note';
 import { dueCalls, LATELY_RUNS } from './weakSpots';
+import { weeksOf, type Week, type WeekStart } from './week';
 
 /** Weak spots and their trends come from this many of the latest runs. */
-export const NOTED_RUNS = 2 * LATELY_RUNS;
+const NOTED_RUNS = 2 * LATELY_RUNS;
 
 /** All that Home and Progress show. */
 export interface Overview {
   speed: CopySpeed;
   /** How many runs that speed comes from. */
   speedRuns: number;
-  /** Each week with a run, oldest first. */
-  weeks: ReturnType<typeof fitted>[];
+  /** Each week with a run, newest first. */
+  weeks: Week[];
   /** The latest runs, newest first. */
   notes: RunNote[];
   /** How many missed calls are waiting to be drilled. */
   dueCount: number;
 }
 
-/** The notes are newest first, and include the latest that measure the speed. */
 export function overviewOf(
-  weeks: readonly Week[],
-  allNotes: readonly RunNote[],
+  indexes: readonly GroupIndex<Digest>[],
+  weekStart: WeekStart,
 ): Overview {
-  const measuring = allNotes
+  const latest = indexes
+    .flatMap(({ runs }) => runs)
+    .sort(oldestFirst)
+    .reverse();
+  const measuring = latest
     .filter(({ evidence }) => evidence)
     .slice(0, RUNS_IN_FIGURE);
-  const notes = allNotes.slice(0, NOTED_RUNS);
+  const notes = latest.slice(0, NOTED_RUNS).map((run) =>
+    noteFrom(
+      indexes.find(({ runs }) => runs.includes(run))!,
+      run,
+    ),
+  );
   return {
-    speed: copySpeedFrom(pooled(measuring.flatMap((it) => it.evidence ?? []))),
+    speed: copySpeedFrom(pooled(measuring.flatMap((run) => evidenceOf(run)!))),
     speedRuns: measuring.length,
-    weeks: weeks.map(fitted),
+    weeks: weeksOf(latest, weekStart),
     notes,
     dueCount: dueCalls(notes).length,
   };

@@ -1,67 +1,47 @@
 import { copySpeedFrom, type CopySpeed } from './copySpeed';
-import { pooled, type Evidence } from './evidence';
-import type { RunNote } from './note';
+import { pooled } from './evidence';
+import { evidenceOf, type Digest } from './note';
 
-/** The sums of one week's runs. It names them, so that it can be checked. */
+/** Where a week begins in the device's time zone: a date, and its first moment. */
+export type WeekStart = (moment: string) => { monday: string; from: string };
+
 export interface Week {
   /** The date of its Monday. */
   monday: string;
-  /** Each run as a tag, in no order. */
-  tags: string[];
-  /** The ids of its incomplete runs, which a fuller copy may yet replace. */
-  incomplete: string[];
   seconds: number;
-  evidence: Evidence;
-  /** Null until the evidence has been fitted, which is the slow part. */
-  speed: CopySpeed | null;
+  runs: Digest[];
 }
 
-/*
- * A tag is a run's start, a mark that says whether it measures the copy speed,
- * and its id. Tags sort by time as text, and thousands are quick to read.
- */
-const MARK_AT = '2000-01-01T00:00:00.000Z'.length;
-const tagOf = ({ startedAt, evidence, id }: RunNote): string =>
-  `${startedAt}${evidence ? '+' : '-'}${id}`;
-export const idIn = (tag: string): string => tag.slice(MARK_AT + 1);
-
-export const withNote = (
-  week: Week | undefined,
-  monday: string,
-  note: RunNote,
-): Week => ({
-  monday,
-  tags: [...(week?.tags ?? []), tagOf(note)],
-  incomplete: (week?.incomplete ?? []).concat(
-    note.total === null ? note.id : [],
-  ),
-  seconds: (week?.seconds ?? 0) + note.seconds,
-  evidence: pooled([...(week?.evidence ?? []), ...(note.evidence ?? [])]),
-  speed: null,
-});
-
-export const fitted = (week: Week): Week & { speed: CopySpeed } => ({
-  ...week,
-  speed: week.speed ?? copySpeedFrom(week.evidence),
-});
-
-/**
- * The ids of so many of the latest runs, and of so many of the latest that
- * measure the copy speed. The weeks are oldest first, and the ids newest first.
- */
-export function latestIds(
-  weeks: readonly Week[],
-  runs: number,
-  measuring: number,
-): string[] {
-  const ids: string[] = [];
-  let measured = 0;
-  for (const { tags } of [...weeks].reverse()) {
-    if (ids.length >= runs && measured >= measuring) break;
-    for (const tag of [...tags].sort().reverse()) {
-      const wanted = tag[MARK_AT] === '+' && measured++ < measuring;
-      if (wanted || ids.length < runs) ids.push(idIn(tag));
+/** Each week that has a run. The runs and the weeks are newest first. */
+export function weeksOf(runs: readonly Digest[], startOf: WeekStart): Week[] {
+  const weeks: (Week & { from: string })[] = [];
+  runs.forEach((run) => {
+    let week = weeks[weeks.length - 1];
+    if (!week || run.startedAt < week.from) {
+      week = { ...startOf(run.startedAt), seconds: 0, runs: [] };
+      weeks.push(week);
     }
+    week.seconds += run.seconds;
+    week.runs.push(run);
+  });
+  return weeks;
+}
+
+interface WeekSpeed {
+  monday: string;
+  speed: Exclude<CopySpeed, { kind: 'tooFew' }>;
+}
+
+const MOST_WEEKS = 26;
+
+/** The copy speeds of the latest weeks that have one, oldest first. */
+export function weekSpeeds(weeks: readonly Week[]): WeekSpeed[] {
+  const speeds: WeekSpeed[] = [];
+  for (const { monday, runs } of weeks) {
+    if (speeds.length === MOST_WEEKS) break;
+    const evidence = runs.flatMap((run) => evidenceOf(run) ?? []);
+    const speed = copySpeedFrom(pooled(evidence));
+    if (speed.kind !== 'tooFew') speeds.unshift({ monday, speed });
   }
-  return ids;
+  return speeds;
 }

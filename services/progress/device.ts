@@ -2,11 +2,9 @@ import type { CallList } from '@/core/calls/callList';
 import type { CallGroup } from '@/core/pileup/pool';
 import { weakSpotsListOf } from '@/core/progress/drill';
 import { weakSpotsIn } from '@/core/progress/weakSpots';
-import { deviceRows, history } from '@/services/storage/device';
+import { history } from '@/services/storage/device';
 
-import { ProgressTracker } from './tracker';
-
-export const progressTracker = new ProgressTracker(history, deviceRows);
+import { latestNotes } from './progress';
 
 /**
  * The call source "weak spots". With no history, or one that cannot be read,
@@ -15,6 +13,6 @@ export const progressTracker = new ProgressTracker(history, deviceRows);
 export async function weakSpotsList(
   bundledGroups: readonly CallGroup[],
 ): Promise<CallList> {
-  const notes = await progressTracker.latestNotes().catch(() => []);
+  const notes = await latestNotes(history).catch(() => []);
   return weakSpotsListOf(weakSpotsIn(notes), bundledGroups);
 }

@@ -34,17 +34,12 @@ const runToFormat2: Upgrade = ({ complete, ...run }) => {
   };
 };
 
-/** A derived row is emptied, so that its reader rebuilds it from the runs. */
-const discard: Upgrade = () => ({});
-
 /**
  * For each kind of row, the steps from format 1 to today's. A kind is the part
  * of a key before its first colon. One that is not listed is at format 1.
  */
 const UPGRADES: Record<string, Upgrade[] | undefined> = {
   run: [runToFormat2],
-  best: [discard],
-  index: [discard],
 };
 
 const upgradesFor = (key: string): Upgrade[] =>

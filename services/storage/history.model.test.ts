@@ -1,8 +1,9 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { historyOn, WatchedStore } from '@/tools/simulation/watchedStore';
+import { WatchedStore } from '@/tools/simulation/watchedStore';
 
+import { twoTabs } from './testing/browser';
 import { plainRun, recomputed, shown } from './testing/runs';
 
 const callers = fc.integer({ min: 1, max: 3 });
@@ -23,9 +24,14 @@ const anyStep = fc.oneof(
   { weight: 2, arbitrary: playing('stopped') },
   playing('unfinished'),
   { weight: 3, arbitrary: picking('deleteRun') },
-  ...['deleteGroup', 'clear', 'restart', 'loseIndexes', 'newVersion'].map(
-    picking,
-  ),
+  ...[
+    'deleteGroup',
+    'clear',
+    'restart',
+    'loseDigests',
+    'otherTab',
+    'newVersion',
+  ].map(picking),
 );
 
 const sameGroup = (a, b) =>
@@ -60,13 +66,14 @@ const STEPS = {
     expect(world.store.texts.size).toBe(0);
   },
   restart(world) {
-    world.history = historyOn(world.store);
+    Object.assign(world, twoTabs(world.store));
   },
-  loseIndexes({ store }, { pick }) {
-    const lost = pick % 2 ? 'best:' : 'index:';
-    [...store.texts.keys()]
-      .filter((key) => key.startsWith(lost))
-      .forEach((key) => store.texts.delete(key));
+  otherTab(world) {
+    [world.history, world.other] = [world.other, world.history];
+  },
+  async loseDigests({ store }, { pick }) {
+    const keys = await store.keys('digests:');
+    store.texts.delete(keys[pick % keys.length]);
   },
   newVersion(world) {
     world.algoVersion++;
@@ -81,7 +88,7 @@ test('bests always agree with a plain recomputation from the runs', async () => 
         const store = new WatchedStore();
         const world = {
           store,
-          history: historyOn(store),
+          ...twoTabs(store),
           runs: [],
           algoVersion: 1,
         };

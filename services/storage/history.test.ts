@@ -2,10 +2,12 @@ import { expect, test } from 'vitest';
 
 import { upTo } from '@/core/numbers';
 import { historyOn, rowsOn } from '@/tools/simulation/watchedStore';
+import { CopyingStore } from '@/tools/simulation/nativeStore';
 import { simulatedRun } from '@/tools/simulation/operator';
 
-import { PAGE_RUNS } from './indexes';
+import { PAGE_RUNS } from './groupDigests';
 import { runKey } from './keys';
+import { phoneStore } from './phoneStore';
 import { hasRoom, oldRuns } from './room';
 import { plainRun, recomputed, shown, storeWith } from './testing/runs';
 
@@ -77,17 +79,18 @@ test("a deleted account's runs become a guest's, and no others do", async () => 
   ]);
 });
 
-test('an index is right across its pages, and a save reads and writes only the last', async () => {
+test('an index is right across its pages, and a save touches only one', async () => {
   const runs = upTo(2 * PAGE_RUNS + 2).map((n) =>
     plainRun(n, { total: (n * 37) % 211 }),
   );
   const store = await storeWith(runs.slice(0, -4));
   const history = historyOn(store);
+  await history.summary(runs[0]);
   for (const run of runs.slice(-4)) {
     const touched = new Set();
     store.spy = (_call, key) => touched.add(key);
     await play(history, run);
-    expect(touched.size).toBe(3);
+    expect(touched.size).toBe(2);
   }
   const ids = async () =>
     (await history.index(runs[0])).runs.map((it) => it.id);
@@ -96,7 +99,7 @@ test('an index is right across its pages, and a save reads and writes only the l
 
   await history.deleteRuns(runs.splice(3));
   expect(await ids()).toEqual(runs.map(({ id }) => id));
-  expect(await store.keys('index:')).toHaveLength(1);
+  expect(await store.keys('digests:')).toHaveLength(1);
 });
 
 test('checkpoints that come together are one write, of the latest', async () => {
@@ -116,7 +119,7 @@ test('with storage full, refused saves never cause the runs to be read again', a
   const read = new Set();
   store.spy = (call, key) => {
     if (call === 'write') throw new Error('full');
-    if (key.startsWith('run:')) read.add(key);
+    if (call === 'read' && key.startsWith('run:')) read.add(key);
   };
   for (let tries = 0; tries < 3; tries++)
     await expect(historyOn(store).save(begun)).rejects.toThrow('full');
@@ -162,3 +165,64 @@ test.each([
     expect(await store.keys('run:')).toEqual([runKey('run', low)]);
   },
 );
+
+test('a run found damaged when it is opened leaves the lists, and screens are told', async () => {
+  const [low, best] = [1, 2].map((n) => plainRun(n, { total: 100 * n }));
+  const store = await storeWith([low, best]);
+  store.texts.set(runKey('run', low), 'null');
+  const history = historyOn(store);
+  let told = 0;
+  history.subscribe(() => told++);
+  expect(await history.latestRuns(best, 5)).toEqual([best]);
+  await history.load(low);
+  expect(told).toBe(1);
+  for (const each of [history, historyOn(store)])
+    expect(await each.summary(best)).toMatchObject({ runCount: 1, damaged: 1 });
+});
+
+test("lists follow a change of a run's owner", async () => {
+  const run = plainRun(1, { total: 9 });
+  const store = await storeWith([run]);
+  const history = historyOn(store);
+  const owners = () =>
+    Promise.all(
+      [history, historyOn(store)].map(
+        async (each) => (await each.summary(run)).best.owner,
+      ),
+    );
+  expect(await owners()).toEqual([null, null]);
+  await history.notePublication(run, { owner: 'me' });
+  expect(await owners()).toEqual(['me', 'me']);
+  await history.disown('me');
+  expect(await owners()).toEqual([null, null]);
+});
+
+test('digests of another version are made again', async () => {
+  const run = plainRun(1, { total: 9 });
+  const store = await storeWith([run]);
+  const key = runKey('digests', run);
+  const text = store.texts.get(key);
+  const page = JSON.parse(text);
+  const digests = [{ ...page.digests[0], seconds: 1 }];
+  store.texts.set(key, JSON.stringify({ ...page, digests, version: 0 }));
+  expect((await historyOn(store).summary(run)).best.seconds).toBe(120);
+  expect(store.texts.get(key)).toBe(text);
+});
+
+test('a phone lists all its keys once, and again only after a call has failed', async () => {
+  const runs = upTo(4).map((n) => plainRun(n, { total: 9, callers: 1 + n }));
+  const native = new CopyingStore((await storeWith(runs.slice(1))).texts);
+  const history = historyOn(phoneStore(native));
+  await history.summary(runs[1]);
+  await history.save(runs[0]);
+  await history.deleteRun(runs[3]);
+  expect(shown(await history.summaries())).toEqual(
+    recomputed(runs.slice(0, 3)),
+  );
+  expect(native.listings).toBe(1);
+
+  const write = native.multiSet.bind(native);
+  native.multiSet = (texts) => write(texts).then(() => Promise.reject(Error()));
+  await expect(history.save(runs[3])).rejects.toThrow();
+  expect(shown(await history.summaries())).toEqual(recomputed(runs));
+});

@@ -1,4 +1,10 @@
-import type { GroupIndex, GroupSummary } from '@/core/bests/group';
+import {
+  bestOf,
+  compareText,
+  summariseGroup,
+  type GroupIndex,
+  type GroupSummary,
+} from '@/core/bests/group';
 import {
   refOf,
   UNPUBLISHED,
@@ -8,11 +14,10 @@ import {
   type RunRef,
 } from '@/core/run';
 
-import { Deletions } from './deletions';
+import { Catalogue, type Step } from './catalogue';
 import { HistoryChanges, type HistoryChange } from './historyChanges';
-import { merge, type IncomingRun } from './incomingRuns';
-import { Indexes, runIn } from './indexes';
-import { byGroup, refIn, runKey } from './keys';
+import { lacking, runIn, type IncomingRun } from './incomingRuns';
+import { prefixOf, refIn, runKey } from './keys';
 import type { Tabs } from './otherTabs';
 import { inBatches, type Reading, type Rows } from './rows';
 import { isCheckpoint, packRun } from './runRow';
@@ -24,8 +29,7 @@ const keyOf = (run: RunRef): string => runKey('run', run);
 
 /** The stored runs, one key each, and the bests that follow from them. */
 export class History {
-  private readonly indexes: Indexes;
-  private readonly deletions: Deletions;
+  private readonly catalogue: Catalogue;
   private readonly changes: HistoryChanges;
   private readonly spares: Spares | undefined;
   /** The latest checkpoint of each run that is waiting for the lock. */
@@ -35,8 +39,11 @@ export class History {
     private readonly rows: Rows,
     { otherTabs, spares }: { otherTabs?: Tabs; spares?: Spares } = {},
   ) {
-    this.indexes = new Indexes(rows);
-    this.deletions = new Deletions(rows, this.indexes, spares);
+    this.catalogue = new Catalogue(rows);
+    // This listens first, so that a screen which reads again finds it closed.
+    otherTabs?.listen('history', () => {
+      void rows.exclusive(async () => this.catalogue.close());
+    });
     this.changes = new HistoryChanges(otherTabs);
     this.spares = spares;
   }
@@ -49,16 +56,7 @@ export class History {
   /** Stores a run as it starts, and again as it ends. */
   async save(run: Run): Promise<void> {
     this.spares?.keep(run);
-    await this.rows.exclusive(() =>
-      this.indexes.put(run, async () => {
-        let known = false;
-        await this.rows.write(keyOf(run), packRun(run), (present) => {
-          known = present !== undefined;
-          return true;
-        });
-        return known;
-      }),
-    );
+    await this.rows.exclusive(() => this.write([{ run, row: packRun(run) }]));
     if (run.ending !== 'unfinished') this.spares?.drop(keyOf(run));
     this.changes.announce({ kind: 'saved', run: refOf(run) });
   }
@@ -96,21 +94,21 @@ export class History {
     return [];
   }
 
-  /** Has every screen read again, after runs were stored by other means. */
-  announceAdded(): void {
-    this.changes.announce({ kind: 'added' });
-  }
-
   /** Merges runs in by id, a batch at a time, and reports how many are done. */
   add(
     incoming: readonly IncomingRun[],
     onProgress?: (done: number) => void,
   ): Promise<void> {
-    const grouped = [...byGroup(incoming, ({ run }) => run).values()].flat();
+    // A batch of few groups rewrites few of the catalogue's pages.
+    const grouped = [...incoming].sort((a, b) =>
+      compareText(a.run.setupSignature, b.run.setupSignature),
+    );
     return this.changes.announceAfter('added', async () => {
       let done = 0;
       for (const batch of inBatches(grouped)) {
-        await this.rows.exclusive(() => merge(this.rows, this.indexes, batch));
+        await this.rows.exclusive(async () =>
+          this.write(await lacking(this.rows, batch)),
+        );
         onProgress?.((done += batch.length));
       }
     });
@@ -143,55 +141,68 @@ export class History {
     );
   }
 
+  /** A listed run that turns out not to open is taken off the lists. */
   loadMany(refs: readonly RunRef[]): Promise<Reading<Run>[]> {
-    return this.rows.exclusive(() => this.rows.scan(refs.map(keyOf), runIn));
-  }
-
-  /** If the run cannot be opened, its group is recounted without it. */
-  load(ref: RunRef): Promise<Reading<Run>> {
     return this.rows.exclusive(async () => {
-      const [run] = await this.rows.scan([keyOf(ref)], runIn);
-      if (run!.value) return run!;
-      const { runs } = await this.indexes.read(ref);
-      if (runs.some(({ id }) => id === ref.id)) await this.indexes.rebuild(ref);
-      return run!;
+      const runs = await this.rows.scan(refs.map(keyOf), runIn);
+      for (const ref of refs.filter((_, i) => !runs[i]!.value)) {
+        if (!(await this.catalogue.lists(ref))) continue;
+        await this.catalogue.drop([ref]);
+        this.changes.announce({ kind: 'amended' });
+      }
+      return runs;
     });
   }
 
-  summary(group: GroupRef): Promise<GroupSummary> {
-    return this.rows.exclusive(() => this.indexes.summary(group));
+  async load(ref: RunRef): Promise<Reading<Run>> {
+    return (await this.loadMany([ref]))[0]!;
   }
 
-  summaries(): Promise<GroupSummary[]> {
-    return this.rows.exclusive(() => this.indexes.summaries());
+  /** One short step towards the indexes of all groups, or of one. */
+  step(only?: GroupRef): Promise<Step> {
+    return this.rows.exclusive(() => this.catalogue.step(only));
   }
 
-  /** The summaries as they were last stored. It is quick, and checks nothing. */
-  sealedSummaries(): Promise<GroupSummary[]> {
-    return this.rows.exclusive(() => this.indexes.sealed());
+  async index(group: GroupRef): Promise<GroupIndex> {
+    return (await this.indexes(group))[0]!;
   }
 
-  index(group: GroupRef): Promise<GroupIndex> {
-    return this.rows.exclusive(() => this.indexes.read(group));
-  }
-
-  /** A group's latest runs in full. If one is damaged, the group is recounted. */
-  latestRuns(
-    group: GroupRef,
-    latest: number,
-  ): Promise<{ runs: Run[]; recounted: GroupIndex | null }> {
-    return this.rows.exclusive(async () => {
-      const index = await this.indexes.read(group);
-      const recent = await this.rows.scan(
-        index.runs.slice(-latest).map(({ id }) => keyOf({ ...group, id })),
-        runIn,
-      );
-      const sound = recent.every(({ value }) => value);
-      return {
-        recounted: sound ? null : await this.indexes.rebuild(group),
-        runs: recent.flatMap(({ value }) => value ?? []),
-      };
+  /** Reads to the end, and sees that no best has been cut short. */
+  async indexes(only?: GroupRef): Promise<GroupIndex[]> {
+    let step = await this.step(only);
+    while (step.runsRead < step.runCount) step = await this.step(only);
+    const indexes = step.indexes();
+    const bests = indexes.flatMap((index) => {
+      const best = bestOf(index.runs);
+      // Each tape is a group, so a list of all groups could have thousands.
+      return best && (only || !index.setup?.tape)
+        ? { ...index, id: best.id }
+        : [];
     });
+    const cut = await this.rows.scan(bests.map(keyOf), ({ value }, key) =>
+      Array.isArray(value?.results) ? [] : refIn(key),
+    );
+    if (cut.flat().length === 0) return indexes;
+    await this.loadMany(cut.flat());
+    return this.indexes(only);
+  }
+
+  async summary(group: GroupRef): Promise<GroupSummary> {
+    return summariseGroup(await this.index(group));
+  }
+
+  async summaries(): Promise<GroupSummary[]> {
+    return (await this.indexes())
+      .filter(({ runs, damaged, newer }) => runs.length + damaged + newer > 0)
+      .sort((a, b) => compareText(prefixOf('run', a), prefixOf('run', b)))
+      .map(summariseGroup);
+  }
+
+  /** A group's latest runs in full. */
+  async latestRuns(group: GroupRef, count: number): Promise<Run[]> {
+    const { runs } = await this.index(group);
+    const refs = runs.slice(-count).map(({ id }) => ({ ...group, id }));
+    return (await this.loadMany(refs)).flatMap(({ value }) => value ?? []);
   }
 
   deleteRun(ref: RunRef): Promise<void> {
@@ -199,28 +210,60 @@ export class History {
   }
 
   deleteRuns(refs: readonly RunRef[]): Promise<void> {
-    return this.changes.announceAfter('removed', () =>
-      this.deletions.runs(refs),
-    );
+    return this.deleting(() => this.remove(refs));
   }
 
   /** Deletes a group's damaged runs, and no others. */
   deleteDamaged(group: GroupRef): Promise<void> {
-    return this.changes.announceAfter('removed', () =>
-      this.deletions.damagedRuns(group),
-    );
+    return this.deleting(async () => {
+      const damaged = await this.rows.scan(
+        await this.rows.keys(prefixOf('run', group)),
+        (row, key) => (runIn(row, key).state === 'damaged' ? refIn(key) : []),
+      );
+      await this.remove(damaged.flat());
+    });
   }
 
   deleteGroup(group: GroupRef): Promise<void> {
-    return this.changes.announceAfter('removed', () =>
-      this.deletions.group(group),
-    );
+    return this.deleting(() => this.clear(group));
   }
 
   deleteAll(): Promise<void> {
+    return this.deleting(() => this.clear());
+  }
+
+  private deleting(task: () => Promise<void>): Promise<void> {
     return this.changes.announceAfter('removed', () =>
-      this.deletions.everything(),
+      this.rows.exclusive(task),
     );
+  }
+
+  /** A run goes with its digest, its spare and its entry in the publish queue. */
+  private async remove(refs: readonly RunRef[]): Promise<void> {
+    await this.catalogue.drop(refs);
+    await this.rows.remove(refs.map((ref) => runKey('queued', ref)));
+    refs.forEach((ref) => this.spares?.drop(keyOf(ref)));
+    await this.rows.remove(refs.map(keyOf));
+  }
+
+  private async clear(only?: GroupRef): Promise<void> {
+    this.catalogue.close(only);
+    for (const kind of ['digests', 'queued', 'run'] as const) {
+      const keys = await this.rows.keys(prefixOf(kind, only));
+      this.spares?.drop(prefixOf(kind, only));
+      await this.rows.remove(keys);
+    }
+  }
+
+  private async write(runs: IncomingRun[]): Promise<void> {
+    try {
+      await this.rows.writeMany(runs.map(({ run, row }) => [keyOf(run), row]));
+      await this.catalogue.add(runs.map(({ run }) => run));
+    } catch (error) {
+      // Some of the runs may have been stored.
+      runs.forEach(({ run }) => this.catalogue.close(run));
+      throw error;
+    }
   }
 
   private amend(
@@ -229,12 +272,15 @@ export class History {
     when: (run: Run) => boolean,
   ): Promise<unknown> {
     return this.rows.exclusive(async () => {
-      const runs = await this.rows.scan(keys, runIn);
-      return this.rows.writeMany(
-        runs.flatMap(({ value }) =>
-          value && when(value) ? [[keyOf(value), amendment]] : [],
+      const readings = await this.rows.scan(keys, runIn);
+      const runs = readings.flatMap(({ value }) => value ?? []).filter(when);
+      // The owner is the one part of an ended run's digest that can change.
+      await this.catalogue.drop(
+        runs.filter(
+          ({ owner }) => 'owner' in amendment && amendment.owner !== owner,
         ),
       );
+      return this.rows.writeMany(runs.map((run) => [keyOf(run), amendment]));
     });
   }
 }

@@ -32,8 +32,7 @@ export interface OldRuns {
 export async function oldRuns(history: History, rows: Rows): Promise<OldRuns> {
   const queued = new Set(await rows.keys('queued:'));
   const others: (GroupRef & RunSummary)[] = [];
-  for (const group of await history.summaries()) {
-    const { algoVersion, setupSignature, runs } = await history.index(group);
+  for (const { algoVersion, setupSignature, runs } of await history.indexes()) {
     const best = bestOf(runs);
     for (const summary of runs) {
       const run = { algoVersion, setupSignature, ...summary };

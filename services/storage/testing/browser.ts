@@ -1,15 +1,15 @@
 import { WatchedStore, rowsOn } from '@/tools/simulation/watchedStore';
 
-import { BrowserStore } from '../browserStore';
 import { History } from '../history';
+import { afterMove } from '../migrations';
 import { Spares } from '../spares';
 import sample from './format1.json';
 
+export const textsOf = (rows) =>
+  new Map(Object.entries(rows).map(([key, row]) => [key, JSON.stringify(row)]));
+
 /** The rows that release 1.0 left on the sample device, as texts by key. */
-export const format1Texts = () =>
-  new Map(
-    Object.entries(sample.rows).map(([key, row]) => [key, JSON.stringify(row)]),
-  );
+export const format1Texts = () => textsOf(sample.rows);
 
 /** A browser's two stores. `spy` sees each change to either, and may throw. */
 export function fakeBrowser(
@@ -28,13 +28,28 @@ export function fakeBrowser(
       localTexts.delete(key);
     },
   };
-  const store = new BrowserStore(database, local);
+  const store = afterMove(local, database);
   const rows = rowsOn(store);
   const history = new History(rows, { spares: new Spares(local) });
   /** The same stores as a new page finds them, free of faults. */
   const reload = () =>
     fakeBrowser(new Map(localTexts), new WatchedStore(new Map(database.texts)));
   return { localTexts, local, database, store, rows, history, reload };
+}
+
+/** The histories of two tabs, which share a store and tell each other of changes. */
+export function twoTabs(store) {
+  const listeners = [[], []];
+  const [history, other] = [0, 1].map(
+    (tab) =>
+      new History(rowsOn(store), {
+        otherTabs: {
+          listen: (_topic, listener) => listeners[tab].push(listener),
+          tell: (_topic, news) => listeners[1 - tab].forEach((it) => it(news)),
+        },
+      }),
+  );
+  return { history, other };
 }
 
 /** Whether the nth storage call fails, when the fault strikes at call `at`. */
