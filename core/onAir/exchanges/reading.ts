@@ -15,7 +15,7 @@ function essentials(words: string[], wanted: number): string[] {
   const [first = '', ...rest] = words;
   if (rest.length === 0) return USUAL_REPORT.test(first) ? [] : words;
   const bare = words.length > wanted && REPORT.test(first) ? rest : words;
-  return bare.length > wanted ? Array.from(new Set(bare)) : bare;
+  return bare.length === 2 * wanted ? Array.from(new Set(bare)) : bare;
 }
 
 /**
