@@ -4,7 +4,7 @@ import { defineConfig } from 'vitest/config';
 const SOUND = 'tests/{sound,hermes}/**/*.test.ts';
 const RELEASE = 'tests/release/**/*.test.ts';
 /** These replace modules or keep state in them, so each file loads its own. */
-const ISOLATED = 'store/**/*.test.ts';
+const ISOLATED = '{store/**/*,**/*.isolated}.test.ts';
 
 export default defineConfig({
   resolve: { alias: { '@': import.meta.dirname } },

@@ -61,8 +61,8 @@ function describeRun(seed, changes) {
   ];
 }
 
-// If this fails, the rules have changed: raise ALGO_VERSION, which pins a new
-// file. Never rewrite the file of a released version.
+// If this fails, the rules have changed: give them a new version, which pins a
+// new file. Never rewrite the file of a released version.
 test('fixed seeds give the callers, timing, signals and points of this version', async () => {
   const runs = [
     describeRun(1, {}),

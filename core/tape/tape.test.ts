@@ -1,42 +1,29 @@
 import * as fc from 'fast-check';
-import { createHash } from 'node:crypto';
 import { expect, test } from 'vitest';
 
 import { BUNDLED_LIST_ID } from '@/constants/rules';
 import { upTo } from '@/core/numbers';
 import { Pileup } from '@/core/pileup/pileup';
-import { rerun } from '@/core/pileup/rerun';
 import { sendsOf } from '@/core/pileup/send';
 import { DEFAULT_RUN_SETTINGS } from '@/core/settings';
 import { anySeed } from '@/core/testing/arbitraries';
 import {
-  anyEars,
-  anyRunSettings,
-  playLive,
-  scenarioOf,
-} from '@/core/testing/played';
+  pinnedTapesText,
+  scenarioFor,
+  stationOf,
+  untouched,
+} from '@/core/testing/pinnedTapes';
+import { anyEars, anyRunSettings, playLive } from '@/core/testing/played';
 import { bundledGroups } from '@/data/bundledList';
+import { sha256 } from '@/server/sha256';
 
 import { dailyTape } from './daily';
 import { makeTape } from './madeCode';
-import { readTapeCode } from './readCode';
-import { dayOf, tapeSettings } from './tape';
+import { dayOf } from './tape';
 
 const anyTape = fc
   .tuple(anyRunSettings('pileup'), anySeed)
   .map(([settings, seed]) => makeTape(settings, seed));
-
-const scenarioFor = (tape, ears = DEFAULT_RUN_SETTINGS) =>
-  scenarioOf(tapeSettings(tape, ears), tape.seed);
-const untouched = (tape) => rerun(scenarioFor(tape), []).results;
-const stationOf = ({ call, wpm, pitchHz, gainDb, place, seed }) => ({
-  call,
-  wpm,
-  pitchHz,
-  gainDb,
-  place,
-  seed,
-});
 
 test('callers and send times are the same whatever is typed, for any ears', () => {
   const heard = (results) =>
@@ -97,37 +84,14 @@ test('the fast daily tape has 85 to 115 calls, sent once or twice, on every day 
   expect(new Set(tapes.map(([{ call }]) => call)).size).toBeGreaterThan(355);
 });
 
-const sha256 = (value) =>
-  createHash('sha256').update(JSON.stringify(value)).digest('hex');
-
 test('the bundled list is the one that its id names', () => {
-  expect(sha256(bundledGroups).slice(0, 8)).toBe(BUNDLED_LIST_ID);
+  expect(sha256(JSON.stringify(bundledGroups)).slice(0, 8)).toBe(
+    BUNDLED_LIST_ID,
+  );
 });
 
 // People hold these codes. If this fails, old tapes have changed: mend the
 // change, and never the pinned file.
 test('pinned codes give the tapes that they always gave', async () => {
-  const lines = [
-    '2027-01-06-slow',
-    '2027-01-06-medium',
-    '2027-03-01-fast',
-    'CHYAAAAAB9MGWENAARWXJAAYJQ',
-    'CHYADZGYLAARBDBY5L8GVJMCY6',
-  ].map((code) => {
-    const { tape } = readTapeCode(code);
-    const results = untouched(tape);
-    const whole = results.map((each) => ({
-      ...stationOf(each),
-      sends: sendsOf(each).map(({ startMs, endMs }) => [
-        startMs,
-        endMs.toFixed(3),
-      ]),
-    }));
-    const calls = results.slice(0, 5).map(({ call }) => call);
-    // The pinned file lists a made tape's pitch spread last.
-    const { pitchSpreadHz, ...others } = tape.recipe;
-    const recipe = tape.daily ? tape.recipe : { ...others, pitchSpreadHz };
-    return `${code}\n${JSON.stringify(recipe)}\n${results.length} calls, from ${calls.join(' ')}\n${sha256(whole)}\n`;
-  });
-  await expect(lines.join('\n')).toMatchFileSnapshot('pinned/tapes.txt');
+  await expect(pinnedTapesText()).toMatchFileSnapshot('pinned/tapes.txt');
 });
