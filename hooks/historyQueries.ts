@@ -2,11 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { ALGO_VERSION } from '@/constants/rules';
 import { compareRun, type Comparison } from '@/core/bests/comparison';
 import type { GroupIndex, GroupSummary } from '@/core/bests/group';
 import { insightsFrom, type Insights } from '@/core/bests/insights';
 import { signatureText } from '@/core/bests/signature';
+import { versionOf } from '@/core/kinds';
 import type { GroupRef, Run, RunRef } from '@/core/run';
 import type { FullSetup } from '@/core/settings';
 import { isRecent, lastBackupAt } from '@/services/backup/lastBackup';
@@ -36,7 +36,7 @@ export const useGroupSummary = (
 ): UseQueryResult<GroupSummary> =>
   useStored(['summary', signatureText(setup)], async () =>
     history.summary({
-      algoVersion: ALGO_VERSION,
+      algoVersion: versionOf(setup),
       setupSignature: await signatureOf(setup),
     }),
   );

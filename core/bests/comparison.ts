@@ -1,4 +1,3 @@
-import { isRanked } from '@/core/kinds';
 import type { Run } from '@/core/run';
 
 import { bestOf, rankedRuns, withRun, type RunSummary } from './group';
@@ -21,14 +20,15 @@ export function compareRun(
   run: Run,
   group: readonly RunSummary[],
 ): Comparison | null {
-  if (!isRanked(run)) return null;
   const runs = rankedRuns(withRun(group, run));
   const position = runs.findIndex(({ id }) => id === run.id);
+  const own = runs[position];
+  if (!own) return null;
   const earlierBest = bestOf(runs.slice(0, position))?.total ?? null;
-  const lead = run.total - (earlierBest ?? run.total);
+  const lead = own.total - (earlierBest ?? own.total);
   const ahead = runs.filter(
     ({ total }, i) =>
-      total > run.total || (total === run.total && i < position),
+      total > own.total || (total === own.total && i < position),
   );
   const against = lead > 0 ? 'newBest' : lead < 0 ? 'short' : 'tie';
   return {

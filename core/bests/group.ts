@@ -1,4 +1,4 @@
-import { isRanked } from '@/core/kinds';
+import { figureOf, isRanked } from '@/core/kinds';
 import type { GroupRef, Run } from '@/core/run';
 import type { FullSetup } from '@/core/settings';
 
@@ -6,7 +6,8 @@ import type { FullSetup } from '@/core/settings';
 export interface RunSummary {
   id: string;
   startedAt: string;
-  /** Null for an incomplete run, which counts for nothing. */
+  complete: boolean;
+  /** The figure that its kind gives it, if any. An incomplete run has none. */
   total: number | null;
   /** It can be a best, which a drill or a run with no copy cannot. */
   ranked: boolean;
@@ -42,8 +43,9 @@ export interface GroupSummary extends Omit<GroupIndex, 'runs'> {
 export const summaryOf = (run: Run): RunSummary => ({
   id: run.id,
   startedAt: run.startedAt,
-  total: run.complete ? run.total : null,
-  ranked: isRanked(run),
+  complete: run.complete,
+  total: figureOf(run),
+  ranked: isRanked(run) && figureOf(run) !== null,
   owner: run.owner,
   seconds: run.durationSec,
   endedAtMs: run.endedAtMs,
