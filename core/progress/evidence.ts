@@ -15,16 +15,17 @@ const TOO_LATE_MS = 2000;
 /** Adds up counts, so that each speed appears once. */
 export function pooled(counts: readonly SpeedCount[]): Evidence {
   const bySpeed = new Map<number, SpeedCount>();
-  for (const [wpm, successes, failures] of counts) {
-    const total = bySpeed.get(wpm) ?? [wpm, 0, 0];
-    bySpeed.set(wpm, [wpm, total[1] + successes, total[2] + failures]);
-  }
-  return Array.from(bySpeed.values())
-    .map(([wpm, successes, failures]): SpeedCount => {
-      // Two decimals keep a stored row short.
-      return [wpm, successes, Math.round(100 * failures) / 100];
-    })
-    .sort((a, b) => a[0] - b[0]);
+  // Hermes runs this several times faster without destructuring.
+  counts.forEach((count) => {
+    const total = bySpeed.get(count[0]) ?? [count[0], 0, 0];
+    total[1] += count[1];
+    total[2] += count[2];
+    bySpeed.set(count[0], total);
+  });
+  const totals = Array.from(bySpeed.values());
+  // Two decimals keep a stored row short.
+  totals.forEach((total) => (total[2] = Math.round(100 * total[2]) / 100));
+  return totals.sort((a, b) => a[0] - b[0]);
 }
 
 /** How many of these ascending times pass a test that the earliest pass. */

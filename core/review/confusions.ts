@@ -43,6 +43,7 @@ type Attempts = Pick<CallerResult, 'call' | 'wrongTexts'>;
 
 /** A confusion counts once for a caller, however often it was typed. */
 function confusionsOfCaller({ call, wrongTexts }: Attempts): Confusion[] {
+  if (wrongTexts.length === 0) return [];
   const slips = wrongTexts.flatMap((text) => slipsIn(call, text));
   const distinct = new Map(slips.map((slip) => [pairOf(slip), slip]));
   return Array.from(distinct.values(), (slip) => ({ ...slip, count: 1 }));
