@@ -188,6 +188,9 @@ jest.mock('react-native-audio-api', () => {
     get currentTime() {
       return (Date.now() - this.madeAt) / 1000;
     }
+    createBiquadFilter() {
+      return new library.BiquadFilterNode(this);
+    }
     async resume() {
       if (mockPhone.broken) throw new Error('Session is busy');
     }

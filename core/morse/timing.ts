@@ -9,7 +9,13 @@ const CODES: Readonly<Record<string, string>> = {
 };
 
 /** PARIS lengths, in dits. */
-export const PARIS = { dit: 1, dah: 3, elementGap: 1, letterGap: 3 } as const;
+export const PARIS = {
+  dit: 1,
+  dah: 3,
+  elementGap: 1,
+  letterGap: 3,
+  wordGap: 7,
+} as const;
 export type Stroke = keyof typeof PARIS;
 
 /** What a call may hold. */
@@ -24,15 +30,21 @@ function unsendable(character: string): never {
   throw new RangeError(`No Morse code for "${character}"`);
 }
 
-/** A word as elements and gaps in turn, starting and ending with an element. */
-export function strokesOf(word: string): Stroke[] {
+/** Text as elements and gaps in turn, starting and ending with an element. */
+export function strokesOf(text: string): Stroke[] {
   const strokes: Stroke[] = [];
-  for (const character of word) {
+  let gap: Stroke = 'letterGap';
+  for (const character of text) {
+    if (character === ' ') {
+      gap = 'wordGap';
+      continue;
+    }
     const code = CODES[character] ?? unsendable(character);
     for (let i = 0; i < code.length; i++) {
-      if (strokes.length > 0) strokes.push(i > 0 ? 'elementGap' : 'letterGap');
+      if (strokes.length > 0) strokes.push(i > 0 ? 'elementGap' : gap);
       strokes.push(code[i] === '.' ? 'dit' : 'dah');
     }
+    gap = 'letterGap';
   }
   return strokes;
 }
@@ -57,7 +69,7 @@ export function letterGapDits(
   return (1000 * ((3 * delaySec) / 19)) / ditMs(wpm);
 }
 
-const WORD_GAP_IN_LETTER_GAPS = 7 / 3;
+const WORD_GAP_IN_LETTER_GAPS = PARIS.wordGap / PARIS.letterGap;
 
 /** The gap between two words, which Farnsworth spacing stretches as well. */
 export const wordGapMs = (wpm: number, farnsworthWpm?: number | null): number =>

@@ -29,7 +29,7 @@ export const ownStation = (wpm: number): Station => ({
   wpm,
   farnsworthWpm: null,
   pitchHz: RANGES.toneCentreHz.initial,
-  gainDb: 0,
+  gainDb: -4,
   pan: 0,
   place: OWN_PLACE,
   seed: 0,
@@ -59,6 +59,24 @@ export const sendAt = (
 
 export const isOwn = ({ station }: Send): boolean =>
   station.place === OWN_PLACE;
+
+/** Typed so that a field added to a station cannot be left out here. */
+const STATION_FIELDS = Object.keys({
+  call: true,
+  wpm: true,
+  farnsworthWpm: true,
+  pitchHz: true,
+  gainDb: true,
+  pan: true,
+  place: true,
+  seed: true,
+} satisfies Record<keyof Station, true>) as (keyof Station)[];
+
+/** An entry can change any of a queued send, such as its speed in a Ladder. */
+export const isSameSend = (a: Send, b: Send): boolean =>
+  a.startMs === b.startMs &&
+  a.text === b.text &&
+  STATION_FIELDS.every((name) => a.station[name] === b.station[name]);
 
 /** Each send of a caller that began, in order. */
 export const sendsOf = (caller: Station & { sends: number[] }): Send[] =>

@@ -36,6 +36,15 @@ export function curveFrom(curve: Curve, fromMs: number): Curve | null {
   };
 }
 
+/** The first whole millisecond, from this one on, at which the key is up. */
+export function nextSilenceMs(
+  { startMs, stepMs, values }: Curve,
+  fromMs: number,
+): number {
+  const silent = values.indexOf(0, (fromMs - startMs) / stepMs);
+  return Math.max(fromMs, Math.ceil(startMs + silent * stepMs));
+}
+
 /** Multiplies a curve by a slow gain that is worked out every `everyMs`. */
 export function modulate(
   { startMs, stepMs, values }: Curve,

@@ -79,6 +79,27 @@ test('Farnsworth spacing stretches only the letter gaps, all alike, and the send
   );
 });
 
+test('in a message, word gaps stay clearly longer than letter gaps, and its length holds', () => {
+  const anyStation = fc.record({
+    call: fc
+      .array(anyCall, { minLength: 2, maxLength: 4 })
+      .map((words) => words.join(' ')),
+    seed: anySeed,
+    wpm: within({ min: 5, max: 60 }),
+    farnsworthWpm: fc.option(within({ min: 5, max: 30 })),
+  });
+  fc.assert(
+    fc.property(anyStation, (station) => {
+      const lengths = planned(station, 200);
+      expect(Math.min(...lengths('wordGap'))).toBeGreaterThan(
+        1.29 * Math.max(...lengths('letterGap')),
+      );
+      const send = sendAt(station, 200);
+      expect(keyTimesMs(send, 3).at(-1)).toBeCloseTo(send.endMs, 4);
+    }),
+  );
+});
+
 test('a fist is its own: two sends of a caller are far more alike than two callers', () => {
   const mean = (values) => sum(values) / values.length;
   function dahRatio(seed, startMs) {

@@ -14,7 +14,7 @@ import { atLevel, type ByLevel } from './curve';
 
 interface Key {
   /** Log-normal sigma of each length, as in VE3NEA's DeepCW. */
-  jitter: Record<Stroke, number>;
+  jitter: Record<Exclude<Stroke, 'wordGap'>, number>;
   /** Its operator's lasting dah length, in dits. */
   dahRatio: Span;
   /** Its operator's lasting weight: dits moved from gaps into elements. */
@@ -50,13 +50,19 @@ const STRAY: ByLevel = [
 /** In dits. Short and long stay well apart, so a call reads as itself. */
 const SHORT: Span = { min: 0.55, max: 1.5 };
 const LONG: Span = { min: 2.3, max: 5 };
-const boundsOf = (stroke: Stroke): Span => (PARIS[stroke] > 1 ? LONG : SHORT);
+const BOUNDS: Record<Stroke, Span> = {
+  dit: SHORT,
+  dah: LONG,
+  elementGap: SHORT,
+  letterGap: LONG,
+  wordGap: { min: 6.5, max: 10 },
+};
 
 /** Brings lengths within bounds and back to PARIS's total, so the WPM holds. */
 function atSpeed(strokes: Stroke[], lengths: number[]): number[] {
   const total = sum(strokes.map((stroke) => PARIS[stroke]));
   const scale = total / sum(lengths);
-  const bounds = strokes.map(boundsOf);
+  const bounds = strokes.map((stroke) => BOUNDS[stroke]);
   const bounded = lengths.map((each, i) => clamp(each * scale, bounds[i]!));
   const missing = total - sum(bounded);
   const side = missing > 0 ? 'max' : 'min';
@@ -83,18 +89,20 @@ function lengthsInDits(
     dah: PARIS.dah + weight + longer,
     elementGap: PARIS.elementGap - weight,
     letterGap: PARIS.letterGap - weight,
+    wordGap: PARIS.wordGap - weight,
   };
+  const jitter = { ...key.jitter, wordGap: key.jitter.letterGap };
   const hand = new Dice(station.seed, 'hand', startMs);
   const lengths = strokes.map(
     (stroke) =>
-      usual[stroke] * Math.exp(stray * key.jitter[stroke] * hand.gaussian()),
+      usual[stroke] * Math.exp(stray * jitter[stroke] * hand.gaussian()),
   );
   return atSpeed(strokes, lengths);
 }
 
 /**
- * Farnsworth spacing stretches all the letter gaps of a send by one factor. The
- * characters stay as they were keyed, and uneven gaps stay as uneven.
+ * Farnsworth spacing stretches all the letter and word gaps of a send by one
+ * factor. The characters stay as they were keyed, and uneven gaps stay as uneven.
  */
 function withSpacing(
   strokes: Stroke[],
@@ -103,16 +111,21 @@ function withSpacing(
 ): number[] {
   const extraDits = letterGapDits(wpm, farnsworthWpm) - PARIS.letterGap;
   if (extraDits === 0) return lengths;
-  const isGap = (i: number): boolean => strokes[i] === 'letterGap';
-  const gaps = lengths.filter((_, i) => isGap(i));
-  const stretch = 1 + (extraDits * gaps.length) / sum(gaps);
+  const isGap = (i: number): boolean =>
+    strokes[i] === 'letterGap' || strokes[i] === 'wordGap';
+  const inGaps = (values: number[]): number =>
+    sum(values.filter((_, i) => isGap(i)));
+  const letterGaps = inGaps(
+    strokes.map((stroke) => PARIS[stroke] / PARIS.letterGap),
+  );
+  const stretch = 1 + (extraDits * letterGaps) / inGaps(lengths);
   return lengths.map((length, i) => (isGap(i) ? length * stretch : length));
 }
 
 /** When the key goes down and up in turn, on the run's clock. */
 export function keyTimesMs(send: Send, level: number): number[] {
   const dit = ditMs(send.station.wpm);
-  const strokes = strokesOf(send.station.call);
+  const strokes = strokesOf(send.text);
   const keyed = lengthsInDits(strokes, send, level);
   const times = [send.startMs];
   let dits = 0;

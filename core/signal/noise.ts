@@ -1,13 +1,17 @@
 import { amplitudeOf } from '@/core/numbers';
 import { Dice } from '@/core/random';
 
+import { bandPass, type Resonator } from './bandPass';
 import { atLevel, type ByLevel } from './curve';
 import { heardHz, type Tuning } from './toneCentre';
 
 /** A full-strength caller over the noise in 500 Hz. */
 const SNR_DB: ByLevel<number> = [30, 23, 17];
 
-/** The edges of the receiver's filter, at the usual tone centre. */
+/**
+ * The edges of the noise at the usual tone centre. They are as far apart at any
+ * other, so the noise is equally dense around the callers.
+ */
 const PASSBAND_HZ = { min: 450, max: 1080 };
 /** All the noise that it passes, as the width of an ideal filter. */
 const NOISE_BANDWIDTH_HZ = 675;
@@ -24,35 +28,6 @@ export function noiseRms(level: number): number {
   const callerRmsPerEar = 1 / 2;
   const below = amplitudeOf(-(atLevel(SNR_DB, level) ?? Infinity));
   return callerRmsPerEar * below * Math.sqrt(NOISE_BANDWIDTH_HZ / 500);
-}
-
-interface Resonator {
-  /** Its pitch, in radians a sample. */
-  turn: number;
-  q: number;
-}
-
-/**
- * The three stages of a sixth-order Butterworth band-pass filter. It is equally
- * wide at every tone centre, so the noise is equally dense around the callers.
- */
-function receiverFilter(sampleRate: number, tuning: Tuning): Resonator[] {
-  const warped = (hz: number): number =>
-    Math.tan((Math.PI * heardHz(hz, tuning)) / sampleRate);
-  const [low, high] = [warped(PASSBAND_HZ.min), warped(PASSBAND_HZ.max)];
-  const centre = Math.sqrt(low * high);
-  const width = (high - low) / centre;
-  // The outer two stages share one Q, and lie one ratio either side of the centre.
-  const spread = 1 + 4 / width ** 2;
-  const outerQ = Math.sqrt(
-    (spread + Math.sqrt(spread ** 2 - 4 / width ** 2)) / 2,
-  );
-  const ratio = Math.exp(Math.acosh((outerQ * width) / 2));
-  return [
-    { turn: 2 * Math.atan(centre / ratio), q: outerQ },
-    { turn: 2 * Math.atan(centre), q: 1 / width },
-    { turn: 2 * Math.atan(centre * ratio), q: outerQ },
-  ];
 }
 
 /** Filters in place, primed on the loop's end so that its seam is smooth. */
@@ -83,7 +58,11 @@ export function noiseLoop(
   const dice = new Dice(2, 'noise');
   const stride = Math.floor(sampleRate / IMPULSES_PER_SEC);
   for (let i = 0; i < length; i += stride) loop[i] = dice.gaussian();
-  for (const stage of receiverFilter(sampleRate, tuning)) resonate(loop, stage);
+  const { stages } = bandPass(sampleRate, {
+    min: heardHz(PASSBAND_HZ.min, tuning),
+    max: heardHz(PASSBAND_HZ.max, tuning),
+  });
+  for (const stage of stages) resonate(loop, stage);
 
   let energy = 0;
   for (let i = 0; i < length; i++) energy += loop[i]! * loop[i]!;

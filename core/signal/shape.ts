@@ -10,6 +10,7 @@ import { keyTimesMs } from './fist';
 import { applyHum } from './hum';
 import { drawKeying } from './keying';
 import { heardHz, type Tuning } from './toneCentre';
+import type { Word } from './words';
 
 const GAIN_STEP_MS = 0.5;
 
@@ -25,10 +26,18 @@ export interface ShapedSend {
   frequency: Curve | null;
 }
 
-/** Depends on nothing but its arguments, so a replay is the same signal. */
-export function shapeSend(send: Send, levels: Levels & Tuning): ShapedSend {
-  const { station, startMs, endMs } = send;
-  const times = keyTimesMs(send, levels.fist);
+/**
+ * Shapes a send, or one of its words with the key times that it has there. It
+ * depends on nothing but its arguments, so a replay is the same signal.
+ */
+export function shapeSend(
+  send: Send | Word,
+  levels: Levels & Tuning,
+): ShapedSend {
+  const { station, endMs } = send;
+  const times =
+    'keyTimesMs' in send ? send.keyTimesMs : keyTimesMs(send, levels.fist);
+  const startMs = Math.floor(send.startMs);
   const gain = blankCurve(
     startMs - SEND_MARGIN_MS,
     Math.ceil(endMs - startMs) + 2 * SEND_MARGIN_MS,

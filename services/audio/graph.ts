@@ -38,9 +38,18 @@ export class Graph {
     return (this.context.currentTime - this.zeroTime) * 1000;
   }
 
-  /** The first moment that can still be scheduled. */
+  /** What is queued up to this moment can no longer be changed. */
+  get fixedUntilMs(): number {
+    return Math.ceil(this.nowMs) + NOTICE_MS;
+  }
+
+  /** The first moment at which a new sound can be heard. */
   get soonestMs(): number {
-    return Math.max(this.opensAtMs, Math.ceil(this.nowMs) + NOTICE_MS);
+    return Math.max(this.opensAtMs, this.fixedUntilMs);
+  }
+
+  get inLeadIn(): boolean {
+    return this.fixedUntilMs <= this.opensAtMs;
   }
 
   timeAt(ms: number): number {

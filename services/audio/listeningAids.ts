@@ -12,7 +12,7 @@ import {
   resultToneAmplitude,
   type ResultTone,
 } from '@/core/signal/resultTones';
-import { SEND_MARGIN_MS, shapeSend } from '@/core/signal/shape';
+import { SEND_MARGIN_MS } from '@/core/signal/shape';
 
 import type { Graph } from './graph';
 import { Master } from './master';
@@ -41,7 +41,8 @@ export class ListeningAids {
     // A centred voice gives each ear the square root of a half.
     const level =
       fullStrength(conditions) * resultToneAmplitude(conditions) * Math.SQRT2;
-    this.voice = new Voice(graph, 0, 0, this.inputAt(level));
+    const clean = { ...conditions, ...NO_IMPAIRMENTS };
+    this.voice = new Voice(graph, clean, 0, 0, this.inputAt(level));
   }
 
   openAt(ms: number): void {
@@ -63,9 +64,8 @@ export class ListeningAids {
     const startMs = Math.max(soonestMs, this.quietFromMs + BETWEEN_NOTES_MS);
     const tooLate = tone !== 'end' && startMs - soonestMs > LONGEST_WAIT_MS;
     if (!voice || tooLate) return;
-    const clean = { ...this.conditions, ...NO_IMPAIRMENTS };
     for (const note of notesOf(tone, startMs)) {
-      voice.queue(note, shapeSend(note, clean));
+      voice.queue([voice.shape(note)]);
       this.quietFromMs = Math.ceil(note.endMs) + SEND_MARGIN_MS;
     }
   }

@@ -1,6 +1,7 @@
 import type { AudioContext } from 'react-native-audio-api';
 
 import { START_TIMEOUT_MS } from '@/constants/audio';
+import type { Filter } from '@/core/signal/filter';
 import type { Track } from '@/core/track/track';
 
 import { sharedLoop } from './bandNoise';
@@ -26,7 +27,7 @@ export class Output {
   }
 
   /** Resolves once the device's clock moves; with nothing, if closed first. */
-  async wake(track: Track): Promise<Mixer | undefined> {
+  async wake(track: Track, filter?: Filter): Promise<Mixer | undefined> {
     const { host, context } = this;
     let refusal: unknown;
     let resumed = false;
@@ -42,7 +43,7 @@ export class Output {
     for (let waitedMs = 0; !this.closing; waitedMs += POLL_MS) {
       if (refusal) throw refusal;
       if (resumed && context.currentTime > 0) {
-        this.mixer = new Mixer(new Graph(host.kit, context), track);
+        this.mixer = new Mixer(new Graph(host.kit, context), track, filter);
         return this.mixer;
       }
       if (waitedMs >= START_TIMEOUT_MS) throw new SilentDeviceError();

@@ -1,6 +1,7 @@
 import { LOOKAHEAD_MS, PASS_MS, TICK_MS } from '@/constants/audio';
 import { LEAD_IN_MS } from '@/constants/rules';
 import type { Send } from '@/core/pileup/send';
+import type { Filter } from '@/core/signal/filter';
 import type { ResultTone } from '@/core/signal/resultTones';
 import type { Track } from '@/core/track/track';
 
@@ -42,6 +43,8 @@ export class Playback {
     private readonly host: AudioHost,
     private readonly track: Track,
     private readonly listener: PlaybackListener,
+    /** How the filter starts. Without this the receiver has none. */
+    private filter?: Filter,
   ) {
     this.clockMs = track.fromMs - LEAD_IN_MS;
     this.claim = host.claim((why) => this.end({ why }));
@@ -85,6 +88,14 @@ export class Playback {
     this.mixer?.playTone(tone);
   }
 
+  /**
+   * Makes the filter glide to a setting, if there is one. It sets off at the
+   * next tick, so a finger that is dragged cannot flood the audio thread.
+   */
+  setFilter(filter: Filter): void {
+    this.filter = filter;
+  }
+
   stop(): void {
     this.end({ why: 'stopped' });
   }
@@ -109,6 +120,7 @@ export class Playback {
     const nowMs = this.now();
     if (this.queuedUntilMs - nowMs <= LOOKAHEAD_MS - PASS_MS)
       this.fillQueue(nowMs);
+    if (this.filter) this.mixer?.setFilter(this.filter);
     const next = this.track.tones?.[this.tonesPlayed];
     if (next && next.atMs <= nowMs) {
       this.playTone(next.tone);
@@ -121,7 +133,7 @@ export class Playback {
   private async open(): Promise<void> {
     if (this.ended) return;
     this.output = new Output(this.host);
-    const mixer = await this.output.wake(this.track);
+    const mixer = await this.output.wake(this.track, this.filter);
     if (!mixer || this.ended) return;
     const fromMs = Math.max(this.track.fromMs, Math.ceil(this.clockMs));
     const sends = this.lookAhead(

@@ -5,46 +5,44 @@ import type {
   StereoPannerNode,
 } from 'react-native-audio-api';
 
-import type { Send, Station } from '@/core/pileup/send';
-import { SEND_MARGIN_MS, type ShapedSend } from '@/core/signal/shape';
+import { isSameSend, type Send } from '@/core/pileup/send';
+import { nextSilenceMs } from '@/core/signal/curve';
+import type { Conditions } from '@/core/signal/loudness';
+import {
+  SEND_MARGIN_MS,
+  shapeSend,
+  type ShapedSend,
+} from '@/core/signal/shape';
+import { wordsOf, type Word } from '@/core/signal/words';
 
 import { keepConstant } from './constantParam';
 import type { Graph } from './graph';
 
-/** Typed so that a field added to a station cannot be left out here. */
-const STATION_FIELDS = Object.keys({
-  call: true,
-  wpm: true,
-  farnsworthWpm: true,
-  pitchHz: true,
-  gainDb: true,
-  pan: true,
-  place: true,
-  seed: true,
-} satisfies Record<keyof Station, true>) as (keyof Station)[];
+interface ShapedWord extends ShapedSend {
+  word: Send;
+}
 
-/** A copy can change any of a queued send, such as its speed in a Ladder. */
-const isSame = (a: Send, b: Send): boolean =>
-  a.startMs === b.startMs &&
-  STATION_FIELDS.every((name) => a.station[name] === b.station[name]);
-
-const firstMs = (send: Send): number => send.startMs - SEND_MARGIN_MS;
+const firstMs = (send: Send): number =>
+  Math.floor(send.startMs) - SEND_MARGIN_MS;
 const clearMs = (send: Send): number =>
   Math.ceil(send.endMs) + SEND_MARGIN_MS + 2;
 
 /**
  * One place in the pileup: oscillator, gain, panner. It lasts as long as its
- * context and takes one curve per send, since phones drop a 65th queued event.
+ * context and takes one curve per word, since phones drop a 65th queued event.
  */
 export class Voice {
   private readonly tone: OscillatorNode;
   private readonly key: GainNode;
   /** Held so that no node is collected while it plays. */
   private readonly panner: StereoPannerNode;
+  private expected: { send: Send; words: Word[] }[] = [];
   private queued: Send[] = [];
+  private waiting: Word[] = [];
 
   constructor(
     private readonly graph: Graph,
+    private readonly conditions: Conditions,
     readonly place: number,
     readonly pan: number,
     output: AudioNode,
@@ -59,35 +57,74 @@ export class Voice {
     this.tone.start();
   }
 
-  has(send: Send): boolean {
-    return this.queued.some((each) => isSame(each, send));
-  }
-
-  /** Cancels from the first send that is unwanted and has not yet begun. */
-  keepOnly(wanted: readonly Send[], soonestMs: number): void {
-    const stale = this.queued.find(
+  /**
+   * Takes the sends that are due in this place, in order. Queued words that no
+   * longer fit them are cancelled, unless they have begun.
+   */
+  expect(sends: readonly Send[]): void {
+    const before = this.expected;
+    const unchanged =
+      sends.length === before.length &&
+      sends.every((send, i) => isSameSend(send, before[i]!.send));
+    if (unchanged) return;
+    this.expected = sends.map(
       (send) =>
-        firstMs(send) > soonestMs && !wanted.some((each) => isSame(each, send)),
+        before.find((known) => isSameSend(known.send, send)) ?? {
+          send,
+          words: wordsOf(send, this.conditions.fist),
+        },
     );
-    if (!stale) return;
-    const inGap = this.graph.timeAt(firstMs(stale) - 1);
-    this.key.gain.cancelScheduledValues(inGap);
-    this.tone.frequency.cancelScheduledValues(inGap);
-    this.queued.splice(this.queued.indexOf(stale));
+    const { nowMs, soonestMs } = this.graph;
+    const words = this.expected
+      .flatMap(({ words }) => words)
+      .filter(({ endMs }) => endMs > nowMs);
+    const isWaiting = (word: Word): boolean => !this.queued.includes(word);
+    const firstNewMs = words.find(isWaiting)?.startMs ?? Infinity;
+    const stale = this.queued.find(
+      (word) =>
+        firstMs(word) > soonestMs &&
+        (word.startMs > firstNewMs || words.every((each) => each !== word)),
+    );
+    if (stale) this.cancelFrom(stale);
+    this.waiting = words.filter(isWaiting);
   }
 
-  queue(send: Send, { gain, pitchHz, frequency }: ShapedSend): void {
+  /** Shapes the expected words that begin by then, which must then be queued. */
+  shapeUntil(untilMs: number): ShapedWord[] {
+    const due = this.waiting.filter(({ startMs }) => startMs <= untilMs);
+    this.waiting.splice(0, due.length);
+    return due.map((word) => this.shape(word));
+  }
+
+  shape(word: Send): ShapedWord {
+    return { word, ...shapeSend(word, this.conditions) };
+  }
+
+  queue(words: readonly ShapedWord[]): void {
+    for (const word of words) this.queueWord(word);
+  }
+
+  private queueWord({ word, gain, pitchHz, frequency }: ShapedWord): void {
     const { graph, tone } = this;
-    const { nowMs, soonestMs } = graph;
+    const { nowMs, soonestMs, inLeadIn } = graph;
     this.queued = this.queued.filter((each) => clearMs(each) > nowMs);
-    const fromMs = Math.max(
-      firstMs(send),
+    const freeMs = Math.max(
+      firstMs(word),
       soonestMs,
       ...this.queued.map(clearMs),
     );
+    // To join an element would click, unless the master is about to fade in.
+    const fromMs = inLeadIn ? freeMs : nextSilenceMs(gain, freeMs);
     if (frequency) graph.follow(tone.frequency, frequency, fromMs);
     else tone.frequency.setValueAtTime(pitchHz, graph.timeAt(fromMs));
     graph.follow(this.key.gain, gain, fromMs);
-    this.queued.push(send);
+    this.queued.push(word);
+  }
+
+  private cancelFrom(word: Send): void {
+    const inGap = this.graph.timeAt(firstMs(word) - 1);
+    this.key.gain.cancelScheduledValues(inGap);
+    this.tone.frequency.cancelScheduledValues(inGap);
+    this.queued.splice(this.queued.indexOf(word));
   }
 }

@@ -97,17 +97,17 @@ export const lengthsBetween = (times) =>
 const MORSE = Object.fromEntries(
   (
     'A.- B-... C-.-. D-.. E. F..-. G--. H.... I.. J.--- K-.- L.-.. M-- N-. O--- P.--. Q--.- R.-. S... T- ' +
-    'U..- V...- W.-- X-..- Y-.-- Z--.. 1.---- 2..--- 3...-- 4....- 5..... 6-.... 7--... 8---.. 9----. 0----- /-..-.'
+    'U..- V...- W.-- X-..- Y-.-- Z--.. 1.---- 2..--- 3...-- 4....- 5..... 6-.... 7--... 8---.. 9----. 0----- /-..-. ?..--..'
   )
     .split(' ')
     .map((entry) => [entry[0], entry.slice(1)]),
 );
 
 /** Elements and gaps in turn, in ms, by PARIS or with a longer letter gap. */
-export const idealLengths = (call, wpm, letterGapMs = 3600 / wpm) =>
-  [...call]
-    .flatMap((character) => [
-      (letterGapMs * wpm) / 1200,
+export const idealLengths = (text, wpm, letterGapMs = 3600 / wpm) =>
+  [...text.matchAll(/( ?)(.)/g)]
+    .flatMap(([, space, character]) => [
+      ((space ? 7 / 3 : 1) * letterGapMs * wpm) / 1200,
       ...[...MORSE[character]]
         .flatMap((sign) => [1, sign === '.' ? 1 : 3])
         .slice(1),

@@ -1,3 +1,5 @@
+import { DEFAULT_SETTINGS } from '@/core/settings';
+import { fixedSends } from '@/core/track/track';
 import { Playback } from '@/services/audio/playback';
 import { openStudio } from '@/tools/render/engines';
 import { perform, startTake } from '@/tools/render/perform';
@@ -45,15 +47,44 @@ export async function solo(engine, given = {}, settings = {}, scene = {}) {
   return { ...caller, ...take, sends: take.run.results[0].sends };
 }
 
-/** Plays a sample or a replay to its end. Time 0 is the start of its lead-in. */
-export async function playTrack(engine, track, afterMs = 0) {
+/** These sends on a quiet band, or on the one that `settings` gives. */
+export const trackOf = (sends, settings = {}, rest = {}) => ({
+  conditions: { ...DEFAULT_SETTINGS, callers: 1, ...settings },
+  bandSeed: 1,
+  fromMs: 150,
+  toMs: Math.ceil(Math.max(...sends.map(({ endMs }) => endMs))) + 300,
+  sendsDue: fixedSends(sends),
+  ...rest,
+});
+
+/**
+ * Plays a track to its end, while `script` makes things happen. Time 0 is the
+ * start of its lead-in.
+ */
+export async function playTrack(
+  engine,
+  track,
+  afterMs = 0,
+  { filter, script } = {},
+) {
   const lengthMs = track.toMs - track.fromMs + 250 + afterMs;
   const studio = await openStudio(engine, lengthMs / 1000);
   let zeroMs, end;
-  new Playback(studio, track, {
-    onStart: () => (zeroMs = studio.wallMs()),
-    onEnd: (how) => (end = how),
+  const playback = new Playback(
+    studio,
+    track,
+    {
+      onStart: () => (zeroMs = studio.wallMs()),
+      onEnd: (how) => (end = how),
+    },
+    filter,
+  );
+  await studio.runFor(500, () => zeroMs !== undefined);
+  await script?.({
+    studio,
+    playback,
+    until: (ms) => studio.runUntil(zeroMs + ms),
   });
-  await studio.runFor(lengthMs + 500);
+  await studio.runUntil(lengthMs + 500);
   return { end, ...(await studio.card.recording(zeroMs, lengthMs)) };
 }
