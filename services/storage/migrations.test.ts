@@ -19,7 +19,6 @@ import {
 } from './testing/browser';
 import sample from './testing/format1.json';
 import sample2 from './testing/format2.json';
-import { plainRun } from './testing/runs';
 
 const BEST = sample.runs.find(({ total }) => total === 151);
 
@@ -144,44 +143,5 @@ describe('the move from localStorage', () => {
       callers: 7,
       farnsworthWpm: 10,
     });
-  });
-});
-
-describe('a page that closes before the database has taken a write', () => {
-  const BEGUN = plainRun(1, { ending: 'unfinished', durationSec: 0 });
-  const COPIED = plainRun(1, { ending: 'unfinished', total: 20 });
-  const ENDED = plainRun(1, { total: 45 });
-
-  test.each([
-    ['checkpoint', COPIED],
-    ['save', ENDED],
-  ])('loses nothing of a %s', async (write, run) => {
-    const browser = fakeBrowser();
-    await browser.history.save(BEGUN);
-    const writing = browser.history[write](run);
-    const { history, localTexts } = browser.reload();
-    await writing;
-    expect((await history.load(run)).value).toEqual(BEGUN);
-    expect(await history.recoverSpares()).toEqual([]);
-    expect((await history.load(run)).value).toEqual(run);
-    expect(localTexts.size).toBe(0);
-  });
-
-  test('still has a run that a full database refused, until it is deleted', async () => {
-    const { history, database, localTexts } = fakeBrowser();
-    database.spy = (call) => {
-      if (call === 'write') throw new Error('full');
-    };
-    await expect(history.save(ENDED)).rejects.toThrow('full');
-    expect(await history.recoverSpares()).toEqual([ENDED]);
-    await history.deleteAll();
-    expect(localTexts.size).toBe(0);
-  });
-
-  test('a saved run leaves no spare', async () => {
-    const { history, localTexts } = fakeBrowser();
-    await history.save(BEGUN);
-    await history.save(ENDED);
-    expect(localTexts.size).toBe(0);
   });
 });

@@ -1,0 +1,23 @@
+import { afterEach, expect, test, vi } from 'vitest';
+
+import { historyOn, WatchedStore } from '@/tools/simulation/watchedStore';
+
+import { keepCheckpoints } from './checkpoints';
+import { plainRun } from './testing/runs';
+
+afterEach(() => vi.useRealTimers());
+
+test('a run in which nothing is typed is stored every 3 s, until it stops', async () => {
+  vi.useFakeTimers({ now: 0 });
+  const history = historyOn(new WatchedStore());
+  const soFar = () =>
+    plainRun(1, { ending: 'unfinished', durationSec: Date.now() / 1000 });
+  const checkpoints = keepCheckpoints(history, soFar);
+  const stored = [];
+  for (let second = 1; second <= 10; second++) {
+    await vi.advanceTimersByTimeAsync(1000);
+    stored.push((await history.load(soFar())).value.durationSec);
+    if (second === 7) checkpoints.stop();
+  }
+  expect(stored).toEqual([0, 0, 3, 3, 3, 6, 6, 6, 6, 6]);
+});
