@@ -48,7 +48,7 @@ function Cards({
       {notes.length === 0 && <FirstStart />}
       {notes.length > 0 && (
         <DrawnLater>
-          <TimeCard weeks={weeks} nowMs={nowMs} />
+          <TimeCard overview={overview} nowMs={nowMs} />
           <Confusions
             title={t('progress.confusions.lately')}
             confusions={confusionTrends(notes)}

@@ -3,16 +3,14 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/common/Card';
 import { Stats } from '@/components/common/Stats';
 import { Words } from '@/components/common/Words';
-import { sum } from '@/core/numbers';
-import type { Week } from '@/core/progress/week';
+import type { Overview } from '@/core/progress/overview';
 import { t } from '@/i18n';
 import { mondayOf } from '@/services/progress/calendar';
 
 /** From this many hours on, the minutes are left out. */
 const MANY_HOURS = 10;
 
-function timeText(weeks: Week[]): string {
-  const seconds = sum(weeks.map((week) => week.seconds));
+function timeText(seconds = 0): string {
   if (seconds > 0 && seconds < 60) return t('progress.time.underMinute');
   const minutes = Math.floor(seconds / 60);
   if (minutes < 100) return t('common.minutes', { min: minutes });
@@ -23,15 +21,15 @@ function timeText(weeks: Week[]): string {
 }
 
 export function TimeCard({
-  weeks,
+  overview: { weeks, seconds },
   nowMs,
 }: {
-  weeks: Week[];
+  overview: Overview;
   nowMs: number;
 }): ReactElement {
   const inWeek = (weeksAgo: number): string => {
     const wanted = mondayOf(nowMs, weeksAgo);
-    return timeText(weeks.filter(({ monday }) => monday === wanted));
+    return timeText(weeks.find(({ monday }) => monday === wanted)?.seconds);
   };
   return (
     <Card>
@@ -40,7 +38,7 @@ export function TimeCard({
         stats={[
           { label: t('progress.time.thisWeek'), value: inWeek(0) },
           { label: t('progress.time.lastWeek'), value: inWeek(1) },
-          { label: t('progress.time.inAll'), value: timeText(weeks) },
+          { label: t('progress.time.inAll'), value: timeText(seconds) },
         ]}
       />
     </Card>

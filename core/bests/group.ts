@@ -61,6 +61,18 @@ type Dated = Pick<RunSummary, 'id' | 'startedAt'>;
 export const oldestFirst = (a: Dated, b: Dated): number =>
   compareText(a.startedAt, b.startedAt) || compareText(a.id, b.id);
 
+/**
+ * A run dated after the present was played under a wrong clock. When that was
+ * is unknown, so among runs that are given oldest first it moves to the front.
+ */
+export const misdatedFirst = <T extends Dated>(
+  runs: readonly T[],
+  now: string,
+): T[] =>
+  runs
+    .filter(({ startedAt }) => startedAt > now)
+    .concat(runs.filter(({ startedAt }) => startedAt <= now));
+
 export const scoredRuns = (runs: readonly RunSummary[]): Scored[] =>
   runs.filter((run): run is Scored => run.total !== null);
 
@@ -79,8 +91,11 @@ export const withoutRun = (
   id: string,
 ): RunSummary[] => runs.filter((run) => run.id !== id);
 
+/** A run takes the place of its checkpoint. If it has none, it is the latest. */
 export const withRun = (runs: readonly RunSummary[], run: Run): RunSummary[] =>
-  [...withoutRun(runs, run.id), summaryOf(run)].sort(oldestFirst);
+  runs.some(({ id }) => id === run.id)
+    ? runs.map((each) => (each.id === run.id ? summaryOf(run) : each))
+    : [...runs, summaryOf(run)];
 
 export const summariseGroup = ({
   runs,

@@ -1,4 +1,9 @@
-import { oldestFirst, type GroupIndex } from '@/core/bests/group';
+import {
+  misdatedFirst,
+  oldestFirst,
+  type GroupIndex,
+} from '@/core/bests/group';
+import { sum } from '@/core/numbers';
 
 import { copySpeedFrom, RUNS_IN_FIGURE, type CopySpeed } from './copySpeed';
 import { pooled } from './evidence';
@@ -14,7 +19,9 @@ export interface Overview {
   speed: CopySpeed;
   /** How many runs that speed comes from. */
   speedRuns: number;
-  /** Each week with a run, newest first. */
+  /** The time practised in all. */
+  seconds: number;
+  /** Each week with a run, up to the present and newest first. */
   weeks: Week[];
   /** The latest runs, newest first. */
   notes: RunNote[];
@@ -24,12 +31,11 @@ export interface Overview {
 
 export function overviewOf(
   indexes: readonly GroupIndex<Digest>[],
+  now: string,
   weekStart: WeekStart,
 ): Overview {
-  const latest = indexes
-    .flatMap(({ runs }) => runs)
-    .sort(oldestFirst)
-    .reverse();
+  const all = indexes.flatMap(({ runs }) => runs).sort(oldestFirst);
+  const latest = misdatedFirst(all, now).reverse();
   const measuring = latest
     .filter(({ evidence }) => evidence)
     .slice(0, RUNS_IN_FIGURE);
@@ -42,7 +48,11 @@ export function overviewOf(
   return {
     speed: copySpeedFrom(pooled(measuring.flatMap((run) => evidenceOf(run)!))),
     speedRuns: measuring.length,
-    weeks: weeksOf(latest, weekStart),
+    seconds: sum(all.map(({ seconds }) => seconds)),
+    weeks: weeksOf(
+      latest.filter(({ startedAt }) => startedAt <= now),
+      weekStart,
+    ),
     notes,
     dueCount: dueCalls(notes).length,
   };

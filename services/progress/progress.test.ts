@@ -170,6 +170,19 @@ test('a damaged run is left out, damaged digests are made again, and full storag
   expect(await shown(historyOn(store))).toMatchObject(expected(RUNS.slice(1)));
 });
 
+test('runs dated a year ahead are never the latest, but count in the time practised', async () => {
+  vi.setSystemTime(Date.parse(RUNS.at(-1).startedAt) + 60_000);
+  const ahead = RUNS.slice(0, 15).map((run) => ({
+    ...run,
+    startedAt: run.startedAt.replace('2025', '2026'),
+  }));
+  const history = historyOn(await storeWith([...ahead, ...RUNS.slice(15)]));
+  expect(await shown(history)).toMatchObject({
+    ...expected(RUNS.slice(15)),
+    seconds: sum(RUNS.map(({ durationSec }) => durationSec)),
+  });
+});
+
 test('nothing of deleted runs stays behind', async () => {
   const store = await storeWith(RUNS.slice(0, 5));
   const history = historyOn(store);

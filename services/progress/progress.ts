@@ -1,5 +1,6 @@
 import { overviewOf, type Overview } from '@/core/progress/overview';
 import type { RunNote } from '@/core/progress/note';
+import type { Step } from '@/services/storage/catalogue';
 import type { History } from '@/services/storage/history';
 
 import { weekStart } from './calendar';
@@ -9,14 +10,18 @@ export type Progress =
   | { overview: Overview }
   | { overview?: undefined; runsRead: number; runCount: number };
 
+const overviewAt = (step: Step): Overview =>
+  overviewOf(step.indexes(), new Date().toISOString(), weekStart);
+
 /** Does one short step of work. Call it again until it gives an overview. */
 export async function readProgress(history: History): Promise<Progress> {
-  const { runsRead, runCount, indexes } = await history.step();
+  const step = await history.step();
+  const { runsRead, runCount } = step;
   return runsRead < runCount
     ? { runsRead, runCount }
-    : { overview: overviewOf(indexes(), weekStart) };
+    : { overview: overviewAt(step) };
 }
 
 /** The latest runs, newest first. It never waits for an old history to be read. */
 export const latestNotes = async (history: History): Promise<RunNote[]> =>
-  overviewOf((await history.step()).indexes(), weekStart).notes;
+  overviewAt(await history.step()).notes;

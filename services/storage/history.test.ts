@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { compareRun } from '@/core/bests/comparison';
 import { upTo } from '@/core/numbers';
 import { historyOn, rowsOn } from '@/tools/simulation/watchedStore';
 import { CopyingStore } from '@/tools/simulation/nativeStore';
@@ -225,4 +226,17 @@ test('a phone lists all its keys once, and again only after a call has failed', 
   native.multiSet = (texts) => write(texts).then(() => Promise.reject(Error()));
   await expect(history.save(runs[3])).rejects.toThrow();
   expect(shown(await history.summaries())).toEqual(recomputed(runs));
+});
+
+test("a run dated after the present is not a setup's latest, and is still the best to beat", async () => {
+  const startedAt = '2999-01-01T00:00:00.000Z';
+  const ahead = { ...plainRun(1, { total: 250 }), startedAt };
+  const run = plainRun(2, { total: 200 });
+  const history = historyOn(await storeWith([ahead, run]));
+  expect(await history.latestRuns(run, 1)).toEqual([run]);
+  expect((await history.summary(run)).lastPlayedAt).toBe(run.startedAt);
+  expect(compareRun(run, (await history.index(run)).runs)).toMatchObject({
+    outcome: 'short',
+    margin: 50,
+  });
 });

@@ -1,6 +1,7 @@
 import {
   bestOf,
   compareText,
+  misdatedFirst,
   summariseGroup,
   type GroupIndex,
   type GroupSummary,
@@ -171,7 +172,10 @@ export class History {
   async indexes(only?: GroupRef): Promise<GroupIndex[]> {
     let step = await this.step(only);
     while (step.runsRead < step.runCount) step = await this.step(only);
-    const indexes = step.indexes();
+    const now = new Date().toISOString();
+    const indexes = step
+      .indexes()
+      .map((index) => ({ ...index, runs: misdatedFirst(index.runs, now) }));
     const bests = indexes.flatMap((index) => {
       const best = bestOf(index.runs);
       // Each tape is a group, so a list of all groups could have thousands.
