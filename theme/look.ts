@@ -31,8 +31,12 @@ export const corner = { small: 12, card: 20, pill: 999 } as const;
 
 /** The least height of anything that can be pressed. */
 export const THUMB = 44;
-/** On a tablet or desktop, content keeps to a column this wide. */
-export const COLUMN = 560;
+/** The widths of window at which the layout changes. */
+export const WINDOW = { cramped: 280, wide: 900 } as const;
+/** One column of content is at most this wide, so that its lines can be read. */
+export const COLUMN = 680;
+/** A page in a wide window is at most this wide, and has room for two columns. */
+export const WIDE_PAGE = 1200;
 
 export const CALL_FONT = 'SpaceMono-Bold';
 
@@ -76,6 +80,7 @@ export const layout = StyleSheet.create({
   stack: { gap: space(3) },
   tight: { gap: space(1) },
   centre: { alignItems: 'center', justifyContent: 'center' },
+  column: { width: '100%', maxWidth: COLUMN, alignSelf: 'center' },
   /** The padding of whatever scrolls under a page's title. */
   content: { paddingHorizontal: space(4), paddingVertical: space(3) },
 });

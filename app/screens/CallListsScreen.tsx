@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 
 import { Notice } from '@/components/common/Notice';
 import { Page } from '@/components/common/Page';
-import { Scroll } from '@/components/common/Scroll';
 import { SectionLabel } from '@/components/common/SectionLabel';
+import { TwoColumns } from '@/components/common/TwoColumns';
 import { AddList } from '@/components/lists/AddList';
 import { ListNews } from '@/components/lists/ListNews';
 import { SavedList } from '@/components/lists/SavedList';
@@ -21,14 +21,24 @@ export function CallListsScreen(): ReactElement {
       title={t('lists.title')}
       footer={news && <ListNews news={news} />}
     >
-      <Scroll>
-        {isError && <Notice text={t('lists.unreadable')} onAction={refetch} />}
-        {lists.length > 0 && <SectionLabel>{t('lists.saved')}</SectionLabel>}
-        {lists.map((list) => (
-          <SavedList key={list.id} list={list} onNews={setNews} />
-        ))}
-        <AddList onSaved={setNews} />
-      </Scroll>
+      <TwoColumns
+        left={
+          (isError || lists.length > 0) && (
+            <>
+              {isError && (
+                <Notice text={t('lists.unreadable')} onAction={refetch} />
+              )}
+              {lists.length > 0 && (
+                <SectionLabel>{t('lists.saved')}</SectionLabel>
+              )}
+              {lists.map((list) => (
+                <SavedList key={list.id} list={list} onNews={setNews} />
+              ))}
+            </>
+          )
+        }
+        right={<AddList onSaved={setNews} />}
+      />
     </Page>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { DrawnLater } from '@/components/common/DrawnLater';
 import { Page } from '@/components/common/Page';
-import { Scroll } from '@/components/common/Scroll';
+import { TwoColumns } from '@/components/common/TwoColumns';
 import { ImpairmentSettings } from '@/components/settings/ImpairmentSettings';
 import { ListeningSettings } from '@/components/settings/ListeningSettings';
 import { MoreSettings } from '@/components/settings/MoreSettings';
@@ -30,16 +30,24 @@ export function SettingsTab(): ReactElement {
         </>
       }
     >
-      <Scroll>
-        {!unsaved && <SettingsNotice />}
-        <PileupSettings />
-        <DrawnLater>
-          <ListeningSettings player={player} />
-          <ImpairmentSettings />
-          <PublishSettings />
-          <MoreSettings />
-        </DrawnLater>
-      </Scroll>
+      <TwoColumns
+        left={
+          <>
+            {!unsaved && <SettingsNotice />}
+            <PileupSettings />
+            <DrawnLater>
+              <ListeningSettings player={player} />
+            </DrawnLater>
+          </>
+        }
+        right={
+          <DrawnLater>
+            <ImpairmentSettings />
+            <PublishSettings />
+            <MoreSettings />
+          </DrawnLater>
+        }
+      />
     </Page>
   );
 }

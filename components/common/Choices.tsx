@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
   option: {
     flexGrow: 1,
     minWidth: THUMB,
+    maxWidth: '100%',
     paddingHorizontal: space(2),
     borderRadius: corner.small,
     borderWidth: 1,

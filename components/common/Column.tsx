@@ -2,18 +2,20 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 
-import { COLUMN, layout, tint } from '@/theme/look';
+import { layout, tint, WIDE_PAGE } from '@/theme/look';
 
 interface Props {
   /** False where a tab bar or the keyboard already clears the home bar. */
   clearsBottom: boolean;
+  /** Makes room for two columns. */
+  wide?: boolean;
   children: ReactNode;
 }
 
 const SIDES: Edge[] = ['top', 'left', 'right'];
 
 /** A screen's ground: clear of notches and the keyboard, and never too wide. */
-export function Column({ clearsBottom, children }: Props): ReactElement {
+export function Column({ clearsBottom, wide, children }: Props): ReactElement {
   return (
     // Android draws edge to edge, so it too must make room for the keyboard.
     <KeyboardAvoidingView
@@ -23,7 +25,7 @@ export function Column({ clearsBottom, children }: Props): ReactElement {
     >
       <SafeAreaView
         edges={clearsBottom ? [...SIDES, 'bottom'] : SIDES}
-        style={[layout.fill, styles.column]}
+        style={[layout.fill, layout.column, wide && styles.wide]}
       >
         {children}
       </SafeAreaView>
@@ -33,5 +35,5 @@ export function Column({ clearsBottom, children }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   ground: { flex: 1, backgroundColor: tint.ground },
-  column: { width: '100%', maxWidth: COLUMN, alignSelf: 'center' },
+  wide: { maxWidth: WIDE_PAGE },
 });

@@ -4,34 +4,62 @@ import {
   type FlashListRef,
 } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 
+import { useWide } from '@/hooks/useWidth';
 import { layout, space } from '@/theme/look';
 
+import { OrderedCell } from './OrderedCell';
 import { RestsWhileHidden } from './RestsWhileHidden';
 
 interface Props<Row> extends FlashListProps<Row> {
+  /** Cards that have the left column of a wide window, and otherwise come first. */
+  aside?: ReactNode;
   /** Cards that scroll away above the rows. */
   above?: ReactNode;
   ref?: Ref<FlashListRef<Row>>;
 }
 
-export function List<Row>({ above, ...rest }: Props<Row>): ReactElement {
+/** A page of rows, of which only those near the view are drawn. */
+export function List<Row>({ aside, above, ...rest }: Props<Row>): ReactElement {
+  const split = useWide() && !!aside;
   return (
-    <RestsWhileHidden>
-      <FlashList
-        drawDistance={1000}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={layout.content}
-        // Rows are re-sorted and deleted here, never streamed in above.
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={
-          <View style={[layout.stack, styles.above]}>{above}</View>
-        }
-        {...rest}
-      />
-    </RestsWhileHidden>
+    <View style={[styles.columns, !split && layout.column]}>
+      {split && (
+        <ScrollView
+          style={layout.fill}
+          // A keyboard must be able to scroll it, though it may hold no control.
+          tabIndex={Platform.select({ web: 0 })}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[layout.content, layout.stack]}
+        >
+          {aside}
+        </ScrollView>
+      )}
+      <View style={layout.fill}>
+        <RestsWhileHidden>
+          <FlashList
+            drawDistance={1000}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={layout.content}
+            // Rows are re-sorted and deleted here, never streamed in above.
+            maintainVisibleContentPosition={{ disabled: true }}
+            CellRendererComponent={Platform.select({ web: OrderedCell })}
+            ListHeaderComponent={
+              <View style={[layout.stack, styles.above]}>
+                {!split && aside}
+                {above}
+              </View>
+            }
+            {...rest}
+          />
+        </RestsWhileHidden>
+      </View>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ above: { paddingBottom: space(3) } });
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+  above: { paddingBottom: space(3) },
+});

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { useStack } from '@/hooks/routes';
+import { useCramped, useWide } from '@/hooks/useWidth';
 import { t } from '@/i18n';
 import { layout, space } from '@/theme/look';
 
@@ -14,7 +15,7 @@ import { Words } from './Words';
 interface Props {
   title: string;
   label?: string;
-  /** A tab has no way back, and the tab bar below it. */
+  /** A tab has no way back, and in a narrow window the tab bar below it. */
   tab?: boolean;
   /** Takes the place of the Back button. */
   left?: ReactNode;
@@ -34,6 +35,8 @@ export function Page({
   children,
 }: Props): ReactElement {
   const stack = useStack();
+  const wide = useWide();
+  const cramped = useCramped();
   const back = (
     <RoundButton
       icon="chevron-back"
@@ -43,15 +46,15 @@ export function Page({
     />
   );
   return (
-    <Column clearsBottom={!tab}>
+    <Column clearsBottom={!tab || wide} wide={wide}>
       <TitleCard left={tab || left !== undefined ? left : back} right={right}>
-        {label && (
+        {label && !cramped && (
           <Words as="small" tone="muted" centred>
             {label}
           </Words>
         )}
         <Words
-          as="title"
+          as={cramped ? 'strong' : 'title'}
           role="heading"
           // Phones shrink a title to fit; a browser can only wrap it.
           numberOfLines={Platform.select({ native: 1 })}
@@ -64,7 +67,7 @@ export function Page({
       </TitleCard>
       {/* Reversed, so that Tab reaches the main actions before a long list. */}
       <View style={styles.body}>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && <View style={[layout.column, styles.footer]}>{footer}</View>}
         <View style={layout.fill}>{children}</View>
       </View>
     </Column>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/theme/look';
 
-/** Buttons of equal width side by side. */
+/** Buttons of equal width side by side, or one under another if they must be. */
 export function PillRow({ children }: { children: ReactNode }): ReactElement {
   return (
     <View style={styles.row}>
@@ -16,6 +16,11 @@ export function PillRow({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space(2) },
-  cell: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space(2),
+  },
+  cell: { flex: 1, minWidth: space(24) },
 });

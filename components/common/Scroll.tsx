@@ -8,7 +8,7 @@ export function Scroll({ children }: { children: ReactNode }): ReactElement {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[layout.content, layout.stack]}
+      contentContainerStyle={[layout.column, layout.content, layout.stack]}
     >
       {children}
     </ScrollView>

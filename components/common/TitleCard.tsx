@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useCramped } from '@/hooks/useWidth';
 import { layout, space } from '@/theme/look';
 
 import { Card, cardStyles } from './Card';
@@ -14,11 +15,21 @@ interface Props {
 
 /** The glowing card at the top of every screen. */
 export function TitleCard({ left, right, children }: Props): ReactElement {
+  const cramped = useCramped();
+  // An empty side keeps the title centred, where there is room for that.
+  const side = !cramped && styles.side;
   return (
-    <Card style={[cardStyles.neon, layout.row, styles.card]}>
-      <View style={styles.side}>{left}</View>
+    <Card
+      style={[
+        cardStyles.neon,
+        layout.row,
+        styles.card,
+        cramped && styles.cramped,
+      ]}
+    >
+      <View style={side}>{left}</View>
       <View style={[layout.fill, layout.centre]}>{children}</View>
-      <View style={styles.side}>{right}</View>
+      <View style={side}>{right}</View>
     </Card>
   );
 }
@@ -30,6 +41,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: space(3),
     paddingVertical: space(2),
     gap: space(1),
+  },
+  cramped: {
+    marginHorizontal: space(1),
+    paddingHorizontal: space(1),
+    paddingVertical: space(1),
+    gap: 0,
   },
   side: { minWidth: ROUND_BUTTON_SIZE },
 });

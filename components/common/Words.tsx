@@ -35,10 +35,20 @@ export function Words({
   return (
     <Text
       maxFontSizeMultiplier={GROWTH[as] ?? 2}
-      style={[lettering[as], TONES[tone], centred && styles.centred, style]}
+      style={[
+        styles.words,
+        lettering[as],
+        TONES[tone],
+        centred && styles.centred,
+        style,
+      ]}
       {...rest}
     />
   );
 }
 
-const styles = StyleSheet.create({ centred: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  // A long word, such as a list's name, breaks rather than leaves its place.
+  words: { maxWidth: '100%' },
+  centred: { textAlign: 'center' },
+});

@@ -6,6 +6,7 @@ import { RoundButton } from '@/components/common/RoundButton';
 import { onWebKeys } from '@/components/common/webProps';
 import type { Range } from '@/constants/settingTypes';
 import { clamp } from '@/core/numbers';
+import { useCramped } from '@/hooks/useWidth';
 import { t } from '@/i18n';
 import { layout, THUMB, tint } from '@/theme/look';
 
@@ -33,6 +34,8 @@ export function Dial({
   valueText,
   onChange,
 }: Props): ReactElement {
+  // On a zoomed page the track is too short to aim at, so touches use the buttons.
+  const cramped = useCramped();
   const { min, max, step } = range;
   function set(wanted: number): void {
     const next = clamp(min + step * Math.round((wanted - min) / step), range);
@@ -51,7 +54,10 @@ export function Dial({
         onPress={less}
         tabIndex={-1}
       />
-      <View style={styles.surface} {...surface}>
+      <View
+        style={[styles.surface, cramped && styles.untouchable]}
+        {...surface}
+      >
         <Pressable
           onPress={onTap}
           // iOS does not take the newer role, "slider", to be adjustable.

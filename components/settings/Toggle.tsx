@@ -7,6 +7,8 @@ import { corner, layout, space, tint } from '@/theme/look';
 
 import { Caption, type CaptionProps } from './Caption';
 
+const TRACK_WIDTH = 52;
+
 interface Props extends CaptionProps {
   on: boolean;
   onChange: (on: boolean) => void;
@@ -44,9 +46,13 @@ export function Toggle({
 }
 
 const styles = StyleSheet.create({
-  hint: { marginTop: -space(2), pointerEvents: 'none' },
+  hint: {
+    marginTop: -space(2),
+    paddingRight: TRACK_WIDTH,
+    pointerEvents: 'none',
+  },
   track: {
-    width: 52,
+    width: TRACK_WIDTH,
     padding: 4,
     borderRadius: corner.pill,
     backgroundColor: tint.track,
