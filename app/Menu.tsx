@@ -5,78 +5,83 @@ import {
   type DrawerContentComponentProps,
 } from '@react-navigation/drawer';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Icon } from '@/components/common/Icon';
-import { Tap } from '@/components/common/Tap';
+import { useGuardedOverlay } from '@/components/common/PressGuard';
+import {
+  onWebKeys,
+  OUT_OF_REACH,
+  TAKES_FOCUS,
+} from '@/components/common/webProps';
 import { Words } from '@/components/common/Words';
 import type { DrawerRoutes } from '@/hooks/routes';
 import { t } from '@/i18n';
 import { layout, space, tint } from '@/theme/look';
 
+import { goTo, Places } from './Places';
 import { Tabs } from './Tabs';
-import { TITLES } from './titles';
 
 const Drawer = createDrawerNavigator<DrawerRoutes>();
 
-const ITEMS = [
-  { screen: 'Settings', tab: true, icon: 'settings-outline' },
-  { screen: 'Bests', tab: true, icon: 'trophy-outline' },
-  { screen: 'Progress', tab: true, icon: 'stats-chart-outline' },
-  { screen: 'Leaderboard', tab: false, icon: 'podium-outline' },
-  { screen: 'Backup', tab: false, icon: 'archive-outline' },
-  { screen: 'Account', tab: false, icon: 'person-outline' },
-  { screen: 'About', tab: false, icon: 'information-circle-outline' },
-] as const;
+const WIDTH = 272;
 
-function MenuItems({
-  navigation,
-}: DrawerContentComponentProps): ReactElement | null {
-  // Shut, it must be out of reach of the keyboard and of screen readers.
-  if (useDrawerStatus() === 'closed') return null;
+function OpenMenu({ navigation }: DrawerContentComponentProps): ReactElement {
+  useGuardedOverlay();
   return (
-    <DrawerContentScrollView role="navigation">
-      <Words as="title" tone="gold" style={styles.item}>
-        {t('home.title')}
-      </Words>
-      {ITEMS.map(({ screen, tab, icon }) => (
-        <Tap
-          key={screen}
-          style={[layout.row, styles.item]}
-          onPress={() => {
-            navigation.closeDrawer();
-            if (tab) navigation.navigate('Tabs', { screen });
-            else navigation.navigate(screen);
-          }}
-        >
-          <Icon name={icon} />
-          <Words as="heading">{TITLES[screen]}</Words>
-        </Tap>
-      ))}
+    <DrawerContentScrollView
+      role="navigation"
+      {...onWebKeys({ Escape: navigation.closeDrawer })}
+    >
+      <View style={styles.name}>
+        <Words as="title" tone="gold" {...TAKES_FOCUS}>
+          {t('home.title')}
+        </Words>
+      </View>
+      <Places
+        open="Home"
+        onChoose={(place) => {
+          navigation.closeDrawer();
+          // A browser's history must drop the drawer's entry before it gains one.
+          setTimeout(() => goTo(navigation, place));
+        }}
+      />
     </DrawerContentScrollView>
+  );
+}
+
+// Of the drawer and the tabs, only one is within the keyboard's reach at a time.
+
+function MenuIfOpen(props: DrawerContentComponentProps): ReactElement | null {
+  return useDrawerStatus() === 'open' ? <OpenMenu {...props} /> : null;
+}
+
+function TabsBehind(): ReactElement {
+  const covered = useDrawerStatus() === 'open';
+  return (
+    <View style={layout.fill} {...(covered && OUT_OF_REACH)}>
+      <Tabs />
+    </View>
   );
 }
 
 /** The drawer behind Home's menu button, around the tabs. */
 export function Menu(): ReactElement {
+  const { width } = useWindowDimensions();
   return (
     <Drawer.Navigator
-      drawerContent={(props) => <MenuItems {...props} />}
+      drawerContent={(props) => <MenuIfOpen {...props} />}
       screenOptions={{
         headerShown: false,
         drawerType: 'front',
-        drawerStyle: styles.drawer,
+        drawerStyle: { width: Math.min(WIDTH, width) },
         overlayColor: tint.scrim,
         // A swipe from the edge would fight the sliders in Settings.
         swipeEnabled: false,
       }}
     >
-      <Drawer.Screen name="Tabs" component={Tabs} />
+      <Drawer.Screen name="Tabs" component={TabsBehind} />
     </Drawer.Navigator>
   );
 }
 
-const styles = StyleSheet.create({
-  drawer: { width: 272 },
-  item: { padding: space(3), gap: space(4) },
-});
+const styles = StyleSheet.create({ name: { padding: space(3) } });

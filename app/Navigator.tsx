@@ -6,7 +6,6 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
-import { GuardedStack } from '@/components/common/PressGuard';
 import type { StackRoutes } from '@/hooks/routes';
 import { t } from '@/i18n';
 import { dotted } from '@/i18n/format';
@@ -15,6 +14,7 @@ import { hideSplash } from '@/services/device/splash';
 import { TRANSITION_LISTENERS } from '@/store/useSettling';
 import { tint } from '@/theme/look';
 
+import { Frame } from './Frame';
 import { later, loadLaterScreens } from './later';
 import { linking } from './linking';
 import { Menu } from './Menu';
@@ -66,7 +66,7 @@ export function Navigator(): ReactElement {
       }}
     >
       <Stack.Navigator
-        layout={(props) => <GuardedStack {...props} />}
+        layout={(props) => <Frame {...props} />}
         screenListeners={TRANSITION_LISTENERS}
         screenOptions={{ headerShown: false, animation: 'fade' }}
       >

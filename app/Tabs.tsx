@@ -6,6 +6,7 @@ import { enableScreens } from 'react-native-screens';
 
 import { Icon } from '@/components/common/Icon';
 import type { TabRoutes } from '@/hooks/routes';
+import { useCramped, useWide } from '@/hooks/useWidth';
 import { tint } from '@/theme/look';
 
 import { later } from './later';
@@ -40,8 +41,11 @@ const TABS = [
 
 export function Tabs(): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const wide = useWide();
+  const cramped = useCramped();
   return (
     <Tab.Navigator
+      tabBar={wide ? () => null : undefined}
       screenOptions={{
         headerShown: false,
         // A browser would run the fade in JavaScript, and so open a tab later.
@@ -49,6 +53,7 @@ export function Tabs(): ReactElement {
         tabBarActiveTintColor: tint.action,
         tabBarInactiveTintColor: tint.secondary,
         tabBarStyle: { height: 58 + bottom },
+        tabBarShowLabel: !cramped,
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: { fontSize: 12, fontWeight: '700' },
       }}
@@ -60,6 +65,7 @@ export function Tabs(): ReactElement {
           component={screen}
           options={{
             title: TITLES[name],
+            tabBarAccessibilityLabel: cramped ? TITLES[name] : undefined,
             tabBarIcon: ({ focused }) => (
               <Icon
                 name={focused ? filled : outline}

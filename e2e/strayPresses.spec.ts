@@ -1,3 +1,4 @@
+import { storedRows } from '@/tools/simulation/page';
 import { practice, rowsFor } from '@/tools/simulation/practice';
 
 import { callNumber, expect, PATIENT, test } from './support/app';
@@ -117,4 +118,86 @@ test('an Enter at time-out does not answer the publish sheet', async ({
   await page.keyboard.press('Enter');
   await app.confirm('Publish');
   await expect(app.id('publish-state')).toContainText('Published');
+});
+
+test('a double tap on any button that changes the screen changes no setting', async ({
+  app,
+  page,
+}) => {
+  test.slow();
+  await app.open({}, await rowsFor(practice(2, 1)));
+  const finger = await fingerOn(page);
+  const buttons = page
+    .locator(
+      ':is(button, [role=tab]):not([tabindex="-1"], [aria-expanded], [aria-hidden=true] *)',
+    )
+    .filter({ visible: true });
+  // Rows of one kind count as one button.
+  const buttonNames = () =>
+    buttons.evaluateAll((all) =>
+      all.map(
+        (it) =>
+          it.closest('[data-testid$=-row]')?.dataset.testid ??
+          it.ariaLabel ??
+          it.innerText,
+      ),
+    );
+  const VIEW = `location.pathname + document.querySelectorAll('nav, [aria-modal]').length`;
+  const state = async () => [
+    await page.evaluate(VIEW),
+    (await storedRows(page)).settings,
+  ];
+
+  async function visit(address) {
+    await page.goto(address === 'menu' ? '/' : address);
+    if (address === 'menu') await app.button('Open menu').tap();
+    // Cards arrive as storage answers, so this waits until no more buttons come.
+    let names = [];
+    await expect(async () => {
+      const before = names;
+      names = await buttonNames();
+      expect(names.length && names).toEqual(before);
+    }).toPass({ intervals: [150] });
+    return names;
+  }
+
+  // One address of each screen. The loop adds those to which the buttons lead.
+  const screens = new Map([
+    ['', '/'],
+    ['menu', 'menu'],
+  ]);
+  const tried = new Set();
+  const isNew = (name) => !tried.has(name);
+  for (const address of screens.values()) {
+    let names = await visit(address);
+    const view = await page.evaluate(VIEW);
+    while (names.some(isNew)) {
+      const left = (await page.evaluate(VIEW)) !== view;
+      names = await (left ? visit(address) : buttonNames());
+      const index = names.findIndex(isNew);
+      if (index < 0) break;
+      tried.add(names[index]);
+
+      const point = await centreOf(buttons.nth(index));
+      const tap = () => finger.tap(point);
+      let afterOneTap;
+      const noteChange = () =>
+        page
+          .waitForFunction(`${VIEW} !== '${view}'`, null, { timeout: 700 })
+          .then(
+            async () => (afterOneTap = await state()),
+            () => 'This button leaves the screen as it is.',
+          );
+      await inOneMoment(page, tap, noteChange, () => afterOneTap && tap());
+      if (!afterOneTap) continue;
+      expect.soft(await state(), names[index]).toEqual(afterOneTap);
+
+      const { pathname } = new URL(page.url());
+      const screen = pathname.split('/')[1];
+      if (!screens.has(screen)) screens.set(screen, pathname);
+    }
+  }
+  expect([...screens.keys()]).toEqual(
+    expect.arrayContaining(['settings', 'setup', 'review', 'about']),
+  );
 });

@@ -1,5 +1,7 @@
 import {
+  StackActions,
   useNavigation,
+  type NavigationAction,
   type NavigatorScreenParams,
 } from '@react-navigation/native';
 import type {
@@ -39,9 +41,23 @@ export type ScreenProps<Name extends keyof StackRoutes> =
 export const useStack = (): NativeStackNavigationProp<StackRoutes> =>
   useNavigation<NativeStackNavigationProp<StackRoutes>>();
 
+export interface Dispatcher {
+  dispatch(action: NavigationAction): void;
+}
+
 /** Closes every screen above the tabs, and shows one of them. */
+export function goToTab(navigation: Dispatcher, screen: keyof TabRoutes): void {
+  const show = (): void =>
+    navigation.dispatch(
+      StackActions.popTo('Main', { screen: 'Tabs', params: { screen } }),
+    );
+  if (screen === 'Home') return show();
+  // Done in one step, this would overwrite Home in a browser's history.
+  navigation.dispatch(StackActions.popTo('Main'));
+  setTimeout(show);
+}
+
 export function useGoToTab(): (screen: keyof TabRoutes) => void {
   const stack = useStack();
-  return (screen) =>
-    stack.popTo('Main', { screen: 'Tabs', params: { screen } });
+  return (screen) => goToTab(stack, screen);
 }

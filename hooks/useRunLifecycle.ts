@@ -1,5 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 
 import { keepScreenAwake } from '@/services/device/screenAwake';
 import { useRun } from '@/store/useRun';
@@ -18,7 +19,12 @@ export function useRunLifecycle(): void {
   const leave = useRun((state) => state.leave);
   const playing = stage.name === 'playing';
 
-  usePreventRemove(playing, stop);
+  usePreventRemove(playing, () => {
+    if (Platform.OS !== 'web') return stop();
+    // The browser has gone back already, and the navigator now sends it forward
+    // again. Until it has arrived, Review would take Home's place in its history.
+    window.addEventListener('popstate', stop, { once: true });
+  });
   useEffect(() => leave, [leave]);
   useEffect(() => (playing ? keepScreenAwake() : undefined), [playing]);
 

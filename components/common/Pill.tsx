@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { PRESSED_BY_ENTER } from '@/hooks/useEnterKey';
 import { corner, layout, space, tint } from '@/theme/look';
 
 import { Icon, type IconName } from './Icon';
@@ -13,6 +14,8 @@ export interface PillProps extends TapProps {
   filled?: boolean;
   tone?: 'action' | 'wrong' | 'warning';
   large?: boolean;
+  /** The screen's main button, which a keyboard's Enter presses. */
+  main?: boolean;
   /** Its action is under way: it shows a spinner, and cannot be pressed. */
   busy?: boolean;
 }
@@ -23,6 +26,7 @@ export function Pill({
   filled,
   tone = 'action',
   large,
+  main,
   busy,
   disabled,
   style,
@@ -41,6 +45,7 @@ export function Pill({
       ]}
       aria-busy={busy}
       disabled={busy || disabled}
+      {...(main && PRESSED_BY_ENTER)}
       {...rest}
     >
       {busy ? (

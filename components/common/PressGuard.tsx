@@ -1,14 +1,7 @@
-import type { NavigationState } from '@react-navigation/native';
-import {
-  useLayoutEffect,
-  useRef,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useLayoutEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { letSettle, useSettling } from '@/store/useSettling';
-import { layout } from '@/theme/look';
 
 import { ABSORBS_PRESSES } from './webProps';
 
@@ -29,25 +22,12 @@ export function PressGuard(): ReactElement {
   );
 }
 
-interface Props {
-  state: NavigationState;
-  children: ReactNode;
-}
-
-/** Wraps the stack, and guards each screen as it comes to the top. */
-export function GuardedStack({ state, children }: Props): ReactElement {
-  const top = state.routes[state.index]?.key;
-  const shown = useRef(top);
+/** Guards the moments at which a sheet or the drawer comes and goes. */
+export function useGuardedOverlay(): void {
   useLayoutEffect(() => {
-    if (shown.current !== top) letSettle();
-    shown.current = top;
-  }, [top]);
-  return (
-    <View style={layout.fill}>
-      {children}
-      <PressGuard />
-    </View>
-  );
+    letSettle();
+    return () => letSettle();
+  }, []);
 }
 
 const styles = StyleSheet.create({ lifted: { display: 'none' } });

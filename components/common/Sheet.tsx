@@ -1,9 +1,4 @@
-import {
-  useLayoutEffect,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -15,11 +10,11 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { isSettled, letSettle, useSettling } from '@/store/useSettling';
-import { COLUMN, layout, space, tint } from '@/theme/look';
+import { isSettled, useSettling } from '@/store/useSettling';
+import { layout, space, tint } from '@/theme/look';
 
 import { Card, cardStyles } from './Card';
-import { PressGuard } from './PressGuard';
+import { PressGuard, useGuardedOverlay } from './PressGuard';
 import { HOLDS_FOCUS } from './webProps';
 import { Words } from './Words';
 
@@ -43,10 +38,7 @@ export function Sheet(props: Props): ReactElement | null {
 
 function OpenSheet({ title, onClose, children }: Props): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
-  useLayoutEffect(() => {
-    letSettle();
-    return () => letSettle();
-  }, []);
+  useGuardedOverlay();
   return (
     <Modal
       transparent
@@ -65,7 +57,7 @@ function OpenSheet({ title, onClose, children }: Props): ReactElement {
             { paddingTop: top + space(3), paddingBottom: bottom + space(3) },
           ]}
         >
-          <Card style={[cardStyles.neon, styles.sheet]}>
+          <Card style={[cardStyles.neon, layout.column, styles.sheet]}>
             <ScrollView
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={layout.stack}
@@ -102,10 +94,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space(3),
     backgroundColor: tint.scrim,
   },
-  sheet: {
-    width: '100%',
-    maxWidth: COLUMN,
-    maxHeight: '100%',
-    alignSelf: 'center',
-  },
+  sheet: { maxHeight: '100%' },
 });

@@ -54,6 +54,7 @@ export function StartButton({ plan, label, ...pill }: Props): ReactElement {
       label={slow ? t('home.starting') : label}
       onPress={start}
       large
+      main={pill.filled}
       {...pill}
     />
   );

@@ -40,6 +40,12 @@ export const ABSORBS_PRESSES: object = Platform.select({
   default: {},
 });
 
+/** In a browser, nothing in this view can be focused, pressed or read out. */
+export const OUT_OF_REACH: object = Platform.select({
+  web: { inert: true },
+  default: {},
+});
+
 const FOCUSABLE: object = { tabIndex: -1, style: { outlineStyle: 'none' } };
 
 /** In a browser, this can be given the focus, though Tab passes it by. */

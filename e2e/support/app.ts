@@ -33,12 +33,16 @@ export class App {
   button = (name) =>
     this.page.getByRole('button', { name, exact: typeof name === 'string' });
   text = (text) => this.page.getByText(text).filter({ visible: true });
-  tab = (name) => this.page.getByRole('tab', { name }).click();
+  hasRail = () => this.page.viewportSize().width >= 900;
+  tab = (name) =>
+    this.hasRail()
+      ? this.menu(name)
+      : this.page.getByRole('tab', { name }).click();
   open = (settings = {}, rows = {}, address = '/') =>
     openWith(this.page, { ...settingsRow(settings), ...rows }, address);
 
   async menu(name) {
-    await this.button('Open menu').click();
+    if (!this.hasRail()) await this.button('Open menu').click();
     await this.page
       .getByRole('navigation')
       .getByRole('button', { name })

@@ -2,15 +2,15 @@
 // scroll, and fall on whatever lies under the finger at that moment.
 import { setTimeout as pause } from 'node:timers/promises';
 
-import { expect } from '@playwright/test';
-
 /** Give this to `test.use`. */
 export const TOUCH_SCREEN = { hasTouch: true, isMobile: true };
 
 /** Waits until a screen or sheet that has just appeared takes presses. */
 export const settled = (page) =>
-  expect(page.getByTestId('press-guard').filter({ visible: true })).toHaveCount(
-    0,
+  page.waitForFunction(() =>
+    [...document.querySelectorAll('[data-testid=press-guard]')].every(
+      (guard) => !guard.checkVisibility(),
+    ),
   );
 
 /** The middle of an element, once it is in view and can be pressed. */

@@ -1,0 +1,62 @@
+import {
+  findFocusedRoute,
+  type NavigationState,
+} from '@react-navigation/native';
+import {
+  useLayoutEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PressGuard } from '@/components/common/PressGuard';
+import type { Dispatcher } from '@/hooks/routes';
+import { useEnterKey } from '@/hooks/useEnterKey';
+import { useWide } from '@/hooks/useWidth';
+import { letSettle } from '@/store/useSettling';
+
+import { Rail } from './Rail';
+import { TITLES, type ScreenName } from './titles';
+
+/** The navigators around Home have no state until one of them has been used. */
+function openScreen(state: NavigationState): ScreenName {
+  const name = findFocusedRoute(state)?.name ?? '';
+  return name in TITLES ? (name as ScreenName) : 'Home';
+}
+
+interface Props {
+  state: NavigationState;
+  navigation: Dispatcher;
+  children: ReactNode;
+}
+
+/** Wraps the stack: it adds the rail, and guards each screen or tab as it opens. */
+export function Frame({ state, navigation, children }: Props): ReactElement {
+  useEnterKey();
+  const wide = useWide();
+  const screen = openScreen(state);
+
+  const top = `${state.routes[state.index]?.key} ${screen}`;
+  const shown = useRef(top);
+  useLayoutEffect(() => {
+    if (shown.current !== top) letSettle();
+    shown.current = top;
+  }, [top]);
+
+  return (
+    <View style={styles.frame}>
+      {wide && screen !== 'Run' && (
+        <Rail open={screen} navigation={navigation} />
+      )}
+      <View style={styles.screens}>{children}</View>
+      <PressGuard />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, flexDirection: 'row' },
+  // The shut drawer lies to the left, where it would cover the rail.
+  screens: { flex: 1, overflow: 'hidden' },
+});
