@@ -46,6 +46,8 @@ interface RunState {
   lengthSec: number;
   /** Those of the latest entries, oldest first. */
   verdicts: NumberedVerdict[];
+  /** What the last press of Enter came to. With several calls it can be both. */
+  latestEntry?: { serial: number; copied: boolean; missed: boolean };
   /**
    * Call it within a press. It resolves, once sound has started or failed, to
    * whether to show Run.
@@ -111,7 +113,12 @@ export const useRun = create<RunState>((set, get) => {
       const dropKeyboard = prepareKeyboard();
       const retry = (): void => void get().start(plan);
       const starting: Stage = { name: 'starting' };
-      set({ stage: starting, lengthSec: 0, verdicts: [] });
+      set({
+        stage: starting,
+        lengthSec: 0,
+        verdicts: [],
+        latestEntry: undefined,
+      });
       try {
         const owner = useAccount.getState().profile?.userId ?? null;
         const ears = useSettings.getState().settings;
@@ -136,9 +143,14 @@ export const useRun = create<RunState>((set, get) => {
       const { verdicts } = get();
       const first = (verdicts.at(-1)?.serial ?? 0) + 1;
       const numbered = judged.map((it, i) => ({ ...it, serial: first + i }));
-      set({ verdicts: [...verdicts, ...numbered].slice(-RECENT_ENTRIES) });
+      const copied = judged.some(({ kind }) => kind === 'copied');
+      const missed = judged.some(({ kind }) => kind !== 'copied');
+      set({
+        verdicts: [...verdicts, ...numbered].slice(-RECENT_ENTRIES),
+        latestEntry: { serial: first, copied, missed },
+      });
       checkpoints?.write();
-      (judged.at(-1)?.kind === 'copied' ? vibrateRight : vibrateWrong)();
+      (copied ? vibrateRight : vibrateWrong)();
       return judged;
     },
 

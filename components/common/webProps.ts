@@ -15,18 +15,11 @@ export const onWebKeys = (actions: Record<string, () => void>): object =>
     default: {},
   });
 
-/**
- * In a browser, this view's field keeps the typing. A press leaves the focus
- * where it is, and after a Tab the next character brings it back.
- */
+/** In a browser, a press on this view leaves the focus in its field. */
 export const KEEPS_FOCUS: object = Platform.select({
   web: {
     onMouseDown(event: MouseEvent) {
       if (!(event.target instanceof HTMLInputElement)) event.preventDefault();
-    },
-    onKeyDown({ key, currentTarget }: KeyboardEvent) {
-      if (!/^(\S|Backspace)$/.test(key)) return;
-      (currentTarget as HTMLElement).querySelector('input')?.focus();
     },
   },
   default: {},

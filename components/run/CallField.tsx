@@ -9,9 +9,10 @@ import {
 
 import { CALLSIGN_INPUT } from '@/components/common/callsignInput';
 import { RoundButton } from '@/components/common/RoundButton';
-import { onWebKeys } from '@/components/common/webProps';
 import { Words } from '@/components/common/Words';
 import type { RunSettings } from '@/core/settings';
+import { MAX_TYPED_LENGTH } from '@/core/typing/draft';
+import { useRunKeys } from '@/hooks/useRunKeys';
 import { useTyping } from '@/hooks/useTyping';
 import { t } from '@/i18n';
 import { kindText } from '@/i18n/format';
@@ -49,9 +50,12 @@ export function CallField({ setup }: { setup: RunSettings }): ReactElement {
   const { say, region } = useSpeech();
   const sayStatus = (): void => say(statusText(setup));
 
+  const focus = (): void => input.current?.focus();
+  useRunKeys({ focus, insert }, { Escape: take, F2: sayStatus, F10: stop });
+
   function onKey(key: string): void {
     insert(key);
-    input.current?.focus();
+    focus();
   }
 
   function submit(): void {
@@ -66,18 +70,15 @@ export function CallField({ setup }: { setup: RunSettings }): ReactElement {
           .join('. '),
       );
     }
-    input.current?.focus();
+    focus();
   }
 
   return (
-    <View
-      style={styles.zone}
-      onMagicTap={sayStatus}
-      {...onWebKeys({ Escape: take, F2: sayStatus, F10: stop })}
-    >
+    <View style={styles.zone} onMagicTap={sayStatus}>
       <View style={[layout.row, styles.entry]}>
         <TextInput
           {...CALLSIGN_INPUT}
+          maxLength={MAX_TYPED_LENGTH}
           ref={input}
           {...field}
           onSubmitEditing={submit}

@@ -9,14 +9,14 @@ import { FadingOut, Shaking } from './Motion';
 const FLASH_MS = 450;
 const SHAKE = { offsets: [-9, 9, -6, 6, 0], stepMs: 50 };
 
-/** Washes its card green at a copy, and red at anything else. */
+/** Washes its card green at an entry with a copy in it, and red at any other. */
 export function Flash(): ReactElement | null {
-  const verdict = useRun(({ verdicts }) => verdicts.at(-1));
-  if (!verdict) return null;
-  const wash = verdict.kind === 'copied' ? styles.right : styles.wrong;
+  const entry = useRun((state) => state.latestEntry);
+  if (!entry) return null;
+  const wash = entry.copied ? styles.right : styles.wrong;
   return (
     <FadingOut
-      key={verdict.serial}
+      key={entry.serial}
       ms={FLASH_MS}
       testID="flash"
       style={[StyleSheet.absoluteFill, wash]}
@@ -24,12 +24,11 @@ export function Flash(): ReactElement | null {
   );
 }
 
-/** Shakes at a wrong entry, unless the system asks for reduced motion. */
+/** Shakes at an entry with a miss in it, unless the system asks for reduced motion. */
 export function Shake({ children }: { children: ReactNode }): ReactElement {
-  const wrongSerial = useRun(({ verdicts }) => {
-    const verdict = verdicts.at(-1);
-    return verdict?.kind === 'copied' ? undefined : verdict?.serial;
-  });
+  const wrongSerial = useRun(({ latestEntry }) =>
+    latestEntry?.missed ? latestEntry.serial : undefined,
+  );
   return (
     <Shaking cue={wrongSerial} {...SHAKE}>
       {children}

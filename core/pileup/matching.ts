@@ -19,14 +19,15 @@ export type Match =
 
 /**
  * The calls in what was typed. Spaces are dropped, unless that names nobody
- * and every word is long enough to be a call of its own.
+ * and the words look like calls: one names a caller, or all are long enough.
  */
 export function callsTyped(typed: string, candidates: Candidates): string[] {
   const joined = tidyCall(typed);
   const words = typed.split(/\s/).map(tidyCall).filter(Boolean);
   const several =
     !candidates.named(joined) &&
-    words.every(({ length }) => length >= CALL_LENGTH.min);
+    (words.some((word) => candidates.named(word)) ||
+      words.every(({ length }) => length >= CALL_LENGTH.min));
   return (several ? words : [joined]).map((text) =>
     text.slice(0, MAX_ENTRY_LENGTH),
   );

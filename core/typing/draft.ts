@@ -1,4 +1,5 @@
-import { MAX_ENTRY_LENGTH } from '@/constants/rules';
+/** The field holds several calls, which are entered together. */
+export const MAX_TYPED_LENGTH = 120;
 
 /** A keystroke that raced an edit of ours is reported well within this time. */
 const RACE_MS = 1000;
@@ -103,7 +104,7 @@ export class Draft {
     const end = Math.max(0, this.text.length - tail);
     const before = this.text.slice(0, Math.max(0, end - removed));
     const after = this.text.slice(end);
-    const room = Math.max(0, MAX_ENTRY_LENGTH - before.length - after.length);
+    const room = Math.max(0, MAX_TYPED_LENGTH - before.length - after.length);
     this.text = before + added.slice(0, room) + after;
     this.selection = { tail: after.length, length: 0 };
   }

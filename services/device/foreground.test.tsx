@@ -1,4 +1,5 @@
 import { expect, jest, test } from '@jest/globals';
+import { AppState } from 'react-native';
 
 import { onLeaveApp } from './foreground';
 import { fakeAppState } from './testing/appState';
@@ -23,4 +24,14 @@ test('a removed listener is not called', () => {
   onLeaveApp(listener)();
   setAppState('background');
   expect(listener).not.toHaveBeenCalled();
+});
+
+test('an app that is in the background already has left', async () => {
+  const listener = jest.fn();
+  const was = AppState.currentState;
+  AppState.currentState = 'background';
+  onLeaveApp(listener);
+  AppState.currentState = was;
+  await Promise.resolve();
+  expect(listener).toHaveBeenCalledTimes(1);
 });

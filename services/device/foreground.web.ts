@@ -1,4 +1,4 @@
-/** Calls back when the tab is hidden, or the page is closed or reloaded. */
+/** Calls back when the tab is or becomes hidden, or the page is closed or reloaded. */
 export function onLeaveApp(listener: () => void): () => void {
   const watch = new AbortController();
   const { signal } = watch;
@@ -18,5 +18,6 @@ export function onLeaveApp(listener: () => void): () => void {
   );
   window.addEventListener('pagehide', () => setAway(true), { signal });
   window.addEventListener('pageshow', () => setAway(false), { signal });
+  if (document.hidden) queueMicrotask(() => setAway(true));
   return () => watch.abort();
 }
