@@ -170,7 +170,7 @@ test.each([
   ['K1A BC', ['K1ABC']],
   ['DL1 ABC', ['DL1ABC']],
   ['K1ABC QRZ', ['K1ABC', 'QRZ']],
-  ['K1ABC K', ['K1ABCK']],
+  ['K1ABC K', ['K1ABC', 'K']],
 ])('%j is entered as %j', (typed, texts) => {
   const pileup = at(scripted(['K1ABC', 'W2XYZ', 'DL1ABC']), 2000);
   expect(pileup.enter(typed).map(({ text }) => text)).toEqual(texts);

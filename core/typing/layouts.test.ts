@@ -31,7 +31,7 @@ test('the field holds four calls, and each is copied', () => {
 });
 
 test('a call is copied beside the stump of another', () => {
-  expect(kindsOf(scripted(['CE3G']).enter('CE3G SA'))).toEqual([
+  expect(kindsOf(scripted(['CE3G', 'W2XYZ']).enter('CE3G SA'))).toEqual([
     'copied',
     'noMatch',
   ]);
