@@ -6,18 +6,23 @@ import { FULL_COST, type Cost } from './accounts/passwords';
 import { addAccountRoutes } from './accounts/routes';
 import { addBoardRoutes } from './boards/routes';
 import type { Config } from './config';
+import { engineOf } from './db/open';
 import type { Database } from './db/tables';
 import { addHealthRoute } from './health';
 import { keepHouse } from './housekeeping';
-import { acceptOnlyJson, MAX_BODY_BYTES } from './http/bodies';
+import {
+  acceptOnlyJson,
+  MAX_BODY_BYTES,
+  REQUEST_TIMEOUT_MS,
+} from './http/bodies';
 import { replyNotFound, replyWithError } from './http/errors';
 import { addHeaders } from './http/headers';
 import { loggerOptions } from './http/logging';
 import { serveWebApp } from './http/webApp';
 import { createLimits } from './limits/limits';
+import { addPrivacyPage } from './privacy';
 import { addScoreRoutes } from './scores/routes';
-
-const REQUEST_TIMEOUT_MS = 30_000;
+import { rerunTurns } from './scores/turns';
 
 export interface AppOptions {
   /** Stays open when the app closes. */
@@ -49,10 +54,12 @@ export async function buildApp({
   await addHeaders(app, config.CORS_ORIGIN);
 
   const limits = await createLimits(app, db, config);
-  addHealthRoute(app, db);
+  addHealthRoute(app, db, engineOf(config), webDir);
+  addPrivacyPage(app, config);
   addAccountRoutes(app, db, limits, passwordCost);
-  addScoreRoutes(app, db, limits);
-  addBoardRoutes(app, db);
+  const rerunInTurn = rerunTurns();
+  addScoreRoutes(app, db, limits, rerunInTurn);
+  addBoardRoutes(app, db, rerunInTurn);
   keepHouse(app, db);
 
   if (webDir) await serveWebApp(app, webDir);

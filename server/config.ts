@@ -21,6 +21,7 @@ const configSchema = z.object({
     .url({ protocol: /^https?$/ })
     .transform((url) => new URL(url).origin)
     .optional(),
+  CONTACT_EMAIL: z.email().optional(),
   LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('warn'),
   RATE_LIMIT_WINDOW_SEC: allowance(600),
   RATE_LIMIT_SIGN_UPS: allowance(100),

@@ -1,12 +1,14 @@
 import { once } from 'node:events';
+import { writeFile } from 'node:fs/promises';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+import { join } from 'node:path';
 
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { submissionOf } from './testing/client';
 import { startServer, startWithAnn } from './testing/server';
-import { emptyStorage, ENGINES } from './testing/storage';
+import { emptyStorage, ENGINES, temporaryFolder } from './testing/storage';
 
 const healthOf = async (guest) => (await guest.get('/health')).status;
 
@@ -28,6 +30,31 @@ test('the server is unhealthy from when its disk is too full for a score until t
 
   await sql`pragma max_page_count = 1000000`.execute(db);
   expect([await healthOf(guest), await post()]).toEqual([200, 200]);
+});
+
+test.each(
+  ENGINES.flatMap((engine) =>
+    [
+      'alter table scores rename column setup to other',
+      'drop table sessions',
+      `insert into kysely_migration values ('999-of-a-newer-server', '2030-01-01')`,
+    ].map((change) => [engine, change] as const),
+  ),
+)('the server on %s is unhealthy after: %s', async (engine, change) => {
+  const { db, guest } = await startServer(await emptyStorage(engine));
+  await sql.raw(change).execute(db);
+  expect(await healthOf(guest)).toBe(503);
+});
+
+test('the server is unhealthy while its web build is missing', async () => {
+  const webDir = await temporaryFolder();
+  const { guest } = await startServer(await emptyStorage('sqlite'), webDir);
+  expect(await guest.get('/health')).toMatchObject({
+    status: 503,
+    data: { message: 'The web build is missing.' },
+  });
+  await writeFile(join(webDir, 'index.html'), '<!doctype html>');
+  expect(await healthOf(guest)).toBe(200);
 });
 
 /** A relay in front of the test's PostgreSQL, which can hold back its answers. */

@@ -1,9 +1,17 @@
 import { randomBytes } from 'node:crypto';
+import { access } from 'node:fs/promises';
+import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { FastifyInstance } from 'fastify';
 
+import { findUserByToken } from './accounts/sessions';
+import { listLeaderboard } from './boards/leaderboard';
+import { expectMigrated } from './db/migrate';
+import type { Engine } from './db/migrations/engine';
 import type { Database } from './db/tables';
+import { HttpError } from './http/httpError';
+import { filterSchema } from './scores/queries';
 
 const HEALTH_WAIT_MS = 2000;
 
@@ -26,27 +34,55 @@ async function writeProbe(db: Database, bytes: number): Promise<void> {
     .execute();
 }
 
+/** It makes the queries that most requests begin with, and then a write. */
+async function tryDatabase(
+  db: Database,
+  engine: Engine,
+  bytes: number,
+): Promise<void> {
+  await expectMigrated(db, engine);
+  await findUserByToken(db, '');
+  await listLeaderboard(db, filterSchema.parse({ best: 'true' }), {
+    limit: 1,
+    offset: 0,
+  });
+  await writeProbe(db, bytes);
+}
+
 async function giveUp(): Promise<never> {
   await sleep(HEALTH_WAIT_MS, undefined, { ref: false });
   throw new Error('The database did not answer in time.');
 }
 
-/** The server is healthy if its database takes a write, and takes it soon. */
-export function addHealthRoute(app: FastifyInstance, db: Database): void {
+/** The server is healthy if its database works, and soon, and it has its page. */
+export function addHealthRoute(
+  app: FastifyInstance,
+  db: Database,
+  engine: Engine,
+  webDir: string | undefined,
+): void {
   let probeBytes = PROBE_BYTES.usual;
 
   app.addHook('onSend', async (_request, reply) => {
     if (reply.statusCode === 500) probeBytes = PROBE_BYTES.afterFailure;
   });
 
-  app.get('/health', async (request, reply) => {
-    try {
-      await Promise.race([writeProbe(db, probeBytes), giveUp()]);
-      probeBytes = PROBE_BYTES.usual;
-      return { status: 'ok' };
-    } catch (err) {
-      request.log.error({ err }, 'health check failed');
-      return reply.code(503).send({ message: 'The database is unavailable.' });
+  app.get('/health', async (request) => {
+    const failWith =
+      (message: string) =>
+      (err: unknown): never => {
+        request.log.error({ err }, 'health check failed');
+        throw new HttpError(503, message);
+      };
+    await Promise.race([tryDatabase(db, engine, probeBytes), giveUp()]).catch(
+      failWith('The database is unavailable.'),
+    );
+    probeBytes = PROBE_BYTES.usual;
+    if (webDir) {
+      await access(join(webDir, 'index.html')).catch(
+        failWith('The web build is missing.'),
+      );
     }
+    return { status: 'ok' };
   });
 }

@@ -45,6 +45,13 @@ export const signUpSchema = z.object({
 });
 export type Credentials = z.infer<typeof signInSchema>;
 
+/** The body of `PUT /me/password`. */
+export const passwordChangeSchema = z.object({
+  password: signInSchema.shape.password,
+  newPassword: signUpSchema.shape.password,
+});
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;
+
 /**
  * Passwords are hashed a few at a time, so a sign-up or sign-in may wait this
  * long for its turn. After that the reply is 503, and nothing has been done.
@@ -61,5 +68,12 @@ export type Account = z.infer<typeof accountSchema>;
 export const signedInSchema = accountSchema.extend({ token: z.string() });
 export type SignedIn = z.infer<typeof signedInSchema>;
 
-/** `GET /accounts/:userId` tells a deleted account from an expired sign-in. */
-export const existenceSchema = z.object({ exists: z.boolean() });
+/**
+ * The reply of `GET /accounts/:userId`. Both are false for an id that the server
+ * does not know, as when it was started on the wrong database.
+ */
+export const existenceSchema = z.object({
+  exists: z.boolean(),
+  deleted: z.boolean(),
+});
+export type Existence = z.infer<typeof existenceSchema>;

@@ -52,6 +52,8 @@ export const submissionSchema = z.object({
   record: recordSchema.optional(),
   /** The code of the tape on whose board the score belongs. */
   tape: z.string().max(40).optional(),
+  /** Whether the operator had heard that tape before this run. */
+  heardBefore: z.boolean().optional(),
 });
 export type Submission = z.infer<typeof submissionSchema>;
 
@@ -66,7 +68,7 @@ export function submissionFor(run: Run): Submission | null {
     setup: setupOf(run.setup),
     ...(listId !== null &&
       log !== null && { record: { seed, listId, log: withoutTags(log) } }),
-    ...(tape !== null && { tape }),
+    ...(tape !== null && { tape, heardBefore: run.heardBefore }),
   };
 }
 

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { describe, expect, test } from 'vitest';
 
 import { clientOf, PASSWORD, signIn, signUp } from '../testing/client';
@@ -31,15 +33,16 @@ describe.each(ENGINES)('accounts on %s', (engine) => {
     expect((await api.get('/me')).data).toEqual({ userId, callsign: 'W2XYZ' });
   });
 
-  test('a deleted account can be told from an expired sign-in', async () => {
+  test('a deleted account can be told from an expired sign-in, and from an unknown id', async () => {
     const { url, guest } = await start();
     const [ann, bob] = [await signUp(url), await signUp(url, 'bob')];
     await ann.api.delete('/me');
     skipAhead(SESSION_LIFETIME_MS);
     const exists = async (id) => (await guest.get(`/accounts/${id}`)).data;
-    expect(await exists(ann.userId)).toEqual({ exists: false });
-    expect(await exists(bob.userId)).toEqual({ exists: true });
-    expect(await exists('%00')).toEqual({ exists: false });
+    expect(await exists(ann.userId)).toEqual({ exists: false, deleted: true });
+    expect(await exists(bob.userId)).toEqual({ exists: true, deleted: false });
+    for (const unknown of [randomUUID(), '%00'])
+      expect(await exists(unknown)).toEqual({ exists: false, deleted: false });
   });
 
   test('an invalid callsign is refused and saves nothing', async () => {
@@ -114,13 +117,51 @@ describe.each(ENGINES)('accounts on %s', (engine) => {
     expect((await tablet.get('/me/scores')).status).toBe(200);
   });
 
-  test('a token expires', async () => {
+  test('a token lasts while it is in use, and expires when it is not', async () => {
     const { url } = await start();
     const { api } = await signUp(url);
-    skipAhead(SESSION_LIFETIME_MS - 60_000);
-    expect((await api.get('/me/scores')).status).toBe(200);
-    skipAhead(60_000);
-    expect((await api.get('/me/scores')).status).toBe(401);
+    for (let quarter = 0; quarter < 4; quarter++) {
+      skipAhead(SESSION_LIFETIME_MS - 60_000);
+      expect((await api.get('/me')).status).toBe(200);
+    }
+    skipAhead(SESSION_LIFETIME_MS);
+    expect((await api.get('/me')).status).toBe(401);
+  });
+
+  test("a changed password signs out the account's other devices, and nobody else", async () => {
+    const { url } = await start();
+    const [{ api }, bob] = [await signUp(url), await signUp(url, 'bob')];
+    const tablet = clientOf(url, (await signIn(url, 'ann')).data.token);
+    const change = { password: PASSWORD, newPassword: 'brand new' };
+    expect((await api.put('/me/password', change)).status).toBe(204);
+    const replies = await Promise.all([
+      api.get('/me'),
+      bob.api.get('/me'),
+      signIn(url, 'ann', 'brand new'),
+      tablet.get('/me'),
+      signIn(url, 'ann'),
+    ]);
+    expect(replies.map(({ status }) => status)).toEqual([
+      200, 200, 200, 401, 401,
+    ]);
+  });
+
+  test('changing a password needs the current one, and guesses at it are limited', async () => {
+    const { url, db } = await startServer({
+      ...(await emptyStorage(engine)),
+      RATE_LIMIT_GUESSES: '2',
+    });
+    const { api } = await signUp(url);
+    const before = await dump(db);
+    const change = async (password, newPassword = 'brand new') =>
+      (await api.put('/me/password', { password, newPassword })).status;
+    expect([
+      await change(PASSWORD, 'short'),
+      await change('a'),
+      await change('b'),
+      await change('c'),
+    ]).toEqual([400, 403, 403, 429]);
+    expect(await dump(db)).toBe(before);
   });
 
   test('the database holds no password or token', async () => {

@@ -1,29 +1,38 @@
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 
 import {
+  PASSWORD_WAIT_MS,
+  passwordChangeSchema,
   profileSchema,
   signInSchema,
   signUpSchema,
   type Account,
+  type Credentials,
+  type Existence,
   type SignedIn,
 } from '@/core/api/account';
 
 import type { Database } from '../db/tables';
 import { parseOrRefuse, HttpError } from '../http/httpError';
 import type { Limits } from '../limits/limits';
+import { takingTurns } from '../limits/turns';
 import { authenticate, bearerTokenOf, unauthorised } from './authenticate';
 import type { Cost } from './passwords';
 import { endSession, startSession } from './sessions';
-import { takingTurns } from './turns';
 import {
   createUser,
   findUser,
   findUserByCredentials,
   removeUser,
   setCallsign,
+  setPassword,
+  wasDeleted,
   type User,
 } from './users';
+
+/** Node has four threads for hashing and files together. Two stay for files. */
+const HASHES_AT_ONCE = 2;
 
 const USERNAME_TAKEN =
   'That username is taken. If it is yours, sign in instead.';
@@ -41,11 +50,28 @@ export function addAccountRoutes(
   limits: Limits,
   cost: Cost,
 ): void {
-  const inTurn = takingTurns();
+  const inTurn = takingTurns(HASHES_AT_ONCE, PASSWORD_WAIT_MS);
   const signIn = async (user: User): Promise<SignedIn> => ({
     token: await startSession(db, user.id),
     ...accountOf(user),
   });
+
+  /** The user whose password this is. A wrong one counts against the limits. */
+  async function judgeGuess(
+    request: FastifyRequest,
+    credentials: Credentials,
+  ): Promise<User | undefined> {
+    await limits.countSignIn(request, credentials.username);
+    const user = await inTurn(request, () =>
+      findUserByCredentials(db, credentials, cost),
+    ).catch(async (error: unknown) => {
+      // The password was never judged, so this was no guess.
+      await limits.forgiveGuess(request, credentials.username);
+      throw error;
+    });
+    if (user) await limits.forgiveGuess(request, credentials.username);
+    return user;
+  }
 
   app.post('/auth/signup', async (request) => {
     const credentials = parseOrRefuse(signUpSchema, request.body);
@@ -57,16 +83,8 @@ export function addAccountRoutes(
 
   app.post('/auth/signin', async (request) => {
     const credentials = parseOrRefuse(signInSchema, request.body);
-    await limits.countSignIn(request, credentials.username);
-    const user = await inTurn(request, () =>
-      findUserByCredentials(db, credentials, cost),
-    ).catch(async (error: unknown) => {
-      // The password was never judged, so this was no guess.
-      await limits.forgiveGuess(request, credentials.username);
-      throw error;
-    });
+    const user = await judgeGuess(request, credentials);
     if (!user) throw unauthorised('Wrong username or password.');
-    await limits.forgiveGuess(request, credentials.username);
     return signIn(user);
   });
 
@@ -78,9 +96,11 @@ export function addAccountRoutes(
 
   app.get('/me', async (request) => accountOf(await authenticate(db, request)));
 
-  app.get('/accounts/:userId', async (request) => {
+  app.get('/accounts/:userId', async (request): Promise<Existence> => {
     const userId = accountPathSchema.safeParse(request.params).data?.userId;
-    return { exists: Boolean(userId && (await findUser(db, 'id', userId))) };
+    if (!userId) return { exists: false, deleted: false };
+    const exists = (await findUser(db, 'id', userId)) !== undefined;
+    return { exists, deleted: !exists && (await wasDeleted(db, userId)) };
   });
 
   app.put('/profile', async (request) => {
@@ -88,6 +108,21 @@ export function addAccountRoutes(
     const { callsign } = parseOrRefuse(profileSchema, request.body);
     await setCallsign(db, user.id, callsign);
     return { callsign };
+  });
+
+  app.put('/me/password', async (request, reply) => {
+    const { id, username } = await authenticate(db, request);
+    const { password, newPassword } = parseOrRefuse(
+      passwordChangeSchema,
+      request.body,
+    );
+    // A 401 would say that the sign-in itself had been refused.
+    if (!(await judgeGuess(request, { username, password })))
+      throw new HttpError(403, 'That is not your current password.');
+    await inTurn(request, () =>
+      setPassword(db, id, newPassword, cost, bearerTokenOf(request)),
+    );
+    return reply.code(204).send();
   });
 
   app.delete('/me', async (request, reply) => {

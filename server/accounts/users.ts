@@ -5,15 +5,12 @@ import type { Credentials } from '@/core/api/account';
 import { deleteFromBoards } from '../boards/upkeep';
 import type { Database } from '../db/tables';
 import { now } from '../db/timestamp';
-import {
-  FULL_COST,
-  hashPassword,
-  passwordMatches,
-  type Cost,
-} from './passwords';
+import { hashPassword, passwordMatches, type Cost } from './passwords';
+import { endSessionsOf } from './sessions';
 
 export interface User {
   id: string;
+  username: string;
   callsign: string | null;
 }
 
@@ -28,7 +25,7 @@ export async function createUser(
     .insertInto('users')
     .values({ id: randomUUID(), username, passwordHash, createdAt: now() })
     .onConflict((conflict) => conflict.column('username').doNothing())
-    .returning(['id', 'callsign'])
+    .returning(['id', 'username', 'callsign'])
     .executeTakeFirst();
 }
 
@@ -39,7 +36,7 @@ export async function findUserByCredentials(
 ): Promise<User | undefined> {
   const found = await db
     .selectFrom('users')
-    .select(['id', 'callsign', 'passwordHash'])
+    .select(['id', 'username', 'callsign', 'passwordHash'])
     .where('username', '=', username)
     .executeTakeFirst();
   if (!found) {
@@ -75,20 +72,22 @@ export async function setCallsign(
     .execute();
 }
 
-/** This also signs the user out everywhere. */
-export async function resetPassword(
+/** This also signs the user out everywhere but where the spared token is. */
+export async function setPassword(
   db: Database,
   id: string,
   password: string,
+  cost: Cost,
+  sparedToken?: string,
 ): Promise<void> {
-  const passwordHash = await hashPassword(password, FULL_COST);
+  const passwordHash = await hashPassword(password, cost);
   await db.transaction().execute(async (trx) => {
     await trx
       .updateTable('users')
       .set({ passwordHash })
       .where('id', '=', id)
       .execute();
-    await trx.deleteFrom('sessions').where('userId', '=', id).execute();
+    await endSessionsOf(trx, id, sparedToken);
   });
 }
 
@@ -118,5 +117,18 @@ export function removeUser(db: Database, userId: string): Promise<void> {
   return changeScoresOf(db, userId, async (trx) => {
     await deleteFromBoards(trx, { userId });
     await trx.deleteFrom('users').where('id', '=', userId).execute();
+    await trx.insertInto('deletedAccounts').values({ userId }).execute();
   });
+}
+
+export async function wasDeleted(
+  db: Database,
+  userId: string,
+): Promise<boolean> {
+  const record = await db
+    .selectFrom('deletedAccounts')
+    .select('userId')
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  return record !== undefined;
 }

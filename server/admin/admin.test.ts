@@ -1,11 +1,13 @@
+import { readdir } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { readConfig } from '../config';
 import { idsIn, signUp, submissionOf } from '../testing/client';
+import { contentsOf, releasedStorage } from '../testing/released';
 import { dump, startWithAnn } from '../testing/server';
-import { ENGINES } from '../testing/storage';
+import { emptyStorage, ENGINES } from '../testing/storage';
 import { runAdmin } from './admin';
 
 const admin = (env, ...args: string[]) => runAdmin(readConfig(env), args);
@@ -26,6 +28,23 @@ describe.each(ENGINES)('the admin command on %s', (engine) => {
     const kept = await (await signUp(url, ann.userId)).publish();
     await admin(env, 'remove-account', ann.userId);
     expect(idsIn(await guest.get('/scores'))).toEqual([kept]);
+  });
+
+  test("leaves an older server's database as it is", async () => {
+    const { env } = await releasedStorage('1.0', engine);
+    const before = await contentsOf(env);
+    await expect(admin(env, 'remove-account', 'ann')).rejects.toThrow(
+      'older version',
+    );
+    expect(await contentsOf(env)).toEqual(before);
+  });
+
+  test('creates no database where there is none', async () => {
+    const env = await emptyStorage(engine);
+    await expect(admin(env, 'remove-score', 'any')).rejects.toThrow(
+      /no file|No server has been started/,
+    );
+    if (env.DATA_DIR) expect(await readdir(env.DATA_DIR)).toEqual([]);
   });
 
   test('a mistake is explained and changes nothing', async () => {

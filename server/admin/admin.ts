@@ -1,8 +1,9 @@
 import { signInSchema, signUpSchema } from '@/core/api/account';
 
-import { findUser, removeUser, resetPassword } from '../accounts/users';
+import { FULL_COST } from '../accounts/passwords';
+import { findUser, removeUser, setPassword } from '../accounts/users';
 import type { Config } from '../config';
-import { openDatabase } from '../db/open';
+import { withExistingDatabase } from '../db/open';
 import type { Database } from '../db/tables';
 import { parseOrRefuse } from '../http/httpError';
 import { removeScoreOfAnyone } from '../scores/scores';
@@ -33,7 +34,7 @@ const resetAccountPassword: DatabaseCommand = async (db, account) => {
   const { id, username } = await findAccount(db, account);
   const typed = await askSecret(`New password for ${username}: `);
   const password = parseOrRefuse(signUpSchema.shape.password, typed);
-  await resetPassword(db, id, password);
+  await setPassword(db, id, password, FULL_COST);
   return `Reset the password of ${username}, who is now signed out everywhere.`;
 };
 
@@ -51,10 +52,8 @@ const removeAnyScore: DatabaseCommand = async (db, id) => {
 
 const onDatabase =
   (command: DatabaseCommand): Command =>
-  async (config, target) => {
-    const db = await openDatabase(config);
-    return command(db, target).finally(() => db.destroy());
-  };
+  (config, target) =>
+    withExistingDatabase(config, (db) => command(db, target));
 
 const COMMANDS = new Map<string, Command>([
   ['reset-password', onDatabase(resetAccountPassword)],

@@ -1,20 +1,32 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 
+import type { Tape } from '@/core/tape/tape';
+
 import { authenticate } from '../accounts/authenticate';
 import type { Database } from '../db/tables';
-import { parseOrRefuse } from '../http/httpError';
-import { filterSchema, pageSchema } from '../scores/queries';
-import { tapeOrRefuse } from '../scores/tapeCode';
+import { HttpError, parseOrRefuse } from '../http/httpError';
+import type { InTurn } from '../limits/turns';
+import { filterSchema, pageSchema, tapePageSchema } from '../scores/queries';
+import { callsOn, tapeOrRefuse } from '../scores/tapeCode';
 import { findOwnRank, listLeaderboard } from './leaderboard';
-import { findOwnTape, listTapeBoard } from './tapeBoard';
+import {
+  findOwnTape,
+  findTapeCopies,
+  listTapeBoard,
+  sizeOfTapeBoard,
+} from './tapeBoard';
 
 const tapePathSchema = z.object({ code: z.string() });
 
-const codeIn = ({ params }: FastifyRequest): string =>
-  tapeOrRefuse(parseOrRefuse(tapePathSchema, params).code, 400).code;
+const tapeIn = ({ params }: FastifyRequest): Tape =>
+  tapeOrRefuse(parseOrRefuse(tapePathSchema, params).code, 400);
 
-export function addBoardRoutes(app: FastifyInstance, db: Database): void {
+export function addBoardRoutes(
+  app: FastifyInstance,
+  db: Database,
+  rerunInTurn: InTurn,
+): void {
   app.get('/scores', async ({ query }) =>
     listLeaderboard(
       db,
@@ -28,16 +40,29 @@ export function addBoardRoutes(app: FastifyInstance, db: Database): void {
     return findOwnRank(db, parseOrRefuse(filterSchema, request.query), user.id);
   });
 
+  app.get('/tapes/:code', async (request) =>
+    sizeOfTapeBoard(db, tapeIn(request).code),
+  );
+
   app.get('/tapes/:code/scores', async (request) =>
     listTapeBoard(
       db,
-      codeIn(request),
-      parseOrRefuse(pageSchema, request.query),
+      tapeIn(request).code,
+      parseOrRefuse(tapePageSchema, request.query),
     ),
   );
 
+  app.get('/tapes/:code/copies', async (request) => {
+    const tape = tapeIn(request);
+    if (tape.daily)
+      throw new HttpError(403, "A daily tape's calls are not given away.");
+    return findTapeCopies(db, tape.code, () =>
+      rerunInTurn(request, () => callsOn(tape)),
+    );
+  });
+
   app.get('/me/tapes/:code', async (request) => {
     const user = await authenticate(db, request);
-    return findOwnTape(db, codeIn(request), user.id);
+    return findOwnTape(db, tapeIn(request).code, user.id);
   });
 }

@@ -20,6 +20,17 @@ const BOARD = `/tapes/${tape.code}/scores`;
 const ownResult = async ({ api }) =>
   ownTapeSchema.parse((await api.get(`/me/tapes/${tape.code}`)).data).own;
 
+const laterHearing = (copied) => ({
+  ...tapeRun(tape, copied),
+  runId: 'later',
+  heardBefore: true,
+});
+
+function noCopy() {
+  const run = tapeRun(tape, [0]);
+  return { ...run, total: 0, record: { ...run.record!, log: [] } };
+}
+
 describe.each(ENGINES)("a tape's board on %s", (engine) => {
   test('it ranks by calls copied, then by fewer wrong entries, then by arrival', async () => {
     const { url, guest } = await startWithAnn(engine);
@@ -82,12 +93,13 @@ describe.each(ENGINES)("a tape's board on %s", (engine) => {
     });
   });
 
-  test("an operator's first run stands, and no other follows it even after its deletion", async () => {
+  test("an operator's first run stands, and none that is posted as release 1.1 does follows it, even after its deletion", async () => {
     const { guest, ann } = await startWithAnn(engine);
     const first = tapeRun(tape, [0]);
     const second = {
       ...tapeRun(tape, [0, 1]),
       runId: 'second',
+      heardBefore: undefined,
       tape: tape.code.toLowerCase(),
     };
     const refusal = {
@@ -101,6 +113,82 @@ describe.each(ENGINES)("a tape's board on %s", (engine) => {
     expect(idsIn(await guest.get(BOARD.toLowerCase()))).toEqual([id]);
     await ann.api.delete(`/scores/${id}`);
     expect(await ann.api.post('/scores', second)).toMatchObject(refusal);
+  });
+
+  test('a run with no copy is ranked, and a later hearing is listed after it, unranked and only if asked for', async () => {
+    const { url, guest, ann } = await startWithAnn(engine);
+    const [bob, cyd] = [await signUp(url, 'bob'), await signUp(url, 'cyd')];
+    await ann.publish(laterHearing([0, 1, 2]));
+    await bob.publish(noCopy());
+    await cyd.publish(tapeRun(tape, [0]));
+
+    const rows = [
+      { total: 1, heardBefore: false },
+      { total: 0, heardBefore: false },
+      { total: 3, heardBefore: true },
+    ];
+    const listed = async (query) => (await guest.get(BOARD + query)).data;
+    expect(await listed('?unranked=true')).toMatchObject(rows);
+    expect(await listed('?unranked=true&offset=2')).toMatchObject(
+      rows.slice(2),
+    );
+    expect(await listed('')).toMatchObject(rows.slice(0, 2));
+    expect((await guest.get(`/tapes/${tape.code}`)).data).toEqual({
+      ranked: 2,
+      unranked: 1,
+    });
+    const places = await Promise.all([ann, bob, cyd].map(ownResult));
+    expect(
+      places.map((own) => [own!.rank, own!.others, Object.values(own!.copies)]),
+    ).toEqual([
+      [null, 2, [1]],
+      [2, 1, [1]],
+      [1, 1, []],
+    ]);
+  });
+
+  test('an operator has one row, and one that follows a deletion is never ranked', async () => {
+    const { ann } = await startWithAnn(engine);
+    const standing = async () =>
+      (await ann.api.get(`/me/tapes/${tape.code}`)).data;
+    expect(await standing()).toEqual({ own: null });
+    const replies = await Promise.all(
+      [tapeRun(tape, [0]), laterHearing([1])].map((run) =>
+        ann.api.post('/scores', run),
+      ),
+    );
+    expect(replies.map(({ status }) => status).sort()).toEqual([200, 409]);
+
+    await ann.api.delete(`/scores/${(await standing()).own.score.id}`);
+    expect(await standing()).toEqual({ own: null, removed: true });
+    await ann.publish({ ...tapeRun(tape, [0, 1]), runId: 'elsewhere' });
+    expect(await standing()).toMatchObject({
+      own: { rank: null, score: { total: 2, heardBefore: true } },
+    });
+  });
+
+  test("anyone sees how many copied each call of a made tape at a first hearing, but not one operator's copy", async () => {
+    const { url, guest, ann } = await startWithAnn(engine);
+    const [bob, cyd] = [await signUp(url, 'bob'), await signUp(url, 'cyd')];
+    const counts = async () =>
+      (await guest.get(`/tapes/${tape.code}/copies`)).data;
+    const later = laterHearing([0, 1, 2]);
+    await ann.publish(tapeRun(tape, [0, 1], 1));
+    await bob.publish(later);
+    expect(await counts()).toEqual({ ranked: 1, calls: null });
+
+    await cyd.publish(tapeRun(tape, [0]));
+    const { ranked, calls } = await counts();
+    expect([ranked, calls.slice(0, 3)]).toEqual([
+      2,
+      later.record!.log.map((entry: any, n) => ({
+        call: entry.text,
+        copies: 2 - n,
+      })),
+    ]);
+    await bob.api.delete('/me');
+    expect(await counts()).toEqual({ ranked, calls });
+    expect((await guest.get('/tapes/2025-01-01-slow/copies')).status).toBe(403);
   });
 
   test("its scores stay off the leaderboard and other tapes' boards", async () => {

@@ -1,24 +1,31 @@
 import {
+  FEWEST_TO_COUNT,
   tapeScoreSchema,
   type OwnTape,
+  type TapeBoardSize,
+  type TapeCopies,
   type TapeScore,
 } from '@/core/api/tapes';
 
 import type { Database } from '../db/tables';
-import type { Page } from '../scores/queries';
+import type { TapePage } from '../scores/queries';
 import { readScores, type ScoreRow } from '../scores/rows';
 import { countRows } from './counting';
 
 const scoresOn = (db: Database, tape: string) =>
   db.selectFrom('scores').where('tape', '=', tape);
 
+const rankedOn = (db: Database, tape: string) =>
+  scoresOn(db, tape).where('heardBefore', '=', 0);
+
 export async function listTapeBoard(
   db: Database,
   tape: string,
-  { limit, offset }: Page,
+  { limit, offset, unranked }: TapePage,
 ): Promise<TapeScore[]> {
-  const page = scoresOn(db, tape)
+  const page = (unranked ? scoresOn : rankedOn)(db, tape)
     .select('arrival')
+    .orderBy('heardBefore')
     .orderBy('total', 'desc')
     .orderBy('wrongEntries')
     .orderBy('arrival')
@@ -27,24 +34,94 @@ export async function listTapeBoard(
   return tapeScoreSchema.array().parse(await readScores(db, page));
 }
 
-async function copiesByOthers(
+export const sizeOfTapeBoard = async (
   db: Database,
-  { tape, copiedCalls }: ScoreRow,
-): Promise<Record<string, number>> {
-  const own = new Set(copiedCalls?.split(' '));
+  tape: string,
+): Promise<TapeBoardSize> => ({
+  ranked: await countRows(rankedOn(db, tape)),
+  unranked: await countRows(scoresOn(db, tape).where('heardBefore', '=', 1)),
+});
+
+async function copiesOn(
+  db: Database,
+  tape: string,
+): Promise<Map<string, number>> {
   const rows = await db
     .selectFrom('tapeCopies')
     .select(['call', 'copies'])
     .where('tape', '=', tape)
     .execute();
+  return new Map(rows.map(({ call, copies }) => [call, copies]));
+}
+
+/** `listCalls` gives all the tape's calls, since none is stored until it is copied. */
+export async function findTapeCopies(
+  db: Database,
+  tape: string,
+  listCalls: () => Promise<string[]>,
+): Promise<TapeCopies> {
+  const ranked = await countRows(rankedOn(db, tape));
+  if (ranked < FEWEST_TO_COUNT) return { ranked, calls: null };
+  const copies = await copiesOn(db, tape);
+  const calls = await listCalls();
+  return {
+    ranked,
+    calls: calls.map((call) => ({ call, copies: copies.get(call) ?? 0 })),
+  };
+}
+
+function withoutOwn(
+  copies: Map<string, number>,
+  { heardBefore, copiedCalls }: ScoreRow,
+): Record<string, number> {
+  const own = new Set(heardBefore ? [] : copiedCalls?.split(' '));
   return Object.fromEntries(
-    rows
-      .map(
-        ({ call, copies }) =>
-          [call, own.has(call) ? copies - 1 : copies] as const,
-      )
+    [...copies]
+      .map(([call, all]) => [call, own.has(call) ? all - 1 : all] as const)
       .filter(([, others]) => others > 0),
   );
+}
+
+/** This stays true after the score has been deleted. */
+export const hasHandedIn = async (
+  db: Database,
+  tape: string,
+  userId: string,
+): Promise<boolean> =>
+  (await countRows(
+    db.selectFrom('publishedRuns').where((eb) => eb.and({ userId, tape })),
+  )) > 0;
+
+export async function findTapeRow(
+  db: Database,
+  tape: string,
+  userId: string,
+): Promise<ScoreRow | undefined> {
+  const own = scoresOn(db, tape).select('arrival').where('userId', '=', userId);
+  return (await readScores(db, own))[0];
+}
+
+/** The rows above and below are counted apart, so that each is read only once. */
+async function placeOf(
+  db: Database,
+  tape: string,
+  row: ScoreRow,
+): Promise<{ rank: number | null; others: number }> {
+  const board = rankedOn(db, tape);
+  if (row.heardBefore) return { rank: null, others: await countRows(board) };
+  const level = board.where('total', '=', row.total);
+  const tied = level.where('wrongEntries', '=', row.wrongEntries);
+  const countBy = (onTotal: '>' | '<', onTie: '>' | '<') =>
+    countRows(
+      board.where('total', onTotal, row.total),
+      level.where('wrongEntries', onTie, row.wrongEntries),
+      tied.where('arrival', onTie, row.arrival),
+    );
+  const [above, below] = await Promise.all([
+    countBy('>', '<'),
+    countBy('<', '>'),
+  ]);
+  return { rank: above + 1, others: above + below };
 }
 
 /** The copies would give the calls away, so they come only with a score. */
@@ -53,34 +130,14 @@ export async function findOwnTape(
   tape: string,
   userId: string,
 ): Promise<OwnTape> {
-  const run = db
-    .selectFrom('publishedRuns')
-    .select('runId')
-    .where((eb) => eb.and({ userId, tape }));
-  const [row] = await readScores(
-    db,
-    db
-      .selectFrom('scores')
-      .select('arrival')
-      .where('userId', '=', userId)
-      .where('runId', '=', run),
-  );
-  if (!row) return { own: null };
-
-  const score = tapeScoreSchema.parse(row);
-  const board = scoresOn(db, tape);
-  const level = board.where('total', '=', score.total);
-  const tied = level.where('wrongEntries', '=', score.wrongEntries);
-  const countBy = (onTotal: '>' | '<', onTie: '>' | '<') =>
-    countRows(
-      board.where('total', onTotal, score.total),
-      level.where('wrongEntries', onTie, score.wrongEntries),
-      tied.where('arrival', onTie, row.arrival),
-    );
-  const [above, below] = await Promise.all([
-    countBy('>', '<'),
-    countBy('<', '>'),
-  ]);
-  const copies = await copiesByOthers(db, row);
-  return { own: { rank: above + 1, score, others: above + below, copies } };
+  if (!(await hasHandedIn(db, tape, userId))) return { own: null };
+  const row = await findTapeRow(db, tape, userId);
+  if (!row) return { own: null, removed: true };
+  return {
+    own: {
+      ...(await placeOf(db, tape, row)),
+      score: tapeScoreSchema.parse(row),
+      copies: withoutOwn(await copiesOn(db, tape), row),
+    },
+  };
 }

@@ -77,6 +77,7 @@ async function countCopies(
   const played = await scoresIn(db, which)
     .select(['tape', 'copiedCalls'])
     .where('copiedCalls', '<>', '')
+    .where('heardBefore', '=', 0)
     .orderBy('tape')
     .$narrowType<{ tape: string; copiedCalls: string }>()
     .execute();

@@ -1,43 +1,28 @@
-import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { randomUUID } from 'node:crypto';
+import { rm } from 'node:fs/promises';
+import { resolve } from 'node:path';
 
-import Sqlite from 'better-sqlite3';
-import { Client } from 'pg';
-import { expect, test } from 'vitest';
+import { build } from 'esbuild';
+import { describe, expect, onTestFinished, test } from 'vitest';
+
+import { readTapeCode } from '@/core/tape/readCode';
 
 import { enterOnBoards } from '../boards/upkeep';
 import { readConfig } from '../config';
-import { clientOf, signUp, submissionOf } from '../testing/client';
+import { clientOf, signIn, signUp, submissionOf } from '../testing/client';
 import { skipAhead } from '../testing/clock';
+import { launch } from '../testing/process';
+import { contentsOf, releasedStorage } from '../testing/released';
+import { tapeRun } from '../testing/runs';
 import { startServer } from '../testing/server';
-import { emptyStorage, ENGINES } from '../testing/storage';
+import { ENGINES } from '../testing/storage';
 import { openDatabase } from './open';
-
-/** Dumps of databases that release 1.0 wrote, with what it then replied. */
-const released = (name: string) =>
-  readFile(join(__dirname, 'release-1.0', name), 'utf8');
-
-async function load(
-  { DATA_DIR, DATABASE_URL }: Record<string, string>,
-  statements: string,
-) {
-  if (DATA_DIR)
-    return new Sqlite(join(DATA_DIR, 'leaderboard.sqlite'))
-      .exec(statements)
-      .close();
-  const client = new Client(DATABASE_URL);
-  await client.connect();
-  return client.query(statements).finally(() => client.end());
-}
 
 test.each(ENGINES)(
   "release 1.0's database on %s opens whole",
   async (engine) => {
-    const env = await emptyStorage(engine);
-    await load(env, await released(`${engine}.sql`));
-    const { madeAt, ann, scores, annsScores } = JSON.parse(
-      await released(`${engine}.json`),
-    );
+    const { env, notes } = await releasedStorage('1.0', engine);
+    const { madeAt, ann, scores, annsScores } = JSON.parse(notes);
     skipAhead(Date.parse(madeAt) - Date.now());
     const { url, guest } = await startServer(env);
     const api = clientOf(url, ann.token);
@@ -73,8 +58,7 @@ test.each(ENGINES)(
 test.each(ENGINES)(
   'the summaries migrated on %s are those that the server would make',
   async (engine) => {
-    const env = await emptyStorage(engine);
-    await load(env, await released(`${engine}.sql`));
+    const { env } = await releasedStorage('1.0', engine);
     const db = await openDatabase(readConfig(env));
     const takeSummaries = async () => [
       new Set(await db.deleteFrom('boardBests').returningAll().execute()),
@@ -90,3 +74,68 @@ test.each(ENGINES)(
     }
   },
 );
+
+/** Starts a server, which must give every reply that the release gave. */
+async function expectWhole({ env, notes }) {
+  const { madeAt, ann, replies } = JSON.parse(notes);
+  skipAhead(Date.parse(madeAt) - Date.now());
+  const server = await startServer(env);
+  const api = clientOf(server.url, ann.token);
+  for (const [path, reply] of Object.entries<object>(replies)) {
+    expect((await api.get(path)).data, path).toMatchObject(reply);
+  }
+  return { ...server, api };
+}
+
+describe.each(ENGINES)('on %s', (engine) => {
+  test("release 1.1's database opens whole, and its tapes take later hearings", async () => {
+    const released = await releasedStorage('1.1', engine);
+    const { url, guest, api } = await expectWhole(released);
+    const tape = readTapeCode(JSON.parse(released.notes).tape).tape!;
+    const again = { ...tapeRun(tape, [0]), runId: 'again', heardBefore: false };
+    // Ann has a row on that tape, and Cyd has deleted hers.
+    const cyd = clientOf(url, (await signIn(url, 'cyd')).data.token);
+    expect((await api.post('/scores', again)).status).toBe(409);
+    expect((await cyd.post('/scores', again)).status).toBe(200);
+    expect((await guest.get(`/tapes/${tape.code}`)).data).toEqual({
+      ranked: 2,
+      unranked: 1,
+    });
+  });
+
+  test("release 1.2's database opens whole", async () => {
+    await expectWhole(await releasedStorage('1.2', engine));
+  });
+
+  test(
+    "a kill at any step of migrating release 1.1's database changes nothing",
+    { timeout: 60_000 },
+    async () => {
+      // It is inside the project, where the bundle finds its packages.
+      const outfile = resolve('.cache', `migration-${randomUUID()}.mjs`);
+      onTestFinished(() => rm(outfile));
+      await build({
+        entryPoints: ['server/testing/killedMigration.ts'],
+        outfile,
+        bundle: true,
+        packages: 'external',
+        platform: 'node',
+        format: 'esm',
+      });
+      const released = await releasedStorage('1.1', engine);
+      const before = await contentsOf(released.env);
+      let step = 1;
+      for (; ; step++) {
+        const { code, stderr } = await launch(
+          [process.execPath, outfile, String(step)],
+          released.env,
+        ).ended;
+        expect(stderr).toBe('');
+        if (code === 0) break;
+        expect(await contentsOf(released.env)).toEqual(before);
+      }
+      expect(step).toBeGreaterThan(8);
+      await expectWhole(released);
+    },
+  );
+});

@@ -1,9 +1,12 @@
+import { existsSync } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import type { Config } from '../config';
-import { openPostgres } from './postgres';
-import { openSqlite } from './sqlite';
+import { expectMigrated, migrate } from './migrate';
+import type { Engine } from './migrations/engine';
+import { connectPostgres } from './postgres';
+import { connectSqlite } from './sqlite';
 import type { Database } from './tables';
 
 export const sqliteFileOf = ({ DATA_DIR }: Config): string =>
@@ -13,9 +16,37 @@ export async function makeDataDir({ DATA_DIR }: Config): Promise<void> {
   await mkdir(DATA_DIR, { recursive: true, mode: 0o700 });
 }
 
-/** Opens the configured database and brings its tables up to date. */
+export const engineOf = ({ DATABASE_URL }: Config): Engine =>
+  DATABASE_URL ? 'postgres' : 'sqlite';
+
+export const connect = (config: Config): Database =>
+  config.DATABASE_URL
+    ? connectPostgres(config.DATABASE_URL)
+    : connectSqlite(sqliteFileOf(config));
+
+/** Creates or migrates the database, which only a server's start may do. */
 export async function openDatabase(config: Config): Promise<Database> {
-  if (config.DATABASE_URL) return openPostgres(config.DATABASE_URL);
-  await makeDataDir(config);
-  return openSqlite(sqliteFileOf(config));
+  if (!config.DATABASE_URL) await makeDataDir(config);
+  const db = connect(config);
+  await migrate(db, engineOf(config));
+  return db;
+}
+
+/**
+ * Runs a task on a database that is up to date already. It migrates nothing,
+ * because an older server may be running on it.
+ */
+export async function withExistingDatabase<T>(
+  config: Config,
+  task: (db: Database) => Promise<T>,
+): Promise<T> {
+  if (!config.DATABASE_URL && !existsSync(sqliteFileOf(config)))
+    throw new Error(`There is no file ${sqliteFileOf(config)}.`);
+  const db = connect(config);
+  try {
+    await expectMigrated(db, engineOf(config));
+    return await task(db);
+  } finally {
+    await db.destroy();
+  }
 }

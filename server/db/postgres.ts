@@ -1,7 +1,6 @@
 import { Kysely, PostgresDialect } from 'kysely';
 import { Pool } from 'pg';
 
-import { migrate } from './migrate';
 import type { Database, Tables } from './tables';
 
 const CONNECT_TIMEOUT_MS = 5000;
@@ -12,14 +11,12 @@ const CONNECT_TIMEOUT_MS = 5000;
  */
 const surviveLostConnection = (): void => {};
 
-export async function openPostgres(url: string): Promise<Database> {
+export function connectPostgres(url: string): Database {
   const pool = new Pool({
     connectionString: url,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
   });
   pool.on('error', surviveLostConnection);
   pool.on('connect', (client) => client.on('error', surviveLostConnection));
-  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
-  await migrate(db, 'postgres');
-  return db;
+  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
 }

@@ -1,12 +1,11 @@
 import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
 
-import { migrate } from './migrate';
 import type { Database, Tables } from './tables';
 
 const LOG_LIMIT_BYTES = 16 * 2 ** 20;
 
-export async function openSqlite(file: string): Promise<Database> {
+export function connectSqlite(file: string): Database {
   const connection = new Sqlite(file);
   connection.pragma('journal_mode = WAL');
   // A commit reaches the disk before it is acknowledged.
@@ -14,13 +13,7 @@ export async function openSqlite(file: string): Promise<Database> {
   // The log would otherwise stay as large as a migration once made it.
   connection.pragma(`journal_size_limit = ${LOG_LIMIT_BYTES}`);
   connection.pragma('foreign_keys = ON');
-  const db = new Kysely<Tables>({
+  return new Kysely<Tables>({
     dialect: new SqliteDialect({ database: connection }),
   });
-
-  // On SQLite, Kysely's migrator neither locks nor opens a transaction.
-  connection.exec('begin immediate');
-  await migrate(db, 'sqlite');
-  connection.exec('commit');
-  return db;
 }

@@ -12,6 +12,8 @@ export interface Tables {
     callsign: string | null;
     createdAt: Timestamp;
   };
+  /** An id that is neither here nor among the users is one of another database. */
+  deletedAccounts: { userId: string };
   sessions: { tokenHash: string; userId: string; expiresAt: Timestamp };
   /** A row outlives its score, so that a late retry cannot bring it back. */
   publishedRuns: {
@@ -31,12 +33,14 @@ export interface Tables {
     /** Only a tape's score has these two. Spaces separate its calls. */
     wrongEntries: number | null;
     copiedCalls: string | null;
+    /** It is a tape's later hearing, which is listed but not ranked. */
+    heardBefore: Generated<0 | 1>;
   };
   /** Each operator's highest score on each board. */
   boardBests: { userId: string; board: string; total: number; arrival: number };
   /** How many of a board's scores lie in each bracket of totals. */
   boardCounts: { board: string; bracket: number; scores: number };
-  /** How many of the operators on a tape's board copied each call. */
+  /** How many of the operators ranked on a tape's board copied each call. */
   tapeCopies: { tape: string; call: string; copies: number };
   healthProbe: { id: number; filler: string };
   rateCounters: { keyHash: string; hits: number; expiresAt: Timestamp };

@@ -3,6 +3,9 @@ import type { FastifyInstance } from 'fastify';
 /** The limit on every body but a score's, which may hold a run's record. */
 export const MAX_BODY_BYTES = 8 * 1024;
 
+/** A request's whole body must have been read within this time. */
+export const REQUEST_TIMEOUT_MS = 30_000;
+
 export function acceptOnlyJson(app: FastifyInstance): void {
   app.removeContentTypeParser('text/plain');
 

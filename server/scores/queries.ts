@@ -24,9 +24,16 @@ const page = {
   offset: numeric(z.int32().min(0)).default(0),
 };
 
-/** The query string of `GET /me/scores` and of a tape's board. */
+/** The query string of `GET /me/scores`. */
 export const pageSchema = querySchema(page);
 export type Page = z.infer<typeof pageSchema>;
+
+/** The query string of a tape's board. */
+export const tapePageSchema = querySchema({
+  ...page,
+  unranked: z.stringbool().default(false),
+});
+export type TapePage = z.infer<typeof tapePageSchema>;
 
 /** The filters of `GET /scores` and `GET /me/rank`. */
 export const filterSchema = querySchema({

@@ -1,4 +1,4 @@
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 
 import {
@@ -12,6 +12,7 @@ import type { User } from '../accounts/users';
 import type { Database } from '../db/tables';
 import { parseOrRefuse, HttpError } from '../http/httpError';
 import type { Limits } from '../limits/limits';
+import type { InTurn } from '../limits/turns';
 import { pageSchema, runIdsSchema } from './queries';
 import {
   findRunStates,
@@ -19,7 +20,8 @@ import {
   removeScore,
   storeScore,
 } from './scores';
-import { MAX_SCORE_BYTES, verify } from './verify';
+import { postTurns } from './turns';
+import { MAX_SCORE_BYTES, verify, type Findings } from './verify';
 
 const ONE_SCORE_A_TAPE =
   'You have already published a run of this tape, and only the first counts.';
@@ -31,6 +33,7 @@ async function publish(
   db: Database,
   user: User,
   submission: Submission,
+  check: () => Promise<Findings>,
 ): Promise<RunState | undefined> {
   const stateOfRun = async () =>
     (await findRunStates(db, user.id, [submission.runId]))[0];
@@ -39,7 +42,7 @@ async function publish(
   if (!user.callsign) {
     throw new HttpError(422, 'Set your callsign before you publish a score.');
   }
-  await storeScore(db, user.id, submission, verify(submission));
+  await storeScore(db, user.id, submission, await check());
   return stateOfRun();
 }
 
@@ -47,10 +50,18 @@ export function addScoreRoutes(
   app: FastifyInstance,
   db: Database,
   limits: Limits,
+  rerunInTurn: InTurn,
 ): void {
+  const turnToPost = postTurns();
+
   /** The large body is read only for an account that is within its limit. */
-  async function admit(request: FastifyRequest): Promise<void> {
-    await limits.countScore(request, (await authenticate(db, request)).id);
+  async function admit(
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ): Promise<void> {
+    const user = await authenticate(db, request);
+    await turnToPost(user.id, reply);
+    await limits.countScore(request, user.id);
   }
 
   app.post(
@@ -58,10 +69,9 @@ export function addScoreRoutes(
     { bodyLimit: MAX_SCORE_BYTES, onRequest: admit },
     async (request) => {
       const user = await authenticate(db, request);
-      const run = await publish(
-        db,
-        user,
-        parseOrRefuse(submissionSchema, request.body),
+      const submission = parseOrRefuse(submissionSchema, request.body);
+      const run = await publish(db, user, submission, () =>
+        rerunInTurn(request, () => verify(submission)),
       );
       if (run?.score) return { id: run.score.id };
       if (run)

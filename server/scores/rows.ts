@@ -12,7 +12,10 @@ type Arrivals<From, Name extends keyof From> = SelectQueryBuilder<
 
 /** A score with the columns that only its owner or a tape's board is shown. */
 export type ScoreRow = OwnScore &
-  Pick<Tables['scores'], 'wrongEntries' | 'copiedCalls'> & { arrival: number };
+  Pick<Tables['scores'], 'wrongEntries' | 'copiedCalls'> & {
+    arrival: number;
+    heardBefore: boolean;
+  };
 
 /**
  * Selects the scores whose arrivals a query gives, in the order of a board. Such
@@ -34,6 +37,7 @@ const scoresAmong = <From, Name extends keyof From>(
       'scores.createdAt',
     ])
     .where('arrival', 'in', arrivals)
+    .orderBy('heardBefore')
     .orderBy('total', 'desc')
     .orderBy('wrongEntries')
     .orderBy('arrival')
@@ -67,7 +71,11 @@ export async function readScores<From, Name extends keyof From>(
       'wrongEntries',
       'copiedCalls',
       'arrival',
+      'heardBefore',
     ])
     .execute();
-  return rows.map(decoded);
+  return rows.map((row) => ({
+    ...decoded(row),
+    heardBefore: row.heardBefore === 1,
+  }));
 }

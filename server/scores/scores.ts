@@ -9,6 +9,7 @@ import {
 } from '@/core/api/scores';
 
 import { changeScoresOf } from '../accounts/users';
+import { findTapeRow, hasHandedIn } from '../boards/tapeBoard';
 import { deleteFromBoards, enterOnBoards } from '../boards/upkeep';
 import type { Database } from '../db/tables';
 import { now } from '../db/timestamp';
@@ -39,9 +40,24 @@ export async function findRunStates(
   }));
 }
 
+/** How a tape's board takes one more run of this user's. */
+async function placeOnTape(
+  db: Database,
+  userId: string,
+  tape: string,
+  { heardBefore }: Submission,
+): Promise<'ranked' | 'unranked' | 'refused'> {
+  if (!(await hasHandedIn(db, tape, userId)))
+    return heardBefore ? 'unranked' : 'ranked';
+  // A client that says nothing of hearings would take its score for a ranked one.
+  const refused =
+    heardBefore === undefined || (await findTapeRow(db, tape, userId));
+  return refused ? 'refused' : 'unranked';
+}
+
 /**
  * Stores a run's score once, however often and however concurrently it is
- * posted. It stores nothing if the user has published another run of its tape.
+ * posted. It stores nothing if its tape's board refuses it.
  */
 export function storeScore(
   db: Database,
@@ -52,6 +68,10 @@ export function storeScore(
   const { runId, setupSignature, algoVersion, callers, baseWpm, total, setup } =
     submission;
   return changeScoresOf(db, userId, async (trx) => {
+    const place =
+      findings.tape &&
+      (await placeOnTape(trx, userId, findings.tape, submission));
+    if (place === 'refused') return;
     const isFirst = await trx
       .insertInto('publishedRuns')
       .values({ userId, runId, tape: findings.tape })
@@ -67,6 +87,7 @@ export function storeScore(
         ...{ id, userId, runId, setupSignature, algoVersion, callers, baseWpm },
         ...findings,
         total,
+        heardBefore: place === 'unranked' ? 1 : 0,
         wpmBand: wpmBandOf(baseWpm),
         runLengthSec: setup?.runLengthSec,
         setup: setup && JSON.stringify(setup),

@@ -1,5 +1,8 @@
+import { rerun } from '@/core/pileup/rerun';
+import { DEFAULT_RUN_SETTINGS } from '@/core/settings';
 import { CODE_PROBLEMS, readTapeCode } from '@/core/tape/readCode';
-import { isFutureTape, type Tape } from '@/core/tape/tape';
+import { isFutureTape, tapeSettings, type Tape } from '@/core/tape/tape';
+import { bundledList } from '@/data/bundledList';
 
 import { HttpError } from '../http/httpError';
 
@@ -16,4 +19,12 @@ export function tapeOrRefuse(code: string, status: number): Tape {
   if (isFutureTape(tape, new Date()))
     throw new HttpError(status, PROBLEMS.future);
   return tape;
+}
+
+/** A tape's calls in the order of their coming, by a re-run without an entry. */
+export function callsOn(tape: Tape): string[] {
+  const { seed } = tape;
+  const settings = tapeSettings(tape, DEFAULT_RUN_SETTINGS);
+  const pool = bundledList.pool(seed, settings);
+  return rerun({ settings, seed, pool }, [])!.results.map(({ call }) => call);
 }

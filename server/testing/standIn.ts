@@ -4,7 +4,9 @@ import type { FastifyRequest } from 'fastify';
 
 import { buildApp } from '../app';
 import { readConfig } from '../config';
-import { openSqlite } from '../db/sqlite';
+import { migrate } from '../db/migrate';
+import { connectSqlite } from '../db/sqlite';
+import type { Database } from '../db/tables';
 import { TRIVIAL_COST } from './passwordCost';
 
 export type Misbehaviour = {
@@ -33,6 +35,10 @@ export interface StandIn {
   /** Rules for one route apply in the order given, each until it is used up. */
   misbehave(rule: Misbehaviour): void;
   behave(): void;
+  /** Goes on with an empty database, until the function returned puts this one back. */
+  loseDatabase(): Promise<() => Promise<void>>;
+  /** Ends every sign-in, as if each had gone unused for too long. */
+  expireSignIns(): Promise<void>;
   /** The route of every request so far, in order. */
   requests: string[];
   close(): Promise<void>;
@@ -41,13 +47,25 @@ export interface StandIn {
 const routeOf = ({ method, routeOptions, url }: FastifyRequest): string =>
   `${method} ${routeOptions.url ?? url}`;
 
+async function emptyDatabase(): Promise<Database> {
+  const db = connectSqlite(':memory:');
+  await migrate(db, 'sqlite');
+  return db;
+}
+
 /** The real app on an in-memory database, with controls to make it fail. */
 export async function startStandIn(
   env: Record<string, string> = {},
 ): Promise<StandIn> {
-  const db = await openSqlite(':memory:');
+  let db = await emptyDatabase();
   const app = await buildApp({
-    db,
+    // The app follows `db` when another database takes its place.
+    db: new Proxy(db, {
+      get(_first, name) {
+        const member: unknown = Reflect.get(db, name);
+        return typeof member === 'function' ? member.bind(db) : member;
+      },
+    }),
     config: readConfig(env),
     passwordCost: TRIVIAL_COST,
   });
@@ -92,6 +110,17 @@ export async function startStandIn(
     },
     behave() {
       rules = [];
+    },
+    async loseDatabase() {
+      const [kept, empty] = [db, await emptyDatabase()];
+      db = empty;
+      return () => {
+        db = kept;
+        return empty.destroy();
+      };
+    },
+    async expireSignIns() {
+      await db.deleteFrom('sessions').execute();
     },
     async close() {
       closing.abort();

@@ -15,8 +15,8 @@ function occupy(inTurn) {
   };
 }
 
-test("40 tasks all get their turn, and never hold more than two of Node's four threads", async () => {
-  const inTurn = takingTurns();
+test('40 tasks all get their turn, and no more than two run at once', async () => {
+  const inTurn = takingTurns(2, 60_000);
   let running = 0;
   const seen = await Promise.all(
     Array.from({ length: 40 }, () =>
@@ -31,7 +31,7 @@ test("40 tasks all get their turn, and never hold more than two of Node's four t
 });
 
 test('a task that waits too long is told when to retry, and never runs', async () => {
-  const inTurn = takingTurns(10);
+  const inTurn = takingTurns(2, 10);
   const finish = occupy(inTurn);
   const task = vi.fn();
   await expect(inTurn(requestFrom(), task)).rejects.toMatchObject({
@@ -44,7 +44,7 @@ test('a task that waits too long is told when to retry, and never runs', async (
 });
 
 test('a task whose client has gone never runs', async () => {
-  const inTurn = takingTurns();
+  const inTurn = takingTurns(2, 60_000);
   const finish = occupy(inTurn);
   const [socket, task] = [{ destroyed: false }, vi.fn()];
   const waiting = inTurn(requestFrom(socket), task);
