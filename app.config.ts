@@ -55,7 +55,9 @@ const config: ExpoConfig = {
     [
       'expo-audio',
       {
-        microphonePermission: false,
+        // The App Store wants this of any app whose libraries could record.
+        microphonePermission:
+          'Pileup Trainer never uses the microphone. Its audio library can record, but the app only plays sound.',
         recordAudioAndroid: false,
         enableBackgroundPlayback: false,
       },

@@ -32,7 +32,7 @@ function useCheck(
   needed: boolean,
   check: () => Promise<void>,
 ): void {
-  const userId = useAccount(({ client }) => client?.userId);
+  const userId = useAccount(({ profile }) => profile?.userId);
   const online = usePublishing((state) => state.online);
   useQuery({
     queryKey: [...TOPICS.checks, name, userId],
@@ -41,10 +41,10 @@ function useCheck(
   });
 }
 
-/** Learns of a callsign that was changed on another device. */
-export function useCallsignCheck(): void {
+/** Keeps the sign-in in use, and learns of a lapse or a callsign changed elsewhere. */
+export function useSignInCheck(): void {
   const refresh = useAccount((state) => state.refresh);
-  useCheck('callsign', true, refresh);
+  useCheck('signIn', true, refresh);
 }
 
 /** Learns of a score that was deleted elsewhere, or whose reply was lost. */

@@ -3,6 +3,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 
 import { PAGE_SIZE } from '@/core/api/scores';
 import { withoutRepeats, type Page } from '@/services/api/paging';
+import { queryClient, TOPICS } from '@/services/queryClient';
 
 export interface ScorePages<Row> {
   /** Undefined until there is something to show, fetched or cached. */
@@ -12,7 +13,11 @@ export interface ScorePages<Row> {
   /** Why the next page could not be fetched. */
   nextError: Error | null;
   hasNext: boolean;
+  /** Rows that are not yet shown are being fetched. */
   loading: boolean;
+  /** The rows that are shown are being fetched afresh. */
+  refreshing: boolean;
+  /** Also fetches what is shown with the list, such as the operator's rank. */
   retry(): void;
   loadNext(): void;
 }
@@ -23,6 +28,7 @@ const limit = PAGE_SIZE.initial;
 export function useScorePages<Row extends { id: string }>(
   queryKey: unknown[],
   fetchPage: (page: Page) => Promise<Row[]>,
+  refetchInterval?: number,
 ): ScorePages<Row> {
   const query = useInfiniteQuery({
     queryKey,
@@ -32,14 +38,17 @@ export function useScorePages<Row extends { id: string }>(
       page.length < limit ? undefined : offset + page.length,
     select: ({ pages }) => withoutRepeats(pages),
     enabled: useIsFocused(),
+    refetchInterval,
   });
   return {
     rows: query.data,
     error: query.isFetchNextPageError ? null : query.error,
     nextError: query.isFetchNextPageError ? query.error : null,
     hasNext: query.hasNextPage,
-    loading: query.isFetching,
-    retry: () => void query.refetch(),
+    loading: query.isFetching && !query.isRefetching,
+    refreshing: query.isRefetching,
+    retry: () =>
+      void queryClient.invalidateQueries({ queryKey: TOPICS.scores }),
     loadNext() {
       if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
     },

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { skipToken, useQuery } from '@tanstack/react-query';
 
 import type { OwnRank, OwnScore, Score, ScoreFilter } from '@/core/api/scores';
-import type { OwnTape, TapeScore } from '@/core/api/tapes';
+import type { OwnTape } from '@/core/api/tapes';
 import { signatureText } from '@/core/bests/signature';
 import type { Run } from '@/core/run';
 import type { Setup } from '@/core/settings';
@@ -27,47 +27,45 @@ export const useLeaderboard = (board: Board): ScorePages<Score> =>
     api.leaderboard(await filterOf(board), page),
   );
 
-export const useTapeScores = (code: string): ScorePages<TapeScore> =>
-  useScorePages([...TOPICS.boards, code], (page) => api.tapeScores(code, page));
-
 export const useOwnScores = (client: AccountClient): ScorePages<OwnScore> =>
   useScorePages([...TOPICS.ownScores, client.userId], (page) =>
     client.ownScores(page),
   );
 
 /** What the server says of the signed-in operator's place on one board. */
-function useOwnPlace<Place>(
+export function useOwnPlace<Place>(
   board: Board | string | null,
-  read: (client: AccountClient) => Promise<Place | null>,
-  staleTime = 0,
+  read: (client: AccountClient) => Promise<Place>,
+  timing: { staleTime?: number; refetchInterval?: number } = {},
 ): Place | undefined {
   const client = useAccount((state) => state.client);
-  const { data } = useQuery({
+  const { data, isError } = useQuery({
     queryKey: [...TOPICS.ownScores, client?.userId, board],
     queryFn: client && board ? () => read(client) : skipToken,
     enabled: useIsFocused(),
-    staleTime,
+    gcTime: 0,
+    ...timing,
   });
-  return data ?? undefined;
+  // An old place would pass for a fresh one beside rows that are.
+  return isError ? undefined : data;
 }
 
 export const useOwnRank = (board: Board): OwnRank['own'] | undefined =>
   useOwnPlace(board, async (client) => client.ownRank(await filterOf(board)));
 
-export const useOwnTapeRank = (code: string): OwnTape['own'] | undefined =>
-  useOwnPlace(code, (client) => client.ownTape(code));
-
 /** Every row of a review may ask, and one answer serves them all for this long. */
-const COPIES_FRESH_MS = 30_000;
+const OWN_TAPE_FRESH_MS = 30_000;
+
+/** The operator's row on a tape's board. Undefined unless the server has told. */
+export const useOwnTape = (code: string | null): OwnTape | undefined =>
+  useOwnPlace(code, (client) => client.ownTape(code!), {
+    staleTime: OWN_TAPE_FRESH_MS,
+  });
 
 /** How a tape's other operators did, once this one has a score on it. */
 export function useOthersCopied({
   setup: { tape },
 }: Run): { others: number; copiedBy: Record<string, number> } | undefined {
-  const own = useOwnPlace(
-    tape,
-    (client) => client.ownTape(tape!),
-    COPIES_FRESH_MS,
-  );
-  return own && { others: own.others, copiedBy: own.copies };
+  const own = useOwnTape(tape)?.own;
+  return own ? { others: own.others, copiedBy: own.copies } : undefined;
 }

@@ -15,13 +15,14 @@ export const TOPICS = {
   history: ['history'],
   // Deleting a run deletes its entry, so the queue follows the history too.
   queue: ['history', 'queue'],
+  /** All that the server says of scores, which is both of the next two. */
+  scores: ['server', 'scores'],
   /** The public boards, which are kept for use offline. */
   boards: ['server', 'scores', 'boards'],
   ownScores: ['server', 'scores', 'own'],
   /** Checks of what another device may have changed. */
   checks: ['server', 'checks'],
 } as const;
-const SCORES = ['server', 'scores'];
 
 /** Runs and bests are read through queries too, so that every list follows. */
 export const queryClient = new QueryClient({
@@ -48,7 +49,7 @@ export const leaderboardCache: Omit<PersistQueryClientOptions, 'queryClient'> =
     }),
     maxAge: WEEK_MS,
     // Change this when rows gain a field, so that older ones are dropped.
-    buster: 'replayed',
+    buster: 'heardBefore',
     dehydrateOptions: {
       shouldDehydrateQuery: ({ queryKey, state }) =>
         TOPICS.boards.every((part, i) => queryKey[i] === part) &&
@@ -70,7 +71,7 @@ otherTabs.listen('queue', () => readAgain(TOPICS.queue));
 api.onChange = (change) => {
   // A deleted score must not live on in a board that is shown offline.
   if (change === 'deleted') {
-    queryClient.removeQueries({ queryKey: SCORES, type: 'inactive' });
+    queryClient.removeQueries({ queryKey: TOPICS.scores, type: 'inactive' });
   }
-  readAgain(SCORES);
+  readAgain(TOPICS.scores);
 };

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 
 import { Card } from '@/components/common/Card';
@@ -8,6 +8,7 @@ import { Pill } from '@/components/common/Pill';
 import { problemText } from '@/components/common/problemText';
 import { Scroll } from '@/components/common/Scroll';
 import { Words } from '@/components/common/Words';
+import { SlowNote } from '@/components/publish/SlowNote';
 import {
   signInSchema,
   signUpSchema,
@@ -22,23 +23,10 @@ type Route = keyof typeof SCHEMAS;
 
 const SLOW_MS = 3000;
 
-/** Says why a sign-in is taking so long, once it is. */
-function WaitingTurn(): ReactElement | null {
-  const [slow, setSlow] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSlow(true), SLOW_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return slow ? (
-    <Words as="small" tone="secondary" role="status">
-      {t('account.waitingTurn')}
-    </Words>
-  ) : null;
-}
-
+/** It also asks for the password of an account whose sign-in has lapsed. */
 export function SignInForm(): ReactElement {
-  const { ended, signIn } = useAccount();
-  const [username, setUsername] = useState('');
+  const { profile: lapsed, deletion, signIn, signOut } = useAccount();
+  const [username, setUsername] = useState(lapsed?.username ?? '');
   const [password, setPassword] = useState('');
   const passwordInput = useRef<TextInput>(null);
   const form = useValidated<Credentials>();
@@ -53,8 +41,12 @@ export function SignInForm(): ReactElement {
 
   return (
     <Scroll>
-      {ended && <Notice text={t(`account.ended.${ended}`)} />}
-      <Words tone="secondary">{t('account.why')}</Words>
+      {deletion && <Notice text={t(`account.deletion.${deletion}`)} />}
+      {lapsed ? (
+        <Notice text={t('account.lapsed', { username: lapsed.username })} />
+      ) : (
+        <Words tone="secondary">{t('account.why')}</Words>
+      )}
       <Card>
         <Field
           label={t('account.username')}
@@ -93,8 +85,17 @@ export function SignInForm(): ReactElement {
           disabled={form.busy}
           busy={form.busy && sent === 'signup'}
         />
-        {form.busy && <WaitingTurn />}
+        {form.busy && (
+          <SlowNote afterMs={SLOW_MS} text={t('account.waitingTurn')} />
+        )}
       </Card>
+      {lapsed && (
+        <Pill
+          label={t('account.signOut')}
+          onPress={signOut}
+          disabled={form.busy}
+        />
+      )}
     </Scroll>
   );
 }

@@ -11,7 +11,6 @@ import { ScoreRow } from '@/components/publish/ScoreRow';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { Words } from '@/components/common/Words';
 import type { OwnScore } from '@/core/api/scores';
-import { useCallsignCheck } from '@/hooks/publishQueries';
 import { useOwnScores } from '@/hooks/useScores';
 import { t } from '@/i18n';
 import { dayText } from '@/i18n/format';
@@ -21,6 +20,7 @@ import type { Profile } from '@/services/storage/signInRecord';
 import { useAccount } from '@/store/useAccount';
 
 import { CallsignForm } from './CallsignForm';
+import { ChangePassword } from './ChangePassword';
 
 interface Props {
   profile: Profile;
@@ -29,7 +29,6 @@ interface Props {
 
 export function SignedIn({ profile, client }: Props): ReactElement {
   const { username, callsign } = profile;
-  useCallsignCheck();
   const { signOut, deleteAccount } = useAccount();
   const pages = useOwnScores(client);
   const [doomed, setDoomed] = useState<OwnScore | 'account' | null>(null);
@@ -44,6 +43,7 @@ export function SignedIn({ profile, client }: Props): ReactElement {
             <Words as="heading">{t('account.signedInAs', { username })}</Words>
             <AutoPausedNotice />
             <CallsignForm client={client} saved={callsign} />
+            <ChangePassword client={client} />
             <PillRow>
               <Pill label={t('account.signOut')} onPress={signOut} />
               <Pill

@@ -68,7 +68,7 @@ export function Rankings({ initial, setup }: Props): ReactElement {
           </Words>
           {own && (
             <OwnRankCard
-              rank={own.rank}
+              place={t('leaderboard.ownRank', { rank: own.rank })}
               result={t('common.points', { count: own.score.total })}
             />
           )}

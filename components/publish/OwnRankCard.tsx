@@ -3,15 +3,14 @@ import { StyleSheet } from 'react-native';
 
 import { Card, cardStyles } from '@/components/common/Card';
 import { Words } from '@/components/common/Words';
-import { t } from '@/i18n';
 import { layout, space } from '@/theme/look';
 
 /** Stands above a board, on which the operator's own row may be far down. */
 export function OwnRankCard({
-  rank,
+  place,
   result,
 }: {
-  rank: number;
+  place: string;
   result: string;
 }): ReactElement {
   return (
@@ -21,7 +20,7 @@ export function OwnRankCard({
       testID="own-rank"
     >
       <Words as="strong" tone="gold">
-        {t('leaderboard.ownRank', { rank })}
+        {place}
       </Words>
       <Words as="small" tone="secondary">
         {result}

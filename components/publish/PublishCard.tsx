@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { viewOf } from '@/components/kinds';
 import type { Run } from '@/core/run';
-import { useCallsignCheck, useRunCheck } from '@/hooks/publishQueries';
+import { useRunCheck, useSignInCheck } from '@/hooks/publishQueries';
 import { useStack } from '@/hooks/routes';
 import { kindText } from '@/i18n/format';
 import { usePublishing } from '@/store/usePublishing';
@@ -15,7 +15,7 @@ export function PublishCard({ run }: { run: Run }): ReactElement {
   const stack = useStack();
   const publish = usePublishing((state) => state.publish);
   const state = usePublishState(run);
-  useCallsignCheck();
+  useSignInCheck();
   useRunCheck(run);
 
   const board = {

@@ -33,13 +33,12 @@ export function PublishLine({
 }: Props): ReactElement {
   const stack = useStack();
   const { mutate, isPending, error } = useMutation({ mutationFn: onSend });
+  const openAccount = (): void => stack.navigate('Account');
   const actions = {
     publish: { label: t('publish.publish'), onPress: mutate },
     retry: { label: t('common.retry'), onPress: mutate },
-    account: {
-      label: t('publish.account'),
-      onPress: () => stack.navigate('Account'),
-    },
+    account: { label: t('publish.account'), onPress: openAccount },
+    password: { label: t('publish.password'), onPress: openAccount },
     board,
   };
   const button = action && actions[action];

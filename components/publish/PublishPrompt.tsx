@@ -35,7 +35,9 @@ function PublishSheet({
     mutationFn: () => publish(run),
   });
   const close = (): void => askAbout(null);
-  const done = run.published || (isSuccess && !online);
+  // No answer is coming while the device is offline or the sign-in has lapsed.
+  const waits = !online || state.action === 'password';
+  const done = state.action === 'board' || (isSuccess && waits);
   useEffect(() => {
     if (done) askAbout(null);
   }, [done, askAbout]);

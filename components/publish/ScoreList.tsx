@@ -9,6 +9,10 @@ import { Words } from '@/components/common/Words';
 import type { ScorePages } from '@/hooks/useScorePages';
 import { t } from '@/i18n';
 
+import { SlowNote } from './SlowNote';
+
+const SLOW_MS = 700;
+
 interface Props<Row> {
   pages: ScorePages<Row>;
   above: ReactNode;
@@ -28,7 +32,11 @@ function ListEnd({ pages }: { pages: ScorePages<unknown> }): ReactNode {
   }
   return (
     pages.hasNext && (
-      <Pill label={t('leaderboard.more')} onPress={pages.loadNext} />
+      <Pill
+        label={t('leaderboard.more')}
+        onPress={pages.loadNext}
+        busy={pages.refreshing}
+      />
     )
   );
 }
@@ -41,7 +49,7 @@ export function ScoreList<Row extends { id: string }>({
   errorHint,
   renderRow,
 }: Props<Row>): ReactElement {
-  const { rows, error, loading } = pages;
+  const { rows, error, loading, refreshing } = pages;
   const cached = rows?.length ? t('leaderboard.cached') : undefined;
   return (
     <List
@@ -59,8 +67,11 @@ export function ScoreList<Row extends { id: string }>({
                 .filter(Boolean)
                 .join(' ')}
               onAction={pages.retry}
-              busy={loading}
+              busy={loading || refreshing}
             />
+          )}
+          {!error && refreshing && (
+            <SlowNote afterMs={SLOW_MS} text={t('leaderboard.refreshing')} />
           )}
           {!error && rows?.length === 0 && (
             <Words tone="secondary">{emptyText}</Words>

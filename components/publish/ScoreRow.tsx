@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card, cardStyles } from '@/components/common/Card';
 import { Words } from '@/components/common/Words';
 import type { Score } from '@/core/api/scores';
+import type { TapeScore } from '@/core/api/tapes';
 import { t } from '@/i18n';
 import { dayText, dotted } from '@/i18n/format';
 import { useAccount } from '@/store/useAccount';
@@ -11,11 +12,11 @@ import { layout, space } from '@/theme/look';
 
 interface Props {
   score: Pick<Score, 'userId' | 'callsign' | 'total' | 'createdAt'> &
-    Partial<Pick<Score, 'replayed'>>;
+    Partial<Pick<Score & TapeScore, 'replayed' | 'heardBefore'>>;
   /** Lines below the callsign. The date follows the first. */
   detail: string[];
-  /** Its place on a board, where the operator's own rows are marked. */
-  rank?: number;
+  /** Its place on a board, where own rows are marked; null if it is unranked. */
+  rank?: number | null;
   after?: ReactNode;
 }
 
@@ -31,7 +32,7 @@ export function ScoreRow({ score, detail, rank, after }: Props): ReactElement {
     >
       {rank !== undefined && (
         <Words as="heading" tone="muted" style={styles.rank}>
-          {rank}
+          {rank ?? '–'}
         </Words>
       )}
       <View accessible style={layout.fill}>
@@ -54,6 +55,11 @@ export function ScoreRow({ score, detail, rank, after }: Props): ReactElement {
         {score.replayed === false && (
           <Words as="label" tone="warning">
             {t('leaderboard.notReplayed')}
+          </Words>
+        )}
+        {score.heardBefore && (
+          <Words as="label" tone="warning">
+            {t('leaderboard.tape.later')}
           </Words>
         )}
       </View>

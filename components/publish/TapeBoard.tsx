@@ -7,14 +7,21 @@ import { problemText } from '@/components/common/problemText';
 import { Scroll } from '@/components/common/Scroll';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { Words } from '@/components/common/Words';
-import type { TapeScore } from '@/core/api/tapes';
-import { useOwnTapeRank, useTapeScores } from '@/hooks/useScores';
+import {
+  rankAt,
+  type OwnTape,
+  type TapeBoardSize,
+  type TapeScore,
+} from '@/core/api/tapes';
+import { readTapeCode } from '@/core/tape/readCode';
+import { useTapeBoard } from '@/hooks/useTapeBoard';
 import { t } from '@/i18n';
 import { dotted } from '@/i18n/format';
 import { boardCsv } from '@/services/api/boardCsv';
 import { api, hasServer } from '@/services/api/server';
 import { saveFile } from '@/services/device/files';
 
+import { CallCounts } from './CallCounts';
 import { OwnRankCard } from './OwnRankCard';
 import { ScoreList } from './ScoreList';
 import { ScoreRow } from './ScoreRow';
@@ -29,6 +36,17 @@ const resultText = ({ total, wrongEntries }: TapeScore): string =>
   dotted(
     t('leaderboard.tape.copied', { count: total }),
     t('leaderboard.tape.wrong', { count: wrongEntries }),
+  );
+
+const placeText = ({ rank, others }: NonNullable<OwnTape['own']>): string =>
+  rank === null
+    ? t('leaderboard.tape.ownUnranked')
+    : t('leaderboard.tape.ownRank', { rank, ranked: others + 1 });
+
+const sizeText = ({ ranked, unranked }: TapeBoardSize): string =>
+  dotted(
+    t('leaderboard.tape.ranked', { ranked }),
+    unranked > 0 && t('leaderboard.tape.unranked', { count: unranked }),
   );
 
 function ExportBoard({ code }: { code: string }): ReactElement {
@@ -55,8 +73,8 @@ function ExportBoard({ code }: { code: string }): ReactElement {
 }
 
 function ServedBoard({ code, above }: Props): ReactElement {
-  const pages = useTapeScores(code);
-  const own = useOwnTapeRank(code);
+  const { pages, size, own } = useTapeBoard(code);
+  const isMade = !readTapeCode(code).tape?.daily;
   return (
     <ScoreList
       pages={pages}
@@ -67,10 +85,19 @@ function ServedBoard({ code, above }: Props): ReactElement {
           {above}
           <SectionLabel>{t('leaderboard.tape.title')}</SectionLabel>
           {own && (
-            <OwnRankCard rank={own.rank} result={resultText(own.score)} />
+            <OwnRankCard
+              place={placeText(own)}
+              result={resultText(own.score)}
+            />
           )}
           {!!pages.rows?.length && (
             <>
+              {size && (
+                <Words tone="secondary" testID="board-size">
+                  {sizeText(size)}
+                </Words>
+              )}
+              {isMade && <CallCounts code={code} />}
               <ExportBoard code={code} />
               <Words as="caption" tone="muted">
                 {t('leaderboard.selfDeclared')}
@@ -80,7 +107,11 @@ function ServedBoard({ code, above }: Props): ReactElement {
         </>
       }
       renderRow={(score, index) => (
-        <ScoreRow score={score} detail={[resultText(score)]} rank={index + 1} />
+        <ScoreRow
+          score={score}
+          detail={[resultText(score)]}
+          rank={rankAt(score, index)}
+        />
       )}
     />
   );

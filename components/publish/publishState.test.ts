@@ -54,3 +54,23 @@ test('Home speaks of a run that has failed for good before one that waits', () =
   expect(queueState(entries, ME).text).toMatch(/^Publish failed/);
   expect(queueState([], ME)).toBeUndefined();
 });
+
+test('Home and Review ask for the password of a lapsed sign-in, with or without a queued run', () => {
+  const lapsed = { ...ME, lapsed: true };
+  for (const state of [
+    queueState([], lapsed),
+    queueState([ENTRY], lapsed),
+    publishState(RUN, null, lapsed),
+    publishState(RUN, ENTRY, lapsed),
+  ]) {
+    expect(state.action).toBe('password');
+  }
+});
+
+test("an operator who has a row on a tape's board is offered neither Publish nor Retry", () => {
+  for (const unlisted of [null, { reason: 'refused', message: 'No.' }]) {
+    expect(
+      publishState({ ...RUN, ...TAPE, unlisted }, null, ME, true).action,
+    ).toBe('board');
+  }
+});

@@ -10,25 +10,33 @@ import type { Profile } from '@/services/storage/signInRecord';
 /** Who is signed in, and whether the device has a network. */
 interface Connection {
   profile: Profile | null;
+  lapsed: boolean;
   online: boolean;
 }
 
 export interface PublishState {
   text: string;
-  action?: 'publish' | 'retry' | 'account' | 'board';
+  action?: 'publish' | 'retry' | 'account' | 'password' | 'board';
   /** The run is being sent at this moment. */
   busy?: boolean;
   /** It is not published, although the operator asked for that. */
   wrong?: boolean;
 }
 
+const askForPassword = (): PublishState => ({
+  text: t('publish.lapsed'),
+  action: 'password',
+});
+
 function entryState(
   entry: PendingPublish,
-  { profile, online }: Connection,
+  { profile, lapsed, online }: Connection,
 ): PublishState {
   if (entry.userId !== profile?.userId) {
-    return { text: t('publish.otherQueue'), action: 'account', wrong: true };
+    return { text: t('publish.otherQueue'), action: 'account' };
   }
+  if (lapsed)
+    return { text: t('publish.lapsedQueue'), action: 'password', wrong: true };
   const stage = stageOf(entry);
   const message = entry.lastError || t('publish.unreachable');
   if (stage === 'failed') {
@@ -55,7 +63,8 @@ export function queueState(
   const [entry] = TELLING.flatMap((stage) =>
     entries.filter((each) => stageOf(each) === stage),
   );
-  return entry && entryState(entry, connection);
+  if (entry) return entryState(entry, connection);
+  return connection.lapsed ? askForPassword() : undefined;
 }
 
 /** What a complete run's review says of publishing, and what it offers. */
@@ -63,6 +72,7 @@ export function publishState(
   run: Run,
   pending: PendingPublish | null,
   connection: Connection,
+  hasTapeRow = false,
 ): PublishState {
   const { profile } = connection;
   const unrecorded = run.log === null;
@@ -84,6 +94,8 @@ export function publishState(
   if (!profile) return { text: t('publish.signIn'), action: 'account' };
   if (!mayPublish(run, profile.userId))
     return { text: t('publish.otherOwner') };
+  if (connection.lapsed) return askForPassword();
+  if (hasTapeRow) return { text: t('publish.hasTapeRow'), action: 'board' };
   const { callsign } = profile;
   if (run.unlisted) {
     return {

@@ -2,7 +2,7 @@ import { rerun } from '@/core/pileup/rerun';
 import { DEFAULT_RUN_SETTINGS } from '@/core/settings';
 import { CODE_PROBLEMS, readTapeCode } from '@/core/tape/readCode';
 import { isFutureTape, tapeSettings, type Tape } from '@/core/tape/tape';
-import { bundledList } from '@/data/bundledList';
+import { bundledListNamed } from '@/data/bundledList';
 
 import { HttpError } from '../http/httpError';
 
@@ -23,8 +23,10 @@ export function tapeOrRefuse(code: string, status: number): Tape {
 
 /** A tape's calls in the order of their coming, by a re-run without an entry. */
 export function callsOn(tape: Tape): string[] {
-  const { seed } = tape;
+  const { seed, algoVersion, listId } = tape;
   const settings = tapeSettings(tape, DEFAULT_RUN_SETTINGS);
-  const pool = bundledList.pool(seed, settings);
-  return rerun({ settings, seed, pool }, [])!.results.map(({ call }) => call);
+  const pool = bundledListNamed(listId)!.pool(seed, settings);
+  return rerun({ settings, seed, algoVersion, pool }, [])!.results.map(
+    ({ call }) => call,
+  );
 }

@@ -2,7 +2,12 @@ import type { AxiosRequestConfig } from 'axios';
 import * as z from 'zod';
 
 import { ALGO_VERSION } from '@/constants/rules';
-import { accountSchema, profileSchema } from '@/core/api/account';
+import {
+  accountSchema,
+  PASSWORD_WAIT_MS,
+  profileSchema,
+  type PasswordChange,
+} from '@/core/api/account';
 import {
   acceptedSchema,
   ownRankSchema,
@@ -18,7 +23,7 @@ import { ownTapeSchema, type OwnTape } from '@/core/api/tapes';
 
 import { isErrorReply } from './failure';
 import type { Page } from './paging';
-import type { Transport } from './transport';
+import { TIMEOUT_MS, type Transport } from './transport';
 
 const noContent = z.literal('');
 
@@ -56,6 +61,17 @@ export class AccountClient {
     return (await this.call(profileSchema, request, 'altered')).callsign;
   }
 
+  /** This signs the account out on its other devices. */
+  async changePassword(data: PasswordChange): Promise<void> {
+    const timeout = PASSWORD_WAIT_MS + TIMEOUT_MS;
+    await this.call(noContent, {
+      method: 'put',
+      url: '/me/password',
+      data,
+      timeout,
+    });
+  }
+
   async deleteAccount(): Promise<void> {
     await this.call(noContent, { method: 'delete', url: '/me' }, 'deleted');
   }
@@ -91,9 +107,9 @@ export class AccountClient {
     return (await this.call(ownRankSchema, { url: '/me/rank', params })).own;
   }
 
-  async ownTape(code: string): Promise<OwnTape['own']> {
+  ownTape(code: string): Promise<OwnTape> {
     const url = `/me/tapes/${encodeURIComponent(code)}`;
-    return (await this.call(ownTapeSchema, { url })).own;
+    return this.call(ownTapeSchema, { url });
   }
 
   private async call<T>(

@@ -5,6 +5,7 @@ import { honestRun } from './testing/device';
 import { POST, signedUp } from './testing/signedUp';
 
 const GUESTS_RUN = { owner: null, published: false, unlisted: null };
+const LAPSED = { profile: { username: 'first' }, client: null };
 
 test('a slow deletion deletes the account that began it, and not the next', async () => {
   const { device, server } = await signedUp();
@@ -14,8 +15,8 @@ test('a slow deletion deletes the account that began it, and not the next', asyn
   await device.signUp('second');
   await deletion;
   expect(device.account.profile).toMatchObject({ username: 'second' });
-  expect(await device.api.accountExists(device.userId)).toBe(true);
-  expect(await device.api.accountExists(first)).toBe(false);
+  expect(await device.api.wasDeleted(device.userId)).toBe(false);
+  expect(await device.api.wasDeleted(first)).toBe(true);
   await device.launch();
   expect(device.account.profile).toMatchObject({ username: 'second' });
 });
@@ -64,19 +65,70 @@ test('a lost reply to Delete account ends as a deletion, at once or on the retry
       await expect(deleteAccount(client)).rejects.toBeInstanceOf(Unreachable);
     }
     await deleteAccount(client);
-    expect(device.account).toMatchObject({ profile: null, ended: 'deleted' });
+    expect(device.account).toMatchObject({ profile: null, deletion: 'done' });
     expect(await device.stored(run)).toMatchObject(GUESTS_RUN);
   }
 });
 
-test('an expired sign-in is not taken for a deletion', async () => {
+test('a Delete account that meets a lapsed sign-in is shown as refused', async () => {
   const { device } = await signedUp();
   const run = await device.playAndPublish();
   const { client, deleteAccount } = device.account;
   await client.signOut();
   await expect(deleteAccount(client)).rejects.toMatchObject({ status: 401 });
-  expect(device.account.ended).toBe('expired');
+  expect(device.account).toMatchObject({ ...LAPSED, deletion: 'refused' });
   expect((await device.stored(run)).published).toBe(true);
+});
+
+test('a server on an empty database takes nothing away, and all goes on once the right one is back', async () => {
+  const { device, server, board } = await signedUp();
+  const owner = device.userId;
+  const published = await device.playAndPublish();
+  const putBack = await server.loseDatabase();
+  const queued = await device.playAndPublish();
+  await device.launch();
+  expect(device.account).toMatchObject({ ...LAPSED, deletion: null });
+  expect(await device.review(published)).toMatchObject({
+    owner,
+    published: true,
+  });
+  expect(await device.queue.find(queued)).toMatchObject({
+    userId: owner,
+    attempts: 0,
+  });
+
+  await putBack();
+  await device.account.refresh();
+  await device.idle();
+  expect(await board()).toMatchObject([{ userId: owner }, { userId: owner }]);
+});
+
+test('while a sign-in has lapsed its runs are its own, and each mode queues or asks as ever', async () => {
+  const { device, server, board } = await signedUp();
+  const userId = device.userId;
+  device.consent = { ...device.consent, publishMode: 'prompt' };
+  const asked = await device.play();
+  await server.expireSignIns();
+  await device.review(asked);
+  expect(device.account).toMatchObject(LAPSED);
+  expect(device.publishing.askingAbout).toBe(asked.id);
+  await device.publish(asked);
+  device.confirmAuto();
+  expect((await device.play()).owner).toBe(userId);
+
+  await device.signIn('first');
+  expect(await board()).toMatchObject([{ userId }, { userId }]);
+});
+
+test('signing out, or in as another, leaves no username or callsign on the device', async () => {
+  const { device, server } = await signedUp();
+  const stored = () => JSON.stringify([...device.store.texts, device.secret]);
+  await device.signUp('second', 'W2XYZ');
+  expect(stored()).not.toMatch(/first|K1ABC/);
+  await server.expireSignIns();
+  await expect(device.account.refresh()).rejects.toMatchObject({ status: 401 });
+  await device.account.signOut();
+  expect(stored()).not.toMatch(/second|W2XYZ|token/);
 });
 
 test('a lost reply to deleting a score ends as Removed on the retry', async () => {

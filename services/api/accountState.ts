@@ -12,21 +12,28 @@ import type { ApiClient } from './client';
 import type { PublicationSync } from './publicationSync';
 
 export interface AccountState {
-  /** Null for a guest. */
+  /** Null for a guest. It stays while the sign-in has lapsed. */
   profile: Profile | null;
-  /** The requests of this sign-in; null for a guest. */
+  /** The requests of this sign-in; null for a guest, and while it has lapsed. */
   client: AccountClient | null;
-  /** Why the last sign-in ended, unless the operator signed out. */
-  ended: 'expired' | 'deleted' | null;
+  /** Whether the account was deleted, or an attempt at that met a lapse. */
+  deletion: 'done' | 'refused' | null;
   /** Takes up the stored sign-in, which another tab may have changed. */
   load(): Promise<void>;
   signIn(route: 'signin' | 'signup', credentials: Credentials): Promise<void>;
-  /** Fetches the callsign, which another device may have changed. */
+  /**
+   * Fetches the callsign, which another device may have changed. This also ends
+   * a lapse, if the server accepts the sign-in again.
+   */
   refresh(): Promise<void>;
   setCallsign(client: AccountClient, callsign: string): Promise<void>;
   signOut(): Promise<void>;
   deleteAccount(client: AccountClient): Promise<void>;
 }
+
+/** The server has refused the sign-in, so the operator is asked for the password. */
+export const isLapsed = ({ profile, client }: AccountState): boolean =>
+  profile !== null && client === null;
 
 const GUEST = { profile: null, client: null };
 const ignore = (): void => undefined;
@@ -40,41 +47,47 @@ export const accountState =
   ): StateCreator<AccountState> =>
   (set, get) => {
     let latestSignIn = 0;
+    /** A lapsed sign-in is kept, as the server may only be on the wrong database. */
+    let held: AccountClient | null = null;
+
+    const isHeld = ({ token }: AccountClient): boolean => held?.token === token;
 
     function become({ profile, token }: SignIn): void {
       const client: AccountClient = api.clientFor(
         { userId: profile.userId, token },
         () => onRefused(client),
       );
-      set({ profile, client, ended: null });
+      held = client;
+      set({ profile, client, deletion: null });
+    }
+
+    function becomeGuest(deletion: AccountState['deletion']): void {
+      held = null;
+      set({ ...GUEST, deletion });
     }
 
     async function end(
-      { token }: AccountClient,
-      ended: AccountState['ended'],
+      client: AccountClient,
+      deletion: AccountState['deletion'],
     ): Promise<void> {
-      if (get().client?.token === token) set({ ...GUEST, ended });
+      if (isHeld(client)) becomeGuest(deletion);
       // A token that cannot be erased is a dead one, and is refused again.
-      await record.erase(token).catch(ignore);
+      await record.erase(client.token).catch(ignore);
     }
 
     async function forgetDeleted(client: AccountClient): Promise<void> {
-      await end(client, 'deleted');
+      await end(client, 'done');
       await publicationSync.release(client.userId);
-      await record.eraseProfile(client.userId);
     }
 
     /** False also when the server cannot be asked. */
     const isDeleted = ({ userId }: AccountClient): Promise<boolean> =>
-      api.accountExists(userId).then(
-        (exists) => !exists,
-        () => false,
-      );
+      api.wasDeleted(userId).catch(() => false);
 
     async function onRefused(client: AccountClient): Promise<void> {
-      if (get().client !== client) return;
+      if (!isHeld(client)) return;
       if (await isDeleted(client)) await forgetDeleted(client).catch(ignore);
-      else await end(client, 'expired');
+      else if (isHeld(client)) set({ client: null });
     }
 
     async function noteCallsign(
@@ -90,13 +103,13 @@ export const accountState =
 
     return {
       ...GUEST,
-      ended: null,
+      deletion: null,
 
       async load() {
         const stored = await record.load();
-        if (stored?.token === get().client?.token) return;
+        if (stored?.token === held?.token) return;
         if (stored) become(stored);
-        else set({ ...GUEST, ended: null });
+        else becomeGuest(null);
       },
 
       async signIn(route, credentials) {
@@ -110,9 +123,11 @@ export const accountState =
       },
 
       async refresh() {
-        const { client, profile } = get();
+        const { profile, client: before } = get();
+        const client = held;
         if (!client) return;
         const callsign = await client.callsign();
+        if (!before && isHeld(client)) set({ client, deletion: null });
         // A callsign that was saved here meanwhile is the newer one.
         if (get().profile === profile) await noteCallsign(client, callsign);
       },
@@ -122,11 +137,10 @@ export const accountState =
       },
 
       async signOut() {
-        const { client } = get();
-        if (!client) return;
+        if (!held) return;
         // Signing out works offline: the server's token then just expires.
-        client.signOut().catch(ignore);
-        await end(client, null);
+        held.signOut().catch(ignore);
+        await end(held, null);
       },
 
       async deleteAccount(client) {
@@ -135,7 +149,11 @@ export const accountState =
           await client.deleteAccount();
         } catch (error) {
           // This reply, or an earlier one, may have been lost on its way.
-          if (!(await isDeleted(client))) throw error;
+          if (!(await isDeleted(client))) {
+            // A lapse closes the sheet that would have shown this error.
+            if (isHeld(client) && isLapsed(get())) set({ deletion: 'refused' });
+            throw error;
+          }
         }
         await forgetDeleted(client);
       },

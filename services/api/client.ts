@@ -9,7 +9,14 @@ import {
   type SignedIn,
 } from '@/core/api/account';
 import { scoreSchema, type Score, type ScoreFilter } from '@/core/api/scores';
-import { tapeScoreSchema, type TapeScore } from '@/core/api/tapes';
+import {
+  tapeBoardSizeSchema,
+  tapeCopiesSchema,
+  tapeScoreSchema,
+  type TapeBoardSize,
+  type TapeCopies,
+  type TapeScore,
+} from '@/core/api/tapes';
 
 import { AccountClient, type ScoresChange } from './accountClient';
 import { isErrorReply } from './failure';
@@ -18,6 +25,8 @@ import { TIMEOUT_MS, transportTo, type Transport } from './transport';
 
 /** A sign-in that a busy server keeps putting off is given up after this. */
 const PATIENCE_MS = 120_000;
+
+const tapePath = (code: string): string => `/tapes/${encodeURIComponent(code)}`;
 
 /** The routes that need no sign-in. Each rejects as its transport does. */
 export class ApiClient {
@@ -61,9 +70,10 @@ export class ApiClient {
     }
   }
 
-  async accountExists(userId: string): Promise<boolean> {
+  /** False also for an account that the server has never heard of. */
+  async wasDeleted(userId: string): Promise<boolean> {
     const url = `/accounts/${encodeURIComponent(userId)}`;
-    return (await this.send(existenceSchema, { url })).exists;
+    return (await this.send(existenceSchema, { url })).deleted;
   }
 
   leaderboard(filter: ScoreFilter, page: Page): Promise<Score[]> {
@@ -71,8 +81,21 @@ export class ApiClient {
     return this.send(z.array(scoreSchema), { url: '/scores', params });
   }
 
-  tapeScores(code: string, params: Page): Promise<TapeScore[]> {
-    const url = `/tapes/${encodeURIComponent(code)}/scores`;
-    return this.send(z.array(tapeScoreSchema), { url, params });
+  /** The ranked rows come first, and the later hearings follow. */
+  tapeScores(code: string, page: Page): Promise<TapeScore[]> {
+    const params = { ...page, unranked: true };
+    return this.send(z.array(tapeScoreSchema), {
+      url: `${tapePath(code)}/scores`,
+      params,
+    });
+  }
+
+  tapeBoardSize(code: string): Promise<TapeBoardSize> {
+    return this.send(tapeBoardSizeSchema, { url: tapePath(code) });
+  }
+
+  /** This gives the calls away, so the server refuses it for a daily tape. */
+  tapeCopies(code: string): Promise<TapeCopies> {
+    return this.send(tapeCopiesSchema, { url: `${tapePath(code)}/copies` });
   }
 }

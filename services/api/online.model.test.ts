@@ -81,10 +81,7 @@ class World {
 
   /** The stand-in's faults may hide the answer for a while. */
   isDeleted = (userId) =>
-    this.api.accountExists(userId).then(
-      (exists) => !exists,
-      () => this.isDeleted(userId),
-    );
+    this.api.wasDeleted(userId).catch(() => this.isDeleted(userId));
 }
 
 const pick = (list, n) => list[n % list.length];
@@ -119,6 +116,18 @@ const STEPS = {
   },
   deleteAccount: (_, { account }, n) =>
     n % 2 && account.client && account.deleteAccount(account.client),
+  expireSignIns: ({ server }) => server.expireSignIns(),
+  /** The operator plays on, and looks at an old run, while the database is empty. */
+  async loseDatabase(world, device, n) {
+    const { userId } = device;
+    const putBack = await world.server.loseDatabase();
+    for (const name of ['playAndPublish', 'relaunch', 'review', 'play']) {
+      await STEPS[name](world, device, n).catch(shrug);
+    }
+    for (const each of world.devices) await each.idle();
+    await putBack();
+    expect(device.userId).toBe(userId);
+  },
   toggleNetwork: (_, device) => device.setOnline(!device.online),
   relaunch: (_, device) => device.launch(),
   retryAll: (_, device) => device.retryAll(),

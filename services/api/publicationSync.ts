@@ -41,8 +41,8 @@ export class PublicationSync {
     // A guest's run is held for the account that has queued it.
     const holder = run.owner ?? (await this.queue.find(run))?.userId;
     if (holder && holder !== client?.userId) {
-      const exists = await this.api.accountExists(holder);
-      return exists ? undefined : this.release(holder);
+      if (await this.api.wasDeleted(holder)) await this.release(holder);
+      return;
     }
     if (!client) return;
     const state = await client.runState(run.id);

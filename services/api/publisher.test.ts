@@ -147,7 +147,10 @@ describe('sending', () => {
     const { device, server, board } = await signedUp();
     server.misbehave({ route: POST, times: 1, status: 401 });
     const run = await device.playAndPublish();
-    expect(device.account).toMatchObject({ profile: null, ended: 'expired' });
+    expect(device.account).toMatchObject({
+      profile: { username: 'first' },
+      client: null,
+    });
     expect(await device.queue.find(run)).toMatchObject({ attempts: 0 });
     await device.signIn('first');
     expect(await board()).toHaveLength(1);

@@ -31,7 +31,7 @@ const LOOK_AGAIN_MS = 15_000;
 interface Parts {
   history: History;
   queue: PublishQueue;
-  /** The account whose runs may be sent now: none while signed out or offline. */
+  /** Whose runs may be sent now: nobody's while signed out, lapsed or offline. */
   sender(): AccountClient | null;
 }
 

@@ -53,9 +53,9 @@ export const publishingState =
       watch() {
         const stops = [
           account.subscribe((now, before) => {
-            if (now.client === before.client) return;
-            set({ askingAbout: null });
-            publisher.resume();
+            if (now.profile?.userId !== before.profile?.userId)
+              set({ askingAbout: null });
+            if (now.client !== before.client) publisher.resume();
           }),
           device.otherTabs.listen('queue', () => publisher.lookAgainLater()),
           device.watchOnline((online) => {
@@ -80,7 +80,7 @@ export const publishingState =
         await publisher.enqueue(run, profile.userId).catch(() => undefined);
       },
 
-      async publish(run, userId = account.getState().client?.userId) {
+      async publish(run, userId = account.getState().profile?.userId) {
         if (userId) await publisher.enqueue(run, userId);
       },
 

@@ -49,13 +49,16 @@ export class SignInRecord {
     return this.rows.exclusive(async () => {
       await this.rows.write(profileKey(userId), profile);
       await this.secret.write(JSON.stringify({ userId, token }));
+      await this.eraseProfiles(userId);
     });
   }
 
   /** Leaves alone a later sign-in that has taken this token's place. */
   erase(token: string): Promise<void> {
     return this.rows.exclusive(async () => {
-      if ((await this.readSecret())?.token === token) await this.secret.erase();
+      if ((await this.readSecret())?.token !== token) return;
+      await this.secret.erase();
+      await this.eraseProfiles();
     });
   }
 
@@ -64,8 +67,10 @@ export class SignInRecord {
     await this.rows.exclusive(() => this.rows.write(key, profile));
   }
 
-  eraseProfile(userId: string): Promise<void> {
-    return this.rows.exclusive(() => this.rows.remove([profileKey(userId)]));
+  /** The device keeps the username and callsign of nobody who has left. */
+  private async eraseProfiles(sparedId = ''): Promise<void> {
+    const keys = await this.rows.keys(profileKey(''));
+    await this.rows.remove(keys.filter((key) => key !== profileKey(sparedId)));
   }
 
   private async readSecret(): Promise<z.infer<typeof secretSchema> | null> {

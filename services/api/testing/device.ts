@@ -13,6 +13,7 @@ import { simulatedRun } from '@/tools/simulation/operator';
 
 import { accountState } from '../accountState';
 import { ApiClient } from '../client';
+import { isErrorReply } from '../failure';
 import { PublicationSync } from '../publicationSync';
 import { publishingState } from '../publishingState';
 
@@ -139,7 +140,9 @@ export class Device {
 
   /** Opens a run's review, and returns the run as it is then shown. */
   async review(run) {
-    await this.account.refresh();
+    await this.account.refresh().catch((error) => {
+      if (!isErrorReply(error, 401)) throw error;
+    });
     await this.publicationSync.check(run, this.account.client);
     return this.stored(run);
   }

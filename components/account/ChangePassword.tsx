@@ -1,0 +1,100 @@
+import { useRef, useState, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
+
+import { Field } from '@/components/common/Field';
+import { Notice } from '@/components/common/Notice';
+import { Pill } from '@/components/common/Pill';
+import { PillRow } from '@/components/common/PillRow';
+import { problemText } from '@/components/common/problemText';
+import { Sheet } from '@/components/common/Sheet';
+import { Words } from '@/components/common/Words';
+import { passwordChangeSchema, type PasswordChange } from '@/core/api/account';
+import { useValidated } from '@/hooks/useValidated';
+import { t } from '@/i18n';
+import type { AccountClient } from '@/services/api/accountClient';
+
+interface Props {
+  client: AccountClient;
+}
+
+function PasswordSheet({
+  client,
+  onClose,
+}: Props & { onClose: () => void }): ReactElement {
+  const [password, setPassword] = useState('');
+  const [newPassword, setNewPassword] = useState('');
+  const newInput = useRef<TextInput>(null);
+  const form = useValidated<PasswordChange>();
+  const send = (): void =>
+    form.submit(passwordChangeSchema, { password, newPassword }, (change) =>
+      client.changePassword(change),
+    );
+  // What has been sent cannot be called back, so nothing offers to cancel it.
+  function close(): void {
+    if (!form.busy) onClose();
+  }
+
+  return (
+    <Sheet title={t('account.change.title')} onClose={close}>
+      {form.done ? (
+        <>
+          <Words tone="secondary" role="status">
+            {t('account.change.done')}
+          </Words>
+          <Pill label={t('common.close')} onPress={close} />
+        </>
+      ) : (
+        <>
+          <Field
+            label={t('account.change.current')}
+            value={password}
+            onChangeText={setPassword}
+            error={form.fieldError('password')}
+            autoComplete="current-password"
+            secureTextEntry
+            returnKeyType="next"
+            submitBehavior="submit"
+            blurOnSubmit={false}
+            onSubmitEditing={() => newInput.current?.focus()}
+          />
+          <Field
+            ref={newInput}
+            label={t('account.change.new')}
+            hint={t('account.change.hint')}
+            value={newPassword}
+            onChangeText={setNewPassword}
+            error={form.fieldError('newPassword')}
+            autoComplete="new-password"
+            secureTextEntry
+            returnKeyType="go"
+            onSubmitEditing={send}
+          />
+          {form.error && <Notice text={problemText(form.error)} />}
+          <PillRow>
+            <Pill
+              label={t('common.cancel')}
+              onPress={close}
+              disabled={form.busy}
+            />
+            <Pill
+              label={t('account.change.confirm')}
+              onPress={send}
+              busy={form.busy}
+              filled
+            />
+          </PillRow>
+        </>
+      )}
+    </Sheet>
+  );
+}
+
+export function ChangePassword({ client }: Props): ReactElement {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Pill label={t('account.change.title')} onPress={() => setOpen(true)} />
+      {open && <PasswordSheet client={client} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
