@@ -12,8 +12,8 @@ import type { FullSetup } from '@/core/settings';
 import { isRecent, lastBackupAt } from '@/services/backup/lastBackup';
 import { signatureOf } from '@/services/identity';
 import { deviceRows, history } from '@/services/storage/device';
-import { deviceStore } from '@/services/storage/deviceStore';
-import { hasRoom } from '@/services/storage/room';
+import { deviceStore, type Risk } from '@/services/storage/deviceStore';
+import { tryStorage, type StorageFault } from '@/services/storage/room';
 import type { Reading } from '@/services/storage/rows';
 
 /** What to practise depends on recent runs, and reading them stays quick. */
@@ -75,15 +75,16 @@ export const useComparison = (run: Run): UseQueryResult<Comparison | null> =>
     compareRun(run, (await history.index(run)).runs),
   );
 
-export const useHasRoom = (): UseQueryResult<boolean> =>
-  useStored(['room'], () => hasRoom(deviceRows));
+export const useStorageFault = (): UseQueryResult<StorageFault | null> =>
+  useStored(['fault'], () => tryStorage(deviceRows));
 
 export const useLastBackup = (): UseQueryResult<string | null> =>
   useStored(['lastBackup'], () => lastBackupAt(deviceRows));
 
-/** Whether the browser may clear the runs, with no recent backup of them. */
-export const useNeedsBackup = (): UseQueryResult<boolean> =>
-  useStored(['needsBackup'], async () => {
-    const atRisk = (await deviceStore.mayBeEvicted?.()) ?? false;
-    return atRisk && !isRecent(await lastBackupAt(deviceRows), new Date());
+/** What to warn of. A recent backup answers any risk but Safari's, which is routine. */
+export const useRisk = (): UseQueryResult<Risk | null> =>
+  useStored(['risk'], async () => {
+    const risk = await deviceStore.risk();
+    const backedUp = isRecent(await lastBackupAt(deviceRows), new Date());
+    return backedUp && risk !== 'unvisited' ? null : risk;
   });

@@ -1,33 +1,51 @@
-import { expect, test, vi } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 
+import { twoTabs } from '@/services/storage/testing/browser';
 import { plainRun } from '@/services/storage/testing/runs';
-import { historyOn, WatchedStore } from '@/tools/simulation/watchedStore';
+import { WatchedStore } from '@/tools/simulation/watchedStore';
 
 import { useHistory } from './useHistory';
 
-const device = vi.hoisted(() => ({ history: null }));
+const device = vi.hoisted(() => ({}));
 vi.mock('@/services/storage/device', () => ({
   get history() {
     return device.history;
   },
 }));
-vi.mock('@/services/storage/deviceStore', () => ({ deviceStore: {} }));
+vi.mock('@/services/storage/deviceStore', () => ({ deviceStore: device }));
 
 const RUNS = [plainRun(1), plainRun(2), plainRun(3, { callers: 5 })];
 
-test.each([
-  ['deleteRun', RUNS.slice(1)],
-  ['deleteGroup', RUNS.slice(2)],
-  ['deleteAll', []],
-])('%s leaves Retry no deleted run to bring back', async (deletion, left) => {
-  const store = new WatchedStore();
-  device.history = historyOn(store);
-  store.spy = (call) => {
+beforeEach(async () => {
+  const texts = new WatchedStore();
+  Object.assign(device, { texts }, twoTabs(texts));
+  await useHistory.getState().open();
+  texts.spy = (call) => {
     if (call === 'write') throw new Error('storage is full');
   };
   for (const run of RUNS) await useHistory.getState().save(run);
   expect(useHistory.getState().unsaved).toEqual(RUNS);
+});
 
-  await useHistory.getState()[deletion](RUNS[0]);
-  expect(useHistory.getState().unsaved).toEqual(left);
+describe.each([
+  ['this tab', 'history'],
+  ['another tab', 'other'],
+])('in %s', (_, tab) => {
+  test.each([
+    ['deleteRun', RUNS.slice(1)],
+    ['deleteGroup', RUNS.slice(2)],
+    ['deleteAll', []],
+  ])('%s leaves Retry and Review no deleted run', async (deletion, unsaved) => {
+    await device[tab][deletion](RUNS[0]);
+    expect(useHistory.getState()).toMatchObject({
+      unsaved,
+      latest: unsaved.at(-1) ?? null,
+    });
+  });
+
+  test('storing a refused run ends its wait', async () => {
+    device.texts.spy = () => {};
+    await device[tab].save(RUNS[0]);
+    expect(useHistory.getState().unsaved).toEqual(RUNS.slice(1));
+  });
 });

@@ -1,8 +1,12 @@
 import { create } from 'zustand';
 
-import { isSameGroup, type GroupRef, type Run, type RunRef } from '@/core/run';
+import { isSameGroup, type GroupRef, type Run } from '@/core/run';
 import { history } from '@/services/storage/device';
 import { deviceStore } from '@/services/storage/deviceStore';
+import type {
+  HistoryChange,
+  RunScope,
+} from '@/services/storage/historyChanges';
 import { dropOldIndexes } from '@/services/storage/migrations';
 
 interface HistoryState {
@@ -10,33 +14,44 @@ interface HistoryState {
   latest: Run | null;
   /** Ended runs that storage refused. They wait here to be tried again. */
   unsaved: Run[];
-  /** Takes in what an older release, or a page that closed, left behind. */
+  /** What storage last gave as its reason. */
+  refusal: unknown;
+  /** Follows the history from now on, and takes in what a closed page left. */
   open(): Promise<void>;
   /** Resolves to whether storage took the run. */
   save(run: Run): Promise<boolean>;
-  deleteRun(run: RunRef): Promise<void>;
-  deleteGroup(group: GroupRef): Promise<void>;
-  deleteAll(): Promise<void>;
 }
+
+const covers = (scope: RunScope, run: Run): boolean =>
+  Object.entries(scope).every(
+    ([name, value]) => run[name as keyof RunScope] === value,
+  );
 
 export const useHistory = create<HistoryState>((set, get) => {
   let askedToKeep = false;
 
-  /** Unsaved runs are deleted too, or Retry would bring them back. */
-  async function deleting(
-    deletion: Promise<void>,
-    goes: (run: Run) => boolean,
-  ): Promise<void> {
-    set({ latest: null });
-    await deletion;
-    set({ unsaved: get().unsaved.filter((run) => !goes(run)) });
+  /** Whichever tab deletes a run, neither Review nor Retry may bring it back. */
+  function follow(change: HistoryChange): void {
+    const { latest, unsaved } = get();
+    if (change.kind === 'saved') {
+      set({ unsaved: unsaved.filter(({ id }) => id !== change.run.id) });
+    } else if (change.kind === 'removed') {
+      const stays = (run: Run): boolean =>
+        !change.scopes?.some((scope) => covers(scope, run));
+      set({
+        latest: latest && stays(latest) ? latest : null,
+        unsaved: unsaved.filter(stays),
+      });
+    }
   }
 
   return {
     latest: null,
     unsaved: [],
+    refusal: null,
 
     async open() {
+      history.subscribe(follow);
       // If this fails, the next launch does it.
       await dropOldIndexes(deviceStore.texts).catch(() => undefined);
       const refused = await history.recoverSpares();
@@ -47,7 +62,10 @@ export const useHistory = create<HistoryState>((set, get) => {
       set({ latest: run });
       const saved = await history.save(run).then(
         () => true,
-        () => false,
+        (refusal: unknown) => {
+          set({ refusal });
+          return false;
+        },
       );
       const others = get().unsaved.filter(({ id }) => id !== run.id);
       set({ unsaved: saved ? others : [...others, run] });
@@ -58,12 +76,9 @@ export const useHistory = create<HistoryState>((set, get) => {
       }
       return saved;
     },
-
-    deleteRun: (run) =>
-      deleting(history.deleteRun(run), ({ id }) => id === run.id),
-
-    deleteGroup: (group) =>
-      deleting(history.deleteGroup(group), (run) => isSameGroup(run, group)),
-    deleteAll: () => deleting(history.deleteAll(), () => true),
   };
 });
+
+/** A group's ended runs that storage refused. */
+export const useUnsavedIn = (group: GroupRef): Run[] =>
+  useHistory(({ unsaved }) => unsaved).filter((run) => isSameGroup(run, group));

@@ -6,18 +6,18 @@ import { Page } from '@/components/common/Page';
 import { RoundButton } from '@/components/common/RoundButton';
 import { Waiting } from '@/components/common/Waiting';
 import { sum } from '@/core/numbers';
-import { useGroupSummaries, useNeedsBackup } from '@/hooks/historyQueries';
+import { useGroupSummaries, useRisk } from '@/hooks/historyQueries';
 import { useStack } from '@/hooks/routes';
 import { t } from '@/i18n';
+import { history } from '@/services/storage/device';
 import { useHistory } from '@/store/useHistory';
 
 export function BestsScreen(): ReactElement {
   const stack = useStack();
-  const { data: needsBackup = false } = useNeedsBackup();
+  const { data: risk = null } = useRisk();
   const query = useGroupSummaries();
-  const deleteAll = useHistory((state) => state.deleteAll);
   const [clearing, setClearing] = useState(false);
-  const anyUnsaved = useHistory(({ unsaved }) => unsaved.length > 0);
+  const unsaved = useHistory((state) => state.unsaved.length);
   const count = sum(
     (query.data ?? []).map((each) => each.runCount + each.damaged),
   );
@@ -34,7 +34,7 @@ export function BestsScreen(): ReactElement {
         />
       }
       right={
-        (count > 0 || anyUnsaved) && (
+        (count > 0 || unsaved > 0) && (
           <RoundButton
             icon="trash-outline"
             label={t('bests.clear')}
@@ -44,15 +44,18 @@ export function BestsScreen(): ReactElement {
       }
     >
       {query.data ? (
-        <BestsList summaries={query.data} needsBackup={needsBackup} />
+        <BestsList summaries={query.data} risk={risk} />
       ) : (
         <Waiting query={query} />
       )}
       {clearing && (
         <Confirm
           title={t('bests.clearTitle')}
-          body={t('bests.clearBody', { runs: t('common.runs', { count }) })}
-          onConfirm={deleteAll}
+          body={
+            t('bests.clearBody', { runs: t('common.runs', { count }) }) +
+            t('storage.unsaved.goToo', { count: unsaved })
+          }
+          onConfirm={() => history.deleteAll()}
           onClose={() => setClearing(false)}
         />
       )}

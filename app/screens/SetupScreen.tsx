@@ -18,8 +18,9 @@ import { useGoToTab, useStack, type ScreenProps } from '@/hooks/routes';
 import { useGroupIndex } from '@/hooks/historyQueries';
 import { t } from '@/i18n';
 import { setupTitle } from '@/i18n/format';
+import { history } from '@/services/storage/device';
 import { useSettings } from '@/store/useSettings';
-import { useHistory } from '@/store/useHistory';
+import { useUnsavedIn } from '@/store/useHistory';
 
 /** What a link to a setup shows on a device that has no run of it. */
 function NoRuns({ summary }: { summary: GroupSummary }): ReactElement {
@@ -61,7 +62,7 @@ export function SetupScreen({
   route: { params },
 }: ScreenProps<'Setup'>): ReactElement {
   const goToTab = useGoToTab();
-  const deleteGroup = useHistory((state) => state.deleteGroup);
+  const unsaved = useUnsavedIn(params).length;
   const query = useGroupIndex(params);
   const [deleting, setDeleting] = useState(false);
 
@@ -92,8 +93,11 @@ export function SetupScreen({
       {deleting && (
         <Confirm
           title={t('setup.deleteTitle')}
-          body={t('setup.deleteBody', { runs, setup: setupTitle(setup) })}
-          onConfirm={() => deleteGroup(params)}
+          body={
+            t('setup.deleteBody', { runs, setup: setupTitle(setup) }) +
+            t('storage.unsaved.goToo', { count: unsaved })
+          }
+          onConfirm={() => history.deleteGroup(params)}
           onClose={() => setDeleting(false)}
           afterClose={() => goToTab('Bests')}
         />

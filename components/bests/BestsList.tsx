@@ -10,7 +10,7 @@ import { Pill } from '@/components/common/Pill';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { UnreadableNotices } from '@/components/common/UnreadableNotices';
 import { Words } from '@/components/common/Words';
-import { EvictionNotice } from '@/components/storage/EvictionNotice';
+import { BackupReminder } from '@/components/storage/BackupReminder';
 import type { GroupSummary } from '@/core/bests/group';
 import {
   arrangeBests,
@@ -20,6 +20,7 @@ import {
 } from '@/core/bests/listing';
 import { useStack } from '@/hooks/routes';
 import { t } from '@/i18n';
+import type { Risk } from '@/services/storage/deviceStore';
 import { layout, space } from '@/theme/look';
 
 import { GroupRow } from './GroupRow';
@@ -59,10 +60,10 @@ function NotComparable(): ReactElement {
 
 export function BestsList({
   summaries,
-  needsBackup,
+  risk,
 }: {
   summaries: GroupSummary[];
-  needsBackup: boolean;
+  risk: Risk | null;
 }): ReactElement {
   const [order, setOrder] = useState<BestsOrder>('recent');
   const [callers, setCallers] = useState<number>();
@@ -91,8 +92,8 @@ export function BestsList({
       above={
         <>
           <UnreadableNotices groups={summaries} />
-          {needsBackup && summaries.some(({ best }) => best) && (
-            <EvictionNotice />
+          {risk && summaries.some(({ best }) => best) && (
+            <BackupReminder risk={risk} />
           )}
           {any ? (
             <View style={layout.wrap}>

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 
 import { t } from '@/i18n';
@@ -22,6 +22,8 @@ interface Props {
   /** The action is under way, though it was not begun here. */
   busy?: boolean;
   testID?: string;
+  /** Further buttons. */
+  children?: ReactNode;
 }
 
 /** Something is wrong, with what can be done about it. */
@@ -32,6 +34,7 @@ export function Notice({
   actionLabel = t('common.retry'),
   busy,
   testID,
+  children,
 }: Props): ReactElement {
   const [working, setWorking] = useState(false);
   const [failure, setFailure] = useState<string | null>(null);
@@ -78,6 +81,7 @@ export function Notice({
           tone="warning"
         />
       )}
+      {children}
     </Card>
   );
 }

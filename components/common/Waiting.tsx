@@ -6,6 +6,7 @@ import { t } from '@/i18n';
 import { layout, tint } from '@/theme/look';
 
 import { Notice } from './Notice';
+import { ReloadButton } from './ReloadButton';
 
 const SLOW_MS = 400;
 
@@ -34,7 +35,9 @@ export function Waiting({
   if (!query.isError) return slow ? <Spinner /> : null;
   return (
     <View style={layout.content}>
-      <Notice text={t('common.unreadable')} onAction={query.refetch} />
+      <Notice text={t('common.unreadable')} onAction={query.refetch}>
+        <ReloadButton />
+      </Notice>
     </View>
   );
 }

@@ -4,16 +4,20 @@ import { View } from 'react-native';
 import { cardStyles } from '@/components/common/Card';
 import { Tap } from '@/components/common/Tap';
 import { Words } from '@/components/common/Words';
+import { summaryOf } from '@/core/bests/group';
 import type { RunNote } from '@/core/progress/note';
 import { refOf } from '@/core/run';
 import { useStack } from '@/hooks/routes';
 import { t } from '@/i18n';
 import { dotted, momentText, optionsText, setupTitle } from '@/i18n/format';
+import { useUnsavedIn } from '@/store/useHistory';
 import { layout } from '@/theme/look';
 
 export function RecentRun({ note }: { note: RunNote }): ReactElement {
   const stack = useStack();
-  const { total, setup, startedAt } = note;
+  const { setup, startedAt } = note;
+  const unsaved = useUnsavedIn(note).find(({ id }) => id === note.id);
+  const { total } = unsaved ? summaryOf(unsaved) : note;
   return (
     <Tap
       onPress={() => stack.navigate('Review', refOf(note))}
@@ -25,7 +29,10 @@ export function RecentRun({ note }: { note: RunNote }): ReactElement {
           {total ?? t('progress.incomplete')}
         </Words>
         <Words as="small" tone="secondary">
-          {momentText(startedAt)}
+          {dotted(
+            !!unsaved && t('storage.unsaved.mark'),
+            momentText(startedAt),
+          )}
         </Words>
       </View>
       <Words as="small" tone="muted">

@@ -10,13 +10,14 @@ import {
 import type { GroupRef } from '@/core/run';
 import { t } from '@/i18n';
 import { momentText } from '@/i18n/format';
-import { useHistory } from '@/store/useHistory';
+import { history } from '@/services/storage/device';
 
 export type GroupRuns = GroupRef & Pick<GroupIndex, 'runs'>;
 
 interface Props {
   group: GroupRuns;
   run: RunSummary;
+  unsaved: boolean;
   onClose: () => void;
 }
 
@@ -28,14 +29,21 @@ function consequence({ runs }: GroupRuns, id: string): string {
     : t('setup.lastBest');
 }
 
-export function ConfirmDeleteRun({ group, run, onClose }: Props): ReactElement {
-  const deleteRun = useHistory((state) => state.deleteRun);
-  const what = t('setup.deleteRunBody', { date: momentText(run.startedAt) });
+export function ConfirmDeleteRun({
+  group,
+  run,
+  unsaved,
+  onClose,
+}: Props): ReactElement {
+  const what = t(
+    unsaved ? 'storage.unsaved.deleteBody' : 'setup.deleteRunBody',
+    { date: momentText(run.startedAt) },
+  );
   return (
     <Confirm
       title={t('setup.deleteRunTitle')}
       body={`${what} ${consequence(group, run.id)}`}
-      onConfirm={() => deleteRun({ ...group, id: run.id })}
+      onConfirm={() => history.deleteRun({ ...group, id: run.id })}
       onClose={onClose}
     />
   );

@@ -12,13 +12,20 @@ import { layout } from '@/theme/look';
 
 interface Props {
   run: RunSummary;
+  unsaved: boolean;
   /** Names what singles this run out, if anything does, and gilds its row. */
   mark: string | false;
   onOpen: () => void;
   onDelete: () => void;
 }
 
-export function RunRow({ run, mark, onOpen, onDelete }: Props): ReactElement {
+export function RunRow({
+  run,
+  unsaved,
+  mark,
+  onOpen,
+  onDelete,
+}: Props): ReactElement {
   const date = momentText(run.startedAt);
   const plain = run.total === null ? 'muted' : 'text';
   return (
@@ -29,7 +36,11 @@ export function RunRow({ run, mark, onOpen, onDelete }: Props): ReactElement {
       <Tap onPress={onOpen} style={layout.fill}>
         <View style={layout.spread}>
           <Words as="heading" tone={mark ? 'gold' : plain}>
-            {dotted(String(run.total ?? t('setup.incomplete')), mark)}
+            {dotted(
+              String(run.total ?? t('setup.incomplete')),
+              mark,
+              unsaved && t('storage.unsaved.mark'),
+            )}
           </Words>
           <Words as="small" tone="secondary">
             {date}

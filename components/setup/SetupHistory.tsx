@@ -5,10 +5,12 @@ import { SectionLabel } from '@/components/common/SectionLabel';
 import { UnreadableNotices } from '@/components/common/UnreadableNotices';
 import { VersionNotice } from '@/components/common/VersionNotice';
 import { Words } from '@/components/common/Words';
+import { UnsavedRuns } from '@/components/storage/UnsavedRuns';
 import { scoredRuns, type GroupIndex } from '@/core/bests/group';
 import type { Listed } from '@/core/bests/listing';
 import { STUDIED_RUNS, useInsights } from '@/hooks/historyQueries';
 import { t } from '@/i18n';
+import { useUnsavedIn } from '@/store/useHistory';
 
 import { InsightCards } from './InsightCards';
 import { SetupOverview } from './SetupOverview';
@@ -22,6 +24,7 @@ interface Props {
 
 export function SetupHistory({ summary, index }: Props): ReactElement {
   const { best } = summary;
+  const unsaved = useUnsavedIn(summary).length;
   // The insights read many runs in full. The best is drawn without waiting,
   // and all that lies under it comes together, so that nothing jumps.
   const { data: insights, isPending } = useInsights(summary);
@@ -31,6 +34,9 @@ export function SetupHistory({ summary, index }: Props): ReactElement {
   const above = (
     <>
       <UnreadableNotices groups={[summary]} />
+      {unsaved > 0 && (
+        <UnsavedRuns title={t('storage.unsaved.title', { count: unsaved })} />
+      )}
       <VersionNotice group={summary} />
       <SetupOverview summary={summary} />
       {runs.length > 0 && (

@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
-import type { RunSummary } from '@/core/bests/group';
+import { withRun, type RunSummary } from '@/core/bests/group';
 import { refOf } from '@/core/run';
 import { useStack } from '@/hooks/routes';
+import { useUnsavedIn } from '@/store/useHistory';
 
 import { ConfirmDeleteRun, type GroupRuns } from './ConfirmDeleteRun';
 import { RunRow } from './RunRow';
@@ -17,10 +18,16 @@ interface RunRows {
 export function useRunRows(group: GroupRuns): RunRows {
   const stack = useStack();
   const [doomed, setDoomed] = useState<RunSummary | null>(null);
+  // Storage has at most a checkpoint of a run that it refused.
+  const refused = useUnsavedIn(group);
+  const runs = refused.reduce(withRun, group.runs);
+  const isUnsaved = (run: RunSummary): boolean =>
+    refused.some(({ id }) => id === run.id);
   return {
     rowFor: (run, mark) => (
       <RunRow
-        run={run}
+        run={isUnsaved(run) ? runs.find(({ id }) => id === run.id)! : run}
+        unsaved={isUnsaved(run)}
         mark={mark}
         onOpen={() => stack.navigate('Review', refOf({ ...group, id: run.id }))}
         onDelete={() => setDoomed(run)}
@@ -28,7 +35,8 @@ export function useRunRows(group: GroupRuns): RunRows {
     ),
     confirmation: doomed && (
       <ConfirmDeleteRun
-        group={group}
+        group={{ ...group, runs }}
+        unsaved={isUnsaved(doomed)}
         run={doomed}
         onClose={() => setDoomed(null)}
       />

@@ -3,9 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { Confirm } from '@/components/common/Confirm';
 import { Notice } from '@/components/common/Notice';
 import { Pill } from '@/components/common/Pill';
+import { ReloadButton } from '@/components/common/ReloadButton';
 import { Sheet } from '@/components/common/Sheet';
 import { Words } from '@/components/common/Words';
-import { useHasRoom } from '@/hooks/historyQueries';
+import { useStorageFault } from '@/hooks/historyQueries';
 import { t } from '@/i18n';
 import { dayText } from '@/i18n/format';
 import { deviceRows, history } from '@/services/storage/device';
@@ -44,7 +45,7 @@ function ConfirmRemoval({
 
 /** Warns that a new run could not be kept, before it is played. */
 export function RoomNotice(): ReactElement {
-  const { data: hasRoom } = useHasRoom();
+  const { data: fault } = useStorageFault();
   const [old, setOld] = useState<OldRuns | null>(null);
   return (
     <>
@@ -54,7 +55,15 @@ export function RoomNotice(): ReactElement {
           text={t('storage.blocked.text')}
         />
       )}
-      {hasRoom === false && (
+      {fault && !fault.full && (
+        <Notice
+          title={t('storage.failed.title')}
+          text={t('storage.failed.text', { detail: fault.detail })}
+        >
+          <ReloadButton />
+        </Notice>
+      )}
+      {fault?.full && (
         <Notice
           title={t('storage.full.title')}
           text={t('storage.full.text')}

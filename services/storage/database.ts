@@ -1,10 +1,4 @@
-import {
-  createStore,
-  delMany,
-  getMany,
-  promisifyRequest,
-  setMany,
-} from 'idb-keyval';
+import { createStore, delMany, getMany, promisifyRequest } from 'idb-keyval';
 
 import type { KeyValueStore } from './rows';
 
@@ -25,7 +19,16 @@ export function openDatabase(): KeyValueStore {
       return keys.map((key, i) => [key, texts[i] ?? null]);
     },
 
-    multiSet: (texts) => setMany(texts, table),
+    // The library's `setMany` rejects before the transaction knows its error.
+    multiSet: (texts) =>
+      table('readwrite', (rows) => {
+        texts.forEach(([key, text]) => rows.put(text, key));
+        return new Promise<void>((resolve, reject) => {
+          rows.transaction.oncomplete = () => resolve();
+          rows.transaction.onabort = () => reject(rows.transaction.error);
+        });
+      }),
+
     multiRemove: (keys) => delMany(keys, table),
   };
 }

@@ -5,6 +5,12 @@ import { phoneStore } from './phoneStore';
 import type { Exclusive, KeyValueStore } from './rows';
 import type { Spares } from './spares';
 
+/**
+ * How rows can vanish unasked: Safari erases a site that is not visited, any
+ * browser may clear one for room, and Android deletes a database that it cannot open.
+ */
+export type Risk = 'unvisited' | 'evicted' | 'fault';
+
 /** Where this platform keeps rows. Only a browser needs the optional parts. */
 export interface DeviceStore {
   texts: KeyValueStore;
@@ -14,10 +20,11 @@ export interface DeviceStore {
   blocked?: boolean;
   /** Asks that the rows never be cleared to make room for other sites'. */
   askToKeep?(): Promise<unknown>;
-  mayBeEvicted?(): Promise<boolean>;
+  risk(): Promise<Risk | null>;
 }
 
 export const deviceStore: DeviceStore = {
   texts: phoneStore(AsyncStorage),
   exclusive,
+  risk: async () => 'fault',
 };

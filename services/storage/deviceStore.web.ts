@@ -1,5 +1,5 @@
 import { openDatabase } from './database';
-import type { DeviceStore } from './deviceStore';
+import type { DeviceStore, Risk } from './deviceStore';
 import { exclusive as withinThisTab } from './exclusive';
 import { MemoryStore } from './memoryStore';
 import { afterMove } from './migrations';
@@ -10,12 +10,20 @@ import { Spares } from './spares';
 const exclusive: Exclusive = async (task) =>
   await navigator.locks.request('pileup-storage', task);
 
+async function risk(): Promise<Risk | null> {
+  // Some WebKit browsers have no `navigator.storage`.
+  if (await navigator.storage?.persisted()) return null;
+  const installed = matchMedia('(display-mode: standalone)').matches;
+  const webKit = navigator.vendor.startsWith('Apple');
+  return webKit && !installed ? 'unvisited' : 'evicted';
+}
+
 const browserStore = (local: Storage): DeviceStore => ({
   texts: afterMove(local, openDatabase()),
   exclusive,
   spares: new Spares(local),
   askToKeep: async () => navigator.storage.persist(),
-  mayBeEvicted: async () => !(await navigator.storage.persisted()),
+  risk,
 });
 
 function open(): DeviceStore {
@@ -24,7 +32,7 @@ function open(): DeviceStore {
   } catch {
     // With cookies blocked, a browser throws at the mere mention of storage.
     const texts = new MemoryStore();
-    return { texts, exclusive: withinThisTab, blocked: true };
+    return { texts, exclusive: withinThisTab, blocked: true, risk };
   }
 }
 

@@ -16,7 +16,11 @@ import {
 } from '@/core/run';
 
 import { Catalogue, type Step } from './catalogue';
-import { HistoryChanges, type HistoryChange } from './historyChanges';
+import {
+  HistoryChanges,
+  type HistoryChange,
+  type RunScope,
+} from './historyChanges';
 import { lacking, runIn, type IncomingRun } from './incomingRuns';
 import { prefixOf, refIn, runKey } from './keys';
 import type { Tabs } from './otherTabs';
@@ -104,7 +108,7 @@ export class History {
     const grouped = [...incoming].sort((a, b) =>
       compareText(a.run.setupSignature, b.run.setupSignature),
     );
-    return this.changes.announceAfter('added', async () => {
+    return this.changes.announceAfter(async () => {
       let done = 0;
       for (const batch of inBatches(grouped)) {
         await this.rows.exclusive(async () =>
@@ -121,7 +125,7 @@ export class History {
     amendment: Amendment,
     when: (run: Run) => boolean = () => true,
   ): Promise<void> {
-    return this.changes.announceAfter('amended', () =>
+    return this.changes.announceAfter(() =>
       this.amend([keyOf(ref)], amendment, when),
     );
   }
@@ -129,7 +133,7 @@ export class History {
   /** Makes a deleted account's runs a guest's, and unpublished. */
   disown(userId: string): Promise<void> {
     const unowned = { ...UNPUBLISHED, owner: null };
-    return this.changes.announceAfter('amended', async () => {
+    return this.changes.announceAfter(async () => {
       for (const keys of inBatches(await this.rows.keys('run:')))
         await this.amend(keys, unowned, ({ owner }) => owner === userId);
     });
@@ -149,7 +153,7 @@ export class History {
       for (const ref of refs.filter((_, i) => !runs[i]!.value)) {
         if (!(await this.catalogue.lists(ref))) continue;
         await this.catalogue.drop([ref]);
-        this.changes.announce({ kind: 'amended' });
+        this.changes.announce({ kind: 'changed' });
       }
       return runs;
     });
@@ -214,12 +218,12 @@ export class History {
   }
 
   deleteRuns(refs: readonly RunRef[]): Promise<void> {
-    return this.deleting(() => this.remove(refs));
+    return this.deleting(refs.map(refOf), () => this.remove(refs));
   }
 
   /** Deletes a group's damaged runs, and no others. */
   deleteDamaged(group: GroupRef): Promise<void> {
-    return this.deleting(async () => {
+    return this.deleting([], async () => {
       const damaged = await this.rows.scan(
         await this.rows.keys(prefixOf('run', group)),
         (row, key) => (runIn(row, key).state === 'damaged' ? refIn(key) : []),
@@ -228,18 +232,23 @@ export class History {
     });
   }
 
-  deleteGroup(group: GroupRef): Promise<void> {
-    return this.deleting(() => this.clear(group));
+  deleteGroup({ algoVersion, setupSignature }: GroupRef): Promise<void> {
+    const group = { algoVersion, setupSignature };
+    return this.deleting([group], () => this.clear(group));
   }
 
   deleteAll(): Promise<void> {
-    return this.deleting(() => this.clear());
+    return this.deleting([{}], () => this.clear());
   }
 
-  private deleting(task: () => Promise<void>): Promise<void> {
-    return this.changes.announceAfter('removed', () =>
-      this.rows.exclusive(task),
-    );
+  private deleting(
+    scopes: RunScope[],
+    task: () => Promise<void>,
+  ): Promise<void> {
+    return this.changes.announceAfter(() => this.rows.exclusive(task), {
+      kind: 'removed',
+      scopes,
+    });
   }
 
   /** A run goes with its digest, its spare and its entry in the publish queue. */

@@ -2,10 +2,14 @@ import type { RunRef } from '@/core/run';
 
 import type { Tabs } from './otherTabs';
 
-/** An amendment changes only whose a run is, or whether it is published. */
-type BulkKind = 'amended' | 'added' | 'removed';
+/** One run, one group, or with no field at all every run. */
+export type RunScope = Partial<RunRef>;
 
-export type HistoryChange = { kind: 'saved'; run: RunRef } | { kind: BulkKind };
+export type HistoryChange =
+  | { kind: 'saved'; run: RunRef }
+  /** The operator has deleted these. Release 1.1 does not say which. */
+  | { kind: 'removed'; scopes?: RunScope[] }
+  | { kind: 'changed' };
 
 /** Tells of each change to the history, in this tab and in all others. */
 export class HistoryChanges {
@@ -29,10 +33,14 @@ export class HistoryChanges {
 
   /** A task that fails may have done part of its work, so it is announced too. */
   async announceAfter(
-    kind: BulkKind,
     task: () => Promise<unknown>,
+    done: HistoryChange = { kind: 'changed' },
   ): Promise<void> {
-    await task().finally(() => this.announce({ kind }));
+    await task().catch((error: unknown) => {
+      this.announce({ kind: 'changed' });
+      throw error;
+    });
+    this.announce(done);
   }
 
   private announceHere(change: HistoryChange): void {

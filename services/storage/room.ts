@@ -3,6 +3,7 @@ import { upTo } from '@/core/numbers';
 import { refOf, type GroupRef, type RunRef } from '@/core/run';
 
 import type { History } from './history';
+import { isFull } from './isFull';
 import { runKey } from './keys';
 import type { Rows } from './rows';
 
@@ -11,14 +12,20 @@ const TRIAL_KEY = 'trial';
 /** About 50 kB, like a long run. It is random, so no database compresses it. */
 const filler = (): number[] => upTo(2500).map(() => Math.random());
 
+/** What storage said when it failed. */
+export interface StorageFault {
+  full: boolean;
+  detail: string;
+}
+
 /** Tries a write, since no platform says reliably how much room is left. */
-export async function hasRoom(rows: Rows): Promise<boolean> {
+export async function tryStorage(rows: Rows): Promise<StorageFault | null> {
   try {
     await rows.write(TRIAL_KEY, { filler: filler() });
     await rows.remove([TRIAL_KEY]);
-    return true;
-  } catch {
-    return false;
+    return null;
+  } catch (error) {
+    return { full: isFull(error), detail: String(error) };
   }
 }
 

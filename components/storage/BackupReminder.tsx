@@ -5,16 +5,17 @@ import { Tap } from '@/components/common/Tap';
 import { Words } from '@/components/common/Words';
 import { useStack } from '@/hooks/routes';
 import { t } from '@/i18n';
+import type { Risk } from '@/services/storage/deviceStore';
 import { layout } from '@/theme/look';
 
-/** Many browsers never promise to keep the runs, so this is a quiet reminder. */
-export function EvictionNotice(): ReactElement {
+/** Few devices promise to keep the runs, so this is a quiet reminder. */
+export function BackupReminder({ risk }: { risk: Risk }): ReactElement {
   const stack = useStack();
   return (
     <Tap onPress={() => stack.navigate('Backup')} style={layout.row}>
       <Icon name="warning-outline" tone="warning" />
       <Words as="small" tone="secondary" style={layout.fill}>
-        {t('storage.eviction')}
+        {t(`storage.risk.${risk}`)}
       </Words>
       <Words as="strong" tone="action">
         {t('storage.backUp')}
