@@ -70,7 +70,10 @@ export async function trimFonts(folder) {
     const whole = await readFile(require.resolve(font));
     await writeFile(
       join(folder, basename(font)),
-      await subsetFont(whole, characters, { noLayoutClosure: true }),
+      await subsetFont(whole, characters, {
+        noLayoutClosure: true,
+        noHinting: true,
+      }),
     );
   }
 }

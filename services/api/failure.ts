@@ -1,4 +1,4 @@
-import { isAxiosError } from 'axios';
+import type { AxiosError } from 'axios';
 
 import { errorBodySchema } from '@/core/api/errorBody';
 
@@ -31,8 +31,8 @@ function waitIn(header: unknown): number | null {
   return Number.isNaN(waitMs) ? null : Math.max(0, waitMs);
 }
 
-export function failureOf(error: unknown): ErrorReply | Unreachable {
-  const reply = isAxiosError(error) ? error.response : undefined;
+export function failureOf(error: AxiosError): ErrorReply | Unreachable {
+  const reply = error.response;
   if (!reply) return new Unreachable();
   const retryAfterMs = waitIn(reply.headers['retry-after']);
   const { data } = errorBodySchema.safeParse(reply.data);

@@ -1,4 +1,4 @@
-import { create, type AxiosRequestConfig } from 'axios';
+import type { AxiosError, AxiosInstance, AxiosRequestConfig } from 'axios';
 import type * as z from 'zod';
 
 import { failureOf, Unreachable } from './failure';
@@ -12,13 +12,18 @@ export type Transport = <T>(
 ) => Promise<T>;
 
 export function transportTo(baseURL: string, timeout: number): Transport {
-  const http = create({ baseURL, timeout });
+  let http: AxiosInstance | undefined;
+
+  async function send(request: AxiosRequestConfig): Promise<unknown> {
+    const { create } = await import('./httpLibrary');
+    http ??= create({ baseURL, timeout });
+    return (await http.request(request)).data;
+  }
+
   return async (reply, request) => {
-    const { data } = await http
-      .request<unknown>(request)
-      .catch((error: unknown) => {
-        throw failureOf(error);
-      });
+    const data = await send(request).catch((error: AxiosError) => {
+      throw failureOf(error);
+    });
     const parsed = reply.safeParse(data);
     if (!parsed.success) throw new Unreachable();
     return parsed.data;

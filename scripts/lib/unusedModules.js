@@ -1,0 +1,44 @@
+// Metro bundles all that a library exports, whether the app uses it or not. It
+// is given an empty module for each file whose path begins with one of these.
+// To use such a part of a library, take it off its list.
+const { join } = require('node:path');
+
+/** zod's translations. */
+const UNUSED = ['zod/v4/locales/index.'];
+
+const RNW = 'react-native-web/dist';
+const AUDIO = 'react-native-audio-api/lib/module';
+
+const UNUSED_ON_THE_WEB = [
+  ...UNUSED,
+  // Compiling a schema, and making one from text.
+  'zod/v4/core/compile.',
+  'zod/v4/core/serialize.',
+  'zod/v4/classic/from-json-schema.',
+  // The app's lists are FlashLists.
+  `${RNW}/vendor/react-native/Animated/components/AnimatedFlatList.`,
+  `${RNW}/vendor/react-native/Animated/components/AnimatedSectionList.`,
+  `${RNW}/exports/FlatList/`,
+  `${RNW}/exports/SectionList/`,
+  `${RNW}/exports/VirtualizedList/`,
+  // The file player and the hooks, which bring the phones' classes with them.
+  `${AUDIO}/Audio/`,
+  `${AUDIO}/hooks/`,
+  // Drawing from SVG text, and the phones' parser of transforms.
+  'react-native-svg/lib/module/xml.',
+  'react-native-svg/lib/module/lib/extract/transformToRn.',
+  // Encryption.
+  'expo-crypto/build/aes/',
+  // A header's search field.
+  '@react-navigation/elements/lib/module/Header/HeaderSearchBar.',
+];
+
+/**
+ * @param {string} file
+ * @param {string | null} platform
+ * @returns {boolean}
+ */
+exports.isUnused = (file, platform) =>
+  (platform === 'web' ? UNUSED_ON_THE_WEB : UNUSED).some((start) =>
+    file.includes(join('node_modules', start)),
+  );
