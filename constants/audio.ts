@@ -7,6 +7,7 @@ export const PHONE_SAMPLE_RATE = 8000;
 
 /** The frames that every Web Audio engine renders at a time. */
 export const BLOCK_FRAMES = 128;
+export const PHONE_BLOCK_MS = (1000 * BLOCK_FRAMES) / PHONE_SAMPLE_RATE;
 
 /** How often the clock is read, and how often and how far sends are queued. */
 export const TICK_MS = 50;

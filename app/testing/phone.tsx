@@ -203,7 +203,10 @@ jest.mock('react-native-audio-api', () => {
       mockSubscribe(mockPhone.interruptions, listener),
     observeAudioInterruptions: (on) => mockPhone.log.push(`focus ${on}`),
   };
-  return { ...library, AudioContext, AudioManager };
+  class OscillatorNode extends library.OscillatorNode {
+    node = { start() {} };
+  }
+  return { ...library, AudioContext, AudioManager, OscillatorNode };
 });
 
 jest.requireActual('react-native-gesture-handler/jestSetup');

@@ -14,6 +14,7 @@ import { onLeaveApp } from '@/services/device/foreground';
 
 import type { AudioHost } from './host';
 import { startNoWorkletRuntimes } from './noWorkletRuntime';
+import { restUntil } from './restUntil';
 
 startNoWorkletRuntimes();
 
@@ -28,6 +29,7 @@ export const deviceHost: AudioHost = {
     GainNode,
     OscillatorNode,
     StereoPannerNode,
+    ...(Platform.OS !== 'web' && { restUntil }),
   },
   sampleRate: Platform.OS === 'web' ? undefined : PHONE_SAMPLE_RATE,
 

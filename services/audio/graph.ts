@@ -6,14 +6,14 @@ import type {
   GainNode,
 } from 'react-native-audio-api';
 
-import { BLOCK_FRAMES, PHONE_SAMPLE_RATE } from '@/constants/audio';
+import { PHONE_BLOCK_MS } from '@/constants/audio';
 import { curveFrom, curveLengthMs, type Curve } from '@/core/signal/curve';
 
 import { curveValues } from './curveValues';
 import type { AudioKit } from './host';
 
 /** The least notice that the audio thread needs: it may be amid a block. */
-const NOTICE_MS = Math.ceil((1000 * BLOCK_FRAMES) / PHONE_SAMPLE_RATE) + 1;
+const NOTICE_MS = Math.ceil(PHONE_BLOCK_MS) + 1;
 
 /** One context on the run's clock, and the safe ways to build on it. */
 export class Graph {

@@ -1,5 +1,7 @@
 import type * as AudioLibrary from 'react-native-audio-api';
 
+import type { restUntil } from './restUntil';
+
 export type AudioKit = Pick<
   typeof AudioLibrary,
   | 'AudioBufferSourceNode'
@@ -7,7 +9,10 @@ export type AudioKit = Pick<
   | 'GainNode'
   | 'OscillatorNode'
   | 'StereoPannerNode'
->;
+> & {
+  /** Only the phones' engine can do this. */
+  restUntil?: typeof restUntil;
+};
 
 /** Why the output was taken away. `stopped`: something else is to play. */
 export type Loss = 'background' | 'interrupted' | 'stopped';

@@ -27,7 +27,7 @@ const LONGEST_WAIT_MS = 400;
  */
 export class ListeningAids {
   private readonly master: Master;
-  private readonly voice: Voice | undefined;
+  readonly voice: Voice | undefined;
   /** Held so that no node is collected while it plays. */
   private readonly held: AudioNode[] = [];
   private quietFromMs = -Infinity;

@@ -86,6 +86,13 @@ export class Mixer {
     this.scheduleUntil(untilMs);
   }
 
+  /** Lets each silent voice rest. */
+  rest(nowMs: number): void {
+    for (const voice of this.voices) voice.rest(nowMs);
+    this.transmitter?.voice.rest(nowMs);
+    this.aids?.voice?.rest(nowMs);
+  }
+
   setFilter(filter: Filter): void {
     this.filter?.set(filter);
   }

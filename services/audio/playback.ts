@@ -120,6 +120,7 @@ export class Playback {
     const nowMs = this.now();
     if (this.queuedUntilMs - nowMs <= LOOKAHEAD_MS - PASS_MS)
       this.fillQueue(nowMs);
+    this.mixer?.rest(nowMs);
     if (this.filter) this.mixer?.setFilter(this.filter);
     const next = this.track.tones?.[this.tonesPlayed];
     if (next && next.atMs <= nowMs) {

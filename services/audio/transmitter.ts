@@ -42,7 +42,7 @@ const followsUntilMs = ({ due }: Message): number =>
  */
 export class Transmitter {
   private readonly master: Master;
-  private readonly voice: Voice;
+  readonly voice: Voice;
   private messages: Message[] = [];
 
   constructor(

@@ -5,6 +5,7 @@ import type {
   StereoPannerNode,
 } from 'react-native-audio-api';
 
+import { PHONE_BLOCK_MS } from '@/constants/audio';
 import { isSameSend, type Send } from '@/core/pileup/send';
 import { nextSilenceMs } from '@/core/signal/curve';
 import type { Conditions } from '@/core/signal/loudness';
@@ -21,6 +22,10 @@ import type { Graph } from './graph';
 interface ShapedWord extends ShapedSend {
   word: Send;
 }
+
+/** Phones leave a hole in the block in which an oscillator starts. */
+const WAKING_MS = PHONE_BLOCK_MS + 1;
+const NEVER_MS = 1e9;
 
 const firstMs = (send: Send): number =>
   Math.floor(send.startMs) - SEND_MARGIN_MS;
@@ -39,6 +44,7 @@ export class Voice {
   private expected: { send: Send; words: Word[] }[] = [];
   private queued: Send[] = [];
   private waiting: Word[] = [];
+  private wakesMs = 0;
 
   constructor(
     private readonly graph: Graph,
@@ -48,7 +54,7 @@ export class Voice {
     output: AudioNode,
   ) {
     const { kit, context } = graph;
-    this.tone = new kit.OscillatorNode(context);
+    this.tone = new kit.OscillatorNode(context, { frequency: 0 });
     this.key = graph.gainNode(0, 1);
     this.panner = new kit.StereoPannerNode(context, { pan });
     keepConstant(this.tone.detune);
@@ -104,6 +110,15 @@ export class Voice {
     for (const word of words) this.queueWord(word);
   }
 
+  /** Lets the oscillator rest until it is next needed. */
+  rest(nowMs: number): void {
+    const next = this.queued.find((word) => clearMs(word) > nowMs);
+    const wakesMs = next ? firstMs(next) - WAKING_MS : NEVER_MS;
+    if (wakesMs === this.wakesMs) return;
+    this.wakesMs = wakesMs;
+    this.graph.kit.restUntil?.(this.tone, this.graph.timeAt(wakesMs));
+  }
+
   private queueWord({ word, gain, pitchHz, frequency }: ShapedWord): void {
     const { graph, tone } = this;
     const { nowMs, soonestMs, inLeadIn } = graph;
@@ -118,7 +133,13 @@ export class Voice {
     if (frequency) graph.follow(tone.frequency, frequency, fromMs);
     else tone.frequency.setValueAtTime(pitchHz, graph.timeAt(fromMs));
     graph.follow(this.key.gain, gain, fromMs);
+    // The wave stands still between words, so a rest changes no sample.
+    tone.frequency.setValueAtTime(
+      0,
+      graph.timeAt(Math.max(fromMs, clearMs(word) - 0.5)),
+    );
     this.queued.push(word);
+    this.rest(nowMs);
   }
 
   private cancelFrom(word: Send): void {

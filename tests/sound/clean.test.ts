@@ -139,8 +139,8 @@ describe.each(ENGINES)('on the %s engine', (engine) => {
       const callers = [...'ABCDEFGHIJ'].map((letter) => ({
         call: `00000${letter}`,
         wpm: 5,
-        // The oscillators' resting pitch, so that they stay in phase.
-        pitchHz: 440,
+        // Sends lie whole cycles apart at this pitch, so they stay in phase.
+        pitchHz: 2000,
         gainDb: 0,
       }));
       const { left } = await render(engine, {

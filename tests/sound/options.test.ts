@@ -209,8 +209,8 @@ describe('on the phone engine', () => {
         callers: upTo(10).map((i) => ({
           call: `0000${i}`,
           wpm: 6,
-          // The oscillators' resting pitch, so that they stay in phase.
-          pitchHz: 440 + 750 - toneCentreHz,
+          // Sends lie whole cycles apart at this pitch, so they stay in phase.
+          pitchHz: 2000 + 750 - toneCentreHz,
         })),
         settings: {
           ...levels,

@@ -2,6 +2,9 @@ import { afterEach, describe, expect, test } from 'vitest';
 
 import { upTo } from '@/core/numbers';
 import { loadPhoneEngine } from '@/tools/phone-engine';
+import { openStudio } from '@/tools/render/engines';
+import { perform } from '@/tools/render/perform';
+import { readScene } from '@/tools/render/scene';
 
 import {
   demodulate,
@@ -10,7 +13,7 @@ import {
   peak,
   worstJolt,
 } from './measure';
-import { scripted, WORST } from './takes';
+import { render, scripted, WORST } from './takes';
 
 const phone = loadPhoneEngine();
 afterEach(() => phone.setDeviceAvailable(true));
@@ -73,6 +76,19 @@ describe('a JavaScript stall', () => {
     expect(times).toHaveLength(24);
     expect(times[12]).toBeCloseTo(second, 0);
   });
+});
+
+test('resting silent oscillators changes no sample', async () => {
+  const scene = {
+    seconds: 30,
+    settings: { callers: 10, baseWpm: 40, resultTones: true, ...WORST },
+    entries: [{ atMs: 9000, text: 'K1ABC' }],
+  };
+  const restless = await openStudio('phone', scene.seconds);
+  delete restless.kit.restUntil;
+  const { left } = await perform(restless, readScene(scene));
+  const rested = await render('phone', scene);
+  expect(peak(rested.left.map((v, i) => v - left[i]))).toBeLessThan(1e-6);
 });
 
 describe('a device that stops in mid-send', () => {

@@ -1,6 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { BLOCK_FRAMES, PHONE_SAMPLE_RATE } from '@/constants/audio';
+import { restUntil } from '@/services/audio/restUntil';
 import { loadPhoneEngine } from '@/tools/phone-engine';
 
 import { blocksIn, excerpt, type SoundCard } from './soundCard';
@@ -27,7 +28,7 @@ export function phoneCard(maxMs: number): SoundCard {
   }
 
   return {
-    kit: { ...engine.api, AudioContext },
+    kit: { ...engine.api, AudioContext, restUntil },
     sampleRate,
     playUntil(ms) {
       const due = blocksIn(ms, sampleRate) - blocks;
