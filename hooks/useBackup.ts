@@ -2,7 +2,6 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { MAX_BACKUP_BYTES } from '@/core/backup/file';
-import { dayOf } from '@/core/tape/tape';
 import {
   exportBackup,
   exportCsv,
@@ -12,11 +11,13 @@ import type { DeviceData, OnProgress } from '@/services/backup/deviceData';
 import {
   applyImport,
   planImport,
+  type Added,
   type ImportPlan,
 } from '@/services/backup/import';
 import { noteBackup } from '@/services/backup/lastBackup';
 import { ownLists } from '@/services/callLists';
-import { pickFile, saveFile } from '@/services/device/files';
+import { pickFile, saveFile, shareFile } from '@/services/device/files';
+import type { NewFile } from '@/services/device/pickedFile';
 import { queryClient } from '@/services/queryClient';
 import { deviceRows, history, publishQueue } from '@/services/storage/device';
 import { useAccount } from '@/store/useAccount';
@@ -38,7 +39,7 @@ function useTask<Result, Input = void>(
   const mutation = useMutation({
     mutationFn: (input: Input) => work(setShare, input),
     onSettled: () => setShare(null),
-    // A plan holds a whole history, so it is let go at once.
+    // A plan holds whole call lists, so it is let go at once.
     gcTime: 0,
   });
   return { ...mutation, share };
@@ -53,40 +54,74 @@ const deviceData = (): DeviceData => ({
   userId: useAccount.getState().profile?.userId ?? null,
 });
 
-export type Saved = Omit<Exported, 'text'> & { name: string; length: number };
+/** A file is saved to a place of the operator's, or handed to the share sheet. */
+export type Outlet = 'save' | 'share';
 
-async function save(
-  name: string,
-  type: 'application/json' | 'text/csv',
-  { text, ...counts }: Exported,
-): Promise<Saved> {
-  await saveFile({ name, type, text });
-  return { ...counts, name, length: text.length };
+export type Made = Exported & { name: string; length: number };
+
+/** The result is null if the operator picked no place for the file. */
+export type ExportTask = Task<Made | null, Outlet>;
+
+async function make(
+  outlet: Outlet,
+  file: NewFile<Exported>,
+): Promise<Made | null> {
+  let length = 0;
+  const counts = await (outlet === 'save' ? saveFile : shareFile)({
+    ...file,
+    fill: (write) =>
+      file.fill((text) => {
+        length += text.length;
+        write(text);
+      }),
+  });
+  return counts && { ...counts, name: file.name, length };
 }
 
-export const useBackupExport = (): Task<Saved> =>
-  useTask(async (onProgress) => {
+/** The local time, as in 2027-01-31-184502, so that no file replaces another. */
+const stampOf = (now: Date): string =>
+  new Date(now.getTime() - now.getTimezoneOffset() * 60_000)
+    .toISOString()
+    .replace(/T(..):(..):(..).*/, '-$1$2$3');
+
+export const useBackupExport = (): ExportTask =>
+  useTask(async (onProgress, outlet) => {
     const now = new Date();
     const { settings } = useSettings.getState();
     const { unsaved } = useHistory.getState();
-    const saved = await save(
-      `pileup-backup-${dayOf(now)}.json`,
-      'application/json',
-      await exportBackup(deviceData(), { settings, unsaved, now }, onProgress),
-    );
-    // The file is made, even if storage is too full to note that.
-    await noteBackup(deviceRows, now).catch(() => undefined);
-    void queryClient.invalidateQueries({ queryKey: ['history'] });
-    return saved;
+    const made = await make(outlet, {
+      name: `pileup-backup-${stampOf(now)}.json`,
+      type: 'application/json',
+      fill: (write) =>
+        exportBackup(
+          deviceData(),
+          { settings, unsaved, now },
+          write,
+          onProgress,
+        ),
+    });
+    // A share may have been cancelled, and a partial file is no backup.
+    if (made && outlet === 'save' && !made.partial) {
+      // The file is made, even if storage is too full to note that.
+      await noteBackup(deviceRows, now).catch(() => undefined);
+      void queryClient.invalidateQueries({ queryKey: ['history'] });
+    }
+    return made;
   });
 
-export const useCsvExport = (): Task<Saved> =>
-  useTask(async (onProgress) =>
-    save(
-      `pileup-callers-${dayOf(new Date())}.csv`,
-      'text/csv',
-      await exportCsv(deviceData(), useHistory.getState().unsaved, onProgress),
-    ),
+export const useCsvExport = (): ExportTask =>
+  useTask((onProgress, outlet) =>
+    make(outlet, {
+      name: `pileup-callers-${stampOf(new Date())}.csv`,
+      type: 'text/csv',
+      fill: (write) =>
+        exportCsv(
+          deviceData(),
+          useHistory.getState().unsaved,
+          write,
+          onProgress,
+        ),
+    }),
   );
 
 /** Picks a backup and reads it. The result is null if none was chosen. */
@@ -95,14 +130,10 @@ export const useImportPlan = (): Task<ImportPlan | null> =>
     const file = await pickFile(MAX_BACKUP_BYTES);
     if (!file) return null;
     onProgress(0);
-    return planImport(deviceData(), await file.text(), onProgress);
+    return planImport(deviceData(), file, onProgress);
   });
 
-export interface Imported {
-  runs: number;
-  lists: number;
-  settings: boolean;
-}
+export type Imported = Added & { settings: boolean };
 
 export const useImport = (): Task<
   Imported,
@@ -110,7 +141,7 @@ export const useImport = (): Task<
 > =>
   useTask(async (onProgress, { plan, settings }) => {
     onProgress(0);
-    const lists = await applyImport(deviceData(), plan, onProgress);
+    const added = await applyImport(deviceData(), plan, onProgress);
     if (settings && plan.settings) useSettings.getState().change(plan.settings);
-    return { runs: plan.runs.length, lists, settings };
+    return { ...added, settings };
   });

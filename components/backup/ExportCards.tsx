@@ -8,36 +8,83 @@ import { useLastBackup } from '@/hooks/historyQueries';
 import {
   useBackupExport,
   useCsvExport,
-  type Saved,
-  type Task,
+  type ExportTask,
+  type Made,
+  type Outlet,
 } from '@/hooks/useBackup';
 import { t } from '@/i18n';
 import { momentText } from '@/i18n/format';
+import { HAS_SHARE_SHEET } from '@/services/device/files';
 
+import { amountText } from './amountText';
 import { Done } from './Done';
 import { TaskCard } from './TaskCard';
 import { TaskMeter } from './TaskMeter';
 
-function ExportButton({
-  task: { data, error, share, isPending, mutate },
-  ...pill
-}: Omit<PillProps, 'onPress'> & { task: Task<Saved> }): ReactElement {
+function Outcome({
+  made,
+  outlet,
+}: {
+  made: Made;
+  outlet: Outlet;
+}): ReactElement {
+  const { name, runCount, listCount, leftOut, partial } = made;
+  const text = t(
+    HAS_SHARE_SHEET && outlet === 'save' ? 'backup.saved' : 'backup.made',
+    {
+      name,
+      what: amountText(runCount, listCount),
+    },
+  );
   return (
     <>
-      <Pill {...pill} onPress={() => mutate()} busy={isPending} />
-      <TaskMeter doing={t('backup.exporting')} share={share} />
-      {error && <Notice text={t('backup.exportFailed')} />}
-      {data && (
-        <Done
-          text={t('backup.exported', {
-            name: data.name,
-            runs: t('common.runs', { count: data.runCount }),
-          })}
+      {partial ? (
+        <Notice
+          title={t('backup.partial.title')}
+          text={`${text} ${t('backup.partial.text')}`}
+        />
+      ) : (
+        <Done text={text} />
+      )}
+      {leftOut > 0 && <Notice text={t('backup.leftOut', { count: leftOut })} />}
+    </>
+  );
+}
+
+interface ButtonsProps extends Omit<PillProps, 'onPress' | 'label'> {
+  file: 'export' | 'csv';
+  task: ExportTask;
+}
+
+function ExportButtons({
+  file,
+  task: { data, error, share, isPending, variables: outlet, mutate },
+  ...pill
+}: ButtonsProps): ReactElement {
+  const pressFor = (
+    own: Outlet,
+  ): Pick<PillProps, 'onPress' | 'busy' | 'disabled'> => ({
+    onPress: () => mutate(own),
+    busy: isPending && outlet === own,
+    disabled: isPending && outlet !== own,
+  });
+  return (
+    <>
+      <Pill
+        {...pill}
+        {...pressFor('save')}
+        label={t(`backup.${file}.${HAS_SHARE_SHEET ? 'save' : 'action'}`)}
+      />
+      {HAS_SHARE_SHEET && (
+        <Pill
+          {...pressFor('share')}
+          label={t(`backup.${file}.share`)}
+          icon="share-outline"
         />
       )}
-      {!!data?.leftOut && (
-        <Notice text={t('backup.leftOut', { count: data.leftOut })} />
-      )}
+      <TaskMeter doing={t('backup.exporting')} share={share} />
+      {error && <Notice text={t('backup.exportFailed')} />}
+      {data && <Outcome made={data} outlet={outlet} />}
     </>
   );
 }
@@ -52,13 +99,18 @@ export function BackupCard(): ReactElement {
           ? t('backup.last', { date: momentText(lastAt) })
           : t('backup.never')}
       </Words>
-      <ExportButton
+      <ExportButtons
         task={task}
-        label={t('backup.export.action')}
+        file="export"
         icon="download-outline"
         testID="backup-export"
         filled
       />
+      {task.data && task.variables === 'share' && (
+        <Words as="small" tone="secondary">
+          {t('backup.shareNotCounted')}
+        </Words>
+      )}
       {task.data && task.data.length > MAX_BACKUP_BYTES && (
         <Notice text={t('backup.overLimit', { limit: MAX_BACKUP_MB })} />
       )}
@@ -69,9 +121,9 @@ export function BackupCard(): ReactElement {
 export function CsvCard(): ReactElement {
   return (
     <TaskCard title={t('backup.csv.title')} hint={t('backup.csv.hint')}>
-      <ExportButton
+      <ExportButtons
         task={useCsvExport()}
-        label={t('backup.csv.action')}
+        file="csv"
         icon="grid-outline"
         testID="csv-export"
       />

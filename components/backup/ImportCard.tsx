@@ -7,8 +7,9 @@ import { useImport, useImportPlan, type Imported } from '@/hooks/useBackup';
 import { t } from '@/i18n';
 import { FileTooLarge } from '@/services/device/pickedFile';
 
+import { amountText } from './amountText';
 import { Done } from './Done';
-import { amountText, ImportPreview } from './ImportPreview';
+import { ImportPreview } from './ImportPreview';
 import { TaskCard } from './TaskCard';
 import { TaskMeter } from './TaskMeter';
 
@@ -19,10 +20,14 @@ function refusalText(error: Error): string {
     : t('backup.refused.unreadable');
 }
 
-const importedText = ({ runs, lists, settings }: Imported): string =>
-  t(settings ? 'backup.addedWithSettings' : 'backup.added', {
+function importedText({ runs, lists, queued, settings }: Imported): string {
+  const added = t(settings ? 'backup.addedWithSettings' : 'backup.added', {
     what: amountText(runs, lists),
   });
+  return queued > 0
+    ? `${added} ${t('backup.queued', { count: queued })}`
+    : added;
+}
 
 export function ImportCard(): ReactElement {
   const reading = useImportPlan();

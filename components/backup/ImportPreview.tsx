@@ -10,6 +10,8 @@ import { momentText } from '@/i18n/format';
 import type { ImportPlan } from '@/services/backup/import';
 import { layout } from '@/theme/look';
 
+import { amountText } from './amountText';
+
 interface Props {
   plan: ImportPlan;
   busy: boolean;
@@ -17,15 +19,13 @@ interface Props {
   onCancel: () => void;
 }
 
-const SKIPPED = ['alreadyKept', 'damaged', 'newer', 'damagedLists'] as const;
-
-/** Runs and call lists by number, such as "12 runs and 1 call list". */
-export function amountText(runs: number, lists: number): string {
-  const runsText = t('common.runs', { count: runs });
-  return lists === 0
-    ? runsText
-    : t('backup.runsAndLists', { runs: runsText, count: lists });
-}
+const SKIPPED = [
+  'alreadyKept',
+  'damaged',
+  'newer',
+  'damagedLists',
+  'othersQueue',
+] as const;
 
 /** What a backup will add, before anything is changed. */
 export function ImportPreview({
@@ -35,18 +35,27 @@ export function ImportPreview({
   onCancel,
 }: Props): ReactElement {
   const [replaceSettings, setReplaceSettings] = useState(false);
-  const { runs, lists } = plan;
+  const { runs, lists, queue } = plan;
+  const adds = runs.size + lists.length > 0;
   return (
     <>
       <View style={layout.tight} role="alert" testID="backup-preview">
         <Words as="small" tone="muted">
           {t('backup.madeOn', { date: momentText(plan.exportedAt) })}
         </Words>
-        <Words as="strong">
-          {runs.length + lists.length === 0
-            ? t('backup.nothingNew')
-            : t('backup.adds', { what: amountText(runs.length, lists.length) })}
-        </Words>
+        {adds && (
+          <Words as="strong">
+            {t('backup.adds', { what: amountText(runs.size, lists.length) })}
+          </Words>
+        )}
+        {queue.length > 0 && (
+          <Words as="strong">
+            {t('backup.queues', { count: queue.length })}
+          </Words>
+        )}
+        {!adds && queue.length === 0 && (
+          <Words as="strong">{t('backup.nothingNew')}</Words>
+        )}
         {SKIPPED.filter((kind) => plan[kind] > 0).map((kind) => (
           <Words
             key={kind}

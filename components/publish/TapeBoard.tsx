@@ -19,7 +19,7 @@ import { t } from '@/i18n';
 import { dotted } from '@/i18n/format';
 import { boardCsv } from '@/services/api/boardCsv';
 import { api, hasServer } from '@/services/api/server';
-import { saveFile } from '@/services/device/files';
+import { shareFile } from '@/services/device/files';
 
 import { CallCounts } from './CallCounts';
 import { OwnRankCard } from './OwnRankCard';
@@ -52,10 +52,10 @@ const sizeText = ({ ranked, unranked }: TapeBoardSize): string =>
 function ExportBoard({ code }: { code: string }): ReactElement {
   const { mutate, isPending, error } = useMutation({
     mutationFn: async () =>
-      saveFile({
+      shareFile({
         name: `tape-${code}-board.csv`,
         type: 'text/csv',
-        text: await boardCsv(api, code),
+        fill: async (write) => write(await boardCsv(api, code)),
       }),
   });
   return (

@@ -1,50 +1,96 @@
-import { IMPAIRMENTS } from '@/constants/settings';
+import { IMPAIRMENTS, SETTINGS } from '@/constants/settings';
+import { listIdOf } from '@/core/calls/ownList';
 import type { Cell } from '@/core/csv';
 import type { CallerResult, Run } from '@/core/run';
+import type { RunSettings } from '@/core/settings';
+import { heardHz } from '@/core/signal/toneCentre';
+
+/** The names of the own call lists, by their ids. */
+type ListNames = ReadonlyMap<string, string>;
+
+type RunColumns = Record<string, (run: Run, listNames: ListNames) => Cell>;
 
 const seconds = (ms: number | null | undefined): number | null =>
   typeof ms === 'number' ? ms / 1000 : null;
 
-const RUN_COLUMNS: Record<string, (run: Run) => Cell> = {
+const cellOf = (value: Cell | boolean): Cell =>
+  typeof value === 'boolean' ? (value ? 'yes' : 'no') : value;
+
+/** A setting's column has its name, as `base_wpm` is that of `baseWpm`. */
+const settingColumns = (names: readonly (keyof RunSettings)[]): RunColumns =>
+  Object.fromEntries(
+    names.map((name) => [
+      name.replace(/[A-Z]/g, '_$&').toLowerCase(),
+      ({ setup }: Run) =>
+        cellOf(setup[name] ?? (name === 'repeats' ? 'unlimited' : null)),
+    ]),
+  );
+
+const LEADING_SETTINGS: readonly (keyof RunSettings)[] = [
+  'mode',
+  'tape',
+  'callSource',
+  'callers',
+  'baseWpm',
+  'farnsworthWpm',
+  'runLengthSec',
+  'repeats',
+  ...IMPAIRMENTS,
+];
+
+const LEADING_COLUMNS: RunColumns = {
   // Spreadsheets read this form as a date and time, and the ISO one as text.
   run_started_utc: (run) => run.startedAt.slice(0, 19).replace('T', ' '),
   run_id: (run) => run.id,
-  run_complete: (run) => (run.complete ? 'yes' : 'no'),
+  run_complete: (run) => cellOf(run.complete),
   run_total: (run) => run.total,
-  mode: ({ setup }) => setup.mode,
-  tape: ({ setup }) => setup.tape,
-  call_source: ({ setup }) => setup.callSource,
-  callers: ({ setup }) => setup.callers,
-  base_wpm: ({ setup }) => setup.baseWpm,
-  farnsworth_wpm: ({ setup }) => setup.farnsworthWpm,
-  run_length_sec: ({ setup }) => setup.runLengthSec,
-  repeats: ({ setup }) => setup.repeats ?? 'unlimited',
-  ...Object.fromEntries(
-    IMPAIRMENTS.map((name) => [name, ({ setup }: Run) => setup[name]]),
+  ...settingColumns(LEADING_SETTINGS),
+};
+
+const CALLER_COLUMNS: Record<string, (caller: CallerResult, run: Run) => Cell> =
+  {
+    call: (caller) => caller.call,
+    result: (caller) => (caller.cutOff ? 'cut off' : caller.status),
+    wpm: (caller) => caller.wpm,
+    pitch_hz: (caller, { setup }) => heardHz(caller.pitchHz, setup),
+    strength_db: (caller) => caller.gainDb,
+    sends: (caller) => caller.sends.length,
+    first_send_sec: (caller) => seconds(caller.sends[0]),
+    copied_at_sec: (caller) => seconds(caller.copiedAtMs),
+    wrong_attempts: (caller) => caller.wrongAttempts,
+    typed_instead: (caller) => caller.wrongTexts.join(' '),
+    points: (caller) => caller.points,
+  };
+
+/** Every other setting comes last, so that a new one moves no released column. */
+const TRAILING_COLUMNS: RunColumns = {
+  call_list_name: ({ setup }, listNames) =>
+    listNames.get(listIdOf(setup.callSource) ?? '') ?? null,
+  rules_version: (run) => run.algoVersion,
+  ...settingColumns(
+    (Object.keys(SETTINGS) as (keyof RunSettings)[]).filter(
+      (name) => !LEADING_SETTINGS.includes(name),
+    ),
   ),
 };
 
-const CALLER_COLUMNS: Record<string, (caller: CallerResult) => Cell> = {
-  call: (caller) => caller.call,
-  result: (caller) => (caller.cutOff ? 'cut off' : caller.status),
-  wpm: (caller) => caller.wpm,
-  pitch_hz: (caller) => caller.pitchHz,
-  strength_db: (caller) => caller.gainDb,
-  sends: (caller) => caller.sends.length,
-  first_send_sec: (caller) => seconds(caller.sends[0]),
-  copied_at_sec: (caller) => seconds(caller.copiedAtMs),
-  wrong_attempts: (caller) => caller.wrongAttempts,
-  typed_instead: (caller) => caller.wrongTexts.join(' '),
-  points: (caller) => caller.points,
-};
-
-export const CALLER_HEADER = Object.keys({ ...RUN_COLUMNS, ...CALLER_COLUMNS });
+export const CALLER_HEADER = [
+  LEADING_COLUMNS,
+  CALLER_COLUMNS,
+  TRAILING_COLUMNS,
+].flatMap(Object.keys);
 
 /** One row for each caller of a run, under `CALLER_HEADER`. */
-export function callerRows(run: Run): Cell[][] {
-  const shared = Object.values(RUN_COLUMNS).map((cell) => cell(run));
+export function callerRows(run: Run, listNames: ListNames): Cell[][] {
+  const cellsIn = (columns: RunColumns): Cell[] =>
+    Object.values(columns).map((cell) => cell(run, listNames));
+  const leading = cellsIn(LEADING_COLUMNS);
+  const trailing = cellsIn(TRAILING_COLUMNS);
   const cells = Object.values(CALLER_COLUMNS);
   return run.results.map((caller) =>
-    shared.concat(cells.map((cell) => cell(caller))),
+    leading.concat(
+      cells.map((cell) => cell(caller, run)),
+      trailing,
+    ),
   );
 }

@@ -1,5 +1,7 @@
 import * as z from 'zod';
 
+import { CUT_OUT, ItemCutter } from './itemCutter';
+
 /** About 50,000 runs of the default setup. */
 export const MAX_BACKUP_MB = 200;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MB * 1024 * 1024;
@@ -8,6 +10,12 @@ const APP = 'morse-pileup-trainer';
 const BACKUP_FORMAT = 1;
 /** Every backup begins like this, so even one that is cut short is known. */
 const OPENING = `{"app":"${APP}"`;
+
+const PIECE_BYTES = 512 * 1024;
+/** No run or list is nearly this long, and nor is the rest of a backup. */
+const LONGEST_OUTLINE = 20_000_000;
+/** This many characters of each end of a file tell what is wrong with it. */
+const END_LENGTH = 100;
 
 /** The items of each part are checked one by one, so a bad one spoils no other. */
 const contentsSchema = z.object({
@@ -18,7 +26,18 @@ const contentsSchema = z.object({
   queue: z.array(z.unknown()),
   runs: z.array(z.unknown()),
 });
-export type BackupContents = z.infer<typeof contentsSchema>;
+
+/** All of a backup but its runs, which are too many to hold at once. */
+export type BackupHead = Omit<
+  z.infer<typeof contentsSchema>,
+  'backupFormat' | 'runs'
+>;
+
+/** A file that can be read a piece at a time, and more than once. */
+export interface ByteSource {
+  size: number;
+  slice(from: number, to: number): Promise<Uint8Array>;
+}
 
 const labelSchema = z.object({
   app: z.literal(APP),
@@ -26,7 +45,7 @@ const labelSchema = z.object({
 });
 
 export type BackupFault =
-  'empty' | 'cutShort' | 'damaged' | 'foreign' | 'newer';
+  'empty' | 'cutShort' | 'damaged' | 'foreign' | 'newer' | 'utf16';
 
 export class BackupRefused extends Error {
   constructor(readonly fault: BackupFault) {
@@ -34,37 +53,28 @@ export class BackupRefused extends Error {
   }
 }
 
-/** A backup as JSON, with each run, given as JSON, on a line of its own. */
-export function backupText(
-  contents: Omit<BackupContents, 'backupFormat' | 'runs'>,
-  runTexts: readonly string[],
-): string {
-  const head = { app: APP, backupFormat: BACKUP_FORMAT, ...contents };
-  const unclosed = JSON.stringify(head).slice(0, -1);
-  return `${unclosed},"runs":[\n${runTexts.join(',\n')}\n]}\n`;
+// A backup is its opening, a line for each run, and its closing.
+
+export function backupOpening(head: BackupHead): string {
+  const whole = { app: APP, backupFormat: BACKUP_FORMAT, ...head };
+  return `${JSON.stringify(whole).slice(0, -1)},"runs":[`;
 }
 
-/** Why text that is not JSON is no backup. */
-function faultIn(text: string): BackupFault {
-  const squeezed = (part: string): string => part.replace(/\s/g, '');
-  const start = squeezed(text.slice(0, 100)).slice(0, OPENING.length);
+export const backupLine = (row: object, index: number): string =>
+  `${index > 0 ? ',' : ''}\n${JSON.stringify(row)}`;
+
+export const BACKUP_CLOSING = '\n]}\n';
+
+/** Why a text that begins like this, and is not JSON, is no backup. */
+function faultIn(first: string, cutShort: boolean): BackupFault {
+  const start = first.replace(/\s/g, '').slice(0, OPENING.length);
   if (start === '') return 'empty';
+  if (/^\uFFFD*\0?\{\0/.test(start)) return 'utf16';
   if (!OPENING.startsWith(start)) return 'foreign';
-  return /\n\s*\]\s*\}\s*$/.test(text.slice(-100)) ? 'damaged' : 'cutShort';
+  return cutShort ? 'cutShort' : 'damaged';
 }
 
-function parse(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    throw new BackupRefused(faultIn(text));
-  }
-}
-
-/** Opens a backup, or throws `BackupRefused` with the reason why not. */
-export function readBackup(text: string): BackupContents {
-  // Trimming also drops the byte order mark that some editors add.
-  const json = parse(text.trim());
+function contentsOf(json: unknown): z.infer<typeof contentsSchema> {
   const label = labelSchema.safeParse(json).data;
   if (!label) throw new BackupRefused('foreign');
   if (Number(label.backupFormat) > BACKUP_FORMAT)
@@ -72,4 +82,51 @@ export function readBackup(text: string): BackupContents {
   const contents = contentsSchema.safeParse(json).data;
   if (!contents) throw new BackupRefused('damaged');
   return contents;
+}
+
+const uncut = (items: unknown[]): unknown[] =>
+  items.filter((item) => item !== CUT_OUT);
+
+/**
+ * Reads a backup a piece at a time, and hands on each piece's runs with the
+ * share of the file that is read. It throws `BackupRefused` with the reason why
+ * the file is no backup, which may show only after runs were handed on.
+ */
+export async function readBackup(
+  file: ByteSource,
+  onRuns: (runs: unknown[], share: number) => Promise<void>,
+): Promise<BackupHead> {
+  // The decoder drops the byte order mark that some editors add.
+  const decoder = new TextDecoder();
+  const cutter = new ItemCutter(['runs', 'lists']);
+  const lists: unknown[] = [];
+  let [first, last] = ['', ''];
+
+  function parse(text: string, cutShort = false): unknown {
+    try {
+      return JSON.parse(text);
+    } catch {
+      throw new BackupRefused(faultIn(first, cutShort));
+    }
+  }
+
+  for (let from = 0; from < file.size; from += PIECE_BYTES) {
+    const to = Math.min(from + PIECE_BYTES, file.size);
+    const piece = decoder.decode(await file.slice(from, to), { stream: true });
+    first ||= piece.trimStart().slice(0, END_LENGTH);
+    last = (last + piece.slice(-END_LENGTH)).slice(-END_LENGTH);
+    const found = { runs: [] as unknown[], lists };
+    for (const { name, text } of cutter.take(piece))
+      found[name].push(parse(text));
+    if (cutter.outline.length > LONGEST_OUTLINE)
+      throw new BackupRefused(faultIn(first, false));
+    await onRuns(found.runs, to / file.size);
+  }
+
+  const closed = /\n\s*\]\s*\}\s*$/.test(last);
+  const { runs, ...head } = contentsOf(
+    parse(cutter.outline.trim(), cutter.isOpen && !closed),
+  );
+  await onRuns(uncut(runs), 1);
+  return { ...head, lists: [...lists, ...uncut(head.lists)] };
 }

@@ -13,7 +13,6 @@ import { sha256 } from '@/server/sha256';
 import { signedUp } from '@/services/api/testing/signedUp';
 import { OwnLists } from '@/services/lists/ownLists';
 import { runKey } from '@/services/storage/keys';
-import { PublishQueue } from '@/services/storage/publishQueue';
 import {
   atEachCall,
   FAULTS,
@@ -27,44 +26,25 @@ import {
   storeWith,
 } from '@/services/storage/testing/runs';
 import { filesIn } from '@/tools/simulation/callFiles';
-import {
-  historyOn,
-  WatchedStore,
-  rowsOn,
-} from '@/tools/simulation/watchedStore';
+import { WatchedStore } from '@/tools/simulation/watchedStore';
 import { simulatedRun } from '@/tools/simulation/operator';
-import { practice } from '@/tools/simulation/practice';
+import { longPractice, practice } from '@/tools/simulation/practice';
 
-import { exportBackup, exportCsv } from './export';
+import { exportCsv } from './export';
 import { applyImport, planImport } from './import';
 import backup1 from './testing/backup1.json';
+import {
+  backupOf,
+  device,
+  exported,
+  fileOf,
+  importTo,
+  SETTINGS,
+  written,
+} from './testing/device';
 
 const RUNS = practice(4, 2);
 const LIST = { name: 'Club', calls: 'K1ABC W2XYZ' };
-const SETTINGS = { ...DEFAULT_SETTINGS, baseWpm: 31, publishMode: 'prompt' };
-
-function device(store = new WatchedStore(), userId = null, lists = []) {
-  const published = [];
-  return {
-    store,
-    userId,
-    published,
-    rows: rowsOn(store),
-    history: historyOn(store),
-    queue: new PublishQueue(rowsOn(store)),
-    publish: async ({ id }) => void published.push(id),
-    lists: { copies: async () => lists, restore: async (it) => lists.push(it) },
-  };
-}
-
-const backupOf = async (from, settings = SETTINGS, unsaved = []) =>
-  (await exportBackup(from, { settings, unsaved, now: new Date(0) })).text;
-
-async function importTo(to, text) {
-  const plan = await planImport(to, text);
-  await applyImport(to, plan);
-  return plan;
-}
 
 const usualBackup = async () =>
   backupOf(device(await storeWith(RUNS), null, [LIST]));
@@ -81,7 +61,7 @@ test('export and import round-trip exactly, and importing twice adds nothing', a
   expect(await backupOf(to, plan.settings)).toBe(text);
 
   expect(await importTo(to, text)).toMatchObject({
-    runs: [],
+    runs: new Map(),
     lists: [],
     alreadyKept: 4,
   });
@@ -90,10 +70,11 @@ test('export and import round-trip exactly, and importing twice adds nothing', a
 
 // Users keep such files, so every later release must open this one unedited.
 test('a backup of release 1.1, with runs of format 2, opens whole', async () => {
-  const plan = await planImport(device(), JSON.stringify(backup1));
+  const to = device();
+  const plan = await importTo(to, JSON.stringify(backup1));
   expect(plan).toMatchObject({ lists: [LIST], settings: backup1.settings });
   expect(
-    plan.runs.map(({ run }) => [
+    (await to.history.loadMany(backup1.runs)).map(({ value: run }) => [
       run.setup.mode,
       run.total,
       run.results.length,
@@ -155,10 +136,41 @@ test('an import merges, mends a damaged run, ends a checkpoint and replaces noth
 test('a backup has the runs that storage refused, and counts those that it cannot read', async () => {
   const from = device(await storeWith(RUNS.slice(1)));
   from.store.texts.set(runKey('run', RUNS[1]), '{"for');
-  const present = { settings: SETTINGS, unsaved: [RUNS[0]], now: new Date() };
-  const { text, ...counts } = await exportBackup(from, present);
-  expect(counts).toEqual({ runCount: 3, leftOut: 1 });
+  const { text, ...counts } = await exported(from, SETTINGS, [RUNS[0]]);
+  expect(counts).toEqual({
+    runCount: 3,
+    listCount: 0,
+    leftOut: 1,
+    partial: false,
+  });
   expect(text).toContain(RUNS[0].id);
+});
+
+test('a backup has the runs in memory, and says what it holds, wherever storage stops answering', async () => {
+  const { texts } = await storeWith(RUNS.slice(1));
+  for (let answers = 0, partial = true; partial; answers++) {
+    let calls = 0;
+    const from = device(new WatchedStore(texts), 'user-1');
+    from.store.spy = () => {
+      if (calls++ >= answers) throw new Error('Connection lost');
+    };
+    const made = await exported(from, SETTINGS, [RUNS[0]]);
+    const { runs } = await importTo(device(), made.text);
+    partial = made.partial;
+    expect([...runs.values()]).toContain(RUNS[0].id);
+    expect([made.runCount, partial]).toEqual([runs.size, runs.size < 4]);
+  }
+});
+
+test('a history of several pieces opens whole, however its file is laid out', async () => {
+  const runs = longPractice(300, 2);
+  const list = { name: 'Ø "{runs}" \\', calls: 'K1ABC' };
+  const from = device(await storeWith(runs), null, [list]);
+  const text = await backupOf(from);
+  const reversed = Object.entries(JSON.parse(text)).reverse();
+  const to = device();
+  await importTo(to, JSON.stringify(Object.fromEntries(reversed), null, 8));
+  expect(await backupOf(to)).toBe(text);
 });
 
 describe("a backup of an account's device", () => {
@@ -171,16 +183,46 @@ describe("a backup of an account's device", () => {
   test('gives that account its queue and consent, and holds no profile', async () => {
     const to = device(undefined, 'user-1');
     const { settings, runs } = await importTo(to, await text());
-    expect([runs.length, settings.publishMode]).toEqual([3, 'auto']);
+    expect([runs.size, settings.publishMode]).toEqual([3, 'auto']);
     expect(to.published).toEqual([sample.queue[0].run.id]);
     expect(await text()).not.toContain('operator');
   });
 
+  test('gives the queue to an account that imports again after a guest did', async () => {
+    const guest = device();
+    expect((await importTo(guest, await text())).othersQueue).toBe(1);
+    const to = device(guest.store, 'user-1');
+    await importTo(to, await text());
+    expect(to.published).toEqual([sample.queue[0].run.id]);
+  });
+
+  test('gives the queue after an import that stopped short of it', async () => {
+    const to = device(undefined, 'user-1');
+    const publish = () => Promise.reject(new Error('Killed'));
+    await expect(importTo({ ...to, publish }, await text())).rejects.toThrow();
+    await importTo(to, await text());
+    expect(to.published).toEqual([sample.queue[0].run.id]);
+  });
+
+  test.each([{ published: true }, { unlisted: { reason: 'removed' } }])(
+    'does not queue a run again that is now %j',
+    async (answer) => {
+      const to = device(undefined, 'user-1');
+      await importTo(to, await text());
+      await to.history.notePublication(sample.queue[0].run, answer);
+      expect((await importTo(to, await text())).queue).toEqual([]);
+      expect(to.published).toHaveLength(1);
+    },
+  );
+
   test('queues nothing for an account that signs in after the plan was made', async () => {
     const { device: to, posts } = await signedUp();
-    const plan = await planImport(device(undefined, 'user-1'), await text());
-    const { history, publishing } = to;
-    await applyImport({ history, publish: publishing.publish }, plan);
+    const plan = await planImport(
+      device(undefined, 'user-1'),
+      fileOf(await text()),
+    );
+    const { history, queue, publishing } = to;
+    await applyImport({ history, queue, publish: publishing.publish }, plan);
     await to.idle();
     expect(posts()).toBe(0);
     expect(await to.queue.entries()).toMatchObject([{ userId: 'user-1' }]);
@@ -196,9 +238,9 @@ describe("a backup of an account's device", () => {
 });
 
 describe('bad input', () => {
-  const faultOf = (text) => {
+  const faultOf = async (text) => {
     try {
-      readBackup(text);
+      await readBackup(fileOf(text), async () => {});
     } catch (error) {
       if (!(error instanceof BackupRefused)) throw error;
       return error.fault;
@@ -208,8 +250,11 @@ describe('bad input', () => {
   test('a backup that is cut anywhere is refused as cut short', async () => {
     const text = (await usualBackup()).trimEnd();
     const length = fc.integer({ min: 1, max: text.length - 1 });
-    fc.assert(
-      fc.property(length, (n) => faultOf(text.slice(0, n)) === 'cutShort'),
+    await fc.assert(
+      fc.asyncProperty(
+        length,
+        async (n) => (await faultOf(text.slice(0, n))) === 'cutShort',
+      ),
     );
   });
 
@@ -218,24 +263,26 @@ describe('bad input', () => {
     ['foreign', () => 'K1ABC\nW2XYZ\n'],
     ['foreign', () => '{"runs":[]}'],
     ['foreign', () => 'null'],
+    ['utf16', (text) => Buffer.from(`\uFEFF${text}`, 'utf16le')],
+    ['damaged', (text) => text.replace('"total":', '"total:')],
     ['newer', (text) => text.replace('"backupFormat":1', '"backupFormat":2')],
     ['damaged', (text) => text.replace('"total":', '"total"')],
     ['damaged', (text) => text.replace('"runs":', '"runz":')],
     [undefined, (text) => `\uFEFF${text.replaceAll('\n', '\r\n')}`],
   ])('a file is %s', async (fault, spoil) => {
-    expect(faultOf(spoil(await usualBackup()))).toBe(fault);
+    expect(await faultOf(spoil(await usualBackup()))).toBe(fault);
   });
 
   test('bad runs, lists and settings are counted and skipped', async () => {
     const backup = JSON.parse(await usualBackup());
     backup.runs[0].results[0][1] = 'fast';
-    backup.runs[1].format = 3;
+    backup.runs[1].format = 99;
     backup.runs.push(null, { ...backup.runs[2], id: 'a:b' }, backup.runs[2]);
     backup.lists.push(7);
     backup.settings.callers = 99;
     const to = device();
     expect(await importTo(to, JSON.stringify(backup))).toMatchObject({
-      damaged: 3,
+      damaged: 4,
       newer: 1,
       damagedLists: 1,
       settings: null,
@@ -271,12 +318,41 @@ describe('bad input', () => {
   );
 });
 
+async function csvOf(runs, lists = []) {
+  const from = device(await storeWith(runs), null, lists);
+  const { text } = await written((write) => exportCsv(from, [], write));
+  return papa.parse(text, { header: true, skipEmptyLines: true });
+}
+
+test('the CSV has the pitch that was heard, the list and every setting, after the released columns', async () => {
+  const run = simulatedRun(1, {
+    toneCentreHz: 500,
+    callSource: sourceOfList('ab'),
+    speedSpread: 2,
+    noPortables: true,
+    repeats: null,
+  });
+  const { data, meta } = await csvOf([run], [{ id: 'ab', name: '=Club' }]);
+  expect(data[0]).toMatchObject({
+    pitch_hz: String(run.results[0].pitchHz - 250),
+    call_list_name: "'=Club",
+    repeats: 'unlimited',
+    speed_spread: '2',
+    strength_spread_db: '20',
+    longest_call: '',
+    no_portables: 'yes',
+    tone_centre_hz: '500',
+  });
+  expect(meta.fields.slice(0, 29).join()).toBe(
+    'run_started_utc,run_id,run_complete,run_total,mode,tape,call_source,callers,base_wpm,farnsworth_wpm,run_length_sec,repeats,fist,chirp,clicks,hum,qsb,noise,call,result,wpm,pitch_hz,strength_db,sends,first_send_sec,copied_at_sec,wrong_attempts,typed_instead,points',
+  );
+});
+
 test('the CSV has a row for each caller, and typed text stays text', async () => {
   const [first, ...others] = RUNS[0].results;
   const typed = { ...first, wrongTexts: ['=1+1'], wrongAttempts: 1 };
   const runs = [{ ...RUNS[0], results: [typed, ...others] }, RUNS[1]];
-  const { text } = await exportCsv(device(await storeWith(runs)), []);
-  const { data } = papa.parse(text, { header: true, skipEmptyLines: true });
+  const { data } = await csvOf(runs);
   expect(data.map(({ call }) => call)).toEqual(
     runs.flatMap(({ results }) => results.map(({ call }) => call)),
   );

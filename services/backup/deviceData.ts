@@ -8,10 +8,10 @@ import type { Rows } from '@/services/storage/rows';
 export interface DeviceData {
   rows: Rows;
   history: History;
-  queue: Pick<PublishQueue, 'entriesOf'>;
+  queue: Pick<PublishQueue, 'entriesOf' | 'find'>;
   /** Queues a run for this account. */
   publish(run: RunRef, userId: string): Promise<void>;
-  lists: Pick<OwnLists, 'copies' | 'restore'>;
+  lists: Pick<OwnLists, 'all' | 'copies' | 'restore'>;
   /** The account that is signed in; null for a guest. */
   userId: string | null;
 }

@@ -1,93 +1,129 @@
 import { CALLER_HEADER, callerRows } from '@/core/backup/callerTable';
-import { backupText } from '@/core/backup/file';
+import { BACKUP_CLOSING, backupLine, backupOpening } from '@/core/backup/file';
 import { oldestFirst } from '@/core/bests/group';
-import { csvText } from '@/core/csv';
+import { csvLines, csvText } from '@/core/csv';
 import type { Run } from '@/core/run';
 import type { Settings } from '@/core/settings';
+import type { Write } from '@/services/device/pickedFile';
 import {
   incomingRunIn,
   type IncomingRun,
 } from '@/services/storage/incomingRuns';
 import { runKey } from '@/services/storage/keys';
-import { inBatches, openRow, rowText } from '@/services/storage/rows';
+import { inBatches, rowText, type Rows } from '@/services/storage/rows';
 import { packRun } from '@/services/storage/runRow';
 
 import type { DeviceData, OnProgress } from './deviceData';
 
+/** What a file holds, and what it lacks. */
 export interface Exported {
-  text: string;
   runCount: number;
-  /** Stored runs that are damaged, or of a newer format, and so left out. */
+  listCount: number;
+  /** Stored runs that are known of, but could not be read. */
   leftOut: number;
+  /** Storage failed, so the file may lack anything that is stored. */
+  partial: boolean;
+}
+
+async function keysOldestFirst(rows: Rows): Promise<string[]> {
+  const dated = await rows.scan(await rows.keys('run:'), ({ value }, key) => ({
+    id: key,
+    startedAt: typeof value?.startedAt === 'string' ? value.startedAt : '',
+  }));
+  return dated.sort(oldestFirst).map(({ id }) => id);
 }
 
 /**
- * Calls `digest` on every run, also on those that storage has refused, and
- * gives the results with the oldest run's first.
+ * One export's reading of storage. It goes on when storage fails, because the
+ * file is then the only way to keep the runs that are in memory.
  */
-async function eachRun<T>(
-  { rows }: DeviceData,
-  unsaved: readonly Run[],
-  digest: (each: IncomingRun) => T,
-  onProgress?: OnProgress,
-): Promise<Omit<Exported, 'text'> & { digests: T[] }> {
-  const found = new Map<string, Pick<Run, 'id' | 'startedAt'> & { is: T }>();
-  const take: Parameters<typeof rows.scan>[1] = (row, key) => {
-    const { value } = incomingRunIn(row);
-    if (!value) return;
-    const { id, startedAt } = value.run;
-    found.set(key, { id, startedAt, is: digest(value) });
+class Gathering {
+  readonly counts: Exported = {
+    runCount: 0,
+    listCount: 0,
+    leftOut: 0,
+    partial: false,
   };
-  const keys = await rows.keys('run:');
-  const batches = inBatches(keys);
-  for (const [i, batch] of batches.entries()) {
-    await rows.scan(batch, take);
-    onProgress?.((i + 1) / batches.length);
+
+  orNone<T>(reading: Promise<T[]>): Promise<T[]> {
+    return reading.catch(() => {
+      this.counts.partial = true;
+      return [];
+    });
   }
-  for (const run of unsaved) {
-    const key = runKey('run', run);
-    take(openRow(key, rowText(key, packRun(run))), key);
+
+  /** Writes the stored runs, oldest first, and then those that storage refused. */
+  async writeRuns(
+    rows: Rows,
+    unsaved: readonly Run[],
+    textOf: (each: IncomingRun, index: number) => string,
+    write: Write,
+    onProgress?: OnProgress,
+  ): Promise<void> {
+    const writeAll = (runs: IncomingRun[]): void =>
+      write(runs.map((each) => textOf(each, this.counts.runCount++)).join(''));
+    const inMemory = new Map(unsaved.map((run) => [runKey('run', run), run]));
+    const keys = await this.orNone(keysOldestFirst(rows));
+    const batches = inBatches(keys.filter((key) => !inMemory.has(key)));
+    for (const [i, batch] of batches.entries()) {
+      const readings = await this.orNone(rows.scan(batch, incomingRunIn));
+      const runs = readings.flatMap(({ value }) => value ?? []);
+      this.counts.leftOut += batch.length - runs.length;
+      writeAll(runs);
+      onProgress?.((i + 1) / batches.length);
+    }
+    writeAll(
+      Array.from(inMemory, ([key, run]) => ({
+        run,
+        row: JSON.parse(rowText(key, packRun(run))),
+      })),
+    );
   }
-  return {
-    digests: [...found.values()].sort(oldestFirst).map(({ is }) => is),
-    runCount: found.size,
-    leftOut: keys.filter((key) => !found.has(key)).length,
-  };
 }
 
 /** Everything that the operator has made, and nothing of the sign-in. */
 export async function exportBackup(
-  device: DeviceData,
+  { rows, queue, lists, userId }: DeviceData,
   present: { settings: Settings; unsaved: readonly Run[]; now: Date },
+  write: Write,
   onProgress?: OnProgress,
 ): Promise<Exported> {
-  const { queue, lists, userId } = device;
-  const { digests, ...counts } = await eachRun(
-    device,
-    present.unsaved,
-    ({ row }) => JSON.stringify(row),
-    onProgress,
-  );
-  const contents = {
+  const gathering = new Gathering();
+  const head = {
     exportedAt: present.now.toISOString(),
     settings: present.settings,
-    lists: await lists.copies(),
-    queue: userId ? await queue.entriesOf(userId) : [],
+    lists: await gathering.orNone(lists.copies()),
+    queue: userId ? await gathering.orNone(queue.entriesOf(userId)) : [],
   };
-  return { text: backupText(contents, digests), ...counts };
+  write(backupOpening(head));
+  await gathering.writeRuns(
+    rows,
+    present.unsaved,
+    ({ row }, index) => backupLine(row, index),
+    write,
+    onProgress,
+  );
+  write(BACKUP_CLOSING);
+  return { ...gathering.counts, listCount: head.lists.length };
 }
 
 /** A table for a spreadsheet, with a row for each caller of each run. */
 export async function exportCsv(
-  device: DeviceData,
+  { rows, lists }: DeviceData,
   unsaved: readonly Run[],
+  write: Write,
   onProgress?: OnProgress,
 ): Promise<Exported> {
-  const { digests, ...counts } = await eachRun(
-    device,
+  const gathering = new Gathering();
+  const ownLists = await gathering.orNone(lists.all());
+  const listNames = new Map(ownLists.map(({ id, name }) => [id, name]));
+  write(csvText([CALLER_HEADER]));
+  await gathering.writeRuns(
+    rows,
     unsaved,
-    ({ run }) => callerRows(run),
+    ({ run }) => csvLines(callerRows(run, listNames)),
+    write,
     onProgress,
   );
-  return { text: csvText([CALLER_HEADER, ...digests.flat()]), ...counts };
+  return gathering.counts;
 }

@@ -1,44 +1,54 @@
 import * as z from 'zod';
 
-import { readBackup } from '@/core/backup/file';
+import { readBackup, type ByteSource } from '@/core/backup/file';
 import {
+  addsTo,
   listCopySchema,
   ListRefused,
   type ListCopy,
 } from '@/core/calls/ownList';
+import { mayPublish } from '@/core/publishing';
 import { consentOf, DEFAULT_SETTINGS, type Settings } from '@/core/settings';
-import {
-  incomingRunIn,
-  lacking,
-  type IncomingRun,
-} from '@/services/storage/incomingRuns';
-import { upgrade } from '@/services/storage/formats';
-import { runKey } from '@/services/storage/keys';
-import { inBatches } from '@/services/storage/rows';
+import type { IncomingRun } from '@/services/storage/incomingRuns';
 import { checkSettings } from '@/services/storage/settingsRow';
 
 import type { DeviceData, OnProgress } from './deviceData';
+import { openRun, RunSorter, type Skipped } from './runSorter';
+
+/** Each addition to the history has a cost of its own, so runs are gathered. */
+const BYTES_AN_ADDITION = 8 * 1024 * 1024;
+
+const queuedSchema = z.object({
+  run: z.object({
+    id: z.string(),
+    algoVersion: z.int(),
+    setupSignature: z.string(),
+  }),
+  userId: z.string(),
+});
+type Queued = z.infer<typeof queuedSchema>;
 
 /** What importing a backup would do. Making a plan changes nothing. */
-export interface ImportPlan {
+export interface ImportPlan extends Skipped {
+  file: ByteSource;
   exportedAt: string;
-  /** The runs that this device lacks. */
-  runs: IncomingRun[];
-  alreadyKept: number;
-  damaged: number;
-  newer: number;
+  /** The ids of the runs that this device lacks, by their places in the file. */
+  runs: Map<number, string>;
   lists: ListCopy[];
   damagedLists: number;
-  /** By run id, the account that was waiting to publish it and is signed in. */
-  queued: Map<string, string>;
+  /** What the signed-in account was waiting to publish, and is not queued here. */
+  queue: Queued[];
+  /** How many such runs wait for an account that is not signed in. */
+  othersQueue: number;
   /** Null when the backup's settings are damaged. */
   settings: Partial<Settings> | null;
 }
 
-const queuedSchema = z.object({
-  run: z.object({ id: z.string() }),
-  userId: z.string(),
-});
+export interface Added {
+  runs: number;
+  lists: number;
+  queued: number;
+}
 
 const validIn = <T>(items: unknown[], schema: z.ZodType<T>): T[] =>
   items.flatMap((item) => schema.safeParse(item).data ?? []);
@@ -59,75 +69,101 @@ function settingsFor(
   return settings;
 }
 
-async function planRuns(
-  { rows }: DeviceData,
-  given: unknown[],
-  onProgress?: OnProgress,
-): Promise<Pick<ImportPlan, 'runs' | 'alreadyKept' | 'damaged' | 'newer'>> {
-  const wanted = new Map<string, IncomingRun>();
-  const skipped = { damaged: 0, newer: 0 };
-  const batches = inBatches(given);
-  for (const [i, batch] of batches.entries()) {
-    const sound = batch.flatMap((row) => {
-      const { state, value } = incomingRunIn(upgrade('run:', () => row));
-      if (!value) skipped[state === 'newer' ? 'newer' : 'damaged']++;
-      return value ?? [];
-    });
-    for (const each of await lacking(rows, sound))
-      wanted.set(runKey('run', each.run), each);
-    onProgress?.((i + 1) / batches.length);
+/** The entries whose runs, kept or `coming`, are not queued, published or removed. */
+async function stillToQueue(
+  { history, queue }: DeviceData,
+  entries: Queued[],
+  coming = new Set<string>(),
+): Promise<Queued[]> {
+  const waiting = [];
+  for (const entry of entries) {
+    const run = (await history.loadMany([entry.run]))[0]?.value;
+    const unsent =
+      coming.has(entry.run.id) ||
+      (run &&
+        !run.published &&
+        run.unlisted?.reason !== 'removed' &&
+        mayPublish(run, entry.userId));
+    if (unsent && !(await queue.find(entry.run))) waiting.push(entry);
   }
-  const others = given.length - skipped.damaged - skipped.newer - wanted.size;
-  return { runs: [...wanted.values()], alreadyKept: others, ...skipped };
+  return waiting;
 }
 
 /** Reads a backup against what is kept here. It throws `BackupRefused`. */
 export async function planImport(
   device: DeviceData,
-  text: string,
+  file: ByteSource,
   onProgress?: OnProgress,
 ): Promise<ImportPlan> {
   const { userId } = device;
-  const backup = readBackup(text);
+  const sorter = new RunSorter(device, await device.history.refs());
+  const backup = await readBackup(file, async (rows, share) => {
+    await sorter.take(rows);
+    onProgress?.(share);
+  });
   const lists = validIn(backup.lists, listCopySchema);
-  const kept = new Set((await device.lists.copies()).map((it) => it.calls));
-  const ownQueue = validIn(backup.queue, queuedSchema).filter(
-    (entry) => entry.userId === userId,
+  const kept = await device.lists.copies();
+  const waiting = await stillToQueue(
+    device,
+    validIn(backup.queue, queuedSchema),
+    new Set(sorter.wanted.values()),
   );
+  const queue = waiting.filter((entry) => entry.userId === userId);
   return {
+    file,
     exportedAt: backup.exportedAt,
-    ...(await planRuns(device, backup.runs, onProgress)),
-    lists: lists.filter(({ calls }) => !kept.has(calls)),
+    runs: sorter.wanted,
+    ...sorter.skipped,
+    lists: lists.filter((list) => addsTo(kept, list)),
     damagedLists: backup.lists.length - lists.length,
-    queued: new Map(ownQueue.map((entry) => [entry.run.id, entry.userId])),
+    queue,
+    othersQueue: waiting.length - queue.length,
     settings: settingsFor(userId, backup.settings),
   };
 }
 
-/**
- * Adds a plan's runs and lists, and resolves to the number of lists taken. It
- * only ever adds, so after a kill or a fault it can simply be done again.
- */
+/** A plan holds no run, so the file is read again. */
+async function addRuns(
+  { history }: DeviceData,
+  { file, runs }: ImportPlan,
+  onProgress?: OnProgress,
+): Promise<void> {
+  const gathered: IncomingRun[] = [];
+  let [place, addedShare] = [0, 0];
+  await readBackup(file, async (rows, share) => {
+    for (const row of rows) {
+      const wanted = runs.has(place++) && openRun(row).value;
+      if (wanted) gathered.push(wanted);
+    }
+    if (share < 1 && (share - addedShare) * file.size < BYTES_AN_ADDITION)
+      return;
+    if (gathered.length > 0) await history.add(gathered.splice(0));
+    addedShare = share;
+    onProgress?.(share);
+  });
+}
+
+/** It only ever adds, so after a kill or a fault it can simply be done again. */
 export async function applyImport(
-  { history, publish, lists }: DeviceData,
+  device: DeviceData,
   plan: ImportPlan,
   onProgress?: OnProgress,
-): Promise<number> {
-  await history.add(plan.runs, (done) => onProgress?.(done / plan.runs.length));
-  for (const { run } of plan.runs) {
-    // Another tab may have signed someone else in since the plan was made.
-    const userId = plan.queued.get(run.id);
-    if (userId) await publish(run, userId);
-  }
+): Promise<Added> {
+  if (plan.runs.size > 0) await addRuns(device, plan, onProgress);
 
-  let taken = 0;
+  // Since the plan was made, another tab may have published one of these, or
+  // signed someone else in.
+  const queue = await stillToQueue(device, plan.queue);
+  for (const { run, userId } of queue) await device.publish(run, userId);
+
+  let lists = 0;
   for (const list of plan.lists) {
     try {
-      await lists.restore(list);
-      taken++;
+      await device.lists.restore(list);
+      lists++;
     } catch (error) {
       if (!(error instanceof ListRefused)) throw error;
     }
   }
-  return taken;
+  return { runs: plan.runs.size, lists, queued: queue.length };
 }

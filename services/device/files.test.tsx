@@ -3,13 +3,16 @@ import { File, Paths } from 'expo-file-system';
 
 import { phone } from '@/app/testing/phone';
 
-import { pickFile, saveFile } from './files';
+import { pickFile, shareFile } from './files';
 import { FileTooLarge } from './pickedFile';
 
-test('a saved file goes to the share sheet, and reads back when it is picked', async () => {
-  await saveFile({ name: 'calls.csv', type: 'text/csv', text: 'K1ABC é' });
+test('a shared file goes to the share sheet, and reads back in pieces when it is picked', async () => {
+  const fill = async (write) => ['K1ABC', ' é.'].forEach((it) => write(it));
+  await shareFile({ name: 'calls.csv', type: 'text/csv', fill });
   phone.pickedUri = phone.sharedUris.at(-1);
-  expect(await (await pickFile(100)).text()).toBe('K1ABC é');
+  const file = await pickFile(100);
+  expect(file.size).toBe(9);
+  expect(new TextDecoder().decode(await file.slice(2, 8))).toBe('ABC é');
 });
 
 test('a file over the limit is refused, and a cancelled choice gives nothing', async () => {

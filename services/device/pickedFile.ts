@@ -1,14 +1,18 @@
-export interface PickedFile {
+import type { ByteSource } from '@/core/backup/file';
+
+export interface PickedFile extends ByteSource {
   name: string;
   bytes(): Promise<Uint8Array>;
-  /** Read as UTF-8. */
-  text(): Promise<string>;
 }
 
-export interface TextFile {
+/** Adds a piece of text to the end of a file. */
+export type Write = (text: string) => void;
+
+/** A file to be made. It is written in pieces, so it is never whole in memory. */
+export interface NewFile<Result> {
   name: string;
   type: 'text/csv' | 'application/json';
-  text: string;
+  fill(write: Write): Promise<Result>;
 }
 
 /** The chosen file is over the limit. None of it has been read. */
