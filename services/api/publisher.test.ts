@@ -81,7 +81,10 @@ describe('sending', () => {
   test.each([
     ['is unfinished', { ending: 'unfinished', complete: false }],
     ['was stopped', { ending: 'stopped', complete: false }],
-    ['has no copy', { total: 0 }],
+    [
+      'has no copy',
+      { total: 0, basePoints: 0, challengePoints: 0, results: [] },
+    ],
     ['is not standard', honestRun({ speedSpread: 2 })],
     ['is a second hearing', { heardBefore: true }],
   ])('a run that %s is neither queued nor sent', async (_, changes) => {
@@ -110,8 +113,8 @@ describe('sending', () => {
   test('a refusal drops the entry, and keeps the message and the run', async () => {
     const { device } = await signedUp();
     const honest = honestRun();
-    const total = honest.total + 1;
-    const run = await device.playAndPublish({ ...honest, total });
+    const seed = honest.seed + 1;
+    const run = await device.playAndPublish({ ...honest, seed });
     expect(await device.queue.entries()).toEqual([]);
     expect(await device.stored(run)).toMatchObject({
       published: false,
@@ -319,7 +322,13 @@ describe('whose run it is', () => {
   test('Prompt asks only about a run that the account may publish as its own', async () => {
     const { device } = await signedUp();
     device.consent = { ...device.consent, publishMode: 'prompt' };
-    await device.play({ ...honestRun(), total: 0 });
+    await device.play({
+      ...honestRun(),
+      total: 0,
+      basePoints: 0,
+      challengePoints: 0,
+      results: [],
+    });
     await device.publishing.offer(honestRun());
     expect(device.publishing.askingAbout).toBeNull();
     const run = await device.play();

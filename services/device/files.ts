@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { FileTooLarge, type NewFile, type PickedFile } from './pickedFile';
@@ -24,7 +24,7 @@ async function sliceOf(
 ): Promise<Uint8Array> {
   // Reading blocks, so the screen is given a turn before each piece.
   await new Promise((resume) => setTimeout(resume, 0));
-  const handle = file.open();
+  const handle = file.open(FileMode.ReadOnly);
   try {
     handle.offset = from;
     return handle.readBytes(to - from);

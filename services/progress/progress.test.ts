@@ -8,6 +8,7 @@ import { weekSpeeds } from '@/core/progress/week';
 import { packRun } from '@/services/storage/runRow';
 import { format1Texts } from '@/services/storage/testing/browser';
 import sample from '@/services/storage/testing/format1.json';
+import { leftAt } from '@/services/storage/testing/runs';
 import { historyOn, WatchedStore } from '@/tools/simulation/watchedStore';
 import { simulatedRun } from '@/tools/simulation/operator';
 import { rowsFor } from '@/tools/simulation/practice';
@@ -32,12 +33,7 @@ async function oldStore() {
   await store.multiRemove(await store.keys('digests:'));
   return store;
 }
-const checkpointOf = (run) => ({
-  ...run,
-  ending: 'unfinished',
-  complete: false,
-  durationSec: 5,
-});
+const checkpointOf = (run) => leftAt(run, 5000, 'unfinished');
 
 /** What must be shown for these runs, worked out the plain way. */
 function expected(runs) {

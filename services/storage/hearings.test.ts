@@ -11,15 +11,11 @@ import {
 import { simulatedRun } from '@/tools/simulation/operator';
 
 import { Hearings } from './hearings';
+import { leftAt } from './testing/runs';
 
 const tape = dailyTape('2027-01-01', 'slow');
 const whole = simulatedRun(tape.seed, tapeSettings(tape, DEFAULT_RUN_SETTINGS));
-const endedAt = (endedAtMs, ending) => ({
-  ...whole,
-  endedAtMs,
-  ending,
-  complete: false,
-});
+const endedAt = (ms, ending) => leftAt(whole, ms, ending);
 
 function device() {
   const store = new WatchedStore();

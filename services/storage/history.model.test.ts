@@ -46,7 +46,12 @@ const STEPS = {
         algoVersion: world.algoVersion,
         ending: how,
       });
-    await world.history.save({ ...make('unfinished'), total: 0 });
+    await world.history.save({
+      ...make('unfinished'),
+      total: 0,
+      basePoints: 0,
+      results: [],
+    });
     await world.history.checkpoint(make('unfinished'));
     if (ending !== 'unfinished') await world.history.save(make(ending));
     world.runs.push(make(ending));

@@ -99,22 +99,17 @@ export class History {
     return [];
   }
 
-  /** Merges runs in by id, a batch at a time, and reports how many are done. */
-  add(
-    incoming: readonly IncomingRun[],
-    onProgress?: (done: number) => void,
-  ): Promise<void> {
+  /** Merges runs in by id, a batch at a time. */
+  add(incoming: readonly IncomingRun[]): Promise<void> {
     // A batch of few groups rewrites few of the catalogue's pages.
     const grouped = [...incoming].sort((a, b) =>
       compareText(a.run.setupSignature, b.run.setupSignature),
     );
     return this.changes.announceAfter(async () => {
-      let done = 0;
       for (const batch of inBatches(grouped)) {
         await this.rows.exclusive(async () =>
           this.write(await lacking(this.rows, batch)),
         );
-        onProgress?.((done += batch.length));
       }
     });
   }

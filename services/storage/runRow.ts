@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { SENDABLE } from '@/core/morse/timing';
+import { isPossible } from '@/core/possibleRun';
 import { ENDINGS, isComplete, type CallerResult, type Run } from '@/core/run';
 
 import type { Row } from './formats';
@@ -98,7 +99,8 @@ export const runRow: z.ZodType<Run> = z
       unpackResult(each, row.setup.farnsworthWpm),
     ),
     rungs: row.rungs.map(([atMs, wpm]) => ({ atMs, wpm })),
-  }));
+  }))
+  .refine(isPossible);
 
 export const packRun = ({ complete, entries, ...run }: Run): Row => ({
   ...run,

@@ -4,7 +4,19 @@ import { WatchedStore } from '@/tools/simulation/watchedStore';
 import { rowsFor } from '@/tools/simulation/practice';
 import { runStartFor } from '@/tools/simulation/runStart';
 
-/** A run with no callers. `n` gives its id and its place in time. */
+const POINTS_A_COPY = 60;
+
+/** Callers whose points make this total. Each was copied before it was heard. */
+const copiesWorth = (total) =>
+  Array.from({ length: Math.ceil(total / POINTS_A_COPY) }, (_, i) => ({
+    ...{ call: `K${i}AA`, wpm: POINTS_A_COPY, farnsworthWpm: null },
+    ...{ pitchHz: 750, gainDb: 0, pan: 0, place: 0, seed: i, sends: [] },
+    ...{ status: 'copied', cutOff: false, copiedAtMs: 0 },
+    ...{ wrongAttempts: 0, wrongTexts: [] },
+    points: Math.min(POINTS_A_COPY, total - i * POINTS_A_COPY),
+  }));
+
+/** A run with only the callers that its total needs. `n` gives its id and its place in time. */
 export function plainRun(
   n,
   {
@@ -21,7 +33,7 @@ export function plainRun(
     log: [],
     entries: [],
     rungs: [],
-    results: [],
+    results: copiesWorth(total),
     basePoints: total,
     challengePoints: 0,
     total,
@@ -29,6 +41,15 @@ export function plainRun(
   const start = runStartFor({ ...DEFAULT_SETTINGS, callers }, n);
   return { ...runFrom(start, tally, ending), algoVersion };
 }
+
+/** A played run, as if it had been left at this moment with nothing heard yet. */
+export const leftAt = (run, endedAtMs, ending) => ({
+  ...run,
+  ...{ ending, complete: false, endedAtMs },
+  durationSec: Math.ceil(endedAtMs / 1000),
+  ...{ results: [], log: [], entries: [] },
+  ...{ basePoints: 0, challengePoints: 0, total: 0 },
+});
 
 export const storeWith = async (runs) =>
   new WatchedStore(new Map(Object.entries(await rowsFor(runs))));

@@ -1,0 +1,185 @@
+import { hash } from 'fast-sha256';
+
+import { CALLER_WPM } from '@/constants/rules';
+import { IMPAIRMENTS, type ModeName } from '@/constants/settings';
+
+import { signatureText } from './bests/signature';
+import { sum } from './numbers';
+import type { CallerResult, Run } from './run';
+import { awardFor } from './scoring/points';
+import type { RunSettings } from './settings';
+
+// A run that fails here is called damaged, and can then be removed. So these
+// bounds lie well beyond all that any release has played, and owe nothing to
+// the sliders' ranges. They may be widened, but never narrowed.
+
+const between =
+  (min: number, max: number) =>
+  (value: number): boolean =>
+    value >= min && value <= max;
+
+const noLongerThan =
+  (max: number) =>
+  (value: { length: number } | null): boolean =>
+    value === null || value.length <= max;
+
+const isSpeed = between(1, 200);
+const isPitch = between(100, 4000);
+const isGain = between(-100, 20);
+const isSeed = between(-(2 ** 32), 2 ** 32);
+const isClockTime = between(0, 2 ** 32);
+const fitsCall = noLongerThan(40);
+const fitsName = noLongerThan(200);
+const fitsEntry = noLongerThan(500);
+const fitsMessage = noLongerThan(10_000);
+
+const MOST_CALLERS_AT_ONCE = 50;
+const LONGEST_RUN_SEC = 4 * 3600;
+/** How long a run may go on after its length and its holds have passed. */
+const OVERRUN_MS = 300_000;
+/** The signal model knows no higher level. */
+const TOP_LEVEL = 3;
+const MOST_POINTS_A_CALLER = 2000;
+/** A run's callers, sends, wrong attempts, events and rungs together. */
+const MOST_ITEMS = 100_000;
+
+/** Hashing is slow on a phone, and a history has few setups. */
+const signatures = new Map<string, string>();
+
+function signatureOf(setup: RunSettings): string {
+  const text = signatureText(setup);
+  if (!signatures.has(text)) {
+    const ascii = Uint8Array.from(text, (each) => each.charCodeAt(0));
+    const hex = (byte: number): string => byte.toString(16).padStart(2, '0');
+    signatures.set(text, Array.from(hash(ascii), hex).join(''));
+  }
+  return signatures.get(text)!;
+}
+
+const hasPossibleSetup = ({ setup, setupSignature }: Run): boolean =>
+  setup.callers <= MOST_CALLERS_AT_ONCE &&
+  setup.runLengthSec <= LONGEST_RUN_SEC &&
+  isSpeed(setup.baseWpm) &&
+  isPitch(setup.toneCentreHz) &&
+  isPitch(setup.pitchSpreadHz) &&
+  IMPAIRMENTS.every((name) => setup[name] <= TOP_LEVEL) &&
+  fitsName(setup.callSource) &&
+  fitsName(setup.tape) &&
+  signatureOf(setup) === setupSignature;
+
+const hasPossibleSize = (run: Run): boolean =>
+  [run.id, run.listId, run.owner, run.remoteId].every(fitsName) &&
+  (run.unlisted?.reason !== 'refused' || fitsMessage(run.unlisted.message)) &&
+  run.results.reduce(
+    (items, { sends, wrongTexts }) =>
+      items + 1 + sends.length + wrongTexts.length,
+    (run.log?.length ?? 0) + run.rungs.length,
+  ) <= MOST_ITEMS;
+
+function hasPossibleLength(run: Run): boolean {
+  const { endedAtMs } = run;
+  const lengthMs = run.setup.runLengthSec * 1000;
+  let heldMs = 0;
+  for (const event of run.log ?? []) {
+    if (event.type !== 'hold') continue;
+    if (!isClockTime(event.fromMs) || !isClockTime(event.toMs)) return false;
+    heldMs += event.toMs - event.fromMs;
+  }
+  return (
+    endedAtMs >= (run.ending === 'timeUp' ? lengthMs : 0) &&
+    endedAtMs <= lengthMs + heldMs + OVERRUN_MS &&
+    run.durationSec === Math.ceil(endedAtMs / 1000)
+  );
+}
+
+function hasPossibleEvents({ results, entries, endedAtMs }: Run): boolean {
+  const isInRun = between(0, endedAtMs);
+  return (
+    results.every(
+      (caller) =>
+        fitsCall(caller.call) &&
+        isSpeed(caller.wpm) &&
+        isPitch(caller.pitchHz) &&
+        isGain(caller.gainDb) &&
+        isSeed(caller.seed) &&
+        isInRun(caller.copiedAtMs ?? 0) &&
+        caller.sends.every(isInRun) &&
+        caller.wrongTexts.every(fitsEntry),
+    ) &&
+    entries.every(
+      ({ atMs, text, call }) =>
+        isInRun(atMs) && fitsEntry(text) && fitsEntry(call),
+    )
+  );
+}
+
+function addsUp({ results, total, basePoints, challengePoints }: Run): boolean {
+  const awarded = basePoints + challengePoints;
+  return (
+    total === sum(results.map(({ points }) => points)) &&
+    total <= awarded &&
+    awarded <= MOST_POINTS_A_CALLER * results.length
+  );
+}
+
+/** Each caller comes once, to one of the setup's places, and scores if copied. */
+const hasPossibleCallers = (
+  { results, setup }: Run,
+  mostPointsFor: (caller: CallerResult) => number,
+): boolean =>
+  new Set(results.map(({ call }) => call)).size === results.length &&
+  results.every(
+    (caller) =>
+      caller.wpm <= CALLER_WPM.max &&
+      caller.place >= 0 &&
+      caller.place < setup.callers &&
+      (caller.status === 'copied'
+        ? caller.points >= 1 && caller.points <= mostPointsFor(caller)
+        : caller.points === 0),
+  );
+
+/** The specification's scoring is that of version 2. */
+const isPossiblePileup = (run: Run): boolean =>
+  hasPossibleCallers(run, ({ wpm, gainDb }) =>
+    run.algoVersion === 2
+      ? awardFor(
+          { wpm, gainDb, activeCallers: run.setup.callers, wrongAttempts: 0 },
+          run.setup,
+        ).points
+      : MOST_POINTS_A_CALLER,
+  );
+
+/** A Ladder starts at its base speed. In version 2 it moves by 1 WPM at a time. */
+const isPossibleClimb = ({
+  rungs,
+  setup,
+  endedAtMs,
+  algoVersion,
+}: Run): boolean =>
+  rungs.length > 0 &&
+  rungs.every(({ atMs, wpm }, i) => {
+    const last = rungs[i - 1];
+    if (!last) return atMs === 0 && wpm === setup.baseWpm;
+    const inReach =
+      algoVersion === 2 ? Math.abs(wpm - last.wpm) === 1 : isSpeed(wpm);
+    return inReach && atMs >= last.atMs && atMs <= endedAtMs;
+  });
+
+/** What each kind of run must also satisfy. */
+const KIND_RULES: Record<ModeName, (run: Run) => boolean> = {
+  pileup: (run) => run.rungs.length === 0 && isPossiblePileup(run),
+  ladder: (run) => isPossibleClimb(run) && isPossiblePileup(run),
+  tape: (run) => run.rungs.length === 0 && hasPossibleCallers(run, () => 1),
+};
+
+/**
+ * Whether a run of the right shape could have been played. It does not re-run
+ * the log, which would be slow and needs a call list that may be gone.
+ */
+export const isPossible = (run: Run): boolean =>
+  hasPossibleSize(run) &&
+  hasPossibleSetup(run) &&
+  hasPossibleLength(run) &&
+  hasPossibleEvents(run) &&
+  addsUp(run) &&
+  KIND_RULES[run.setup.mode](run);
