@@ -15,6 +15,7 @@ import {
 import { t } from '@/i18n';
 import { momentText } from '@/i18n/format';
 import { HAS_SHARE_SHEET } from '@/services/device/files';
+import { isFull } from '@/services/storage/isFull';
 
 import { amountText } from './amountText';
 import { Done } from './Done';
@@ -83,7 +84,13 @@ function ExportButtons({
         />
       )}
       <TaskMeter doing={t('backup.exporting')} share={share} />
-      {error && <Notice text={t('backup.exportFailed')} />}
+      {error && (
+        <Notice
+          text={t(
+            isFull(error) ? 'backup.noRoomToExport' : 'backup.exportFailed',
+          )}
+        />
+      )}
       {data && <Outcome made={data} outlet={outlet} />}
     </>
   );

@@ -6,6 +6,7 @@ import { BackupRefused, MAX_BACKUP_MB } from '@/core/backup/file';
 import { useImport, useImportPlan, type Imported } from '@/hooks/useBackup';
 import { t } from '@/i18n';
 import { FileTooLarge } from '@/services/device/pickedFile';
+import { isFull } from '@/services/storage/isFull';
 
 import { amountText } from './amountText';
 import { Done } from './Done';
@@ -68,7 +69,15 @@ export function ImportCard(): ReactElement {
           testID="backup-refused"
         />
       )}
-      {adding.error && <Notice text={t('backup.importFailed')} />}
+      {adding.error && (
+        <Notice
+          text={t(
+            isFull(adding.error)
+              ? 'backup.noRoomToImport'
+              : 'backup.importFailed',
+          )}
+        />
+      )}
       {adding.data && <Done text={importedText(adding.data)} />}
     </TaskCard>
   );
