@@ -10,7 +10,7 @@ export const IMPAIRMENTS = [
 ] as const;
 export type Impairment = (typeof IMPAIRMENTS)[number];
 
-export const MODE_NAMES = ['pileup', 'ladder', 'tape'] as const;
+export const MODE_NAMES = ['pileup', 'ladder', 'tape', 'onAir'] as const;
 export type ModeName = (typeof MODE_NAMES)[number];
 
 export const PUBLISH_MODES = ['manual', 'prompt', 'auto'] as const;
@@ -62,6 +62,10 @@ export const OPTIONS = {
   noPortables: toggle(false),
   /** The code of the tape that is played. Only a run has one. */
   tape: offAtFirst(text(/./, '')),
+  /** How callers on air behave: patient, polite, eager or unruly. */
+  manners: choice<number>([0, 1, 2, 3], 1),
+  /** What callers on air send besides their call, for you to copy. */
+  exchange: choice(['none', 'serial', 'zone', 'state', 'name'], 'none'),
 };
 
 /** The listener's own choices, which no exercise, link or stored setup changes. */
@@ -70,6 +74,8 @@ export const EARS = {
   toneCentreHz: range(450, 900, 750, 10),
   resultTones: toggle(false),
   keepEarphonesAwake: toggle(false),
+  /** The call that your station sends on air. */
+  ownCall: text(/^[A-Z0-9/]{3,20}$/, 'N0CALL'),
 };
 
 /** All that a run is played with. The last two parts are in no signature. */

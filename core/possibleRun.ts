@@ -165,11 +165,46 @@ const isPossibleClimb = ({
     return inReach && atMs >= last.atMs && atMs <= endedAtMs;
   });
 
+/** Each send has a text, and the good contacts are the callers who scored. */
+function hasPossibleContacts({
+  onAir,
+  results,
+  total,
+  endedAtMs,
+}: Run): boolean {
+  if (!onAir) return false;
+  const { own, contacts, givenUp } = onAir;
+  const isInRun = between(0, endedAtMs);
+  const statuses = new Map(results.map(({ call, status }) => [call, status]));
+  const cameTo = (call: string | null, good: boolean): boolean =>
+    call === null ? !good : statuses.get(call) === (good ? 'copied' : 'missed');
+  return (
+    own.length + contacts.length + givenUp.length <= MOST_ITEMS &&
+    results.every(
+      ({ sends, texts }) =>
+        texts?.length === sends.length && texts.every(fitsEntry),
+    ) &&
+    own.every(({ startMs, text }) => isInRun(startMs) && fitsEntry(text)) &&
+    givenUp.every(({ atMs, call }) => isInRun(atMs) && cameTo(call, false)) &&
+    contacts.every(
+      (it) =>
+        isInRun(it.atMs) &&
+        cameTo(it.call, it.good) &&
+        [it.typedCall, it.typedExchange, it.exchange].every(fitsEntry),
+    ) &&
+    contacts.filter(({ good }) => good).length === total
+  );
+}
+
 /** What each kind of run must also satisfy. */
 const KIND_RULES: Record<ModeName, (run: Run) => boolean> = {
   pileup: (run) => run.rungs.length === 0 && isPossiblePileup(run),
   ladder: (run) => isPossibleClimb(run) && isPossiblePileup(run),
   tape: (run) => run.rungs.length === 0 && hasPossibleCallers(run, () => 1),
+  onAir: (run) =>
+    run.rungs.length === 0 &&
+    hasPossibleCallers(run, () => 1) &&
+    hasPossibleContacts(run),
 };
 
 /**

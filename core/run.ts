@@ -1,7 +1,8 @@
+import type { OnAirRecord } from './onAir/record';
 import type { Hold } from './pileup/holds';
 import type { Rung } from './pileup/ladder';
 import type { MatchKind } from './pileup/matching';
-import type { Station } from './pileup/send';
+import type { Sayings, Station } from './pileup/send';
 import type { RunSettings } from './settings';
 
 export const ENDINGS = [
@@ -21,8 +22,9 @@ export type Completion = 'timeUp' | 'poolExhausted';
 export const isComplete = (ending: Ending): ending is Completion =>
   ending === 'timeUp' || ending === 'poolExhausted';
 
-export interface CallerResult extends Station {
-  status: 'copied' | 'missed';
+export interface CallerResult extends Station, Partial<Sayings> {
+  /** On air, one who was neither logged nor given up is not worked, and no miss. */
+  status: 'copied' | 'missed' | 'notWorked';
   /** Missed, but its first send ended too near the run's end to be typed. */
   cutOff: boolean;
   /** When each send really began. */
@@ -47,7 +49,8 @@ export const withoutTags = (log: readonly RunEvent[]): (Entry | Hold)[] =>
   log.map(({ type, ...event }) => event);
 
 export interface JudgedEntry extends Entry {
-  match: MatchKind;
+  /** On air an entry is only sent, and it is contacts that are judged. */
+  match: MatchKind | 'sent';
   /** The caller that it named or was near; null if it was near nobody. */
   call: string | null;
 }
@@ -57,6 +60,7 @@ export interface Outcome {
   results: CallerResult[];
   /** Each rung that a Ladder stood on. Other kinds have none. */
   rungs: Rung[];
+  onAir?: OnAirRecord;
   basePoints: number;
   challengePoints: number;
   total: number;

@@ -19,7 +19,12 @@ import { ReplayPanel } from './ReplayPanel';
 import { Spelled } from './Spelled';
 import { TypedAgainst } from './TypedAgainst';
 
-const TONES = { copied: 'right', missed: 'wrong', cutOff: 'muted' } as const;
+const TONES = {
+  copied: 'right',
+  missed: 'wrong',
+  cutOff: 'muted',
+  notWorked: 'muted',
+} as const;
 
 interface Props {
   caller: CallerResult;

@@ -16,6 +16,7 @@ const TONES = {
   tooLate: 'warning',
   alreadyCopied: 'muted',
   unknown: 'muted',
+  sent: 'muted',
 } as const;
 
 /** One entry: when it was made, what was typed, and what it came to. */

@@ -1,6 +1,7 @@
 import { IMPAIRMENTS, SETTINGS } from '@/constants/settings';
 import { listIdOf } from '@/core/calls/ownList';
 import type { Cell } from '@/core/csv';
+import type { Contact } from '@/core/onAir/record';
 import type { CallerResult, Run } from '@/core/run';
 import type { RunSettings } from '@/core/settings';
 import { heardHz } from '@/core/signal/toneCentre';
@@ -47,10 +48,22 @@ const LEADING_COLUMNS: RunColumns = {
   ...settingColumns(LEADING_SETTINGS),
 };
 
+const contactWith = (
+  { call }: CallerResult,
+  { onAir }: Run,
+): Contact | undefined =>
+  onAir?.contacts.find((contact) => contact.call === call);
+
+function resultOf(caller: CallerResult, run: Run): string {
+  if (caller.cutOff) return 'cut off';
+  if (caller.status === 'notWorked') return 'not worked';
+  return contactWith(caller, run)?.good === false ? 'busted' : caller.status;
+}
+
 const CALLER_COLUMNS: Record<string, (caller: CallerResult, run: Run) => Cell> =
   {
     call: (caller) => caller.call,
-    result: (caller) => (caller.cutOff ? 'cut off' : caller.status),
+    result: resultOf,
     wpm: (caller) => caller.wpm,
     pitch_hz: (caller, { setup }) => heardHz(caller.pitchHz, setup),
     strength_db: (caller) => caller.gainDb,
@@ -60,6 +73,9 @@ const CALLER_COLUMNS: Record<string, (caller: CallerResult, run: Run) => Cell> =
     wrong_attempts: (caller) => caller.wrongAttempts,
     typed_instead: (caller) => caller.wrongTexts.join(' '),
     points: (caller) => caller.points,
+    exchange_sent: (caller, run) => contactWith(caller, run)?.exchange ?? null,
+    exchange_typed: (caller, run) =>
+      contactWith(caller, run)?.typedExchange ?? null,
   };
 
 /** Every other setting comes last, so that a new one moves no released column. */

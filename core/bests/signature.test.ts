@@ -7,7 +7,7 @@ import { anySettings } from '@/core/testing/arbitraries';
 import { signatureText } from './signature';
 
 const SIGNED =
-  'callers baseWpm runLengthSec repeats fist chirp clicks hum qsb noise mode speedSpread strengthSpreadDb farnsworthWpm callSource longestCall noPortables tape'.split(
+  'callers baseWpm runLengthSec repeats fist chirp clicks hum qsb noise mode speedSpread strengthSpreadDb farnsworthWpm callSource longestCall noPortables tape manners exchange'.split(
     ' ',
   );
 

@@ -12,10 +12,11 @@ import {
 import { drill, isDrill } from './drill';
 import type { Kind, Purpose, Uncounted } from './kind';
 import { ladder } from './ladder';
+import { onAir } from './onAir';
 import { pileup } from './pileup';
 import { tape } from './tape';
 
-const KINDS: Record<ModeName, Kind> = { pileup, ladder, tape };
+const KINDS: Record<ModeName, Kind> = { pileup, ladder, tape, onAir };
 
 /** The part of a setup that says which kind of run it is. */
 export type Kinded = Pick<PracticeOptions, 'mode' | 'callSource'>;

@@ -22,7 +22,13 @@ export type Purpose = 'bests' | 'publishing' | 'copySpeed';
 
 /** Why a run does not count for one of them. */
 export type Uncounted =
-  'incomplete' | 'noCopy' | 'drill' | 'heardBefore' | 'ladder' | 'options';
+  | 'incomplete'
+  | 'noCopy'
+  | 'drill'
+  | 'heardBefore'
+  | 'ladder'
+  | 'onAir'
+  | 'options';
 
 /** The rules of one kind of run. How it is shown is in components/kinds/. */
 export interface Kind {

@@ -8,7 +8,7 @@ import type { Kind } from './kind';
 export const pileup: Kind = {
   names: ['pileup'],
   rules: { 2: (scenario) => new CopyGame(scenario, SPECIFIED) },
-  unusedOptions: [],
+  unusedOptions: ['manners', 'exchange'],
   handedIn: false,
   fit: (setup) => setup,
   again: ({ setup }) => ({ setup }),

@@ -1,3 +1,4 @@
+import type { Preview } from '@/core/onAir/intent';
 import type { Entry, JudgedEntry, Outcome } from '@/core/run';
 import type { RunSettings } from '@/core/settings';
 
@@ -18,7 +19,7 @@ export interface Scenario {
 /** What the operator is told. A near miss is not told apart: it would hint. */
 export type Verdict = { text: string } & (
   | { kind: 'copied'; points: number }
-  | { kind: 'noMatch' | 'alreadyCopied' | 'tooLate' }
+  | { kind: 'noMatch' | 'alreadyCopied' | 'tooLate' | 'busted' | 'givenUp' }
 );
 
 /** What a game shows while it is played. Nothing here reveals a callsign. */
@@ -27,6 +28,11 @@ export interface Figures {
   activeCount: number;
   /** The speed at which a Ladder's next caller joins. */
   rungWpm?: number;
+  /** On air: the call to which a contact is open, as you sent it. */
+  working?: string | null;
+  /** On air: your latest message, and whether you have yet to finish it. */
+  lastSent?: string;
+  sending?: boolean;
 }
 
 /**
@@ -49,7 +55,11 @@ export interface Game {
   /** The texts that are to be logged, in turn, for what was typed. */
   entriesIn(typed: string): string[];
   /** Acts on an entry. The game has already been advanced to its time. */
-  judge(entry: Entry): { judged: JudgedEntry; verdict: Verdict };
+  judge(entry: Entry): { judged: JudgedEntry; verdict?: Verdict };
+  /** The verdicts that belong to no one entry, and have not yet been given. */
+  takeVerdicts?(): Verdict[];
+  /** What entering this would do, in a game that tells beforehand. */
+  preview?(typed: string): Preview;
   /** The results as they stand if the run ends at this time. */
   outcome(nowMs: number): Outcome;
 }

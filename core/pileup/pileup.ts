@@ -1,5 +1,6 @@
 import { MAX_ENTRIES } from '@/constants/rules';
 import { gameOf } from '@/core/kinds';
+import type { Preview } from '@/core/onAir/intent';
 import type { Completion, JudgedEntry, RunEvent, Tally } from '@/core/run';
 
 import type { Caller } from './caller';
@@ -68,6 +69,15 @@ export class Pileup {
       .flatMap((text) => this.apply({ type: 'entry', atMs, text }) ?? []);
   }
 
+  preview(typed: string): Preview | undefined {
+    return this.game.preview?.(typed);
+  }
+
+  /** The verdicts that `enter` does not give, such as on a contact that logs itself. */
+  takeVerdicts(): Verdict[] {
+    return this.game.takeVerdicts?.() ?? [];
+  }
+
   hold(hold: Hold): void {
     this.apply({ type: 'hold', ...hold });
   }
@@ -89,7 +99,7 @@ export class Pileup {
     const { judged, verdict } = this.game.judge({ atMs, text });
     this.log.push(event);
     this.entries.push(judged);
-    return verdict;
+    return verdict ?? null;
   }
 
   /** The results as they stand if the run ends now. */

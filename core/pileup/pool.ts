@@ -5,7 +5,10 @@ import type { Station } from './send';
 
 /** A caller yet to join. Whatever it leaves open is drawn by the rules. */
 export type Entrant = Pick<Station, 'call'> &
-  Partial<Pick<Station, 'wpm' | 'pitchHz' | 'gainDb' | 'pan'>>;
+  Partial<Pick<Station, 'wpm' | 'pitchHz' | 'gainDb' | 'pan'>> & {
+    /** What there is to copy from it on air. */
+    exchange?: string;
+  };
 
 /** The caller that joins in the given turn, or none once the pool is empty. */
 export type Pool = (turn: number) => Entrant | undefined;

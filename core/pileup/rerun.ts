@@ -10,8 +10,8 @@ export const MAX_HOLDS = 1000;
 /** A hold is logged as its stall ends, so it reaches only this far ahead. */
 const HOLD_AHEAD_MS = 500;
 
-/** An entry is tidied before it is logged. */
-const UNTIDY = /[a-z\s]/;
+/** An entry is tidied before it is logged, and keeps only spaces between words. */
+const UNTIDY = /[a-z]|[^\S ]|^ | $| {2}/;
 
 /** Entries never go back in time, and a hold lies after all that came before. */
 function isInOrder(log: readonly RunEvent[]): boolean {

@@ -78,6 +78,35 @@ export const isSameSend = (a: Send, b: Send): boolean =>
   a.text === b.text &&
   STATION_FIELDS.every((name) => a.station[name] === b.station[name]);
 
+/** On air a caller sends more than its call, and can be asked to slow down. */
+export interface Sayings {
+  /** The text of each of its sends. */
+  texts: string[];
+  /** When it heard QRS, if it did. */
+  slowFromMs: number | null;
+}
+
+/** QRS stretches a caller's gaps until it goes at this share of its speed. */
+const QRS_SHARE = 2 / 3;
+
+/** A caller's send, at the speed that the caller has by then. */
+export function sendOf(
+  caller: Station & Partial<Sayings>,
+  startMs: number,
+  text?: string,
+): Send {
+  if (startMs < (caller.slowFromMs ?? Infinity))
+    return sendAt(caller, startMs, text);
+  const overallWpm = Math.min(caller.wpm, caller.farnsworthWpm ?? Infinity);
+  return sendAt(
+    { ...caller, farnsworthWpm: QRS_SHARE * overallWpm },
+    startMs,
+    text,
+  );
+}
+
 /** Each send of a caller that began, in order. */
-export const sendsOf = (caller: Station & { sends: number[] }): Send[] =>
-  caller.sends.map((startMs) => sendAt(caller, startMs));
+export const sendsOf = (
+  caller: Station & Partial<Sayings> & { sends: number[] },
+): Send[] =>
+  caller.sends.map((startMs, i) => sendOf(caller, startMs, caller.texts?.[i]));

@@ -2,7 +2,7 @@ import type { CallerResult, Tally } from '@/core/run';
 
 export interface CopyRate {
   copied: number;
-  /** Leaves out callers cut off in their first send. */
+  /** Leaves out callers who were cut off or not worked. */
   heard: number;
   /** Null when nobody was heard. */
   percent: number | null;
@@ -10,7 +10,7 @@ export interface CopyRate {
 
 export function copyRate(results: readonly CallerResult[]): CopyRate {
   const copied = results.filter(({ status }) => status === 'copied').length;
-  const heard = results.filter(({ cutOff }) => !cutOff).length;
+  const heard = copied + results.filter(wasMissed).length;
   const percent = heard > 0 ? Math.round((100 * copied) / heard) : null;
   return { copied, heard, percent };
 }

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { RANGES } from '@/constants/settings';
+import { OPTIONS, RANGES } from '@/constants/settings';
 import { runSettingsOf } from '@/core/kinds';
 import { Pileup } from '@/core/pileup/pileup';
 import { Dice } from '@/core/random';
@@ -14,6 +14,8 @@ const anyOptions = fc.record({
   farnsworthWpm: fc.option(within(RANGES.farnsworthWpm)),
   longestCall: fc.option(within(RANGES.longestCall)),
   noPortables: fc.boolean(),
+  manners: fc.constantFrom(...OPTIONS.manners.choices),
+  exchange: fc.constantFrom('none', ...OPTIONS.exchange.choices),
 });
 
 export const anyEars = fc.record({
@@ -37,6 +39,29 @@ export const scenarioOf = (settings, seed) => ({
   pool: bundledList.pool(seed, settings),
 });
 
+/** Something that an operator might enter now, in a run of any kind. */
+export function anythingTyped(pileup, dice) {
+  const [call = '', other = ''] = dice
+    .shuffled(pileup.active)
+    .map((it) => it.call);
+  const typed = [call, call, call.slice(1), `${call} ${other}`, 'QRZ?'];
+  if (!pileup.preview('')) return dice.shuffled(typed)[0];
+  const worked = pileup.active.find((it) =>
+    pileup.figures.working?.startsWith(it.call),
+  );
+  const onAir = worked
+    ? [
+        '',
+        'QRS',
+        '7',
+        worked.exchange,
+        worked.exchange,
+        `${worked.call} ${worked.exchange}`,
+      ]
+    : ['', 'QRS', 'CQ', `${call}E`, call.slice(0, 2), 'é'];
+  return dice.shuffled([...typed, ...onAir, 'NIL'])[0];
+}
+
 /**
  * Plays a run as the app does, with a queue of 3 s that stalls can outlast, and
  * with right, near and stray entries. `queued` has every send given to audio.
@@ -47,6 +72,8 @@ export function playLive(
 ) {
   const pileup = new Pileup(scenario);
   const dice = new Dice(handSeed, 'hand');
+  // On air, callers can be heard only while the operator is not sending.
+  const typingChance = pileup.preview('') ? 0.1 : 0.5;
   const queued = [];
   let clockMs = 0;
   let queuedUntilMs = 0;
@@ -64,11 +91,7 @@ export function playLive(
       pileup.hold({ fromMs: queuedUntilMs, toMs: safeMs });
     }
     pileup.advanceTo(clockMs);
-    const [first, second] = dice
-      .shuffled(pileup.active)
-      .map(({ call }) => call);
-    const typed = [first, first, first?.slice(1), `${first} ${second}`, 'QRZ?'];
-    if (dice.chance(0.5)) pileup.enter(dice.shuffled(typed)[0] ?? '');
+    if (dice.chance(typingChance)) pileup.enter(anythingTyped(pileup, dice));
     reschedule();
   }
   return { tally: pileup.tally(), queued, pileup };

@@ -2,7 +2,7 @@ import { FIRST_KEY_DOWN_MS, LEAD_IN_MS } from '@/constants/rules';
 import { ditMs } from '@/core/morse/timing';
 import type { Scenario } from '@/core/pileup/game';
 import { Pileup } from '@/core/pileup/pileup';
-import { sendAt, type Send, type Station } from '@/core/pileup/send';
+import { isOwn, sendAt, type Send, type Station } from '@/core/pileup/send';
 import { earsOf, NO_IMPAIRMENTS, type Ears } from '@/core/settings';
 import { PLAIN_STATION } from '@/core/signal/plainStation';
 
@@ -11,16 +11,22 @@ import { fixedSends, pileupTrack, type Track } from './track';
 const SAMPLE_MS = 7000;
 
 /** The first seconds of a run with these settings, and each result tone. */
-export const sampleTrack = (scenario: Scenario): Track => ({
-  ...pileupTrack(new Pileup(scenario)),
-  toMs: SAMPLE_MS,
-  silentFromMs: SAMPLE_MS,
-  tones: [
-    { atMs: 2500, tone: 'copy' },
-    { atMs: 4500, tone: 'miss' },
-    { atMs: SAMPLE_MS, tone: 'end' },
-  ],
-});
+export function sampleTrack(scenario: Scenario): Track {
+  const pileup = new Pileup(scenario);
+  // On air the callers come only after your CQ.
+  const cq = pileup.forecast(FIRST_KEY_DOWN_MS).find(isOwn);
+  const toMs = Math.ceil(cq?.endMs ?? 0) + SAMPLE_MS;
+  return {
+    ...pileupTrack(pileup),
+    toMs,
+    silentFromMs: toMs,
+    tones: [
+      { atMs: 2500, tone: 'copy' },
+      { atMs: 4500, tone: 'miss' },
+      { atMs: toMs, tone: 'end' },
+    ],
+  };
+}
 
 type Turn = Pick<Station, 'call' | 'wpm'> & Partial<Station>;
 

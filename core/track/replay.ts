@@ -1,5 +1,6 @@
 import { LEAD_IN_MS } from '@/constants/rules';
-import { sendAt, sendsOf } from '@/core/pileup/send';
+import { ownSendsOf } from '@/core/onAir/transcript';
+import { isOwn, sendsOf, type Send } from '@/core/pileup/send';
 import type { CallerResult, Run } from '@/core/run';
 import { earsOf, NO_IMPAIRMENTS, type Ears } from '@/core/settings';
 import { SEND_MARGIN_MS } from '@/core/signal/shape';
@@ -13,33 +14,32 @@ export type ReplayMode = (typeof REPLAY_MODES)[number];
 const CONTEXT_MS = 600;
 
 /**
- * One recorded send of a caller, through the ears that the listener has now.
- * The pileup's rules are never run again.
+ * Some recorded sends, through the ears that the listener has now. The pileup's
+ * rules are never run again.
  */
-export function replayTrack(
+export function passageTrack(
   run: Run,
-  caller: CallerResult,
-  startMs: number,
+  chosen: readonly Send[],
   mode: ReplayMode,
   ears: Ears,
 ): Track {
   // A run that was played in mono has no pans to give back.
   const binaural = ears.binaural && run.setup.binaural;
-  const placed = (each: CallerResult): CallerResult =>
-    binaural ? each : { ...each, pan: 0 };
-  const station =
-    mode === 'clean' ? { ...caller, gainDb: 0, pan: 0 } : placed(caller);
-  const send = sendAt(station, startMs);
+  const changes = {
+    ...(!binaural && { pan: 0 }),
+    ...(mode === 'clean' && { gainDb: 0, pan: 0 }),
+  };
   const aroundMs = mode === 'pileup' ? CONTEXT_MS : 2 * SEND_MARGIN_MS;
-  const fromMs = Math.max(LEAD_IN_MS, startMs - aroundMs);
-  const toMs = Math.ceil(send.endMs) + aroundMs;
+  const fromMs = Math.max(LEAD_IN_MS, chosen[0]!.startMs - aroundMs);
+  const toMs =
+    Math.ceil(Math.max(...chosen.map(({ endMs }) => endMs))) + aroundMs;
   const sends =
     mode === 'pileup'
       ? run.results
           .filter(({ sends }) => sends[0]! < toMs)
-          .map(placed)
           .flatMap(sendsOf)
-      : [send];
+          .concat(ownSendsOf(run))
+      : chosen;
   return {
     conditions: {
       ...run.setup,
@@ -50,6 +50,27 @@ export function replayTrack(
     bandSeed: mode === 'pileup' ? run.seed : null,
     fromMs,
     toMs,
-    sendsDue: fixedSends(sends),
+    sendsDue: fixedSends(
+      sends.map((send) =>
+        isOwn(send)
+          ? send
+          : { ...send, station: { ...send.station, ...changes } },
+      ),
+    ),
   };
 }
+
+/** The send of a caller that began at this time. */
+export const replayTrack = (
+  run: Run,
+  caller: CallerResult,
+  startMs: number,
+  mode: ReplayMode,
+  ears: Ears,
+): Track =>
+  passageTrack(
+    run,
+    sendsOf(caller).filter((send) => send.startMs === startMs),
+    mode,
+    ears,
+  );

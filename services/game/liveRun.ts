@@ -1,3 +1,4 @@
+import type { Preview } from '@/core/onAir/intent';
 import type { Figures, Verdict } from '@/core/pileup/game';
 import { Pileup } from '@/core/pileup/pileup';
 import type { Pool } from '@/core/pileup/pool';
@@ -16,6 +17,8 @@ export interface Readout extends Figures {
 export interface LiveRunListener {
   /** Called when sound has started, and then whenever a figure changes. */
   onReadout(readout: Readout): void;
+  /** Called for those of one entry, and for a contact that logs itself. */
+  onVerdicts?(verdicts: Verdict[]): void;
   onFinish(run: Run): void;
   /** It ended before any sound, so there is no run. */
   onAbort(end: PlaybackEnd): void;
@@ -49,12 +52,15 @@ export class LiveRun {
     const nowMs = this.playback.now();
     this.pileup.advanceTo(nowMs);
     const verdicts = this.pileup.enter(typed);
-    if (verdicts.length > 0) this.playback.reschedule(nowMs);
-    for (const { kind } of verdicts) {
-      this.playback.playTone(kind === 'copied' ? 'copy' : 'miss');
-    }
+    this.playback.reschedule(nowMs);
+    this.announce(verdicts);
     this.show(nowMs);
     return verdicts;
+  }
+
+  /** What entering this would do, in a kind of run that tells beforehand. */
+  preview(typed: string): Preview | undefined {
+    return this.pileup.preview(typed);
   }
 
   /** The run as it should be found if the app is killed now. */
@@ -66,10 +72,18 @@ export class LiveRun {
     this.playback.stop();
   }
 
+  private announce(verdicts: Verdict[]): void {
+    for (const { kind } of verdicts) {
+      this.playback.playTone(kind === 'copied' ? 'copy' : 'miss');
+    }
+    if (verdicts.length > 0) this.listener.onVerdicts?.(verdicts);
+  }
+
   /** Brings the pileup, and then the readout, up to this time. */
   private show(nowMs: number): void {
     const { pileup, shown } = this;
     pileup.advanceTo(nowMs);
+    this.announce(pileup.takeVerdicts());
     const readout: Readout = {
       secondsLeft: Math.ceil((pileup.lengthMs - pileup.elapsedMs) / 1000),
       soundOver: pileup.elapsedMs >= pileup.soundEndMs && !pileup.completion,

@@ -39,7 +39,8 @@ const runToFormat2: Upgrade = ({ complete, ...run }) => {
  * of a key before its first colon. One that is not listed is at format 1.
  */
 const UPGRADES: Record<string, Upgrade[] | undefined> = {
-  run: [runToFormat2],
+  // Format 3 only adds runs on air, which release 1.1 would take for damaged.
+  run: [runToFormat2, (run) => run],
 };
 
 const upgradesFor = (key: string): Upgrade[] =>

@@ -134,7 +134,7 @@ describe.each([
   ['damaged', '{"format":1,"id":'],
   ['damaged', '{"format":1,"results":"none"}'],
   ['damaged', 'null'],
-  ['newer', '{"format":3,"anything":true}'],
+  ['newer', '{"format":99,"anything":true}'],
 ])('a %s record, %s', (kind, text) => {
   test('is left in place and reported, and the next highest run is the best', async () => {
     const store = await storeWith(KEPT);
@@ -156,7 +156,7 @@ describe.each([
 test('nothing overwrites or deletes rows of a newer format', async () => {
   const store = await storeWith([LOW]);
   const newer = new Map(
-    [...store.texts.keys()].map((key) => [key, '{"format":3}']),
+    [...store.texts.keys()].map((key) => [key, '{"format":99}']),
   );
   newer.forEach((text, key) => store.texts.set(key, text));
   const history = historyOn(store);

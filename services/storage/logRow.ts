@@ -1,19 +1,19 @@
 import * as z from 'zod';
 
-import type { MatchKind } from '@/core/pileup/matching';
 import type { JudgedEntry, Tally } from '@/core/run';
 
 /** The letter under which each result of an entry is stored. */
-const LETTERS: Record<MatchKind, string> = {
+const LETTERS: Record<JudgedEntry['match'], string> = {
   copied: 'c',
   near: 'n',
   unknown: 'u',
   alreadyCopied: 'a',
   tooLate: 'l',
+  sent: 's',
 };
 const MATCHES = Object.fromEntries(
   Object.entries(LETTERS).map(([match, letter]) => [letter, match]),
-) as Record<string, MatchKind>;
+) as Record<string, JudgedEntry['match']>;
 
 /** The caller's call is left out where it is the text that was entered. */
 const entryRow = z.tuple([

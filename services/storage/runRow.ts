@@ -6,7 +6,12 @@ import { ENDINGS, isComplete, type CallerResult, type Run } from '@/core/run';
 
 import type { Row } from './formats';
 import { logRow, packLog, unpackLog } from './logRow';
+import { onAirRow, packSayings, sayingsRow, unpackSayings } from './onAirRow';
 import { count, storedRunSettings } from './setupRow';
+
+/** The two ways in which a caller who was not copied is no miss. */
+const CUT_OFF = 1;
+const NOT_WORKED = 2;
 
 /** A caller is a tuple: field names would be most of a run's size. */
 const resultRow = z.tuple([
@@ -21,7 +26,8 @@ const resultRow = z.tuple([
   z.number().nullable(), // copiedAtMs
   z.number(), // points
   z.array(z.string()), // wrongTexts
-  z.literal([0, 1]), // cutOff
+  z.literal([0, CUT_OFF, NOT_WORKED]),
+  sayingsRow.optional(),
 ]);
 type ResultRow = z.infer<typeof resultRow>;
 
@@ -37,7 +43,8 @@ const packResult = (result: CallerResult): ResultRow => [
   result.copiedAtMs,
   result.points,
   result.wrongTexts,
-  result.cutOff ? 1 : 0,
+  result.status === 'notWorked' ? NOT_WORKED : result.cutOff ? CUT_OFF : 0,
+  ...packSayings(result),
 ];
 
 const unpackResult = (
@@ -54,11 +61,17 @@ const unpackResult = (
   seed: row[6],
   sends: row[7],
   copiedAtMs: row[8],
-  status: row[8] === null ? 'missed' : 'copied',
+  status:
+    row[8] !== null
+      ? 'copied'
+      : row[11] === NOT_WORKED
+        ? 'notWorked'
+        : 'missed',
   points: row[9],
   wrongTexts: row[10],
   wrongAttempts: row[10].length,
-  cutOff: row[11] === 1,
+  cutOff: row[11] === CUT_OFF,
+  ...(row[12] && unpackSayings(row[12], row[0])),
 });
 
 export const runRow: z.ZodType<Run> = z
@@ -79,6 +92,7 @@ export const runRow: z.ZodType<Run> = z
     results: z.array(resultRow),
     log: logRow,
     rungs: z.array(z.tuple([z.number(), z.number()])), // atMs, wpm
+    onAir: onAirRow.optional(),
     basePoints: count,
     challengePoints: count,
     total: count,

@@ -25,6 +25,7 @@ const anyTape = fc.oneof(
 
 const anyStart = fc.oneof(
   fc.record({ setup: anyRunSettings('pileup', 'ladder'), seed: anySeed }),
+  fc.record({ setup: anyRunSettings('onAir'), seed: anySeed }),
   fc.tuple(anyTape, anyEars).map(([tape, ears]) => ({
     setup: tapeSettings(tape, ears),
     seed: tape.seed,

@@ -1,0 +1,4 @@
+import { pileup } from './pileup';
+import type { KindView } from './view';
+
+export const onAir: KindView = { ...pileup, Cards: undefined };

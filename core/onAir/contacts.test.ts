@@ -1,0 +1,206 @@
+import { describe, expect, test } from 'vitest';
+
+import { sendLengthMs, wordGapMs } from '@/core/morse/timing';
+import { sendsOf } from '@/core/pileup/send';
+import { confusionsIn } from '@/core/review/confusions';
+import { operate } from '@/core/testing/onAir';
+
+import { accuracyOf, firstTryOf } from './record';
+import { ownSendsOf, transcriptsOf } from './transcript';
+
+const CALLS = ['K7AA', 'K7AB', 'DL1XYZ'];
+const calling = (...calls) => calls.map((call) => `${call}: ${call}`).sort();
+const EVERYONE = calling(...CALLS);
+/** Callers answer in any order, so only your message keeps its place. */
+const answersTo = (message, heard) => {
+  expect(heard[0]).toBe(`you: ${message}`);
+  return heard.slice(1).sort();
+};
+
+function afterCq(calls = CALLS, changes) {
+  const operator = operate(calls, changes);
+  operator.listen();
+  return operator;
+}
+
+describe('asking', () => {
+  test('a run opens with CQ and your call, and everyone calls', () => {
+    const heard = operate(CALLS, { ownCall: 'G4ABC' }).listen();
+    expect(answersTo('CQ G4ABC', heard)).toEqual(EVERYONE);
+  });
+
+  test('Z? brings a call with Z in its suffix, and the others keep quiet', () => {
+    expect(afterCq().enter('z?')).toEqual(['you: Z?', 'DL1XYZ: DL1XYZ']);
+  });
+
+  test('after a partial that fits nobody, ? brings everyone', () => {
+    const { enter } = afterCq();
+    expect(enter('QQ')).toEqual(['you: QQ?']);
+    expect(answersTo('?', enter(''))).toEqual(EVERYONE);
+  });
+
+  test('after a whole call that fits nobody, AGN brings everyone', () => {
+    const { enter } = afterCq();
+    expect(enter('ZS9QQQ')).toEqual(['you: ZS9QQQ 5NN']);
+    expect(answersTo('AGN', enter('?'))).toEqual(EVERYONE);
+  });
+
+  test('QRS stretches the gaps of those who answer it, once and for good', () => {
+    const { enter, run } = afterCq();
+    enter('DL1XYC');
+    ['QRS', 'QRS', 'CQ'].forEach((typed) => enter(typed));
+    const [other, , slowed] = run().results.map((caller) =>
+      sendsOf(caller).map(({ startMs, endMs }) => Math.round(endMs - startMs)),
+    );
+    const at = (wpm) => Math.round(sendLengthMs('DL1XYZ', 20, wpm));
+    expect(slowed).toEqual([20, 20, 40 / 3, 40 / 3, 40 / 3].map(at));
+    expect(other).toEqual([other[0], other[0]]);
+  });
+});
+
+describe('a contact', () => {
+  test('with K7AA and K7AB calling, K7AA brings only K7AA, and then a newcomer joins', () => {
+    const { enter, run, pileup } = afterCq([...CALLS, 'F5NEW'], { callers: 3 });
+    const heard = enter('K7AA');
+    expect(heard.slice(0, 2)).toEqual(['you: K7AA 5NN', 'K7AA: 5NN TU']);
+    expect(answersTo('TU', heard.slice(2))).toEqual(
+      calling('K7AB', 'DL1XYZ', 'F5NEW'),
+    );
+    expect(run().onAir.contacts).toMatchObject([
+      { typedCall: 'K7AA', call: 'K7AA', good: true },
+    ]);
+    expect(pileup.takeVerdicts()).toEqual([
+      { text: 'K7AA', kind: 'copied', points: 1 },
+    ]);
+  });
+
+  test('a corrected call is logged as good, but not as a first try, and is a confusion', () => {
+    const { enter, run } = afterCq();
+    expect(enter('DL1XYC')).toEqual(['you: DL1XYC 5NN', 'DL1XYZ: DL1XYZ']);
+    expect(enter('')).toEqual(['you: AGN', 'DL1XYZ: DL1XYZ']);
+    enter('DL1XYZ');
+    enter('K7AA');
+    expect(accuracyOf(run())).toEqual({ count: 2, outOf: 2, percent: 100 });
+    expect(firstTryOf(run())).toEqual({ count: 1, outOf: 2, percent: 50 });
+    expect(confusionsIn(run().results)).toEqual([
+      { sent: 'Z', typed: 'C', count: 1 },
+    ]);
+  });
+
+  test('its transcript runs from the call that you answered to your TU', () => {
+    const { enter, run } = afterCq();
+    ['K7AA', 'DL', 'DL1XYC', 'DL1XYZ', 'NIL'].forEach((typed) => enter(typed));
+    const texts = transcriptsOf(run()).map(({ sends }) =>
+      sends.map(({ text }) => text).join(', '),
+    );
+    expect(texts).toEqual([
+      'K7AA, K7AA 5NN, 5NN TU, TU',
+      'DL1XYZ, DL?, DL1XYZ, DL1XYC 5NN, DL1XYZ, DL1XYZ 5NN, 5NN TU, TU',
+      'K7AB, NIL',
+    ]);
+  });
+
+  test('another call moves it, and CQ drops it', () => {
+    const { enter, run, pileup } = afterCq();
+    enter('K7AA', 100);
+    enter('DL1XYC');
+    expect(pileup.figures.working).toBe('DL1XYC');
+    expect(answersTo('CQ N0CALL', enter('CQ'))).toEqual(EVERYONE);
+    expect(pileup.figures.working).toBeNull();
+    expect(run().onAir.contacts).toEqual([]);
+  });
+
+  test('it is not lost when the next call is entered during its 5NN TU', () => {
+    const { enter, run } = afterCq();
+    const heard = enter('K7AA', sendLengthMs('K7AA 5NN', 20) + 700);
+    expect(heard.at(-1)).toBe('K7AA: 5NN TU');
+    expect(enter('K7AB').slice(0, 2)).toEqual(['you: TU', 'you: K7AB 5NN']);
+    expect(run().total).toBe(2);
+  });
+
+  test('a run that ends in mid-contact counts nothing against the operator', () => {
+    const { enter, run, pileup } = afterCq();
+    enter('K7AA');
+    enter('DL1XYC', Infinity);
+    expect(pileup.completion).toBe('timeUp');
+    expect([accuracyOf(run()).percent, firstTryOf(run()).percent]).toEqual([
+      100, 100,
+    ]);
+    expect(run().results[2]).toMatchObject({
+      status: 'notWorked',
+      wrongTexts: [],
+    });
+  });
+
+  test('the run is complete once the last station has had its TU', () => {
+    const { enter, pileup } = afterCq(['K7AA']);
+    expect(enter('K7AA').at(-1)).toBe('you: TU');
+    expect(pileup.completion).toBe('poolExhausted');
+  });
+});
+
+test.each([
+  ['the station being worked', ['DL1XYC', 'AB?'], 'DL1XYZ'],
+  ['the last to answer', ['AB?'], 'K7AB'],
+])(
+  'NIL sends away %s, shows its call and counts it as missed',
+  (_, before, call) => {
+    const { enter, run, pileup } = afterCq();
+    before.forEach((typed) => enter(typed));
+    expect(answersTo('NIL', enter('NIL'))).toEqual(
+      calling(...CALLS.filter((each) => each !== call)),
+    );
+    expect(pileup.takeVerdicts()).toEqual([{ text: call, kind: 'givenUp' }]);
+    expect(
+      run().results.filter(({ status }) => status === 'missed'),
+    ).toMatchObject([{ call }]);
+  },
+);
+
+test('before anyone has answered, NIL sends away the longest waiting', () => {
+  const { enter, run } = operate(CALLS);
+  enter('NIL');
+  expect(run().onAir.givenUp).toMatchObject([{ call: 'K7AA' }]);
+});
+
+describe('your sending', () => {
+  test('begins 60 ms after Enter, or a word gap after your last message', () => {
+    const { enter, run } = afterCq();
+    enter('K7', 100);
+    enter('DL');
+    const [, first, second] = ownSendsOf(run());
+    expect(first.startMs).toBe(20_060);
+    expect(second.startMs).toBe(Math.ceil(first.endMs + wordGapMs(20)));
+  });
+
+  test('holding Enter queues one message ahead, and logs no more', () => {
+    const { enter, listen, run } = afterCq();
+    const heard = Array.from({ length: 20 }, () => enter('', 30)).flat();
+    expect(
+      [...heard, ...listen()].filter((it) => it === 'you: ?'),
+    ).toHaveLength(2);
+    expect(run().log).toHaveLength(2);
+  });
+
+  test('a call takes the place of a ? that waits, but not of another call', () => {
+    const { enter, listen, pileup } = afterCq();
+    ['', '', 'K7AA'].forEach((typed) => enter(typed, 100));
+    expect(pileup.preview('K7AB')).toEqual({ to: 'refuse', why: 'busy' });
+    expect(listen().slice(0, 2)).toEqual(['you: K7AA 5NN', 'K7AA: 5NN TU']);
+  });
+
+  test('text that cannot be keyed is neither sent nor logged', () => {
+    const { enter, run } = afterCq();
+    expect(enter('K7AA!')).toEqual([]);
+    expect(run().log).toEqual([]);
+  });
+
+  test.each([
+    [50, ['K7AA: K7AA', 'you: QQ?']],
+    [51, ['you: QQ?']],
+  ])('entered %i ms before a call is due, it gives %j', (beforeMs, heard) => {
+    const { enter, listen, pileup } = operate(['K7AA']);
+    listen(pileup.forecast(20_000)[1].startMs - beforeMs);
+    expect(enter('QQ')).toEqual(heard);
+  });
+});

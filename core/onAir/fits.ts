@@ -1,0 +1,28 @@
+import { distance } from 'fastest-levenshtein';
+
+import { NEAR_MISS_DISTANCE } from '@/constants/rules';
+
+/**
+ * The callers who take a whole or partial call to be meant for them. An exact
+ * call fits its owner alone. Otherwise it fits every call that contains it,
+ * with an inner `?` for any character, and failing that the nearest calls.
+ */
+export function whoFits<Caller extends { call: string }>(
+  text: string,
+  callers: readonly Caller[],
+): Caller[] {
+  const exact = callers.filter(({ call }) => call === text);
+  if (exact.length > 0) return exact;
+
+  const stem = text.replace(/^\?+|\?+$/g, '');
+  const pattern = new RegExp(stem.replace(/\?/g, '.'));
+  const containing = callers.filter(({ call }) => pattern.test(call));
+  if (containing.length > 0) return containing;
+
+  const edits = callers.map(({ call }) => {
+    const needed = distance(stem, call);
+    return 2 * needed < call.length ? needed : Infinity;
+  });
+  const fewest = Math.min(NEAR_MISS_DISTANCE, ...edits);
+  return callers.filter((_, i) => edits[i] === fewest);
+}

@@ -1,0 +1,67 @@
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { none } from './exchanges/none';
+import { serial } from './exchanges/serial';
+import { readEntry, tidyEntry } from './intent';
+
+const read = (typed, situation = {}) =>
+  readEntry(tidyEntry(typed), {
+    rules: none,
+    inContact: false,
+    isCalling: (text) => text === 'RAEM',
+    ...situation,
+  });
+
+const work = (call) => ({ to: 'work', call });
+const ask = (partial) => ({ to: 'askPartial', partial });
+
+test.each([
+  ...['', '  ', '?', '??', 'agn', 'AGN?'].map((it) => [it, { to: 'askAgain' }]),
+  ['qrs', { to: 'askSlower' }],
+  ['pse qrs', { to: 'askSlower' }],
+  ['cq', { to: 'callCq' }],
+  ['CQ TEST', { to: 'callCq' }],
+  ['nil', { to: 'giveUp' }],
+  ['k1abc', work('K1ABC')],
+  [' kØ abc ', work('K0ABC')],
+  ['CQ 3 A', work('CQ3A')],
+  ['K1ABC 5NN', work('K1ABC')],
+  ['K1ABC 599 12', work('K1ABC')],
+  ['ea8/dk1ax', work('EA8/DK1AX')],
+  ['raem', work('RAEM')],
+  ['k1', ask('K1?')],
+  ['abc', ask('ABC?')],
+  ['JK4JM?', ask('JK4JM?')],
+  ['K1?BC', ask('K1?BC?')],
+  ['?BC', ask('?BC?')],
+  ['K1ABC K2XYZ', { to: 'refuse', why: 'severalCalls' }],
+  ['K'.repeat(21), { to: 'refuse', why: 'tooLong' }],
+  ['K1-ABC', { to: 'refuse', why: 'unkeyable', character: '-' }],
+  ['к1', { to: 'refuse', why: 'unkeyable', character: 'К' }],
+  ['K📻', { to: 'refuse', why: 'unkeyable', character: '📻' }],
+])(
+  '"%s" means %j, whether or not a contact with nothing to copy is open',
+  (typed, intent) => {
+    expect(read(typed)).toEqual(intent);
+    expect(read(typed, { inContact: true })).toEqual(intent);
+  },
+);
+
+test.each([
+  ['104', { to: 'log', call: null, exchange: '104' }],
+  ['k1abd 104', { to: 'log', call: 'K1ABD', exchange: '104' }],
+  ['k1abd', work('K1ABD')],
+  ['k1?', ask('K1?')],
+  ['5NN XX', { to: 'refuse', why: 'unfinished', missing: ['serial'] }],
+])('in a contact with a serial, "%s" means %j', (typed, intent) => {
+  expect(read(typed, { rules: serial, inContact: true })).toEqual(intent);
+});
+
+test('an entry as it is logged means what it meant as it was typed', () => {
+  fc.assert(
+    fc.property(fc.string({ unit: 'grapheme' }), (typed) => {
+      expect(read(tidyEntry(typed)).to).toBe(read(typed).to);
+    }),
+  );
+});

@@ -1,0 +1,105 @@
+import { CALL_LENGTH } from '@/constants/rules';
+import { isCall } from '@/core/calls/shape';
+import { tidyCall } from '@/core/callsign';
+import { SENDABLE_MESSAGE } from '@/core/morse/timing';
+
+import type { ExchangeRules, Part } from './exchanges/exchange';
+
+/** Why an entry is not sent. */
+export type Refusal =
+  | { why: 'unkeyable'; character: string }
+  | { why: 'unfinished'; missing: Part[] }
+  /** With `busy`, one message is being sent and another waits behind it. */
+  | { why: 'tooLong' | 'severalCalls' | 'busy' };
+
+/** What the operator means by an entry, which is what Enter will do. */
+export type Intent =
+  | { to: 'askAgain' | 'askSlower' | 'callCq' | 'giveUp' }
+  /** The partial call ends in `?`. */
+  | { to: 'askPartial'; partial: string }
+  | { to: 'work'; call: string }
+  /** The call is given only if it was typed before the exchange. */
+  | { to: 'log'; call: string | null; exchange: string }
+  | ({ to: 'refuse' } & Refusal);
+
+/** An entry that your station does send. */
+export type Order = Exclude<Intent, { to: 'refuse' }>;
+
+/** What Enter would do now, with the message that it would send. */
+export type Preview = Exclude<Intent, Order> | (Order & { message: string });
+
+/** What the meaning of an entry depends on. */
+export interface Situation {
+  rules: ExchangeRules;
+  inContact: boolean;
+  /** A special call such as RAEM is shaped like no other, yet can be worked. */
+  isCalling(text: string): boolean;
+}
+
+/** The words that are commands, by what each does. */
+export const COMMANDS = {
+  askAgain: '?',
+  askSlower: 'QRS',
+  callCq: 'CQ',
+  giveUp: 'NIL',
+} as const;
+export type Command = keyof typeof COMMANDS;
+
+/** Operators type the commands as they would send them, too. */
+const AS_TYPED: [Command, RegExp][] = [
+  ['askAgain', /^(AGN)?[? ]*$/],
+  ['askSlower', /^(PSE )?QRS( PSE)?$/],
+  ['callCq', /^CQ( (CQ|DX|TEST|POTA))*$/],
+  ['giveUp', /^NIL$/],
+];
+
+const REPORT = /^5(99|NN)$/;
+
+/** What was typed, in capitals and with its words one space apart. */
+export const tidyEntry = (typed: string): string =>
+  typed.split(/\s/).map(tidyCall).filter(Boolean).join(' ');
+
+const refuse = (refusal: Refusal): Intent => ({ to: 'refuse', ...refusal });
+
+/** Reads text that holds no exchange, and so is a call or a part of one. */
+function readCall(entry: string, situation: Situation): Intent {
+  const words = entry
+    .split(' ')
+    .filter((word, i) => i === 0 || !REPORT.test(word));
+  if (words.filter(isCall).length > 1) return refuse({ why: 'severalCalls' });
+  const text = words.join('');
+  const stem = text.replace(/\?+$/, '');
+  if (stem.length > CALL_LENGTH.max) return refuse({ why: 'tooLong' });
+  const call = text.includes('?')
+    ? undefined
+    : [text, words[0]!].find((it) => isCall(it) || situation.isCalling(it));
+  return call
+    ? { to: 'work', call }
+    : { to: 'askPartial', partial: `${stem}?` };
+}
+
+/** What a tidied entry means. */
+export function readEntry(entry: string, situation: Situation): Intent {
+  const character = Array.from(entry).find(
+    (each) => each !== ' ' && !SENDABLE_MESSAGE.test(each),
+  );
+  if (character) return refuse({ why: 'unkeyable', character });
+  const command = AS_TYPED.find(([, pattern]) => pattern.test(entry));
+  if (command) return { to: command[0] };
+
+  const { rules, inContact } = situation;
+  if (!inContact || rules.parts.length === 0 || entry.includes('?')) {
+    return readCall(entry, situation);
+  }
+  const reading = rules.read(entry);
+  switch (reading.is) {
+    case 'exchange':
+      return { to: 'log', call: reading.call, exchange: reading.exchange };
+    case 'call':
+      return readCall(reading.call, situation);
+    case 'unfinished':
+      return situation.isCalling(entry)
+        ? { to: 'work', call: entry }
+        : refuse({ why: 'unfinished', missing: reading.missing });
+  }
+}

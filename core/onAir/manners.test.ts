@@ -1,0 +1,89 @@
+import { expect, test } from 'vitest';
+
+import { upTo } from '@/core/numbers';
+import { allSendsOf, operate } from '@/core/testing/onAir';
+
+import { decide } from './manners';
+
+const [PATIENT, POLITE, EAGER, UNRULY] = upTo(4);
+
+test('a patient caller sends only when asked, and never leaves', () => {
+  const { listen, enter } = operate(['K7AA'], { manners: PATIENT, repeats: 1 });
+  expect(listen(200_000)).toEqual(['you: CQ N0CALL', 'K7AA: K7AA']);
+  expect(enter('K7AB', 200_000)).toEqual(['you: K7AB 5NN', 'K7AA: K7AA']);
+});
+
+test('a polite caller calls again after 2.5 to 4 s, and leaves unworked after its repeats', () => {
+  const { listen, run } = operate(['K7AA', 'F5NEW'], {
+    manners: POLITE,
+    callers: 1,
+  });
+  expect(listen(40_000).slice(1, 5)).toEqual([
+    ...Array(3).fill('K7AA: K7AA'),
+    'F5NEW: F5NEW',
+  ]);
+  const [, first, second] = allSendsOf(run());
+  expect(second.startMs - first.endMs).toBeGreaterThanOrEqual(2500);
+  expect(second.startMs - first.endMs).toBeLessThanOrEqual(4000);
+  expect(run().results[0].status).toBe('notWorked');
+});
+
+test('one that has made its last call still answers ?', () => {
+  const { listen, enter, pileup } = operate(['K7AA'], {
+    manners: POLITE,
+    repeats: 1,
+  });
+  listen(pileup.forecast(20_000)[1].endMs + 3990);
+  expect(enter('?')).toEqual(['you: ?', 'K7AA: K7AA']);
+});
+
+test('a station being worked repeats three times in silence, then rejoins the pile, and stays', () => {
+  const { enter, listen, pileup } = operate(['K7AA', 'DL1XYZ'], {
+    manners: POLITE,
+  });
+  const heard = enter('K7AB', 60_000).slice(2);
+  expect(heard.slice(0, 4)).toEqual(Array(4).fill('K7AA: K7AA'));
+  expect(heard.slice(4, 6).sort()).toEqual(['DL1XYZ: DL1XYZ', 'K7AA: K7AA']);
+  listen(Infinity);
+  expect(pileup.active).toMatchObject([{ call: 'K7AA' }]);
+});
+
+test.each([
+  [POLITE, 0, 0],
+  [EAGER, 0.25, 0.2],
+  [UNRULY, 0.5, 0.4],
+])(
+  'with manners %i, %f call twice and %f answer a partial that is not theirs',
+  (level, twice, pushy) => {
+    const share = (test) =>
+      upTo(2000).filter((seed) => test({ seed, sends: [], sendsLeft: 3 }))
+        .length / 2000;
+    const callsTwice = (mind) =>
+      decide(mind, 'everyone', level).does === 'callTwice';
+    expect(Math.abs(share(callsTwice) - twice)).toBeLessThan(0.03);
+    expect(
+      Math.abs(share((mind) => decide(mind, 'otherPartial', level)) - pushy),
+    ).toBeLessThan(0.03);
+  },
+);
+
+test('only unruly callers call over an exchange, and then over its end', () => {
+  const beforeItsEndMs = (manners) =>
+    upTo(20).flatMap((seed) => {
+      const { enter, run } = operate(
+        ['K7AA', 'DL1XYZ', 'F5NEW'],
+        { manners },
+        seed,
+      );
+      enter('K7AA', 30_000);
+      const sends = allSendsOf(run());
+      const { startMs, endMs } = sends.find(({ text }) => text === '5NN TU');
+      return sends
+        .filter((send) => send.startMs > startMs && send.startMs < endMs)
+        .map((send) => endMs - send.startMs);
+    });
+  expect(beforeItsEndMs(EAGER)).toEqual([]);
+  const unruly = beforeItsEndMs(UNRULY);
+  expect(unruly.length).toBeGreaterThan(0);
+  expect(Math.max(...unruly)).toBeLessThanOrEqual(700);
+});

@@ -1,0 +1,122 @@
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { BEGUN_WITHIN_MS, PITCH_SEPARATION_HZ } from '@/constants/rules';
+import { Pileup } from '@/core/pileup/pileup';
+import { rerun } from '@/core/pileup/rerun';
+import { isOwn, isSameSend } from '@/core/pileup/send';
+import { Dice } from '@/core/random';
+import { anySeed } from '@/core/testing/arbitraries';
+import { allSendsOf } from '@/core/testing/onAir';
+import {
+  anyRunSettings,
+  anythingTyped,
+  scenarioOf,
+} from '@/core/testing/played';
+
+/** Longer than two of the longest messages and a caller's own longest send. */
+const AMPLE_MS = 150_000;
+
+const nameOf = ({ station, text, startMs, endMs }) =>
+  `${station.call} ${text} ${startMs} ${endMs}`;
+
+/** An entry never takes back a send that is already with the audio device. */
+function enterAndCheckQueue(pileup, typed) {
+  const nearMs = pileup.elapsedMs + BEGUN_WITHIN_MS;
+  const before = pileup.forecast(nearMs);
+  pileup.enter(typed);
+  const after = pileup.forecast(nearMs);
+  expect(before.filter((a) => !after.some((b) => isSameSend(a, b)))).toEqual(
+    [],
+  );
+}
+
+function expectAnAnswer(pileup) {
+  if (pileup.elapsedMs + AMPLE_MS > pileup.lengthMs) return;
+  const sends = pileup.forecast(pileup.elapsedMs + AMPLE_MS);
+  const question = sends.findLast(({ text }) => text === '?' || text === 'AGN');
+  const asked = pileup.active.map(({ call }) => call);
+  const answer = sends.find(({ startMs }) => startMs > question.endMs);
+  expect(asked).toContain(answer?.station.call);
+}
+
+/** Types at random for two minutes, with stalls, checking each step. */
+function play(scenario, handSeed) {
+  const pileup = new Pileup(scenario);
+  const dice = new Dice(handSeed, 'hand');
+  const played = new Set();
+  let queuedUntilMs = 3000;
+  let queue = pileup.forecast(queuedUntilMs);
+  let worked;
+  while (pileup.elapsedMs < 120_000) {
+    const stepMs = dice.integer({
+      min: 0,
+      max: dice.chance(0.03) ? 9000 : 1200,
+    });
+    const nowMs = pileup.elapsedMs + stepMs;
+    if (nowMs + 150 > queuedUntilMs)
+      pileup.hold({ fromMs: queuedUntilMs, toMs: nowMs + 150 });
+    queue
+      .filter(({ startMs }) => startMs <= nowMs)
+      .forEach((send) => played.add(nameOf(send)));
+    pileup.advanceTo(nowMs);
+
+    const calls = pileup.active.map(({ call }) => call);
+    if (worked && pileup.figures.working) expect(calls).toContain(worked);
+    const pitches = pileup.active
+      .map(({ pitchHz }) => pitchHz)
+      .sort((a, b) => a - b);
+    expect(
+      pitches.some((hz, i) => pitches[i + 1] - hz < PITCH_SEPARATION_HZ),
+    ).toBe(false);
+
+    if (dice.chance(0.2)) {
+      const typed = anythingTyped(pileup, dice);
+      const { to, call } = pileup.preview(typed);
+      enterAndCheckQueue(pileup, typed);
+      if (to === 'askAgain') expectAnAnswer(pileup);
+      if (to === 'work')
+        worked =
+          calls.find((it) => it === call) ??
+          calls.find((it) => `${it}E` === call);
+    }
+    queuedUntilMs = nowMs + 3000;
+    queue = pileup.forecast(queuedUntilMs);
+  }
+  return { tally: pileup.tally(), played };
+}
+
+test.each([0, 1, 2, 3])(
+  'with manners %i, whatever is typed: ? is answered, a station being worked stays, nobody begins during your message, what was played is what is recorded, and it re-runs exactly',
+  (manners) => {
+    fc.assert(
+      fc.property(
+        anyRunSettings('onAir'),
+        anySeed,
+        anySeed,
+        (chosen, seed, handSeed) => {
+          const setup = { ...chosen, manners, runLengthSec: 600 };
+          const { tally, played } = play(scenarioOf(setup, seed), handSeed);
+          const sends = allSendsOf({ ...tally, setup });
+          expect(sends.map(nameOf).sort()).toEqual([...played].sort());
+
+          const tooSoon = sends.filter((send, i) =>
+            sends
+              .slice(0, i)
+              .some(
+                (earlier) =>
+                  (isOwn(earlier) ||
+                    earlier.station.place === send.station.place) &&
+                  send.startMs < earlier.endMs + 100,
+              ),
+          );
+          expect(tooSoon).toEqual([]);
+          expect(
+            rerun(scenarioOf(setup, seed), tally.log, tally.endedAtMs),
+          ).toEqual(tally);
+        },
+      ),
+      { numRuns: 20 },
+    );
+  },
+);

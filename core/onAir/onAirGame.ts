@@ -1,0 +1,153 @@
+import type { Figures, Game, Verdict } from '@/core/pileup/game';
+import type { Hold } from '@/core/pileup/holds';
+import { isOwn, type Send } from '@/core/pileup/send';
+import type { CallerResult, Entry, JudgedEntry, Outcome } from '@/core/run';
+
+import {
+  COMMANDS,
+  readEntry,
+  tidyEntry,
+  type Order,
+  type Preview,
+} from './intent';
+import { yourMessage } from './messages';
+import type { OnAirCaller, OnAirScenario } from './pile';
+import { Traffic } from './traffic';
+
+/** The game in which callers hear you, and are worked one at a time. */
+export class OnAirGame implements Game {
+  readonly endMs: number;
+  readonly soundEndMs: number;
+  private readonly traffic: Traffic;
+  private nowMs = 0;
+  private lastOrder: Order['to'] = 'callCq';
+
+  constructor(private readonly scenario: OnAirScenario) {
+    this.traffic = Traffic.open(scenario);
+    this.endMs = this.soundEndMs = scenario.settings.runLengthSec * 1000;
+  }
+
+  get active(): readonly OnAirCaller[] {
+    return this.traffic.pile.callers;
+  }
+
+  /** Your last message is heard out, so that the last contact has its TU. */
+  get exhausted(): boolean {
+    return this.active.length === 0 && this.unfinishedMessages === 0;
+  }
+
+  get figures(): Figures {
+    const { frequency, logbook, standing } = this.traffic;
+    return {
+      score: logbook.total,
+      activeCount: this.active.length,
+      working: standing.working,
+      lastSent: frequency.waiting.pop() ?? frequency.lastMessage?.text,
+      sending: this.unfinishedMessages > 0,
+    };
+  }
+
+  advanceTo(nowMs: number): void {
+    this.nowMs = nowMs;
+    this.traffic.advanceTo(nowMs);
+  }
+
+  forecast(untilMs: number): Send[] {
+    const fork = this.traffic.fork();
+    fork.advanceTo(untilMs);
+    const sounding = this.traffic.frequency.sounding(this.nowMs);
+    return [...sounding, ...fork.frequency.begun];
+  }
+
+  hold(hold: Hold): void {
+    this.traffic.frequency.hold(hold);
+  }
+
+  preview(typed: string): Preview {
+    const { scenario, active } = this;
+    const { standing } = this.traffic;
+    const intent = readEntry(tidyEntry(typed), {
+      rules: scenario.rules,
+      inContact: standing.working !== null,
+      isCalling: (text) => active.some(({ call }) => call === text),
+    });
+    if (intent.to === 'refuse') return intent;
+    const full = this.unfinishedMessages > 1 && !this.displaces(intent);
+    return full || active.length === 0
+      ? { to: 'refuse', why: 'busy' }
+      : { ...intent, message: yourMessage(intent, standing, scenario) };
+  }
+
+  /** What is not sent is not logged, so a held Enter cannot fill the log. */
+  entriesIn(typed: string): string[] {
+    if (this.preview(typed).to === 'refuse') return [];
+    return [tidyEntry(typed) || COMMANDS.askAgain];
+  }
+
+  judge({ atMs, text }: Entry): { judged: JudgedEntry } {
+    const order = this.preview(text);
+    if (order.to !== 'refuse') {
+      if (this.displaces(order)) this.traffic.frequency.unsay();
+      this.traffic.enter(order, atMs);
+      this.lastOrder = order.to;
+    }
+    return { judged: { atMs, text, match: 'sent', call: null } };
+  }
+
+  takeVerdicts(): Verdict[] {
+    return this.traffic.logbook.takeVerdicts();
+  }
+
+  outcome(nowMs: number): Outcome {
+    const { pile, frequency, logbook } = this.traffic;
+    const { total, contacts, givenUp } = logbook;
+    const dealtWith = new Set([...contacts, ...givenUp].map((it) => it.call));
+    const own = frequency.begun
+      .filter(isOwn)
+      .map(({ text, startMs }) => ({ text, startMs }));
+    return {
+      results: pile.joined
+        .map((caller) => resultOf(caller, dealtWith.has(caller.call), nowMs))
+        .filter(({ call, sends }) => sends.length > 0 || dealtWith.has(call)),
+      onAir: { own, contacts: [...contacts], givenUp: [...givenUp] },
+      rungs: [],
+      basePoints: total,
+      challengePoints: 0,
+      total,
+    };
+  }
+
+  private get unfinishedMessages(): number {
+    const { waiting, lastMessage } = this.traffic.frequency;
+    return waiting.length + Number((lastMessage?.endMs ?? 0) > this.nowMs);
+  }
+
+  /** A bare `?` that waits behind another message gives way to anything else. */
+  private displaces({ to }: Order): boolean {
+    return (
+      this.unfinishedMessages > 1 &&
+      this.lastOrder === 'askAgain' &&
+      to !== 'askAgain'
+    );
+  }
+}
+
+function resultOf(
+  caller: OnAirCaller,
+  dealtWith: boolean,
+  nowMs: number,
+): CallerResult {
+  const { id, state, sendsLeft, award, exchange, keyedExchange, ...kept } =
+    caller;
+  const sends = caller.sends.filter((startMs) => startMs <= nowMs);
+  const good = caller.copiedAtMs !== null;
+  return {
+    ...kept,
+    sends,
+    texts: caller.texts.slice(0, sends.length),
+    status: good ? 'copied' : dealtWith ? 'missed' : 'notWorked',
+    cutOff: false,
+    wrongAttempts: caller.wrongTexts.length,
+    points: Number(good),
+  };
+}

@@ -1,0 +1,42 @@
+import { isOwn, sendsOf } from '@/core/pileup/send';
+import { ownSendsOf } from '@/core/onAir/transcript';
+
+import { scripted } from './scripted';
+
+/** Every send of a run on air that has begun, your own among them, in order. */
+export const allSendsOf = (run) =>
+  [...ownSendsOf(run), ...run.results.flatMap(sendsOf)].sort(
+    (a, b) => a.startMs - b.startMs,
+  );
+
+/** An operator on air whose callers are these, and patient unless changed. */
+export function operate(calls, changes = {}, seed = 1) {
+  const pileup = scripted(
+    calls,
+    { mode: 'onAir', manners: 0, runLengthSec: 600, ...changes },
+    seed,
+  );
+  const run = () => ({
+    ...pileup.tally(),
+    setup: pileup.scenario.settings,
+    seed,
+  });
+  let told = 0;
+
+  /** Lets time pass, and gives each send not yet told of, as `who: text`. */
+  function listen(forMs = 20_000) {
+    pileup.advanceTo(pileup.elapsedMs + forMs);
+    const sends = allSendsOf(run()).slice(told);
+    told += sends.length;
+    return sends.map(
+      (send) => `${isOwn(send) ? 'you' : send.station.call}: ${send.text}`,
+    );
+  }
+
+  function enter(typed, forMs) {
+    pileup.enter(typed);
+    return listen(forMs);
+  }
+
+  return { pileup, run, listen, enter };
+}
