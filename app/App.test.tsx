@@ -58,7 +58,7 @@ test('acceptance 1 and 3: a default run is played, scored, reviewed and kept as 
   await pass(120_000);
   await pass(500);
   expect(text('review-total')).toBe('26');
-  expect(screen.getByText('First run of this setup')).toBeOnTheScreen();
+  expect(screen.getByText('Your best for this setup')).toBeOnTheScreen();
   expect(screen.getAllByTestId('review-row')[1]).toHaveTextContent(
     new RegExp(`${SECOND}Missed.*1 wrong attempt`),
   );

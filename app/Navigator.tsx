@@ -27,6 +27,8 @@ const LATER_SCREENS = [
   { name: 'Review', screen: later('ReviewScreen') },
   { name: 'Setup', screen: later('SetupScreen') },
   { name: 'Leaderboard', screen: later('LeaderboardScreen') },
+  { name: 'Exercises', screen: later('ExercisesScreen') },
+  { name: 'Tapes', screen: later('TapesScreen') },
   { name: 'Tape', screen: later('TapeScreen') },
   { name: 'CallLists', screen: later('CallListsScreen') },
   { name: 'Backup', screen: later('BackupScreen') },

@@ -18,6 +18,7 @@ const TABS = [
 ] as const;
 
 const PAGES = [
+  { screen: 'Tapes', tab: false, icon: 'recording-outline' },
   { screen: 'Leaderboard', tab: false, icon: 'podium-outline' },
   { screen: 'Backup', tab: false, icon: 'archive-outline' },
   { screen: 'Account', tab: false, icon: 'person-outline' },

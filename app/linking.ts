@@ -40,6 +40,8 @@ export const linking: Linking = {
         path: 'leaderboard',
         parse: { callers: Number, runLengthSec: Number },
       },
+      Exercises: 'exercises',
+      Tapes: 'tape',
       Tape: 'tape/:code',
       CallLists: 'lists',
       Backup: 'backup',

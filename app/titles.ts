@@ -13,6 +13,8 @@ export const TITLES: Record<ScreenName, string> = {
   Review: t('review.title'),
   Setup: t('setup.title'),
   Leaderboard: t('leaderboard.title'),
+  Exercises: t('exercises.title'),
+  Tapes: t('tape.all'),
   Tape: t('tape.title'),
   CallLists: t('lists.title'),
   Backup: t('backup.title'),

@@ -14,3 +14,5 @@ export const upTo = (count: number): number[] =>
 
 /** A frequency in radians a millisecond. */
 export const turnPerMs = (hz: number): number => (2 * Math.PI * hz) / 1000;
+
+export type Share = [some: number, outOf: number];

@@ -77,10 +77,29 @@ const consentSchema = z.object({
 });
 export type Consent = z.infer<typeof consentSchema>;
 
-export const settingsSchema = schemaOf(SETTINGS, within).extend(
-  consentSchema.shape,
-);
-export type Settings = RunSettings & Consent;
+const runSettingsSchema = schemaOf(SETTINGS, within);
+
+/** A setup as it differs from the standard run's, so that a later option changes nothing. */
+export type Changes = Partial<RunSettings>;
+const changesSchema = runSettingsSchema.partial();
+
+export const SAVED_EXERCISES = { most: 50, nameLength: 30 };
+
+const ownSetupsSchema = z.object({
+  savedExercises: z.array(
+    z.object({
+      name: z.string().min(1).max(SAVED_EXERCISES.nameLength),
+      changes: changesSchema,
+    }),
+  ),
+  /** The last setup without a name that an exercise took the place of. */
+  replacedCustom: changesSchema.nullable(),
+});
+
+export const settingsSchema = runSettingsSchema
+  .extend(consentSchema.shape)
+  .extend(ownSetupsSchema.shape);
+export type Settings = RunSettings & Consent & z.infer<typeof ownSetupsSchema>;
 
 const defaultsOf = <T extends Table>(table: T): ValuesOf<T> =>
   mapped(table, ({ initial }) => initial) as ValuesOf<T>;
@@ -93,6 +112,8 @@ export const DEFAULT_SETTINGS: Settings = {
   publishMode: 'manual',
   autoConfirmedAt: null,
   autoConfirmedFor: null,
+  savedExercises: [],
+  replacedCustom: null,
 };
 export const NO_IMPAIRMENTS = Object.fromEntries(
   IMPAIRMENTS.map((name) => [name, 0]),

@@ -17,7 +17,7 @@ test('acceptance 7: after 200 and then 250, Bests shows 250, also after a reload
   await app.score(200);
   await app.runOutTheClock();
   await expect(app.id('review-comparison')).toHaveText(
-    'First run of this setup',
+    'Your best for this setup',
   );
   await app.start('run-again');
   await expect(app.text('Best 200')).toBeVisible();

@@ -9,13 +9,6 @@ const SIX_WEEKS = upTo(40).map((n) =>
   runByModel(5 * n + 1, {}, modelWithLimit(25 + n / 8, 1)),
 );
 
-/** Stops a run once its first caller has had time to be copied. */
-async function stopLater(app) {
-  await app.skip(10);
-  await expect(app.id('time-left')).toHaveText(/0:[0-4]/);
-  await app.id('stop-run').click();
-}
-
 test('a missed call returns in drills until two clean copies, across a restart', async ({
   app,
   page,
@@ -25,16 +18,17 @@ test('a missed call returns in drills until two clean copies, across a restart',
   await expect(app.id('copy-speed')).toHaveText('Needs a few runs');
   await app.button('Start a run').click();
   await app.listenFor(1);
-  await stopLater(app);
+  await app.runOutTheClock();
 
   await app.start('practise-these');
   await app.type(call);
   await expect(app.id('review-row')).toHaveCount(1);
   await expect(app.id('review-incomplete')).toHaveCount(0);
   await expect(app.id('practise-these')).toHaveCount(0);
+  await expect(app.id('nearly-retired')).toContainText('needs one more');
   await expect
     .poll(async () => (await app.storedRuns()).map((run) => run.ending).sort())
-    .toEqual(['poolExhausted', 'stopped']);
+    .toEqual(['poolExhausted', 'timeUp']);
 
   await page.goto('/progress');
   await expect(app.id('due-calls')).toContainText('1 call is waiting');
@@ -57,7 +51,7 @@ test('an old history gives a copy speed, a next step and confusions to drill', a
   await app.id('home-copy-speed').click();
   await expect(app.id('copy-speed')).toHaveText(/^[\d.]+ WPM ± [\d.]+$/);
   await expect(
-    page.getByRole('img', { name: /copy speed by week.*Week of .* WPM/ }),
+    page.getByRole('img', { name: /Copy speed by week.*Week of .* WPM/ }),
   ).toBeVisible();
 
   await app.id('confusion').first().click();

@@ -36,7 +36,7 @@ test('three operators play one shared tape, one of them offline, and see the sam
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await app.open(SHORT);
   const maker = await app.signUp();
-  await page.getByRole('radio', { name: 'Tape' }).click();
+  await app.id('open-tapes').click();
   await app.button('New tape from my setup').click();
   await app.button('Share this tape').click();
   await expect(app.text('Paste it into a message')).toBeVisible();

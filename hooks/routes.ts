@@ -28,6 +28,8 @@ export type StackRoutes = {
   Setup: GroupRef;
   /** Opens at the current setup unless it is given filters. */
   Leaderboard: BoardLink | undefined;
+  Exercises: undefined;
+  Tapes: undefined;
   Tape: { code: string };
   CallLists: undefined;
   Backup: undefined;

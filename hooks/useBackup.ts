@@ -2,6 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { MAX_BACKUP_BYTES } from '@/core/backup/file';
+import { keepingSaved } from '@/core/exercises';
 import {
   exportBackup,
   exportCsv,
@@ -142,6 +143,9 @@ export const useImport = (): Task<
   useTask(async (onProgress, { plan, settings }) => {
     onProgress(0);
     const added = await applyImport(deviceData(), plan, onProgress);
-    if (settings && plan.settings) useSettings.getState().change(plan.settings);
+    if (settings && plan.settings) {
+      const own = useSettings.getState();
+      own.change(keepingSaved(plan.settings, own.settings));
+    }
     return { ...added, settings };
   });

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { PRESETS } from '@/core/presets';
+import { EXERCISES } from '@/core/exercises';
 import { DEFAULT_SETTINGS, DEFAULT_SETUP } from '@/core/settings';
 
 import { listeningText, optionsText, setupDetail } from './format';
@@ -12,7 +12,7 @@ test('a standard setup names no option', () => {
 
 test.each([
   [
-    PRESETS.firstLesson,
+    EXERCISES.learn.firstLesson,
     'One speed · Equal strength · Farnsworth 10 WPM · Calls up to 4 characters · No portables',
   ],
   [
@@ -20,7 +20,7 @@ test.each([
     'Speeds ±3 WPM · Strengths within 8 dB',
   ],
   [{ mode: 'ladder', callSource: 'weakSpots' }, 'Ladder · Weak spots'],
-  [{ mode: 'tape', tape: '2027-03-01-slow' }, 'Tape 2027-03-01-slow'],
+  [{ mode: 'tape', tape: '2027-03-01-slow' }, 'Tape'],
 ])('names whatever is not standard: %#', (options, text) => {
   expect(optionsText(options)).toBe(text);
 });
@@ -34,7 +34,7 @@ test('an own list goes by its name, as text, until it is deleted', () => {
 });
 
 test('the ears are named only where they differ from the default', () => {
-  expect(listeningText(DEFAULT_SETTINGS)).toBe('Binaural · 500 Hz spread');
+  expect(listeningText(DEFAULT_SETTINGS)).toBe('');
   expect(
     listeningText({
       binaural: false,

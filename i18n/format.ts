@@ -1,4 +1,5 @@
 import { IMPAIRMENTS, SETTINGS } from '@/constants/settings';
+import type { RunSummary } from '@/core/bests/group';
 import {
   MAX_LIST_BYTES,
   MAX_LIST_CALLS,
@@ -8,6 +9,7 @@ import { kindOf, type Kinded } from '@/core/kinds';
 import {
   changedOptions,
   DEFAULT_OPTIONS,
+  type FullSetup,
   type Levels,
   type Listening,
   type PracticeOptions,
@@ -132,7 +134,7 @@ export const setupDetail = (
     optionsText(setup, listName),
   );
 
-/** The listening settings, which are not in the signature. */
+/** Names each listening setting that is not at its default. */
 export const listeningText = ({
   binaural,
   pitchSpreadHz,
@@ -142,8 +144,9 @@ export const listeningText = ({
 }: Pick<Listening, 'binaural' | 'pitchSpreadHz'> &
   Partial<Listening>): string =>
   dotted(
-    t(binaural ? 'common.binaural' : 'common.mono'),
-    t('common.spread', { hz: pitchSpreadHz }),
+    !binaural && t('common.mono'),
+    pitchSpreadHz !== SETTINGS.pitchSpreadHz.initial &&
+      t('common.spread', { hz: pitchSpreadHz }),
     toneCentreHz !== SETTINGS.toneCentreHz.initial &&
       t('settings.changed.toneCentre', { hz: toneCentreHz }),
     resultTones && settingText('resultTones', 'name'),
@@ -158,3 +161,20 @@ export const refusalText = (reason: ListProblem): string =>
 
 /** A callsign letter by letter, so that a screen reader does not pronounce it. */
 export const spelled = (call: string): string => [...call].join(' ');
+
+/** The figure by which a run is ranked, with its kind's unit. */
+export const figureText = (setup: FullSetup, count: number): string =>
+  kindText(setup, 'figure', {
+    count,
+    overallWpm: setup.farnsworthWpm,
+    context: (setup.farnsworthWpm ?? count) < count && 'spaced',
+  });
+
+/** What a list shows for a run: its figure, or why it has none. */
+export const resultText = (
+  setup: FullSetup,
+  { complete, total }: RunSummary,
+): string =>
+  total === null
+    ? t(complete ? 'setup.noFigure' : 'setup.incomplete')
+    : figureText(setup, total);

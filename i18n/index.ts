@@ -5,6 +5,7 @@ import account from './en/account.json';
 import backup from './en/backup.json';
 import bests from './en/bests.json';
 import common from './en/common.json';
+import exercises from './en/exercises.json';
 import home from './en/home.json';
 import kinds from './en/kinds.json';
 import leaderboard from './en/leaderboard.json';
@@ -24,6 +25,7 @@ const translation = {
   backup,
   bests,
   common,
+  exercises,
   home,
   kinds,
   leaderboard,

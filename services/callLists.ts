@@ -27,12 +27,15 @@ async function listNamed(id: string): Promise<CallList | undefined> {
   return bundledListNamed(id) ?? drillListNamed(id, BUNDLED_GROUPS);
 }
 
-async function listFor({ callSource }: CallChoice): Promise<CallList | null> {
+async function listFor({
+  callSource,
+  ...filters
+}: CallChoice): Promise<CallList | null> {
   const id = listIdOf(callSource);
   if (id !== null) return ownLists.open(id);
   const { bundledList, bundledGroups } = await loadBundledList();
   return callSource === 'weakSpots'
-    ? weakSpotsList(bundledGroups)
+    ? weakSpotsList(bundledGroups, filters)
     : bundledList;
 }
 

@@ -1,41 +1,36 @@
-import { DrawerActions } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { MenuButton } from '@/components/common/MenuButton';
 import { Page } from '@/components/common/Page';
 import { RoundButton } from '@/components/common/RoundButton';
 import { Scroll } from '@/components/common/Scroll';
-import { CurrentBest } from '@/components/home/CurrentBest';
-import { ModeCard } from '@/components/home/ModeCard';
+import { ExerciseList } from '@/components/exercises/ExerciseList';
+import { ChosenExercise } from '@/components/home/ChosenExercise';
 import { SetupCard } from '@/components/home/SetupCard';
 import { StartRun } from '@/components/home/StartRun';
 import { HomeProgress } from '@/components/progress/HomeProgress';
 import { QueueNotice } from '@/components/publish/QueueNotice';
 import { StorageNotices } from '@/components/storage/StorageNotices';
-import { TapeChooser } from '@/components/tape/TapeChooser';
+import { TapesLink } from '@/components/tape/TapesLink';
 import { runSettingsOf } from '@/core/kinds';
 import { useStack } from '@/hooks/routes';
+import { useWide } from '@/hooks/useWidth';
 import { t } from '@/i18n';
 import { useSettings } from '@/store/useSettings';
+import { layout } from '@/theme/look';
 
-/** The next run at a glance, and one tap to start it. */
+/** The chosen exercise at a glance, and one tap to start it. */
 export function HomeScreen(): ReactElement {
   const stack = useStack();
+  const wide = useWide();
   const setup = runSettingsOf(useSettings((state) => state.settings));
-  // A tape starts from its own screen, once one has been chosen.
-  const [tape, showTapes] = useState(false);
   return (
     <Page
       tab
       label={t('home.label')}
       title={t('home.title')}
-      left={
-        <RoundButton
-          icon="menu"
-          label={t('home.menu')}
-          onPress={() => stack.dispatch(DrawerActions.openDrawer())}
-          filled
-        />
-      }
+      left={<MenuButton />}
       right={
         <RoundButton
           icon="help"
@@ -43,16 +38,32 @@ export function HomeScreen(): ReactElement {
           onPress={() => stack.navigate('About')}
         />
       }
-      footer={!tape && <StartRun setup={setup} />}
+      footer={<StartRun setup={setup} />}
     >
-      <Scroll>
-        <StorageNotices />
-        <QueueNotice />
-        <ModeCard tapesShown={tape} showTapes={showTapes} />
-        {tape ? <TapeChooser /> : <CurrentBest setup={setup} />}
-        {!tape && <HomeProgress setup={setup} />}
-        <SetupCard setup={setup} />
-      </Scroll>
+      <View style={styles.columns}>
+        {wide && (
+          <View style={layout.fill}>
+            <Scroll>
+              <ExerciseList />
+            </Scroll>
+          </View>
+        )}
+        <View style={layout.fill}>
+          <Scroll>
+            <StorageNotices />
+            <QueueNotice />
+            <ChosenExercise callers={setup.callers} />
+            <SetupCard setup={setup} />
+            <TapesLink />
+            {/* It comes last, because it appears only once it has been read. */}
+            <HomeProgress setup={setup} />
+          </Scroll>
+        </View>
+      </View>
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+});

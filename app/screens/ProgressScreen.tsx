@@ -6,6 +6,7 @@ import { Page } from '@/components/common/Page';
 import { Scroll } from '@/components/common/Scroll';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { StartButton } from '@/components/common/StartButton';
+import { TwoColumns } from '@/components/common/TwoColumns';
 import { Waiting } from '@/components/common/Waiting';
 import { Confusions } from '@/components/progress/Confusions';
 import { DueCard } from '@/components/progress/DueCard';
@@ -14,7 +15,7 @@ import { RecentRun } from '@/components/progress/RecentRun';
 import { SpeedCard } from '@/components/progress/SpeedCard';
 import { TimeCard } from '@/components/progress/TimeCard';
 import { useProgress } from '@/components/progress/useProgress';
-import { WeeksCard } from '@/components/progress/WeeksCard';
+import { WeekCharts } from '@/components/progress/WeekCharts';
 import type { Overview } from '@/core/progress/overview';
 import { confusionTrends } from '@/core/progress/weakSpots';
 import { t } from '@/i18n';
@@ -40,20 +41,33 @@ function Cards({
   overview: Overview;
   nowMs: number;
 }): ReactElement {
-  const { weeks, notes, dueCount } = overview;
+  const { notes } = overview;
+  if (notes.length === 0) {
+    return (
+      <Scroll>
+        <SpeedCard overview={overview} />
+        <FirstStart />
+      </Scroll>
+    );
+  }
   return (
-    <Scroll>
-      <SpeedCard overview={overview} />
-      <WeeksCard weeks={weeks} />
-      {notes.length === 0 && <FirstStart />}
-      {notes.length > 0 && (
+    <TwoColumns
+      left={
+        <>
+          <SpeedCard overview={overview} />
+          <DrawnLater>
+            <WeekCharts overview={overview} />
+            <TimeCard overview={overview} nowMs={nowMs} />
+          </DrawnLater>
+        </>
+      }
+      right={
         <DrawnLater>
-          <TimeCard overview={overview} nowMs={nowMs} />
           <Confusions
             title={t('progress.confusions.lately')}
             confusions={confusionTrends(notes)}
           />
-          <DueCard count={dueCount} />
+          <DueCard notes={notes} />
           <SectionLabel>{t('progress.runs')}</SectionLabel>
           <View>
             {notes.slice(0, RECENT_RUNS).map((note) => (
@@ -61,8 +75,8 @@ function Cards({
             ))}
           </View>
         </DrawnLater>
-      )}
-    </Scroll>
+      }
+    />
   );
 }
 

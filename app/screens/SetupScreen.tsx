@@ -13,11 +13,12 @@ import { viewOf } from '@/components/kinds';
 import { SetupHistory } from '@/components/setup/SetupHistory';
 import { isListed, type Listed } from '@/core/bests/listing';
 import { summariseGroup, type GroupSummary } from '@/core/bests/group';
+import { switchingTo } from '@/core/exercises';
 import { kindOf } from '@/core/kinds';
 import { useGoToTab, useStack, type ScreenProps } from '@/hooks/routes';
 import { useGroupIndex } from '@/hooks/historyQueries';
 import { t } from '@/i18n';
-import { setupTitle } from '@/i18n/format';
+import { dotted, optionsText, setupTitle } from '@/i18n/format';
 import { history } from '@/services/storage/device';
 import { useSettings } from '@/store/useSettings';
 import { useUnsavedIn } from '@/store/useHistory';
@@ -43,15 +44,21 @@ function NoRuns({ summary }: { summary: GroupSummary }): ReactElement {
   );
 }
 
-/** A full setup holds none of the listener's own choices, so they stay. */
-function UseButton({ group }: { group: Listed }): ReactElement {
+/** The listener's own choices stay as they are. */
+function UseButton({
+  group,
+  pitchSpreadHz,
+}: {
+  group: Listed;
+  pitchSpreadHz: number;
+}): ReactElement {
   const { handedIn } = kindOf(group.setup);
   const stack = useStack();
   const goToTab = useGoToTab();
-  const change = useSettings((state) => state.change);
+  const { settings, change } = useSettings();
   function use(): void {
     if (handedIn) return viewOf(group.setup).openGroup(stack, group);
-    change(group.setup);
+    change(switchingTo({ ...group.setup, pitchSpreadHz }, settings));
     goToTab('Home');
   }
   const label = t(handedIn ? 'setup.openTape' : 'setup.use');
@@ -87,15 +94,22 @@ export function SetupScreen({
           onPress={() => setDeleting(true)}
         />
       }
-      footer={<UseButton group={summary} />}
+      footer={
+        <UseButton
+          group={summary}
+          pitchSpreadHz={(summary.best ?? index.runs.at(-1)!).pitchSpreadHz}
+        />
+      }
     >
       <SetupHistory summary={summary} index={index} />
       {deleting && (
         <Confirm
           title={t('setup.deleteTitle')}
           body={
-            t('setup.deleteBody', { runs, setup: setupTitle(setup) }) +
-            t('storage.unsaved.goToo', { count: unsaved })
+            t('setup.deleteBody', {
+              runs,
+              setup: dotted(setupTitle(setup), optionsText(setup)),
+            }) + t('storage.unsaved.goToo', { count: unsaved })
           }
           onConfirm={() => history.deleteGroup(params)}
           onClose={() => setDeleting(false)}

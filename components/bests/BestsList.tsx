@@ -17,8 +17,10 @@ import {
   BESTS_ORDERS,
   isListed,
   type BestsOrder,
+  type Listed,
 } from '@/core/bests/listing';
 import { useStack } from '@/hooks/routes';
+import { useWide } from '@/hooks/useWidth';
 import { t } from '@/i18n';
 import type { Risk } from '@/services/storage/deviceStore';
 import { layout, space } from '@/theme/look';
@@ -47,16 +49,26 @@ function NoRuns(): ReactElement {
   );
 }
 
-function NotComparable(): ReactElement {
+type Heading = 'setups' | 'notComparable';
+
+function Divider({ heading }: { heading: Heading }): ReactElement {
+  const old = heading === 'notComparable';
   return (
     <View style={[layout.tight, styles.divider]}>
-      <SectionLabel>{t('common.notComparable')}</SectionLabel>
-      <Words as="small" tone="muted">
-        {t('common.notComparableWhy')}
-      </Words>
+      <SectionLabel>
+        {t(old ? 'common.notComparable' : 'bests.setups')}
+      </SectionLabel>
+      {old && (
+        <Words as="small" tone="muted">
+          {t('common.notComparableWhy')}
+        </Words>
+      )}
     </View>
   );
 }
+
+const under = (heading: Heading, groups: Listed[]): (Heading | Listed)[] =>
+  groups.length > 0 ? [heading, ...groups] : [];
 
 export function BestsList({
   summaries,
@@ -72,23 +84,33 @@ export function BestsList({
     order,
     callers,
   });
-  const rows = [...(tapesShown ? tapes : []), ...current, ...notComparable];
+  const rows = [
+    ...(tapesShown ? [...tapes, ...under('setups', current)] : current),
+    ...under('notComparable', notComparable),
+  ];
+  const columns = useWide() && rows.length > 1 ? 2 : 1;
   const any = summaries.some(isListed);
   return (
     <List
       data={rows}
-      keyExtractor={(row) => `${row.algoVersion}:${row.setupSignature}`}
-      renderItem={({ item }) => (
-        <>
-          {item === notComparable[0] && <NotComparable />}
-          {item === current[0] && item !== rows[0] && (
-            <View style={styles.divider}>
-              <SectionLabel>{t('bests.setups')}</SectionLabel>
-            </View>
-          )}
-          <GroupRow summary={item} />
-        </>
-      )}
+      numColumns={columns}
+      overrideItemLayout={(cell, row) => {
+        cell.span = typeof row === 'string' ? columns : 1;
+      }}
+      keyExtractor={(row) =>
+        typeof row === 'string'
+          ? row
+          : `${row.algoVersion}:${row.setupSignature}`
+      }
+      renderItem={({ item }) =>
+        typeof item === 'string' ? (
+          <Divider heading={item} />
+        ) : (
+          <View style={columns > 1 && styles.cell}>
+            <GroupRow summary={item} />
+          </View>
+        )
+      }
       above={
         <>
           <UnreadableNotices groups={summaries} />
@@ -133,6 +155,7 @@ export function BestsList({
 }
 
 const styles = StyleSheet.create({
+  cell: { flex: 1, paddingHorizontal: space(1) },
   order: { flexGrow: 2 },
   empty: { paddingVertical: space(10) },
   divider: { paddingVertical: space(2) },

@@ -11,7 +11,13 @@ import { kindOf } from '@/core/kinds';
 import { useStack } from '@/hooks/routes';
 import { useListName } from '@/hooks/useOwnLists';
 import { t } from '@/i18n';
-import { dayText, dotted, kindText, listeningText } from '@/i18n/format';
+import {
+  dayText,
+  dotted,
+  figureText,
+  kindText,
+  listeningText,
+} from '@/i18n/format';
 import { layout } from '@/theme/look';
 
 /** One group in Bests. The date is the one by which Recent sorts the list. */
@@ -29,7 +35,7 @@ export function GroupRow({ summary }: { summary: Listed }): ReactElement {
     <Tap
       onPress={() => view.openGroup(stack, summary)}
       testID={kindOf(setup).handedIn ? 'tape-row' : 'bests-row'}
-      style={[cardStyles.card, cardStyles.listed, layout.row]}
+      style={[cardStyles.card, cardStyles.listed, layout.row, layout.grow]}
     >
       <View style={layout.fill}>
         <View style={layout.spread}>
@@ -37,9 +43,7 @@ export function GroupRow({ summary }: { summary: Listed }): ReactElement {
             as={best ? 'display' : 'strong'}
             tone={best && comparable ? 'gold' : 'muted'}
           >
-            {best
-              ? kindText(setup, 'figure', { count: best.total })
-              : kindText(setup, 'noBest')}
+            {best ? figureText(setup, best.total) : kindText(setup, 'noBest')}
           </Words>
           <Words as="small" tone="muted">
             {t('bests.played', {

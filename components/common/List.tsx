@@ -24,7 +24,12 @@ interface Props<Row> extends FlashListProps<Row> {
 export function List<Row>({ aside, above, ...rest }: Props<Row>): ReactElement {
   const split = useWide() && !!aside;
   return (
-    <View style={[styles.columns, !split && layout.column]}>
+    <View
+      style={[
+        styles.columns,
+        !split && (rest.numColumns ?? 1) === 1 && layout.column,
+      ]}
+    >
       {split && (
         <ScrollView
           style={layout.fill}

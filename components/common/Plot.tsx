@@ -6,11 +6,18 @@ interface Props {
   height: number;
   /** What the picture shows, for those who cannot see it. */
   description: string;
+  /** A tap at a point of the drawing. Offer its action to keyboards in some other way. */
+  onPress?: (x: number, y: number, width: number) => void;
   children: (width: number) => ReactNode;
 }
 
 /** A drawing as wide as its place. */
-export function Plot({ height, description, children }: Props): ReactElement {
+export function Plot({
+  height,
+  description,
+  onPress,
+  children,
+}: Props): ReactElement {
   const [width, setWidth] = useState(0);
   return (
     <View
@@ -18,10 +25,14 @@ export function Plot({ height, description, children }: Props): ReactElement {
       role="img"
       aria-label={description}
       style={{ height }}
+      onStartShouldSetResponder={() => !!onPress}
+      onResponderRelease={({ nativeEvent: at }) =>
+        onPress?.(at.locationX, at.locationY, width)
+      }
       onLayout={({ nativeEvent: { layout } }) => setWidth(layout.width)}
     >
       {width > 0 && (
-        <Svg width={width} height={height} aria-hidden>
+        <Svg width={width} height={height} pointerEvents="none" aria-hidden>
           {children(width)}
         </Svg>
       )}

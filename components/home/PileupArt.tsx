@@ -7,7 +7,7 @@ import { upTo } from '@/core/numbers';
 import { Dice } from '@/core/random';
 import { tint } from '@/theme/look';
 
-const HEIGHT = 56;
+const HEIGHT = 36;
 const WIDTH = 320;
 
 /** The dashes of a line that sends QRZ. Round caps add a stroke's width. */

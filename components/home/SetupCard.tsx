@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
-import { Icon } from '@/components/common/Icon';
 import { Stats } from '@/components/common/Stats';
 import { Tap } from '@/components/common/Tap';
 import { Words } from '@/components/common/Words';
@@ -10,17 +9,19 @@ import type { RunSettings } from '@/core/settings';
 import { useGoToTab } from '@/hooks/routes';
 import { useListName } from '@/hooks/useOwnLists';
 import { t } from '@/i18n';
-import { clockText, listeningText, setupDetail } from '@/i18n/format';
+import { clockText, dotted, listeningText, setupDetail } from '@/i18n/format';
 import { layout, space } from '@/theme/look';
 
-import { PileupArt } from './PileupArt';
-import { Presets } from './Presets';
+import { CurrentBest } from './CurrentBest';
+import { LinkText } from './LinkText';
 
 export function SetupCard({ setup }: { setup: RunSettings }): ReactElement {
   const goToTab = useGoToTab();
   const listName = useListName(setup);
   return (
-    <Card style={{ paddingTop: space(1) }}>
+    <Card
+      style={{ paddingTop: space(1), paddingBottom: space(2), gap: space(2) }}
+    >
       <View style={layout.spread}>
         <Words as="label" tone="secondary">
           {t('home.setup')}
@@ -29,11 +30,9 @@ export function SetupCard({ setup }: { setup: RunSettings }): ReactElement {
           aria-label={t('home.changeSetup')}
           onPress={() => goToTab('Settings')}
           style={layout.row}
+          testID="change-setup"
         >
-          <Words as="strong" tone="action">
-            {t('home.change')}
-          </Words>
-          <Icon name="chevron-forward" size={16} />
+          <LinkText>{t('home.change')}</LinkText>
         </Tap>
       </View>
       <Stats
@@ -43,17 +42,10 @@ export function SetupCard({ setup }: { setup: RunSettings }): ReactElement {
           { label: t('home.length'), value: clockText(setup.runLengthSec) },
         ]}
       />
-      {/* Above the text whose length they change, so that they stay put. */}
-      <Presets />
-      <View>
-        <Words as="small" tone="secondary" centred>
-          {setupDetail(setup, listName)}
-        </Words>
-        <Words as="small" tone="muted" centred>
-          {listeningText(setup)}
-        </Words>
-      </View>
-      <PileupArt callers={setup.callers} />
+      <Words as="small" tone="secondary" centred>
+        {dotted(setupDetail(setup, listName), listeningText(setup))}
+      </Words>
+      <CurrentBest setup={setup} />
     </Card>
   );
 }

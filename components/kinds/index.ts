@@ -1,5 +1,8 @@
 import type { ModeName } from '@/constants/settings';
+import type { Kinded } from '@/core/kinds';
+import { isDrill } from '@/core/kinds/drill';
 
+import { drill } from './drill';
 import { ladder } from './ladder';
 import { onAir } from './onAir';
 import { pileup } from './pileup';
@@ -9,7 +12,8 @@ import type { KindView } from './view';
 const VIEWS: Record<ModeName, KindView> = { pileup, ladder, tape, onAir };
 
 /**
- * How a setup's runs are shown. A drill differs only in its words. The views
+ * How a setup's runs are shown. The views
  * hold Review's cards, so Home and Run, which load first, must not import them.
  */
-export const viewOf = ({ mode }: { mode: ModeName }): KindView => VIEWS[mode];
+export const viewOf = (setup: Kinded): KindView =>
+  isDrill(setup) ? drill(VIEWS[setup.mode]) : VIEWS[setup.mode];

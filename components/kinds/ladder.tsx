@@ -1,26 +1,30 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Words } from '@/components/common/Words';
 import { LadderCard } from '@/components/progress/LadderCard';
 import { Figure, Total } from '@/components/review/Figure';
 import { PointsCard } from '@/components/review/PointsCard';
-import { settledWpm } from '@/core/pileup/ladder';
+import { figureOf, runSettingsOf } from '@/core/kinds';
 import { fastestCopiedWpm } from '@/core/review/figures';
 import type { Run } from '@/core/run';
 import { t } from '@/i18n';
+import { figureText } from '@/i18n/format';
 import { layout, space } from '@/theme/look';
 
 import { pileup } from './pileup';
 import type { KindView } from './view';
 
 function Headline({ run, gold }: { run: Run; gold: boolean }): ReactElement {
-  const wpm = Math.round(settledWpm(run.rungs, run.endedAtMs));
+  const wpm = figureOf(run);
+  const { callers, repeats } = runSettingsOf(run.setup);
   const fastest = fastestCopiedWpm(run.results);
   return (
     <>
       <Figure
         label={t('review.settled')}
-        value={t('common.wpm', { wpm })}
+        value={wpm === null ? '–' : figureText(run.setup, wpm)}
+        gold={gold}
         testID="review-settled"
       />
       <View style={[layout.wrap, { columnGap: space(4) }]}>
@@ -30,8 +34,14 @@ function Headline({ run, gold }: { run: Run; gold: boolean }): ReactElement {
           testID="review-fastest"
           small
         />
-        <Total run={run} gold={gold} small />
+        <Total run={run} small />
       </View>
+      {wpm !== null &&
+        (callers !== run.setup.callers || repeats !== run.setup.repeats) && (
+          <Words as="caption" tone="warning">
+            {t('progress.ladder.unsound')}
+          </Words>
+        )}
     </>
   );
 }

@@ -3,15 +3,17 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/common/Card';
 import { Words } from '@/components/common/Words';
 import { drillPlan } from '@/core/kinds/drill';
-import { MOST_DUE } from '@/core/progress/weakSpots';
+import type { RunNote } from '@/core/progress/note';
+import { dueCalls, MOST_DUE } from '@/core/progress/weakSpots';
 import { t } from '@/i18n';
 import { useSettings } from '@/store/useSettings';
 
 import { StepButton } from './StepButton';
 
 /** How many missed calls are waiting, and the drill that brings them back. */
-export function DueCard({ count }: { count: number }): ReactElement {
+export function DueCard({ notes }: { notes: RunNote[] }): ReactElement {
   const settings = useSettings((state) => state.settings);
+  const count = dueCalls(notes, settings).length;
   return (
     <Card>
       <Words as="strong">{t('progress.due.title')}</Words>

@@ -9,12 +9,11 @@ import { nextStep } from '@/core/progress/nextStep';
 import type { FullSetup } from '@/core/settings';
 import { useBestIsRead } from '@/hooks/historyQueries';
 import { useGoToTab } from '@/hooks/routes';
-import { t } from '@/i18n';
 import { useSettings } from '@/store/useSettings';
 import { layout, space } from '@/theme/look';
 
 import { ReadingCard } from './ReadingCard';
-import { marginText, speedText } from './speedText';
+import { marginText, speedName, speedText } from './speedText';
 import { StepButton } from './StepButton';
 import { useProgress } from './useProgress';
 
@@ -35,7 +34,7 @@ function SpeedAndStep(): ReactElement | null {
   if (!progress) return null;
   if (!progress.overview) return <ReadingCard {...progress} />;
 
-  const { speed } = progress.overview;
+  const { speed, spaced } = progress.overview;
   const step = nextStep(progress.overview, settings);
   const hasFigure = speed.kind !== 'tooFew';
   if (!hasFigure && !step) return null;
@@ -49,7 +48,7 @@ function SpeedAndStep(): ReactElement | null {
         >
           <View style={[layout.fill, layout.spread]}>
             <Words as="label" tone="secondary">
-              {t('progress.speed.name')}
+              {speedName(spaced)}
             </Words>
             <Words as="heading">
               {speedText(speed)}

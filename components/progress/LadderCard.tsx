@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { Words } from '@/components/common/Words';
-import { settledWpm } from '@/core/pileup/ladder';
+import { figureOf } from '@/core/kinds';
 import type { Run } from '@/core/run';
 import { t } from '@/i18n';
 import { clockText } from '@/i18n/format';
@@ -16,22 +15,16 @@ export function LadderCard({ run }: { run: Run }): ReactElement | null {
   const { rungs, endedAtMs } = run;
   if (rungs.length === 0 || endedAtMs === 0) return null;
   const speeds = rungs.map(({ wpm }) => wpm);
-  const settled = settledWpm(rungs, endedAtMs);
+  const settled = figureOf(run);
   const description = t('progress.ladder.spoken', {
     first: speeds[0],
     lowest: Math.min(...speeds),
     highest: Math.max(...speeds),
     last: speeds[speeds.length - 1],
-    settled: Math.round(settled),
   });
   return (
     <Card style={layout.tight} testID="ladder-climb">
-      <View style={layout.spread}>
-        <Words as="strong">{t('progress.ladder.title')}</Words>
-        <Words as="caption" tone="gold">
-          {t('progress.ladder.settled', { wpm: Math.round(settled) })}
-        </Words>
-      </View>
+      <Words as="strong">{t('progress.ladder.title')}</Words>
       <Chart
         values={speeds}
         ends={[clockText(0), clockText(run.durationSec)]}
@@ -45,11 +38,13 @@ export function LadderCard({ run }: { run: Run }): ReactElement | null {
                 place((rungs[i + 1]?.atMs ?? endedAtMs) / endedAtMs, wpm),
               ])}
             />
-            <Course
-              through={[place(0.5, settled), place(1, settled)]}
-              stroke={tint.gold}
-              strokeDasharray={[5, 4]}
-            />
+            {settled !== null && (
+              <Course
+                through={[place(0.5, settled), place(1, settled)]}
+                stroke={tint.gold}
+                strokeDasharray={[5, 4]}
+              />
+            )}
           </>
         )}
       </Chart>

@@ -9,7 +9,13 @@ import type { RunNote } from '@/core/progress/note';
 import { refOf } from '@/core/run';
 import { useStack } from '@/hooks/routes';
 import { t } from '@/i18n';
-import { dotted, momentText, optionsText, setupTitle } from '@/i18n/format';
+import {
+  dotted,
+  momentText,
+  optionsText,
+  resultText,
+  setupTitle,
+} from '@/i18n/format';
 import { useUnsavedIn } from '@/store/useHistory';
 import { layout } from '@/theme/look';
 
@@ -17,7 +23,7 @@ export function RecentRun({ note }: { note: RunNote }): ReactElement {
   const stack = useStack();
   const { setup, startedAt } = note;
   const unsaved = useUnsavedIn(note).find(({ id }) => id === note.id);
-  const { total } = unsaved ? summaryOf(unsaved) : note;
+  const run = unsaved ? summaryOf(unsaved) : note;
   return (
     <Tap
       onPress={() => stack.navigate('Review', refOf(note))}
@@ -25,8 +31,8 @@ export function RecentRun({ note }: { note: RunNote }): ReactElement {
       testID="recent-run"
     >
       <View style={layout.spread}>
-        <Words as="heading" tone={total === null ? 'muted' : 'text'}>
-          {total ?? t('progress.incomplete')}
+        <Words as="heading" tone={run.total === null ? 'muted' : 'text'}>
+          {resultText(setup, run)}
         </Words>
         <Words as="small" tone="secondary">
           {dotted(

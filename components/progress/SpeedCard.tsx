@@ -8,7 +8,7 @@ import type { Overview } from '@/core/progress/overview';
 import { t } from '@/i18n';
 import { layout } from '@/theme/look';
 
-import { marginText, speedText } from './speedText';
+import { marginText, speedName, speedText } from './speedText';
 
 function footnote({ speed, speedRuns }: Overview): string {
   if (speed.kind === 'tooFew') return t('progress.speed.counting');
@@ -18,12 +18,12 @@ function footnote({ speed, speedRuns }: Overview): string {
 
 /** Today's copy speed, or what is still needed for one. */
 export function SpeedCard({ overview }: { overview: Overview }): ReactElement {
-  const { speed, notes } = overview;
+  const { speed, spaced, notes } = overview;
   const measured = speed.kind === 'measured';
   return (
     <Card style={[layout.tight, measured && cardStyles.gold]}>
       <Words as="label" tone="secondary">
-        {t('progress.speed.name')}
+        {speedName(spaced)}
       </Words>
       <Words
         as={measured ? 'display' : 'title'}
@@ -35,7 +35,9 @@ export function SpeedCard({ overview }: { overview: Overview }): ReactElement {
           {marginText(speed)}
         </Words>
       </Words>
-      <Words as="small">{t('progress.speed.meaning')}</Words>
+      <Words as="small">
+        {t(spaced ? 'progress.speed.spacedMeaning' : 'progress.speed.meaning')}
+      </Words>
       <Words as="small" tone="muted">
         {footnote(overview)}
       </Words>

@@ -4,43 +4,48 @@ import { Circle } from 'react-native-svg';
 
 import { Card } from '@/components/common/Card';
 import { Words } from '@/components/common/Words';
-import type { Overview } from '@/core/progress/overview';
-import { weekSpeeds } from '@/core/progress/week';
 import { t } from '@/i18n';
 import { dayText } from '@/i18n/format';
 import { layout, tint } from '@/theme/look';
 
 import { Chart, Course, type Place } from './Chart';
-import { speedText } from './speedText';
-
-/** The scale reaches this far past the figures, so that luck does not look large. */
-const ROOM_WPM = 2;
 
 /** Noon, local time, so that the date is the same in every time zone. */
 const mondayText = (monday: string): string => dayText(`${monday}T12:00:00`);
 
-/** The copy speed of each of the latest weeks that have one. */
+interface Props {
+  title: string;
+  unit: string;
+  /** Oldest first. A value that is only a bound is drawn hollow. */
+  weeks: { monday: string; value: number; text: string; bound?: boolean }[];
+  /** The scale holds these, so that luck does not look large. */
+  scale: number[];
+}
+
+/** One figure, week by week. */
 export function WeeksCard({
+  title,
+  unit,
   weeks,
-}: Pick<Overview, 'weeks'>): ReactElement | null {
-  const shown = weekSpeeds(weeks);
-  const [first, last] = [shown[0], shown[shown.length - 1]];
+  scale,
+}: Props): ReactElement | null {
+  const [first, last] = [weeks[0], weeks[weeks.length - 1]];
   if (!first || !last) return null;
 
   function draw(place: Place): ReactElement {
     const [fromMs, toMs] = [first!, last!].map((it) => Date.parse(it.monday));
-    const dots = shown.map(({ monday, speed }) =>
-      place((Date.parse(monday) - fromMs!) / (toMs! - fromMs!), speed.wpm),
+    const dots = weeks.map(({ monday, value }) =>
+      place((Date.parse(monday) - fromMs!) / (toMs! - fromMs!), value),
     );
     return (
       <>
         <Course through={dots} />
-        {shown.map(({ monday, speed }, i) => (
+        {weeks.map(({ monday, bound }, i) => (
           <Circle
             key={monday}
             {...dots[i]}
             r={3}
-            fill={speed.kind === 'measured' ? tint.action : tint.card}
+            fill={bound ? tint.card : tint.action}
             stroke={tint.action}
             strokeWidth={1.5}
           />
@@ -49,37 +54,33 @@ export function WeeksCard({
     );
   }
 
-  const spoken = shown.map(({ monday, speed }) =>
-    t('progress.weeks.week', {
-      day: mondayText(monday),
-      speed: speedText(speed),
-    }),
-  );
+  const spoken = weeks
+    .map(({ monday, text }) =>
+      t('progress.weeks.week', { day: mondayText(monday), text }),
+    )
+    .join(' ');
   return (
     <Card style={layout.tight}>
       <View style={layout.spread}>
-        <Words as="strong">{t('progress.weeks.title')}</Words>
+        <Words as="strong">{title}</Words>
         <Words as="caption" tone="muted">
-          {t('progress.weeks.unit')}
+          {unit}
         </Words>
       </View>
       {first === last ? (
         <Words as="small" tone="muted">
-          {`${spoken[0]} ${t('progress.weeks.waiting')}`}
+          {`${spoken} ${t('progress.weeks.waiting')}`}
         </Words>
       ) : (
         <Chart
-          values={shown.flatMap(({ speed: { wpm } }) => [
-            wpm - ROOM_WPM,
-            wpm + ROOM_WPM,
-          ])}
+          values={scale}
           ends={[mondayText(first.monday), mondayText(last.monday)]}
-          description={t('progress.weeks.spoken', { weeks: spoken.join(' ') })}
+          description={t('progress.weeks.spoken', { title, weeks: spoken })}
         >
           {draw}
         </Chart>
       )}
-      {first !== last && shown.some((it) => it.speed.kind !== 'measured') && (
+      {first !== last && weeks.some(({ bound }) => bound) && (
         <Words as="caption" tone="muted">
           {t('progress.weeks.bounds')}
         </Words>

@@ -11,3 +11,6 @@ export const marginText = (speed: CopySpeed): string =>
   speed.kind === 'measured'
     ? t('progress.speed.margin', { wpm: speed.marginWpm })
     : '';
+
+export const speedName = (spaced: boolean): string =>
+  t(spaced ? 'progress.speed.spacedName' : 'progress.speed.name');

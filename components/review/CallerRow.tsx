@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
-import { Card, cardStyles } from '@/components/common/Card';
+import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { Tap } from '@/components/common/Tap';
 import { Words } from '@/components/common/Words';
@@ -12,7 +12,7 @@ import { heardHz } from '@/core/signal/toneCentre';
 import type { Replay } from '@/hooks/useReplay';
 import { t } from '@/i18n';
 import { dotted, kindText, signedText, spelled } from '@/i18n/format';
-import { layout } from '@/theme/look';
+import { corner, layout, space, tint } from '@/theme/look';
 
 import { MissFacts } from './MissFacts';
 import { ReplayPanel } from './ReplayPanel';
@@ -31,7 +31,7 @@ interface Props {
   run: Run;
   replay: Replay;
   /** Gives the row's height once its replay controls are in it. */
-  onOpened: (height: number) => void;
+  onOpened?: (height: number) => void;
 }
 
 export function CallerRow({
@@ -56,9 +56,9 @@ export function CallerRow({
   );
   return (
     <Card
-      style={[cardStyles.listed, open && cardStyles.neon]}
+      style={[styles.card, open && styles.open]}
       onLayout={({ nativeEvent }) =>
-        open && onOpened(nativeEvent.layout.height)
+        open && onOpened?.(nativeEvent.layout.height)
       }
       testID="review-row"
     >
@@ -70,11 +70,11 @@ export function CallerRow({
         accessibilityHint={t('review.replayHint')}
         aria-expanded={open}
         onPress={() => replay.toggle(caller)}
-        style={layout.row}
+        style={[layout.row, styles.padded]}
       >
         <Icon
           name={open ? 'chevron-up-circle-outline' : 'play-circle-outline'}
-          size={28}
+          size={24}
         />
         <View style={layout.fill}>
           <View style={layout.spread}>
@@ -83,17 +83,32 @@ export function CallerRow({
               {result}
             </Words>
           </View>
-          <Words as="small" tone="muted">
+          <Words as="caption" tone="muted">
             {signal}
           </Words>
+          {CallerLine && <CallerLine run={run} call={call} />}
+          {status === 'missed' && <MissFacts caller={caller} run={run} />}
+          {[...new Set(caller.wrongTexts)].map((text) => (
+            <TypedAgainst key={text} call={call} text={text} />
+          ))}
         </View>
       </Tap>
-      {CallerLine && <CallerLine run={run} call={call} />}
-      {status === 'missed' && <MissFacts caller={caller} run={run} />}
-      {[...new Set(caller.wrongTexts)].map((text) => (
-        <TypedAgainst key={text} call={call} text={text} />
-      ))}
-      {open && <ReplayPanel {...replay} />}
+      {open && (
+        <View style={[layout.stack, styles.padded]}>
+          <ReplayPanel {...replay} />
+        </View>
+      )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: {
+    padding: 0,
+    gap: 0,
+    marginBottom: space(1),
+    borderRadius: corner.small,
+  },
+  open: { borderColor: tint.action },
+  padded: { paddingHorizontal: space(3), paddingVertical: space(2) },
+});

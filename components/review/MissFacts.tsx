@@ -1,15 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Words } from '@/components/common/Words';
-import {
-  COVERS_WITHIN_HZ,
-  missFacts,
-  type MissFact,
-} from '@/core/review/misses';
+import { missFacts, type MissFact } from '@/core/review/misses';
 import type { CallerResult, Run } from '@/core/run';
 import { t } from '@/i18n';
-import { layout } from '@/theme/look';
 
 import { momentInRun } from './momentInRun';
 import { Spelled } from './Spelled';
@@ -25,9 +19,6 @@ function whichSends(count: number, total: number): string {
 }
 
 function wordsFor(fact: MissFact, total: number): [string, string[]?] {
-  if (fact.kind === 'shared') {
-    return [t('review.fact.shared', { hz: COVERS_WITHIN_HZ })];
-  }
   if (fact.kind === 'late') {
     return [t('review.fact.late', { time: momentInRun(fact.atMs) })];
   }
@@ -51,19 +42,19 @@ export function MissFacts({
   run: Run;
 }): ReactElement {
   return (
-    <View style={layout.tight}>
+    <>
       {missFacts(caller, run).map((fact) => {
         const [text, calls] = wordsFor(fact, caller.sends.length);
         return calls ? (
-          <Spelled key={fact.kind} as="small" tone="secondary" calls={calls}>
+          <Spelled key={fact.kind} as="caption" tone="secondary" calls={calls}>
             {text}
           </Spelled>
         ) : (
-          <Words key={fact.kind} as="small" tone="secondary">
+          <Words key={fact.kind} as="caption" tone="secondary">
             {text}
           </Words>
         );
       })}
-    </View>
+    </>
   );
 }

@@ -8,19 +8,16 @@ import { Words } from '@/components/common/Words';
 import { viewOf } from '@/components/kinds';
 import type { Comparison } from '@/core/bests/comparison';
 import { kindOf, whyUncounted } from '@/core/kinds';
-import { copyRate } from '@/core/review/figures';
+import { callsPerMinute, copyRate } from '@/core/review/figures';
 import { isComplete, type Run } from '@/core/run';
 import { useComparison } from '@/hooks/historyQueries';
 import { useListName } from '@/hooks/useOwnLists';
 import { t } from '@/i18n';
 import { dotted, kindText, setupDetail, setupTitle } from '@/i18n/format';
+import { useRun } from '@/store/useRun';
 import { layout, space } from '@/theme/look';
 
 import { CopiedRing } from './CopiedRing';
-
-/** A later run has beaten the best that this one set or was measured against. */
-const isOvertaken = (run: Run, { best, earlierBest }: Comparison): boolean =>
-  best > Math.max(earlierBest ?? 0, run.total);
 
 interface RankingProps {
   run: Run;
@@ -29,25 +26,22 @@ interface RankingProps {
 }
 
 function Ranking({ run, comparison, gold }: RankingProps): ReactElement {
-  const { outcome, margin, earlierBest, best, rank, outOf } = comparison;
-  const overtaken = isOvertaken(run, comparison);
-  const points = kindText(run.setup, 'amount', { count: margin });
+  const { outcome, margin, rank, outOf } = comparison;
+  const isNew = useRun(
+    ({ stage }) => stage.name === 'ended' && stage.run.id === run.id,
+  );
+  const amount = kindText(run.setup, 'amount', { count: margin });
   return (
     <View accessible testID="review-comparison">
       <Words as="strong" tone={gold ? 'gold' : 'text'}>
-        {t(`review.${overtaken ? 'pastOutcome' : 'outcome'}.${outcome}`, {
-          points,
-        })}
+        {t(
+          `review.outcome.${isNew && outcome === 'best' ? 'newBest' : outcome}`,
+          { amount },
+        )}
       </Words>
       {outOf > 1 && (
         <Words as="small" tone="secondary">
-          {dotted(
-            t('review.rank', { rank, outOf }),
-            overtaken
-              ? t('review.bestNow', { total: best })
-              : earlierBest !== null &&
-                  t('review.earlierBest', { total: earlierBest }),
-          )}
+          {t('review.rank', { rank, outOf })}
         </Words>
       )}
     </View>
@@ -61,6 +55,11 @@ export function Outcome({ run }: { run: Run }): ReactElement {
   const listName = useListName(setup);
   const { Headline } = viewOf(setup);
   const unranked = whyUncounted(run, 'bests');
+  const rate = copyRate(run.results);
+  const pace = kindText(setup, 'pace', {
+    ...rate,
+    perMinute: callsPerMinute(run).toFixed(1),
+  });
   const gold = comparison?.rank === 1;
   return (
     <>
@@ -69,8 +68,9 @@ export function Outcome({ run }: { run: Run }): ReactElement {
           <View style={layout.fill}>
             <Headline run={run} gold={gold} />
           </View>
-          <CopiedRing rate={copyRate(run.results)} gold={gold} />
+          <CopiedRing rate={rate} gold={gold} />
         </View>
+        {pace !== '' && <Words as="small">{pace}</Words>}
         {comparison && !kindOf(setup).handedIn && (
           <Ranking {...{ run, comparison, gold }} />
         )}

@@ -7,7 +7,7 @@ import { deductions } from '@/core/review/figures';
 import type { Run } from '@/core/run';
 import { t } from '@/i18n';
 import { signedText } from '@/i18n/format';
-import { layout } from '@/theme/look';
+import { layout, space } from '@/theme/look';
 
 /** How a run's points add up. */
 export function PointsCard({ run }: { run: Run }): ReactElement {
@@ -17,11 +17,13 @@ export function PointsCard({ run }: { run: Run }): ReactElement {
     ['deductions', -deductions(run)],
   ] as const;
   return (
-    <Card style={layout.tight}>
+    <Card style={{ gap: 0, paddingVertical: space(2) }}>
       {lines.map(([name, points]) => (
         <View key={name} accessible style={layout.spread}>
-          <Words tone="secondary">{t(`review.${name}`)}</Words>
-          <Words as="strong" testID={`review-${name}`}>
+          <Words as="small" tone="secondary">
+            {t(`review.${name}`)}
+          </Words>
+          <Words as="small" testID={`review-${name}`}>
             {signedText(points)}
           </Words>
         </View>

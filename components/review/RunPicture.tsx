@@ -1,24 +1,24 @@
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Line, Path } from 'react-native-svg';
 
 import { Card } from '@/components/common/Card';
 import { Plot } from '@/components/common/Plot';
 import { Words } from '@/components/common/Words';
 import { pitchBand } from '@/core/pileup/pitch';
-import { sendAt } from '@/core/pileup/send';
 import { fateOf, type Fate } from '@/core/review/figures';
 import type { CallerResult, Run } from '@/core/run';
 import { heardHz } from '@/core/signal/toneCentre';
+import { useReplay } from '@/hooks/useReplay';
 import { t } from '@/i18n';
 import { clockText } from '@/i18n/format';
-import { layout, tint } from '@/theme/look';
+import { layout, space, tint } from '@/theme/look';
 
-const HEIGHT = 112;
-const EDGE = 5;
+import { CallerRow } from './CallerRow';
+import { marksOf, nearestMark, PICTURE_EDGE, PICTURE_HEIGHT } from './marks';
 
-/** Each kind has a line of its own, so that colour is not the only sign. */
-const KINDS = [
+/** Each fate has a line of its own, so that colour is not the only sign. */
+const LINES = [
   {
     status: 'copied',
     tone: 'right',
@@ -34,24 +34,60 @@ const KINDS = [
     sign: '―',
   },
   { status: 'cutOff', tone: 'muted', thickness: 2, dashes: '2 2', sign: '┄' },
+  {
+    status: 'notWorked',
+    tone: 'muted',
+    thickness: 2,
+    dashes: '2 2',
+    sign: '┄',
+  },
 ] as const;
 
-/** Each caller as a bar from its first send to its last, at its pitch. */
+/** The callers by time and pitch. A tap on one plays it, and shows its row. */
 export function RunPicture({ run }: { run: Run }): ReactElement {
   const { min, max } = pitchBand(run.setup.pitchSpreadHz);
-  const lengthMs = Math.max(1, run.durationSec) * 1000;
-  const yOf = (hz: number): number =>
-    EDGE + ((max - hz) / (max - min)) * (HEIGHT - 2 * EDGE);
+  const replay = useReplay(run);
   const having = (status: Fate): CallerResult[] =>
     run.results.filter((each) => fateOf(each) === status);
 
-  function barOf(caller: CallerResult, width: number): string {
-    const [firstMs, lastMs] = [caller.sends[0], caller.sends.at(-1)];
-    if (firstMs === undefined || lastMs === undefined) return '';
-    const xOf = (ms: number): string =>
-      (Math.min(1, ms / lengthMs) * width).toFixed(1);
-    const y = yOf(caller.pitchHz).toFixed(1);
-    return `M${xOf(firstMs)} ${y}H${xOf(sendAt(caller, lastMs).endMs)}`;
+  function play(x: number, y: number, width: number): void {
+    const mark = nearestMark(marksOf(run, width), x, y);
+    if (mark) replay.toggle(mark.caller);
+  }
+
+  function draw(width: number): ReactElement {
+    const marks = marksOf(run, width);
+    return (
+      <>
+        {[PICTURE_EDGE, PICTURE_HEIGHT / 2, PICTURE_HEIGHT - PICTURE_EDGE].map(
+          (y) => (
+            <Line
+              key={y}
+              x1={0}
+              x2={width}
+              y1={y}
+              y2={y}
+              stroke={tint.hairline}
+            />
+          ),
+        )}
+        {LINES.map(({ status, tone, thickness, dashes }) => (
+          <Path
+            key={status}
+            d={marks
+              .filter(({ caller }) => fateOf(caller) === status)
+              .map(
+                ({ left, right, y }) =>
+                  `M${left.toFixed(1)} ${y.toFixed(1)}H${right.toFixed(1)}`,
+              )
+              .join('')}
+            stroke={tint[tone]}
+            strokeWidth={thickness}
+            strokeDasharray={dashes}
+          />
+        ))}
+      </>
+    );
   }
 
   const [lowest, highest] = [min, max].map((hz) => heardHz(hz, run.setup));
@@ -64,54 +100,41 @@ export function RunPicture({ run }: { run: Run }): ReactElement {
     highest,
   });
   return (
-    <Card style={layout.tight}>
-      <View style={layout.spread} aria-hidden>
-        <Words as="caption" tone="muted">
-          {t('common.hz', { hz: highest })}
-        </Words>
-        <View style={layout.wrap}>
-          {KINDS.map(({ status, tone, sign }) => (
-            <Words key={status} as="caption" tone={tone}>
-              {`${sign} ${t(`review.status.${status}`)}`}
-            </Words>
-          ))}
+    <View style={layout.stack} testID="run-picture">
+      <Card style={styles.card}>
+        <View style={layout.spread} aria-hidden>
+          <Words as="caption" tone="muted">
+            {t('common.hz', { hz: highest })}
+          </Words>
+          <View style={layout.wrap}>
+            {LINES.filter(({ status }) => having(status).length > 0).map(
+              ({ status, tone, sign }) => (
+                <Words key={status} as="caption" tone={tone}>
+                  {`${sign} ${t(`review.status.${status}`)}`}
+                </Words>
+              ),
+            )}
+          </View>
         </View>
-      </View>
-      <Plot height={HEIGHT} description={description}>
-        {(width) => (
-          <>
-            {[min, (min + max) / 2, max].map((hz) => (
-              <Line
-                key={hz}
-                x1={0}
-                x2={width}
-                y1={yOf(hz)}
-                y2={yOf(hz)}
-                stroke={tint.hairline}
-              />
-            ))}
-            {KINDS.map(({ status, tone, thickness, dashes }) => (
-              <Path
-                key={status}
-                d={having(status)
-                  .map((each) => barOf(each, width))
-                  .join('')}
-                stroke={tint[tone]}
-                strokeWidth={thickness}
-                strokeDasharray={dashes}
-              />
-            ))}
-          </>
-        )}
-      </Plot>
-      <View style={layout.spread} aria-hidden>
-        <Words as="caption" tone="muted">
-          {t('common.hz', { hz: lowest })}
-        </Words>
-        <Words as="caption" tone="muted">
-          {clockText(run.durationSec)}
-        </Words>
-      </View>
-    </Card>
+        <Plot height={PICTURE_HEIGHT} description={description} onPress={play}>
+          {draw}
+        </Plot>
+        <View style={layout.spread} aria-hidden>
+          <Words as="caption" tone="muted">
+            {t('common.hz', { hz: lowest })}
+          </Words>
+          <Words as="caption" tone="muted">
+            {clockText(run.durationSec)}
+          </Words>
+        </View>
+      </Card>
+      {replay.choice && (
+        <CallerRow caller={replay.choice.caller} run={run} replay={replay} />
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: space(2) },
+});

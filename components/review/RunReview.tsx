@@ -1,8 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
 
 import { Choices } from '@/components/common/Choices';
-import { DrawnLater } from '@/components/common/DrawnLater';
 import { List } from '@/components/common/List';
 import { Words } from '@/components/common/Words';
 import { viewOf } from '@/components/kinds';
@@ -18,17 +16,12 @@ import { useReplay } from '@/hooks/useReplay';
 import { t } from '@/i18n';
 import { hasServer } from '@/services/api/server';
 import { useAccount } from '@/store/useAccount';
-import { layout } from '@/theme/look';
 
-import { Breakdown } from './Breakdown';
 import { CallerRow } from './CallerRow';
 import { EntryRow } from './EntryRow';
 import { Outcome } from './Outcome';
 import { RunPicture } from './RunPicture';
 import { useReveal } from './useReveal';
-
-/** On a screen lower than this, only the outcome comes before the callers. */
-const ROOMY = 640;
 
 type Row = CallerResult | JudgedEntry;
 type ListName = 'callers' | 'missed' | 'entries';
@@ -40,12 +33,11 @@ interface Props {
   unsaved: boolean;
 }
 
-/** The outcome, then the callers or the entries, and then the details. */
+/** A run at a glance, and after it or beside it the callers or the entries. */
 export function RunReview({ run, unsaved }: Props): ReactElement {
   const replay = useReplay(run);
   const { list, reveal } = useReveal<Row>();
   const [shown, setShown] = useState<ListName>('callers');
-  const roomy = useWindowDimensions().height >= ROOMY;
   const signedIn = useAccount(({ profile }) => profile !== null);
 
   const lists: Record<ListName, readonly Row[]> = {
@@ -61,12 +53,6 @@ export function RunReview({ run, unsaved }: Props): ReactElement {
   const publishFirst = signedIn || kindOf(run.setup).handedIn;
   const publishing = hasServer && run.complete && !unsaved && (
     <PublishCard run={run} />
-  );
-  const nextSteps = (
-    <>
-      {Actions && <Actions run={run} />}
-      <PractiseThese run={run} />
-    </>
   );
 
   return (
@@ -88,13 +74,20 @@ export function RunReview({ run, unsaved }: Props): ReactElement {
             />
           )
         }
-        above={
+        aside={
           <>
             {unsaved && <UnsavedNotice />}
             <Outcome run={run} />
             <GroupNotices group={run} />
             {publishFirst && publishing}
-            {roomy && nextSteps}
+            {run.results.length > 0 && <RunPicture run={run} />}
+            {Cards && <Cards run={run} />}
+            {Actions && <Actions run={run} />}
+            <PractiseThese run={run} />
+          </>
+        }
+        above={
+          <>
             <Choices
               name={t('review.show')}
               options={names.map((value) => ({
@@ -113,18 +106,7 @@ export function RunReview({ run, unsaved }: Props): ReactElement {
             )}
           </>
         }
-        ListFooterComponent={
-          <DrawnLater>
-            <View style={layout.stack}>
-              {!roomy && nextSteps}
-
-              <Breakdown run={run} />
-              {Cards && <Cards run={run} />}
-              {run.results.length > 0 && <RunPicture run={run} />}
-              {!publishFirst && publishing}
-            </View>
-          </DrawnLater>
-        }
+        ListFooterComponent={<>{!publishFirst && publishing}</>}
       />
       <PublishPrompt run={run} unsaved={unsaved} />
     </>

@@ -8,7 +8,7 @@ import type { RunStart } from '@/core/run';
 import type { RunSettings } from '@/core/settings';
 import { useGroupSummary } from '@/hooks/historyQueries';
 import { t } from '@/i18n';
-import { dotted, kindText } from '@/i18n/format';
+import { dotted, figureText, kindText } from '@/i18n/format';
 import { useRun } from '@/store/useRun';
 import { layout, space } from '@/theme/look';
 
@@ -20,14 +20,16 @@ const ROOMY = 220;
 
 interface ScoreProps {
   setup: RunSettings;
-  /** The total to beat, if there is one. */
+  /** The figure to beat, if there is one. */
   best: number | undefined;
   roomy: boolean;
 }
 
 function Score({ setup, best, roomy }: ScoreProps): ReactElement {
   const readout = useRun((state) => state.readout);
-  const beaten = readout.score > (best ?? Infinity);
+  // A kind that is not ranked by its score has no such words.
+  const beaten =
+    readout.score > (best ?? Infinity) && kindText(setup, 'beaten', { best });
   return (
     <View accessible style={roomy ? [layout.fill, layout.centre] : styles.side}>
       {roomy && (
@@ -50,8 +52,9 @@ function Score({ setup, best, roomy }: ScoreProps): ReactElement {
       >
         {dotted(
           kindText(setup, 'aim', readout),
-          best !== undefined &&
-            t(beaten ? 'run.beaten' : 'run.toBeat', { total: best }),
+          beaten ||
+            (best !== undefined &&
+              t('run.toBeat', { total: figureText(setup, best) })),
         )}
       </Words>
     </View>

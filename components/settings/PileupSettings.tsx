@@ -50,10 +50,13 @@ function RepeatsSetting(): ReactElement {
 }
 
 export function PileupSettings(): ReactElement {
+  const callersHint = useSettings(({ settings }) =>
+    kindText(settings, 'callersHint'),
+  );
   return (
     <>
       <SectionLabel>{t('settings.pileup')}</SectionLabel>
-      <SettingCard field="callers" />
+      <SettingCard field="callers" hint={callersHint} />
       <SpeedSetting />
       <SettingCard field="runLengthSec" textOf={lengthText} />
       <DrawnLater>

@@ -6,7 +6,13 @@ import { Words } from '@/components/common/Words';
 import type { Scored } from '@/core/bests/group';
 import type { FullSetup } from '@/core/settings';
 import { t } from '@/i18n';
-import { dayText, dotted, kindText, listeningText } from '@/i18n/format';
+import {
+  dayText,
+  dotted,
+  figureText,
+  kindText,
+  listeningText,
+} from '@/i18n/format';
 import { layout } from '@/theme/look';
 
 interface Props {
@@ -18,7 +24,7 @@ interface Props {
 /** A setup's personal best, or the invitation to set one. */
 export function BestFigure({ setup, best, runCount }: Props): ReactElement {
   return (
-    <View style={layout.tight}>
+    <View style={[layout.fill, layout.tight]}>
       <View style={layout.row}>
         <Icon name={best ? 'trophy' : 'trophy-outline'} tone="gold" size={16} />
         <Words as="label" tone="secondary" style={layout.fill}>
@@ -26,9 +32,7 @@ export function BestFigure({ setup, best, runCount }: Props): ReactElement {
         </Words>
       </View>
       <Words as={best ? 'hero' : 'title'} tone={best ? 'gold' : 'text'}>
-        {best
-          ? kindText(setup, 'figure', { count: best.total })
-          : kindText(setup, 'noBest')}
+        {best ? figureText(setup, best.total) : kindText(setup, 'noBest')}
       </Words>
       <Words as="small" tone="muted">
         {best

@@ -9,10 +9,10 @@ import {
 } from '@/core/bests/group';
 import type { GroupRef } from '@/core/run';
 import { t } from '@/i18n';
-import { momentText } from '@/i18n/format';
+import { figureText, momentText } from '@/i18n/format';
 import { history } from '@/services/storage/device';
 
-export type GroupRuns = GroupRef & Pick<GroupIndex, 'runs'>;
+export type GroupRuns = GroupRef & Pick<GroupIndex, 'runs' | 'setup'>;
 
 interface Props {
   group: GroupRuns;
@@ -21,11 +21,11 @@ interface Props {
   onClose: () => void;
 }
 
-function consequence({ runs }: GroupRuns, id: string): string {
+function consequence({ runs, setup }: GroupRuns, id: string): string {
   if (bestOf(runs)?.id !== id) return '';
   const next = bestOf(withoutRun(runs, id));
   return next
-    ? t('setup.nextBest', { total: next.total })
+    ? t('setup.nextBest', { total: figureText(setup!, next.total) })
     : t('setup.lastBest');
 }
 

@@ -6,11 +6,13 @@ import { RoundButton } from '@/components/common/RoundButton';
 import { Tap } from '@/components/common/Tap';
 import { Words } from '@/components/common/Words';
 import type { RunSummary } from '@/core/bests/group';
+import type { FullSetup } from '@/core/settings';
 import { t } from '@/i18n';
-import { dotted, listeningText, momentText } from '@/i18n/format';
-import { layout } from '@/theme/look';
+import { dotted, listeningText, momentText, resultText } from '@/i18n/format';
+import { layout, space } from '@/theme/look';
 
 interface Props {
+  setup: FullSetup;
   run: RunSummary;
   unsaved: boolean;
   /** Names what singles this run out, if anything does, and gilds its row. */
@@ -20,6 +22,7 @@ interface Props {
 }
 
 export function RunRow({
+  setup,
   run,
   unsaved,
   mark,
@@ -27,17 +30,23 @@ export function RunRow({
   onDelete,
 }: Props): ReactElement {
   const date = momentText(run.startedAt);
+  const listening = listeningText(run);
   const plain = run.total === null ? 'muted' : 'text';
   return (
     <Card
-      style={[cardStyles.listed, layout.row, !!mark && cardStyles.gold]}
+      style={[
+        cardStyles.listed,
+        layout.row,
+        { paddingVertical: space(1) },
+        !!mark && cardStyles.gold,
+      ]}
       testID="run-row"
     >
-      <Tap onPress={onOpen} style={layout.fill}>
+      <Tap onPress={onOpen} style={[layout.fill, { justifyContent: 'center' }]}>
         <View style={layout.spread}>
           <Words as="heading" tone={mark ? 'gold' : plain}>
             {dotted(
-              String(run.total ?? t('setup.incomplete')),
+              resultText(setup, run),
               mark,
               unsaved && t('storage.unsaved.mark'),
             )}
@@ -46,9 +55,11 @@ export function RunRow({
             {date}
           </Words>
         </View>
-        <Words as="small" tone="muted">
-          {listeningText(run)}
-        </Words>
+        {listening !== '' && (
+          <Words as="small" tone="muted">
+            {listening}
+          </Words>
+        )}
       </Tap>
       <RoundButton
         icon="trash-outline"

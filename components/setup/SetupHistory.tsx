@@ -10,6 +10,7 @@ import { scoredRuns, type GroupIndex } from '@/core/bests/group';
 import type { Listed } from '@/core/bests/listing';
 import { STUDIED_RUNS, useInsights } from '@/hooks/historyQueries';
 import { t } from '@/i18n';
+import { figureText } from '@/i18n/format';
 import { useUnsavedIn } from '@/store/useHistory';
 
 import { InsightCards } from './InsightCards';
@@ -31,7 +32,7 @@ export function SetupHistory({ summary, index }: Props): ReactElement {
   const runs = isPending ? [] : index.runs;
   const { rowFor, confirmation } = useRunRows({ ...summary, runs });
 
-  const above = (
+  const aside = (
     <>
       <UnreadableNotices groups={[summary]} />
       {unsaved > 0 && (
@@ -41,14 +42,19 @@ export function SetupHistory({ summary, index }: Props): ReactElement {
       <SetupOverview summary={summary} />
       {runs.length > 0 && (
         <>
-          {best && <TotalsChart runs={scoredRuns(runs)} best={best} />}
+          {best && (
+            <TotalsChart
+              runs={scoredRuns(runs)}
+              best={best}
+              textOf={(figure) => figureText(summary.setup, figure)}
+            />
+          )}
           {insights && <InsightCards {...insights} />}
           {runs.length > STUDIED_RUNS && (
             <Words as="caption" tone="muted">
               {t('setup.basis', { count: STUDIED_RUNS })}
             </Words>
           )}
-          <SectionLabel>{t('setup.runs')}</SectionLabel>
         </>
       )}
     </>
@@ -57,7 +63,10 @@ export function SetupHistory({ summary, index }: Props): ReactElement {
   return (
     <>
       <List
-        above={above}
+        aside={aside}
+        above={
+          runs.length > 0 && <SectionLabel>{t('setup.runs')}</SectionLabel>
+        }
         data={[...runs].reverse()}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) =>

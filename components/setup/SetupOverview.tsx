@@ -2,19 +2,23 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card, cardStyles } from '@/components/common/Card';
+import { Icon } from '@/components/common/Icon';
+import { Tap } from '@/components/common/Tap';
 import { Words } from '@/components/common/Words';
 import type { Listed } from '@/core/bests/listing';
+import { refOf } from '@/core/run';
+import { useStack } from '@/hooks/routes';
 import { useListName } from '@/hooks/useOwnLists';
 import { setupDetail, setupTitle } from '@/i18n/format';
+import { layout } from '@/theme/look';
 
 import { BestFigure } from './BestFigure';
 
 /** What a setup is, and its best. */
-export function SetupOverview({
-  summary: { setup, best, runCount },
-}: {
-  summary: Listed;
-}): ReactElement {
+export function SetupOverview({ summary }: { summary: Listed }): ReactElement {
+  const { setup, best, runCount } = summary;
+  const stack = useStack();
+  const figure = <BestFigure {...{ setup, best, runCount }} />;
   const listName = useListName(setup);
   return (
     <Card style={best && cardStyles.gold} testID="setup-overview">
@@ -24,7 +28,20 @@ export function SetupOverview({
           {setupDetail(setup, listName)}
         </Words>
       </View>
-      <BestFigure {...{ setup, best, runCount }} />
+      {best ? (
+        <Tap
+          onPress={() =>
+            stack.navigate('Review', refOf({ ...summary, id: best.id }))
+          }
+          style={layout.row}
+          testID="open-best"
+        >
+          {figure}
+          <Icon name="chevron-forward" />
+        </Tap>
+      ) : (
+        <View style={layout.row}>{figure}</View>
+      )}{' '}
     </Card>
   );
 }

@@ -20,33 +20,34 @@ interface Props {
   /** Oldest first, and at least one. */
   runs: Scored[];
   best: Scored;
+  textOf: (figure: number) => string;
 }
 
-function describe({ runs, best }: Props, averages: number[]): string {
+function describe({ runs, best, textOf }: Props, averages: number[]): string {
   const [first, last] = [runs[0]!, runs.at(-1)!];
   return [
     t('progress.totals.spoken', {
       runs: t('common.runs', { count: runs.length }),
-      first: first.total,
+      first: textOf(first.total),
       from: dayText(first.startedAt),
-      last: last.total,
+      last: textOf(last.total),
       to: dayText(last.startedAt),
     }),
     t('progress.totals.spokenBest', {
-      total: best.total,
+      total: textOf(best.total),
       day: dayText(best.startedAt),
     }),
     ...averages.slice(-1).map((latest) =>
       t('progress.totals.spokenAverage', {
-        first: Math.round(averages[0]!),
-        last: Math.round(latest),
+        first: textOf(Math.round(averages[0]!)),
+        last: textOf(Math.round(latest)),
       }),
     ),
   ].join(' ');
 }
 
 /** Every complete run's total in order, with the best ringed and an average. */
-export function TotalsChart({ runs, best }: Props): ReactElement {
+export function TotalsChart({ runs, best, textOf }: Props): ReactElement {
   const totals = runs.map(({ total }) => total);
   const averages = movingAverage(totals, AVERAGED_RUNS);
   const average = averages.at(-1);
@@ -88,17 +89,19 @@ export function TotalsChart({ runs, best }: Props): ReactElement {
       <View style={layout.spread}>
         {average !== undefined && (
           <Words as="caption" tone="action">
-            {t('progress.totals.average', { total: Math.round(average) })}
+            {t('progress.totals.average', {
+              total: textOf(Math.round(average)),
+            })}
           </Words>
         )}
         <Words as="caption" tone="gold">
-          {t('progress.totals.best', { total: best.total })}
+          {t('progress.totals.best', { total: textOf(best.total) })}
         </Words>
       </View>
       <Chart
         values={[0, ...totals]}
         ends={[dayText(runs[0]!.startedAt), dayText(runs.at(-1)!.startedAt)]}
-        description={describe({ runs, best }, averages)}
+        description={describe({ runs, best, textOf }, averages)}
       >
         {draw}
       </Chart>

@@ -26,6 +26,7 @@ export function useRunRows(group: GroupRuns): RunRows {
   return {
     rowFor: (run, mark) => (
       <RunRow
+        setup={group.setup!}
         run={isUnsaved(run) ? runs.find(({ id }) => id === run.id)! : run}
         unsaved={isUnsaved(run)}
         mark={mark}

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { Words } from '@/components/common/Words';
-import { OneEar } from '@/components/settings/OneEar';
 import type { Tape } from '@/core/tape/tape';
 import { t } from '@/i18n';
 import { setupDetail, setupTitle } from '@/i18n/format';
@@ -35,7 +34,6 @@ export function TapeCard({ tape, heard }: Props): ReactElement {
       <Words as="small" tone="secondary">
         {`${t('tape.how')} ${t(heard ? 'tape.heardBefore' : 'tape.firstCounts')}`}
       </Words>
-      <OneEar />
       <ShareButton label={t('tape.share')} text={invitationText(tape)} />
     </Card>
   );

@@ -1,21 +1,28 @@
 import type { Run } from '@/core/run';
 
-import { bestOf, rankedRuns, withRun, type RunSummary } from './group';
+import {
+  bestOf,
+  rankedRuns,
+  withoutRun,
+  withRun,
+  type RunSummary,
+} from './group';
 
+/**
+ * Where a run stands among the comparable runs that are kept now. It says nothing
+ * of the time when the run was played, because runs may have been deleted since.
+ */
 export interface Comparison {
-  /** Against the best of the comparable runs that came before it. */
-  outcome: 'first' | 'newBest' | 'tie' | 'short';
-  earlierBest: number | null;
-  /** Today's best. A later run may have beaten both this run and that best. */
-  best: number;
-  /** How many points it lies above or below the earlier best. */
+  /** Against the best of the others. */
+  outcome: 'only' | 'best' | 'tie' | 'short';
+  /** How far it lies above or below that one. */
   margin: number;
-  /** Among all comparable runs kept now. The earlier wins a tie. */
+  /** The earlier wins a tie. */
   rank: number;
   outOf: number;
 }
 
-/** Where a run stands in its group's runs; null if it is not ranked. */
+/** Compares a run with its group's runs. The result is null if it is not ranked. */
 export function compareRun(
   run: Run,
   group: readonly RunSummary[],
@@ -24,17 +31,15 @@ export function compareRun(
   const position = runs.findIndex(({ id }) => id === run.id);
   const own = runs[position];
   if (!own) return null;
-  const earlierBest = bestOf(runs.slice(0, position))?.total ?? null;
-  const lead = own.total - (earlierBest ?? own.total);
+  const rival = bestOf(withoutRun(runs, run.id));
+  const lead = own.total - (rival ?? own).total;
   const ahead = runs.filter(
     ({ total }, i) =>
       total > own.total || (total === own.total && i < position),
   );
-  const against = lead > 0 ? 'newBest' : lead < 0 ? 'short' : 'tie';
+  const against = lead > 0 ? 'best' : lead < 0 ? 'short' : 'tie';
   return {
-    outcome: earlierBest === null ? 'first' : against,
-    earlierBest,
-    best: bestOf(runs)!.total,
+    outcome: rival ? against : 'only',
     margin: Math.abs(lead),
     rank: ahead.length + 1,
     outOf: runs.length,

@@ -45,7 +45,7 @@ export const summaryOf = (run: Run): RunSummary => ({
   startedAt: run.startedAt,
   complete: run.complete,
   total: figureOf(run),
-  ranked: isRanked(run) && figureOf(run) !== null,
+  ranked: isRanked(run),
   owner: run.owner,
   seconds: run.durationSec,
   endedAtMs: run.endedAtMs,

@@ -11,8 +11,11 @@ export type Listed = GroupSummary & { setup: FullSetup; lastPlayedAt: string };
 const byRecency = (a: Listed, b: Listed): number =>
   compareText(b.lastPlayedAt, a.lastPlayedAt);
 
+/** Each kind has a unit of its own, so kinds are kept apart. */
 const byScore = (a: Listed, b: Listed): number =>
-  (b.best?.total ?? -1) - (a.best?.total ?? -1) || byRecency(a, b);
+  compareText(b.setup.mode, a.setup.mode) ||
+  (b.best?.total ?? -1) - (a.best?.total ?? -1) ||
+  byRecency(a, b);
 
 export const isListed = (summary: GroupSummary): summary is Listed =>
   summary.runCount > 0;

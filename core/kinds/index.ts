@@ -62,7 +62,9 @@ export function whyUncounted(run: Run, purpose: Purpose): Uncounted | null {
   // Part of a run shows the copy speed as well as a whole one does.
   if (purpose === 'copySpeed') return excluded;
   if (!run.complete) return 'incomplete';
-  return excluded ?? (run.total > 0 ? null : 'noCopy');
+  if (excluded) return excluded;
+  if (run.total === 0) return 'noCopy';
+  return figureOf(run) === null ? 'fewCopies' : null;
 }
 
 /** Whether a run can be a personal best, and has a rank among others. */

@@ -1,5 +1,6 @@
+import type { Share } from '@/core/numbers';
 import type { Game, Scenario } from '@/core/pileup/game';
-import type { Run, RunStart } from '@/core/run';
+import type { CallerResult, Run, RunStart } from '@/core/run';
 import type { Ears, PracticeOptions, RunSettings } from '@/core/settings';
 
 /** A run's settings without the listener's ears, which are added as it starts. */
@@ -24,6 +25,7 @@ export type Purpose = 'bests' | 'publishing' | 'copySpeed';
 export type Uncounted =
   | 'incomplete'
   | 'noCopy'
+  | 'fewCopies'
   | 'drill'
   | 'heardBefore'
   | 'ladder'
@@ -46,6 +48,10 @@ export interface Kind {
   again(run: Run): Plan | null;
   /** The figure by which a complete run is listed and ranked, if it has one. */
   figure(run: Run): number | null;
+  /** The callers who are worth drilling, the most pressing first. */
+  mistakes(run: Run): CallerResult[];
+  /** The calls that were copied the first time that they were sent. */
+  firstHearings(run: Run): Share;
   /** Why a run of this kind does not count, as far as its start can tell. */
   excludes(start: RunStart, purpose: Purpose): Uncounted | null;
 }

@@ -1,5 +1,6 @@
 import { CopyGame } from '@/core/pileup/copyGame';
 import { SPECIFIED } from '@/core/pileup/copyRules';
+import { firstHearings, listenedMisses } from '@/core/progress/attention';
 import { isStandard } from '@/core/settings';
 
 import type { Kind } from './kind';
@@ -13,6 +14,8 @@ export const pileup: Kind = {
   fit: (setup) => setup,
   again: ({ setup }) => ({ setup }),
   figure: ({ total }) => total,
+  mistakes: listenedMisses,
+  firstHearings,
   excludes: ({ setup }, purpose) =>
     purpose === 'publishing' && !isStandard(setup) ? 'options' : null,
 };

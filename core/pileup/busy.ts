@@ -16,7 +16,7 @@ export const sendCopied = (
 ): Send | undefined =>
   sends.filter(({ endMs }) => endMs <= copiedAtMs).pop() ?? sends[0];
 
-/** The operator is taken to be busy from the start of that send to the entry. */
+/** The Ladder's rules take the operator to be busy from the start of that send to the entry. */
 export const busyTime = (
   sends: readonly Send[],
   copiedAtMs: number,
@@ -27,3 +27,25 @@ export const busyTime = (
   ),
   endMs: copiedAtMs,
 });
+
+/** How many of these ascending times pass a test that the earliest pass. */
+function countWhile(times: number[], passes: (ms: number) => boolean): number {
+  let [low, high] = [0, times.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (passes(times[middle]!)) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** Counts overlaps by bisection, because a run can have thousands of sends. */
+export function overlapsWith(
+  periods: readonly Period[],
+): (period: Period) => number {
+  const starts = periods.map(({ startMs }) => startMs).sort((a, b) => a - b);
+  const ends = periods.map(({ endMs }) => endMs).sort((a, b) => a - b);
+  return ({ startMs, endMs }) =>
+    countWhile(starts, (ms) => ms < endMs) -
+    countWhile(ends, (ms) => ms <= startMs);
+}

@@ -81,7 +81,9 @@ export class CopyGame implements Game {
     );
     const awards = callers.flatMap(({ award }) => award ?? []);
     return {
-      results: callers.map((caller) => resultOf(caller, nowMs)),
+      results: callers.map((caller) =>
+        resultOf(caller, nowMs, nowMs < this.soundEndMs),
+      ),
       rungs: [...(this.timeline.ladder?.rungs ?? [])],
       basePoints: sum(awards.map(({ base }) => base)),
       challengePoints: sum(awards.map(({ challenge }) => challenge)),
@@ -122,7 +124,7 @@ export class CopyGame implements Game {
   }
 }
 
-export function resultOf(caller: Caller, nowMs: number): CallerResult {
+function resultOf(caller: Caller, nowMs: number, early: boolean): CallerResult {
   const { call, wpm, farnsworthWpm, pitchHz, gainDb, pan, award } = caller;
   return {
     call,
@@ -137,7 +139,8 @@ export function resultOf(caller: Caller, nowMs: number): CallerResult {
     status: award ? 'copied' : 'missed',
     cutOff:
       !award &&
-      sendAt(caller, caller.sends[0]!).endMs > nowMs - CUT_OFF_WITHIN_MS,
+      ((early && caller.state !== 'done') ||
+        sendAt(caller, caller.sends[0]!).endMs > nowMs - CUT_OFF_WITHIN_MS),
     copiedAtMs: caller.copiedAtMs,
     wrongAttempts: caller.wrongTexts.length,
     wrongTexts: caller.wrongTexts,

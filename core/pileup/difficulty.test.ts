@@ -4,7 +4,6 @@ import { expect, test } from 'vitest';
 import * as rules from '@/constants/rules';
 import { IMPAIRMENTS } from '@/constants/settings';
 import { listOfGroups } from '@/core/calls/callList';
-import { runSettingsOf } from '@/core/kinds';
 import { upTo } from '@/core/numbers';
 import { DEFAULT_RUN_SETTINGS } from '@/core/settings';
 import { mainsLoop } from '@/core/signal/hum';
@@ -48,8 +47,13 @@ function outline(values = []) {
   return [values.length, weighted.toFixed(2), energy.toPrecision(6)];
 }
 
-const settingsWith = (changes) =>
-  runSettingsOf({ ...DEFAULT_RUN_SETTINGS, runLengthSec: 90, ...changes });
+const settingsWith = (changes) => ({
+  ...DEFAULT_RUN_SETTINGS,
+  runLengthSec: 90,
+  ...changes,
+  // Release 1.1, which pinned these, gave a Ladder five repeats in place of unlimited ones.
+  ...(changes.mode === 'ladder' && { repeats: changes.repeats ?? 5 }),
+});
 
 /** Enough callers to draw each kind of key, and each side of every chance. */
 function signals(changes) {

@@ -19,7 +19,15 @@ export interface Scenario {
 /** What the operator is told. A near miss is not told apart: it would hint. */
 export type Verdict = { text: string } & (
   | { kind: 'copied'; points: number }
-  | { kind: 'noMatch' | 'alreadyCopied' | 'tooLate' | 'busted' | 'givenUp' }
+  | {
+      kind:
+        | 'noMatch'
+        | 'alreadyCopied'
+        | 'tooLate'
+        | 'otherLayout'
+        | 'busted'
+        | 'givenUp';
+    }
 );
 
 /** What a game shows while it is played. Nothing here reveals a callsign. */

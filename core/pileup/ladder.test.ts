@@ -1,7 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { runSettingsOf } from '@/core/kinds';
 import { DEFAULT_RUN_SETTINGS } from '@/core/settings';
 import { anySeed } from '@/core/testing/arbitraries';
 import { anyRunSettings, playLive, scenarioOf } from '@/core/testing/played';
@@ -12,13 +11,13 @@ import { Pileup } from './pileup';
 const ladder = (changes, seed = 1) =>
   new Pileup(
     scenarioOf(
-      runSettingsOf({
+      {
         ...DEFAULT_RUN_SETTINGS,
         mode: 'ladder',
         callers: 1,
         repeats: 1,
         ...changes,
-      }),
+      },
       seed,
     ),
   );

@@ -158,7 +158,8 @@ test.each([
 ])(
   'a caller whose first send ended %i ms before the run is cut off: %s',
   (ms, cutOff) => {
-    const pileup = at(scripted(['K1ABC']), endOfFirst('K1ABC') + ms);
+    const runLengthSec = (endOfFirst('K1ABC') + ms) / 1000;
+    const pileup = at(scripted(['K1ABC'], { runLengthSec }), Infinity);
     expect(pileup.tally().results).toMatchObject([
       { status: 'missed', cutOff },
     ]);

@@ -2,6 +2,7 @@ import { MAX_ENTRIES } from '@/constants/rules';
 import { gameOf } from '@/core/kinds';
 import type { Preview } from '@/core/onAir/intent';
 import type { Completion, JudgedEntry, RunEvent, Tally } from '@/core/run';
+import { isOfOtherLayout } from '@/core/typing/layouts';
 
 import type { Caller } from './caller';
 import type { Figures, Game, Scenario, Verdict } from './game';
@@ -66,7 +67,11 @@ export class Pileup {
     const atMs = this.nowMs;
     return this.game
       .entriesIn(typed)
-      .flatMap((text) => this.apply({ type: 'entry', atMs, text }) ?? []);
+      .flatMap((text) =>
+        isOfOtherLayout(text)
+          ? { text, kind: 'otherLayout' }
+          : (this.apply({ type: 'entry', atMs, text }) ?? []),
+      );
   }
 
   preview(typed: string): Preview | undefined {

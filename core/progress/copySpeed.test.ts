@@ -52,7 +52,7 @@ describe('the evidence in a run', () => {
     expect(evidence(caller(20, [lastStart + 2]))).toEqual([]);
   });
 
-  test('runs that memory or spacing inflates, and idle runs, are left out', () => {
+  test('runs that memory inflates, and idle runs, are left out', () => {
     const run = simulatedRun(1);
     const set = (changes) => ({ ...run, setup: { ...run.setup, ...changes } });
     const counted = [run, set({ mode: 'ladder' }), set({ mode: 'tape' })];
@@ -60,7 +60,6 @@ describe('the evidence in a run', () => {
     const leftOut = [
       set({ callSource: 'weakSpots' }),
       set({ callSource: 'list:0a' }),
-      set({ farnsworthWpm: 10 }),
       { ...set({ mode: 'tape' }), heardBefore: true },
       { ...run, durationSec: 5 },
       simulatedRun(1, {}, 0),
@@ -143,7 +142,7 @@ describe('against model operators', () => {
     [45, 35],
   ])('a Ladder settles within 2 WPM of %i from %i', (limit, base) => {
     const errors = upTo(9).map((seed) =>
-      Math.abs(ladderTrial(limit, base, seed) - limit),
+      Math.abs(ladderTrial(limit, { callers: 1, baseWpm: base }, seed) - limit),
     );
     expect(errors.sort((a, b) => a - b)[4]).toBeLessThanOrEqual(2);
   });

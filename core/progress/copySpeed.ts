@@ -29,7 +29,9 @@ const FULLEST = 0.77;
 /** Curves are tried this far beyond the speeds that were heard. */
 const REACH_WPM = 8;
 /** A figure is given no further than this beyond them. */
-const STRETCH_WPM = 1.5;
+const STRETCH_WPM = { below: 0, above: 1.5 };
+/** Farnsworth spacing gives every call one overall speed, so it must reach further. */
+const SPACED_STRETCH_WPM = { below: 4, above: 5 };
 /** The error that more evidence does not remove, since no curve is exact. */
 const MODEL_ERROR_WPM = 0.5;
 
@@ -72,7 +74,7 @@ function averageOf(curves: Curve[]): { wpm: number; marginWpm: number } {
 const toHalves = (wpm: number): number => Math.round(2 * wpm) / 2;
 
 /** Weighs every plausible falling curve by how well it explains the evidence. */
-export function copySpeedFrom(evidence: Evidence): CopySpeed {
+export function copySpeedFrom(evidence: Evidence, spaced = false): CopySpeed {
   const sends = sum(evidence.map((count) => count[1] + count[2]));
   if (sends < FEWEST_SENDS) return { kind: 'tooFew', sends: Math.floor(sends) };
 
@@ -85,13 +87,14 @@ export function copySpeedFrom(evidence: Evidence): CopySpeed {
       ),
     ),
   );
-  if (wpm > fastest + STRETCH_WPM) {
+  const stretch = spaced ? SPACED_STRETCH_WPM : STRETCH_WPM;
+  if (wpm > fastest + stretch.above) {
     return {
       kind: 'above',
       wpm: Math.min(fastest, Math.round(wpm - marginWpm)),
     };
   }
-  if (wpm < slowest) {
+  if (wpm < slowest - stretch.below) {
     return {
       kind: 'below',
       wpm: Math.max(slowest, Math.round(wpm + marginWpm)),

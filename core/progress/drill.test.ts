@@ -9,6 +9,7 @@ import { DEFAULT_OPTIONS, DEFAULT_RUN_SETTINGS } from '@/core/settings';
 import { bundledGroups, bundledList } from '@/data/bundledList';
 import { playedRun, simulatedRun } from '@/tools/simulation/operator';
 
+import { listenedMisses } from './attention';
 import {
   drillListNamed,
   missesId,
@@ -57,7 +58,9 @@ describe('missed calls', () => {
           if (outcome === 'clean') owed--;
         }
         const notes = oldestFirst.map((name) => OUTCOMES[name]).reverse();
-        expect(dueCalls(notes)).toEqual(owed > 0 ? ['K1ABC'] : []);
+        expect(dueCalls(notes, DEFAULT_OPTIONS)).toEqual(
+          owed > 0 ? ['K1ABC'] : [],
+        );
       }),
     );
   });
@@ -65,7 +68,10 @@ describe('missed calls', () => {
   test('a call with one clean copy is not crowded out by new misses', () => {
     const crowd = drawn(bundledList, 5, 80);
     const notes = [note({ missed: crowd }), OUTCOMES.clean, OUTCOMES.missed];
-    const list = weakSpotsListOf(weakSpotsIn(notes), bundledGroups);
+    const list = weakSpotsListOf(
+      weakSpotsIn(notes, DEFAULT_OPTIONS),
+      bundledGroups,
+    );
     expect(drawn(list, 1, 12)).toContain('K1ABC');
   });
 
@@ -83,7 +89,7 @@ describe('missed calls', () => {
     const run = simulatedRun(2, {}, 0.3);
     const speeds = (results) =>
       Object.fromEntries(results.map(({ call, wpm }) => [call, wpm]));
-    const misses = run.results.filter((it) => !it.copiedAtMs && !it.cutOff);
+    const misses = listenedMisses(run);
     const list = missesList(missesId(run));
     const settings = drillPlan({ ...run.setup, runLengthSec: 600 }).setup;
     const copyAll = (pileup) => {

@@ -6,6 +6,7 @@ import {
   type CallFilters,
   type CallList,
 } from '@/core/calls/callList';
+import { kindOf } from '@/core/kinds';
 import { sum } from '@/core/numbers';
 import {
   weightedPool,
@@ -15,14 +16,13 @@ import {
 } from '@/core/pileup/pool';
 import { Dice } from '@/core/random';
 import type { Confusion } from '@/core/review/confusions';
-import { wasMissed } from '@/core/review/figures';
 import type { Run } from '@/core/run';
 
 /*
  * A drill's list is made from its id alone, so that the record of a drill can
  * be played again after the weak spots have changed. The ids look like this:
  *
- *   misses:K1ABC@25,DL1XY@31           these calls at these speeds, and no more
+ *   misses:W2XYZ@18:K1ABC@25,DL1XY@31  mistyped calls, then others, at these speeds
  *   weak:3d8020ad:SH,B6:K1ABC,DL1XY    the bundled list, confusions and calls
  */
 
@@ -35,11 +35,14 @@ const MOST_SHARE = 0.15;
 /** Each bundled call of a drill is the most useful of this many. */
 const CANDIDATES = 60;
 
-export const missesId = ({ results }: Run): string =>
-  `misses:${results
-    .filter(wasMissed)
-    .map(({ call, wpm }) => `${call}@${wpm}`)
-    .join()}`;
+export function missesId(run: Run): string {
+  const mistakes = kindOf(run.setup).mistakes(run);
+  const those = (mistyped: boolean): string[] =>
+    mistakes
+      .filter(({ wrongAttempts }) => mistyped === wrongAttempts > 0)
+      .map(({ call, wpm }) => `${call}@${wpm}`);
+  return ['misses', those(true), those(false)].join(':');
+}
 
 /** Both lists have the most pressing first. */
 export const weakSpotsId = (
@@ -55,19 +58,25 @@ export const weakSpotsId = (
 
 const itemsIn = (field = ''): string[] => field.split(',').filter(Boolean);
 
-/** One run's misses, in a new order. */
+function entrantIn(item: string): Entrant {
+  const [call, wpm] = item.split('@');
+  return { call: call!, wpm: Number(wpm) };
+}
+
+/** One run's misses. Each of the id's sets of calls is shuffled by itself. */
 export function missesList(id: string): CallList {
-  const entrants = itemsIn(id.split(':')[1]).map((item): Entrant => {
-    const [call, wpm] = item.split('@');
-    return { call: call!, wpm: Number(wpm) };
-  });
-  const passing = (filters: CallFilters): Entrant[] =>
-    entrants.filter(({ call }) => passesFilters(call, filters));
+  const sets = id
+    .split(':')
+    .slice(1)
+    .map((field) => itemsIn(field).map(entrantIn));
+  const passing = (filters: CallFilters): Entrant[][] =>
+    sets.map((set) => set.filter(({ call }) => passesFilters(call, filters)));
   return {
     id,
-    count: (filters) => passing(filters).length,
+    count: (filters) => passing(filters).flat().length,
     pool(seed, filters) {
-      const order = new Dice(seed, 'drill').shuffled(passing(filters));
+      const dice = new Dice(seed, 'drill');
+      const order = passing(filters).flatMap((set) => dice.shuffled(set));
       return (turn) => order[turn];
     },
   };

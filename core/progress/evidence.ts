@@ -1,7 +1,9 @@
 import { whyUncounted } from '@/core/kinds';
-import { busyTime, sendCopied, type Period } from '@/core/pileup/busy';
+import { overlapsWith } from '@/core/pileup/busy';
 import { sendsOf, type Send } from '@/core/pileup/send';
 import type { Run, Tally } from '@/core/run';
+
+import { attentionTo, type Attention } from './attention';
 
 /** How many sends at one speed were copied, and how many were failed. */
 export type SpeedCount = [wpm: number, successes: number, failures: number];
@@ -28,25 +30,9 @@ export function pooled(counts: readonly SpeedCount[]): Evidence {
   return totals.sort((a, b) => a[0] - b[0]);
 }
 
-/** How many of these ascending times pass a test that the earliest pass. */
-function countWhile(times: number[], passes: (ms: number) => boolean): number {
-  let [low, high] = [0, times.length];
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (passes(times[middle]!)) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
-
-/** Counts overlaps by bisection, because a run can have thousands of sends. */
-function overlapsWith(periods: readonly Period[]): (period: Period) => number {
-  const starts = periods.map(({ startMs }) => startMs).sort((a, b) => a - b);
-  const ends = periods.map(({ endMs }) => endMs).sort((a, b) => a - b);
-  return ({ startMs, endMs }) =>
-    countWhile(starts, (ms) => ms < endMs) -
-    countWhile(ends, (ms) => ms <= startMs);
-}
+/** With Farnsworth spacing, a send counts at the speed of the whole call. */
+export const overallWpm = ({ station }: Send): number =>
+  Math.min(station.wpm, station.farnsworthWpm ?? Infinity);
 
 /**
  * A send that led to a copy is a success. Another is a failure only if the
@@ -54,27 +40,23 @@ function overlapsWith(periods: readonly Period[]): (period: Period) => number {
  * failure between them, because only one of them can have been followed.
  */
 export function evidenceIn({ results, endedAtMs }: Tally): Evidence {
-  const successes: Send[] = [];
+  const copies: Attention[] = [];
   const others: Send[] = [];
-  const busyTimes: Period[] = [];
   for (const caller of results) {
     const sends = sendsOf(caller);
-    const { copiedAtMs } = caller;
-    const copied =
-      copiedAtMs === null ? undefined : sendCopied(sends, copiedAtMs);
-    if (copiedAtMs !== null) busyTimes.push(busyTime(sends, copiedAtMs));
-    if (copied) successes.push(copied);
-    others.push(...(copied ? sends.slice(0, sends.indexOf(copied)) : sends));
+    const attention = attentionTo(caller, sends);
+    if (attention) copies.push(attention);
+    others.push(...sends.slice(0, attention && sends.indexOf(attention.send)));
   }
-  const busyDuring = overlapsWith(busyTimes);
+  const busyDuring = overlapsWith(copies);
   const failures = others.filter(
     (send) => send.endMs <= endedAtMs - TOO_LATE_MS && busyDuring(send) === 0,
   );
   const failuresDuring = overlapsWith(failures);
   return pooled([
-    ...successes.map(({ station }): SpeedCount => [station.wpm, 1, 0]),
+    ...copies.map(({ send }): SpeedCount => [overallWpm(send), 1, 0]),
     ...failures.map((send): SpeedCount => [
-      send.station.wpm,
+      overallWpm(send),
       0,
       1 / failuresDuring(send),
     ]),
@@ -84,14 +66,14 @@ export function evidenceIn({ results, endedAtMs }: Tally): Evidence {
 /** A shorter run is a false start, and would push a real one out of the ten. */
 const SHORTEST_SEC = 20;
 
-/**
- * Whether a run says anything of the copy speed. Known calls and stretched
- * gaps would inflate it, and a run in which nothing was typed had no listener.
- */
+/** Known calls would inflate the copy speed. */
 export const measuresSpeed = (run: Run): boolean =>
   run.setup.callSource === 'bundled' &&
-  run.setup.farnsworthWpm === null &&
   !whyUncounted(run, 'copySpeed') &&
+  hadListener(run);
+
+/** It was neither a false start, nor left to play by itself. */
+export const hadListener = (run: Run): boolean =>
   run.durationSec >= SHORTEST_SEC &&
   run.results.some(
     ({ status, wrongAttempts }) => status === 'copied' || wrongAttempts > 0,

@@ -6,6 +6,7 @@ import type { RunSettings } from '@/core/settings';
 
 import type { CopySpeed } from './copySpeed';
 import type { RunNote } from './note';
+import { dueCalls } from './weakSpots';
 
 /** A run to suggest. It is played once, and changes no setting. */
 export interface NextStep {
@@ -41,19 +42,24 @@ function nearerBase(
 
 /** One thing to do next, or none while the plain Start is the best advice. */
 export function nextStep(
-  progress: { speed: CopySpeed; notes: RunNote[]; dueCount: number },
+  progress: { speed: CopySpeed; notes: RunNote[]; spaced: boolean },
   settings: RunSettings,
 ): NextStep | null {
-  const { speed, notes, dueCount } = progress;
+  const { speed, notes, spaced } = progress;
   const latest = notes.slice(0, RUNS_BETWEEN_DRILLS);
   const timeToDrill =
     latest.length === RUNS_BETWEEN_DRILLS &&
     !latest.some(({ setup }) => isDrill(setup));
-  if (timeToDrill && dueCount >= FEWEST_DUE && !isDrill(settings)) {
+  if (
+    timeToDrill &&
+    dueCalls(notes, settings).length >= FEWEST_DUE &&
+    !isDrill(settings)
+  ) {
     return { kind: 'drill', plan: drillPlan(settings) };
   }
   // With stretched gaps the copy speed says nothing of what would be heard.
-  if (speed.kind === 'tooFew' || settings.farnsworthWpm !== null) return null;
+  if (speed.kind === 'tooFew' || spaced || settings.farnsworthWpm !== null)
+    return null;
 
   const setup: RunSettings = {
     ...settings,

@@ -1,10 +1,16 @@
 import { summaryOf, type RunSummary } from '@/core/bests/group';
+import { kindOf } from '@/core/kinds';
+import type { Share } from '@/core/numbers';
 import { confusionsIn, type Confusion } from '@/core/review/confusions';
-import { wasMissed } from '@/core/review/figures';
 import type { CallerResult, GroupRef, Run } from '@/core/run';
 import type { FullSetup } from '@/core/settings';
 
-import { evidenceIn, measuresSpeed, type Evidence } from './evidence';
+import {
+  evidenceIn,
+  hadListener,
+  measuresSpeed,
+  type Evidence,
+} from './evidence';
 
 /**
  * Raise this with any change to what `digestOf` gives, or to which runs are
@@ -14,6 +20,7 @@ export const DIGEST_VERSION = 1;
 
 /** What became of a run's calls. */
 interface Calls {
+  /** The calls that are worth drilling, the most pressing first. */
   missed: string[];
   /** The calls that were copied with no wrong attempt. */
   clean: string[];
@@ -29,17 +36,28 @@ interface Calls {
 export interface Digest extends RunSummary {
   /** Null for a run that does not measure the copy speed. */
   evidence: string | null;
+  /** It had Farnsworth spacing, so its evidence is by overall speed. */
+  spaced: boolean;
+  firstHearings: Share;
   calls: string;
 }
 
 export function digestOf(run: Run): Digest {
+  const kind = kindOf(run.setup);
   const calls = (test: (result: CallerResult) => boolean): string[] =>
     run.results.filter(test).map(({ call }) => call);
   return {
     ...summaryOf(run),
     evidence: measuresSpeed(run) ? JSON.stringify(evidenceIn(run)) : null,
+    spaced: run.results.some(
+      ({ wpm, farnsworthWpm }) => (farnsworthWpm ?? wpm) < wpm,
+    ),
+    firstHearings:
+      kind.excludes(run, 'bests') || !hadListener(run)
+        ? [0, 0]
+        : kind.firstHearings(run),
     calls: JSON.stringify({
-      missed: calls(wasMissed),
+      missed: kind.mistakes(run).map(({ call }) => call),
       clean: calls((each) => each.status === 'copied' && !each.wrongAttempts),
       mistyped: calls((each) => each.wrongAttempts > 0),
       confusions: confusionsIn(run.results),

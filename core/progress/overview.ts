@@ -5,11 +5,10 @@ import {
 } from '@/core/bests/group';
 import { sum } from '@/core/numbers';
 
-import { copySpeedFrom, RUNS_IN_FIGURE, type CopySpeed } from './copySpeed';
-import { pooled } from './evidence';
-import { evidenceOf, noteFrom, type Digest, type RunNote } from './note';
-import { dueCalls, LATELY_RUNS } from './weakSpots';
-import { weeksOf, type Week, type WeekStart } from './week';
+import { RUNS_IN_FIGURE, type CopySpeed } from './copySpeed';
+import { noteFrom, type Digest, type RunNote } from './note';
+import { LATELY_RUNS } from './weakSpots';
+import { speedOver, weeksOf, type Week, type WeekStart } from './week';
 
 /** Weak spots and their trends come from this many of the latest runs. */
 const NOTED_RUNS = 2 * LATELY_RUNS;
@@ -17,6 +16,8 @@ const NOTED_RUNS = 2 * LATELY_RUNS;
 /** All that Home and Progress show. */
 export interface Overview {
   speed: CopySpeed;
+  /** Most of the latest runs had Farnsworth spacing, so speeds are overall ones. */
+  spaced: boolean;
   /** How many runs that speed comes from. */
   speedRuns: number;
   /** The time practised in all. */
@@ -25,8 +26,6 @@ export interface Overview {
   weeks: Week[];
   /** The latest runs, newest first. */
   notes: RunNote[];
-  /** How many missed calls are waiting to be drilled. */
-  dueCount: number;
 }
 
 export function overviewOf(
@@ -36,8 +35,11 @@ export function overviewOf(
 ): Overview {
   const all = indexes.flatMap(({ runs }) => runs).sort(oldestFirst);
   const latest = misdatedFirst(all, now).reverse();
-  const measuring = latest
-    .filter(({ evidence }) => evidence)
+  const counted = latest.filter(({ evidence }) => evidence);
+  const lately = counted.slice(0, RUNS_IN_FIGURE);
+  const spaced = 2 * lately.filter((run) => run.spaced).length > lately.length;
+  const measuring = counted
+    .filter((run) => run.spaced === spaced)
     .slice(0, RUNS_IN_FIGURE);
   const notes = latest.slice(0, NOTED_RUNS).map((run) =>
     noteFrom(
@@ -46,7 +48,8 @@ export function overviewOf(
     ),
   );
   return {
-    speed: copySpeedFrom(pooled(measuring.flatMap((run) => evidenceOf(run)!))),
+    speed: speedOver(measuring, spaced),
+    spaced,
     speedRuns: measuring.length,
     seconds: sum(all.map(({ seconds }) => seconds)),
     weeks: weeksOf(
@@ -54,6 +57,5 @@ export function overviewOf(
       weekStart,
     ),
     notes,
-    dueCount: dueCalls(notes).length,
   };
 }

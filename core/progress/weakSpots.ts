@@ -1,3 +1,4 @@
+import { passesFilters, type CallFilters } from '@/core/calls/callList';
 import { sum } from '@/core/numbers';
 import { addUpConfusions, type Confusion } from '@/core/review/confusions';
 
@@ -12,28 +13,37 @@ export const MOST_DUE = 40;
 /** No more confusions than this are shown together. */
 export const MOST_CONFUSIONS = 6;
 
-/**
- * The latest calls that were missed and have not had two clean copies since.
- * Those that have had one come first, so that the many misses of a large
- * pileup cannot keep a call from retiring. All notes here are newest first.
- */
-export function dueCalls(notes: readonly RunNote[]): string[] {
+/** How many clean copies each missed call still needs. All notes here are newest first. */
+export function owedCopies(notes: readonly RunNote[]): Map<string, number> {
   const cleanSince = new Map<string, number>();
-  const copiedOnce: string[] = [];
-  const uncopied: string[] = [];
-  const judged = new Set<string>();
+  const owed = new Map<string, number>();
   for (const { clean, missed } of notes) {
     for (const call of clean) {
       cleanSince.set(call, (cleanSince.get(call) ?? 0) + 1);
     }
-    for (const call of missed) {
-      const copies = cleanSince.get(call) ?? 0;
-      if (judged.has(call) || copies >= CLEAN_COPIES_TO_RETIRE) continue;
-      judged.add(call);
-      (copies > 0 ? copiedOnce : uncopied).push(call);
+    for (const call of missed.filter((each) => !owed.has(each))) {
+      owed.set(call, CLEAN_COPIES_TO_RETIRE - (cleanSince.get(call) ?? 0));
     }
   }
-  return copiedOnce.concat(uncopied).slice(0, MOST_DUE);
+  return owed;
+}
+
+/**
+ * The missed calls that a drill with these filters would bring back. Those that
+ * need one more copy come first, so that new misses cannot keep a call from retiring.
+ */
+export function dueCalls(
+  notes: readonly RunNote[],
+  filters: CallFilters,
+): string[] {
+  const owed = Array.from(owedCopies(notes));
+  return [
+    ...owed.filter(([, copies]) => copies === 1),
+    ...owed.filter(([, copies]) => copies > 1),
+  ]
+    .map(([call]) => call)
+    .filter((call) => passesFilters(call, filters))
+    .slice(0, MOST_DUE);
 }
 
 /** The confusions of these runs together, most frequent first. */
@@ -41,8 +51,14 @@ const confusionsOver = (notes: readonly RunNote[]): Confusion[] =>
   addUpConfusions(notes.flatMap(({ confusions }) => confusions));
 
 /** The id of the drill that these runs call for. */
-export const weakSpotsIn = (notes: readonly RunNote[]): string =>
-  weakSpotsId(confusionsOver(notes.slice(0, LATELY_RUNS)), dueCalls(notes));
+export const weakSpotsIn = (
+  notes: readonly RunNote[],
+  filters: CallFilters,
+): string =>
+  weakSpotsId(
+    confusionsOver(notes.slice(0, LATELY_RUNS)),
+    dueCalls(notes, filters),
+  );
 
 /**
  * The rates are in percent of the calls typed that held the character. Counts

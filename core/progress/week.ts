@@ -1,3 +1,5 @@
+import { sum } from '@/core/numbers';
+
 import { copySpeedFrom, type CopySpeed } from './copySpeed';
 import { pooled } from './evidence';
 import { evidenceOf, type Digest } from './note';
@@ -34,14 +36,40 @@ interface WeekSpeed {
 
 const MOST_WEEKS = 26;
 
+export const speedOver = (
+  runs: readonly Digest[],
+  spaced: boolean,
+): CopySpeed =>
+  copySpeedFrom(pooled(runs.flatMap((run) => evidenceOf(run) ?? [])), spaced);
+
 /** The copy speeds of the latest weeks that have one, oldest first. */
-export function weekSpeeds(weeks: readonly Week[]): WeekSpeed[] {
+export function weekSpeeds(
+  weeks: readonly Week[],
+  spaced = false,
+): WeekSpeed[] {
   const speeds: WeekSpeed[] = [];
   for (const { monday, runs } of weeks) {
     if (speeds.length === MOST_WEEKS) break;
-    const evidence = runs.flatMap((run) => evidenceOf(run) ?? []);
-    const speed = copySpeedFrom(pooled(evidence));
+    const speed = speedOver(
+      runs.filter((run) => run.spaced === spaced),
+      spaced,
+    );
     if (speed.kind !== 'tooFew') speeds.unshift({ monday, speed });
   }
   return speeds;
 }
+
+/** The share of calls copied at the first hearing in the latest weeks, oldest first. */
+export const weekFirstHearings = (
+  weeks: readonly Week[],
+): { monday: string; percent: number }[] =>
+  weeks
+    .slice(0, MOST_WEEKS)
+    .flatMap(({ monday, runs }) => {
+      const copied = sum(runs.map((run) => run.firstHearings[0]));
+      const heard = sum(runs.map((run) => run.firstHearings[1]));
+      return heard > 0
+        ? { monday, percent: Math.round((100 * copied) / heard) }
+        : [];
+    })
+    .reverse();

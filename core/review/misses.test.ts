@@ -43,7 +43,7 @@ test('a station that is no louder, or far away, covers nobody', () => {
       caller('N3QQ', [0, 10_000], { pitchHz: 730 }),
       caller('W2XYZ', [20_000], { gainDb: 0, pitchHz: 801 }),
     ]),
-  ).toEqual([{ kind: 'shared' }]);
+  ).toEqual([]);
 });
 
 test('a send between the start of a copied send and its entry came while copying', () => {

@@ -1,11 +1,12 @@
-import { busyTime, overlap, type Period } from '@/core/pileup/busy';
+import { overlap, type Period } from '@/core/pileup/busy';
 import { sendsOf, type Send } from '@/core/pileup/send';
+import { attentionTo } from '@/core/progress/attention';
 import type { CallerResult, Tally } from '@/core/run';
 
 import { wasMissed } from './figures';
 
 /** A louder station this near in pitch is said to cover a caller. */
-export const COVERS_WITHIN_HZ = 100;
+const COVERS_WITHIN_HZ = 100;
 
 /** Something that the record shows of a missed caller. None claims a cause. */
 export type MissFact =
@@ -16,9 +17,7 @@ export type MissFact =
   /** This many came while the operator was copying those callers. */
   | { kind: 'busy'; sends: number; copying: string[] }
   /** This many overlapped no other station at all. */
-  | { kind: 'clear'; sends: number }
-  /** None of the above: others were sending too, but none covered it. */
-  | { kind: 'shared' };
+  | { kind: 'clear'; sends: number };
 
 /** Another caller, and those of the missed caller's sends that it concerns. */
 interface Meeting {
@@ -62,11 +61,7 @@ export function missFacts(
       })
       .filter(({ sends }) => sends.length > 0);
   const heardWith = meetings(sendsOf);
-  const busyWith = meetings((other) =>
-    other.copiedAtMs === null
-      ? []
-      : [busyTime(sendsOf(other), other.copiedAtMs)],
-  );
+  const busyWith = meetings((other) => [attentionTo(other) ?? []].flat());
   const late = entries.find(
     ({ match, call }) => match === 'tooLate' && call === caller.call,
   );
@@ -81,5 +76,5 @@ export function missFacts(
     facts.push({ kind: 'busy', sends: distinctSends(busyWith), copying });
   }
   if (clear > 0) facts.push({ kind: 'clear', sends: clear });
-  return facts.length > 0 ? facts : [{ kind: 'shared' }];
+  return facts;
 }

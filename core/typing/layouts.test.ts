@@ -21,6 +21,16 @@ test.each([
 
 const kindsOf = (verdicts) => verdicts.map(({ kind }) => kind);
 
+test.each(['S((OO', 'Ы55ЩЩ', 'S55OО'])(
+  '%s costs nothing, and blames the layout',
+  (typed) => {
+    const pileup = scripted(['S55OO']);
+    expect(kindsOf(pileup.enter(typed))).toEqual(['otherLayout']);
+    expect(pileup.enter('S55OO')).toEqual(scripted(['S55OO']).enter('S55OO'));
+    expect(pileup.tally().entries).toHaveLength(1);
+  },
+);
+
 test('the field holds four calls, and each is copied', () => {
   const calls = ['CE3G', 'SA3SKL', 'WM3PEN', 'PY2BOA'];
   const draft = new Draft(false);

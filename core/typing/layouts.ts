@@ -24,4 +24,4 @@ export function characterByPlace({
 
 /** Whether a tidied entry has letters that are not Latin, or AZERTY's top row. */
 export const isOfOtherLayout = (text: string): boolean =>
-  /[^ -~]|[&"'(_-]/.test(text);
+  /[\u0080-\uFFFF&"'(_-]/.test(text);

@@ -1,4 +1,4 @@
-import type { CallList } from '@/core/calls/callList';
+import type { CallFilters, CallList } from '@/core/calls/callList';
 import type { CallGroup } from '@/core/pileup/pool';
 import { weakSpotsListOf } from '@/core/progress/drill';
 import { weakSpotsIn } from '@/core/progress/weakSpots';
@@ -12,7 +12,8 @@ import { latestNotes } from './progress';
  */
 export async function weakSpotsList(
   bundledGroups: readonly CallGroup[],
+  filters: CallFilters,
 ): Promise<CallList> {
   const notes = await latestNotes(history).catch(() => []);
-  return weakSpotsListOf(weakSpotsIn(notes), bundledGroups);
+  return weakSpotsListOf(weakSpotsIn(notes, filters), bundledGroups);
 }

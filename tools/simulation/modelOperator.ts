@@ -1,6 +1,7 @@
 import { overlap } from '@/core/pileup/busy';
 import type { Pileup } from '@/core/pileup/pileup';
 import type { Send } from '@/core/pileup/send';
+import { overallWpm } from '@/core/progress/evidence';
 import { Dice } from '@/core/random';
 import type { Run } from '@/core/run';
 import type { RunSettings } from '@/core/settings';
@@ -52,7 +53,8 @@ function nextToFollow(pileup: Pileup, model: ModelOperator): Send | undefined {
 }
 
 function chanceOf(send: Send, pileup: Pileup, model: ModelOperator): number {
-  const { wpm, gainDb, pitchHz } = send.station;
+  const { gainDb, pitchHz } = send.station;
+  const wpm = overallWpm(send);
   const maskers = pileup
     .forecast(send.endMs)
     .filter(

@@ -1,5 +1,5 @@
 // Single trials of the copy speed and the Ladder against a model operator.
-import { RANGES } from '@/constants/settings';
+import { SETTINGS } from '@/constants/settings';
 import { clamp, upTo } from '@/core/numbers';
 import { settledWpm } from '@/core/pileup/ladder';
 import {
@@ -9,6 +9,9 @@ import {
 } from '@/core/progress/copySpeed';
 import { evidenceIn, measuresSpeed, pooled } from '@/core/progress/evidence';
 import { Dice } from '@/core/random';
+import type { Run } from '@/core/run';
+import { dailyTape } from '@/core/tape/daily';
+import { tapeSetup, type DailySpeed } from '@/core/tape/tape';
 
 import {
   runByModel,
@@ -19,6 +22,9 @@ import {
 /** Operators seldom practise exactly at their limit. */
 const BASE_OFFSET_WPM = { min: -4, max: 4 };
 
+const speedIn = (runs: Run[]): CopySpeed =>
+  copySpeedFrom(pooled(runs.filter(measuresSpeed).flatMap(evidenceIn)));
+
 function afterTenRuns(
   model: ModelOperator,
   setup: { callers: number; baseWpm: number },
@@ -27,7 +33,7 @@ function afterTenRuns(
   const runs = upTo(RUNS_IN_FIGURE).map(() =>
     runByModel(dice.seed(), setup, model),
   );
-  return copySpeedFrom(pooled(runs.filter(measuresSpeed).flatMap(evidenceIn)));
+  return speedIn(runs);
 }
 
 /**
@@ -41,22 +47,53 @@ export function copySpeedTrial(
 ): CopySpeed[] {
   const dice = new Dice(seed, 'trial');
   const offset = dice.integer(BASE_OFFSET_WPM);
-  const baseWpm = clamp(limitsWpm[0]! + offset, RANGES.baseWpm);
+  const baseWpm = clamp(limitsWpm[0]! + offset, SETTINGS.baseWpm);
   return limitsWpm.map((limitWpm) =>
     afterTenRuns(modelWithLimit(limitWpm, seed), { callers, baseWpm }, dice),
   );
 }
 
-/** Where a 300 s Ladder of one caller and one send settles. */
+/** Where a 300 s Ladder settles. */
 export function ladderTrial(
   limitWpm: number,
-  baseWpm: number,
+  setup: { callers: number; baseWpm: number },
   seed: number,
 ): number {
   const { rungs, endedAtMs } = runByModel(
     seed,
-    { mode: 'ladder', callers: 1, repeats: 1, runLengthSec: 300, baseWpm },
+    { mode: 'ladder', runLengthSec: 300, ...setup },
     modelWithLimit(limitWpm, seed),
   );
   return settledWpm(rungs, endedAtMs);
+}
+
+/** The same tape's copies, each entered so much later but before the end. */
+const enteredLate = (run: Run, lateMs: number): Run => ({
+  ...run,
+  results: run.results.map((caller) => ({
+    ...caller,
+    copiedAtMs:
+      caller.copiedAtMs &&
+      Math.min(caller.copiedAtMs + lateMs, run.endedAtMs - 1),
+  })),
+});
+
+/** How far the copy speed of ten daily tapes moves when their copies are entered late. */
+export function lateTypingTrial(
+  limitWpm: number,
+  speed: DailySpeed,
+  lateMs: number,
+  seed: number,
+): number {
+  const dice = new Dice(seed, 'trial');
+  const setup = tapeSetup(dailyTape('2027-01-01', speed));
+  const model = modelWithLimit(limitWpm, seed);
+  const runs = upTo(RUNS_IN_FIGURE).map(() =>
+    runByModel(dice.seed(), setup, model),
+  );
+  const [atOnce, late] = [0, lateMs].map((ms) => {
+    const shown = speedIn(runs.map((run) => enteredLate(run, ms)));
+    return 'wpm' in shown ? shown.wpm : NaN;
+  });
+  return late! - atOnce!;
 }
