@@ -45,8 +45,9 @@ async function tour(app, inspect) {
   await app.runOutTheClock();
   await app.button('Publish').click();
   await app.id('review-row').first().getByRole('button').click();
-  await at('Review', app.button('Leaderboard'));
-  await app.button('Leaderboard').click();
+  const toBoard = app.id('publish-state').locator(app.button('Leaderboard'));
+  await at('Review', toBoard);
+  await toBoard.click();
   await at('Leaderboard', app.id('score-row').first());
   await app.button('Length: 2:00').click();
   await at('a filter', app.page.getByRole('dialog'));

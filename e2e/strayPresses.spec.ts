@@ -1,3 +1,4 @@
+import { SETTLE_MS } from '@/store/useSettling';
 import { storedRows } from '@/tools/simulation/page';
 import { practice, rowsFor } from '@/tools/simulation/practice';
 
@@ -14,7 +15,7 @@ test.beforeEach(({ context }) =>
     window.setTimeout = (act, ms) =>
       real(
         () => (ms >= 300 && window.heldUp ? window.heldUp.push(act) : act()),
-        ms,
+        ms === window.skippedMs ? 0 : ms,
       );
   }),
 );
@@ -125,6 +126,8 @@ test('a double tap on any button that changes the screen changes no setting', as
   page,
 }) => {
   test.slow();
+  // The guard is held up during each double tap, and not waited for otherwise.
+  await page.addInitScript(`window.skippedMs = ${SETTLE_MS}`);
   await app.open({}, await rowsFor(practice(2, 1)));
   const finger = await fingerOn(page);
   const buttons = page

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 /** Longer than the gap in a double tap, and shorter than reading a screen. */
-const SETTLE_MS = 400;
+export const SETTLE_MS = 400;
 
 interface Settling {
   /** A screen or sheet has just come or gone, so a press may be a stray one. */
