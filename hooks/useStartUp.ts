@@ -1,4 +1,4 @@
-import { SpaceMono_700Bold } from '@expo-google-fonts/space-mono/700Bold';
+import { AtkinsonHyperlegibleNext_600SemiBold } from '@expo-google-fonts/atkinson-hyperlegible-next/600SemiBold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { loadAsync } from 'expo-font';
 import { useEffect, useState } from 'react';
@@ -20,7 +20,10 @@ export function useStartUp(): boolean {
     // Home does not wait for this: History announces whatever it recovers.
     void useHistory.getState().open();
     void Promise.allSettled([
-      loadAsync({ ...Ionicons.font, [CALL_FONT]: SpaceMono_700Bold }),
+      loadAsync({
+        ...Ionicons.font,
+        [CALL_FONT]: AtkinsonHyperlegibleNext_600SemiBold,
+      }),
       useSettings.getState().load(),
       useAccount.getState().load(),
     ]).then(() => setReady(true));

@@ -38,7 +38,8 @@ export const COLUMN = 680;
 /** A page in a wide window is at most this wide, and has room for two columns. */
 export const WIDE_PAGE = 1200;
 
-export const CALL_FONT = 'SpaceMono-Bold';
+/** It is proportional, since M and W fill in when they are as narrow as an I. */
+export const CALL_FONT = 'AtkinsonHyperlegibleNext-SemiBold';
 
 export const lettering = StyleSheet.create({
   hero: { fontSize: 48, fontWeight: '900', fontVariant: ['tabular-nums'] },

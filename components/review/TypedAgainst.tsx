@@ -5,9 +5,10 @@ import { Words } from '@/components/common/Words';
 import { alignCalls } from '@/core/review/alignment';
 import { t } from '@/i18n';
 import { spelled } from '@/i18n/format';
-import { layout, space } from '@/theme/look';
+import { space } from '@/theme/look';
 
 const SIDES = ['sent', 'typed'] as const;
+const MARKS = { sent: 'right', typed: 'wrong' } as const;
 
 /** A wrong entry under the real call, with what differs underlined. */
 export function TypedAgainst({
@@ -23,36 +24,39 @@ export function TypedAgainst({
       accessible
       role="img"
       aria-label={t('review.typedSpoken', { typed: spelled(text) })}
+      style={styles.table}
     >
-      {SIDES.map((side) => (
-        <View key={side} style={layout.row}>
-          <Words as="caption" tone="muted" style={styles.side}>
+      <View style={styles.labels}>
+        {SIDES.map((side) => (
+          <Words key={side} as="caption" tone="muted">
             {t(`review.${side}`)}
           </Words>
-          <Words as="call" style={styles.call}>
-            {pairs.map((pair, i) => {
-              const differs = pair.sent !== pair.typed;
-              const marked = side === 'sent' ? 'right' : 'wrong';
-              return (
-                <Words
-                  key={i}
-                  as="call"
-                  tone={differs ? marked : 'secondary'}
-                  style={differs && styles.differs}
-                >
-                  {pair[side] || '·'}
-                </Words>
-              );
-            })}
-          </Words>
-        </View>
-      ))}
+        ))}
+      </View>
+      {pairs.map((pair, i) => {
+        const differs = pair.sent !== pair.typed;
+        return (
+          <View key={i} style={styles.pair}>
+            {SIDES.map((side) => (
+              <Words
+                key={side}
+                as="call"
+                tone={differs ? MARKS[side] : 'secondary'}
+                style={differs && styles.differs}
+              >
+                {pair[side] || '·'}
+              </Words>
+            ))}
+          </View>
+        );
+      })}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  side: { minWidth: space(10) },
-  call: { flex: 1, letterSpacing: 3 },
+  table: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space(2) },
+  labels: { minWidth: space(12), justifyContent: 'space-around' },
+  pair: { minWidth: space(5), alignItems: 'center' },
   differs: { textDecorationLine: 'underline' },
 });

@@ -10,11 +10,13 @@ import { ROOT } from './paths.mjs';
 const require = createRequire(import.meta.url);
 
 const ICONS = '@expo/vector-icons/build/vendor/react-native-vector-icons';
-const CALL_FONT = '@expo-google-fonts/space-mono/700Bold/SpaceMono_700Bold.ttf';
+const CALL_FONT =
+  '@expo-google-fonts/atkinson-hyperlegible-next/600SemiBold/AtkinsonHyperlegibleNext_600SemiBold.ttf';
 const SCREEN_FOLDERS = ['app', 'components', 'hooks'];
 
-/** Printable ASCII, and the slashed zero that some operators type. */
-const CALL_CHARACTERS = `${String.fromCharCode(...Array.from({ length: 95 }, (_, index) => 32 + index))}Ø`;
+/** What calls, entries and their fields' hints are written in. */
+const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
+const CALL_CHARACTERS = `${LETTERS}${LETTERS.toLowerCase()}0123456789Ø /?.,-·`;
 
 /** @returns {Promise<string>} */
 async function sourceOfScreens() {
@@ -73,6 +75,8 @@ export async function trimFonts(folder) {
       await subsetFont(whole, characters, {
         noLayoutClosure: true,
         noHinting: true,
+        // Calls are set with their letters apart, so they need no kerning.
+        keepFeatures: [],
       }),
     );
   }
