@@ -35,6 +35,23 @@ test('Back leads Home from what the menu opened, and then out of the app', async
   await expect(page).not.toHaveURL('/');
 });
 
+test("a reload keeps the Leaderboard's filters", async ({ app, page }) => {
+  await app.open({}, {}, '/leaderboard');
+  const allScores = page.getByRole('radio', { name: 'All scores' });
+  await allScores.click();
+  for (const [filter, name] of [
+    [/^Callers/, '7'],
+    [/^Length/, 'Any'],
+  ]) {
+    await app.button(filter).click();
+    await page.getByRole('radio', { name }).click();
+  }
+  await page.reload();
+  await expect(allScores).toBeChecked();
+  await expect(app.button('Callers: 7')).toBeVisible();
+  await expect(app.button('Length: Any')).toBeVisible();
+});
+
 test.describe('on a laptop', () => {
   test.use(LAPTOP);
 

@@ -12,13 +12,15 @@ import { useSettings } from '@/store/useSettings';
 
 export function LeaderboardScreen({
   route,
+  navigation,
 }: ScreenProps<'Leaderboard'>): ReactElement {
   const settings = useSettings((state) => state.settings);
   return (
     <Page label={t('leaderboard.label')} title={t('leaderboard.title')}>
       {hasServer ? (
         <Rankings
-          initial={route.params ?? filterFor(settings)}
+          link={route.params ?? filterFor(settings)}
+          onChange={navigation.setParams}
           setup={setupOf(settings)}
         />
       ) : (

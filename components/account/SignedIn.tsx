@@ -38,7 +38,8 @@ export function SignedIn({ profile, client }: Props): ReactElement {
       <ScoreList
         pages={pages}
         emptyText={t('account.noScores')}
-        above={
+        above={<SectionLabel>{t('account.scores')}</SectionLabel>}
+        aside={
           <>
             <Words as="heading">{t('account.signedInAs', { username })}</Words>
             <AutoPausedNotice />
@@ -52,7 +53,6 @@ export function SignedIn({ profile, client }: Props): ReactElement {
                 onPress={() => setDoomed('account')}
               />
             </PillRow>
-            <SectionLabel>{t('account.scores')}</SectionLabel>
           </>
         }
         renderRow={(score) => (

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Choices } from '@/components/common/Choices';
 import { Words } from '@/components/common/Words';
@@ -6,7 +6,6 @@ import { OwnRankCard } from '@/components/publish/OwnRankCard';
 import { scoreDetail } from '@/components/publish/scoreDetail';
 import { ScoreList } from '@/components/publish/ScoreList';
 import { ScoreRow } from '@/components/publish/ScoreRow';
-import type { ScoreFilter } from '@/core/api/scores';
 import { BOARD_VIEWS, type BoardLink, type BoardView } from '@/core/publishing';
 import type { Setup } from '@/core/settings';
 import { useLeaderboard, useOwnRank, type Board } from '@/hooks/useScores';
@@ -23,21 +22,17 @@ const VIEWS = BOARD_VIEWS.map((value) => ({
 const RANKED = { replayed: true, best: true };
 
 interface Props {
-  initial: BoardLink;
+  /** The filters live in the screen's address, so that a reload keeps them. */
+  link: BoardLink;
+  onChange: (link: BoardLink) => void;
   /** The operator's present setup, for "My setup". */
   setup: Setup;
 }
 
-export function Rankings({ initial, setup }: Props): ReactElement {
-  const { callers, wpmBand, runLengthSec } = initial;
-  const [filter, setFilter] = useState<ScoreFilter>({
-    callers,
-    wpmBand,
-    runLengthSec,
-  });
-  const [view, setView] = useState<BoardView>(
-    BOARD_VIEWS.find((each) => each === initial.view) ?? 'top',
-  );
+export function Rankings({ link, onChange, setup }: Props): ReactElement {
+  const { callers, wpmBand, runLengthSec } = link;
+  const filter = { callers, wpmBand, runLengthSec };
+  const view = BOARD_VIEWS.find((each) => each === link.view) ?? 'top';
   const boards: Record<BoardView, Board> = {
     top: { ...filter, ...RANKED },
     setup: { setup, ...RANKED },
@@ -48,20 +43,23 @@ export function Rankings({ initial, setup }: Props): ReactElement {
     <ScoreList
       pages={useLeaderboard(boards[view])}
       emptyText={t(`leaderboard.empty.${view}`)}
-      above={
+      aside={
         <>
           <Choices
             name={t('leaderboard.show')}
             options={VIEWS}
             value={view}
-            onChange={setView}
+            onChange={(next) => onChange({ ...filter, view: next })}
           />
           {view === 'setup' ? (
             <Words as="strong">
               {dotted(setupTitle(setup), setupDetail(setup))}
             </Words>
           ) : (
-            <BoardFilters filter={filter} onChange={setFilter} />
+            <BoardFilters
+              filter={filter}
+              onChange={(next) => onChange({ ...next, view })}
+            />
           )}
           <Words as="caption" tone="muted">
             {t(`leaderboard.about.${view}`)} {t('leaderboard.selfDeclared')}

@@ -15,7 +15,8 @@ const SLOW_MS = 700;
 
 interface Props<Row> {
   pages: ScorePages<Row>;
-  above: ReactNode;
+  aside: ReactNode;
+  above?: ReactNode;
   emptyText: string;
   /** Follows the reason why the list could not be fetched. */
   errorHint?: string;
@@ -44,6 +45,7 @@ function ListEnd({ pages }: { pages: ScorePages<unknown> }): ReactNode {
 /** Scores from the server, a page at a time, with the offline notice. */
 export function ScoreList<Row extends { id: string }>({
   pages,
+  aside,
   above,
   emptyText,
   errorHint,
@@ -58,6 +60,7 @@ export function ScoreList<Row extends { id: string }>({
       renderItem={({ item, index }) => renderRow(item, index)}
       onEndReached={error || pages.nextError ? undefined : pages.loadNext}
       ListFooterComponent={<ListEnd pages={pages} />}
+      aside={aside}
       above={
         <>
           {above}

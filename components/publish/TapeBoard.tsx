@@ -28,7 +28,7 @@ import { ScoreRow } from './ScoreRow';
 
 interface Props {
   code: string;
-  /** The rest of the tape's page, which scrolls away above the board. */
+  /** The rest of the tape's page, which a wide window shows beside the board. */
   above: ReactElement;
 }
 
@@ -80,9 +80,9 @@ function ServedBoard({ code, above }: Props): ReactElement {
       pages={pages}
       emptyText={t('leaderboard.tape.empty')}
       errorHint={t('leaderboard.tape.stillPlays')}
+      aside={above}
       above={
         <>
-          {above}
           <SectionLabel>{t('leaderboard.tape.title')}</SectionLabel>
           {own && (
             <OwnRankCard
