@@ -21,8 +21,8 @@ import { loggerOptions } from './http/logging';
 import { serveWebApp } from './http/webApp';
 import { createLimits } from './limits/limits';
 import { addPrivacyPage } from './privacy';
+import { onThisThread, rerunsBy, type Rerunner } from './scores/reruns';
 import { addScoreRoutes } from './scores/routes';
-import { rerunTurns } from './scores/turns';
 
 export interface AppOptions {
   /** Stays open when the app closes. */
@@ -30,6 +30,8 @@ export interface AppOptions {
   config: Config;
   /** The web build. Without one, only the API is served. */
   webDir?: string;
+  /** A thread needs the server's bundle, so most tests do without one. */
+  rerunner?: Rerunner;
   logStream?: Writable;
   /** Only tests lower it, and no setting can. */
   passwordCost?: Cost;
@@ -39,6 +41,7 @@ export async function buildApp({
   db,
   config,
   webDir,
+  rerunner = onThisThread,
   logStream = process.stderr,
   passwordCost = FULL_COST,
 }: AppOptions): Promise<FastifyInstance> {
@@ -57,9 +60,9 @@ export async function buildApp({
   addHealthRoute(app, db, engineOf(config), webDir);
   addPrivacyPage(app, config);
   addAccountRoutes(app, db, limits, passwordCost);
-  const rerunInTurn = rerunTurns();
-  addScoreRoutes(app, db, limits, rerunInTurn);
-  addBoardRoutes(app, db, rerunInTurn);
+  const reruns = rerunsBy(rerunner);
+  addScoreRoutes(app, db, limits, reruns);
+  addBoardRoutes(app, db, reruns);
   keepHouse(app, db);
 
   if (webDir) await serveWebApp(app, webDir);

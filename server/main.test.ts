@@ -6,6 +6,8 @@ import { join, resolve } from 'node:path';
 
 import { beforeAll, describe, expect, test } from 'vitest';
 
+import { DEFAULT_RUN_SETTINGS } from '@/core/settings';
+import { makeTape } from '@/core/tape/madeCode';
 import { bundleServer } from '@/scripts/lib/bundleServer.mjs';
 
 import {
@@ -16,6 +18,7 @@ import {
   submissionOf,
 } from './testing/client';
 import { launch, launchServer } from './testing/process';
+import { tapeRun } from './testing/runs';
 import { dump, startServer, startWithAnn } from './testing/server';
 import { emptyStorage, ENGINES, temporaryFolder } from './testing/storage';
 
@@ -58,6 +61,42 @@ test("data goes to the user's own folder by default, and a port in use is report
   expect(await readdir(home, { recursive: true })).toContainEqual(
     expect.stringMatching(/morse-pileup-trainer.*leaderboard\.sqlite$/),
   );
+});
+
+test('the thread for re-runs gives each of several posts its own verdict', async () => {
+  const { env, url: first, ann } = await startWithAnn('sqlite');
+  const bob = await signUp(first, 'bob');
+  const { url } = await launchServer(BIN, env);
+  const tape = makeTape(DEFAULT_RUN_SETTINGS, 7);
+  const run = tapeRun(tape, [0], 2);
+  const post = ({ token }, body) =>
+    clientOf(url, token).post('/scores', Buffer.from(body), {
+      headers: { 'content-type': 'application/json' },
+    });
+  const nested = `"log":[${'['.repeat(1e5)}${']'.repeat(1e5)},`;
+  expect(
+    await Promise.all([
+      post(ann, JSON.stringify({ ...run, runId: 'false', total: 9 })),
+      post(
+        bob,
+        JSON.stringify({ ...run, runId: 'deep' }).replace('"log":[', nested),
+      ),
+      post(ann, JSON.stringify(run)),
+      post(bob, JSON.stringify(tapeRun(tape, [0, 1]))),
+    ]),
+  ).toMatchObject([
+    { status: 422, data: { message: expect.stringContaining('total') } },
+    { status: 422, data: { message: expect.stringContaining('No run') } },
+    { status: 200 },
+    { status: 200 },
+  ]);
+  const read = async (part) =>
+    (await clientOf(url).get(`/tapes/${tape.code}/${part}`)).data;
+  expect(await read('scores')).toMatchObject([
+    { wrongEntries: 0 },
+    { wrongEntries: 2 },
+  ]);
+  expect((await read('copies')).calls[0].copies).toBe(2);
 });
 
 describe.each(ENGINES)('the process on %s', (engine) => {

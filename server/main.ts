@@ -1,8 +1,10 @@
 #!/usr/bin/env node
 import { fileURLToPath } from 'node:url';
+import { parentPort } from 'node:worker_threads';
 
 import { ADMIN_USAGE, runAdmin } from './admin/admin';
 import { readConfig } from './config';
+import { answerReruns } from './scores/reruns';
 import { serve } from './serve';
 
 /** Relative to the bundle, dist/server/main.mjs. */
@@ -18,7 +20,7 @@ ${ADMIN_USAGE}`;
 async function main([command, ...rest]: string[]): Promise<void> {
   switch (command) {
     case undefined:
-      return serve(readConfig(process.env), WEB_DIR);
+      return serve(readConfig(process.env), WEB_DIR, new URL(import.meta.url));
     case 'admin':
       return console.log(await runAdmin(readConfig(process.env), rest));
     case '--help':
@@ -29,10 +31,14 @@ async function main([command, ...rest]: string[]): Promise<void> {
   }
 }
 
-main(process.argv.slice(2)).catch((error: Error) => {
+function fail(error: Error): never {
   // A host that refuses on each of its addresses gives an AggregateError.
   const causes: Error[] =
     error instanceof AggregateError ? error.errors : [error];
   for (const { message } of causes) console.error(message);
   process.exit(1);
-});
+}
+
+// The server starts this same bundle again as its thread for re-runs.
+if (parentPort) answerReruns(parentPort);
+else main(process.argv.slice(2)).catch(fail);

@@ -3,6 +3,7 @@ import type { AddressInfo } from 'node:net';
 import { buildApp } from './app';
 import type { Config } from './config';
 import { openDatabase } from './db/open';
+import { onOwnThread } from './scores/reruns';
 import { shutDownOnSignal } from './shutdown';
 
 const ANSWERS_AT_LOCALHOST = ['127.0.0.1', '::1', '0.0.0.0', '::'];
@@ -12,9 +13,18 @@ function addressToOpen({ address, family, port }: AddressInfo): string {
   return `http://${ANSWERS_AT_LOCALHOST.includes(address) ? 'localhost' : host}:${port}`;
 }
 
-export async function serve(config: Config, webDir: string): Promise<void> {
+export async function serve(
+  config: Config,
+  webDir: string,
+  bundle: URL,
+): Promise<void> {
   const db = await openDatabase(config);
-  const app = await buildApp({ db, config, webDir });
+  const app = await buildApp({
+    db,
+    config,
+    webDir,
+    rerunner: onOwnThread(bundle),
+  });
   shutDownOnSignal(app, db);
 
   await app.listen({ host: config.HOST, port: config.PORT });

@@ -6,9 +6,9 @@ import type { Tape } from '@/core/tape/tape';
 import { authenticate } from '../accounts/authenticate';
 import type { Database } from '../db/tables';
 import { HttpError, parseOrRefuse } from '../http/httpError';
-import type { InTurn } from '../limits/turns';
 import { filterSchema, pageSchema, tapePageSchema } from '../scores/queries';
-import { callsOn, tapeOrRefuse } from '../scores/tapeCode';
+import type { Reruns } from '../scores/reruns';
+import { tapeOrRefuse } from '../scores/tapeCode';
 import { findOwnRank, listLeaderboard } from './leaderboard';
 import {
   findOwnTape,
@@ -25,7 +25,7 @@ const tapeIn = ({ params }: FastifyRequest): Tape =>
 export function addBoardRoutes(
   app: FastifyInstance,
   db: Database,
-  rerunInTurn: InTurn,
+  reruns: Reruns,
 ): void {
   app.get('/scores', async ({ query }) =>
     listLeaderboard(
@@ -56,9 +56,7 @@ export function addBoardRoutes(
     const tape = tapeIn(request);
     if (tape.daily)
       throw new HttpError(403, "A daily tape's calls are not given away.");
-    return findTapeCopies(db, tape.code, () =>
-      rerunInTurn(request, () => callsOn(tape)),
-    );
+    return findTapeCopies(db, tape.code, () => reruns.callsOn(request, tape));
   });
 
   app.get('/me/tapes/:code', async (request) => {

@@ -9,7 +9,7 @@ const BUSY = new HttpError(503, 'The server is busy. Try again in a moment.', {
 
 export type InTurn = <T>(
   request: FastifyRequest,
-  task: () => Promise<T> | T,
+  task: () => Promise<T>,
 ) => Promise<T>;
 
 /**

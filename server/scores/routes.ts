@@ -7,21 +7,21 @@ import {
   type Submission,
 } from '@/core/api/scores';
 
-import { authenticate } from '../accounts/authenticate';
+import { authenticate, bearerTokenOf } from '../accounts/authenticate';
 import type { User } from '../accounts/users';
 import type { Database } from '../db/tables';
 import { parseOrRefuse, HttpError } from '../http/httpError';
 import type { Limits } from '../limits/limits';
-import type { InTurn } from '../limits/turns';
+import { postTurns } from './postTurns';
 import { pageSchema, runIdsSchema } from './queries';
+import type { Reruns } from './reruns';
 import {
   findRunStates,
   listOwnScores,
   removeScore,
   storeScore,
 } from './scores';
-import { postTurns } from './turns';
-import { MAX_SCORE_BYTES, verify, type Findings } from './verify';
+import { MAX_SCORE_BYTES, type Findings } from './verify';
 
 const ONE_SCORE_A_TAPE =
   'You have already published a run of this tape, and only the first counts.';
@@ -50,7 +50,7 @@ export function addScoreRoutes(
   app: FastifyInstance,
   db: Database,
   limits: Limits,
-  rerunInTurn: InTurn,
+  reruns: Reruns,
 ): void {
   const turnToPost = postTurns();
 
@@ -59,9 +59,8 @@ export function addScoreRoutes(
     request: FastifyRequest,
     reply: FastifyReply,
   ): Promise<void> {
-    const user = await authenticate(db, request);
-    await turnToPost(user.id, reply);
-    await limits.countScore(request, user.id);
+    await turnToPost(bearerTokenOf(request), reply);
+    await limits.countScore(request, (await authenticate(db, request)).id);
   }
 
   app.post(
@@ -71,7 +70,7 @@ export function addScoreRoutes(
       const user = await authenticate(db, request);
       const submission = parseOrRefuse(submissionSchema, request.body);
       const run = await publish(db, user, submission, () =>
-        rerunInTurn(request, () => verify(submission)),
+        reruns.verify(request, submission),
       );
       if (run?.score) return { id: run.score.id };
       if (run)

@@ -34,6 +34,9 @@ type RunRecord = NonNullable<Submission['record']>;
 
 const refusal = (message: string): HttpError => new HttpError(422, message);
 
+export const impossibleRecord = (): HttpError =>
+  refusal('No run could have had the record of this score.');
+
 /** What a record was played from, if this server has the rules and list that it names. */
 function scenarioOf(
   settings: RunSettings,
@@ -53,7 +56,7 @@ function rerunOrRefuse(
   const events =
     log.length <= MAX_ENTRIES + MAX_HOLDS && logSchema.safeParse(log).data;
   const tally = events && rerun(scenario, events);
-  if (!tally) throw refusal('No run could have had the record of this score.');
+  if (!tally) throw impossibleRecord();
   if (tally.total !== total)
     throw refusal('This score is not the total that its record gives.');
   return tally;
