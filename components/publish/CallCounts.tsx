@@ -56,9 +56,7 @@ export function CallCounts({ code }: { code: string }): ReactElement {
       />
       {stage !== 'closed' && (
         <Sheet title={title} onClose={close}>
-          {stage === 'shown' ? (
-            <HardestFirst code={code} />
-          ) : (
+          {stage === 'warning' && (
             <Words tone="secondary">{t('leaderboard.counts.warning')}</Words>
           )}
           <PillRow>
@@ -71,6 +69,8 @@ export function CallCounts({ code }: { code: string }): ReactElement {
               />
             )}
           </PillRow>
+          {/* The list can be several screens long, so Close stands above it. */}
+          {stage === 'shown' && <HardestFirst code={code} />}
         </Sheet>
       )}
     </>
