@@ -6,7 +6,7 @@ import { t } from '@/i18n';
 import { useHistory } from '@/store/useHistory';
 import { useSettings } from '@/store/useSettings';
 
-import { RoomNotice } from './RoomNotice';
+import { FaultNotice } from './FaultNotice';
 import { SettingsNotice } from './SettingsNotice';
 import { UnsavedRuns } from './UnsavedRuns';
 
@@ -17,7 +17,7 @@ export function StorageNotices(): ReactElement {
   const count = useHistory(({ unsaved }) => unsaved.length);
   return (
     <>
-      {bestIsRead && <RoomNotice />}
+      {bestIsRead && <FaultNotice />}
       {count > 0 && (
         <UnsavedRuns title={t('storage.unsaved.title', { count })} />
       )}

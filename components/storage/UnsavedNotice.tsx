@@ -5,7 +5,7 @@ import type { ScreenProps } from '@/hooks/routes';
 import { t } from '@/i18n';
 import { useHistory } from '@/store/useHistory';
 
-import { RoomNotice } from './RoomNotice';
+import { FaultNotice } from './FaultNotice';
 import { UnsavedRuns } from './UnsavedRuns';
 
 /** On Review: says that the run is not saved, and offers the ways to mend it. */
@@ -18,7 +18,7 @@ export function UnsavedNotice(): ReactElement | null {
   return (
     <>
       <UnsavedRuns title={t('storage.unsaved.thisRun')} />
-      <RoomNotice />
+      <FaultNotice />
     </>
   );
 }

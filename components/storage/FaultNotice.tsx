@@ -44,7 +44,7 @@ function ConfirmRemoval({
 }
 
 /** Warns that a new run could not be kept, before it is played. */
-export function RoomNotice(): ReactElement {
+export function FaultNotice(): ReactElement {
   const { data: fault } = useStorageFault();
   const [old, setOld] = useState<OldRuns | null>(null);
   return (
