@@ -85,7 +85,8 @@ export function sendLengthMs(
   // A space has a letter gap on each side, and makes up the rest of a word gap.
   const space = (WORD_GAP_IN_LETTER_GAPS - 2) * letterGap;
   let dits = letterGap * (text.length - 1);
-  for (const character of text) {
+  for (let i = 0; i < text.length; i++) {
+    const character = text[i]!;
     if (character === ' ') dits += space;
     else dits += CHARACTER_DITS.get(character) ?? unsendable(character);
   }

@@ -1,4 +1,5 @@
 import { SENDABLE } from '@/core/morse/timing';
+import { upTo } from '@/core/numbers';
 import type { CallerResult } from '@/core/run';
 
 /** One character that was typed for another, and for how many callers. */
@@ -17,7 +18,7 @@ type Slip = Omit<Confusion, 'count'>;
  */
 function slipsIn(call: string, text: string): Slip[] {
   if (text.length !== call.length) return [];
-  const wrong = [...call].flatMap((sent, i) => (sent === text[i] ? [] : [i]));
+  const wrong = upTo(call.length).filter((i) => call[i] !== text[i]);
   if (3 * wrong.length > call.length) return [];
   const swapped = (i: number, j: number): boolean =>
     call[i] === text[j] && call[j] === text[i];

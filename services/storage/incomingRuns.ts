@@ -1,3 +1,5 @@
+import * as z from 'zod';
+
 import type { Run } from '@/core/run';
 
 import type { Row } from './formats';
@@ -5,9 +7,12 @@ import { runKey } from './keys';
 import { validate, type Reading, type Rows } from './rows';
 import { runRow } from './runRow';
 
+/** This halves the time of a check on a phone. A page may not make code from text. */
+const quickRunRow = z.config().jitless ? runRow : z.compile(runRow);
+
 /** A run that lies under another run's key is damaged too. */
 export function runIn(row: Reading<Row>, key: string): Reading<Run> {
-  const run = validate(row, runRow);
+  const run = validate(row, quickRunRow);
   const misplaced = run.value && runKey('run', run.value) !== key;
   return misplaced ? { state: 'damaged' } : run;
 }
@@ -19,7 +24,7 @@ export interface IncomingRun {
 }
 
 export function incomingRunIn(row: Reading<Row>): Reading<IncomingRun> {
-  const run = validate(row, runRow);
+  const run = validate(row, quickRunRow);
   return run.state === 'ok'
     ? { state: 'ok', value: { run: run.value, row: row.value! } }
     : run;
