@@ -26,6 +26,14 @@ test('a lapsed sign-in still asks and queues, and its password sends the run', a
     .getByRole('button', { name: 'Enter password' })
     .click();
   await expect(page.getByLabel('Username')).toHaveValue(username);
+
+  // Whoever has lost the account is rid of its warning by signing out.
+  await app.button('Sign out').click();
+  await expect(page.getByLabel('Username')).toHaveValue('');
+  await page.goto('/', { waitUntil: 'networkidle' });
+  await expect(app.id('start-run')).toBeVisible();
+  await expect(app.id('queue-notice')).toHaveCount(0);
+  await page.goto('/account');
   await app.signIn(username);
   await expect(app.id('score-row')).toHaveCount(1);
 });
