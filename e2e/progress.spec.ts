@@ -94,6 +94,6 @@ test("a setup's chart and a Ladder's climb are also given in words", async ({
   await app.id('recent-run').first().click();
   const { wpm } = ladder.rungs.at(-1);
   await expect(app.id('ladder-climb').getByRole('img')).toHaveAccessibleName(
-    new RegExp(`began at 20 WPM.* ended at ${wpm},`),
+    new RegExp(`began at 20 WPM.* ended at ${wpm}\\.`),
   );
 });
