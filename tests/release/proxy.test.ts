@@ -2,7 +2,6 @@ import { execFile } from 'node:child_process';
 import { once } from 'node:events';
 import { chmod, readFile, writeFile } from 'node:fs/promises';
 import { Agent } from 'node:https';
-import { createServer, type AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 
@@ -13,19 +12,12 @@ import { launch } from '@/server/testing/process';
 import { longestRun } from '@/server/testing/runs';
 import { startWithAnn } from '@/server/testing/server';
 import { temporaryFolder } from '@/server/testing/storage';
+import { freePort } from '@/tests/freePort';
 import { HEAVIEST } from '@/tools/simulation/worst';
 
 const NAME = 'pileup.example.org';
 /** Linux gives the loopback interface every address that starts with 127. */
 const [HOME, CLUB] = ['127.0.0.2', '127.0.0.3'];
-
-async function freePort(): Promise<number> {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
-}
 
 /** Sets nginx and the server up from the page itself. Only ports and paths change. */
 async function startBehindNginx(limits = {}) {
