@@ -43,6 +43,16 @@
         margin: 0;
         color: #ffd700;
       }
+      #splash button {
+        border: 0;
+        padding: 14px 32px;
+        border-radius: 999px;
+        background: #00e5ff;
+        color: #0d0d0d;
+        font:
+          700 1rem system-ui,
+          sans-serif;
+      }
     </style>
   </head>
   <body>
@@ -51,6 +61,22 @@
       <h1>Pileup Trainer</h1>
       <p>Copy Morse callsigns when many stations call at once.</p>
       <noscript>This app needs JavaScript. Turn it on and reload.</noscript>
+      <div id="not-loaded" role="alert" hidden>
+        <p>The app has not loaded.</p>
+        <button>Retry</button>
+      </div>
     </div>
+    <!-- The server allows this script by its hash, in server/http/headers.ts. -->
+    <script>
+      {
+        const notice = document.getElementById('not-loaded');
+        const show = () => (notice.hidden = false);
+        const showIfScript = ({ target }) =>
+          (target === window || target.tagName === 'SCRIPT') && show();
+        addEventListener('error', showIfScript, true);
+        setTimeout(show, 30000);
+        notice.querySelector('button').onclick = () => location.reload();
+      }
+    </script>
   </body>
 </html>

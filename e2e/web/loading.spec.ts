@@ -1,20 +1,33 @@
 import { callNumber, expect, test } from '../support/app';
+import { test as withPolicy } from './profile';
 
-test('the first HTML shows the app’s name, until the app takes over', async ({
-  app,
-  page,
-}) => {
-  await page.route('**/*.js', (route) => route.abort());
-  await page.goto('/');
-  await expect(
-    page.getByRole('heading', { name: 'Pileup Trainer' }),
-  ).toBeVisible();
+withPolicy(
+  'a first visit whose script fails or stalls says so under the app’s name, with Retry',
+  async ({ launch }) => {
+    const app = await launch();
+    const { page } = app;
+    await page.clock.install();
+    for (const fail of [
+      (route) => route.abort(),
+      (route) => route.fulfill({ status: 404 }),
+    ]) {
+      await page.route('**/*.js', fail, { times: 1 });
+      await page.goto('/');
+      await expect(page.getByRole('alert')).toContainText('has not loaded');
+    }
 
-  await page.unrouteAll();
-  await page.reload();
-  await expect(app.id('start-run')).toBeVisible();
-  await expect(page.locator('#splash')).toHaveCount(0);
-});
+    await page.route('**/*.js', () => {}, { times: 1 });
+    await page.goto('/', { waitUntil: 'commit' });
+    await page.waitForFunction('document.readyState === "interactive"');
+    await expect(page.getByRole('heading')).toHaveText('Pileup Trainer');
+    await expect(app.button('Retry')).toBeHidden();
+    await page.clock.fastForward(30_000);
+
+    await app.button('Retry').click();
+    await expect(app.id('start-run')).toBeVisible();
+    await expect(page.locator('#splash')).toHaveCount(0);
+  },
+);
 
 test('a run needs none of the later screens, and Retry fetches them if the network failed', async ({
   app,

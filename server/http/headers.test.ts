@@ -1,3 +1,6 @@
+import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+
 import { expect, test } from 'vitest';
 
 import { startServer } from '../testing/server';
@@ -12,10 +15,13 @@ const preflightFrom = (origin: string) => ({
   headers: { origin, 'access-control-request-method': 'DELETE' },
 });
 
-test('the content policy bars foreign and inline scripts, and allows plain HTTP', async () => {
+test('the content policy bars foreign scripts and all inline ones but the page’s own, and allows plain HTTP', async () => {
   const { headers } = await (await start()).get('/health');
   const directives = headers['content-security-policy'].split(';');
-  expect(directives).toContain("script-src 'self'");
+  const page = readFileSync('public/index.html', 'utf8');
+  const [, script] = /<script>(.*?)<\/script>/s.exec(page);
+  const hash = createHash('sha256').update(script).digest('base64');
+  expect(directives).toContain(`script-src 'self' 'sha256-${hash}'`);
   expect(directives).not.toContain('upgrade-insecure-requests');
 });
 

@@ -7,6 +7,11 @@ import type { FastifyInstance } from 'fastify';
  * service worker and the manifest come from this origin only.
  */
 const CONTENT_POLICY = {
+  // The one script inside public/index.html, which says that a load has failed.
+  scriptSrc: [
+    "'self'",
+    "'sha256-JKtHVaUOxF2ZkSsZvUlndn6TWGscr0/DAwnB+W0rBrM='",
+  ],
   // react-native-web writes its styles into the page.
   styleSrc: ["'self'", "'unsafe-inline'"],
   fontSrc: ["'self'"],
