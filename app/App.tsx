@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { UpdateOffer } from '@/components/update/UpdateOffer';
 import { useStartUp } from '@/hooks/useStartUp';
 import { leaderboardCache, queryClient } from '@/services/queryClient';
 
@@ -17,6 +18,7 @@ export function App(): ReactElement {
         persistOptions={leaderboardCache}
       >
         <StatusBar style="light" />
+        <UpdateOffer />
         {ready && <Navigator />}
       </PersistQueryClientProvider>
     </SafeAreaProvider>

@@ -1,54 +1,78 @@
-// Keeps a copy of the web build, so that the app opens with no network. Nothing
-// is ever added to that copy, and requests to the API pass it by. A new release's
-// worker waits until every tab has closed, so an open app never changes.
+// Keeps one release of the web app, and opens it without asking the network.
+// A browser uses a worker only once it has stored every file, so a release is
+// there whole or not at all. docs/web.md describes how one follows another.
 import { clientsClaim } from 'workbox-core';
 import {
-  precacheAndRoute,
-  PrecacheFallbackPlugin,
+  PrecacheController,
+  PrecacheRoute,
   type PrecacheEntry,
 } from 'workbox-precaching';
-import { NavigationRoute, registerRoute } from 'workbox-routing';
-import { NetworkOnly } from 'workbox-strategies';
+import {
+  NavigationRoute,
+  registerRoute,
+  setCatchHandler,
+} from 'workbox-routing';
+
+import type { ToWorker } from '@/services/device/offlineCopy.web';
 
 /** Filled in by scripts/lib/bundleServiceWorker.mjs. */
 declare const BUILD_FILES: PrecacheEntry[];
 
-const SLOW_NETWORK_SEC = 3;
+// TypeScript's own types for a worker cannot be loaded beside those for a page.
+declare const clients: { matchAll(): Promise<unknown[]> };
+declare function skipWaiting(): Promise<void>;
 
-/** A browser that is pointed at the API shows the server's reply, never the app. */
-const API_PATHS = /^\/(accounts|auth|health|me|profile|scores|tapes)\b/;
+/** A browser that is pointed at these shows the server's reply, never the app. */
+const SERVER_PATHS =
+  /^\/(accounts|auth|health|me|privacy|profile|scores|tapes)\b/;
 
-/** A proxy whose server is down is no more use than no network. */
-async function failIfServerIsDown({
-  response,
-}: {
-  response: Response;
-}): Promise<Response> {
-  if (response.status >= 500) throw new Error(`Status ${response.status}`);
-  return response;
-}
+const copy = new PrecacheController({
+  plugins: [
+    {
+      // The browser's ordinary cache may hold a file that once arrived damaged.
+      requestWillFetch: async ({ request }) =>
+        new Request(request, { cache: 'no-cache' }),
+    },
+  ],
+});
 
-// The page comes from the server if it can, so a reload gives the newest release.
+copy.addToCacheList(BUILD_FILES);
+
+addEventListener('install', copy.install);
+
+addEventListener('activate', (event: Parameters<typeof copy.activate>[0]) => {
+  async function dropEarlierReleases(): Promise<void> {
+    // Any tab but the one that asked for this release is still running another.
+    if ((await clients.matchAll()).length <= 1) await copy.activate(event);
+  }
+  event.waitUntil(dropEarlierReleases());
+});
+
+addEventListener('message', ({ data, source }: MessageEvent<ToWorker>) => {
+  // A page that came from the network may be running this release already.
+  const wanted =
+    data === 'takeOver' ||
+    data.running.every((script) => copy.getCacheKeyForURL(script));
+  if (wanted) void skipWaiting();
+  else source?.postMessage('updateReady');
+});
+
+registerRoute(new PrecacheRoute(copy));
 registerRoute(
-  new NavigationRoute(
-    new NetworkOnly({
-      networkTimeoutSeconds: SLOW_NETWORK_SEC,
-      plugins: [
-        { fetchDidSucceed: failIfServerIsDown },
-        new PrecacheFallbackPlugin({ fallbackURL: 'index.html' }),
-      ],
-    }),
-    { denylist: [API_PATHS] },
-  ),
+  new NavigationRoute(copy.createHandlerBoundToURL('index.html'), {
+    denylist: [SERVER_PATHS],
+  }),
 );
 
-precacheAndRoute(BUILD_FILES);
-
-// A newer release's page finds its scripts in the copy that the waiting worker made.
+// A tab that is running another release finds its files among those stored.
 registerRoute(
-  ({ sameOrigin, url }) => sameOrigin && url.pathname.startsWith('/_expo/'),
+  ({ sameOrigin, url }) =>
+    sameOrigin && /^\/(_expo|assets)\//.test(url.pathname),
   async ({ request }) => (await caches.match(request)) ?? fetch(request),
 );
+
+// If the copy was erased and the server has moved on, its release is opened.
+setCatchHandler(({ request }) => fetch(request));
 
 // The first visit's tab works offline too, without a reload.
 clientsClaim();
