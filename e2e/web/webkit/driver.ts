@@ -82,6 +82,7 @@ class WebKit {
 }
 
 export const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern.
   desktop: async ({}, provide) => {
     const desktop = new Desktop();
     try {
