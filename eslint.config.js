@@ -55,7 +55,7 @@ module.exports = defineConfig([
         {
           patterns: [
             {
-              group: ['@/data/*', '**/laterScreens'],
+              group: ['@/data/*', '**/laterScreens', '**/httpLibrary'],
               allowTypeImports: true,
               message: 'Load it with import().',
             },

@@ -19,6 +19,7 @@ import { later, loadLaterScreens } from './later';
 import { linking } from './linking';
 import { Menu } from './Menu';
 import { RunScreen } from './screens/RunScreen';
+import { TapeScreen } from './screens/TapeScreen';
 import { TITLES, type ScreenName } from './titles';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -29,7 +30,6 @@ const LATER_SCREENS = [
   { name: 'Leaderboard', screen: later('LeaderboardScreen') },
   { name: 'Exercises', screen: later('ExercisesScreen') },
   { name: 'Tapes', screen: later('TapesScreen') },
-  { name: 'Tape', screen: later('TapeScreen') },
   { name: 'CallLists', screen: later('CallListsScreen') },
   { name: 'Backup', screen: later('BackupScreen') },
   { name: 'Account', screen: later('AccountScreen') },
@@ -78,6 +78,7 @@ export function Navigator(): ReactElement {
           component={RunScreen}
           options={{ gestureEnabled: false }}
         />
+        <Stack.Screen name="Tape" component={TapeScreen} />
         {LATER_SCREENS.map(({ name, screen }) => (
           <Stack.Screen key={name} name={name} component={screen} />
         ))}

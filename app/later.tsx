@@ -28,19 +28,35 @@ export async function loadLaterScreens(): Promise<void> {
   }
 }
 
-function Loading({ tab }: { tab: boolean }): ReactElement {
-  const { name } = useRoute();
+/** The later screens, or null until they have arrived. */
+export const useLaterScreens = (): Screens | null =>
+  useLater((state) => state.screens);
+
+/** Fills a page until they arrive, or offers Retry if they could not be had. */
+export function AwaitingScreens({
+  above,
+}: {
+  above?: ReactElement;
+}): ReactElement {
   const failed = useLater((state) => state.failed);
   useEffect(() => void loadLaterScreens(), []);
   return (
+    <Scroll>
+      {above}
+      {failed ? (
+        <Notice text={t('common.notLoaded')} onAction={loadLaterScreens} />
+      ) : (
+        <Spinner />
+      )}
+    </Scroll>
+  );
+}
+
+function Loading({ tab }: { tab: boolean }): ReactElement {
+  const { name } = useRoute();
+  return (
     <Page tab={tab} title={TITLES[name as ScreenName]}>
-      <Scroll>
-        {failed ? (
-          <Notice text={t('common.offline')} onAction={loadLaterScreens} />
-        ) : (
-          <Spinner />
-        )}
-      </Scroll>
+      <AwaitingScreens />
     </Page>
   );
 }
@@ -54,8 +70,7 @@ export function later(
   { tab = false } = {},
 ): ComponentType {
   return function LaterScreen(props) {
-    const Screen = useLater(({ screens }) => screens?.[name]) as
-      ComponentType | undefined;
+    const Screen = useLaterScreens()?.[name] as ComponentType | undefined;
     return Screen ? <Screen {...props} /> : <Loading tab={tab} />;
   };
 }

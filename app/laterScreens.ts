@@ -1,5 +1,8 @@
-// Every screen but Home and Run. A browser fetches these as one file of their
-// own, after Home shows. Only later.tsx may import this, and only by import().
+// Every screen but Home, Run and the top of a tape's page. A browser fetches
+// these as one file of their own, after the first screen shows. Only later.tsx
+// may import this, and only by import().
+export { TapeStandings } from '@/components/tape/TapeStandings';
+
 export { AboutScreen } from './screens/AboutScreen';
 export { AccountScreen } from './screens/AccountScreen';
 export { BackupScreen } from './screens/BackupScreen';
@@ -11,5 +14,4 @@ export { ProgressScreen } from './screens/ProgressScreen';
 export { ReviewScreen } from './screens/ReviewScreen';
 export { SettingsTab } from './screens/SettingsTab';
 export { SetupScreen } from './screens/SetupScreen';
-export { TapeScreen } from './screens/TapeScreen';
 export { TapesScreen } from './screens/TapesScreen';

@@ -4,9 +4,7 @@ import { Notice } from '@/components/common/Notice';
 import { Page } from '@/components/common/Page';
 import { Scroll } from '@/components/common/Scroll';
 import { StartButton } from '@/components/common/StartButton';
-import { TapeBoard } from '@/components/publish/TapeBoard';
 import { CodeForm } from '@/components/tape/CodeForm';
-import { OwnResults } from '@/components/tape/OwnResults';
 import { TapeCard } from '@/components/tape/TapeCard';
 import { tapePlan } from '@/core/kinds/tape';
 import type { Tape } from '@/core/tape/tape';
@@ -14,8 +12,12 @@ import type { ScreenProps } from '@/hooks/routes';
 import { playableTape, useTapeHistory } from '@/hooks/useTape';
 import { t } from '@/i18n';
 
+import { AwaitingScreens, useLaterScreens } from '../later';
+
 function TapePage({ tape }: { tape: Tape }): ReactElement {
-  const { heard = false, index } = useTapeHistory(tape).data ?? {};
+  const { heard = false } = useTapeHistory(tape).data ?? {};
+  const Standings = useLaterScreens()?.TapeStandings;
+  const card = <TapeCard tape={tape} heard={heard} />;
   return (
     <Page
       title={t('tape.title')}
@@ -29,15 +31,11 @@ function TapePage({ tape }: { tape: Tape }): ReactElement {
         />
       }
     >
-      <TapeBoard
-        code={tape.code}
-        above={
-          <>
-            <TapeCard tape={tape} heard={heard} />
-            {index && <OwnResults index={index} />}
-          </>
-        }
-      />
+      {Standings ? (
+        <Standings tape={tape} above={card} />
+      ) : (
+        <AwaitingScreens above={card} />
+      )}
     </Page>
   );
 }

@@ -22,15 +22,18 @@ export function UpdateOffer(): ReactElement | null {
   if (!ready || putOff || running || unsaved) return null;
   return (
     <View role="status" style={[layout.wrap, styles.bar]}>
-      <Words as="small">{t('about.update.ready')}</Words>
+      <Words as="small">{t('common.update.ready')}</Words>
       <View style={layout.row}>
         <Pill
-          label={t('about.update.take')}
+          label={t('common.update.take')}
           onPress={takeUpdate}
           testID="take-update"
           filled
         />
-        <Pill label={t('about.update.later')} onPress={() => setPutOff(true)} />
+        <Pill
+          label={t('common.update.later')}
+          onPress={() => setPutOff(true)}
+        />
       </View>
     </View>
   );

@@ -29,16 +29,18 @@ withPolicy(
   },
 );
 
-test('a run needs none of the later screens, and Retry fetches them if the network failed', async ({
+test('a tape’s link and a run need none of the later screens, and Retry fetches them if the network failed', async ({
   app,
   page,
 }) => {
   await page.route('**/laterScreens-*.js', (route) => route.abort());
+  await page.goto('/tape/2027-01-01-slow');
+  await expect(app.id('start-tape')).toBeVisible();
   await app.open();
   await app.start();
   await app.type(callNumber(0));
   await app.id('stop-run').click();
-  await expect(app.text(/You are offline/)).toBeVisible();
+  await expect(app.text(/could not be fetched/)).toBeVisible();
 
   await page.unrouteAll();
   await app.button('Retry').click();
