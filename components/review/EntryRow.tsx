@@ -3,7 +3,8 @@ import { View } from 'react-native';
 
 import { Card, cardStyles } from '@/components/common/Card';
 import { Words } from '@/components/common/Words';
-import type { JudgedEntry } from '@/core/run';
+import { callMeant } from '@/core/review/callMeant';
+import type { JudgedEntry, Run } from '@/core/run';
 import { t } from '@/i18n';
 import { layout } from '@/theme/look';
 
@@ -19,10 +20,17 @@ const TONES = {
   sent: 'muted',
 } as const;
 
+interface Props {
+  entry: JudgedEntry;
+  run: Run;
+}
+
 /** One entry: when it was made, what was typed, and what it came to. */
-export function EntryRow({ entry }: { entry: JudgedEntry }): ReactElement {
-  const { atMs, text, match, call } = entry;
-  const result = t(`review.entry.${match}`, { call });
+export function EntryRow({ entry, run }: Props): ReactElement {
+  const { atMs, text, match } = entry;
+  const call = callMeant(entry, run.results);
+  const words = call && match === 'unknown' ? 'lateSlip' : match;
+  const result = t(`review.entry.${words}`, { call });
   return (
     <Card
       accessible
@@ -35,7 +43,7 @@ export function EntryRow({ entry }: { entry: JudgedEntry }): ReactElement {
         </Words>
         <Spelled as="call">{text}</Spelled>
       </View>
-      {match === 'near' && call ? (
+      {call ? (
         <Spelled as="small" tone={TONES[match]} calls={[call]}>
           {result}
         </Spelled>

@@ -64,7 +64,7 @@ export function RunReview({ run, unsaved }: Props): ReactElement {
         getItemType={(row) => (isEntryRow(row) ? 'entry' : 'caller')}
         renderItem={({ item, index }) =>
           isEntryRow(item) ? (
-            <EntryRow entry={item} />
+            <EntryRow entry={item} run={run} />
           ) : (
             <CallerRow
               caller={item}

@@ -1,10 +1,4 @@
-import { distance } from 'fastest-levenshtein';
-
-import {
-  CALL_LENGTH,
-  MAX_ENTRY_LENGTH,
-  NEAR_MISS_DISTANCE,
-} from '@/constants/rules';
+import { CALL_LENGTH, MAX_ENTRY_LENGTH } from '@/constants/rules';
 import { tidyCall } from '@/core/callsign';
 
 import type { Caller } from './caller';
@@ -44,12 +38,6 @@ export function matchEntry(text: string, candidates: Candidates): Match {
     };
   }
 
-  let match: Match = { kind: 'unknown' };
-  let closest = NEAR_MISS_DISTANCE + 1;
-  for (const caller of candidates.nearby()) {
-    if (caller.award || !candidates.canBeCopied(caller)) continue;
-    const edits = distance(text, caller.call);
-    if (edits < closest) [closest, match] = [edits, { kind: 'near', caller }];
-  }
-  return match;
+  const caller = candidates.near(text);
+  return caller ? { kind: 'near', caller } : { kind: 'unknown' };
 }
