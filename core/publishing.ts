@@ -1,4 +1,4 @@
-import { isPublishable } from '@/core/kinds';
+import { isPublishable, isRanked } from '@/core/kinds';
 
 import type { ScoreFilter } from './api/scores';
 import type { Publication, Run, Unlisted } from './run';
@@ -20,6 +20,7 @@ export const publishModeFor = (
 ): Consent['publishMode'] =>
   run.owner !== userId ||
   !isPublishable(run) ||
+  !isRanked(run) ||
   autoNeedsConfirming(consent, userId)
     ? 'manual'
     : consent.publishMode;

@@ -1,3 +1,4 @@
+import { kindOf } from './kinds';
 import type { OnAirRecord } from './onAir/record';
 import type { Hold } from './pileup/holds';
 import type { Rung } from './pileup/ladder';
@@ -19,7 +20,7 @@ export type Ending = (typeof ENDINGS)[number];
 
 export type Completion = 'timeUp' | 'poolExhausted';
 
-export const isComplete = (ending: Ending): ending is Completion =>
+export const isCompletion = (ending: Ending): ending is Completion =>
   ending === 'timeUp' || ending === 'poolExhausted';
 
 export interface CallerResult extends Station, Partial<Sayings> {
@@ -89,7 +90,7 @@ export interface RunStart {
   listId: string | null;
   /** The account that was signed in at its start; null for a guest. */
   owner: string | null;
-  /** It is a tape that this device had played before. */
+  /** It is a tape that its operator had heard before. */
   heardBefore: boolean;
 }
 
@@ -127,6 +128,12 @@ export const refOf = ({ algoVersion, setupSignature, id }: RunRef): RunRef => ({
   id,
 });
 
+/** What tells how far a run came. */
+export type RunEnd = Pick<Run, 'setup' | 'ending' | 'endedAtMs' | 'log'>;
+
+export const isComplete = (end: RunEnd): boolean =>
+  isCompletion(end.ending) || kindOf(end.setup).isCompleteEarly(end);
+
 export const runFrom = (
   start: RunStart,
   tally: Tally,
@@ -135,6 +142,6 @@ export const runFrom = (
   ...start,
   ...tally,
   ending,
-  complete: isComplete(ending),
+  complete: isComplete({ ...start, ...tally, ending }),
   ...UNPUBLISHED,
 });

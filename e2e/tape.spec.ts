@@ -94,7 +94,7 @@ test('three operators play one shared tape, one of them offline, and see the sam
   );
 
   await playTape(app, calls.slice(0, 4));
-  await expect(app.id('publish-state')).toContainText('Only the first hearing');
+  await expect(app.id('publish-state')).toContainText('already have a result');
   await expect(app.button('Publish')).toHaveCount(0);
 });
 
@@ -113,7 +113,7 @@ test('a bad code says what is wrong with it, and a good link opens', async ({
   app,
   page,
 }) => {
-  await app.open({ mode: 'tape' });
+  await page.goto('/tape');
   const code = 'CHYAAAAAB9MGWENAARWXJAAYJQ';
   for (const [typed, message] of [
     [code.slice(0, 20), 'cut short'],

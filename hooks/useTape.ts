@@ -1,8 +1,9 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { CODE_PROBLEMS, readTapeCode } from '@/core/tape/readCode';
 import { isFutureTape, type Tape } from '@/core/tape/tape';
-import { historyOf, type TapeHistory } from '@/services/game/tapes';
+import { countCalls, historyOf, type TapeHistory } from '@/services/game/tapes';
+import { useAccount } from '@/store/useAccount';
 
 import { useStored } from './historyQueries';
 
@@ -16,5 +17,21 @@ export function playableTape(
   return { tape };
 }
 
-export const useTapeHistory = (tape: Tape): UseQueryResult<TapeHistory> =>
-  useStored(['tape', tape.code], () => historyOf(tape));
+/** The account that is signed in; null for a guest. */
+export const useOperator = (): string | null =>
+  useAccount(({ profile }) => profile?.userId ?? null);
+
+export function useTapeHistory(tape: Tape): UseQueryResult<TapeHistory> {
+  const operator = useOperator();
+  return useStored(['tape', tape.code, operator], () =>
+    historyOf(tape, operator),
+  );
+}
+
+/** How many calls a tape has, once its call list has been loaded. */
+export const useCallCount = (tape: Tape): number | undefined =>
+  useQuery({
+    queryKey: ['calls', 'tape', tape.code],
+    queryFn: () => countCalls(tape),
+    staleTime: Infinity,
+  }).data;

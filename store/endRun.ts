@@ -1,5 +1,5 @@
 import type { Run } from '@/core/run';
-import { hearings } from '@/services/game/tapes';
+import { hearings } from '@/services/storage/device';
 
 import { useHistory } from './useHistory';
 import { usePublishing } from './usePublishing';

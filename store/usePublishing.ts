@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import { publishingState } from '@/services/api/publishingState';
 import { watchOnline } from '@/services/device/connectivity';
-import { history, publishQueue } from '@/services/storage/device';
+import { hearings, history, publishQueue } from '@/services/storage/device';
 import { otherTabs } from '@/services/storage/otherTabs';
 
 import { useAccount } from './useAccount';
@@ -12,6 +12,7 @@ export const usePublishing = create(
   publishingState({
     account: useAccount,
     history,
+    hearings,
     queue: publishQueue,
     otherTabs,
     consent: () => useSettings.getState().settings,

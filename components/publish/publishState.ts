@@ -106,7 +106,9 @@ export function publishState(
   }
   const text = unrecorded
     ? t('publish.readyUnrecorded', { callsign })
-    : kindText(run.setup, 'ready', { callsign });
+    : run.heardBefore
+      ? t('publish.readyLater', { callsign })
+      : kindText(run.setup, 'ready', { callsign });
   return callsign
     ? { text, action: 'publish' }
     : { text: t('publish.needsCallsign'), action: 'account' };

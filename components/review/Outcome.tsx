@@ -9,7 +9,7 @@ import { viewOf } from '@/components/kinds';
 import type { Comparison } from '@/core/bests/comparison';
 import { kindOf, whyUncounted } from '@/core/kinds';
 import { callsPerMinute, copyRate } from '@/core/review/figures';
-import { isComplete, type Run } from '@/core/run';
+import { isCompletion, type Run } from '@/core/run';
 import { useComparison } from '@/hooks/historyQueries';
 import { useListName } from '@/hooks/useOwnLists';
 import { t } from '@/i18n';
@@ -83,7 +83,7 @@ export function Outcome({ run }: { run: Run }): ReactElement {
           {dotted(setupTitle(setup), setupDetail(setup, listName))}
         </Words>
       </Card>
-      {!isComplete(ending) && (
+      {!run.complete && !isCompletion(ending) && (
         <Notice
           title={t('review.incomplete')}
           text={`${t(`review.why.${ending}`)} ${t('review.doesNotCount')}`}

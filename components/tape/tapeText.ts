@@ -19,7 +19,7 @@ const messageAbout = (tape: Tape, lines: string[]): string =>
   [
     t('tape.message.title', { name: tapeName(tape) }),
     ...lines,
-    linkToTape(tape.code) ?? t('tape.message.code', { code: tape.code }),
+    linkToTape(tape.code, '') ?? t('tape.message.code', { code: tape.code }),
   ].join('\n');
 
 export const invitationText = (tape: Tape): string =>

@@ -12,6 +12,7 @@ export interface RunSummary {
   /** It can be a best, which a drill or a run with no copy cannot. */
   ranked: boolean;
   owner: string | null;
+  heardBefore: boolean;
   /** How long it lasted, in whole seconds and exactly. */
   seconds: number;
   endedAtMs: number;
@@ -47,6 +48,7 @@ export const summaryOf = (run: Run): RunSummary => ({
   total: figureOf(run),
   ranked: isRanked(run),
   owner: run.owner,
+  heardBefore: run.heardBefore,
   seconds: run.durationSec,
   endedAtMs: run.endedAtMs,
   binaural: run.setup.binaural,

@@ -58,11 +58,14 @@ export const figureOf = (run: Run): number | null =>
 
 /** The one answer to whether a run counts for something: null, or why not. */
 export function whyUncounted(run: Run, purpose: Purpose): Uncounted | null {
-  const excluded = kindOf(run.setup).excludes(run, purpose);
+  const kind = kindOf(run.setup);
+  const excluded = kind.excludes(run, purpose);
   // Part of a run shows the copy speed as well as a whole one does.
   if (purpose === 'copySpeed') return excluded;
   if (!run.complete) return 'incomplete';
   if (excluded) return excluded;
+  // An instructor wants to see everyone who did the exercise.
+  if (purpose === 'publishing' && kind.handedIn) return null;
   if (run.total === 0) return 'noCopy';
   return figureOf(run) === null ? 'fewCopies' : null;
 }

@@ -1,6 +1,6 @@
 import type { Share } from '@/core/numbers';
 import type { Game, Scenario } from '@/core/pileup/game';
-import type { CallerResult, Run, RunStart } from '@/core/run';
+import type { CallerResult, Run, RunEnd, RunStart } from '@/core/run';
 import type { Ears, PracticeOptions, RunSettings } from '@/core/settings';
 
 /** A run's settings without the listener's ears, which are added as it starts. */
@@ -44,6 +44,8 @@ export interface Kind {
   handedIn: boolean;
   /** The nearest setup to this one with which it can be played. */
   fit(setup: PlannedSetup): PlannedSetup;
+  /** Whether a run that was left before its end is complete all the same. */
+  isCompleteEarly(end: RunEnd): boolean;
   /** What Run again plays; null if this release cannot play it. */
   again(run: Run): Plan | null;
   /** The figure by which a complete run is listed and ranked, if it has one. */

@@ -12,6 +12,7 @@ export const pileup: Kind = {
   unusedOptions: ['manners', 'exchange'],
   handedIn: false,
   fit: (setup) => setup,
+  isCompleteEarly: () => false,
   again: ({ setup }) => ({ setup }),
   figure: ({ total }) => total,
   mistakes: listenedMisses,

@@ -1,8 +1,10 @@
 import { AFTER_TAPE_MS } from '@/constants/rules';
 import { CopyGame } from '@/core/pileup/copyGame';
 import { SPECIFIED } from '@/core/pileup/copyRules';
+import { tapeTimeOf } from '@/core/pileup/holds';
 import { sendAt } from '@/core/pileup/send';
 import { readTapeCode } from '@/core/tape/readCode';
+import { isHearing } from '@/core/tape/hearing';
 import { tapeSetup, type Tape } from '@/core/tape/tape';
 
 import type { Kind, Plan } from './kind';
@@ -36,11 +38,19 @@ export const tape: Kind = {
       }),
   },
   handedIn: true,
+  // The seconds after the sound are only for typing.
+  isCompleteEarly({ setup, endedAtMs, log }) {
+    const holds = log?.filter((event) => event.type === 'hold') ?? [];
+    return tapeTimeOf(endedAtMs, holds) >= setup.runLengthSec * 1000;
+  },
   // The code alone decides what is played, whatever else a stored run says.
   again({ setup }) {
     const played = readTapeCode(setup.tape ?? '').tape;
     return played ? tapePlan(played) : null;
   },
-  // Memory helps with a second hearing.
-  excludes: ({ heardBefore }) => (heardBefore ? 'heardBefore' : null),
+  // A drill would give away the calls of a tape that is still to be heard.
+  mistakes: (run) => (isHearing(run) ? pileup.mistakes(run) : []),
+  // Memory helps with a later hearing, so a board lists it without a rank.
+  excludes: ({ heardBefore }, purpose) =>
+    heardBefore && purpose !== 'publishing' ? 'heardBefore' : null,
 };

@@ -106,15 +106,22 @@ function valueIn({ min, max, unit = 1, as }: Field, written: number): unknown {
   return value >= min && value <= max ? value : undefined;
 }
 
+/** Callers on a tape never react, so with unlimited repeats the first would never leave. */
+const IN_PLACE_OF_UNLIMITED = 3;
+
 /** A new tape. Whatever else the settings hold is left out of it. */
 export function makeTape(settings: Recipe, seed: number): Tape {
   const version = newestVersion();
+  const recipe = {
+    ...settings,
+    repeats: settings.repeats ?? IN_PLACE_OF_UNLIMITED,
+  };
   const written = [
     bitsOf(version, CHARACTER_BITS),
     bitsOf(startOf(BUNDLED_LIST_ID), LIST_BITS),
     bitsOf(seed >>> 0, SEED_BITS),
     ...Object.entries(LAYOUTS[version]!).map(([name, { bits, unit = 1 }]) =>
-      bitsOf(Number(settings[name as keyof Recipe]) / unit, bits),
+      bitsOf(Number(recipe[name as keyof Recipe]) / unit, bits),
     ),
   ];
   const tape = readMadeCode(withCheck(spell(written.join(''))));

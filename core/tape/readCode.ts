@@ -14,8 +14,11 @@ export const CODE_PROBLEMS: Record<CodeProblem | 'future', string> = {
   future: 'This daily tape is for a day that has not yet begun in UTC.',
 };
 
-/** A link's code ends at a space. A shared message has it on a labelled line. */
-const WITHIN_TEXT = /\/TAPE\/([^?#\s]*)|TAPE CODE:(.*)/;
+/**
+ * A link's code ends at a space. A shared message has it on a labelled line.
+ * The last one counts, since the tape's name comes first and may be anything.
+ */
+const WITHIN_TEXT = /^[^]*(?:\/TAPE\/([^?#\s]*)|TAPE CODE:(.*))/;
 
 /** The code in a link, a shared message or a bare code, in capitals. */
 function codeIn(pasted: string): string {

@@ -2,13 +2,7 @@ import { upTo } from '@/core/numbers';
 import { copyRate } from '@/core/review/figures';
 import type { Tally } from '@/core/run';
 
-/** A stop before this is no hearing, so a false start costs nothing. */
-const HEARING_MS = 10_000;
-
 const PARTS = 10;
-
-export const isHearing = ({ endedAtMs }: Tally): boolean =>
-  endedAtMs >= HEARING_MS;
 
 /** The entries that named nobody. On a board, fewer of them win a tie. */
 export const wrongEntries = ({ entries }: Tally): number =>

@@ -2,7 +2,8 @@ import { Mutex } from 'async-mutex';
 
 import { submissionFor } from '@/core/api/scores';
 import { mayPublish, publishedAs, unlistedAs } from '@/core/publishing';
-import { refOf, type Publication, type RunRef } from '@/core/run';
+import { refOf, type Publication, type Run, type RunRef } from '@/core/run';
+import type { Hearings } from '@/services/storage/hearings';
 import type { History } from '@/services/storage/history';
 import type {
   PendingPublish,
@@ -30,6 +31,7 @@ const LOOK_AGAIN_MS = 15_000;
 
 interface Parts {
   history: History;
+  hearings: Hearings;
   queue: PublishQueue;
   /** Whose runs may be sent now: nobody's while signed out, lapsed or offline. */
   sender(): AccountClient | null;
@@ -136,23 +138,32 @@ export class Publisher {
     return [];
   }
 
+  /**
+   * Loads a run that is about to be sent. The server may store it although no
+   * reply comes, so a guest's run, and its hearing, are this account's from now.
+   */
+  private async claim(ref: RunRef, userId: string): Promise<Run | undefined> {
+    const { history, hearings } = this.parts;
+    const { value: run } = await history.load(ref);
+    if (run?.owner !== null || !mayPublish(run, userId)) return run;
+    await hearings.claim(run, userId);
+    await history.notePublication(
+      ref,
+      { owner: userId },
+      ({ owner }) => !owner,
+    );
+    return (await history.load(ref)).value;
+  }
+
   /** Resolves to whether the server failed, so that the others must wait. */
   private async send(
     { run: ref, userId, attempts }: PendingPublish,
     client: AccountClient,
   ): Promise<boolean> {
     const { history, queue, sender } = this.parts;
-    const { value: run } = await history.load(ref);
+    const run = await this.claim(ref, userId);
     const submission = run && mayPublish(run, userId) && submissionFor(run);
     if (!submission) return queue.drop(ref).then(() => false);
-    // The server may store it although no reply comes, so it is theirs from now.
-    if (run.owner === null) {
-      await history.notePublication(
-        ref,
-        { owner: userId },
-        ({ owner }) => !owner,
-      );
-    }
 
     const settle = async (publication: Publication): Promise<false> => {
       await history.notePublication(

@@ -3,6 +3,7 @@ import type { StateCreator, StoreApi } from 'zustand';
 import { publishModeFor } from '@/core/publishing';
 import type { Run, RunRef } from '@/core/run';
 import type { Consent } from '@/core/settings';
+import type { Hearings } from '@/services/storage/hearings';
 import type { History } from '@/services/storage/history';
 import type { Tabs } from '@/services/storage/otherTabs';
 import type { PublishQueue } from '@/services/storage/publishQueue';
@@ -30,6 +31,7 @@ export interface PublishingState {
 interface Device {
   account: StoreApi<AccountState>;
   history: History;
+  hearings: Hearings;
   queue: PublishQueue;
   otherTabs: Tabs;
   consent(): Consent;
@@ -42,6 +44,7 @@ export const publishingState =
   (set, get) => {
     const publisher = new Publisher({
       history: device.history,
+      hearings: device.hearings,
       queue: device.queue,
       sender: () => (get().online ? account.getState().client : null),
     });

@@ -9,6 +9,7 @@ import {
 } from '@/core/calls/ownList';
 import { mayPublish } from '@/core/publishing';
 import { consentOf, DEFAULT_SETTINGS, type Settings } from '@/core/settings';
+import { Hearings } from '@/services/storage/hearings';
 import type { IncomingRun } from '@/services/storage/incomingRuns';
 import { checkSettings } from '@/services/storage/settingsRow';
 
@@ -124,10 +125,11 @@ export async function planImport(
 
 /** A plan holds no run, so the file is read again. */
 async function addRuns(
-  { history }: DeviceData,
+  { rows: stored, history }: DeviceData,
   { file, runs }: ImportPlan,
   onProgress?: OnProgress,
 ): Promise<void> {
+  const hearings = new Hearings(stored, history);
   const gathered: IncomingRun[] = [];
   let [place, addedShare] = [0, 0];
   await readBackup(file, async (rows, share) => {
@@ -137,7 +139,9 @@ async function addRuns(
     }
     if (share < 1 && (share - addedShare) * file.size < BYTES_AN_ADDITION)
       return;
-    if (gathered.length > 0) await history.add(gathered.splice(0));
+    const added = gathered.splice(0);
+    if (added.length > 0) await history.add(added);
+    await hearings.merge(added.map(({ run }) => run));
     addedShare = share;
     onProgress?.(share);
   });

@@ -5,8 +5,7 @@ import type { RunStart } from '@/core/run';
 import { earsOf, type Ears } from '@/core/settings';
 import { openCallList } from '@/services/callLists';
 import { newRunStart, newSeed } from '@/services/identity';
-
-import { hasHeard } from './tapes';
+import { hearings } from '@/services/storage/device';
 
 /** Draws up a run from a plan, and chooses whatever the plan leaves open. */
 export async function prepareRun(
@@ -25,7 +24,7 @@ export async function prepareRun(
     owner,
   });
   return {
-    start: { ...start, heardBefore: await hasHeard(start) },
+    start: { ...start, heardBefore: await hearings.precede(start) },
     pool: list.pool(seed, setup),
   };
 }

@@ -1,45 +1,49 @@
 import { Platform } from 'react-native';
 
 import type { GroupIndex } from '@/core/bests/group';
-import type { GroupRef, RunStart } from '@/core/run';
-import { tapeSetup, type Tape } from '@/core/tape/tape';
+import { rerun } from '@/core/pileup/rerun';
+import { DEFAULT_RUN_SETTINGS } from '@/core/settings';
+import { countsFor } from '@/core/tape/hearing';
+import { nameQuery } from '@/core/tape/name';
+import { tapeSettings, tapeSetup, type Tape } from '@/core/tape/tape';
 import { hasServer, serverAddress } from '@/services/api/server';
+import { openCallList } from '@/services/callLists';
 import { signatureOf } from '@/services/identity';
-import { deviceRows, history } from '@/services/storage/device';
-import { Hearings } from '@/services/storage/hearings';
+import { hearings, history } from '@/services/storage/device';
 
-export const hearings = new Hearings(deviceRows, history);
-
-/** What this device has made of a tape so far. */
+/** What one operator has made of a tape so far. */
 export interface TapeHistory {
   heard: boolean;
+  /** It leaves out the runs of other accounts. */
   index: GroupIndex;
 }
 
-async function indexOf(tape: Tape): Promise<GroupIndex> {
-  return history.index({
+export async function historyOf(
+  tape: Tape,
+  operator: string | null,
+): Promise<TapeHistory> {
+  const { runs, ...group } = await history.index({
     algoVersion: tape.algoVersion,
     setupSignature: await signatureOf(tapeSetup(tape)),
   });
+  const all = await hearings.of(tape.code, runs);
+  return {
+    heard: all.some((hearing) => countsFor(hearing, operator)),
+    index: { ...group, runs: runs.filter((run) => countsFor(run, operator)) },
+  };
 }
 
-export async function historyOf(tape: Tape): Promise<TapeHistory> {
-  const index = await indexOf(tape);
-  return { heard: await hearings.has(tape.code, async () => index), index };
-}
-
-/** A tape that storage cannot answer for plays all the same, as a new one. */
-export async function hasHeard(
-  start: GroupRef & Pick<RunStart, 'setup'>,
-): Promise<boolean> {
-  const code = start.setup.tape;
-  if (code === null) return false;
-  return hearings.has(code, () => history.index(start)).catch(() => false);
+/** Plays a tape through without sound, to count its calls. */
+export async function countCalls(tape: Tape): Promise<number> {
+  const { seed, algoVersion, listId } = tape;
+  const settings = tapeSettings(tape, DEFAULT_RUN_SETTINGS);
+  const pool = (await openCallList(settings, listId)).pool(seed, settings);
+  return rerun({ settings, seed, algoVersion, pool }, [])!.results.length;
 }
 
 /** The tape's page on the web app; null in a phone build with no server. */
-export function linkToTape(code: string): string | null {
+export function linkToTape(code: string, name: string): string | null {
   if (!hasServer) return null;
   const site = Platform.OS === 'web' ? location.origin : serverAddress;
-  return `${site.replace(/\/$/, '')}/tape/${code}`;
+  return `${site.replace(/\/$/, '')}/tape/${code}${nameQuery(name)}`;
 }

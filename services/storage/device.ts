@@ -1,4 +1,5 @@
 import { deviceStore } from './deviceStore';
+import { Hearings } from './hearings';
 import { History } from './history';
 import { otherTabs } from './otherTabs';
 import { PublishQueue } from './publishQueue';
@@ -9,4 +10,5 @@ export const history = new History(deviceRows, {
   otherTabs,
   spares: deviceStore.spares,
 });
+export const hearings = new Hearings(deviceRows, history);
 export const publishQueue = new PublishQueue(deviceRows);

@@ -1,46 +1,138 @@
 import * as z from 'zod';
 
-import type { GroupIndex } from '@/core/bests/group';
-import { refOf, type Run } from '@/core/run';
-import { isHearing } from '@/core/tape/result';
+import type { RunSummary } from '@/core/bests/group';
+import type { Run, RunStart } from '@/core/run';
+import {
+  countsFor,
+  followsHearing,
+  isHearing,
+  type Hearing,
+} from '@/core/tape/hearing';
 
 import type { History } from './history';
 import type { Rows } from './rows';
 
-const hearingKey = (code: string): string => `heard:${code}`;
+const keyOf = (code: string): string => `heard:${code}`;
 
-/** Which tapes this device has played. Deleting a run does not forget one. */
+const heardRow = z.object({
+  hearings: z.array(
+    z.object({
+      id: z.string(),
+      owner: z.string().nullable(),
+      startedAt: z.string(),
+    }),
+  ),
+});
+
+/** A row of release 1.1 lists nobody. It says that somebody here heard the tape. */
+const BY_SOMEBODY: Hearing = { id: 'somebody', owner: null, startedAt: '' };
+
+/** Stands in for the id of a run that is known only from the tape's board. */
+export const boardHearingId = (userId: string | null): string =>
+  `board:${userId}`;
+
+/** Of two with one id, the later in the list is kept. */
+const distinct = (hearings: Hearing[]): Hearing[] =>
+  Array.from(
+    new Map(
+      hearings.map(({ id, owner, startedAt }) => [
+        id,
+        { id, owner, startedAt },
+      ]),
+    ).values(),
+  );
+
+const isFirstHearing = (run: RunSummary): boolean =>
+  isHearing(run) && !run.heardBefore;
+
+/** Who has heard which tape. Deleting a run does not forget its hearing. */
 export class Hearings {
-  /** Full storage may take neither the run nor its note. */
-  private readonly sinceLaunch = new Set<string>();
+  /** Full storage may take neither a run nor its note. */
+  private readonly sinceLaunch = new Map<string, Hearing[]>();
 
   constructor(
     private readonly rows: Rows,
     private readonly history: History,
   ) {}
 
+  /**
+   * All of a tape's hearings, given its stored runs. One that was imported or
+   * ended by a kill is noted now, so that it outlasts its run.
+   */
+  of(code: string, runs: readonly RunSummary[]): Promise<Hearing[]> {
+    return this.add(code, runs.filter(isHearing), runs.some(isFirstHearing));
+  }
+
+  /** Whether the operator who is starting this run has heard its tape. */
+  async precede(start: Omit<RunStart, 'heardBefore'>): Promise<boolean> {
+    const code = start.setup.tape;
+    if (code === null) return false;
+    const index = await this.history.index(start).catch(() => undefined);
+    const hearings = await this.of(code, index?.runs ?? []);
+    return hearings.some((hearing) => countsFor(hearing, start.owner));
+  }
+
   async note(run: Run): Promise<void> {
-    if (run.setup.tape === null || !isHearing(run)) return;
-    this.sinceLaunch.add(run.setup.tape);
-    await this.rows.write(hearingKey(run.setup.tape), {});
+    if (run.setup.tape !== null && isHearing(run))
+      await this.add(run.setup.tape, [run]);
+  }
+
+  /** An account that is on a tape's board has heard it, on whichever device. */
+  async noteOnBoard(code: string, owner: string): Promise<void> {
+    const startedAt = new Date().toISOString();
+    await this.add(code, [{ id: boardHearingId(owner), owner, startedAt }]);
+  }
+
+  /** Makes a guest's hearing an account's, for which it may be a later one. */
+  async claim(run: Run, owner: string): Promise<void> {
+    const code = run.setup.tape;
+    if (code === null) return;
+    const { runs } = await this.history.index(run);
+    const hearings = await this.of(
+      code,
+      runs.map((each) => (each.id === run.id ? { ...each, owner } : each)),
+    );
+    if (followsHearing({ ...run, owner }, hearings))
+      await this.history.noteHeardBefore(run);
+  }
+
+  /** Leaves each operator one first hearing, after these runs came from elsewhere. */
+  async merge(added: readonly Run[]): Promise<void> {
+    for (const [code, group] of new Map(
+      added.map((run) => [run.setup.tape, run]),
+    )) {
+      if (code === null) continue;
+      const runs = (await this.history.index(group)).runs.filter(isHearing);
+      for (const run of runs.filter(isFirstHearing)) {
+        if (followsHearing(run, runs))
+          await this.history.noteHeardBefore({ ...group, id: run.id });
+      }
+    }
   }
 
   /**
-   * The tape's runs are asked too, for one that was imported or ended by a kill.
-   * Such a run is noted now, so that deleting it does not forget the hearing.
+   * Adds to a tape's hearings, and returns them all. If storage fails, those
+   * are the ones known since the launch, so that the tape still plays.
    */
-  async has(
+  private async add(
     code: string,
-    readIndex: () => Promise<GroupIndex>,
-  ): Promise<boolean> {
-    if (this.sinceLaunch.has(code)) return true;
-    const noted = await this.rows.read(hearingKey(code), z.object({}));
-    if (noted.state !== 'missing') return true;
-    const index = await readIndex();
-    const refs = index.runs.map(({ id }) => refOf({ ...index, id }));
-    for (const { value: run } of await this.history.loadMany(refs)) {
-      if (run) await this.note(run).catch(() => undefined);
-    }
-    return this.sinceLaunch.has(code);
+    added: Hearing[],
+    includesFirst = false,
+  ): Promise<Hearing[]> {
+    const known = this.sinceLaunch.get(code) ?? [];
+    let hearings = distinct([...known, ...added]);
+    const store = async (): Promise<void> => {
+      const { state, value } = await this.rows.read(keyOf(code), heardRow);
+      // While its run is kept, that tells whose the first hearing was.
+      const unlisted =
+        state === 'missing' || includesFirst ? [] : [BY_SOMEBODY];
+      const stored = value?.hearings ?? unlisted;
+      hearings = distinct([...known, ...stored, ...added]);
+      if (JSON.stringify(hearings) !== JSON.stringify(stored))
+        await this.rows.write(keyOf(code), { hearings });
+    };
+    await this.rows.exclusive(store).catch(() => undefined);
+    this.sinceLaunch.set(code, hearings);
+    return hearings;
   }
 }

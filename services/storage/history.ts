@@ -28,7 +28,7 @@ import { inBatches, type Reading, type Rows } from './rows';
 import { isCheckpoint, packRun } from './runRow';
 import type { Spares } from './spares';
 
-type Amendment = Partial<Publication & Pick<Run, 'owner'>>;
+type Amendment = Partial<Publication & Pick<Run, 'owner' | 'heardBefore'>>;
 
 const keyOf = (run: RunRef): string => runKey('run', run);
 
@@ -122,6 +122,13 @@ export class History {
   ): Promise<void> {
     return this.changes.announceAfter(() =>
       this.amend([keyOf(ref)], amendment, when),
+    );
+  }
+
+  /** Records that a run of a tape has turned out not to be its operator's first. */
+  noteHeardBefore(ref: RunRef): Promise<void> {
+    return this.changes.announceAfter(() =>
+      this.amend([keyOf(ref)], { heardBefore: true }, () => true),
     );
   }
 
@@ -282,11 +289,12 @@ export class History {
     return this.rows.exclusive(async () => {
       const readings = await this.rows.scan(keys, runIn);
       const runs = readings.flatMap(({ value }) => value ?? []).filter(when);
-      // The owner is the one part of an ended run's digest that can change.
+      // These two are the only parts of an ended run's digest that can change.
       await this.catalogue.drop(
-        runs.filter(
-          ({ owner }) => 'owner' in amendment && amendment.owner !== owner,
-        ),
+        runs.filter((run) => {
+          const { owner, heardBefore } = { ...run, ...amendment };
+          return owner !== run.owner || heardBefore !== run.heardBefore;
+        }),
       );
       return this.rows.writeMany(runs.map((run) => [keyOf(run), amendment]));
     });

@@ -105,10 +105,10 @@ export const runRow: z.ZodType<Run> = z
       ])
       .nullable(),
   })
+  .transform((row) => ({ ...row, ...unpackLog(row.log) }))
   .transform((row) => ({
     ...row,
-    ...unpackLog(row.log),
-    complete: isComplete(row.ending),
+    complete: isComplete(row),
     results: row.results.map((each) =>
       unpackResult(each, row.setup.farnsworthWpm),
     ),

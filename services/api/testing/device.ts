@@ -1,6 +1,7 @@
 import { createStore } from 'zustand';
 
 import { DEFAULT_SETTINGS } from '@/core/settings';
+import { Hearings } from '@/services/storage/hearings';
 import { otherTabs } from '@/services/storage/otherTabs';
 import { PublishQueue } from '@/services/storage/publishQueue';
 import { SignInRecord } from '@/services/storage/signInRecord';
@@ -41,6 +42,7 @@ export class Device {
   async launch() {
     await this.close();
     this.history = historyOn(this.store);
+    this.hearings = new Hearings(rowsOn(this.store), this.history);
     this.queue = new PublishQueue(rowsOn(this.store));
     this.publicationSync = new PublicationSync(
       this.api,
@@ -59,6 +61,7 @@ export class Device {
       publishingState({
         account: this.accountStore,
         history: this.history,
+        hearings: this.hearings,
         queue: this.queue,
         otherTabs,
         consent: () => this.consent,
