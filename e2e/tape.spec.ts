@@ -4,7 +4,7 @@ import path from 'node:path';
 import { storedRows } from '@/tools/simulation/page';
 
 import { App, expect, test } from './support/app';
-import { callsOn, playTape } from './support/tape';
+import { callsOn, playTape, windOn } from './support/tape';
 
 const SHORT = { callers: 4, baseWpm: 30, runLengthSec: 60, repeats: 1 };
 
@@ -22,6 +22,12 @@ async function newOperator(browser, settings) {
 async function publish(app) {
   await app.button('Publish').click();
   await expect(app.id('publish-state')).toContainText('Published');
+}
+
+async function boardCsv(app) {
+  const download = app.page.waitForEvent('download');
+  await app.id('board-export').click();
+  return readFileSync(await (await download).path(), 'utf8');
 }
 
 const clipboard = (page) => page.evaluate(() => navigator.clipboard.readText());
@@ -87,15 +93,146 @@ test('three operators play one shared tape, one of them offline, and see the sam
       ).toContainText(`${above + 1}${callsign}`);
     }
   }
-  const download = page.waitForEvent('download');
-  await app.id('board-export').click();
-  expect(readFileSync(await (await download).path(), 'utf8')).toMatch(
-    new RegExp(order.join('[^]*')),
-  );
+  expect(await boardCsv(app)).toMatch(new RegExp(order.join('[^]*')));
 
   await playTape(app, calls.slice(0, 4));
   await expect(app.id('publish-state')).toContainText('already have a result');
   await expect(app.button('Publish')).toHaveCount(0);
+});
+
+test('a class of four hands in one tape, and the open board and its CSV mark each rightly', async ({
+  app,
+  page,
+  browser,
+}) => {
+  test.slow();
+  const name = 'Week 3 & <b>50%</b> #1?';
+  await app.open({ ...SHORT, baseWpm: 28 }, {}, '/tape');
+  await page.getByLabel('Tape name').fill(name);
+  await app.button('New tape from my setup').click();
+  await expect(app.text('No scores yet')).toBeVisible();
+  const link = page.url();
+  const calls = callsOn(link);
+
+  async function openUnheard(student) {
+    await student.page.goto(link);
+    await expect(student.id('tape-title')).toHaveText(name);
+    await expect(student.text(`${calls.length} calls ·`)).toBeVisible();
+    await expect(student.id('tape-hearing')).toContainText('it is used up');
+  }
+
+  // Ann presses Stop once the sound is over, and forgets to publish.
+  const ann = await newOperator(browser, {});
+  const club = ann.app;
+  await openUnheard(club);
+  await club.start('start-tape');
+  await windOn(club, 20);
+  for (const call of calls.slice(0, 3)) await club.type(call);
+  await windOn(club, null, 'The tape is over');
+  await club.id('stop-run').click();
+  await expect(club.id('review-total')).toHaveText('3');
+  const annsReview = club.page.url();
+  await club.id('go-home').click();
+  await expect(club.id('open-tapes')).toContainText('1 not handed in');
+  await club.id('open-tapes').click();
+  await club.id('not-handed-in').click();
+  await publish(club);
+  await club.id('go-home').click();
+  await expect(club.id('open-tapes')).not.toContainText('not handed in');
+  await club.menu('Account');
+  await expect(club.id('score-row')).toContainText(name);
+  await club.button('Sign out').click();
+  await club.button('Back').click();
+
+  // Bob follows her on the same computer, and sees none of her answers.
+  const bob = await club.signUp();
+  await club.page.goto(annsReview);
+  await expect(club.text('only to the account that played')).toBeVisible();
+  await openUnheard(club);
+  await expect(club.id('score-row')).toHaveCount(1);
+  await expect(club.id('run-row')).toHaveCount(0);
+  await playTape(club, calls.slice(0, 2));
+  await publish(club);
+
+  // Cy's page is reloaded during the tape, so that he has to hear it again.
+  const cy = await newOperator(browser, {});
+  await openUnheard(cy.app);
+  await cy.app.start('start-tape');
+  await windOn(cy.app, 16);
+  await cy.app.page.goto(link);
+  await expect(cy.app.id('tape-hearing')).toContainText('You have heard');
+  await playTape(cy.app, calls.slice(0, 4));
+  await expect(cy.app.id('publish-state')).toContainText('without a rank');
+  await publish(cy.app);
+
+  // Di checks the sound, makes a false start, and then copies nothing.
+  const di = await newOperator(browser, {});
+  await openUnheard(di.app);
+  await di.app.button('Left / right').click();
+  const { left } = await di.app.listenFor(1);
+  expect(left.some((sample) => sample > 0.001)).toBe(true);
+  await di.app.start('start-tape');
+  await windOn(di.app, 2);
+  await di.app.id('stop-run').click();
+  await expect(di.app.text('does not count as a hearing')).toBeVisible();
+  await expect(di.app.text(calls[0])).toHaveCount(0);
+  await openUnheard(di.app);
+  await playTape(di.app, []);
+  await publish(di.app);
+
+  await expect(app.id('score-row')).toHaveText(
+    [
+      `^1${ann.callsign}33 of ${calls.length} copied`,
+      `^2${bob.callsign}2`,
+      `^3${di.callsign}0`,
+      `^–${cy.callsign}4.*Later hearing`,
+    ].map((pattern) => new RegExp(pattern)),
+    { timeout: 25_000 },
+  );
+  const lines = (await boardCsv(app)).trim().split(/\r?\n/).slice(1);
+  expect(lines.map((line) => line.replace(/,[^,]*Z,/, ','))).toEqual([
+    `1,${ann.callsign},3,0,first`,
+    `2,${bob.callsign},2,0,first`,
+    `3,${di.callsign},0,0,first`,
+    `,${cy.callsign},4,0,later`,
+  ]);
+  await app.id('board-counts').click();
+  await app.button('Show the calls').click();
+  await expect(
+    app.id('call-count').filter({ hasText: calls[2] }),
+  ).toContainText('1 of 3');
+
+  // On a device where she has not played it, the board tells that Ann has.
+  await di.app.page.goto('/account');
+  await di.app.button('Sign out').click();
+  await di.app.signIn(ann.username);
+  await di.app.page.goto(link);
+  await expect(di.app.id('tape-hearing')).toContainText('You have heard');
+  for (const { context } of [ann, cy, di]) await context.close();
+});
+
+test('a made tape is kept unplayed, and can be named, taken off the list and pasted back', async ({
+  app,
+  page,
+}) => {
+  await app.open({}, {}, '/tape');
+  await app.button('New tape from my setup').click();
+  await app.button('Rename this tape').click();
+  await page.getByRole('dialog').getByLabel('Tape name').fill(' Übung  1 ');
+  await app.confirm('Save name');
+  await expect(app.id('tape-title')).toHaveText('Übung 1');
+  const link = page.url();
+  await app.button('Back').click();
+  await expect(app.id('kept-tape')).toContainText('Übung 1');
+  await page.reload();
+  await app.button('Remove Übung 1 from the list').click();
+  await app.confirm('Remove');
+  await expect(app.id('kept-tape')).toHaveCount(0);
+
+  await page.getByLabel('Tape code or link').fill(`${link}b`);
+  await app.button('Open').click();
+  await app.button('Back').click();
+  await expect(app.id('kept-tape')).toContainText('Übung 1b');
 });
 
 test('a newcomer goes from a link to sound in one tap', async ({

@@ -30,7 +30,7 @@ export type StackRoutes = {
   Leaderboard: BoardLink | undefined;
   Exercises: undefined;
   Tapes: undefined;
-  Tape: { code: string };
+  Tape: { code: string; name?: string };
   CallLists: undefined;
   Backup: undefined;
   Account: undefined;

@@ -2,7 +2,10 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { CODE_PROBLEMS, readTapeCode } from '@/core/tape/readCode';
 import { isFutureTape, type Tape } from '@/core/tape/tape';
+import { hasServer } from '@/services/api/server';
+import { notHandedIn, type NotHandedIn } from '@/services/game/notHandedIn';
 import { countCalls, historyOf, type TapeHistory } from '@/services/game/tapes';
+import { hearings, history } from '@/services/storage/device';
 import { useAccount } from '@/store/useAccount';
 
 import { useStored } from './historyQueries';
@@ -26,6 +29,14 @@ export function useTapeHistory(tape: Tape): UseQueryResult<TapeHistory> {
   return useStored(['tape', tape.code, operator], () =>
     historyOf(tape, operator),
   );
+}
+
+export function useNotHandedIn(): NotHandedIn[] {
+  const operator = useOperator();
+  const { data } = useStored(['notHandedIn', operator], async () =>
+    hasServer ? notHandedIn({ history, hearings }, operator, new Date()) : [],
+  );
+  return data ?? [];
 }
 
 /** How many calls a tape has, once its call list has been loaded. */

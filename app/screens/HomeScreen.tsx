@@ -54,7 +54,7 @@ export function HomeScreen(): ReactElement {
             <QueueNotice />
             <ChosenExercise callers={setup.callers} />
             <SetupCard setup={setup} />
-            <TapesLink />
+            <TapesLink setup={setup} />
             {/* It comes last, because it appears only once it has been read. */}
             <HomeProgress setup={setup} />
           </Scroll>

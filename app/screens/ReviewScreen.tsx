@@ -7,12 +7,17 @@ import { PillRow } from '@/components/common/PillRow';
 import { Scroll } from '@/components/common/Scroll';
 import { StartButton } from '@/components/common/StartButton';
 import { Waiting } from '@/components/common/Waiting';
+import { Words } from '@/components/common/Words';
+import { viewOf } from '@/components/kinds';
+import { Outcome } from '@/components/review/Outcome';
 import { RunReview } from '@/components/review/RunReview';
 import { GroupNotices } from '@/components/storage/GroupNotices';
+import { UnsavedNotice } from '@/components/storage/UnsavedNotice';
 import { kindOf } from '@/core/kinds';
 import { useGoToTab, type ScreenProps } from '@/hooks/routes';
 import { useReviewedRun } from '@/hooks/useReviewedRun';
 import { useFollowsRun } from '@/hooks/useRunLifecycle';
+import { useOperator } from '@/hooks/useTape';
 import { t } from '@/i18n';
 import { momentText } from '@/i18n/format';
 
@@ -22,6 +27,8 @@ export function ReviewScreen({
   const goToTab = useGoToTab();
   const { run, unsaved, query } = useReviewedRun(params);
   const again = run && kindOf(run.setup).again(run);
+  const operator = useOperator();
+  const hidden = run && viewOf(run.setup).whyHidden?.(run, operator);
   // After a run there is no list to go back to.
   const afterRun = useFollowsRun(params.id);
 
@@ -49,7 +56,13 @@ export function ReviewScreen({
         </PillRow>
       }
     >
-      {run ? (
+      {hidden ? (
+        <Scroll>
+          {unsaved && <UnsavedNotice />}
+          <Outcome run={run} />
+          <Words tone="secondary">{hidden}</Words>
+        </Scroll>
+      ) : run ? (
         <RunReview run={run} unsaved={unsaved} />
       ) : query.data && query.data.state !== 'ok' ? (
         <Scroll>

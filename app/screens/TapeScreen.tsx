@@ -9,15 +9,23 @@ import { TapeCard } from '@/components/tape/TapeCard';
 import { tapePlan } from '@/core/kinds/tape';
 import type { Tape } from '@/core/tape/tape';
 import type { ScreenProps } from '@/hooks/routes';
+import { useKeptName } from '@/hooks/useKeptTapes';
 import { playableTape, useTapeHistory } from '@/hooks/useTape';
 import { t } from '@/i18n';
 
 import { AwaitingScreens, useLaterScreens } from '../later';
 
-function TapePage({ tape }: { tape: Tape }): ReactElement {
-  const { heard = false } = useTapeHistory(tape).data ?? {};
+function TapePage({
+  tape,
+  linkedName,
+}: {
+  tape: Tape;
+  linkedName?: string;
+}): ReactElement {
+  const name = useKeptName(tape, linkedName);
+  const { heard = null } = useTapeHistory(tape).data ?? {};
   const Standings = useLaterScreens()?.TapeStandings;
-  const card = <TapeCard tape={tape} heard={heard} />;
+  const card = <TapeCard tape={tape} name={name} heard={heard} />;
   return (
     <Page
       title={t('tape.title')}
@@ -46,14 +54,17 @@ export function TapeScreen({
   navigation,
 }: ScreenProps<'Tape'>): ReactElement {
   const { tape, problem } = playableTape(route.params.code);
-  if (tape) return <TapePage key={tape.code} tape={tape} />;
+  if (tape)
+    return (
+      <TapePage key={tape.code} tape={tape} linkedName={route.params.name} />
+    );
   return (
     <Page title={t('tape.title')}>
       <Scroll>
         <Notice title={t('tape.unplayable')} text={problem} />
         <CodeForm
           initial={route.params.code}
-          onOpen={(code) => navigation.setParams({ code })}
+          onOpen={(link) => navigation.setParams(link)}
         />
       </Scroll>
     </Page>

@@ -1,55 +1,85 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Card } from '@/components/common/Card';
+import { Card, cardStyles } from '@/components/common/Card';
+import { Confirm } from '@/components/common/Confirm';
+import { List } from '@/components/common/List';
 import { Page } from '@/components/common/Page';
-import { Pill } from '@/components/common/Pill';
-import { Scroll } from '@/components/common/Scroll';
+import { RoundButton } from '@/components/common/RoundButton';
+import { SectionLabel } from '@/components/common/SectionLabel';
 import { Words } from '@/components/common/Words';
 import { CodeForm } from '@/components/tape/CodeForm';
-import { DailyRow } from '@/components/tape/DailyRow';
-import { makeTape } from '@/core/tape/madeCode';
-import { DAILY_SPEEDS } from '@/core/tape/tape';
+import { MakeTape } from '@/components/tape/MakeTape';
+import { NotHandedInCard } from '@/components/tape/NotHandedInCard';
+import { TapeRow } from '@/components/tape/TapeRow';
+import { tapeTitle } from '@/components/tape/tapeTitle';
+import { TodaysTapes } from '@/components/tape/TodaysTapes';
+import { readTapeCode } from '@/core/tape/readCode';
+import type { Tape } from '@/core/tape/tape';
 import { useStack } from '@/hooks/routes';
-import { useToday } from '@/hooks/useToday';
+import { unlistTape, useKeptTapes } from '@/hooks/useKeptTapes';
 import { t } from '@/i18n';
-import { newSeed } from '@/services/identity';
-import { useSettings } from '@/store/useSettings';
+import { layout } from '@/theme/look';
 
-/** The three ways to a tape: today's, someone's code, or a new one. */
+interface Listed {
+  tape: Tape;
+  name: string;
+}
+
+const removeText = ({ tape, name }: Listed): string =>
+  t('tape.kept.remove', { title: tapeTitle(tape, name) });
+
+/** The ways to a tape: today's, someone's code, a new one, or one that was kept. */
 export function TapesScreen(): ReactElement {
   const stack = useStack();
-  const settings = useSettings((state) => state.settings);
-  const day = useToday();
-  const open = (code: string): void => stack.navigate('Tape', { code });
+  const [doomed, setDoomed] = useState<Listed | null>(null);
+  const tapes = useKeptTapes()?.flatMap(({ code, name, listed }) => {
+    const tape = listed && readTapeCode(code).tape;
+    return tape ? { tape, name } : [];
+  });
   return (
     <Page title={t('tape.all')}>
-      <Scroll>
-        <Card>
-          <View>
-            <Words as="label" tone="secondary">
-              {t('tape.today')}
-            </Words>
-            <Words as="small" tone="muted">
-              {t('tape.todayHint')}
-            </Words>
-          </View>
-          {DAILY_SPEEDS.map((speed) => (
-            <DailyRow key={speed} day={day} speed={speed} />
-          ))}
-        </Card>
-        <CodeForm onOpen={open} />
-        <Pill
-          label={t('tape.make')}
-          icon="add"
-          onPress={() => open(makeTape(settings, newSeed()).code)}
-        />
-        {settings.callSource !== 'bundled' && (
-          <Words as="small" tone="muted" centred>
-            {t('tape.makeNeedsBundled')}
-          </Words>
+      <List
+        data={tapes}
+        keyExtractor={({ tape }) => tape.code}
+        aside={
+          <>
+            <NotHandedInCard />
+            <TodaysTapes />
+            <CodeForm onOpen={(link) => stack.navigate('Tape', link)} />
+            <MakeTape />
+          </>
+        }
+        above={
+          <>
+            <SectionLabel>{t('tape.kept.title')}</SectionLabel>
+            {tapes?.length === 0 && (
+              <Words tone="muted">{t('tape.kept.empty')}</Words>
+            )}
+          </>
+        }
+        renderItem={({ item }) => (
+          <Card style={[cardStyles.listed, layout.row]} testID="kept-tape">
+            <View style={layout.fill}>
+              <TapeRow {...item} />
+            </View>
+            <RoundButton
+              icon="trash-outline"
+              label={removeText(item)}
+              onPress={() => setDoomed(item)}
+            />
+          </Card>
         )}
-      </Scroll>
+      />
+      {doomed && (
+        <Confirm
+          title={removeText(doomed)}
+          body={t('tape.kept.removeBody')}
+          confirmLabel={t('tape.kept.removeIt')}
+          onConfirm={() => unlistTape(doomed.tape.code)}
+          onClose={() => setDoomed(null)}
+        />
+      )}
     </Page>
   );
 }

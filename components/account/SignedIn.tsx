@@ -6,6 +6,7 @@ import { Pill } from '@/components/common/Pill';
 import { PillRow } from '@/components/common/PillRow';
 import { RoundButton } from '@/components/common/RoundButton';
 import { scoreDetail } from '@/components/publish/scoreDetail';
+import { useTapeTitles } from '@/components/tape/useTapeTitles';
 import { ScoreList } from '@/components/publish/ScoreList';
 import { ScoreRow } from '@/components/publish/ScoreRow';
 import { SectionLabel } from '@/components/common/SectionLabel';
@@ -32,6 +33,7 @@ export function SignedIn({ profile, client }: Props): ReactElement {
   const { signOut, deleteAccount } = useAccount();
   const pages = useOwnScores(client);
   const [doomed, setDoomed] = useState<OwnScore | 'account' | null>(null);
+  const tapeTitleOf = useTapeTitles();
   const close = (): void => setDoomed(null);
   return (
     <>
@@ -58,7 +60,7 @@ export function SignedIn({ profile, client }: Props): ReactElement {
         renderRow={(score) => (
           <ScoreRow
             score={score}
-            detail={scoreDetail(score)}
+            detail={scoreDetail(score, tapeTitleOf(score))}
             after={
               <RoundButton
                 icon="trash-outline"

@@ -6,6 +6,7 @@ import { Icon } from '@/components/common/Icon';
 import { Tap } from '@/components/common/Tap';
 import { Words } from '@/components/common/Words';
 import { viewOf } from '@/components/kinds';
+import { useTapeTitles } from '@/components/tape/useTapeTitles';
 import { isComparable, type Listed } from '@/core/bests/listing';
 import { kindOf } from '@/core/kinds';
 import { useStack } from '@/hooks/routes';
@@ -25,7 +26,9 @@ export function GroupRow({ summary }: { summary: Listed }): ReactElement {
   const stack = useStack();
   const { setup, best, runCount, lastPlayedAt } = summary;
   const view = viewOf(setup);
-  const [title, detail] = view.linesFor(setup, useListName(setup));
+  const tapeTitleOf = useTapeTitles();
+  const name = useListName(setup) ?? tapeTitleOf(setup);
+  const [title, detail] = view.linesFor(setup, name);
   const comparable = isComparable(summary);
   const beside = dotted(
     !!best && listeningText(best),

@@ -1,11 +1,10 @@
 import { OthersCopied } from '@/components/tape/OthersCopied';
+import { TapeHeadline } from '@/components/tape/TapeHeadline';
 import { TapeResult } from '@/components/tape/TapeResult';
-import { tapeName } from '@/components/tape/tapeText';
-import { readTapeCode } from '@/core/tape/readCode';
+import { countsFor, HEARING_SEC, isHearing } from '@/core/tape/hearing';
 import { t } from '@/i18n';
 import { setupTitle } from '@/i18n/format';
 
-import { pileup } from './pileup';
 import type { KindView } from './view';
 
 /** A tape's page has both its runs and its board. */
@@ -13,16 +12,15 @@ const openPage: KindView['openGroup'] = (stack, { setup }) =>
   stack.navigate('Tape', { code: setup.tape ?? '' }, { pop: true });
 
 export const tape: KindView = {
-  Headline: pileup.Headline,
+  Headline: TapeHeadline,
   Actions: TapeResult,
   CallerLine: OthersCopied,
-  linesFor(setup) {
-    const played = readTapeCode(setup.tape ?? '').tape;
-    return [
-      played?.daily ? tapeName(played) : t('bests.tape', { code: setup.tape }),
-      setupTitle(setup),
-    ];
-  },
+  linesFor: (setup, title = '') => [title, setupTitle(setup)],
   openGroup: openPage,
   openBoard: openPage,
+  whyHidden(run, operator) {
+    if (!isHearing(run))
+      return t('tape.hidden.noHearing', { seconds: HEARING_SEC });
+    return countsFor(run, operator) ? null : t('tape.hidden.otherOwner');
+  },
 };

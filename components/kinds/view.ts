@@ -16,10 +16,12 @@ export interface KindView {
   Cards?: ComponentType<{ run: Run }>;
   /** A line more in each caller's row of Review. */
   CallerLine?: ComponentType<{ run: Run; call: string }>;
-  /** The two lines that name a group of its runs in a list. */
-  linesFor(setup: FullSetup, listName?: string): [string, string];
+  /** The two lines that name a group of its runs in a list, given its list's or tape's name. */
+  linesFor(setup: FullSetup, name?: string): [string, string];
   /** Opens the page of such a group. */
   openGroup(stack: Stack, group: GroupRef & { setup: FullSetup }): void;
   /** Opens the board on which a run's score belongs. */
   openBoard(stack: Stack, run: Run): void;
+  /** Why Review shows this operator none of a run's calls, if that is so. */
+  whyHidden?(run: Run, operator: string | null): string | null;
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { cardStyles } from '@/components/common/Card';
 import { Tap } from '@/components/common/Tap';
 import { Words } from '@/components/common/Words';
+import { useTapeTitles } from '@/components/tape/useTapeTitles';
 import { summaryOf } from '@/core/bests/group';
 import type { RunNote } from '@/core/progress/note';
 import { refOf } from '@/core/run';
@@ -21,6 +22,7 @@ import { layout } from '@/theme/look';
 
 export function RecentRun({ note }: { note: RunNote }): ReactElement {
   const stack = useStack();
+  const tapeTitleOf = useTapeTitles();
   const { setup, startedAt } = note;
   const unsaved = useUnsavedIn(note).find(({ id }) => id === note.id);
   const run = unsaved ? summaryOf(unsaved) : note;
@@ -42,7 +44,7 @@ export function RecentRun({ note }: { note: RunNote }): ReactElement {
         </Words>
       </View>
       <Words as="small" tone="muted">
-        {dotted(setupTitle(setup), optionsText(setup))}
+        {dotted(setupTitle(setup), tapeTitleOf(setup) ?? optionsText(setup))}
       </Words>
     </Tap>
   );

@@ -28,13 +28,20 @@ import { ScoreRow } from './ScoreRow';
 
 interface Props {
   code: string;
+  /** How many calls the tape has, once that is known. */
+  calls?: number;
   /** The rest of the tape's page, which a wide window shows beside the board. */
   above: ReactElement;
 }
 
-const resultText = ({ total, wrongEntries }: TapeScore): string =>
+const resultText = (
+  { total, wrongEntries }: TapeScore,
+  calls?: number,
+): string =>
   dotted(
-    t('leaderboard.tape.copied', { count: total }),
+    calls
+      ? t('leaderboard.tape.copiedOf', { total, calls })
+      : t('leaderboard.tape.copied', { count: total }),
     t('leaderboard.tape.wrong', { count: wrongEntries }),
   );
 
@@ -72,7 +79,7 @@ function ExportBoard({ code }: { code: string }): ReactElement {
   );
 }
 
-function ServedBoard({ code, above }: Props): ReactElement {
+function ServedBoard({ code, calls, above }: Props): ReactElement {
   const { pages, size, own } = useTapeBoard(code);
   const isMade = !readTapeCode(code).tape?.daily;
   return (
@@ -87,7 +94,7 @@ function ServedBoard({ code, above }: Props): ReactElement {
           {own && (
             <OwnRankCard
               place={placeText(own)}
-              result={resultText(own.score)}
+              result={resultText(own.score, calls)}
             />
           )}
           {!!pages.rows?.length && (
@@ -109,7 +116,7 @@ function ServedBoard({ code, above }: Props): ReactElement {
       renderRow={(score, index) => (
         <ScoreRow
           score={score}
-          detail={[resultText(score)]}
+          detail={[resultText(score, calls)]}
           rank={rankAt(score, index)}
         />
       )}

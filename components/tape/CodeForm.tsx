@@ -3,12 +3,15 @@ import { useState, type ReactElement } from 'react';
 import { Card } from '@/components/common/Card';
 import { Field } from '@/components/common/Field';
 import { Pill } from '@/components/common/Pill';
+import { nameIn } from '@/core/tape/name';
 import { playableTape } from '@/hooks/useTape';
 import { t } from '@/i18n';
 
+import { tapeLink, type TapeLink } from './tapeLink';
+
 interface Props {
   initial?: string;
-  onOpen: (code: string) => void;
+  onOpen: (link: TapeLink) => void;
 }
 
 /** Takes a tape's code or link, and says what is wrong with a bad one. */
@@ -19,7 +22,7 @@ export function CodeForm({ initial = '', onOpen }: Props): ReactElement {
   function open(): void {
     const { tape, problem } = playableTape(typed);
     setError(typed.trim() === '' ? t('tape.empty') : problem);
-    if (tape) onOpen(tape.code);
+    if (tape) onOpen(tapeLink(tape.code, nameIn(typed)));
   }
 
   return (

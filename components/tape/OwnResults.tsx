@@ -4,9 +4,10 @@ import { View } from 'react-native';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { useRunRows } from '@/components/setup/useRunRows';
 import type { GroupIndex } from '@/core/bests/group';
+import { isFirstHearing } from '@/core/tape/hearing';
 import { t } from '@/i18n';
 
-/** This device's runs of a tape, from the first hearing on. */
+/** The operator's runs of a tape, from the first hearing on. */
 export function OwnResults({
   index,
 }: {
@@ -20,7 +21,7 @@ export function OwnResults({
       <View>
         {index.runs.map((run) => (
           <Fragment key={run.id}>
-            {rowFor(run, run.ranked && t('tape.firstHearing'))}
+            {rowFor(run, isFirstHearing(run) && t('tape.firstHearing'))}
           </Fragment>
         ))}
       </View>

@@ -2,39 +2,66 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
+import { Icon } from '@/components/common/Icon';
 import { Words } from '@/components/common/Words';
+import { HEARING_SEC } from '@/core/tape/hearing';
 import type { Tape } from '@/core/tape/tape';
+import { useCallCount } from '@/hooks/useTape';
 import { t } from '@/i18n';
-import { setupDetail, setupTitle } from '@/i18n/format';
+import { callsText, dotted, setupDetail, setupTitle } from '@/i18n/format';
+import type { TapeHistory } from '@/services/game/tapes';
+import { layout } from '@/theme/look';
 
+import { RenameTape } from './RenameTape';
 import { ShareButton } from './ShareButton';
-import { invitationText, tapeName } from './tapeText';
+import { invitationText } from './tapeText';
+import { tapeTitle } from './tapeTitle';
 
 interface Props {
   tape: Tape;
-  heard: boolean;
+  name: string;
+  heard: TapeHistory['heard'];
 }
 
 /** What a tape is, how it is played, and the way to pass it on. */
-export function TapeCard({ tape, heard }: Props): ReactElement {
+export function TapeCard({ tape, name, heard }: Props): ReactElement {
+  const calls = useCallCount(tape);
   return (
     <Card>
       <View>
-        <Words as="heading">{tapeName(tape)}</Words>
+        <View style={layout.row}>
+          <Words as="heading" style={layout.fill} testID="tape-title">
+            {tapeTitle(tape, name)}
+          </Words>
+          {!tape.daily && <RenameTape name={name} />}
+        </View>
         <Words as="strong" tone="secondary">
           {setupTitle(tape.recipe)}
         </Words>
-        <Words as="small" tone="muted">
-          {setupDetail(tape.recipe)}
+        <Words as="small" tone="secondary">
+          {dotted(!!calls && callsText(calls), setupDetail(tape.recipe))}
         </Words>
-        <Words as="small" tone="muted" selectable testID="tape-code">
-          {t('tape.message.code', { code: tape.code })}
+      </View>
+      <View style={layout.row}>
+        <Icon name="ear-outline" tone={heard ? 'muted' : 'warning'} />
+        <Words as="small" style={layout.fill} testID="tape-hearing">
+          {t(`tape.hearing.${heard ?? 'none'}`, {
+            seconds: HEARING_SEC,
+          })}
         </Words>
       </View>
       <Words as="small" tone="secondary">
-        {`${t('tape.how')} ${t(heard ? 'tape.heardBefore' : 'tape.firstCounts')}`}
+        {t('tape.how')}
       </Words>
-      <ShareButton label={t('tape.share')} text={invitationText(tape)} />
+      <View>
+        <ShareButton
+          label={t('tape.share')}
+          text={invitationText(tape, name)}
+        />
+        <Words as="caption" tone="muted" centred selectable testID="tape-code">
+          {t('tape.message.code', { code: tape.code })}
+        </Words>
+      </View>
     </Card>
   );
 }

@@ -1,17 +1,31 @@
 import type { ReactElement } from 'react';
 
+import { Card } from '@/components/common/Card';
+import { Words } from '@/components/common/Words';
 import type { Run } from '@/core/run';
 import { readTapeCode } from '@/core/tape/readCode';
+import { useGivenNames } from '@/hooks/useKeptTapes';
 import { t } from '@/i18n';
+import { hasServer } from '@/services/api/server';
 
 import { ShareButton } from './ShareButton';
 import { resultText } from './tapeText';
+import { useBoardHearing } from './useBoardHearing';
 
-/** On the review of a tape that was heard to its end, shares the result. */
+/** On a tape's Review: shares the result, or says what can follow an interruption. */
 export function TapeResult({ run }: { run: Run }): ReactElement | null {
-  const tape = run.setup.tape && readTapeCode(run.setup.tape).tape;
-  if (!tape || !run.complete) return null;
+  const nameOf = useGivenNames();
+  useBoardHearing(run.setup.tape);
+  const { tape } = readTapeCode(run.setup.tape ?? '');
+  if (!tape) return null;
+  if (run.complete) {
+    const text = resultText(tape, nameOf(tape.code), run);
+    return <ShareButton label={t('tape.shareResult')} text={text} />;
+  }
+  if (run.heardBefore || !hasServer) return null;
   return (
-    <ShareButton label={t('tape.shareResult')} text={resultText(tape, run)} />
+    <Card>
+      <Words as="small">{t('tape.interrupted')}</Words>
+    </Card>
   );
 }

@@ -1,27 +1,47 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { cardStyles } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { Tap } from '@/components/common/Tap';
 import { Words } from '@/components/common/Words';
+import type { FullSetup } from '@/core/settings';
+import { useBestIsRead } from '@/hooks/historyQueries';
 import { useStack } from '@/hooks/routes';
+import { useNotHandedIn } from '@/hooks/useTape';
 import { t } from '@/i18n';
 import { layout, space } from '@/theme/look';
 
-/** Home's way to the tapes. */
-export function TapesLink(): ReactElement {
+/** It arrives late, so it keeps to the row's one line and moves nothing. */
+function Reminder(): ReactElement | null {
+  const count = useNotHandedIn().length;
+  if (count === 0) return null;
+  return (
+    <Words as="small" tone="gold" numberOfLines={1}>
+      {t('tape.notHandedIn.count', { count })}
+    </Words>
+  );
+}
+
+/** Home's way to the tapes. Its reminder waits for the best of Home's setup. */
+export function TapesLink({ setup }: { setup: FullSetup }): ReactElement {
   const stack = useStack();
+  const bestIsRead = useBestIsRead(setup);
   return (
     <Tap
       onPress={() => stack.navigate('Tapes')}
-      style={[cardStyles.card, layout.row, { paddingVertical: space(3) }]}
+      style={[cardStyles.card, layout.row, styles.link]}
       testID="open-tapes"
     >
       <Icon name="recording-outline" />
-      <Words as="strong" style={layout.fill}>
-        {t('tape.today')}
-      </Words>
+      <Words as="strong">{t('tape.all')}</Words>
+      <View style={styles.beside}>{bestIsRead && <Reminder />}</View>
       <Icon name="chevron-forward" size={16} />
     </Tap>
   );
 }
+
+const styles = StyleSheet.create({
+  link: { paddingVertical: space(3) },
+  beside: { flex: 1, alignItems: 'flex-end' },
+});

@@ -1,38 +1,30 @@
-import { copyRate } from '@/core/review/figures';
 import type { Run } from '@/core/run';
 import { resultSquares, wrongEntries } from '@/core/tape/result';
 import type { Tape } from '@/core/tape/tape';
 import { t } from '@/i18n';
-import { dayText, setupTitle } from '@/i18n/format';
+import { setupTitle } from '@/i18n/format';
 import { linkToTape } from '@/services/game/tapes';
 
-export const tapeName = ({ daily }: Tape): string =>
-  daily
-    ? t('tape.daily', {
-        speed: t(`tape.speed.${daily.speed}`),
-        // With no time zone it is read as local noon, so the date stays as named.
-        day: dayText(`${daily.day}T12:00:00`),
-      })
-    : t('tape.made');
+import { tapeTitle } from './tapeTitle';
 
-const messageAbout = (tape: Tape, lines: string[]): string =>
+const messageAbout = (tape: Tape, name: string, lines: string[]): string =>
   [
-    t('tape.message.title', { name: tapeName(tape) }),
+    t('tape.message.title', { title: tapeTitle(tape, name) }),
     ...lines,
-    linkToTape(tape.code, '') ?? t('tape.message.code', { code: tape.code }),
+    linkToTape(tape.code, name) ?? t('tape.message.code', { code: tape.code }),
   ].join('\n');
 
-export const invitationText = (tape: Tape): string =>
-  messageAbout(tape, [setupTitle(tape.recipe)]);
+export const invitationText = (tape: Tape, name: string): string =>
+  messageAbout(tape, name, [setupTitle(tape.recipe)]);
 
 /** A result to share. It gives away no call, so it spoils the tape for nobody. */
-export const resultText = (tape: Tape, run: Run): string =>
-  messageAbout(tape, [
+export const resultText = (tape: Tape, name: string, run: Run): string =>
+  messageAbout(tape, name, [
     t('tape.message.result', {
       copied: run.total,
-      calls: copyRate(run.results).heard,
+      calls: run.results.length,
       wrong: t('tape.message.wrong', { count: wrongEntries(run) }),
     }),
     resultSquares(run),
-    ...(run.heardBefore ? [t('tape.message.notFirst')] : []),
+    ...(run.heardBefore ? [t('tape.laterHearing')] : []),
   ]);

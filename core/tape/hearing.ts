@@ -6,6 +6,10 @@ export const HEARING_SEC = 10;
 export const isHearing = ({ endedAtMs }: Pick<Run, 'endedAtMs'>): boolean =>
   endedAtMs >= HEARING_SEC * 1000;
 
+export const isFirstHearing = (
+  run: Pick<Run, 'endedAtMs' | 'heardBefore'>,
+): boolean => isHearing(run) && !run.heardBefore;
+
 /** Who heard a tape, when, and in which run. */
 export type Hearing = Pick<Run, 'id' | 'owner' | 'startedAt'>;
 

@@ -16,15 +16,20 @@ export function callsOn(codeOrLink) {
 }
 
 /** One long jump of the clock would be a stall, which only pauses a tape. */
-const windOn = (app, seconds) =>
-  app.page.evaluate(async (total) => {
-    const context = window.probe.contexts.at(-1);
-    const running = () => document.querySelector('[data-testid=call-input]');
-    for (let done = 0; done < (total ?? Infinity) && running(); done += 2) {
-      context.skippedSec += 2;
-      await new Promise((resolve) => setTimeout(resolve, 60));
-    }
-  }, seconds);
+export const windOn = (app, seconds, untilText = null) =>
+  app.page.evaluate(
+    async ([total, text]) => {
+      const context = window.probe.contexts.at(-1);
+      const goesOn = () =>
+        document.querySelector('[data-testid=call-input]') &&
+        !(text && document.body.textContent.includes(text));
+      for (let done = 0; done < (total ?? Infinity) && goesOn(); done += 2) {
+        context.skippedSec += 2;
+        await new Promise((resolve) => setTimeout(resolve, text ? 200 : 60));
+      }
+    },
+    [seconds, untilText],
+  );
 
 /** From a tape's page to its Review, entering these calls 20 s in. */
 export async function playTape(app, typed) {

@@ -13,7 +13,8 @@ import { hearings, history } from '@/services/storage/device';
 
 /** What one operator has made of a tape so far. */
 export interface TapeHistory {
-  heard: boolean;
+  /** Whose hearing counts for the operator, if any does. */
+  heard: 'own' | 'guest' | null;
   /** It leaves out the runs of other accounts. */
   index: GroupIndex;
 }
@@ -27,8 +28,10 @@ export async function historyOf(
     setupSignature: await signatureOf(tapeSetup(tape)),
   });
   const all = await hearings.of(tape.code, runs);
+  const counted = all.filter((hearing) => countsFor(hearing, operator));
+  const whose = counted.some(({ owner }) => owner) ? 'own' : 'guest';
   return {
-    heard: all.some((hearing) => countsFor(hearing, operator)),
+    heard: counted.length > 0 ? whose : null,
     index: { ...group, runs: runs.filter((run) => countsFor(run, operator)) },
   };
 }

@@ -5,6 +5,7 @@ import type { Run, RunStart } from '@/core/run';
 import {
   countsFor,
   followsHearing,
+  isFirstHearing,
   isHearing,
   type Hearing,
 } from '@/core/tape/hearing';
@@ -41,9 +42,6 @@ const distinct = (hearings: Hearing[]): Hearing[] =>
       ]),
     ).values(),
   );
-
-const isFirstHearing = (run: RunSummary): boolean =>
-  isHearing(run) && !run.heardBefore;
 
 /** Who has heard which tape. Deleting a run does not forget its hearing. */
 export class Hearings {

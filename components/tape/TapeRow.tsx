@@ -5,34 +5,37 @@ import { Icon } from '@/components/common/Icon';
 import { Tap } from '@/components/common/Tap';
 import { Words } from '@/components/common/Words';
 import { bestOf } from '@/core/bests/group';
-import { dailyTape } from '@/core/tape/daily';
-import type { DailySpeed } from '@/core/tape/tape';
+import type { Tape } from '@/core/tape/tape';
 import { useStack } from '@/hooks/routes';
 import { useTapeHistory } from '@/hooks/useTape';
 import { t } from '@/i18n';
 import { setupTitle } from '@/i18n/format';
 import { layout } from '@/theme/look';
 
+import { tapeLink } from './tapeLink';
+import { tapeTitle } from './tapeTitle';
+
 interface Props {
-  day: string;
-  speed: DailySpeed;
+  tape: Tape;
+  name?: string;
+  /** Takes the place of what the tape is called elsewhere. */
+  title?: string;
 }
 
-/** One of a day's tapes, with its result once it has been heard. */
-export function DailyRow({ day, speed }: Props): ReactElement {
+/** Opens a tape's page, and shows the operator's result once it has been heard. */
+export function TapeRow({ tape, name = '', title }: Props): ReactElement {
   const stack = useStack();
-  const tape = dailyTape(day, speed);
   const { heard, index } = useTapeHistory(tape).data ?? {};
   const count = bestOf(index?.runs ?? [])?.total;
   return (
     <Tap
-      onPress={() => stack.navigate('Tape', { code: tape.code })}
+      onPress={() => stack.navigate('Tape', tapeLink(tape.code, name))}
       style={layout.row}
     >
       <View style={layout.fill}>
         <View style={layout.spread}>
           <Words as="heading" tone="action">
-            {t(`tape.speed.${speed}`)}
+            {title ?? tapeTitle(tape, name)}
           </Words>
           {heard && (
             <Words as="strong" tone={count ? 'gold' : 'muted'}>

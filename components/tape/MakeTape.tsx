@@ -1,0 +1,51 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/common/Card';
+import { Pill } from '@/components/common/Pill';
+import { Words } from '@/components/common/Words';
+import { makeTape } from '@/core/tape/madeCode';
+import { tidyName } from '@/core/tape/name';
+import { useStack } from '@/hooks/routes';
+import { t } from '@/i18n';
+import { dotted, setupDetail, setupTitle } from '@/i18n/format';
+import { newSeed } from '@/services/identity';
+import { useSettings } from '@/store/useSettings';
+
+import { NameField } from './NameField';
+import { tapeLink } from './tapeLink';
+
+/** Makes a new tape from the chosen setup, and opens its page. */
+export function MakeTape(): ReactElement {
+  const stack = useStack();
+  const settings = useSettings((state) => state.settings);
+  const [typed, setTyped] = useState('');
+  // The recipe is the same for every seed.
+  const { recipe } = makeTape(settings, 0);
+
+  function make(): void {
+    const { code } = makeTape(settings, newSeed());
+    stack.navigate('Tape', tapeLink(code, tidyName(typed)));
+    setTyped('');
+  }
+
+  return (
+    <Card>
+      <View>
+        <Words as="label" tone="secondary">
+          {t('tape.makeTitle')}
+        </Words>
+        <Words as="small" tone="muted">
+          {dotted(setupTitle(recipe), setupDetail(recipe))}
+        </Words>
+      </View>
+      {settings.callSource !== 'bundled' && (
+        <Words as="small" tone="muted">
+          {t('tape.makeNeedsBundled')}
+        </Words>
+      )}
+      <NameField value={typed} onChangeText={setTyped} onSubmitEditing={make} />
+      <Pill label={t('tape.make')} icon="add" onPress={make} />
+    </Card>
+  );
+}
