@@ -1,6 +1,6 @@
-import * as z from 'zod';
-
 import type { JudgedEntry, Tally } from '@/core/run';
+
+import { isNumber, isText, listOf } from './guards';
 
 /** The letter under which each result of an entry is stored. */
 const LETTERS: Record<JudgedEntry['match'], string> = {
@@ -16,22 +16,32 @@ const MATCHES = Object.fromEntries(
 ) as Record<string, JudgedEntry['match']>;
 
 /** The caller's call is left out where it is the text that was entered. */
-const entryRow = z.tuple([
-  z.number(), // atMs
-  z.string(), // text
-  z.enum(Object.values(LETTERS)), // match
-  z.string().nullable().optional(), // call
-]);
-type EntryRow = z.infer<typeof entryRow>;
+type EntryRow = [
+  atMs: number,
+  text: string,
+  letter: string,
+  call?: string | null,
+];
+type HoldRow = [fromMs: number, toMs: number];
 
-const holdRow = z.tuple([z.number(), z.number()]); // fromMs, toMs
+const KNOWN_LETTERS = new Set(Object.values(LETTERS));
+
+const isEventRow = (row: unknown): row is EntryRow | HoldRow =>
+  Array.isArray(row) &&
+  isNumber(row[0]) &&
+  (row.length === 2
+    ? isNumber(row[1])
+    : row.length <= 4 &&
+      isText(row[1]) &&
+      KNOWN_LETTERS.has(row[2]) &&
+      (row.length === 3 || row[3] === null || isText(row[3])));
 
 /** A run's log and its judged entries overlap, so they are stored as one. */
-export const logRow = z.array(z.union([entryRow, holdRow])).nullable();
-type LogRow = z.infer<typeof logRow>;
+export const logRow = listOf(isEventRow).nullable();
+type LogRow = (EntryRow | HoldRow)[] | null;
 type Logged = Pick<Tally, 'log' | 'entries'>;
 
-const isEntryRow = (row: NonNullable<LogRow>[number]): row is EntryRow =>
+const isEntryRow = (row: EntryRow | HoldRow): row is EntryRow =>
   typeof row[1] === 'string';
 
 const packEntry = ({ atMs, text, match, call }: JudgedEntry): EntryRow =>
@@ -59,12 +69,10 @@ export const unpackLog = (rows: LogRow): Logged => ({
         ? { type: 'entry', atMs: row[0], text: row[1] }
         : { type: 'hold', fromMs: row[0], toMs: row[1] },
     ),
-  entries: (rows ?? [])
-    .filter(isEntryRow)
-    .map(([atMs, text, letter, call = text]) => ({
-      atMs,
-      text,
-      match: MATCHES[letter]!,
-      call,
-    })),
+  entries: (rows ?? []).filter(isEntryRow).map((row) => ({
+    atMs: row[0],
+    text: row[1],
+    match: MATCHES[row[2]]!,
+    call: row.length === 3 ? row[1] : (row[3] ?? null),
+  })),
 });

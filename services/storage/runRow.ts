@@ -5,6 +5,7 @@ import { isPossible } from '@/core/possibleRun';
 import { ENDINGS, isComplete, type CallerResult, type Run } from '@/core/run';
 
 import type { Row } from './formats';
+import { isListOf, isNumber, isText, listOf } from './guards';
 import { logRow, packLog, unpackLog } from './logRow';
 import { onAirRow, packSayings, sayingsRow, unpackSayings } from './onAirRow';
 import { count, storedRunSettings } from './setupRow';
@@ -14,22 +15,41 @@ const CUT_OFF = 1;
 const NOT_WORKED = 2;
 
 /** A caller is a tuple: field names would be most of a run's size. */
-const resultRow = z.tuple([
-  z.string().regex(SENDABLE), // call
-  z.number().positive(), // wpm
-  z.number(), // pitchHz
-  z.number(), // gainDb
-  z.number().min(-1).max(1), // pan
-  z.number(), // place
-  z.number(), // seed
-  z.array(z.number()), // sends
-  z.number().nullable(), // copiedAtMs
-  z.number(), // points
-  z.array(z.string()), // wrongTexts
-  z.literal([0, CUT_OFF, NOT_WORKED]),
-  sayingsRow.optional(),
-]);
-type ResultRow = z.infer<typeof resultRow>;
+type ResultRow = [
+  call: string,
+  wpm: number,
+  pitchHz: number,
+  gainDb: number,
+  pan: number,
+  place: number,
+  seed: number,
+  sends: number[],
+  copiedAtMs: number | null,
+  points: number,
+  wrongTexts: string[],
+  excuse: 0 | typeof CUT_OFF | typeof NOT_WORKED,
+  sayings?: z.infer<typeof sayingsRow>,
+];
+
+const isResultRow = (row: unknown): row is ResultRow =>
+  Array.isArray(row) &&
+  isText(row[0]) &&
+  SENDABLE.test(row[0]) &&
+  isNumber(row[1]) &&
+  row[1] > 0 &&
+  isNumber(row[2]) &&
+  isNumber(row[3]) &&
+  isNumber(row[4]) &&
+  Math.abs(row[4]) <= 1 &&
+  isNumber(row[5]) &&
+  isNumber(row[6]) &&
+  isListOf(row[7], isNumber) &&
+  (row[8] === null || isNumber(row[8])) &&
+  isNumber(row[9]) &&
+  isListOf(row[10], isText) &&
+  (row[11] === 0 || row[11] === CUT_OFF || row[11] === NOT_WORKED) &&
+  (row.length === 12 ||
+    (row.length === 13 && sayingsRow.safeParse(row[12]).success));
 
 const packResult = (result: CallerResult): ResultRow => [
   result.call,
@@ -89,7 +109,7 @@ export const runRow: z.ZodType<Run> = z
     ending: z.enum(ENDINGS),
     durationSec: count,
     endedAtMs: z.number(),
-    results: z.array(resultRow),
+    results: listOf(isResultRow),
     log: logRow,
     rungs: z.array(z.tuple([z.number(), z.number()])), // atMs, wpm
     onAir: onAirRow.optional(),
