@@ -10,11 +10,14 @@ export const overlap = (a: Period, b: Period): boolean =>
  * The send that led to a copy: the last that had ended by the entry, or else
  * the first. There is none if the call was entered before it was ever sent.
  */
-export const sendCopied = (
+export function sendCopied(
   sends: readonly Send[],
   copiedAtMs: number,
-): Send | undefined =>
-  sends.filter(({ endMs }) => endMs <= copiedAtMs).pop() ?? sends[0];
+): Send | undefined {
+  let last = sends.length - 1;
+  while (last > 0 && sends[last]!.endMs > copiedAtMs) last--;
+  return sends[last];
+}
 
 /** The Ladder's rules take the operator to be busy from the start of that send to the entry. */
 export const busyTime = (
@@ -28,12 +31,13 @@ export const busyTime = (
   endMs: copiedAtMs,
 });
 
-/** How many of these ascending times pass a test that the earliest pass. */
-function countWhile(times: number[], passes: (ms: number) => boolean): number {
-  let [low, high] = [0, times.length];
+/** How many of these ascending times come before a moment. */
+function countBefore(times: number[], ms: number): number {
+  let low = 0;
+  let high = times.length;
   while (low < high) {
     const middle = (low + high) >> 1;
-    if (passes(times[middle]!)) low = middle + 1;
+    if (times[middle]! < ms) low = middle + 1;
     else high = middle;
   }
   return low;
@@ -45,7 +49,9 @@ export function overlapsWith(
 ): (period: Period) => number {
   const starts = periods.map(({ startMs }) => startMs).sort((a, b) => a - b);
   const ends = periods.map(({ endMs }) => endMs).sort((a, b) => a - b);
-  return ({ startMs, endMs }) =>
-    countWhile(starts, (ms) => ms < endMs) -
-    countWhile(ends, (ms) => ms <= startMs);
+  return ({ startMs, endMs }) => {
+    let over = countBefore(ends, startMs);
+    while (ends[over] === startMs) over++;
+    return countBefore(starts, endMs) - over;
+  };
 }

@@ -106,7 +106,17 @@ export function sendOf(
 }
 
 /** Each send of a caller that began, in order. */
-export const sendsOf = (
+export function sendsOf(
   caller: Station & Partial<Sayings> & { sends: number[] },
-): Send[] =>
-  caller.sends.map((startMs, i) => sendOf(caller, startMs, caller.texts?.[i]));
+): Send[] {
+  const { call, sends, texts } = caller;
+  if (texts)
+    return sends.map((startMs, i) => sendOf(caller, startMs, texts[i]));
+  const lengthMs = sendLengthMs(call, caller.wpm, caller.farnsworthWpm);
+  return sends.map((startMs) => ({
+    station: caller,
+    text: call,
+    startMs,
+    endMs: startMs + lengthMs,
+  }));
+}

@@ -37,34 +37,65 @@ export function attentionTo(
   return { send, startMs: send.startMs, endMs: send.endMs + USUAL_TYPING_MS };
 }
 
+/** What became of one caller's sends. */
+interface Followed {
+  caller: CallerResult;
+  /** The send that led to its copy. */
+  caught: Send | undefined;
+  /** Its sends before that one which came while the operator was not busy. */
+  passed: Send[];
+}
+
+function followedIn(results: readonly CallerResult[]): Followed[] {
+  const sends = results.map(sendsOf);
+  const copies = results.map((caller, i) => attentionTo(caller, sends[i]));
+  const busyDuring = overlapsWith(copies.filter((copy) => copy !== undefined));
+  return results.map((caller, i) => {
+    const caught = copies[i]?.send;
+    const passed: Send[] = [];
+    for (const send of sends[i]!) {
+      if (send === caught) break;
+      if (busyDuring(send) === 0) passed.push(send);
+    }
+    return { caller, caught, passed };
+  });
+}
+
+let latest:
+  { results: readonly CallerResult[]; callers: Followed[] } | undefined;
+
+/** A digest asks this three times of one run, so the latest answer is kept. */
+export function followed(
+  results: readonly CallerResult[],
+): readonly Followed[] {
+  if (latest?.results !== results)
+    latest = { results, callers: followedIn(results) };
+  return latest.callers;
+}
+
 /**
  * The misses that the operator listened to, the mistyped ones first. A caller
  * whose every send came during another's copy was never listened to.
  */
 export function listenedMisses({ results, entries }: Tally): CallerResult[] {
-  const missed = results.filter(wasMissed);
-  const busyDuring = overlapsWith(
-    results.flatMap((each) => attentionTo(each) ?? []),
-  );
   const entered = new Set(entries.map(({ call }) => call));
-  return [
-    ...missed.filter(({ wrongAttempts }) => wrongAttempts > 0),
-    ...missed.filter(
-      (caller) =>
-        caller.wrongAttempts === 0 &&
-        (entered.has(caller.call) ||
-          sendsOf(caller).some((send) => busyDuring(send) === 0)),
-    ),
-  ];
+  const mistyped: CallerResult[] = [];
+  const others: CallerResult[] = [];
+  for (const { caller, passed } of followed(results)) {
+    if (!wasMissed(caller)) continue;
+    if (caller.wrongAttempts > 0) mistyped.push(caller);
+    else if (passed.length > 0 || entered.has(caller.call)) others.push(caller);
+  }
+  return mistyped.concat(others);
 }
 
 /** How many callers were copied cleanly from their first send, and out of how many. */
 export function firstHearings({ results }: Tally): Share {
-  const atOnce = results.filter(
-    (caller) =>
+  const atOnce = followed(results).filter(
+    ({ caller, caught }) =>
       caller.wrongAttempts === 0 &&
       caller.status === 'copied' &&
-      attentionTo(caller)?.send.startMs === caller.sends[0],
+      caught?.startMs === caller.sends[0],
   );
   return [atOnce.length, copyRate(results).heard];
 }

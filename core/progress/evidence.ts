@@ -1,9 +1,9 @@
 import { whyUncounted } from '@/core/kinds';
 import { overlapsWith } from '@/core/pileup/busy';
-import { sendsOf, type Send } from '@/core/pileup/send';
+import type { Send } from '@/core/pileup/send';
 import type { Run, Tally } from '@/core/run';
 
-import { attentionTo, type Attention } from './attention';
+import { followed } from './attention';
 
 /** How many sends at one speed were copied, and how many were failed. */
 export type SpeedCount = [wpm: number, successes: number, failures: number];
@@ -40,21 +40,16 @@ export const overallWpm = ({ station }: Send): number =>
  * failure between them, because only one of them can have been followed.
  */
 export function evidenceIn({ results, endedAtMs }: Tally): Evidence {
-  const copies: Attention[] = [];
-  const others: Send[] = [];
-  for (const caller of results) {
-    const sends = sendsOf(caller);
-    const attention = attentionTo(caller, sends);
-    if (attention) copies.push(attention);
-    others.push(...sends.slice(0, attention && sends.indexOf(attention.send)));
+  const copies: Send[] = [];
+  const failures: Send[] = [];
+  for (const { caught, passed } of followed(results)) {
+    if (caught) copies.push(caught);
+    for (const send of passed)
+      if (send.endMs <= endedAtMs - TOO_LATE_MS) failures.push(send);
   }
-  const busyDuring = overlapsWith(copies);
-  const failures = others.filter(
-    (send) => send.endMs <= endedAtMs - TOO_LATE_MS && busyDuring(send) === 0,
-  );
   const failuresDuring = overlapsWith(failures);
   return pooled([
-    ...copies.map(({ send }): SpeedCount => [overallWpm(send), 1, 0]),
+    ...copies.map((send): SpeedCount => [overallWpm(send), 1, 0]),
     ...failures.map((send): SpeedCount => [
       overallWpm(send),
       0,
