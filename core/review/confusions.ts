@@ -1,5 +1,4 @@
 import { SENDABLE } from '@/core/morse/timing';
-import { upTo } from '@/core/numbers';
 import type { CallerResult } from '@/core/run';
 
 /** One character that was typed for another, and for how many callers. */
@@ -9,33 +8,33 @@ export interface Confusion {
   count: number;
 }
 
-type Slip = Omit<Confusion, 'count'>;
-
 /**
  * The characters misheard in one wrong entry. An entry of another length, or
  * one that is mostly wrong, does not show which character was taken for which.
  * A `?` marks a gap, and two neighbours swapped are a slip of the fingers.
  */
-function slipsIn(call: string, text: string): Slip[] {
+function slipsIn(call: string, text: string): Confusion[] {
   if (text.length !== call.length) return [];
-  const wrong = upTo(call.length).filter((i) => call[i] !== text[i]);
+  const wrong: number[] = [];
+  for (let i = 0; i < call.length; i++) if (call[i] !== text[i]) wrong.push(i);
   if (3 * wrong.length > call.length) return [];
   const swapped = (i: number, j: number): boolean =>
     call[i] === text[j] && call[j] === text[i];
   return wrong
     .filter((i) => !swapped(i, i - 1) && !swapped(i, i + 1))
-    .map((i) => ({ sent: call[i]!, typed: text[i]! }))
+    .map((i) => ({ sent: call[i]!, typed: text[i]!, count: 1 }))
     .filter(({ typed }) => SENDABLE.test(typed));
 }
 
-const pairOf = ({ sent, typed }: Slip): string => sent + typed;
+const pairOf = ({ sent, typed }: Confusion): string => sent + typed;
 
 /** Adds up the counts of each pair of characters, most frequent first. */
 export function addUpConfusions(all: readonly Confusion[]): Confusion[] {
   const byPair = new Map<string, Confusion>();
   for (const each of all) {
-    const count = each.count + (byPair.get(pairOf(each))?.count ?? 0);
-    byPair.set(pairOf(each), { ...each, count });
+    const total = byPair.get(pairOf(each));
+    if (total) total.count += each.count;
+    else byPair.set(pairOf(each), { ...each });
   }
   return Array.from(byPair.values()).sort((a, b) => b.count - a.count);
 }
@@ -44,12 +43,15 @@ type Attempts = Pick<CallerResult, 'call' | 'wrongTexts'>;
 
 /** A confusion counts once for a caller, however often it was typed. */
 function confusionsOfCaller({ call, wrongTexts }: Attempts): Confusion[] {
-  if (wrongTexts.length === 0) return [];
   const slips = wrongTexts.flatMap((text) => slipsIn(call, text));
-  const distinct = new Map(slips.map((slip) => [pairOf(slip), slip]));
-  return Array.from(distinct.values(), (slip) => ({ ...slip, count: 1 }));
+  const pairs = slips.map(pairOf);
+  return slips.filter((_, i) => pairs.indexOf(pairs[i]!) === i);
 }
 
 /** The confusions of these callers, most frequent first. */
 export const confusionsIn = (results: readonly Attempts[]): Confusion[] =>
-  addUpConfusions(results.flatMap(confusionsOfCaller));
+  addUpConfusions(
+    results
+      .filter(({ wrongTexts }) => wrongTexts.length > 0)
+      .flatMap(confusionsOfCaller),
+  );
