@@ -35,29 +35,60 @@ const SPACED_STRETCH_WPM = { below: 4, above: 5 };
 /** The error that more evidence does not remove, since no curve is exact. */
 const MODEL_ERROR_WPM = 0.5;
 
+/** A curve is one of these shapes, at some midpoint. */
+const SHAPES = SLOPES_WPM.flatMap((slope) =>
+  CEILINGS.map((ceiling) => ({
+    slope,
+    ceiling,
+    logPrior: CEILING_PRIOR * Math.log(ceiling),
+    /** How far past its midpoint it falls through HALF. */
+    halfWpm: slope * Math.log(1 / Math.min(HALF / ceiling, FULLEST) - 1),
+  })),
+);
+
+/** The logarithms of each shape's chances of a success and of a failure. */
+type LogChances = Record<'success' | 'failure', number[]>;
+
+/** Speeds are whole numbers, so every fit needs the same few of these. */
+const logChances = new Map<number, LogChances>();
+
+function logChancesAt(pastMidWpm: number): LogChances {
+  let found = logChances.get(pastMidWpm);
+  if (!found) {
+    const chances = SHAPES.map(
+      ({ slope, ceiling }) =>
+        GUESS + ceiling / (1 + Math.exp(pastMidWpm / slope)),
+    );
+    found = {
+      success: chances.map(Math.log),
+      failure: chances.map((chance) => Math.log(1 - chance)),
+    };
+    logChances.set(pastMidWpm, found);
+  }
+  return found;
+}
+
 interface Curve {
   /** Where it falls through HALF. */
   wpm: number;
   logWeight: number;
 }
 
-/** The curves of one midpoint and slope, each weighed by its likelihood. */
-function curvesAt(evidence: Evidence, midWpm: number, slope: number): Curve[] {
-  const shares = evidence.map(
-    (count) => 1 / (1 + Math.exp((count[0] - midWpm) / slope)),
-  );
-  return CEILINGS.map((ceiling) => {
-    let logWeight = CEILING_PRIOR * Math.log(ceiling);
-    // Hermes runs this loop several times faster without destructuring.
-    for (let i = 0; i < evidence.length; i++) {
-      const count = evidence[i]!;
-      const chance = GUESS + ceiling * shares[i]!;
-      logWeight +=
-        count[1] * Math.log(chance) + count[2] * Math.log(1 - chance);
-    }
-    const share = Math.min(HALF / ceiling, FULLEST);
-    return { wpm: midWpm + slope * Math.log(1 / share - 1), logWeight };
-  });
+/** The curves of one midpoint, each weighed by its likelihood. */
+function curvesAt(evidence: Evidence, midWpm: number): Curve[] {
+  const curves = SHAPES.map(({ halfWpm, logPrior }) => ({
+    wpm: midWpm + halfWpm,
+    logWeight: logPrior,
+  }));
+  // Hermes runs this several times faster without destructuring the counts.
+  for (const count of evidence) {
+    const { success, failure } = logChancesAt(count[0] - midWpm);
+    const successes = count[1];
+    const failures = count[2];
+    for (let i = curves.length - 1; i >= 0; i--)
+      curves[i]!.logWeight += successes * success[i]! + failures * failure[i]!;
+  }
+  return curves;
 }
 
 /** The mean of the curves' speeds by weight, and twice its standard error. */
@@ -82,9 +113,7 @@ export function copySpeedFrom(evidence: Evidence, spaced = false): CopySpeed {
   const fastest = evidence[evidence.length - 1]![0];
   const { wpm, marginWpm } = averageOf(
     upTo(fastest - slowest + 2 * REACH_WPM + 1).flatMap((step) =>
-      SLOPES_WPM.flatMap((slope) =>
-        curvesAt(evidence, slowest - REACH_WPM + step, slope),
-      ),
+      curvesAt(evidence, slowest - REACH_WPM + step),
     ),
   );
   const stretch = spaced ? SPACED_STRETCH_WPM : STRETCH_WPM;
