@@ -7,6 +7,7 @@ import { Page } from '@/components/common/Page';
 import { Scroll } from '@/components/common/Scroll';
 import { Spinner } from '@/components/common/Waiting';
 import { t } from '@/i18n';
+import { afterPaint } from '@/services/device/afterPaint';
 
 import { TITLES, type ScreenName } from './titles';
 
@@ -20,6 +21,8 @@ const useLater = create<{ screens: Screens | null; failed: boolean }>(() => ({
 /** Loads the screens that the first one does not need. It never rejects. */
 export async function loadLaterScreens(): Promise<void> {
   useLater.setState({ failed: false });
+  // What is on the screen comes first.
+  await new Promise<void>(afterPaint);
   try {
     useLater.setState({ screens: await import('./laterScreens') });
   } catch (error) {

@@ -11,9 +11,12 @@ const AUDIO = 'react-native-audio-api/lib/module';
 
 const UNUSED_ON_THE_WEB = [
   ...UNUSED,
-  // Compiling a schema, and making one from text.
+  // Compiling a schema, turning it into JSON or back, and reading its limits,
+  // such as minValue.
   'zod/v4/core/compile.',
   'zod/v4/core/serialize.',
+  'zod/v4/core/json-schema',
+  'zod/v4/core/to-json-schema.',
   'zod/v4/classic/from-json-schema.',
   // The app's lists are FlashLists.
   `${RNW}/vendor/react-native/Animated/components/AnimatedFlatList.`,
@@ -24,6 +27,8 @@ const UNUSED_ON_THE_WEB = [
   // The file player and the hooks, which bring the phones' classes with them.
   `${AUDIO}/Audio/`,
   `${AUDIO}/hooks/`,
+  // Pitch correction.
+  `${AUDIO}/web-core/custom/`,
   // Drawing from SVG text, and the phones' parser of transforms.
   'react-native-svg/lib/module/xml.',
   'react-native-svg/lib/module/lib/extract/transformToRn.',
