@@ -183,6 +183,10 @@ test('a tape’s link opens over any screen with Home behind it, and no other li
 
   await openLink(TAPE_LINK);
   expect(screen.getByTestId('start-tape')).toBeOnTheScreen();
+  await openLink(
+    `${config.scheme}://tape/CHYAAAAAB9MGWENAARWXJAAYJQ?name=Week%203`,
+  );
+  expect(screen.getByTestId('tape-title')).toHaveTextContent('Week 3');
   await pressBack();
   expect(screen.getByTestId('start-run')).toBeOnTheScreen();
 });

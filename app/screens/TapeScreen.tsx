@@ -64,7 +64,7 @@ export function TapeScreen({
         <Notice title={t('tape.unplayable')} text={problem} />
         <CodeForm
           initial={route.params.code}
-          onOpen={(link) => navigation.setParams(link)}
+          onOpen={(link) => navigation.replaceParams(link)}
         />
       </Scroll>
     </Page>

@@ -133,6 +133,18 @@ test('an import merges, mends a damaged run, ends a checkpoint and replaces noth
   expect(summaries.map((it) => it.damaged)).toEqual([0, 0]);
 });
 
+test('after an import each operator has one first hearing of a tape, which is the earliest', async () => {
+  const tape = tapeSettings(dailyTape('2025-01-01', 'slow'), SETTINGS);
+  const [earliest, ...kept] = ['ann', 'ann', 'bob'].map((owner, i) => ({
+    ...simulatedRun(i + 1, tape),
+    owner,
+  }));
+  const to = device(await storeWith(kept));
+  await importTo(to, await backupOf(device(await storeWith([earliest]))));
+  const { runs } = await device(to.store).history.index(earliest);
+  expect(runs.map(({ ranked }) => ranked)).toEqual([true, false, true]);
+});
+
 test('a backup has the runs that storage refused, and counts those that it cannot read', async () => {
   const from = device(await storeWith(RUNS.slice(1)));
   from.store.texts.set(runKey('run', RUNS[1]), '{"for');

@@ -109,15 +109,3 @@ test("a row on the tape's board is that account's hearing", async () => {
   await hearings.noteOnBoard(tape.code, 'ann');
   expect(await heardBy('ann', 'bob')).toEqual([true, false]);
 });
-
-test('after a merge each operator has one first hearing, which is the earliest', async () => {
-  const { store, history, hearings } = device();
-  const [imported, ...kept] = ['ann', 'ann', 'bob'].map((owner, i) => ({
-    ...whole,
-    ...{ owner, id: `run${i}`, startedAt: `2025-01-0${i + 1}T10:00:00.000Z` },
-  }));
-  for (const run of [...kept, imported]) await history.save(run);
-  await hearings.merge([imported]);
-  const { runs } = await historyOn(store).index(whole);
-  expect(runs.map(({ ranked }) => ranked)).toEqual([true, false, true]);
-});
