@@ -25,6 +25,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     buildNumber: BUILD_NUMBER,
+    supportsTablet: true,
     // AsyncStorage holds the history, and leaves itself out unless told not to.
     infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
   },

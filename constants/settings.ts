@@ -85,5 +85,3 @@ export const SETTINGS = {
   pitchSpreadHz: range(300, 900, 500, 50),
   ...EARS,
 };
-
-export const RANGES = { ...SETTINGS, level: LEVEL };

@@ -4,13 +4,30 @@ import type { ScoreFilter } from './api/scores';
 import type { Publication, Run, Unlisted } from './run';
 import type { Consent } from './settings';
 
+/** The accounts that have confirmed automatic publishing since it was turned on. */
+const confirmedBy = (consent: Consent): string[] =>
+  consent.publishMode === 'auto' && consent.autoConfirmedAt !== null
+    ? consent.autoConfirmedEarlierFor.concat(consent.autoConfirmedFor ?? [])
+    : [];
+
+/** The consent once this account, or a guest, has confirmed automatic publishing. */
+export const confirmingAuto = (
+  consent: Consent,
+  userId: string | null,
+  now: string,
+): Consent => ({
+  publishMode: 'auto',
+  autoConfirmedAt: now,
+  autoConfirmedFor: userId,
+  autoConfirmedEarlierFor: confirmedBy(consent),
+});
+
 /** Automatic publishing is on, but this account has not confirmed it. */
 export const autoNeedsConfirming = (
-  { publishMode, autoConfirmedAt, autoConfirmedFor }: Consent,
+  consent: Consent,
   userId: string,
 ): boolean =>
-  publishMode === 'auto' &&
-  (autoConfirmedAt === null || autoConfirmedFor !== userId);
+  consent.publishMode === 'auto' && !confirmedBy(consent).includes(userId);
 
 /** What happens to a run as it ends, while this account is signed in. */
 export const publishModeFor = (

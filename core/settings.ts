@@ -72,8 +72,9 @@ export const setupSchema = schemaOf(SETUP, within);
 const consentSchema = z.object({
   publishMode: z.enum(PUBLISH_MODES),
   autoConfirmedAt: z.iso.datetime().nullable(),
-  /** The account for which automatic publishing was confirmed. */
+  /** The account that confirmed automatic publishing last, and those before it. */
   autoConfirmedFor: z.string().nullable(),
+  autoConfirmedEarlierFor: z.array(z.string()),
 });
 export type Consent = z.infer<typeof consentSchema>;
 
@@ -112,6 +113,7 @@ export const DEFAULT_SETTINGS: Settings = {
   publishMode: 'manual',
   autoConfirmedAt: null,
   autoConfirmedFor: null,
+  autoConfirmedEarlierFor: [],
   savedExercises: [],
   replacedCustom: null,
 };

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RANGES } from '@/constants/settings';
+import { SETTINGS } from '@/constants/settings';
 import type { Range } from '@/constants/settingTypes';
 import { upTo } from '@/core/numbers';
 import { t } from '@/i18n';
@@ -22,7 +22,7 @@ export const optionsIn = (
     .map((i) => min + i * step)
     .map((value) => ({ value, label: label(value) }));
 
-export const CALLER_OPTIONS = optionsIn(RANGES.callers, String);
+export const CALLER_OPTIONS = optionsIn(SETTINGS.callers, String);
 
 /** Picks one value, or Any, from a sheet. */
 export function Filter<Value>({

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CALLER_OPTIONS, Filter, optionsIn } from '@/components/common/Filter';
-import { RANGES } from '@/constants/settings';
+import { SETTINGS } from '@/constants/settings';
 import { WPM_BANDS, type ScoreFilter } from '@/core/api/scores';
 import { t } from '@/i18n';
 import { clockText } from '@/i18n/format';
 import { layout } from '@/theme/look';
 
 const BANDS = WPM_BANDS.map((value) => ({ value, label: value }));
-const LENGTHS = optionsIn(RANGES.runLengthSec, clockText);
+const LENGTHS = optionsIn(SETTINGS.runLengthSec, clockText);
 
 interface Props {
   filter: ScoreFilter;

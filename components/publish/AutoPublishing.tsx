@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { autoNeedsConfirming } from '@/core/publishing';
+import { autoNeedsConfirming, confirmingAuto } from '@/core/publishing';
 import { t } from '@/i18n';
 import { useAccount } from '@/store/useAccount';
 import { useSettings } from '@/store/useSettings';
@@ -14,7 +14,7 @@ export function ConfirmAuto({
 }: {
   onClose: () => void;
 }): ReactElement {
-  const change = useSettings((state) => state.change);
+  const { settings, change } = useSettings();
   const userId = useAccount(({ profile }) => profile?.userId ?? null);
   return (
     <Confirm
@@ -22,11 +22,7 @@ export function ConfirmAuto({
       body={t('publish.autoBody')}
       confirmLabel={t('publish.autoConfirm')}
       onConfirm={() =>
-        change({
-          publishMode: 'auto',
-          autoConfirmedAt: new Date().toISOString(),
-          autoConfirmedFor: userId,
-        })
+        change(confirmingAuto(settings, userId, new Date().toISOString()))
       }
       onClose={onClose}
     />

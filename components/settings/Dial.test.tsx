@@ -2,7 +2,7 @@ import { expect, jest, test } from '@jest/globals';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 
-import { RANGES } from '@/constants/settings';
+import { SETTINGS } from '@/constants/settings';
 
 import { Dial } from './Dial';
 
@@ -11,7 +11,7 @@ jest.mock('@/components/common/Icon', () => ({ Icon: () => null }));
 function Speed() {
   const [value, onChange] = useState(20);
   const props = { value, onChange, valueText: `${value} WPM` };
-  return <Dial name="Speed" range={RANGES.baseWpm} {...props} />;
+  return <Dial name="Speed" range={SETTINGS.baseWpm} {...props} />;
 }
 
 const slider = () => screen.getByRole('adjustable', { name: 'Speed' });

@@ -4,7 +4,7 @@ import { Card } from '@/components/common/Card';
 import { Choices } from '@/components/common/Choices';
 import { optionsIn } from '@/components/common/Filter';
 import { SectionLabel } from '@/components/common/SectionLabel';
-import { IMPAIRMENTS, RANGES, type Impairment } from '@/constants/settings';
+import { IMPAIRMENTS, LEVEL, type Impairment } from '@/constants/settings';
 import { useSetting } from '@/hooks/useSetting';
 import { t } from '@/i18n';
 import { space } from '@/theme/look';
@@ -12,7 +12,7 @@ import { space } from '@/theme/look';
 import { Toggle } from './Toggle';
 
 /** Level 0 is the switch turned off. */
-const LEVELS = optionsIn({ ...RANGES.level, min: 1 }, (level) =>
+const LEVELS = optionsIn({ ...LEVEL, min: 1 }, (level) =>
   t('settings.level', { level }),
 );
 

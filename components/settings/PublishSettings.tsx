@@ -8,7 +8,7 @@ import { Card } from '@/components/common/Card';
 import { Choices } from '@/components/common/Choices';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { PUBLISH_MODES } from '@/constants/settings';
-import type { Settings } from '@/core/settings';
+import { consentOf, DEFAULT_SETTINGS, type Settings } from '@/core/settings';
 import { t } from '@/i18n';
 import { useSettings } from '@/store/useSettings';
 
@@ -28,7 +28,7 @@ export function PublishSettings(): ReactElement {
   function choose(publishMode: Settings['publishMode']): void {
     if (publishMode === mode) return;
     if (publishMode === 'auto') setAsking(true);
-    else change({ publishMode, autoConfirmedAt: null, autoConfirmedFor: null });
+    else change({ ...consentOf(DEFAULT_SETTINGS), publishMode });
   }
 
   return (

@@ -1,4 +1,4 @@
-import { RANGES } from '@/constants/settings';
+import { SETTINGS } from '@/constants/settings';
 import { sendLengthMs } from '@/core/morse/timing';
 
 /** Everything that decides how one caller sounds. */
@@ -28,7 +28,7 @@ export const ownStation = (wpm: number): Station => ({
   call: '',
   wpm,
   farnsworthWpm: null,
-  pitchHz: RANGES.toneCentreHz.initial,
+  pitchHz: SETTINGS.toneCentreHz.initial,
   gainDb: -4,
   pan: 0,
   place: OWN_PLACE,

@@ -1,4 +1,4 @@
-import { RANGES } from '@/constants/settings';
+import { SETTINGS } from '@/constants/settings';
 import { drillPlan, isDrill } from '@/core/kinds/drill';
 import type { Plan } from '@/core/kinds/kind';
 import { clamp } from '@/core/numbers';
@@ -37,7 +37,7 @@ function nearerBase(
     max: Math.max(chosenWpm, target),
   });
   const base = clamp(target, { min: from - max, max: from + max });
-  return clamp(base, RANGES.baseWpm);
+  return clamp(base, SETTINGS.baseWpm);
 }
 
 /** One thing to do next, or none while the plain Start is the best advice. */

@@ -1,4 +1,4 @@
-import { RANGES } from '@/constants/settings';
+import { SETTINGS } from '@/constants/settings';
 import type { Ears } from '@/core/settings';
 
 export type Tuning = Pick<Ears, 'toneCentreHz'>;
@@ -9,4 +9,4 @@ export type Tuning = Pick<Ears, 'toneCentreHz'>;
  * far apart as they were drawn.
  */
 export const heardHz = (drawnHz: number, { toneCentreHz }: Tuning): number =>
-  drawnHz + (toneCentreHz - RANGES.toneCentreHz.initial);
+  drawnHz + (toneCentreHz - SETTINGS.toneCentreHz.initial);

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { IMPAIRMENTS, RANGES } from '@/constants/settings';
+import { IMPAIRMENTS, LEVEL, SETTINGS } from '@/constants/settings';
 import { DEFAULT_SETTINGS } from '@/core/settings';
 
 export const within = ({ min, max, step = 1 }) =>
@@ -10,15 +10,13 @@ export const anySeed = fc.integer({ min: 0, max: 2 ** 32 - 1 });
 
 export const anySettings = fc
   .record({
-    callers: within(RANGES.callers),
-    baseWpm: within(RANGES.baseWpm),
-    runLengthSec: within(RANGES.runLengthSec),
-    repeats: fc.option(within(RANGES.repeats)),
-    pitchSpreadHz: within(RANGES.pitchSpreadHz),
+    callers: within(SETTINGS.callers),
+    baseWpm: within(SETTINGS.baseWpm),
+    runLengthSec: within(SETTINGS.runLengthSec),
+    repeats: fc.option(within(SETTINGS.repeats)),
+    pitchSpreadHz: within(SETTINGS.pitchSpreadHz),
     binaural: fc.boolean(),
-    ...Object.fromEntries(
-      IMPAIRMENTS.map((name) => [name, within(RANGES.level)]),
-    ),
+    ...Object.fromEntries(IMPAIRMENTS.map((name) => [name, within(LEVEL)])),
   })
   .map((chosen) => ({ ...DEFAULT_SETTINGS, ...chosen }));
 

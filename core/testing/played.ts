@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { OPTIONS, RANGES } from '@/constants/settings';
+import { OPTIONS, SETTINGS } from '@/constants/settings';
 import { runSettingsOf } from '@/core/kinds';
 import { Pileup } from '@/core/pileup/pileup';
 import { Dice } from '@/core/random';
@@ -9,10 +9,10 @@ import { bundledList } from '@/data/bundledList';
 import { anySettings, within } from './arbitraries';
 
 const anyOptions = fc.record({
-  speedSpread: within(RANGES.speedSpread),
-  strengthSpreadDb: within(RANGES.strengthSpreadDb),
-  farnsworthWpm: fc.option(within(RANGES.farnsworthWpm)),
-  longestCall: fc.option(within(RANGES.longestCall)),
+  speedSpread: within(SETTINGS.speedSpread),
+  strengthSpreadDb: within(SETTINGS.strengthSpreadDb),
+  farnsworthWpm: fc.option(within(SETTINGS.farnsworthWpm)),
+  longestCall: fc.option(within(SETTINGS.longestCall)),
   noPortables: fc.boolean(),
   manners: fc.constantFrom(...OPTIONS.manners.choices),
   exchange: fc.constantFrom('none', ...OPTIONS.exchange.choices),
@@ -20,7 +20,7 @@ const anyOptions = fc.record({
 
 export const anyEars = fc.record({
   binaural: fc.boolean(),
-  toneCentreHz: within(RANGES.toneCentreHz),
+  toneCentreHz: within(SETTINGS.toneCentreHz),
   resultTones: fc.boolean(),
   keepEarphonesAwake: fc.boolean(),
 });

@@ -1,5 +1,5 @@
 import { ALGO_VERSION } from '@/constants/rules';
-import { IMPAIRMENTS, RANGES } from '@/constants/settings';
+import { IMPAIRMENTS, LEVEL, SETTINGS } from '@/constants/settings';
 import type { Submission } from '@/core/api/scores';
 import { signatureText } from '@/core/bests/signature';
 import { highestPossibleTotal } from '@/core/scoring/ceiling';
@@ -8,13 +8,13 @@ import type { Levels, PracticeOptions, Setup } from '@/core/settings';
 import { sha256 } from '../sha256';
 
 const HARSHEST = Object.fromEntries(
-  IMPAIRMENTS.map((name) => [name, RANGES.level.max]),
+  IMPAIRMENTS.map((name) => [name, LEVEL.max]),
 ) as Levels;
 
 const mostGenerousSetup = ({ callers, baseWpm }: Submission): Setup => ({
   callers,
   baseWpm,
-  runLengthSec: RANGES.runLengthSec.max,
+  runLengthSec: SETTINGS.runLengthSec.max,
   repeats: null,
   ...HARSHEST,
 });

@@ -114,6 +114,7 @@ export class Device {
       publishMode: 'auto',
       autoConfirmedAt: '2027-01-01T00:00:00.000Z',
       autoConfirmedFor: this.userId,
+      autoConfirmedEarlierFor: [],
     };
   }
 
