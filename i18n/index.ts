@@ -10,6 +10,7 @@ import home from './en/home.json';
 import kinds from './en/kinds.json';
 import leaderboard from './en/leaderboard.json';
 import lists from './en/lists.json';
+import onAir from './en/onAir.json';
 import progress from './en/progress.json';
 import publish from './en/publish.json';
 import review from './en/review.json';
@@ -30,6 +31,7 @@ const translation = {
   kinds,
   leaderboard,
   lists,
+  onAir,
   progress,
   publish,
   review,

@@ -1,9 +1,13 @@
 import { create } from 'zustand';
 
+import { kindOf } from '@/core/kinds';
 import type { Plan } from '@/core/kinds/kind';
+import type { Preview } from '@/core/onAir/intent';
+import { ownCallOf } from '@/core/onAir/messages';
 import type { Verdict } from '@/core/pileup/game';
 import type { Pool } from '@/core/pileup/pool';
 import { refOf, type RunRef, type RunStart } from '@/core/run';
+import type { Ears } from '@/core/settings';
 import { deviceHost } from '@/services/audio/deviceHost';
 import { NoCalls } from '@/services/callLists';
 import { vibrateRight, vibrateWrong } from '@/services/device/haptics';
@@ -20,9 +24,6 @@ import { endRun } from './endRun';
 import { useAccount } from './useAccount';
 import { useSettings } from './useSettings';
 
-/** How many of the latest entries stay on screen. */
-export const RECENT_ENTRIES = 3;
-
 type Retry = () => void;
 
 export type Stage =
@@ -37,24 +38,34 @@ export type Stage =
   | { name: 'ended'; run: RunRef; stopped: boolean };
 
 /** Verdicts are numbered, so that the same one twice shows twice. */
-export type NumberedVerdict = Verdict & { serial: number };
+export type NumberedVerdict = Verdict & { serial: number; atSec: number };
 
 interface RunState {
   stage: Stage;
   readout: Readout;
   /** The most time that was ever left, which is the length of the run. */
   lengthSec: number;
-  /** Those of the latest entries, oldest first. */
+  /** All of the run's, oldest first. */
   verdicts: NumberedVerdict[];
-  /** What the last press of Enter came to. With several calls it can be both. */
-  latestEntry?: { serial: number; copied: boolean; missed: boolean };
+  /**
+   * What the latest entry or contact came to. With several calls it can be both
+   * copied and missed. One that was refused has no verdict.
+   */
+  latestEntry?: {
+    serial: number;
+    copied: boolean;
+    missed: boolean;
+    verdicts: Verdict[];
+  };
   /**
    * Call it within a press. It resolves, once sound has started or failed, to
    * whether to show Run.
    */
   start(plan: Plan): Promise<boolean>;
-  /** Judges each call in what was typed, and returns the verdicts. */
-  enter(typed: string): Verdict[];
+  /** Acts on what was typed. It is false if the run refuses that. */
+  enter(typed: string): boolean;
+  /** What entering this would do, in a kind of run that tells beforehand. */
+  preview(typed: string): Preview | undefined;
   stop(): void;
   /** The Run screen has gone, so nothing may play or wait to be shown on it. */
   leave(): void;
@@ -62,9 +73,36 @@ interface RunState {
   leaveReview(): void;
 }
 
+/** The account's callsign is stored only with a run that sends it. */
+function earsFor({ setup }: Plan): Ears {
+  const { settings } = useSettings.getState();
+  if (!kindOf(setup).twoWay) return settings;
+  const callsign = useAccount.getState().profile?.callsign;
+  return { ...settings, ownCall: ownCallOf(settings.ownCall, callsign) };
+}
+
 export const useRun = create<RunState>((set, get) => {
   let live: LiveRun | undefined;
   let checkpoints: Checkpoints | undefined;
+
+  /** Shows verdicts, and lets them be felt. With none, it marks a refusal. */
+  function react(judged: Verdict[]): void {
+    const { verdicts, latestEntry, lengthSec, readout } = get();
+    const atSec = lengthSec - readout.secondsLeft;
+    const numbered = judged.map((it, i) => ({
+      ...it,
+      atSec,
+      serial: verdicts.length + i,
+    }));
+    const copied = judged.some(({ kind }) => kind === 'copied');
+    const missed = !copied || judged.some(({ kind }) => kind !== 'copied');
+    const serial = (latestEntry?.serial ?? 0) + 1;
+    set({
+      verdicts: [...verdicts, ...numbered],
+      latestEntry: { serial, copied, missed, verdicts: judged },
+    });
+    (copied ? vibrateRight : vibrateWrong)();
+  }
 
   /** Resolves once sound has started, or has failed to. */
   const play = (start: RunStart, pool: Pool, retry: Retry): Promise<void> =>
@@ -78,6 +116,7 @@ export const useRun = create<RunState>((set, get) => {
           set({ stage: { name: 'playing', start } });
           settled();
         },
+        onVerdicts: react,
         onFinish(ended) {
           checkpoints?.stop();
           live = checkpoints = undefined;
@@ -121,8 +160,7 @@ export const useRun = create<RunState>((set, get) => {
       });
       try {
         const owner = useAccount.getState().profile?.userId ?? null;
-        const ears = useSettings.getState().settings;
-        const { start, pool } = await prepareRun(plan, ears, owner);
+        const { start, pool } = await prepareRun(plan, earsFor(plan), owner);
         // The operator may have left Run while a retry was being prepared.
         if (get().stage === starting) await play(start, pool, retry);
       } catch (error) {
@@ -138,21 +176,17 @@ export const useRun = create<RunState>((set, get) => {
     },
 
     enter(typed) {
-      const judged = live?.enter(typed) ?? [];
-      if (judged.length === 0) return judged;
-      const { verdicts } = get();
-      const first = (verdicts.at(-1)?.serial ?? 0) + 1;
-      const numbered = judged.map((it, i) => ({ ...it, serial: first + i }));
-      const copied = judged.some(({ kind }) => kind === 'copied');
-      const missed = judged.some(({ kind }) => kind !== 'copied');
-      set({
-        verdicts: [...verdicts, ...numbered].slice(-RECENT_ENTRIES),
-        latestEntry: { serial: first, copied, missed },
-      });
-      checkpoints?.write();
-      (copied ? vibrateRight : vibrateWrong)();
-      return judged;
+      if (live?.preview(typed)?.to !== 'refuse') {
+        live?.enter(typed);
+        checkpoints?.write();
+        return true;
+      }
+      // An Enter that is only held down is no mistake.
+      if (typed.trim()) react([]);
+      return false;
     },
+
+    preview: (typed) => live?.preview(typed),
 
     stop: () => live?.stop(),
 

@@ -8,9 +8,14 @@ import { CallField } from './CallField';
 
 jest.mock('@/components/common/Icon', () => ({ Icon: () => null }));
 jest.mock('@/store/useRun', () => ({
-  useRun: jest.requireActual('zustand').create(() => ({
+  useRun: jest.requireActual('zustand').create((set) => ({
     readout: { secondsLeft: 83, score: 26 },
-    enter: (text) => [{ text, kind: 'copied', points: 26 }],
+    enter(text) {
+      set({
+        latestEntry: { verdicts: [{ text, kind: 'copied', points: 26 }] },
+      });
+      return true;
+    },
   })),
 }));
 

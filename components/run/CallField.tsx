@@ -10,6 +10,9 @@ import {
 import { CALLSIGN_INPUT } from '@/components/common/callsignInput';
 import { RoundButton } from '@/components/common/RoundButton';
 import { Words } from '@/components/common/Words';
+import { ENTER_LINE_ID, EnterLine } from '@/components/onAir/EnterLine';
+import { enterText, standingText } from '@/components/onAir/enterText';
+import { kindOf } from '@/core/kinds';
 import type { RunSettings } from '@/core/settings';
 import { MAX_TYPED_LENGTH } from '@/core/typing/draft';
 import { useRunKeys } from '@/hooks/useRunKeys';
@@ -22,6 +25,7 @@ import { CALL_FONT, corner, layout, space, tint } from '@/theme/look';
 
 import { DigitRow } from './DigitRow';
 import { useSpeech } from './useSpeech';
+import { useSpokenVerdicts } from './useSpokenVerdicts';
 
 /**
  * Some Android keyboards go on suggesting in any other kind of field. This kind
@@ -34,11 +38,12 @@ const STATUS_ACTION = [{ name: 'status', label: t('run.statusAction') }];
 
 /** The time and the score in words, read when they are asked for. */
 function statusText(setup: RunSettings): string {
-  const { secondsLeft, score } = useRun.getState().readout;
-  return kindText(setup, 'status', {
-    count: secondsLeft,
-    score,
+  const { readout } = useRun.getState();
+  const status = kindText(setup, 'status', {
+    ...readout,
+    count: readout.secondsLeft,
   });
+  return kindOf(setup).twoWay ? `${status} ${standingText(readout)}` : status;
 }
 
 export function CallField({ setup }: { setup: RunSettings }): ReactElement {
@@ -49,6 +54,11 @@ export function CallField({ setup }: { setup: RunSettings }): ReactElement {
   const [touch] = useState(isTouchDevice);
   const { say, region } = useSpeech();
   const sayStatus = (): void => say(statusText(setup));
+  useSpokenVerdicts(setup, say);
+  const { twoWay } = kindOf(setup);
+  const awaitsExchange = useRun(
+    ({ readout }) => !!readout.working && setup.exchange !== 'none',
+  );
 
   const focus = (): void => input.current?.focus();
   useRunKeys({ focus, insert }, { Escape: take, F2: sayStatus, F10: stop });
@@ -59,22 +69,18 @@ export function CallField({ setup }: { setup: RunSettings }): ReactElement {
   }
 
   function submit(): void {
-    const verdicts = enter(take());
-    // A browser speaks the verdict where it is drawn.
-    if (Platform.OS !== 'web' && !setup.resultTones && verdicts.length > 0) {
-      say(
-        verdicts
-          .map((verdict) =>
-            kindText(setup, verdict.kind, { ...verdict, context: 'spoken' }),
-          )
-          .join('. '),
-      );
+    const typed = take();
+    if (!enter(typed) && typed.trim()) {
+      insert(typed);
+      const refusal = useRun.getState().preview(typed);
+      if (refusal) say(enterText(refusal, null, setup));
     }
     focus();
   }
 
   return (
     <View style={styles.zone} onMagicTap={sayStatus}>
+      {twoWay && <EnterLine typed={field.value ?? ''} setup={setup} />}
       <View style={[layout.row, styles.entry]}>
         <TextInput
           {...CALLSIGN_INPUT}
@@ -92,8 +98,10 @@ export function CallField({ setup }: { setup: RunSettings }): ReactElement {
           returnKeyType="send"
           keyboardAppearance="dark"
           aria-label={t('run.field')}
-          aria-describedby={touch ? undefined : 'run-keys'}
-          placeholder={t('run.field')}
+          aria-describedby={
+            twoWay ? ENTER_LINE_ID : touch ? undefined : 'run-keys'
+          }
+          placeholder={t(awaitsExchange ? 'onAir.exchange' : 'run.field')}
           placeholderTextColor={tint.muted}
           selectionColor={tint.action}
           maxFontSizeMultiplier={1.3}
@@ -108,7 +116,7 @@ export function CallField({ setup }: { setup: RunSettings }): ReactElement {
         />
       </View>
       {touch ? (
-        <DigitRow onKey={onKey} />
+        <DigitRow onKey={onKey} asks={twoWay} />
       ) : (
         <Words as="caption" tone="muted" centred id="run-keys">
           {t('run.keys')}

@@ -7,19 +7,26 @@ import { t } from '@/i18n';
 import { layout, space, tint } from '@/theme/look';
 
 const KEYS = [...'0123456789/'];
+const NAMES: Record<string, string> = {
+  '/': t('run.slash'),
+  '?': t('run.question'),
+};
 
 /** Sits above the soft keyboard, so that no call needs a switch of layer. */
 export function DigitRow({
   onKey,
+  asks,
 }: {
   onKey: (key: string) => void;
+  /** It also has the `?` of a partial call. */
+  asks: boolean;
 }): ReactElement {
   return (
     <View style={styles.row}>
-      {KEYS.map((key) => (
+      {(asks ? [...KEYS, '?'] : KEYS).map((key) => (
         <Tap
           key={key}
-          aria-label={key === '/' ? t('run.slash') : key}
+          aria-label={NAMES[key] ?? key}
           tabIndex={-1}
           onPress={() => onKey(key)}
           style={[layout.fill, layout.centre, styles.key]}

@@ -1,44 +1,99 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type LayoutRectangle,
+} from 'react-native';
 
 import { Column } from '@/components/common/Column';
 import { MutedNotice } from '@/components/common/SoundNotices';
 import { KEEPS_FOCUS } from '@/components/common/webProps';
+import { YourStation } from '@/components/onAir/YourStation';
+import { kindOf } from '@/core/kinds';
 import type { RunStart } from '@/core/run';
 import { useKeyboardShown } from '@/hooks/useKeyboardShown';
+import { useWide } from '@/hooks/useWidth';
 import { isTouchDevice } from '@/services/device/touch';
 import { layout, space } from '@/theme/look';
 
 import { CallField } from './CallField';
-import { RunHeader } from './RunHeader';
+import { LowHeader, RunHeader } from './RunHeader';
+import { RunLog } from './RunLog';
 import { ScoreCard } from './ScoreCard';
 import { Shake } from './VerdictEffects';
 
-/** A run in progress: the header, the score card, and the field just under it. */
+/** The height that the header, the card and the field need, and what on air adds. */
+const NEEDED = { height: 280, onAir: 170 };
+/** A low room this wide has the field beside the rest, as a phone on its side does. */
+const BESIDE_FROM = 540;
+
+type Room = 'ample' | 'low' | 'lowAndLong';
+
+function roomIn({ width, height }: LayoutRectangle, twoWay: boolean): Room {
+  if (height >= NEEDED.height + (twoWay ? NEEDED.onAir : 0)) return 'ample';
+  return width >= BESIDE_FROM ? 'lowAndLong' : 'low';
+}
+
+/**
+ * A run in progress: the header, the score card, and the field just under it.
+ * However little a keyboard leaves, the field stays in view and the rest scrolls.
+ */
 export function Exercise({ start }: { start: RunStart }): ReactElement {
+  const { setup } = start;
+  const { twoWay } = kindOf(setup);
+  const [room, setRoom] = useState<Room>('ample');
+  const beside = room === 'lowAndLong';
+  const logShown = useWide() && !beside;
+  const card = <ScoreCard start={start} />;
   return (
     <View style={layout.fill} {...KEEPS_FOCUS}>
-      <Column clearsBottom={!useKeyboardShown()}>
-        <RunHeader />
-        <View style={[styles.centre, !isTouchDevice() && styles.short]}>
-          <MutedNotice />
-          <ScoreCard start={start} />
+      <Column clearsBottom={!useKeyboardShown()} wide={logShown || beside}>
+        <View
+          style={[styles.row, logShown && styles.desk]}
+          onLayout={({ nativeEvent }) =>
+            setRoom(roomIn(nativeEvent.layout, twoWay))
+          }
+        >
+          <View style={beside ? styles.row : styles.main}>
+            <ScrollView
+              keyboardShouldPersistTaps="always"
+              style={
+                beside
+                  ? layout.fill
+                  : !isTouchDevice() && !logShown && styles.short
+              }
+              contentContainerStyle={layout.grow}
+            >
+              {room === 'ample' ? <RunHeader /> : <LowHeader>{card}</LowHeader>}
+              <View
+                style={[styles.centre, room === 'ample' && styles.withCard]}
+              >
+                <MutedNotice />
+                {room === 'ample' && card}
+              </View>
+              {twoWay && <YourStation />}
+            </ScrollView>
+            <View style={beside && styles.side}>
+              <Shake>
+                <CallField setup={setup} />
+              </Shake>
+            </View>
+          </View>
+          {logShown && <RunLog setup={setup} />}
         </View>
-        <Shake>
-          <CallField setup={start.setup} />
-        </Shake>
       </Column>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  centre: {
-    flex: 1,
-    gap: space(2),
-    paddingHorizontal: space(3),
-    paddingVertical: space(2),
-  },
+  row: { flex: 1, flexDirection: 'row' },
+  desk: { maxHeight: 700, marginVertical: 'auto' },
+  main: { flex: 3 },
+  side: { flex: 1, paddingTop: space(2) },
+  centre: { flexGrow: 1, gap: space(2), paddingHorizontal: space(3) },
+  withCard: { paddingVertical: space(2) },
   /** With no soft keyboard to sit on, the field stays up beside the figures. */
-  short: { maxHeight: 300 },
+  short: { maxHeight: 520 },
 });

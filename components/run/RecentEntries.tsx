@@ -2,12 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Words } from '@/components/common/Words';
+import { kindOf } from '@/core/kinds';
 import type { RunSettings } from '@/core/settings';
 import { t } from '@/i18n';
 import { kindText } from '@/i18n/format';
-import { RECENT_ENTRIES, useRun, type NumberedVerdict } from '@/store/useRun';
+import { useRun, type NumberedVerdict } from '@/store/useRun';
 import { layout, space } from '@/theme/look';
 
+/** How many of the latest entries stay by the field. */
+const RECENT_ENTRIES = 3;
 const LINE = 28;
 const SIZED = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
 
@@ -62,7 +65,9 @@ interface Props {
 export function RecentEntries({ setup, within }: Props): ReactElement {
   const verdicts = useRun((state) => state.verdicts);
   const soundOver = useRun(({ readout }) => readout.soundOver);
-  const hint = soundOver ? 'tapeOver' : verdicts.length === 0 && 'hint';
+  // On air, the line over the field says what to do.
+  const untold = verdicts.length === 0 && !kindOf(setup).twoWay;
+  const hint = soundOver ? 'tapeOver' : untold && 'hint';
   const fitting = Math.max(1, Math.floor((within ?? Infinity) / LINE));
   const earlier = verdicts.slice(-(hint ? 1 : fitting), -1);
   const shared = { setup, narrow: within !== null };

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Meter } from '@/components/common/Meter';
@@ -12,19 +12,19 @@ import { layout, space } from '@/theme/look';
 
 // Each figure is a component of its own, so that a change redraws nothing else.
 
-function TimeLeft(): ReactElement {
+function TimeLeft({ as }: { as: 'display' | 'heading' }): ReactElement {
   const secondsLeft = useRun(({ readout }) => readout.secondsLeft);
   return (
-    <Words as="display" testID="time-left">
+    <Words as={as} testID="time-left">
       {clockText(secondsLeft)}
     </Words>
   );
 }
 
-function ActiveCount(): ReactElement {
+function ActiveCount({ as }: { as: 'title' | 'caption' }): ReactElement {
   const activeCount = useRun(({ readout }) => readout.activeCount);
   return (
-    <Words as="title" tone="action" testID="active-count">
+    <Words as={as} tone="action" testID="active-count">
       {activeCount}
     </Words>
   );
@@ -37,26 +37,46 @@ function TimeUsed(): ReactElement {
   return <Meter share={share} gold />;
 }
 
-export function RunHeader(): ReactElement {
+function Stop(): ReactElement {
   const stop = useRun((state) => state.stop);
+  return (
+    <RoundButton
+      icon="stop"
+      label={t('run.stop')}
+      onPress={stop}
+      testID="stop-run"
+      filled
+    />
+  );
+}
+
+/** The header in one row with the score card, where a keyboard leaves little height. */
+export function LowHeader({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View style={[layout.wrap, styles.low]}>
+      <Stop />
+      <View accessible role="timer" style={layout.centre}>
+        <TimeLeft as="heading" />
+        <Words as="caption" tone="muted" maxFontSizeMultiplier={1.3}>
+          {t('run.calling')} <ActiveCount as="caption" />
+        </Words>
+      </View>
+      <View style={styles.lowCard}>{children}</View>
+    </View>
+  );
+}
+
+export function RunHeader(): ReactElement {
   return (
     <>
       <TitleCard
-        left={
-          <RoundButton
-            icon="stop"
-            label={t('run.stop')}
-            onPress={stop}
-            testID="stop-run"
-            filled
-          />
-        }
+        left={<Stop />}
         right={
           <View accessible style={layout.centre}>
             <Words as="caption" tone="muted" maxFontSizeMultiplier={1.3}>
               {t('run.calling')}
             </Words>
-            <ActiveCount />
+            <ActiveCount as="title" />
           </View>
         }
       >
@@ -64,7 +84,7 @@ export function RunHeader(): ReactElement {
           <Words as="caption" tone="muted" maxFontSizeMultiplier={1.3}>
             {t('run.timeLeft')}
           </Words>
-          <TimeLeft />
+          <TimeLeft as="display" />
         </View>
       </TitleCard>
       <View style={styles.meter}>
@@ -75,5 +95,7 @@ export function RunHeader(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  low: { paddingHorizontal: space(3), paddingVertical: space(1) },
+  lowCard: { flex: 1, minWidth: space(40), height: 54 },
   meter: { marginHorizontal: space(4), marginTop: space(2) },
 });

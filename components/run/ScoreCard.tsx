@@ -29,7 +29,8 @@ function Score({ setup, best, roomy }: ScoreProps): ReactElement {
   const readout = useRun((state) => state.readout);
   // A kind that is not ranked by its score has no such words.
   const beaten =
-    readout.score > (best ?? Infinity) && kindText(setup, 'beaten', { best });
+    (readout.secured ?? readout.score) > (best ?? Infinity) &&
+    kindText(setup, 'beaten', { best });
   return (
     <View accessible style={roomy ? [layout.fill, layout.centre] : styles.side}>
       {roomy && (
@@ -83,6 +84,6 @@ export function ScoreCard({ start }: { start: RunStart }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: 0, gap: 0, overflow: 'hidden' },
+  card: { paddingVertical: 0, minHeight: 54, gap: 0, overflow: 'hidden' },
   side: { maxWidth: space(20) },
 });

@@ -4,6 +4,7 @@ import { Card } from '@/components/common/Card';
 import { Choices } from '@/components/common/Choices';
 import { Pill } from '@/components/common/Pill';
 import { Words } from '@/components/common/Words';
+import { OwnCallSetting } from '@/components/onAir/OwnCallSetting';
 import { sourceOfList } from '@/core/calls/ownList';
 import { kindOf } from '@/core/kinds';
 import { DEFAULT_OPTIONS, isStandard, OPTION_NAMES } from '@/core/settings';
@@ -62,6 +63,7 @@ export function PracticeOptions(): ReactElement {
       <Words as="small" tone="secondary">
         {t('settings.ownBests')}
       </Words>
+      {kindOf(settings).twoWay && <OwnCallSetting />}
       {shown.map((name) =>
         name === 'callSource' ? (
           <SourceSetting key={name} />

@@ -42,6 +42,8 @@ export interface Kind {
   unusedOptions: readonly (keyof PracticeOptions)[];
   /** It is played once and handed in, where others are repeated for a best. */
   handedIn: boolean;
+  /** You have a station of your own, which sends what you enter. */
+  twoWay: boolean;
   /** The nearest setup to this one with which it can be played. */
   fit(setup: PlannedSetup): PlannedSetup;
   /** Whether a run that was left before its end is complete all the same. */

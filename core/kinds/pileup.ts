@@ -11,6 +11,7 @@ export const pileup: Kind = {
   rules: { 2: (scenario) => new CopyGame(scenario, SPECIFIED) },
   unusedOptions: ['manners', 'exchange'],
   handedIn: false,
+  twoWay: false,
   fit: (setup) => setup,
   isCompleteEarly: () => false,
   again: ({ setup }) => ({ setup }),

@@ -173,6 +173,13 @@ describe('your sending', () => {
     expect(second.startMs).toBe(Math.ceil(first.endMs + wordGapMs(20)));
   });
 
+  test('leaves a word gap between their TU and yours', () => {
+    const { enter, run } = afterCq();
+    enter('K7AA');
+    const [theirs, yours] = transcriptsOf(run())[0].sends.slice(-2);
+    expect(yours.startMs - theirs.endMs).toBeCloseTo(wordGapMs(20), -0.5);
+  });
+
   test('holding Enter queues one message ahead, and logs no more', () => {
     const { enter, listen, run } = afterCq();
     const heard = Array.from({ length: 20 }, () => enter('', 30)).flat();

@@ -1,9 +1,15 @@
+import { SETTINGS } from '@/constants/settings';
+
 import type { Order } from './intent';
 import type { Move } from './manners';
 import type { OnAirCaller, OnAirScenario } from './pile';
 
-export const THANKS = 'TU';
+const THANKS = 'TU';
 const NOT_IN_LOG = 'NIL';
+
+/** Your call is the one that you chose, or else your account's, or else the default. */
+export const ownCallOf = (chosen: string, callsign?: string | null): string =>
+  chosen === SETTINGS.ownCall.initial ? (callsign ?? chosen) : chosen;
 
 /** What your message depends on, besides what you entered. */
 export interface Standing {

@@ -12,6 +12,7 @@ import {
 } from './intent';
 import { yourMessage } from './messages';
 import type { OnAirCaller, OnAirScenario } from './pile';
+import { ratePerHour } from './record';
 import { Traffic } from './traffic';
 
 /** The game in which callers hear you, and are worked one at a time. */
@@ -43,7 +44,9 @@ export class OnAirGame implements Game {
       activeCount: this.active.length,
       working: standing.working,
       lastSent: frequency.waiting.pop() ?? frequency.lastMessage?.text,
-      sending: this.unfinishedMessages > 0,
+      unsent: this.unfinishedMessages,
+      rate: ratePerHour(logbook.total, Math.floor(this.nowMs / 1000)),
+      secured: ratePerHour(logbook.total, this.scenario.settings.runLengthSec),
     };
   }
 

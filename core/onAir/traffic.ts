@@ -1,4 +1,5 @@
 import { FIRST_KEY_DOWN_MS } from '@/constants/rules';
+import { wordGapMs } from '@/core/morse/timing';
 import { ownStation, sendOf } from '@/core/pileup/send';
 
 import { whoFits } from './fits';
@@ -223,7 +224,9 @@ export class Traffic {
   private hearExchange(startMs: number, endMs: number): void {
     const contact = this.contact!;
     if (this.scenario.rules.parts.length === 0) {
-      this.contact = { ...contact, logsAtMs: endMs };
+      // Your TU begins a word gap after theirs, or the two would run together.
+      const gapMs = Math.ceil(wordGapMs(this.scenario.settings.baseWpm));
+      this.contact = { ...contact, logsAtMs: endMs + gapMs - KEYING_DELAY_MS };
     }
     const sending = this.frequency
       .sounding(startMs)

@@ -38,9 +38,12 @@ export interface Figures {
   rungWpm?: number;
   /** On air: the call to which a contact is open, as you sent it. */
   working?: string | null;
-  /** On air: your latest message, and whether you have yet to finish it. */
+  /** On air: your latest message, and how many you have yet to finish. */
   lastSent?: string;
-  sending?: boolean;
+  unsent?: number;
+  /** On air: good contacts an hour so far, and at the end if no more are made. */
+  rate?: number;
+  secured?: number;
 }
 
 /**

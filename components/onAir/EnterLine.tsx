@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { Words } from '@/components/common/Words';
+import type { RunSettings } from '@/core/settings';
+import { useRun } from '@/store/useRun';
+import { space } from '@/theme/look';
+
+import { enterText } from './enterText';
+
+export const ENTER_LINE_ID = 'enter-line';
+
+/** In a narrower window the line is set smaller, so that it seldom wraps. */
+const FULL_SIZE_FROM = 360;
+
+interface Props {
+  typed: string;
+  setup: RunSettings;
+}
+
+/** The line over the field that says what Enter will do with what is in it. */
+export function EnterLine({ typed, setup }: Props): ReactElement {
+  const text = useRun(({ preview, readout }) => {
+    const next = preview(typed);
+    return next && enterText(next, readout.working, setup);
+  });
+  const refused = useRun(({ preview }) => preview(typed)?.to === 'refuse');
+  return (
+    <Words
+      as={useWindowDimensions().width < FULL_SIZE_FROM ? 'caption' : 'small'}
+      tone={refused ? 'warning' : typed ? 'action' : 'secondary'}
+      centred
+      maxFontSizeMultiplier={1.3}
+      style={styles.line}
+      id={ENTER_LINE_ID}
+      testID={ENTER_LINE_ID}
+    >
+      {text}
+    </Words>
+  );
+}
+
+const styles = StyleSheet.create({ line: { paddingHorizontal: space(2) } });

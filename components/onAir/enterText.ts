@@ -1,0 +1,46 @@
+import type { Part } from '@/core/onAir/exchanges/exchange';
+import { EXCHANGE_RULES } from '@/core/onAir/exchanges/exchanges';
+import type { Preview } from '@/core/onAir/intent';
+import type { Figures } from '@/core/pileup/game';
+import type { RunSettings } from '@/core/settings';
+import { t } from '@/i18n';
+import { spelled } from '@/i18n/format';
+
+const partsText = (parts: readonly Part[]): string =>
+  parts.map((part) => t(`onAir.part.${part}`)).join(t('onAir.and'));
+
+/** Says what Enter will do now, or why it will do nothing. */
+export function enterText(
+  preview: Preview,
+  working: string | null | undefined,
+  { exchange }: Pick<RunSettings, 'exchange'>,
+): string {
+  const { parts } = EXCHANGE_RULES[exchange];
+  switch (preview.to) {
+    case 'refuse':
+      return preview.why === 'unfinished'
+        ? t('onAir.enter.unfinished', { parts: partsText(preview.missing) })
+        : t(`onAir.enter.${preview.why}`, preview);
+    case 'askAgain':
+      if (!working) return t('onAir.enter.askAgain');
+      return parts.length > 0
+        ? t('onAir.enter.awaitExchange', { parts: partsText(parts) })
+        : t('onAir.enter.awaitCall');
+    case 'callCq':
+      return t(working ? 'onAir.enter.dropContact' : 'onAir.enter.callCq');
+    case 'log':
+      return t('onAir.enter.log', {
+        ...preview,
+        call: preview.call ?? working,
+      });
+    default:
+      return t(`onAir.enter.${preview.to}`, preview);
+  }
+}
+
+/** Whom you are working and what you last sent, for a screen reader. */
+export const standingText = ({ working, lastSent = '' }: Figures): string =>
+  t(working ? 'onAir.standing_working' : 'onAir.standing', {
+    working: spelled(working ?? ''),
+    lastSent: spelled(lastSent),
+  });
