@@ -1,6 +1,11 @@
 import { useState } from 'react';
 
-import { replayTrack, type ReplayMode } from '@/core/track/replay';
+import type { Send } from '@/core/pileup/send';
+import {
+  passageTrack,
+  replayTrack,
+  type ReplayMode,
+} from '@/core/track/replay';
 import type { CallerResult, Run } from '@/core/run';
 import { useSettings } from '@/store/useSettings';
 
@@ -11,6 +16,8 @@ interface Choice {
   mode: ReplayMode;
   /** Which of the caller's sends, from 0. */
   send: number;
+  /** A whole contact, which is played in place of one send. */
+  passage?: Send[];
 }
 
 export interface Replay {
@@ -18,7 +25,7 @@ export interface Replay {
   choice: Choice | null;
   player: Player<'replay'>;
   /** Opens a caller and plays it, or closes it if it is open. */
-  toggle(caller: CallerResult): void;
+  toggle(caller: CallerResult, passage?: Send[]): void;
   play(choice: Choice): void;
   close(): void;
 }
@@ -31,17 +38,15 @@ export function useReplay(run: Run): Replay {
   function play(next: Choice): void {
     setChoice(next);
     setMode(next.mode);
-    const startMs = next.caller.sends[next.send];
+    const { caller, passage, mode } = next;
+    const startMs = passage ? passage[0]?.startMs : caller.sends[next.send];
     if (startMs === undefined) return player.stop();
-    player.play('replay', () =>
-      replayTrack(
-        run,
-        next.caller,
-        startMs,
-        next.mode,
-        useSettings.getState().settings,
-      ),
-    );
+    player.play('replay', () => {
+      const ears = useSettings.getState().settings;
+      return passage
+        ? passageTrack(run, passage, mode, ears)
+        : replayTrack(run, caller, startMs, mode, ears);
+    });
   }
 
   function close(): void {
@@ -49,10 +54,10 @@ export function useReplay(run: Run): Replay {
     setChoice(null);
   }
 
-  const toggle = (caller: CallerResult): void =>
+  const toggle = (caller: CallerResult, passage?: Send[]): void =>
     choice?.caller.call === caller.call
       ? close()
-      : play({ caller, mode, send: 0 });
+      : play({ caller, mode, send: 0, passage });
 
   return { choice, player, toggle, play, close };
 }

@@ -1,13 +1,23 @@
 import { Total } from '@/components/review/Figure';
+import { MissFacts } from '@/components/review/MissFacts';
 import { PointsCard } from '@/components/review/PointsCard';
 import { filterFor } from '@/core/api/scores';
+import { copyRate, wasMissed } from '@/core/review/figures';
 import { setupDetail, setupTitle } from '@/i18n/format';
 
 import type { KindView } from './view';
 
 export const pileup: KindView = {
   Headline: Total,
+  ringPercent: ({ results }) => copyRate(results).percent,
+  listsOf: ({ results, log, entries }) => ({
+    callers: results,
+    missed: results.filter(wasMissed),
+    // A run from before logs were kept has no entries to list.
+    ...(log && { entries }),
+  }),
   Cards: PointsCard,
+  MissLines: MissFacts,
   linesFor: (setup, listName) => [
     setupTitle(setup),
     setupDetail(setup, listName),

@@ -5,6 +5,7 @@ import { countsFor, HEARING_SEC, isHearing } from '@/core/tape/hearing';
 import { t } from '@/i18n';
 import { setupTitle } from '@/i18n/format';
 
+import { pileup } from './pileup';
 import type { KindView } from './view';
 
 /** A tape's page has both its runs and its board. */
@@ -12,7 +13,9 @@ const openPage: KindView['openGroup'] = (stack, { setup }) =>
   stack.navigate('Tape', { code: setup.tape ?? '' }, { pop: true });
 
 export const tape: KindView = {
+  ...pileup,
   Headline: TapeHeadline,
+  Cards: undefined,
   Actions: TapeResult,
   CallerLine: OthersCopied,
   linesFor: (setup, title = '') => [title, setupTitle(setup)],

@@ -1,21 +1,32 @@
 import type { ComponentType } from 'react';
 
-import type { GroupRef, Run } from '@/core/run';
+import type { Transcript } from '@/core/onAir/transcript';
+import type { CallerResult, GroupRef, JudgedEntry, Run } from '@/core/run';
 import type { FullSetup } from '@/core/settings';
 import type { useStack } from '@/hooks/routes';
 
 type Stack = ReturnType<typeof useStack>;
 
+export type Row = CallerResult | JudgedEntry | Transcript;
+export type ListName =
+  'callers' | 'missed' | 'entries' | 'contacts' | 'mistakes' | 'notWorked';
+
 /** How one kind of run is shown. Its words are in i18n/en/kinds.json. */
 export interface KindView {
   /** Review's figures, beside the ring. */
   Headline: ComponentType<{ run: Run; gold: boolean }>;
+  /** The share that the ring shows; null if there is none yet. */
+  ringPercent(run: Run): number | null;
+  /** Review's lists, in order. It opens on the first. */
+  listsOf(run: Run): Partial<Record<ListName, readonly Row[]>>;
   /** What Review offers to do with the result. */
   Actions?: ComponentType<{ run: Run }>;
   /** Review's cards of details. */
   Cards?: ComponentType<{ run: Run }>;
   /** A line more in each caller's row of Review. */
   CallerLine?: ComponentType<{ run: Run; call: string }>;
+  /** What the row of a missed caller says of the miss. */
+  MissLines?: ComponentType<{ run: Run; caller: CallerResult }>;
   /** The two lines that name a group of its runs in a list, given its list's or tape's name. */
   linesFor(setup: FullSetup, name?: string): [string, string];
   /** Opens the page of such a group. */

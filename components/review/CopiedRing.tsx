@@ -3,8 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Stop } from 'react-native-svg';
 
 import { Words } from '@/components/common/Words';
-import type { CopyRate } from '@/core/review/figures';
-import { t } from '@/i18n';
 import { layout, tint } from '@/theme/look';
 
 const SIZE = 92;
@@ -19,13 +17,14 @@ const RING = {
 const ROUND = 2 * Math.PI * RING.r;
 
 interface Props {
-  rate: CopyRate;
+  percent: number | null;
+  label: string;
   gold: boolean;
 }
 
 /** The share of the callers that were copied, as a ring round that figure. */
-export function CopiedRing({ rate, gold }: Props): ReactElement {
-  const share = (rate.percent ?? 0) / 100;
+export function CopiedRing({ percent, label, gold }: Props): ReactElement {
+  const share = (percent ?? 0) / 100;
   const id = useId();
   return (
     <View style={[layout.centre, styles.ring]}>
@@ -54,10 +53,10 @@ export function CopiedRing({ rate, gold }: Props): ReactElement {
       </View>
       <View accessible style={layout.centre}>
         <Words as="heading" maxFontSizeMultiplier={1.2} testID="review-share">
-          {rate.percent === null ? '–' : `${rate.percent}%`}
+          {percent === null ? '–' : `${percent}%`}
         </Words>
         <Words as="caption" tone="muted" maxFontSizeMultiplier={1.2}>
-          {t('review.shareCopied')}
+          {label}
         </Words>
       </View>
     </View>

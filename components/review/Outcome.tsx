@@ -53,7 +53,7 @@ export function Outcome({ run }: { run: Run }): ReactElement {
   const { setup, ending } = run;
   const comparison = useComparison(run).data;
   const listName = useListName(setup);
-  const { Headline } = viewOf(setup);
+  const { Headline, ringPercent } = viewOf(setup);
   const unranked = whyUncounted(run, 'bests');
   const rate = copyRate(run.results);
   const pace = kindText(setup, 'pace', {
@@ -68,7 +68,11 @@ export function Outcome({ run }: { run: Run }): ReactElement {
           <View style={layout.fill}>
             <Headline run={run} gold={gold} />
           </View>
-          <CopiedRing rate={rate} gold={gold} />
+          <CopiedRing
+            percent={ringPercent(run)}
+            label={kindText(setup, 'ring')}
+            gold={gold}
+          />
         </View>
         {pace !== '' && <Words as="small">{pace}</Words>}
         {comparison && !kindOf(setup).handedIn && (
@@ -76,7 +80,10 @@ export function Outcome({ run }: { run: Run }): ReactElement {
         )}
         {run.complete && unranked && (
           <Words as="small" tone="secondary" testID="review-unranked">
-            {t(`review.unranked.${unranked}`, { defaultValue: '' })}
+            {t(`review.unranked.${unranked}`, {
+              context: kindOf(setup).names[0],
+              defaultValue: '',
+            })}
           </Words>
         )}
         <Words as="caption" tone="muted" testID="review-setup">

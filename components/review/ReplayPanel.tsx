@@ -22,7 +22,7 @@ export function ReplayPanel({
   play,
 }: Replay): ReactElement | null {
   if (!choice) return null;
-  const count = choice.caller.sends.length;
+  const count = (choice.passage ?? choice.caller.sends).length;
   if (count === 0) return <Words tone="muted">{t('review.neverSent')}</Words>;
   const playing = player.playing !== null;
   return (
@@ -34,20 +34,22 @@ export function ReplayPanel({
         quiet
         onChange={(mode) => play({ ...choice, mode })}
       />
-      <Words as="small" tone="secondary">
-        {t('review.sentAt', {
-          time: momentInRun(choice.caller.sends[choice.send]!),
-          number: choice.send + 1,
-          count,
-        })}
-      </Words>
+      {!choice.passage && (
+        <Words as="small" tone="secondary">
+          {t('review.sentAt', {
+            time: momentInRun(choice.caller.sends[choice.send]!),
+            number: choice.send + 1,
+            count,
+          })}
+        </Words>
+      )}
       <PillRow>
         <Pill
           label={t(playing ? 'review.stop' : 'review.play')}
           icon={playing ? 'stop' : 'play'}
           onPress={() => (playing ? player.stop() : play(choice))}
         />
-        {count > 1 && (
+        {!choice.passage && count > 1 && (
           <Pill
             label={t('review.next')}
             icon="play-skip-forward"

@@ -1,17 +1,18 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 
 import { Choices } from '@/components/common/Choices';
 import { List } from '@/components/common/List';
 import { Words } from '@/components/common/Words';
 import { viewOf } from '@/components/kinds';
+import type { ListName, Row } from '@/components/kinds/view';
+import { ContactRow } from '@/components/onAir/ContactRow';
 import { PractiseThese } from '@/components/progress/PractiseThese';
 import { PublishCard } from '@/components/publish/PublishCard';
 import { PublishPrompt } from '@/components/publish/PublishPrompt';
 import { GroupNotices } from '@/components/storage/GroupNotices';
 import { UnsavedNotice } from '@/components/storage/UnsavedNotice';
 import { kindOf } from '@/core/kinds';
-import { fateOf } from '@/core/review/figures';
-import type { CallerResult, JudgedEntry, Run } from '@/core/run';
+import type { Run } from '@/core/run';
 import { useReplay } from '@/hooks/useReplay';
 import { t } from '@/i18n';
 import { hasServer } from '@/services/api/server';
@@ -21,12 +22,17 @@ import { CallerRow } from './CallerRow';
 import { EntryRow } from './EntryRow';
 import { Outcome } from './Outcome';
 import { RunPicture } from './RunPicture';
+import type { RowProps } from './StationRow';
 import { useReveal } from './useReveal';
 
-type Row = CallerResult | JudgedEntry;
-type ListName = 'callers' | 'missed' | 'entries';
-
-const isEntryRow = (row: Row): row is JudgedEntry => 'match' in row;
+function ListRow({ row, ...rest }: RowProps & { row: Row }): ReactElement {
+  if ('match' in row) return <EntryRow entry={row} run={rest.run} />;
+  return 'status' in row ? (
+    <CallerRow caller={row} {...rest} />
+  ) : (
+    <ContactRow transcript={row} {...rest} />
+  );
+}
 
 interface Props {
   run: Run;
@@ -37,19 +43,12 @@ interface Props {
 export function RunReview({ run, unsaved }: Props): ReactElement {
   const replay = useReplay(run);
   const { list, reveal } = useReveal<Row>();
-  const [shown, setShown] = useState<ListName>('callers');
+  const { Actions, Cards, listsOf } = viewOf(run.setup);
+  const lists = useMemo(() => listsOf(run), [listsOf, run]);
+  const names = Object.keys(lists) as ListName[];
+  const [shown, setShown] = useState(names[0]!);
   const signedIn = useAccount(({ profile }) => profile !== null);
 
-  const lists: Record<ListName, readonly Row[]> = {
-    callers: run.results,
-    missed: run.results.filter((caller) => fateOf(caller) === 'missed'),
-    entries: run.entries,
-  };
-  // A run from before logs were kept has no entries to list.
-  const names: ListName[] = run.log
-    ? ['callers', 'missed', 'entries']
-    : ['callers', 'missed'];
-  const { Actions, Cards } = viewOf(run.setup);
   const publishFirst = signedIn || kindOf(run.setup).handedIn;
   const publishing = hasServer && run.complete && !unsaved && (
     <PublishCard run={run} />
@@ -60,20 +59,16 @@ export function RunReview({ run, unsaved }: Props): ReactElement {
       <List
         ref={list}
         data={lists[shown]}
-        keyExtractor={(row, i) => (isEntryRow(row) ? String(i) : row.call)}
-        getItemType={(row) => (isEntryRow(row) ? 'entry' : 'caller')}
-        renderItem={({ item, index }) =>
-          isEntryRow(item) ? (
-            <EntryRow entry={item} run={run} />
-          ) : (
-            <CallerRow
-              caller={item}
-              run={run}
-              replay={replay}
-              onOpened={(height) => reveal(index, height)}
-            />
-          )
-        }
+        keyExtractor={(row, i) => ('status' in row ? row.call : String(i))}
+        getItemType={() => shown}
+        renderItem={({ item, index }) => (
+          <ListRow
+            row={item}
+            run={run}
+            replay={replay}
+            onOpened={(height) => reveal(index, height)}
+          />
+        )}
         aside={
           <>
             {unsaved && <UnsavedNotice />}
@@ -92,7 +87,9 @@ export function RunReview({ run, unsaved }: Props): ReactElement {
               name={t('review.show')}
               options={names.map((value) => ({
                 value,
-                label: t(`review.list.${value}`, { size: lists[value].length }),
+                label: t(`review.list.${value}`, {
+                  size: lists[value]?.length,
+                }),
               }))}
               value={shown}
               quiet
@@ -101,7 +98,7 @@ export function RunReview({ run, unsaved }: Props): ReactElement {
                 setShown(name);
               }}
             />
-            {lists[shown].length === 0 && (
+            {lists[shown]?.length === 0 && (
               <Words tone="muted">{t(`review.empty.${shown}`)}</Words>
             )}
           </>

@@ -6,7 +6,6 @@ import type { Contact } from './record';
 
 /** What passed between you and one station that you logged or gave up. */
 export interface Transcript {
-  atMs: number;
   /** It is missing if the station was given up. */
   contact?: Contact;
   /** It is missing if nobody answered the call that you logged. */
@@ -14,6 +13,10 @@ export interface Transcript {
   /** Your messages and that station's, from the call that you answered. */
   sends: Send[];
 }
+
+/** It was busted or given up, or its call needed a correction. */
+export const hasMistake = ({ contact, caller }: Transcript): boolean =>
+  !contact?.good || !!caller?.wrongAttempts;
 
 /** Those of your messages that began. */
 export const ownSendsOf = ({ onAir, setup }: Run): Send[] =>
@@ -45,7 +48,6 @@ export function transcriptsOf(run: Run): Transcript[] {
       const answeredMs = yours[0]?.startMs ?? line.atMs;
       const before = theirs.filter(({ startMs }) => startMs < answeredMs);
       return {
-        atMs: line.atMs,
         contact: 'good' in line ? line : undefined,
         caller,
         sends: [...theirs.slice(Math.max(0, before.length - 1)), ...yours].sort(
