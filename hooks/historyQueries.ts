@@ -64,7 +64,7 @@ export const useGroupIndex = (group: GroupRef): UseQueryResult<GroupIndex> =>
 export const useInsights = (group: GroupRef): UseQueryResult<Insights> =>
   useStored(['insights', indexKey(group)], async () => {
     const runs = await history.latestRuns(group, STUDIED_RUNS);
-    return insightsFrom(runs.flatMap((run) => run.results));
+    return insightsFrom(runs);
   });
 
 export const useStoredRun = (run: RunRef): UseQueryResult<Reading<Run>> =>

@@ -2,7 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import type { CallList } from '@/core/calls/callList';
+import { runSettingsOf } from '@/core/kinds';
 import { openCallList } from '@/services/callLists';
+import { useSettings } from '@/store/useSettings';
 
 import { useSetting } from './useSetting';
 
@@ -20,7 +22,11 @@ export function useChosenCalls(): ChosenCalls {
   const [callSource] = useSetting('callSource');
   const [longestCall] = useSetting('longestCall');
   const [noPortables] = useSetting('noPortables');
-  const choice = { callSource, longestCall, noPortables };
+  // Only some kinds of run have an exchange.
+  const exchange = useSettings(
+    ({ settings }) => runSettingsOf(settings).exchange,
+  );
+  const choice = { callSource, longestCall, noPortables, exchange };
   const {
     data: list,
     error,

@@ -1,4 +1,8 @@
-import type { CallFilters, CallList } from '@/core/calls/callList';
+import {
+  callsIdOf,
+  type CallFilters,
+  type CallList,
+} from '@/core/calls/callList';
 import { listIdOf } from '@/core/calls/ownList';
 import { drillListNamed } from '@/core/progress/drill';
 import type { PracticeOptions } from '@/core/settings';
@@ -19,7 +23,8 @@ export const loadBundledList = (): Promise<
   typeof import('@/data/bundledList')
 > => import('@/data/bundledList');
 
-type CallChoice = CallFilters & Pick<PracticeOptions, 'callSource'>;
+type CallChoice = CallFilters &
+  Pick<PracticeOptions, 'callSource' | 'exchange'>;
 
 /** The bundled list or the drill that a plan names. */
 async function listNamed(id: string): Promise<CallList | undefined> {
@@ -39,6 +44,20 @@ async function listFor({
     : bundledList;
 }
 
+/** The country table is fetched only for a run with an exchange. */
+async function withFacts(
+  list: CallList,
+  { callSource, exchange }: CallChoice,
+): Promise<CallList> {
+  const { exchangeList } = await import('@/data/exchangeList');
+  const id = listIdOf(callSource);
+  return exchangeList(list, exchange, id ? await ownLists.openFacts(id) : null);
+}
+
+function unloaded(): never {
+  throw new NoCalls(t('lists.noCalls.unloaded'));
+}
+
 /**
  * The list that a run with these options draws from, unless its plan names one.
  * Home opens it ahead of time, so that Start finds it in memory.
@@ -47,12 +66,16 @@ export async function openCallList(
   choice: CallChoice,
   listId?: string,
 ): Promise<CallList> {
-  const list = await (listId ? listNamed(listId) : listFor(choice)).catch(
-    () => {
-      throw new NoCalls(t('lists.noCalls.unloaded'));
-    },
-  );
+  const list = await (
+    listId ? listNamed(callsIdOf(listId)) : listFor(choice)
+  ).catch(unloaded);
   if (!list) throw new NoCalls(t('lists.noCalls.missing'));
   if (list.count(choice) === 0) throw new NoCalls(t('lists.noCalls.filtered'));
-  return list;
+  if (choice.exchange === 'none') return list;
+
+  const entrants = await withFacts(list, choice).catch(unloaded);
+  if (entrants.count(choice) === 0) {
+    throw new NoCalls(t('lists.noCalls.noDistricts'));
+  }
+  return entrants;
 }

@@ -1,7 +1,8 @@
 import { CALLER_GAIN_DB, type Span } from '@/constants/rules';
-import { confusionsIn, type Confusion } from '@/core/review/confusions';
+import type { Confusion } from '@/core/review/confusions';
 import { copyRate, type CopyRate } from '@/core/review/figures';
-import type { CallerResult } from '@/core/run';
+import { confusionsOfRuns } from '@/core/review/runConfusions';
+import type { CallerResult, Run } from '@/core/run';
 
 export type BandRate = Span & CopyRate;
 
@@ -44,8 +45,11 @@ function ratesBy(
     .sort((a, b) => a.min - b.min);
 }
 
-export const insightsFrom = (results: readonly CallerResult[]): Insights => ({
-  bySpeed: ratesBy(results, speedBand),
-  byStrength: ratesBy(results, strengthBand).reverse(),
-  confusions: confusionsIn(results),
-});
+export function insightsFrom(runs: readonly Run[]): Insights {
+  const results = runs.flatMap((run) => run.results);
+  return {
+    bySpeed: ratesBy(results, speedBand),
+    byStrength: ratesBy(results, strengthBand).reverse(),
+    confusions: confusionsOfRuns(runs),
+  };
+}

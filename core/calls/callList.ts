@@ -7,7 +7,19 @@ import {
 } from '@/core/pileup/pool';
 import type { PracticeOptions } from '@/core/settings';
 
-export type CallFilters = Pick<PracticeOptions, 'longestCall' | 'noPortables'>;
+export interface CallFilters extends Pick<
+  PracticeOptions,
+  'longestCall' | 'noPortables'
+> {
+  /** Leaves only the calls that take part in an event. */
+  narrow?: (group: CallGroup) => CallGroup;
+}
+
+/** With an exchange, a list's id goes on to name the sources of its facts. */
+export const ID_JOINT = '+';
+
+/** The part of a list's id that names its calls. */
+export const callsIdOf = (listId: string): string => listId.split(ID_JOINT)[0]!;
 
 /** Where a run's calls come from: the bundled list, an own list or a drill. */
 export interface CallList {
@@ -34,9 +46,9 @@ function withoutPortables(group: CallGroup): CallGroup {
 
 export function filterGroups(
   groups: readonly CallGroup[],
-  { longestCall, noPortables }: CallFilters,
+  { longestCall, noPortables, narrow }: CallFilters,
 ): CallGroup[] {
-  const short = groups.filter(
+  const short = (narrow ? groups.map(narrow) : groups).filter(
     ({ callLength }) => callLength <= (longestCall ?? Infinity),
   );
   return noPortables ? short.map(withoutPortables) : short;

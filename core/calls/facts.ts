@@ -4,7 +4,7 @@ import { STATES } from './districts';
 
 /** What a list keeps of a call history, in the order in which it is stored. */
 const KEPT = ['name', 'member', 'state', 'zone'] as const;
-export type KeptFact = (typeof KEPT)[number];
+export type FactName = (typeof KEPT)[number];
 
 const NAME = /^[A-Z]{2,12}$/;
 
@@ -20,7 +20,7 @@ function firstName(text: string): string | undefined {
 }
 
 /** Each gives what can be keyed of a field in capitals, if anything can. */
-const TIDY: Record<KeptFact, (text: string) => string | undefined> = {
+const TIDY: Record<FactName, (text: string) => string | undefined> = {
   name: firstName,
   member: (text) => /^#?0*([A-Z1-9][A-Z\d]{0,5})$/.exec(text)?.[1],
   state: (text) => (STATES.includes(text) ? text : undefined),
@@ -33,7 +33,7 @@ const TIDY: Record<KeptFact, (text: string) => string | undefined> = {
  */
 export function factsIn(
   fields: readonly string[],
-  columns: readonly (KeptFact | undefined)[],
+  columns: readonly (FactName | undefined)[],
 ): Facts {
   const facts: Facts = {};
   columns.forEach((fact, index) => {
@@ -51,13 +51,22 @@ export function factsIn(
 export const factsLine = (call: string, facts: Facts): string =>
   `${call},${KEPT.map((fact) => facts[fact]).join()}`;
 
-/** A run meets few of a list's calls, so each is searched for when it is needed. */
+/** A list's lines, with the hash that names them. */
+export interface KeptFacts {
+  id: string;
+  lines: string;
+}
+
+/** A run meets few of a list's calls, so each is searched for when first needed. */
 export function directoryOfLines(lines: string): Directory {
   const text = `\n${lines}\n`;
+  const found = new Map<string, Facts>();
   return (call) => {
-    const at = text.indexOf(`\n${call},`);
-    if (at < 0) return {};
-    const line = text.slice(at, text.indexOf('\n', at + 1));
-    return factsIn(line.split(',').slice(1), KEPT);
+    if (!found.has(call)) {
+      const at = text.indexOf(`\n${call},`);
+      const line = at < 0 ? '' : text.slice(at, text.indexOf('\n', at + 1));
+      found.set(call, factsIn(line.split(',').slice(1), KEPT));
+    }
+    return found.get(call)!;
   };
 }

@@ -21,7 +21,7 @@ export const onAir: Kind = {
       new OnAirGame({
         ...scenario,
         rules: EXCHANGE_RULES[scenario.settings.exchange],
-        directory: EMPTY_DIRECTORY,
+        directory: scenario.pool.directory ?? EMPTY_DIRECTORY,
       }),
   },
   unusedOptions: [],

@@ -1,4 +1,5 @@
 import { sum } from '@/core/numbers';
+import type { Directory } from '@/core/onAir/exchanges/exchange';
 import { Dice } from '@/core/random';
 
 import type { Station } from './send';
@@ -10,8 +11,12 @@ export type Entrant = Pick<Station, 'call'> &
     exchange?: string;
   };
 
-/** The caller that joins in the given turn, or none once the pool is empty. */
-export type Pool = (turn: number) => Entrant | undefined;
+export interface Pool {
+  /** The caller that joins in the given turn, or none once the pool is empty. */
+  (turn: number): Entrant | undefined;
+  /** What is known of its calls, in a run with an exchange. */
+  directory?: Directory;
+}
 
 /** Calls of one weight and length, joined so that loading parses nothing. */
 export interface CallGroup {

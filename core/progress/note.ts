@@ -1,7 +1,8 @@
 import { summaryOf, type RunSummary } from '@/core/bests/group';
 import { kindOf } from '@/core/kinds';
 import type { Share } from '@/core/numbers';
-import { confusionsIn, type Confusion } from '@/core/review/confusions';
+import type { Confusion } from '@/core/review/confusions';
+import { confusionsOfRuns } from '@/core/review/runConfusions';
 import type { CallerResult, GroupRef, Run } from '@/core/run';
 import type { FullSetup } from '@/core/settings';
 
@@ -60,7 +61,7 @@ export function digestOf(run: Run): Digest {
       missed: kind.mistakes(run).map(({ call }) => call),
       clean: calls((each) => each.status === 'copied' && !each.wrongAttempts),
       mistyped: calls((each) => each.wrongAttempts > 0),
-      confusions: confusionsIn(run.results),
+      confusions: confusionsOfRuns([run]),
     } satisfies Calls),
   };
 }

@@ -166,7 +166,7 @@ test('with any one field changed, a run is skipped or does no harm', async () =>
         run,
         await to.history.summaries(),
         await readToEnd(to.history),
-        insightsFrom(run.results),
+        insightsFrom([run]),
         resultSquares(run),
         run.results.map((caller) => [
           missFacts(caller, run),

@@ -113,7 +113,7 @@ test("a stored list keeps its id as it gains a history's facts, which go only wh
   expect((await lists.add('New', CLUB, 'W4RR,DI,,,')).id).toBe(PINNED_ID);
   await lists.add('Calls alone', CLUB, '');
   await lists.restore(withFacts.copies[0]);
-  expect(await lists.factsOf(PINNED_ID)).toBe('W4RR,DI,,,');
+  expect((await lists.openFacts(PINNED_ID)).lines).toBe('W4RR,DI,,,');
 
   await lists.remove(PINNED_ID);
   expect(texts.size).toBe(0);

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { listOfGroups, type CallList } from '@/core/calls/callList';
+import type { KeptFacts } from '@/core/calls/facts';
 import {
   callsIn,
   groupCalls,
@@ -69,8 +70,9 @@ export class OwnLists {
   }
 
   /** What the call history that a list was read from says of its calls. */
-  factsOf(id: string): Promise<string | undefined> {
-    return this.files.read(id + FACTS);
+  async openFacts(id: string): Promise<KeptFacts | null> {
+    const lines = await this.factsOf(id);
+    return lines ? { id: await this.idOf(lines), lines } : null;
   }
 
   /** Calls that are here already keep their list's name, and take the new facts. */
@@ -133,6 +135,10 @@ export class OwnLists {
     await this.files.write(id + CALLS, text);
     this.changed();
     return { ...list, wasKept: kept !== undefined };
+  }
+
+  private factsOf(id: string): Promise<string | undefined> {
+    return this.files.read(id + FACTS);
   }
 
   private async idOf(text: string): Promise<string> {

@@ -1,4 +1,4 @@
-import { factsIn, type KeptFact } from '../facts';
+import { factsIn, type FactName } from '../facts';
 import { callOfField } from '../shape';
 import { eachMatch } from '../steps';
 import type { Format, Reader } from './format';
@@ -9,7 +9,7 @@ const LINE = /(\S.{0,999}).*/;
 const SEPARATORS = [',', ';', '\t'];
 
 /** The fields that an exchange can use. A section is often a whole state. */
-const FACT_FIELDS = new Map<string, KeptFact>([
+const FACT_FIELDS = new Map<string, FactName>([
   ['name', 'name'],
   ['exch1', 'member'],
   ['number', 'member'],
@@ -27,7 +27,7 @@ const fieldsOf = (line: string, separator?: string): string[] =>
 /** Each `!!Order!!` line names the fields of the lines that follow it. */
 const read: Reader['read'] = (text, offer) => {
   let column = 0;
-  let factColumns: (KeptFact | undefined)[] = [];
+  let factColumns: (FactName | undefined)[] = [];
   let separator: string | undefined;
   return eachMatch(text, LINE, ([, line = '']) => {
     const mark = line[0] === '"' ? line[1] : line[0];

@@ -45,8 +45,8 @@ export interface JudgedPart {
 export interface ExchangeRules {
   /** With no parts there is nothing to type, so a contact logs itself. */
   parts: readonly Part[];
-  /** Who takes part, if not everyone does. */
-  admits?(facts: Facts): boolean;
+  /** Only stations in the US and Canada call. */
+  districtsOnly?: boolean;
   /** A caller's exchange. It is drawn once, from that caller's own stream. */
   draw(facts: Facts, dice: Dice): string;
   /** How that caller keys it, report and cuts included. This too is drawn once. */

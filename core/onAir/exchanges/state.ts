@@ -21,8 +21,7 @@ function reportAt(gainDb: number): string {
 /** A park activation: `57N OH OH`. */
 export const state: ExchangeRules = {
   ...oneWord('state', (word) => (/^[A-Z]{2,3}$/.test(word) ? word : null)),
-  // Other countries' provinces have the same letters as some states.
-  admits: (facts) => Boolean(facts.district ?? (!facts.zone && facts.state)),
+  districtsOnly: true,
   draw: (facts, dice) =>
     facts.state ?? dice.oneOf(statesOf(facts.district) ?? STATES),
   callerSends(where, gainDb, dice) {
