@@ -16,12 +16,7 @@ import { onAir } from './onAir';
 import { pileup } from './pileup';
 import { tape } from './tape';
 
-const KINDS: Record<ModeName, Kind> = {
-  pileup,
-  ladder,
-  tape,
-  onAir: { ...onAir, twoWay: true },
-};
+const KINDS: Record<ModeName, Kind> = { pileup, ladder, tape, onAir };
 
 /** The part of a setup that says which kind of run it is. */
 export type Kinded = Pick<PracticeOptions, 'mode' | 'callSource'>;

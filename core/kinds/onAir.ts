@@ -25,6 +25,7 @@ export const onAir: Kind = {
       }),
   },
   unusedOptions: [],
+  twoWay: true,
   figure: ({ total, durationSec }) => ratePerHour(total, durationSec),
   mistakes: ({ results }) => [
     ...results.filter(({ wrongAttempts }) => wrongAttempts > 0),
