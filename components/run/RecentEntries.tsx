@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Words } from '@/components/common/Words';
 import { kindOf } from '@/core/kinds';
+import { clamp } from '@/core/numbers';
 import type { RunSettings } from '@/core/settings';
 import { t } from '@/i18n';
 import { kindText } from '@/i18n/format';
@@ -68,7 +69,10 @@ export function RecentEntries({ setup, within }: Props): ReactElement {
   // On air, the line over the field says what to do.
   const untold = verdicts.length === 0 && !kindOf(setup).twoWay;
   const hint = soundOver ? 'tapeOver' : untold && 'hint';
-  const fitting = Math.max(1, Math.floor((within ?? Infinity) / LINE));
+  const fitting = clamp(Math.floor((within ?? Infinity) / LINE), {
+    min: 1,
+    max: RECENT_ENTRIES,
+  });
   const earlier = verdicts.slice(-(hint ? 1 : fitting), -1);
   const shared = { setup, narrow: within !== null };
   return (
