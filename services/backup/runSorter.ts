@@ -1,10 +1,11 @@
 import { isSameGroup, type Run, type RunRef } from '@/core/run';
 import { upgrade, type Reading } from '@/services/storage/formats';
 import {
+  improves,
   incomingRunIn,
-  lacking,
   type IncomingRun,
 } from '@/services/storage/incomingRuns';
+import { runKey } from '@/services/storage/keys';
 
 import type { DeviceData } from './deviceData';
 
@@ -19,7 +20,7 @@ export class RunSorter {
   /** The ids of the runs that this device lacks, by their places in the file. */
   readonly wanted = new Map<number, string>();
   readonly skipped: Skipped = { alreadyKept: 0, damaged: 0, newer: 0 };
-  private readonly placesById = new Map<string, number>();
+  private readonly ids = new Set<string>();
   private readonly keptById: Map<string, RunRef>;
   private taken = 0;
 
@@ -31,26 +32,30 @@ export class RunSorter {
   }
 
   async take(rows: readonly unknown[]): Promise<void> {
-    const sound: IncomingRun[] = [];
+    const overlapping = new Map<string, { run: Run; place: number }>();
     for (const row of rows) {
       const place = this.taken++;
       const { state, value } = openRun(row);
-      if (value && !(await this.hasTakenId(value.run))) {
-        this.placesById.set(value.run.id, place);
-        sound.push(value);
-      } else {
+      const run = value?.run;
+      if (!run || (await this.hasTakenId(run))) {
         this.skipped[state === 'newer' ? 'newer' : 'damaged']++;
+        continue;
       }
+      this.ids.add(run.id);
+      if (this.keptById.has(run.id))
+        overlapping.set(runKey('run', run), { run, place });
+      else this.wanted.set(place, run.id);
     }
-    const wanted = await lacking(this.device.rows, sound);
-    for (const { run } of wanted)
-      this.wanted.set(this.placesById.get(run.id)!, run.id);
-    this.skipped.alreadyKept += sound.length - wanted.length;
+    await this.device.rows.scan([...overlapping.keys()], (present, key) => {
+      const { run, place } = overlapping.get(key)!;
+      if (improves(run, present)) this.wanted.set(place, run.id);
+      else this.skipped.alreadyKept++;
+    });
   }
 
   /** Whether an earlier run of the file has its id, or one of another group here. */
   private async hasTakenId(run: Run): Promise<boolean> {
-    if (this.placesById.has(run.id)) return true;
+    if (this.ids.has(run.id)) return true;
     const kept = this.keptById.get(run.id);
     if (!kept || isSameGroup(kept, run)) return false;
     const [other] = await this.device.history.loadMany([kept]);

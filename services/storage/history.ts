@@ -21,7 +21,7 @@ import {
   type HistoryChange,
   type RunScope,
 } from './historyChanges';
-import { lacking, runIn, type IncomingRun } from './incomingRuns';
+import { improves, runIn, type IncomingRun } from './incomingRuns';
 import { prefixOf, refIn, runKey } from './keys';
 import type { Tabs } from './otherTabs';
 import { inBatches, type Reading, type Rows } from './rows';
@@ -107,9 +107,7 @@ export class History {
     );
     return this.changes.announceAfter(async () => {
       for (const batch of inBatches(grouped)) {
-        await this.rows.exclusive(async () =>
-          this.write(await lacking(this.rows, batch)),
-        );
+        await this.rows.exclusive(() => this.write(batch, improves));
       }
     });
   }
@@ -270,13 +268,20 @@ export class History {
     }
   }
 
-  private async write(runs: IncomingRun[]): Promise<void> {
+  private async write(
+    incoming: IncomingRun[],
+    when: typeof improves = () => true,
+  ): Promise<void> {
+    const runs = new Map(incoming.map(({ run }) => [keyOf(run), run]));
     try {
-      await this.rows.writeMany(runs.map(({ run, row }) => [keyOf(run), row]));
-      await this.catalogue.add(runs.map(({ run }) => run));
+      const written = await this.rows.writeMany(
+        incoming.map(({ run, row }) => [keyOf(run), row]),
+        (present, key) => when(runs.get(key)!, present),
+      );
+      await this.catalogue.add(written.map((key) => runs.get(key)!));
     } catch (error) {
       // Some of the runs may have been stored.
-      runs.forEach(({ run }) => this.catalogue.close(run));
+      runs.forEach((run) => this.catalogue.close(run));
       throw error;
     }
   }

@@ -4,7 +4,7 @@ import type { Run } from '@/core/run';
 
 import type { Row } from './formats';
 import { runKey } from './keys';
-import { validate, type Reading, type Rows } from './rows';
+import { validate, type Reading } from './rows';
 import { runRow } from './runRow';
 
 /** This halves the time of a check on a phone. A page may not make code from text. */
@@ -30,24 +30,15 @@ export function incomingRunIn(row: Reading<Row>): Reading<IncomingRun> {
     : run;
 }
 
-const keyOf = ({ run }: IncomingRun): string => runKey('run', run);
-
 const goesFurther = (run: Run, checkpoint: Run): boolean =>
   run.ending !== 'unfinished' ||
   run.endedAtMs > checkpoint.endedAtMs ||
   run.entries.length > checkpoint.entries.length;
 
 /** Only a missing or damaged run, or an earlier checkpoint, is ever replaced. */
-const improves = (run: Run, kept: Reading<Run>): boolean =>
-  kept.value
-    ? kept.value.ending === 'unfinished' && goesFurther(run, kept.value)
-    : kept.state !== 'newer';
-
-/** Those of these runs that would add something to the history. */
-export async function lacking(
-  rows: Rows,
-  incoming: readonly IncomingRun[],
-): Promise<IncomingRun[]> {
-  const kept = await rows.scan(incoming.map(keyOf), runIn);
-  return incoming.filter(({ run }, i) => improves(run, kept[i]!));
+export function improves(run: Run, present: Reading<Row>): boolean {
+  const { state, value: kept } = runIn(present, runKey('run', run));
+  return kept
+    ? kept.ending === 'unfinished' && goesFurther(run, kept)
+    : state !== 'newer';
 }

@@ -83,26 +83,29 @@ export class Rows {
   async write(
     key: string,
     fields: object,
-    when?: (present: Row | undefined) => boolean,
+    when: (present: Row | undefined) => boolean = () => true,
   ): Promise<boolean> {
-    return (await this.writeMany([[key, fields]], when)) > 0;
+    const written = await this.writeMany([[key, fields]], ({ value }) =>
+      when(value),
+    );
+    return written.length > 0;
   }
 
-  /** Writes as `write` does, and returns the number of rows written. */
+  /** Writes as `write` does, and returns the keys of the rows written. */
   async writeMany(
     rows: [key: string, fields: object][],
-    when: (present: Row | undefined) => boolean = () => true,
-  ): Promise<number> {
+    when: (present: Reading<Row>, key: string) => boolean = () => true,
+  ): Promise<string[]> {
     const changes = new Map(rows);
     const merged = await this.scan([...changes.keys()], (row, key) => {
+      if (!when(row, key)) return [];
       if (row.state === 'newer') throw new Error(`${key} has a newer format`);
-      if (!when(row.value)) return [];
       const text = rowText(key, { ...row.value, ...changes.get(key) });
       return [[key, text] satisfies [string, string]];
     });
     const texts = merged.flat();
     if (texts.length > 0) await this.store.multiSet(texts);
-    return texts.length;
+    return texts.map(([key]) => key);
   }
 
   async remove(keys: string[]): Promise<void> {
