@@ -44,7 +44,11 @@ export function BestsScreen(): ReactElement {
       }
     >
       {query.data ? (
-        <BestsList summaries={query.data} risk={risk} />
+        <BestsList
+          summaries={query.data}
+          readAt={new Date(query.dataUpdatedAt).toISOString()}
+          risk={risk}
+        />
       ) : (
         <Waiting query={query} />
       )}

@@ -72,18 +72,22 @@ const under = (heading: Heading, groups: Listed[]): (Heading | Listed)[] =>
 
 export function BestsList({
   summaries,
+  readAt,
   risk,
 }: {
   summaries: GroupSummary[];
+  /** When the summaries were read. */
+  readAt: string;
   risk: Risk | null;
 }): ReactElement {
   const [order, setOrder] = useState<BestsOrder>('recent');
   const [callers, setCallers] = useState<number>();
   const [tapesShown, setTapesShown] = useState(false);
-  const { current, notComparable, tapes } = arrangeBests(summaries, {
-    order,
-    callers,
-  });
+  const { current, notComparable, tapes } = arrangeBests(
+    summaries,
+    { order, callers },
+    readAt,
+  );
   const rows = [
     ...(tapesShown ? [...tapes, ...under('setups', current)] : current),
     ...under('notComparable', notComparable),

@@ -56,7 +56,7 @@ describe('a run against its group', () => {
   });
 });
 
-test('the list sorts and filters, with other versions and tapes apart', () => {
+test('the list sorts and filters, with other versions and tapes apart, and a setup dated ahead as the oldest', () => {
   const summary = (name, algoVersion, callers, total, day, tape = null) => ({
     setupSignature: name,
     algoVersion,
@@ -68,20 +68,21 @@ test('the list sorts and filters, with other versions and tapes apart', () => {
   const all = [
     summary('old', 1, 3, 900, 9),
     summary('high', 2, 3, 500, 1),
+    summary('misdated', 2, 3, 50, 9),
     summary('late', 2, 6, 100, 2),
     summary('tape', 2, 3, 40, 8, '2027-01-08-slow'),
   ];
   const names = (view) =>
-    Object.values(arrangeBests(all, view)).map((list) =>
+    Object.values(arrangeBests(all, view, '2027-01-08')).map((list) =>
       list.map((each) => each.setupSignature),
     );
   expect(names({ order: 'recent' })).toEqual([
-    ['late', 'high'],
+    ['late', 'high', 'misdated'],
     ['old'],
     ['tape'],
   ]);
   expect(names({ order: 'score' })).toEqual([
-    ['high', 'late'],
+    ['high', 'late', 'misdated'],
     ['old'],
     ['tape'],
   ]);

@@ -8,14 +8,15 @@ export type BestsOrder = (typeof BESTS_ORDERS)[number];
 
 export type Listed = GroupSummary & { setup: FullSetup; lastPlayedAt: string };
 
-const byRecency = (a: Listed, b: Listed): number =>
+/** A setup whose runs are all dated after the present counts as the oldest. */
+const byRecency = (a: Listed, b: Listed, now: string): number =>
+  Number(a.lastPlayedAt > now) - Number(b.lastPlayedAt > now) ||
   compareText(b.lastPlayedAt, a.lastPlayedAt);
 
 /** Each kind has a unit of its own, so kinds are kept apart. */
 const byScore = (a: Listed, b: Listed): number =>
   compareText(b.setup.mode, a.setup.mode) ||
-  (b.best?.total ?? -1) - (a.best?.total ?? -1) ||
-  byRecency(a, b);
+  (b.best?.total ?? -1) - (a.best?.total ?? -1);
 
 export const isListed = (summary: GroupSummary): summary is Listed =>
   summary.runCount > 0;
@@ -34,8 +35,10 @@ export const isComparable = ({
 export function arrangeBests(
   summaries: readonly GroupSummary[],
   view: { order: BestsOrder; callers: number | undefined },
+  now: string,
 ): Record<'current' | 'notComparable' | 'tapes', Listed[]> {
-  const within = view.order === 'score' ? byScore : byRecency;
+  const within = (a: Listed, b: Listed): number =>
+    (view.order === 'score' && byScore(a, b)) || byRecency(a, b, now);
   const shown = summaries
     .filter(isListed)
     .filter(({ setup }) => setup.callers === (view.callers ?? setup.callers))
