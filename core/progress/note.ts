@@ -1,11 +1,14 @@
 import { summaryOf, type RunSummary } from '@/core/bests/group';
 import { kindOf } from '@/core/kinds';
 import type { Share } from '@/core/numbers';
-import type { Confusion } from '@/core/review/confusions';
-import { confusionsOfRuns } from '@/core/review/runConfusions';
-import type { CallerResult, GroupRef, Run } from '@/core/run';
+import type { GroupRef, Run } from '@/core/run';
 import type { FullSetup } from '@/core/settings';
 
+import {
+  callOutcomesIn,
+  callOutcomesText,
+  type CallOutcomes,
+} from './callOutcomes';
 import {
   evidenceIn,
   hadListener,
@@ -17,22 +20,11 @@ import {
  * Raise this with any change to what `digestOf` gives, or to which runs are
  * damaged. Every device then makes its stored digests again from its runs.
  */
-export const DIGEST_VERSION = 1;
-
-/** What became of a run's calls. */
-interface Calls {
-  /** The calls that are worth drilling, the most pressing first. */
-  missed: string[];
-  /** The calls that were copied with no wrong attempt. */
-  clean: string[];
-  /** The calls that had a wrong attempt, copied in the end or not. */
-  mistyped: string[];
-  confusions: Confusion[];
-}
+export const DIGEST_VERSION = 2;
 
 /**
  * All that lists and Progress need of a run. Thousands are read at a launch and
- * few are looked into, so the long parts stay JSON text until they are wanted.
+ * few are looked into, so the long parts stay text until they are wanted.
  */
 export interface Digest extends RunSummary {
   /** Null for a run that does not measure the copy speed. */
@@ -45,8 +37,6 @@ export interface Digest extends RunSummary {
 
 export function digestOf(run: Run): Digest {
   const kind = kindOf(run.setup);
-  const calls = (test: (result: CallerResult) => boolean): string[] =>
-    run.results.filter(test).map(({ call }) => call);
   return {
     ...summaryOf(run),
     evidence: measuresSpeed(run) ? JSON.stringify(evidenceIn(run)) : null,
@@ -57,12 +47,7 @@ export function digestOf(run: Run): Digest {
       kind.excludes(run, 'bests') || !hadListener(run)
         ? [0, 0]
         : kind.firstHearings(run),
-    calls: JSON.stringify({
-      missed: kind.mistakes(run).map(({ call }) => call),
-      clean: calls((each) => each.status === 'copied' && !each.wrongAttempts),
-      mistyped: calls((each) => each.wrongAttempts > 0),
-      confusions: confusionsOfRuns([run]),
-    } satisfies Calls),
+    calls: callOutcomesText(run),
   };
 }
 
@@ -70,7 +55,7 @@ export const evidenceOf = ({ evidence }: Digest): Evidence | null =>
   evidence === null ? null : JSON.parse(evidence);
 
 /** A digest that has been opened, with its group. */
-export interface RunNote extends GroupRef, RunSummary, Calls {
+export interface RunNote extends GroupRef, RunSummary, CallOutcomes {
   setup: FullSetup;
   evidence: Evidence | null;
 }
@@ -84,7 +69,7 @@ export const noteFrom = (
   digest: Digest,
 ): RunNote => ({
   ...digest,
-  ...(JSON.parse(digest.calls) as Calls),
+  ...callOutcomesIn(digest.calls),
   evidence: evidenceOf(digest),
   algoVersion,
   setupSignature,
