@@ -45,21 +45,35 @@ export function nextSilenceMs(
   return Math.max(fromMs, Math.ceil(startMs + silent * stepMs));
 }
 
-/** Multiplies a curve by a slow gain that is worked out every `everyMs`. */
+/**
+ * Multiplies a curve by a slow gain that is worked out every `everyMs`. Only these
+ * spans of its values are touched, since the rest, which is half, are zero.
+ */
 export function modulate(
   { startMs, stepMs, values }: Curve,
+  keyDown: readonly Span[],
   everyMs: number,
   gainAt: (ms: number) => number,
 ): void {
   const stride = everyMs / stepMs;
-  const length = values.length;
-  let gain = gainAt(startMs);
-  for (let from = 0; from < length; from += stride) {
-    const next = gainAt(startMs + (from + stride) * stepMs);
-    const slope = (next - gain) / stride;
-    const to = Math.min(length, from + stride);
-    for (let i = from; i < to; i++, gain += slope) values[i]! *= gain;
-    gain = next;
+  // The gain runs straight to `next`, which it reaches at this index.
+  let nextIndex = -1;
+  let next = 0;
+  let slope = 0;
+  for (const { min, max } of keyDown) {
+    for (let i = min; i < max;) {
+      if (i >= nextIndex) {
+        const from = i - (i % stride);
+        const first =
+          from === nextIndex ? next : gainAt(startMs + from * stepMs);
+        nextIndex = from + stride;
+        next = gainAt(startMs + nextIndex * stepMs);
+        slope = (next - first) / stride;
+      }
+      const to = max < nextIndex ? max : nextIndex;
+      let gain = next - slope * (nextIndex - i);
+      for (; i < to; i++, gain += slope) values[i]! *= gain;
+    }
   }
 }
 

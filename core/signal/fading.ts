@@ -1,3 +1,4 @@
+import type { Span } from '@/constants/rules';
 import { turnPerMs, upTo } from '@/core/numbers';
 import { Dice } from '@/core/random';
 
@@ -36,13 +37,15 @@ function pathGain(dice: Dice, scattered: number): (ms: number) => number {
   const phases = upTo(PATHS).map(() => dice.angle());
   const steady = Math.sqrt(1 - scattered);
   const each = Math.sqrt(scattered / PATHS);
+  // Hermes would look these up again at every call.
+  const { cos, sin } = Math;
   return (ms) => {
     let inPhase = steady;
     let quadrature = 0;
     for (let path = 0; path < PATHS; path++) {
       const angle = speeds[path]! * ms + phases[path]!;
-      inPhase += each * Math.cos(angle);
-      quadrature += each * Math.sin(angle);
+      inPhase += each * cos(angle);
+      quadrature += each * sin(angle);
     }
     const power = inPhase * inPhase + quadrature * quadrature + NULL_POWER;
     return Math.sqrt(power / Math.hypot(1, power / FADING_CREST ** 2));
@@ -58,12 +61,17 @@ function flutterGain(dice: Dice): (ms: number) => number {
 }
 
 /** Fades a caller by the run's clock, so a fade goes on between its sends. */
-export function applyFading(gain: Curve, seed: number, level: number): void {
+export function applyFading(
+  gain: Curve,
+  keyDown: readonly Span[],
+  seed: number,
+  level: number,
+): void {
   const range = atLevel(SCATTERED, level);
   if (!range) return;
   const dice = new Dice(seed, 'fading');
-  modulate(gain, STEP_MS, pathGain(dice, dice.between(range)));
+  modulate(gain, keyDown, STEP_MS, pathGain(dice, dice.between(range)));
   if (level === FLUTTER.level && dice.chance(FLUTTER.chance)) {
-    modulate(gain, FLUTTER.stepMs, flutterGain(dice));
+    modulate(gain, keyDown, FLUTTER.stepMs, flutterGain(dice));
   }
 }

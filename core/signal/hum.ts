@@ -4,6 +4,7 @@ import { Dice } from '@/core/random';
 import type { Levels } from '@/core/settings';
 
 import { atLevel, type ByLevel, type Curve } from './curve';
+import type { KeyDown } from './keying';
 import { heardHz, type Tuning } from './toneCentre';
 
 /** Depth of the amplitude modulation by a caller's power supply. */
@@ -21,17 +22,34 @@ const rippleHz = (seed: number): number =>
   new Dice(seed, 'mains').chance(0.5) ? 100 : 120;
 
 /** Roughens a caller's tone. Its crests stay at the level that it had. */
-export function applyHum(gain: Curve, seed: number, level: number): void {
+export function applyHum(
+  gain: Curve,
+  keyDown: readonly KeyDown[],
+  seed: number,
+  level: number,
+): void {
   const range = atLevel(DEPTH, level);
   if (!range) return;
   const depth = new Dice(seed, 'hum').between(range);
   const speed = turnPerMs(rippleHz(seed));
   const { startMs, stepMs, values } = gain;
-  const [period, length] = [PATTERN_MS / stepMs, values.length];
-  for (let phase = 0; phase < period; phase++) {
-    const swing = Math.cos(speed * (startMs + phase * stepMs));
-    const ripple = (1 + depth * swing) / (1 + depth);
-    for (let i = phase; i < length; i += period) values[i]! *= ripple;
+  const period = PATTERN_MS / stepMs;
+  const ripple = new Float64Array(period).map(
+    (_, i) =>
+      (1 + depth * Math.cos(speed * (startMs + i * stepMs))) / (1 + depth),
+  );
+  for (const { min, max, flat } of keyDown) {
+    // An element's top repeats after one pattern, so the rest of it is copied.
+    const copiedFrom = flat.min + period;
+    for (let i = min; i < max; i++) {
+      if (i === copiedFrom) {
+        for (; i < flat.max; i = Math.min(flat.max, 2 * i - flat.min)) {
+          const length = Math.min(i - flat.min, flat.max - i);
+          values.set(values.subarray(flat.min, flat.min + length), i);
+        }
+      }
+      values[i]! *= ripple[i % period]!;
+    }
   }
 }
 

@@ -1,3 +1,5 @@
+import type { Span } from '@/constants/rules';
+
 import type { Curve } from './curve';
 
 const STEPS = 512;
@@ -20,17 +22,26 @@ function edgeAt(progress: number): number {
   return below + (EDGE[step + 1]! - below) * (progress * STEPS - step);
 }
 
+/** The indexes that one element fills in a curve. Each `max` is one past the last. */
+export interface KeyDown extends Span {
+  /** Those between its edges, which all hold one value. */
+  flat: Span;
+}
+
 /**
  * Draws the elements into a blank curve. Each edge is sampled at its exact
- * time and centred on it, so lengths hold at half amplitude.
+ * time and centred on it, so lengths hold at half amplitude. It returns where
+ * the elements lie, and no two of those places overlap.
  */
 export function drawKeying(
   { startMs, stepMs, values }: Curve,
   keyTimesMs: readonly number[],
   edgeMs: number,
   amplitude: number,
-): void {
+): KeyDown[] {
   const width = edgeMs / stepMs;
+  const keyDown: KeyDown[] = [];
+  let drawnTo = 0;
   for (let element = 0; element < keyTimesMs.length; element += 2) {
     const rise = (keyTimesMs[element]! - startMs) / stepMs - width / 2;
     const fall = (keyTimesMs[element + 1]! - startMs) / stepMs - width / 2;
@@ -44,5 +55,10 @@ export function drawKeying(
       values[i]! +=
         amplitude * (edgeAt((i - rise) / width) - edgeAt((i - fall) / width));
     }
+    const min = Math.max(drawnTo, Math.ceil(rise));
+    drawnTo = Math.ceil(fall + width);
+    const flat = { min: Math.ceil(rise + width), max: flatEnd };
+    keyDown.push({ min, max: drawnTo, flat });
   }
+  return keyDown;
 }

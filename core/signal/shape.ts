@@ -44,9 +44,9 @@ export function shapeSend(
     GAIN_STEP_MS,
   );
   const edgeMs = edgeLengthMs(station.seed, levels.clicks);
-  drawKeying(gain, times, edgeMs, amplitudeOf(station.gainDb));
-  applyHum(gain, station.seed, levels.hum);
-  applyFading(gain, station.seed, levels.qsb);
+  const keyDown = drawKeying(gain, times, edgeMs, amplitudeOf(station.gainDb));
+  applyHum(gain, keyDown, station.seed, levels.hum);
+  applyFading(gain, keyDown, station.seed, levels.qsb);
   const pitchHz = heardHz(station.pitchHz, levels);
   const heard = { seed: station.seed, pitchHz };
   const frequency = chirpCurve(heard, levels.chirp, times, gain);
