@@ -1,7 +1,6 @@
-import { useEffect, useEffectEvent } from 'react';
-import { Platform } from 'react-native';
-
 import { characterByPlace } from '@/core/typing/layouts';
+
+import { useAnyWebKey } from './useAnyWebKey';
 
 interface Field {
   focus(): void;
@@ -16,23 +15,9 @@ export function useRunKeys(
   field: Field,
   actions: Record<string, () => void>,
 ): void {
-  const onKey = useEffectEvent((event: KeyboardEvent) => {
-    if (event.ctrlKey || event.metaKey || event.altKey) return;
+  useAnyWebKey((event) => {
     if (/^(\S|Backspace)$/.test(event.key)) field.focus();
     const character = characterByPlace(event);
-    const action = character
-      ? () => field.insert(character)
-      : actions[event.key];
-    if (!action) return;
-    event.preventDefault();
-    action();
+    return character ? () => field.insert(character) : actions[event.key];
   });
-
-  useEffect(() => {
-    if (Platform.OS !== 'web') return;
-    const listener = (event: KeyboardEvent): void => onKey(event);
-    // Captured, because a text field keeps its keys from bubbling.
-    document.addEventListener('keydown', listener, true);
-    return () => document.removeEventListener('keydown', listener, true);
-  }, []);
 }

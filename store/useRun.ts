@@ -8,6 +8,7 @@ import type { Verdict } from '@/core/pileup/game';
 import type { Pool } from '@/core/pileup/pool';
 import { refOf, type RunRef, type RunStart } from '@/core/run';
 import type { Ears } from '@/core/settings';
+import type { Filter } from '@/core/signal/filter';
 import { deviceHost } from '@/services/audio/deviceHost';
 import { NoCalls } from '@/services/callLists';
 import { vibrateRight, vibrateWrong } from '@/services/device/haptics';
@@ -66,6 +67,7 @@ interface RunState {
   enter(typed: string): boolean;
   /** What entering this would do, in a kind of run that tells beforehand. */
   preview(typed: string): Preview | undefined;
+  setFilter(filter: Filter): void;
   stop(): void;
   /** The Run screen has gone, so nothing may play or wait to be shown on it. */
   leave(): void;
@@ -187,6 +189,8 @@ export const useRun = create<RunState>((set, get) => {
     },
 
     preview: (typed) => live?.preview(typed),
+
+    setFilter: (filter) => live?.setFilter(filter),
 
     stop: () => live?.stop(),
 

@@ -9,6 +9,7 @@ import {
 import { Column } from '@/components/common/Column';
 import { MutedNotice } from '@/components/common/SoundNotices';
 import { KEEPS_FOCUS } from '@/components/common/webProps';
+import { FilterStrip } from '@/components/onAir/FilterStrip';
 import { YourStation } from '@/components/onAir/YourStation';
 import { kindOf } from '@/core/kinds';
 import type { RunStart } from '@/core/run';
@@ -24,7 +25,7 @@ import { ScoreCard } from './ScoreCard';
 import { Shake } from './VerdictEffects';
 
 /** The height that the header, the card and the field need, and what on air adds. */
-const NEEDED = { height: 280, onAir: 170 };
+const NEEDED = { height: 280, onAir: 190 };
 /** A low room this wide has the field beside the rest, as a phone on its side does. */
 const BESIDE_FROM = 540;
 
@@ -73,6 +74,7 @@ export function Exercise({ start }: { start: RunStart }): ReactElement {
                 {room === 'ample' && card}
               </View>
               {twoWay && <YourStation />}
+              {twoWay && <FilterStrip tuning={setup} />}
             </ScrollView>
             <View style={beside && styles.side}>
               <Shake>

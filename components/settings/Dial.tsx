@@ -2,6 +2,7 @@ import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { Platform, Pressable, StyleSheet, View } from 'react-native';
 
+import { adjustable } from '@/components/common/adjustable';
 import { RoundButton } from '@/components/common/RoundButton';
 import { onWebKeys } from '@/components/common/webProps';
 import type { Range } from '@/constants/settingTypes';
@@ -19,8 +20,6 @@ interface Props {
   valueText: string;
   onChange: (value: number) => void;
 }
-
-const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /**
  * A slider between buttons, which hit an exact value where a thumb cannot.
@@ -60,19 +59,7 @@ export function Dial({
       >
         <Pressable
           onPress={onTap}
-          // iOS does not take the newer role, "slider", to be adjustable.
-          accessibilityRole="adjustable"
-          accessibilityActions={ADJUSTMENTS}
-          onAccessibilityAction={({ nativeEvent }) =>
-            nativeEvent.actionName === 'increment' ? more() : less()
-          }
-          // Without this, VoiceOver's double tap would tap the track's middle.
-          onAccessibilityTap={() => undefined}
-          aria-label={name}
-          aria-valuemin={min}
-          aria-valuemax={max}
-          aria-valuenow={value}
-          aria-valuetext={valueText}
+          {...adjustable({ name, range, value, valueText, less, more })}
           {...onWebKeys({
             ArrowLeft: less,
             ArrowDown: less,

@@ -1,4 +1,5 @@
 import { PITCH_HZ, type Span } from '@/constants/rules';
+import { clamp } from '@/core/numbers';
 
 import { bandPass, type BandPass } from './bandPass';
 import { heardHz, type Tuning } from './toneCentre';
@@ -11,8 +12,11 @@ export interface Filter {
   widthHz: number | null;
 }
 
-/** From the widest to the narrowest. */
-export const FILTER_WIDTHS_HZ: readonly Filter['widthHz'][] = [null, 250, 120];
+export const FILTER_WIDTH_HZ = { narrow: 250, narrowest: 120 };
+
+/** How far a key moves the filter, which is less than callers lie apart. */
+export const FILTER_STEP_HZ = 25;
+const FINEST_STEP_HZ = 5;
 
 /** How the filter is set when a run starts. */
 export const wideFilter = ({ toneCentreHz }: Tuning): Filter => ({
@@ -24,6 +28,30 @@ export const wideFilter = ({ toneCentreHz }: Tuning): Filter => ({
 export const filterRangeHz = (tuning: Tuning): Span => ({
   min: heardHz(PITCH_HZ.min, tuning),
   max: heardHz(PITCH_HZ.max, tuning),
+});
+
+/** Moving a wide filter would change nothing that is heard, so it narrows too. */
+export const movedTo = (
+  hz: number,
+  { widthHz }: Filter,
+  tuning: Tuning,
+): Filter => ({
+  centreHz: clamp(
+    FINEST_STEP_HZ * Math.round(hz / FINEST_STEP_HZ),
+    filterRangeHz(tuning),
+  ),
+  widthHz: widthHz ?? FILTER_WIDTH_HZ.narrow,
+});
+
+export const narrower = ({ centreHz, widthHz }: Filter): Filter => ({
+  centreHz,
+  widthHz: widthHz ? FILTER_WIDTH_HZ.narrowest : FILTER_WIDTH_HZ.narrow,
+});
+
+export const wider = ({ centreHz, widthHz }: Filter): Filter => ({
+  centreHz,
+  widthHz:
+    widthHz === FILTER_WIDTH_HZ.narrowest ? FILTER_WIDTH_HZ.narrow : null,
 });
 
 /**

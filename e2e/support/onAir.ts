@@ -31,7 +31,9 @@ function readWords(times) {
 
 /** Your own sending is all that is the same in both ears. */
 export function readSides({ left, right, sampleRate }) {
-  const isYours = (i) => Math.abs(left[i] - right[i]) < 1e-5;
+  const alike = (i) => Math.abs(left[i] - right[i]) < 1e-5;
+  // Two callers can make the ears alike for one sample by chance.
+  const isYours = (i) => alike(i) && alike(i + 1);
   const loudest = Math.max(peak(left), peak(right));
   function read(ear, yours) {
     const part = ear.map((v, i) => (isYours(i) === yours ? v : 0));

@@ -1,6 +1,10 @@
 import type { AudioNode, GainNode } from 'react-native-audio-api';
 
-import { narrowBandPass, type Filter } from '@/core/signal/filter';
+import {
+  FILTER_WIDTH_HZ,
+  narrowBandPass,
+  type Filter,
+} from '@/core/signal/filter';
 
 import type { Graph } from './graph';
 import { Ramps } from './ramps';
@@ -18,9 +22,6 @@ interface Position {
  * row of ticks. This one takes 100 ms at least, and 400 ms across the band.
  */
 const GLIDE = { stepMs: 20, stepHz: 25, leastSteps: 5 };
-
-/** The width that the stages have while they have never been heard. */
-const RESTING_WIDTH_HZ = 250;
 
 /** The filter loses 1 dB, which leaves room for its ringing after an edge. */
 const PASSBAND_GAIN = 0.9;
@@ -87,7 +88,7 @@ export class ReceiverFilter {
           ]),
         ];
       },
-      positionOf(filter, RESTING_WIDTH_HZ),
+      positionOf(filter, FILTER_WIDTH_HZ.narrow),
     );
   }
 

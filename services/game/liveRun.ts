@@ -1,8 +1,10 @@
+import { kindOf } from '@/core/kinds';
 import type { Preview } from '@/core/onAir/intent';
 import type { Figures, Verdict } from '@/core/pileup/game';
 import { Pileup } from '@/core/pileup/pileup';
 import type { Pool } from '@/core/pileup/pool';
 import { runFrom, type Run, type RunStart } from '@/core/run';
+import { wideFilter, type Filter } from '@/core/signal/filter';
 import { pileupTrack } from '@/core/track/track';
 import type { AudioHost } from '@/services/audio/host';
 import { Playback, type PlaybackEnd } from '@/services/audio/playback';
@@ -39,11 +41,16 @@ export class LiveRun {
   ) {
     const { setup: settings, seed, algoVersion } = start;
     this.pileup = new Pileup({ settings, seed, pool, algoVersion });
-    this.playback = new Playback(host, pileupTrack(this.pileup), {
-      onStart: () => this.show(0),
-      onTick: (nowMs) => this.show(nowMs),
-      onEnd: (end) => this.finish(end),
-    });
+    this.playback = new Playback(
+      host,
+      pileupTrack(this.pileup),
+      {
+        onStart: () => this.show(0),
+        onTick: (nowMs) => this.show(nowMs),
+        onEnd: (end) => this.finish(end),
+      },
+      kindOf(settings).twoWay ? wideFilter(settings) : undefined,
+    );
   }
 
   /** Judges each call in what was typed. */
@@ -66,6 +73,10 @@ export class LiveRun {
   /** The run as it should be found if the app is killed now. */
   checkpoint(): Run {
     return runFrom(this.start, this.pileup.tally(), 'unfinished');
+  }
+
+  setFilter(filter: Filter): void {
+    this.playback.setFilter(filter);
   }
 
   stop(): void {
