@@ -44,6 +44,7 @@ export async function startTake(studio: Studio, scene: Scene): Promise<Take> {
       onAbort: (end) => (take.abort = end),
     }),
   };
+  if (scene.filter) take.live.setFilter(scene.filter);
   await studio.runFor(4 * START_TIMEOUT_MS, () =>
     Boolean(take.readout ?? take.abort),
   );

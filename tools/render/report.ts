@@ -1,25 +1,35 @@
 import { submissionFor } from '@/core/api/scores';
 import { csvLines } from '@/core/csv';
-import { sendsOf } from '@/core/pileup/send';
+import { ownSendsOf } from '@/core/onAir/transcript';
+import { sendsOf, type Send } from '@/core/pileup/send';
 import { withoutTags, type Run } from '@/core/run';
 import { heardHz } from '@/core/signal/toneCentre';
 
 import type { Scene } from './scene';
 
+const lineOf = ({ text, startMs, endMs }: Send): object => ({
+  text,
+  startMs,
+  endMs,
+});
+
 /** What `render` prints about the run that it played. */
 export function reportOf(run: Run, scene: Scene): object {
   const callers = run.results.map((caller) => {
     const { call, wpm, pitchHz, gainDb, pan } = caller;
-    const sends = sendsOf(caller).map(({ startMs, endMs }) => ({
-      startMs,
-      endMs,
-    }));
+    const sends = sendsOf(caller).map(lineOf);
     return { call, wpm, pitchHz, gainDb, pan, sends };
   });
   const entries = run.entries.map(({ atMs, text }) => ({ atMs, text }));
   return {
     callers,
-    run: { ...run, entries, log: run.log && withoutTags(run.log) },
+    own: ownSendsOf(run).map(lineOf),
+    run: {
+      ...run,
+      entries,
+      contacts: run.onAir?.contacts,
+      log: run.log && withoutTags(run.log),
+    },
     // The server could not play a scene's own callers again.
     publish: scene.callers ? null : submissionFor(run),
     tape: run.setup.tape,

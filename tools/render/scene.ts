@@ -8,6 +8,7 @@ import {
 } from '@/constants/rules';
 import { passesFilters } from '@/core/calls/callList';
 import { tidyCall } from '@/core/callsign';
+import { kindOf } from '@/core/kinds';
 import type { Plan } from '@/core/kinds/kind';
 import { SENDABLE } from '@/core/morse/timing';
 import {
@@ -33,7 +34,26 @@ const callerSchema = z.strictObject({
   pitchHz: z.number().min(LOWEST_HZ).max(3000).exactOptional(),
   gainDb: z.number().min(-60).max(CALLER_GAIN_DB.max).exactOptional(),
   pan: z.number().min(-1).max(1).exactOptional(),
+  exchange: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .regex(
+      /^[A-Z0-9]+( [A-Z0-9]+)*$/,
+      'An exchange holds only words of A-Z and 0-9',
+    )
+    .exactOptional(),
 });
+
+const filterSchema = z
+  .strictObject({
+    centreHz: z.number().min(LOWEST_HZ).max(3000),
+    widthHz: z.number().min(50).max(1000).nullable(),
+  })
+  .refine(
+    ({ centreHz, widthHz }) => centreHz >= (widthHz ?? 0) / 2,
+    'The filter would reach below 0 Hz',
+  );
 
 const writtenSchema = z.strictObject({
   seconds: z.number().positive().max(MAX_SECONDS).optional(),
@@ -51,6 +71,7 @@ const writtenSchema = z.strictObject({
       'No call may appear twice',
     )
     .optional(),
+  filter: filterSchema.optional(),
   entries: z
     .array(z.strictObject({ atMs: z.number().min(0), text: z.string() }))
     .default([]),
@@ -104,6 +125,14 @@ export function readScene(json: unknown): Scene {
   const { data: written, error } = writtenSchema.safeParse(json);
   if (error) refuse(z.prettifyError(error));
   const tape = tapeOf(written);
+  const settings = tape
+    ? tapeSettings(tape, written.settings)
+    : written.settings;
+  if (written.filter && !kindOf(settings).twoWay) {
+    refuse(
+      'Only a run on air has a filter. Give "mode": "onAir" in "settings".',
+    );
+  }
   const wholeTapeSec = tape && tape.recipe.runLengthSec + AFTER_TAPE_MS / 1000;
   return {
     seconds:
@@ -113,8 +142,9 @@ export function readScene(json: unknown): Scene {
     algoVersion: tape?.algoVersion,
     listId: tape?.listId,
     seed: tape?.seed ?? written.seed,
-    settings: tape ? tapeSettings(tape, written.settings) : written.settings,
+    settings,
     callers: callersOf(written),
+    filter: written.filter,
     entries: written.entries,
   };
 }

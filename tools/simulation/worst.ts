@@ -17,3 +17,5 @@ export const HEAVIEST: Settings = {
   baseWpm: 50,
   runLengthSec: 600,
 };
+
+export const UNRULY: Partial<Settings> = { mode: 'onAir', manners: 3 };
