@@ -31,8 +31,11 @@ export const busyTime = (
   endMs: copiedAtMs,
 });
 
+const ascending = (times: number[]): Float64Array =>
+  new Float64Array(times).sort();
+
 /** How many of these ascending times come before a moment. */
-function countBefore(times: number[], ms: number): number {
+function countBefore(times: Float64Array, ms: number): number {
   let low = 0;
   let high = times.length;
   while (low < high) {
@@ -47,8 +50,8 @@ function countBefore(times: number[], ms: number): number {
 export function overlapsWith(
   periods: readonly Period[],
 ): (period: Period) => number {
-  const starts = periods.map(({ startMs }) => startMs).sort((a, b) => a - b);
-  const ends = periods.map(({ endMs }) => endMs).sort((a, b) => a - b);
+  const starts = ascending(periods.map(({ startMs }) => startMs));
+  const ends = ascending(periods.map(({ endMs }) => endMs));
   return ({ startMs, endMs }) => {
     let over = countBefore(ends, startMs);
     while (ends[over] === startMs) over++;

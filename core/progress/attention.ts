@@ -78,7 +78,9 @@ export function followed(
  * whose every send came during another's copy was never listened to.
  */
 export function listenedMisses({ results, entries }: Tally): CallerResult[] {
-  const entered = new Set(entries.map(({ call }) => call));
+  const entered = new Set(
+    entries.filter(({ match }) => match !== 'copied').map(({ call }) => call),
+  );
   const mistyped: CallerResult[] = [];
   const others: CallerResult[] = [];
   for (const { caller, passed } of followed(results)) {

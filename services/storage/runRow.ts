@@ -67,32 +67,34 @@ const packResult = (result: CallerResult): ResultRow => [
   ...packSayings(result),
 ];
 
-const unpackResult = (
+function unpackResult(
   row: ResultRow,
   farnsworthWpm: number | null,
-): CallerResult => ({
-  farnsworthWpm,
-  call: row[0],
-  wpm: row[1],
-  pitchHz: row[2],
-  gainDb: row[3],
-  pan: row[4],
-  place: row[5],
-  seed: row[6],
-  sends: row[7],
-  copiedAtMs: row[8],
-  status:
-    row[8] !== null
-      ? 'copied'
-      : row[11] === NOT_WORKED
-        ? 'notWorked'
-        : 'missed',
-  points: row[9],
-  wrongTexts: row[10],
-  wrongAttempts: row[10].length,
-  cutOff: row[11] === CUT_OFF,
-  ...(row[12] && unpackSayings(row[12], row[0])),
-});
+): CallerResult {
+  const result: CallerResult = {
+    farnsworthWpm,
+    call: row[0],
+    wpm: row[1],
+    pitchHz: row[2],
+    gainDb: row[3],
+    pan: row[4],
+    place: row[5],
+    seed: row[6],
+    sends: row[7],
+    copiedAtMs: row[8],
+    status:
+      row[8] !== null
+        ? 'copied'
+        : row[11] === NOT_WORKED
+          ? 'notWorked'
+          : 'missed',
+    points: row[9],
+    wrongTexts: row[10],
+    wrongAttempts: row[10].length,
+    cutOff: row[11] === CUT_OFF,
+  };
+  return row[12] ? { ...result, ...unpackSayings(row[12], row[0]) } : result;
+}
 
 export const runRow: z.ZodType<Run> = z
   .object({
@@ -125,15 +127,20 @@ export const runRow: z.ZodType<Run> = z
       ])
       .nullable(),
   })
-  .transform((row) => ({ ...row, ...unpackLog(row.log) }))
-  .transform((row) => ({
-    ...row,
-    complete: isComplete(row),
-    results: row.results.map((each) =>
-      unpackResult(each, row.setup.farnsworthWpm),
-    ),
-    rungs: row.rungs.map(([atMs, wpm]) => ({ atMs, wpm })),
-  }))
+  .transform((row) => {
+    const { setup, ending, endedAtMs } = row;
+    const { log, entries } = unpackLog(row.log);
+    return {
+      ...row,
+      log,
+      entries,
+      complete: isComplete({ setup, ending, endedAtMs, log }),
+      results: row.results.map((each) =>
+        unpackResult(each, setup.farnsworthWpm),
+      ),
+      rungs: row.rungs.map(([atMs, wpm]) => ({ atMs, wpm })),
+    };
+  })
   .refine(isPossible);
 
 export const packRun = ({ complete, entries, ...run }: Run): Row => ({
