@@ -21,7 +21,7 @@ import { confusionTrends } from '@/core/progress/weakSpots';
 import { t } from '@/i18n';
 import { useSettings } from '@/store/useSettings';
 
-const RECENT_RUNS = 10;
+const LISTED_RUNS = 10;
 
 function FirstStart(): ReactElement {
   const settings = useSettings((state) => state.settings);
@@ -41,8 +41,8 @@ function Cards({
   overview: Overview;
   nowMs: number;
 }): ReactElement {
-  const { notes } = overview;
-  if (notes.length === 0) {
+  const { recent } = overview;
+  if (recent.length === 0) {
     return (
       <Scroll>
         <SpeedCard overview={overview} />
@@ -65,13 +65,13 @@ function Cards({
         <DrawnLater>
           <Confusions
             title={t('progress.confusions.lately')}
-            confusions={confusionTrends(notes)}
+            confusions={confusionTrends(recent)}
           />
-          <DueCard notes={notes} />
+          <DueCard recent={recent} />
           <SectionLabel>{t('progress.runs')}</SectionLabel>
           <View>
-            {notes.slice(0, RECENT_RUNS).map((note) => (
-              <RecentRun key={note.id} note={note} />
+            {recent.slice(0, LISTED_RUNS).map((digest) => (
+              <RecentRun key={digest.id} digest={digest} />
             ))}
           </View>
         </DrawnLater>

@@ -10,7 +10,7 @@ import type { KindView } from './view';
 
 /** Says how many of a drill's calls are now one clean copy from being retired. */
 function NearlyRetired({ run }: { run: Run }): ReactElement | null {
-  const owed = owedCopies(useProgress().data?.overview?.notes ?? []);
+  const owed = owedCopies(useProgress().data?.overview?.recent ?? []);
   const count = run.results.filter(({ call }) => owed.get(call) === 1).length;
   if (count === 0) return null;
   return (

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/common/Card';
 import { Words } from '@/components/common/Words';
 import { drillPlan } from '@/core/kinds/drill';
-import type { RunNote } from '@/core/progress/note';
+import type { OpenDigest } from '@/core/progress/digest';
 import { dueCalls, MOST_DUE } from '@/core/progress/weakSpots';
 import { t } from '@/i18n';
 import { useSettings } from '@/store/useSettings';
@@ -11,9 +11,9 @@ import { useSettings } from '@/store/useSettings';
 import { StepButton } from './StepButton';
 
 /** How many missed calls are waiting, and the drill that brings them back. */
-export function DueCard({ notes }: { notes: RunNote[] }): ReactElement {
+export function DueCard({ recent }: { recent: OpenDigest[] }): ReactElement {
   const settings = useSettings((state) => state.settings);
-  const count = dueCalls(notes, settings).length;
+  const count = dueCalls(recent, settings).length;
   return (
     <Card>
       <Words as="strong">{t('progress.due.title')}</Words>

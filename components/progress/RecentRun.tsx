@@ -6,7 +6,7 @@ import { Tap } from '@/components/common/Tap';
 import { Words } from '@/components/common/Words';
 import { useTapeTitles } from '@/components/tape/useTapeTitles';
 import { summaryOf } from '@/core/bests/group';
-import type { RunNote } from '@/core/progress/note';
+import type { OpenDigest } from '@/core/progress/digest';
 import { refOf } from '@/core/run';
 import { useStack } from '@/hooks/routes';
 import { t } from '@/i18n';
@@ -20,15 +20,15 @@ import {
 import { useUnsavedIn } from '@/store/useHistory';
 import { layout } from '@/theme/look';
 
-export function RecentRun({ note }: { note: RunNote }): ReactElement {
+export function RecentRun({ digest }: { digest: OpenDigest }): ReactElement {
   const stack = useStack();
   const tapeTitleOf = useTapeTitles();
-  const { setup, startedAt } = note;
-  const unsaved = useUnsavedIn(note).find(({ id }) => id === note.id);
-  const run = unsaved ? summaryOf(unsaved) : note;
+  const { setup, startedAt } = digest;
+  const unsaved = useUnsavedIn(digest).find(({ id }) => id === digest.id);
+  const run = unsaved ? summaryOf(unsaved) : digest;
   return (
     <Tap
-      onPress={() => stack.navigate('Review', refOf(note))}
+      onPress={() => stack.navigate('Review', refOf(digest))}
       style={[cardStyles.card, cardStyles.listed, layout.tight]}
       testID="recent-run"
     >

@@ -18,7 +18,7 @@ function footnote({ speed, speedRuns }: Overview): string {
 
 /** Today's copy speed, or what is still needed for one. */
 export function SpeedCard({ overview }: { overview: Overview }): ReactElement {
-  const { speed, spaced, notes } = overview;
+  const { speed, spaced, recent } = overview;
   const measured = speed.kind === 'measured';
   return (
     <Card style={[layout.tight, measured && cardStyles.gold]}>
@@ -30,7 +30,7 @@ export function SpeedCard({ overview }: { overview: Overview }): ReactElement {
         tone={measured ? 'gold' : 'text'}
         testID="copy-speed"
       >
-        {notes.length > 0 ? speedText(speed) : t('progress.speed.none')}
+        {recent.length > 0 ? speedText(speed) : t('progress.speed.none')}
         <Words as="heading" tone="secondary">
           {marginText(speed)}
         </Words>

@@ -10,6 +10,7 @@ import { bundledGroups, bundledList } from '@/data/bundledList';
 import { playedRun, simulatedRun } from '@/tools/simulation/operator';
 
 import { listenedMisses } from './attention';
+import { digestOf, openDigest } from './digest';
 import {
   drillListNamed,
   missesId,
@@ -17,7 +18,6 @@ import {
   weakSpotsId,
   weakSpotsListOf,
 } from './drill';
-import { noteOf } from './note';
 import { confusionTrends, dueCalls, weakSpotsIn } from './weakSpots';
 
 const drawn = (list, seed, turns, filters = DEFAULT_OPTIONS) => {
@@ -32,7 +32,7 @@ const drillFor = (pairs, calls = [], groups = bundledGroups) =>
     ),
     groups,
   );
-const note = (fields) => ({
+const digest = (fields) => ({
   missed: [],
   clean: [],
   mistyped: [],
@@ -42,10 +42,10 @@ const note = (fields) => ({
 
 describe('missed calls', () => {
   const OUTCOMES = {
-    missed: note({ missed: ['K1ABC'] }),
-    clean: note({ clean: ['K1ABC'] }),
-    corrected: note({ mistyped: ['K1ABC'] }),
-    unheard: note({}),
+    missed: digest({ missed: ['K1ABC'] }),
+    clean: digest({ clean: ['K1ABC'] }),
+    corrected: digest({ mistyped: ['K1ABC'] }),
+    unheard: digest({}),
   };
 
   test('a call is due from a miss until its second clean copy', () => {
@@ -57,8 +57,8 @@ describe('missed calls', () => {
           if (outcome === 'missed') owed = 2;
           if (outcome === 'clean') owed--;
         }
-        const notes = oldestFirst.map((name) => OUTCOMES[name]).reverse();
-        expect(dueCalls(notes, DEFAULT_OPTIONS)).toEqual(
+        const recent = oldestFirst.map((name) => OUTCOMES[name]).reverse();
+        expect(dueCalls(recent, DEFAULT_OPTIONS)).toEqual(
           owed > 0 ? ['K1ABC'] : [],
         );
       }),
@@ -67,9 +67,9 @@ describe('missed calls', () => {
 
   test('a call with one clean copy is not crowded out by new misses', () => {
     const crowd = drawn(bundledList, 5, 80);
-    const notes = [note({ missed: crowd }), OUTCOMES.clean, OUTCOMES.missed];
+    const recent = [digest({ missed: crowd }), OUTCOMES.clean, OUTCOMES.missed];
     const list = weakSpotsListOf(
-      weakSpotsIn(notes, DEFAULT_OPTIONS),
+      weakSpotsIn(recent, DEFAULT_OPTIONS),
       bundledGroups,
     );
     expect(drawn(list, 1, 12)).toContain('K1ABC');
@@ -80,7 +80,7 @@ describe('missed calls', () => {
     const cutOff = run.results.filter((each) => each.cutOff);
     expect(cutOff).not.toEqual([]);
     for (const { call } of cutOff) {
-      expect(noteOf(run).missed).not.toContain(call);
+      expect(openDigest(run, digestOf(run)).missed).not.toContain(call);
       expect(missesId(run)).not.toContain(call);
     }
   });
@@ -177,7 +177,7 @@ describe('the weak spots', () => {
 
   test('a confusion is set against earlier runs by rate, not by count', () => {
     const withCalls = (clean) =>
-      note({
+      digest({
         clean: [...Array(clean).fill('K1SS'), 'W1AW'],
         mistyped: ['G4S'],
         confusions: [{ sent: 'S', typed: 'H', count: 1 }],

@@ -11,10 +11,10 @@ const drilled = { ...drillPlan(at({})), evidence: null };
 const measured = (wpm) => ({ kind: 'measured', wpm, marginWpm: 1 });
 const TOO_FEW = { kind: 'tooFew', sends: 3 };
 
-function step(speed, notes, dueCount = 0, changes = {}) {
+function step(speed, recent, dueCount = 0, changes = {}) {
   const missed = Array.from({ length: dueCount }, (_, n) => `K${n}AB`);
   const next = nextStep(
-    { speed, notes: notes.map((it) => ({ ...it, missed, clean: [] })) },
+    { speed, recent: recent.map((it) => ({ ...it, missed, clean: [] })) },
     at(changes),
   );
   return next && `${next.kind} ${next.plan.setup.baseWpm}`;

@@ -5,7 +5,7 @@ import { clamp } from '@/core/numbers';
 import type { RunSettings } from '@/core/settings';
 
 import type { CopySpeed } from './copySpeed';
-import type { RunNote } from './note';
+import type { OpenDigest } from './digest';
 import { dueCalls } from './weakSpots';
 
 /** A run to suggest. It is played once, and changes no setting. */
@@ -42,17 +42,17 @@ function nearerBase(
 
 /** One thing to do next, or none while the plain Start is the best advice. */
 export function nextStep(
-  progress: { speed: CopySpeed; notes: RunNote[]; spaced: boolean },
+  progress: { speed: CopySpeed; recent: OpenDigest[]; spaced: boolean },
   settings: RunSettings,
 ): NextStep | null {
-  const { speed, notes, spaced } = progress;
-  const latest = notes.slice(0, RUNS_BETWEEN_DRILLS);
+  const { speed, recent, spaced } = progress;
+  const latest = recent.slice(0, RUNS_BETWEEN_DRILLS);
   const timeToDrill =
     latest.length === RUNS_BETWEEN_DRILLS &&
     !latest.some(({ setup }) => isDrill(setup));
   if (
     timeToDrill &&
-    dueCalls(notes, settings).length >= FEWEST_DUE &&
+    dueCalls(recent, settings).length >= FEWEST_DUE &&
     !isDrill(settings)
   ) {
     return { kind: 'drill', plan: drillPlan(settings) };
@@ -66,7 +66,7 @@ export function nextStep(
     mode: 'pileup',
     callSource: 'bundled',
   };
-  const last = notes.find(({ evidence }) => evidence)?.setup ?? settings;
+  const last = recent.find(({ evidence }) => evidence)?.setup ?? settings;
   const baseWpm = nearerBase(speed, settings.baseWpm, last.baseWpm);
   const change = baseWpm - settings.baseWpm;
   if (Math.abs(change) >= CHANGE_WPM.min) {

@@ -6,12 +6,12 @@ import {
 import { sum } from '@/core/numbers';
 
 import { RUNS_IN_FIGURE, type CopySpeed } from './copySpeed';
-import { noteFrom, type Digest, type RunNote } from './note';
+import { openDigest, type Digest, type OpenDigest } from './digest';
 import { LATELY_RUNS } from './weakSpots';
 import { speedOver, weeksOf, type Week, type WeekStart } from './week';
 
 /** Weak spots and their trends come from this many of the latest runs. */
-const NOTED_RUNS = 2 * LATELY_RUNS;
+const RECENT_RUNS = 2 * LATELY_RUNS;
 
 /** All that Home and Progress show. */
 export interface Overview {
@@ -25,7 +25,7 @@ export interface Overview {
   /** Each week with a run, up to the present and newest first. */
   weeks: Week[];
   /** The latest runs, newest first. */
-  notes: RunNote[];
+  recent: OpenDigest[];
 }
 
 export function overviewOf(
@@ -41,8 +41,8 @@ export function overviewOf(
   const measuring = counted
     .filter((run) => run.spaced === spaced)
     .slice(0, RUNS_IN_FIGURE);
-  const notes = latest.slice(0, NOTED_RUNS).map((run) =>
-    noteFrom(
+  const recent = latest.slice(0, RECENT_RUNS).map((run) =>
+    openDigest(
       indexes.find(({ runs }) => runs.includes(run))!,
       run,
     ),
@@ -56,6 +56,6 @@ export function overviewOf(
       latest.filter(({ startedAt }) => startedAt <= now),
       weekStart,
     ),
-    notes,
+    recent,
   };
 }

@@ -12,8 +12,8 @@ import { modelWithLimit, runByModel } from '@/tools/simulation/modelOperator';
 import { ladderTrial, lateTypingTrial } from '@/tools/simulation/trials';
 
 import { listenedMisses } from './attention';
+import { digestOf } from './digest';
 import { missesId, missesList } from './drill';
-import { digestOf } from './note';
 import { overviewOf } from './overview';
 import { dueCalls } from './weakSpots';
 import { weekFirstHearings, weekSpeeds } from './week';
@@ -120,8 +120,8 @@ test('mistyped calls come first in a drill of misses', () => {
 });
 
 test('a call that the filters leave out is not waiting', () => {
-  const notes = [{ clean: [], missed: ['EA8/DK1AX', 'K1AB', 'DL1ABC'] }];
-  expect(dueCalls(notes, { longestCall: 5, noPortables: true })).toEqual([
+  const recent = [{ clean: [], missed: ['EA8/DK1AX', 'K1AB', 'DL1ABC'] }];
+  expect(dueCalls(recent, { longestCall: 5, noPortables: true })).toEqual([
     'K1AB',
   ]);
 });

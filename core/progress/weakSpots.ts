@@ -2,8 +2,8 @@ import { passesFilters, type CallFilters } from '@/core/calls/callList';
 import { sum } from '@/core/numbers';
 import { addUpConfusions, type Confusion } from '@/core/review/confusions';
 
+import type { OpenDigest } from './digest';
 import { weakSpotsId } from './drill';
-import type { RunNote } from './note';
 
 /** "Lately" is this many runs, and "earlier" is as many before them. */
 export const LATELY_RUNS = 20;
@@ -13,11 +13,11 @@ export const MOST_DUE = 40;
 /** No more confusions than this are shown together. */
 export const MOST_CONFUSIONS = 6;
 
-/** How many clean copies each missed call still needs. All notes here are newest first. */
-export function owedCopies(notes: readonly RunNote[]): Map<string, number> {
+/** How many clean copies each missed call still needs. All runs here are newest first. */
+export function owedCopies(runs: readonly OpenDigest[]): Map<string, number> {
   const cleanSince = new Map<string, number>();
   const owed = new Map<string, number>();
-  for (const { clean, missed } of notes) {
+  for (const { clean, missed } of runs) {
     for (const call of clean) {
       cleanSince.set(call, (cleanSince.get(call) ?? 0) + 1);
     }
@@ -33,10 +33,10 @@ export function owedCopies(notes: readonly RunNote[]): Map<string, number> {
  * need one more copy come first, so that new misses cannot keep a call from retiring.
  */
 export function dueCalls(
-  notes: readonly RunNote[],
+  runs: readonly OpenDigest[],
   filters: CallFilters,
 ): string[] {
-  const owed = Array.from(owedCopies(notes));
+  const owed = Array.from(owedCopies(runs));
   return [
     ...owed.filter(([, copies]) => copies === 1),
     ...owed.filter(([, copies]) => copies > 1),
@@ -47,17 +47,17 @@ export function dueCalls(
 }
 
 /** The confusions of these runs together, most frequent first. */
-const confusionsOver = (notes: readonly RunNote[]): Confusion[] =>
-  addUpConfusions(notes.flatMap(({ confusions }) => confusions));
+const confusionsOver = (runs: readonly OpenDigest[]): Confusion[] =>
+  addUpConfusions(runs.flatMap(({ confusions }) => confusions));
 
 /** The id of the drill that these runs call for. */
 export const weakSpotsIn = (
-  notes: readonly RunNote[],
+  runs: readonly OpenDigest[],
   filters: CallFilters,
 ): string =>
   weakSpotsId(
-    confusionsOver(notes.slice(0, LATELY_RUNS)),
-    dueCalls(notes, filters),
+    confusionsOver(runs.slice(0, LATELY_RUNS)),
+    dueCalls(runs, filters),
   );
 
 /**
@@ -71,13 +71,13 @@ export interface ConfusionTrend extends Confusion {
 }
 
 function percentIn(
-  notes: readonly RunNote[],
+  runs: readonly OpenDigest[],
   { sent, typed }: Confusion,
 ): number | null {
-  const chances = notes
+  const chances = runs
     .flatMap(({ clean, mistyped }) => clean.concat(mistyped))
     .filter((call) => call.includes(sent)).length;
-  const slips = notes
+  const slips = runs
     .flatMap(({ confusions }) => confusions)
     .filter((each) => each.sent === sent && each.typed === typed);
   const count = sum(slips.map((each) => each.count));
@@ -85,11 +85,11 @@ function percentIn(
 }
 
 /** The most frequent confusions of late, each against the runs before. */
-export function confusionTrends(notes: readonly RunNote[]): ConfusionTrend[] {
+export function confusionTrends(runs: readonly OpenDigest[]): ConfusionTrend[] {
   // A short history is halved, so that it too has something to compare with.
-  const half = Math.max(LATELY_RUNS / 2, Math.ceil(notes.length / 2));
+  const half = Math.max(LATELY_RUNS / 2, Math.ceil(runs.length / 2));
   const split = Math.min(LATELY_RUNS, half);
-  const [lately, earlier] = [notes.slice(0, split), notes.slice(split)];
+  const [lately, earlier] = [runs.slice(0, split), runs.slice(split)];
   return confusionsOver(lately)
     .slice(0, MOST_CONFUSIONS)
     .map((confusion) => ({

@@ -1,8 +1,8 @@
 import { sum } from '@/core/numbers';
 
 import { copySpeedFrom, type CopySpeed } from './copySpeed';
+import { evidenceOf, type Digest } from './digest';
 import { pooled } from './evidence';
-import { evidenceOf, type Digest } from './note';
 
 /** Where a week begins in the device's time zone: a date, and its first moment. */
 export type WeekStart = (moment: string) => { monday: string; from: string };

@@ -4,7 +4,7 @@ import { weakSpotsListOf } from '@/core/progress/drill';
 import { weakSpotsIn } from '@/core/progress/weakSpots';
 import { history } from '@/services/storage/device';
 
-import { latestNotes } from './progress';
+import { recentDigests } from './progress';
 
 /**
  * The call source "weak spots". With no history, or one that cannot be read,
@@ -14,6 +14,6 @@ export async function weakSpotsList(
   bundledGroups: readonly CallGroup[],
   filters: CallFilters,
 ): Promise<CallList> {
-  const notes = await latestNotes(history).catch(() => []);
-  return weakSpotsListOf(weakSpotsIn(notes, filters), bundledGroups);
+  const recent = await recentDigests(history).catch(() => []);
+  return weakSpotsListOf(weakSpotsIn(recent, filters), bundledGroups);
 }

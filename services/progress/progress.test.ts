@@ -15,7 +15,7 @@ import { rowsFor } from '@/tools/simulation/practice';
 import { readToEnd } from '@/tools/simulation/progress';
 
 import { mondayOf } from './calendar';
-import { latestNotes, readProgress } from './progress';
+import { recentDigests, readProgress } from './progress';
 
 /** Sixty runs, oldest first, over seven weeks. Every fifth is a drill. */
 const RUNS = upTo(60).map((n) =>
@@ -49,7 +49,7 @@ function expected(runs) {
   });
   return {
     speed: copySpeedFrom(evidence(runs.filter(measuresSpeed).slice(-10))),
-    notes: runs
+    recent: runs
       .slice(-40)
       .reverse()
       .map(({ id, durationSec }) => ({ id, seconds: durationSec })),
@@ -125,7 +125,7 @@ test('a run that has been saved is never read for progress', async () => {
 test('a drill does not wait for a first reading', async () => {
   const store = await oldStore();
   const read = runRowsRead(store);
-  expect(await latestNotes(historyOn(store))).toHaveLength(40);
+  expect(await recentDigests(historyOn(store))).toHaveLength(40);
   expect(read).toHaveLength(50);
 });
 
@@ -190,8 +190,8 @@ test('nothing of deleted runs stays behind', async () => {
 
 test('runs of format 1 count', async () => {
   const history = historyOn(new WatchedStore(format1Texts()));
-  const { notes, speedRuns } = await shown(history);
-  expect(notes.map(({ id }) => id).sort()).toEqual(
+  const { recent, speedRuns } = await shown(history);
+  expect(recent.map(({ id }) => id).sort()).toEqual(
     sample.runs.map(({ id }) => id).sort(),
   );
   expect(speedRuns).toBeGreaterThan(0);

@@ -1,5 +1,5 @@
+import type { OpenDigest } from '@/core/progress/digest';
 import { overviewOf, type Overview } from '@/core/progress/overview';
-import type { RunNote } from '@/core/progress/note';
 import type { Step } from '@/services/storage/catalogue';
 import type { History } from '@/services/storage/history';
 
@@ -23,5 +23,5 @@ export async function readProgress(history: History): Promise<Progress> {
 }
 
 /** The latest runs, newest first. It never waits for an old history to be read. */
-export const latestNotes = async (history: History): Promise<RunNote[]> =>
-  overviewAt(await history.step()).notes;
+export const recentDigests = async (history: History): Promise<OpenDigest[]> =>
+  overviewAt(await history.step()).recent;

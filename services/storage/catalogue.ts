@@ -1,6 +1,6 @@
 import type { GroupIndex } from '@/core/bests/group';
 import { sum } from '@/core/numbers';
-import type { Digest } from '@/core/progress/note';
+import type { Digest } from '@/core/progress/digest';
 import type { GroupRef, Run, RunRef } from '@/core/run';
 
 import { GroupDigests, PAGE_RUNS, pageRow, type Page } from './groupDigests';

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { oldestFirst, type GroupIndex } from '@/core/bests/group';
-import { DIGEST_VERSION, digestOf, type Digest } from '@/core/progress/note';
+import { DIGEST_VERSION, digestOf, type Digest } from '@/core/progress/digest';
 import type { Run } from '@/core/run';
 import { fullSetupOf, type FullSetup } from '@/core/settings';
 

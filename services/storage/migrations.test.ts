@@ -73,8 +73,8 @@ const RELEASES = {
       expect(runs).toMatchObject(
         sample2.runs.with(-1, { ...sample2.runs.at(-1), ending: 'background' }),
       );
-      const { weeks, notes } = await readToEnd(history);
-      expect(notes).toHaveLength(runs.length);
+      const { weeks, recent } = await readToEnd(history);
+      expect(recent).toHaveLength(runs.length);
       expect(sum(weeks.map((it) => it.seconds))).toBe(sample2.progress.seconds);
       expect(await rows.keys('heard:')).toEqual(['heard:2025-01-12-slow']);
       expect(await rows.keys('backup')).toEqual(['backup']);

@@ -55,19 +55,19 @@ export const evidenceOf = ({ evidence }: Digest): Evidence | null =>
   evidence === null ? null : JSON.parse(evidence);
 
 /** A digest that has been opened, with its group. */
-export interface RunNote extends GroupRef, RunSummary, CallOutcomes {
+export interface OpenDigest extends GroupRef, RunSummary, CallOutcomes {
   setup: FullSetup;
   evidence: Evidence | null;
 }
 
-export const noteFrom = (
+export const openDigest = (
   {
     algoVersion,
     setupSignature,
     setup,
   }: GroupRef & { setup: FullSetup | null },
   digest: Digest,
-): RunNote => ({
+): OpenDigest => ({
   ...digest,
   ...callOutcomesIn(digest.calls),
   evidence: evidenceOf(digest),
@@ -75,5 +75,3 @@ export const noteFrom = (
   setupSignature,
   setup: setup!,
 });
-
-export const noteOf = (run: Run): RunNote => noteFrom(run, digestOf(run));
