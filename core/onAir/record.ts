@@ -32,23 +32,24 @@ export const ratePerHour = (good: number, seconds: number): number =>
   seconds > 0 ? Math.round((good * HOUR_SEC) / seconds) : 0;
 
 /** A count out of the stations that were logged or given up. */
-export interface Share {
+interface ContactShare {
   count: number;
   outOf: number;
   /** Null if there were none. */
   percent: number | null;
 }
 
-function shareOf(count: number, { onAir }: Tally): Share {
+function shareOf(count: number, { onAir }: Tally): ContactShare {
   const outOf = onAir ? onAir.contacts.length + onAir.givenUp.length : 0;
   const percent = outOf > 0 ? Math.round((100 * count) / outOf) : null;
   return { count, outOf, percent };
 }
 
-export const accuracyOf = (tally: Tally): Share => shareOf(tally.total, tally);
+export const accuracyOf = (tally: Tally): ContactShare =>
+  shareOf(tally.total, tally);
 
 /** The calls that were logged right, with no wrong call sent to them before. */
-export function firstTryOf(tally: Tally): Share {
+export function firstTryOf(tally: Tally): ContactShare {
   const logged = new Set(tally.onAir?.contacts.map(({ call }) => call));
   const clean = tally.results.filter(
     ({ call, wrongAttempts }) => logged.has(call) && wrongAttempts === 0,
