@@ -173,8 +173,8 @@ export const figureText = (setup: FullSetup, count: number): string =>
 /** What a list shows for a run: its figure, or why it has none. */
 export const resultText = (
   setup: FullSetup,
-  { complete, total }: RunSummary,
+  { complete, figure }: RunSummary,
 ): string =>
-  total === null
+  figure === null
     ? t(complete ? 'setup.noFigure' : 'setup.incomplete')
-    : figureText(setup, total);
+    : figureText(setup, figure);

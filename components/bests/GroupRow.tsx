@@ -46,7 +46,7 @@ export function GroupRow({ summary }: { summary: Listed }): ReactElement {
             as={best ? 'display' : 'strong'}
             tone={best && comparable ? 'gold' : 'muted'}
           >
-            {best ? figureText(setup, best.total) : kindText(setup, 'noBest')}
+            {best ? figureText(setup, best.figure) : kindText(setup, 'noBest')}
           </Words>
           <Words as="small" tone="muted">
             {t('bests.played', {

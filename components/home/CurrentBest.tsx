@@ -43,7 +43,7 @@ export function CurrentBest({ setup }: { setup: FullSetup }): ReactElement {
             </Words>
           </View>
           <Words as="title" tone="gold" testID="home-best">
-            {figureText(setup, best.total)}
+            {figureText(setup, best.figure)}
           </Words>
         </Tap>
       ) : (

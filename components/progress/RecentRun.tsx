@@ -33,7 +33,7 @@ export function RecentRun({ digest }: { digest: OpenDigest }): ReactElement {
       testID="recent-run"
     >
       <View style={layout.spread}>
-        <Words as="heading" tone={run.total === null ? 'muted' : 'text'}>
+        <Words as="heading" tone={run.figure === null ? 'muted' : 'text'}>
           {resultText(setup, run)}
         </Words>
         <Words as="small" tone="secondary">

@@ -64,7 +64,7 @@ function Score({ setup, best, roomy }: ScoreProps): ReactElement {
 
 export function ScoreCard({ start }: { start: RunStart }): ReactElement {
   const { setup } = start;
-  const stored = useGroupSummary(setup).data?.best?.total;
+  const stored = useGroupSummary(setup).data?.best?.figure;
   const best = kindOf(setup).excludes(start, 'bests') ? undefined : stored;
   // The card's height matters only where it is too small for everything.
   const [height, setHeight] = useState(ROOMY);

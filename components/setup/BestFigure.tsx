@@ -32,7 +32,7 @@ export function BestFigure({ setup, best, runCount }: Props): ReactElement {
         </Words>
       </View>
       <Words as={best ? 'hero' : 'title'} tone={best ? 'gold' : 'text'}>
-        {best ? figureText(setup, best.total) : kindText(setup, 'noBest')}
+        {best ? figureText(setup, best.figure) : kindText(setup, 'noBest')}
       </Words>
       <Words as="small" tone="muted">
         {best

@@ -25,7 +25,7 @@ function consequence({ runs, setup }: GroupRuns, id: string): string {
   if (bestOf(runs)?.id !== id) return '';
   const next = bestOf(withoutRun(runs, id));
   return next
-    ? t('setup.nextBest', { total: figureText(setup!, next.total) })
+    ? t('setup.nextBest', { total: figureText(setup!, next.figure) })
     : t('setup.lastBest');
 }
 

@@ -31,7 +31,7 @@ export function RunRow({
 }: Props): ReactElement {
   const date = momentText(run.startedAt);
   const listening = listeningText(run);
-  const plain = run.total === null ? 'muted' : 'text';
+  const plain = run.figure === null ? 'muted' : 'text';
   return (
     <Card
       style={[

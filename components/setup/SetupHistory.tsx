@@ -13,9 +13,9 @@ import { t } from '@/i18n';
 import { figureText } from '@/i18n/format';
 import { useUnsavedIn } from '@/store/useHistory';
 
+import { FiguresChart } from './FiguresChart';
 import { InsightCards } from './InsightCards';
 import { SetupOverview } from './SetupOverview';
-import { TotalsChart } from './TotalsChart';
 import { useRunRows } from './useRunRows';
 
 interface Props {
@@ -43,7 +43,7 @@ export function SetupHistory({ summary, index }: Props): ReactElement {
       {runs.length > 0 && (
         <>
           {best && (
-            <TotalsChart
+            <FiguresChart
               runs={scoredRuns(runs)}
               best={best}
               textOf={(figure) => figureText(summary.setup, figure)}

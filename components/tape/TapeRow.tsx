@@ -26,7 +26,7 @@ interface Props {
 export function TapeRow({ tape, name = '', title }: Props): ReactElement {
   const stack = useStack();
   const { heard, index } = useTapeHistory(tape).data ?? {};
-  const count = bestOf(index?.runs ?? [])?.total;
+  const count = bestOf(index?.runs ?? [])?.figure;
   return (
     <Tap
       onPress={() => stack.navigate('Tape', tapeLink(tape.code, name))}

@@ -44,7 +44,7 @@ describe('a run against its group', () => {
     again.heardBefore = true;
     const summaries = [nothing, drill, again].map(summaryOf);
     expect(bestOf(summaries)).toBeNull();
-    expect(summaries.map(({ total }) => total)).toEqual([0, 300, 400]);
+    expect(summaries.map(({ figure }) => figure)).toEqual([0, 300, 400]);
     expect(compareRun(drill, summaries)).toBeNull();
   });
 
@@ -61,7 +61,7 @@ test('the list sorts and filters, with other versions and tapes apart, and a set
     setupSignature: name,
     algoVersion,
     setup: { callers, tape, mode: tape ? 'tape' : 'pileup' },
-    best: { total },
+    best: { figure: total },
     runCount: 1,
     lastPlayedAt: `2027-01-0${day}`,
   });

@@ -32,10 +32,10 @@ export function compareRun(
   const own = runs[position];
   if (!own) return null;
   const rival = bestOf(withoutRun(runs, run.id));
-  const lead = own.total - (rival ?? own).total;
+  const lead = own.figure - (rival ?? own).figure;
   const ahead = runs.filter(
-    ({ total }, i) =>
-      total > own.total || (total === own.total && i < position),
+    ({ figure }, i) =>
+      figure > own.figure || (figure === own.figure && i < position),
   );
   const against = lead > 0 ? 'best' : lead < 0 ? 'short' : 'tie';
   return {

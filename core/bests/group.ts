@@ -8,7 +8,7 @@ export interface RunSummary {
   startedAt: string;
   complete: boolean;
   /** The figure that its kind gives it, if any. An incomplete run has none. */
-  total: number | null;
+  figure: number | null;
   /** It can be a best, which a drill or a run with no copy cannot. */
   ranked: boolean;
   owner: string | null;
@@ -19,7 +19,7 @@ export interface RunSummary {
   binaural: boolean;
   pitchSpreadHz: number;
 }
-export type Scored = RunSummary & { total: number };
+export type Scored = RunSummary & { figure: number };
 
 /** Stored runs that cannot be opened, and are left as they are. */
 export interface Unreadable {
@@ -45,7 +45,7 @@ export const summaryOf = (run: Run): RunSummary => ({
   id: run.id,
   startedAt: run.startedAt,
   complete: run.complete,
-  total: figureOf(run),
+  figure: figureOf(run),
   ranked: isRanked(run),
   owner: run.owner,
   heardBefore: run.heardBefore,
@@ -76,7 +76,7 @@ export const misdatedFirst = <T extends Dated>(
     .concat(runs.filter(({ startedAt }) => startedAt <= now));
 
 export const scoredRuns = (runs: readonly RunSummary[]): Scored[] =>
-  runs.filter((run): run is Scored => run.total !== null);
+  runs.filter((run): run is Scored => run.figure !== null);
 
 export const rankedRuns = (runs: readonly RunSummary[]): Scored[] =>
   runs.filter((run): run is Scored => run.ranked);
@@ -84,7 +84,7 @@ export const rankedRuns = (runs: readonly RunSummary[]): Scored[] =>
 /** The highest of the ranked runs, given oldest first. The earlier wins a tie. */
 export const bestOf = (runs: readonly RunSummary[]): Scored | null =>
   rankedRuns(runs).reduce<Scored | null>(
-    (best, run) => (best && best.total >= run.total ? best : run),
+    (best, run) => (best && best.figure >= run.figure ? best : run),
     null,
   );
 

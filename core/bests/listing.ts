@@ -16,7 +16,7 @@ const byRecency = (a: Listed, b: Listed, now: string): number =>
 /** Each kind has a unit of its own, so kinds are kept apart. */
 const byScore = (a: Listed, b: Listed): number =>
   compareText(b.setup.mode, a.setup.mode) ||
-  (b.best?.total ?? -1) - (a.best?.total ?? -1);
+  (b.best?.figure ?? -1) - (a.best?.figure ?? -1);
 
 export const isListed = (summary: GroupSummary): summary is Listed =>
   summary.runCount > 0;

@@ -40,7 +40,7 @@ test('the faster climb is the best, whatever its points', () => {
   const [slow, fast] = [{ ...climb(24, 1), total: 9000 }, climb(40, 2)];
   expect(bestOf([slow, fast].map(summaryOf))).toMatchObject({
     id: fast.id,
-    total: figureOf(fast),
+    figure: figureOf(fast),
   });
   expect(figureOf(fast)).toBeGreaterThan(28);
   expect(figureOf(fast)).toBeLessThan(42);

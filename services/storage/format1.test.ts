@@ -10,7 +10,7 @@ import { busiestRun, simulatedRun } from '@/tools/simulation/operator';
 
 import { PublishQueue } from './publishQueue';
 import { loadSettings, saveSettings } from './settingsRow';
-import { format1Texts } from './testing/browser';
+import { format1Summaries, format1Texts } from './testing/browser';
 import sample from './testing/format1.json';
 
 // Users have this on their devices. Every later release must open it whole, so
@@ -21,7 +21,7 @@ test('a device that holds format 1 opens whole', async () => {
   const store = stored();
   const history = historyOn(store);
   expect((await loadSettings(rowsOn(store))).chosen).toEqual(sample.settings);
-  expect(await history.summaries()).toMatchObject(sample.standings);
+  expect(await history.summaries()).toMatchObject(format1Summaries);
   for (const run of sample.runs) {
     const { value } = await history.load(run);
     // A run no longer carries the consent to publish.

@@ -147,7 +147,7 @@ describe.each([
     expect(await history.summary(BEST)).toMatchObject({
       [kind]: 1,
       runCount: 2,
-      best: { total: 200 },
+      best: { figure: 200 },
     });
     expect(store.texts.get(runKey('run', BEST))).toBe(text);
   });
@@ -164,7 +164,7 @@ test('nothing overwrites or deletes rows of a newer format', async () => {
   await history.save(BEST);
   expect(await history.summary(BEST)).toMatchObject({
     newer: 1,
-    best: { total: 250 },
+    best: { figure: 250 },
   });
   await history.deleteAll();
   expect(store.texts).toEqual(newer);

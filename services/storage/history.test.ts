@@ -155,7 +155,7 @@ test.each([
     store.texts.set(key, store.texts.get(key).slice(0, -9));
     const history = historyOn(store);
     expect(await look(history, best)).toMatchObject({ damaged: 1 });
-    expect((await history.summary(best)).best.total).toBe(200);
+    expect((await history.summary(best)).best.figure).toBe(200);
 
     await history.deleteDamaged(best);
     expect(await history.summaries()).toMatchObject([

@@ -14,6 +14,7 @@ import {
   atEachCall,
   fakeBrowser,
   FAULTS,
+  format1Summaries,
   format1Texts,
   textsOf,
 } from './testing/browser';
@@ -40,7 +41,7 @@ const RELEASES = {
   '1.0': {
     browser: () => fakeBrowser(format1Texts()),
     async expectWhole(browser) {
-      expect(await launch(browser)).toMatchObject(sample.standings);
+      expect(await launch(browser)).toMatchObject(format1Summaries);
       const runs = await browser.history.loadMany(sample.runs);
       expect(runs.map(({ value }) => value.results)).toMatchObject(
         sample.runs.map(({ results }) => results),

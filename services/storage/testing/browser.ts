@@ -71,3 +71,10 @@ export async function atEachCall(fails, trial) {
   }
   return calls;
 }
+
+/** The bests that release 1.0 showed. It called a figure a total. */
+export const format1Summaries = sample.standings.map((group) => {
+  if (!group.best) return group;
+  const { total, ...best } = group.best;
+  return { ...group, best: { ...best, figure: total } };
+});

@@ -62,8 +62,8 @@ export function recomputed(runs) {
   for (const run of [...runs].sort((a, b) => a.seed - b.seed)) {
     const group = (groups[nameOf(run)] ??= { runCount: 0, best: null });
     group.runCount++;
-    if (run.complete && run.total > (group.best?.total ?? 0)) {
-      group.best = { id: run.id, total: run.total };
+    if (run.complete && run.total > (group.best?.figure ?? 0)) {
+      group.best = { id: run.id, figure: run.total };
     }
   }
   return groups;
@@ -73,6 +73,6 @@ export const shown = (summaries) =>
   Object.fromEntries(
     summaries.map(({ runCount, best, ...group }) => [
       nameOf(group),
-      { runCount, best: best && { id: best.id, total: best.total } },
+      { runCount, best: best && { id: best.id, figure: best.figure } },
     ]),
   );

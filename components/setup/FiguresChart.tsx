@@ -13,7 +13,7 @@ import { layout, tint } from '@/theme/look';
 
 /** With more runs than this, their dots would merge. */
 const MOST_DOTS = 40;
-/** One total varies by about a fifth through luck, so several are averaged. */
+/** One figure varies by about a fifth through luck, so several are averaged. */
 const AVERAGED_RUNS = 5;
 
 interface Props {
@@ -28,13 +28,13 @@ function describe({ runs, best, textOf }: Props, averages: number[]): string {
   return [
     t('progress.totals.spoken', {
       runs: t('common.runs', { count: runs.length }),
-      first: textOf(first.total),
+      first: textOf(first.figure),
       from: dayText(first.startedAt),
-      last: textOf(last.total),
+      last: textOf(last.figure),
       to: dayText(last.startedAt),
     }),
     t('progress.totals.spokenBest', {
-      total: textOf(best.total),
+      total: textOf(best.figure),
       day: dayText(best.startedAt),
     }),
     ...averages.slice(-1).map((latest) =>
@@ -46,16 +46,16 @@ function describe({ runs, best, textOf }: Props, averages: number[]): string {
   ].join(' ');
 }
 
-/** Every complete run's total in order, with the best ringed and an average. */
-export function TotalsChart({ runs, best, textOf }: Props): ReactElement {
-  const totals = runs.map(({ total }) => total);
-  const averages = movingAverage(totals, AVERAGED_RUNS);
+/** Every complete run's figure in order, with the best ringed and an average. */
+export function FiguresChart({ runs, best, textOf }: Props): ReactElement {
+  const figures = runs.map(({ figure }) => figure);
+  const averages = movingAverage(figures, AVERAGED_RUNS);
   const average = averages.at(-1);
 
   function draw(place: Place): ReactElement {
-    const at = (run: number, total: number): ReturnType<Place> =>
-      place(runs.length > 1 ? run / (runs.length - 1) : 0.5, total);
-    const dots = totals.map((total, run) => at(run, total));
+    const at = (run: number, figure: number): ReturnType<Place> =>
+      place(runs.length > 1 ? run / (runs.length - 1) : 0.5, figure);
+    const dots = figures.map((figure, run) => at(run, figure));
     const few = runs.length <= MOST_DOTS;
     return (
       <>
@@ -95,11 +95,11 @@ export function TotalsChart({ runs, best, textOf }: Props): ReactElement {
           </Words>
         )}
         <Words as="caption" tone="gold">
-          {t('progress.totals.best', { total: textOf(best.total) })}
+          {t('progress.totals.best', { total: textOf(best.figure) })}
         </Words>
       </View>
       <Chart
-        values={[0, ...totals]}
+        values={[0, ...figures]}
         ends={[dayText(runs[0]!.startedAt), dayText(runs.at(-1)!.startedAt)]}
         description={describe({ runs, best, textOf }, averages)}
       >
