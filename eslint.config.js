@@ -65,6 +65,19 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['{app,components}/**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXElement[openingElement.name.name!=/^(Words|Text)$/] > JSXExpressionContainer > Literal',
+          message: 'A phone can draw text, even a space, only inside Words.',
+        },
+      ],
+    },
+  },
+  {
     files: ['core/**'],
     ignores: TESTS,
     rules: {

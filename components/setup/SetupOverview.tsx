@@ -41,7 +41,7 @@ export function SetupOverview({ summary }: { summary: Listed }): ReactElement {
         </Tap>
       ) : (
         <View style={layout.row}>{figure}</View>
-      )}{' '}
+      )}
     </Card>
   );
 }
