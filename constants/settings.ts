@@ -16,7 +16,7 @@ export type ModeName = (typeof MODE_NAMES)[number];
 export const PUBLISH_MODES = ['manual', 'prompt', 'auto'] as const;
 
 /** An own list is named by `list:` and its id. */
-type CallSource = 'bundled' | 'weakSpots' | `list:${string}`;
+export type CallSource = 'bundled' | 'weakSpots' | `list:${string}`;
 
 /*
  * These tables are the one declaration of each setting. The types, validation,

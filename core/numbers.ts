@@ -16,3 +16,7 @@ export const upTo = (count: number): number[] =>
 export const turnPerMs = (hz: number): number => (2 * Math.PI * hz) / 1000;
 
 export type Share = [some: number, outOf: number];
+
+/** A share in whole percent. A share of nothing has none. */
+export const percentOf = (some: number, outOf: number): number | null =>
+  outOf > 0 ? Math.round((100 * some) / outOf) : null;

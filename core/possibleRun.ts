@@ -1,13 +1,10 @@
-import { hash } from 'fast-sha256';
-
 import { CALLER_WPM } from '@/constants/rules';
 import { IMPAIRMENTS, type ModeName } from '@/constants/settings';
 
-import { signatureText } from './bests/signature';
+import { signatureOf } from './bests/signature';
 import { sum } from './numbers';
 import type { CallerResult, Run } from './run';
 import { awardFor } from './scoring/points';
-import type { RunSettings } from './settings';
 
 // A run that fails here is called damaged, and can then be removed. So these
 // bounds lie well beyond all that any release has played, and owe nothing to
@@ -42,19 +39,6 @@ const TOP_LEVEL = 3;
 const MOST_POINTS_A_CALLER = 2000;
 /** A run's callers, sends, wrong attempts, events and rungs together. */
 const MOST_ITEMS = 100_000;
-
-/** Hashing is slow on a phone, and a history has few setups. */
-const signatures = new Map<string, string>();
-
-function signatureOf(setup: RunSettings): string {
-  const text = signatureText(setup);
-  if (!signatures.has(text)) {
-    const ascii = Uint8Array.from(text, (each) => each.charCodeAt(0));
-    const hex = (byte: number): string => byte.toString(16).padStart(2, '0');
-    signatures.set(text, Array.from(hash(ascii), hex).join(''));
-  }
-  return signatures.get(text)!;
-}
 
 const hasPossibleSetup = ({ setup, setupSignature }: Run): boolean =>
   setup.callers <= MOST_CALLERS_AT_ONCE &&

@@ -5,12 +5,12 @@ import { useState } from 'react';
 import { compareRun, type Comparison } from '@/core/bests/comparison';
 import type { GroupIndex, GroupSummary } from '@/core/bests/group';
 import { insightsFrom, type Insights } from '@/core/bests/insights';
-import { signatureText } from '@/core/bests/signature';
+import { signatureOf } from '@/core/bests/signature';
 import { versionOf } from '@/core/kinds';
 import type { GroupRef, Run, RunRef } from '@/core/run';
 import type { FullSetup } from '@/core/settings';
 import { isRecent, lastBackupAt } from '@/services/backup/lastBackup';
-import { signatureOf } from '@/services/identity';
+import { TOPICS } from '@/services/queryClient';
 import { deviceRows, history } from '@/services/storage/device';
 import { deviceStore, type Risk } from '@/services/storage/deviceStore';
 import { tryStorage, type StorageFault } from '@/services/storage/room';
@@ -25,7 +25,7 @@ export function useStored<T>(
   read: () => Promise<T>,
 ): UseQueryResult<T> {
   return useQuery({
-    queryKey: ['history', ...key],
+    queryKey: [...TOPICS.history, ...key],
     queryFn: read,
     enabled: useIsFocused(),
   });
@@ -34,10 +34,10 @@ export function useStored<T>(
 export const useGroupSummary = (
   setup: FullSetup,
 ): UseQueryResult<GroupSummary> =>
-  useStored(['summary', signatureText(setup)], async () =>
+  useStored(['summary', signatureOf(setup)], () =>
     history.summary({
       algoVersion: versionOf(setup),
-      setupSignature: await signatureOf(setup),
+      setupSignature: signatureOf(setup),
     }),
   );
 

@@ -19,7 +19,7 @@ import { noteBackup } from '@/services/backup/lastBackup';
 import { ownLists } from '@/services/callLists';
 import { pickFile, saveFile, shareFile } from '@/services/device/files';
 import type { NewFile } from '@/services/device/pickedFile';
-import { queryClient } from '@/services/queryClient';
+import { queryClient, TOPICS } from '@/services/queryClient';
 import { deviceRows, history, publishQueue } from '@/services/storage/device';
 import { useAccount } from '@/store/useAccount';
 import { useHistory } from '@/store/useHistory';
@@ -105,7 +105,7 @@ export const useBackupExport = (): ExportTask =>
     if (made && outlet === 'save' && !made.partial) {
       // The file is made, even if storage is too full to note that.
       await noteBackup(deviceRows, now).catch(() => undefined);
-      void queryClient.invalidateQueries({ queryKey: ['history'] });
+      void queryClient.invalidateQueries({ queryKey: TOPICS.history });
     }
     return made;
   });

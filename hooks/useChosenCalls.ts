@@ -4,6 +4,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { CallList } from '@/core/calls/callList';
 import { runSettingsOf } from '@/core/kinds';
 import { openCallList } from '@/services/callLists';
+import { TOPICS } from '@/services/queryClient';
 import { useSettings } from '@/store/useSettings';
 
 import { useSetting } from './useSetting';
@@ -32,7 +33,7 @@ export function useChosenCalls(): ChosenCalls {
     error,
     refetch: retry,
   } = useQuery({
-    queryKey: ['calls', 'chosen', choice],
+    queryKey: [...TOPICS.calls, 'chosen', choice],
     queryFn: () => openCallList(choice),
     placeholderData: keepPreviousData,
     enabled: useIsFocused(),

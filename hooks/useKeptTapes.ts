@@ -3,13 +3,13 @@ import { useEffect } from 'react';
 
 import { tidyName } from '@/core/tape/name';
 import { dayOf, type Tape } from '@/core/tape/tape';
-import { queryClient } from '@/services/queryClient';
+import { queryClient, TOPICS } from '@/services/queryClient';
 import { deviceRows } from '@/services/storage/device';
 import { KeptTapes, type KeptTape } from '@/services/storage/keptTapes';
 
 const keptTapes = new KeptTapes(deviceRows);
 
-const ALL = { queryKey: ['keptTapes'], queryFn: () => keptTapes.all() };
+const ALL = { queryKey: TOPICS.keptTapes, queryFn: () => keptTapes.all() };
 
 /** A first reading that is under way would otherwise stand, though it is out of date. */
 async function readAgain(): Promise<void> {

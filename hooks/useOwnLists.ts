@@ -4,13 +4,16 @@ import { listIdOf } from '@/core/calls/ownList';
 import type { PracticeOptions } from '@/core/settings';
 import { ownLists } from '@/services/callLists';
 import type { OwnList } from '@/services/lists/ownLists';
-import { queryClient } from '@/services/queryClient';
+import { queryClient, TOPICS } from '@/services/queryClient';
 
 ownLists.subscribe(
-  () => void queryClient.invalidateQueries({ queryKey: ['calls'] }),
+  () => void queryClient.invalidateQueries({ queryKey: TOPICS.calls }),
 );
 
-const ALL = { queryKey: ['calls', 'lists'], queryFn: () => ownLists.all() };
+const ALL = {
+  queryKey: [...TOPICS.calls, 'lists'],
+  queryFn: () => ownLists.all(),
+};
 
 export const useOwnLists = (): UseQueryResult<OwnList[]> => useQuery(ALL);
 

@@ -3,12 +3,10 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 
 import type { OwnRank, OwnScore, Score, ScoreFilter } from '@/core/api/scores';
 import type { OwnTape } from '@/core/api/tapes';
-import { signatureText } from '@/core/bests/signature';
-import type { Run } from '@/core/run';
+import { signatureOf } from '@/core/bests/signature';
 import type { Setup } from '@/core/settings';
 import type { AccountClient } from '@/services/api/accountClient';
 import { api } from '@/services/api/server';
-import { sha256Of } from '@/services/identity';
 import { TOPICS } from '@/services/queryClient';
 import { useAccount } from '@/store/useAccount';
 
@@ -17,14 +15,12 @@ import { useScorePages, type ScorePages } from './useScorePages';
 /** The server's filters, with a setup in place of its signature. */
 export type Board = ScoreFilter & { setup?: Setup };
 
-const filterOf = async ({ setup, ...filter }: Board): Promise<ScoreFilter> =>
-  setup
-    ? { ...filter, setupSignature: await sha256Of(signatureText(setup)) }
-    : filter;
+const filterOf = ({ setup, ...filter }: Board): ScoreFilter =>
+  setup ? { ...filter, setupSignature: signatureOf(setup) } : filter;
 
 export const useLeaderboard = (board: Board): ScorePages<Score> =>
-  useScorePages([...TOPICS.boards, board], async (page) =>
-    api.leaderboard(await filterOf(board), page),
+  useScorePages([...TOPICS.boards, board], (page) =>
+    api.leaderboard(filterOf(board), page),
   );
 
 export const useOwnScores = (client: AccountClient): ScorePages<OwnScore> =>
@@ -51,7 +47,7 @@ export function useOwnPlace<Place>(
 }
 
 export const useOwnRank = (board: Board): OwnRank['own'] | undefined =>
-  useOwnPlace(board, async (client) => client.ownRank(await filterOf(board)));
+  useOwnPlace(board, (client) => client.ownRank(filterOf(board)));
 
 /** Every row of a review may ask, and one answer serves them all for this long. */
 const OWN_TAPE_FRESH_MS = 30_000;
@@ -61,11 +57,3 @@ export const useOwnTape = (code: string | null): OwnTape | undefined =>
   useOwnPlace(code, (client) => client.ownTape(code!), {
     staleTime: OWN_TAPE_FRESH_MS,
   });
-
-/** How a tape's other operators did, once this one has a score on it. */
-export function useOthersCopied({
-  setup: { tape },
-}: Run): { others: number; copiedBy: Record<string, number> } | undefined {
-  const own = useOwnTape(tape)?.own;
-  return own ? { others: own.others, copiedBy: own.copies } : undefined;
-}

@@ -5,6 +5,7 @@ import { isFutureTape, type Tape } from '@/core/tape/tape';
 import { hasServer } from '@/services/api/server';
 import { notHandedIn, type NotHandedIn } from '@/services/game/notHandedIn';
 import { countCalls, historyOf, type TapeHistory } from '@/services/game/tapes';
+import { TOPICS } from '@/services/queryClient';
 import { hearings, history } from '@/services/storage/device';
 import { useAccount } from '@/store/useAccount';
 
@@ -42,7 +43,7 @@ export function useNotHandedIn(): NotHandedIn[] {
 /** How many calls a tape has, once its call list has been loaded. */
 export const useCallCount = (tape: Tape): number | undefined =>
   useQuery({
-    queryKey: ['calls', 'tape', tape.code],
+    queryKey: [...TOPICS.calls, 'tape', tape.code],
     queryFn: () => countCalls(tape),
     staleTime: Infinity,
   }).data;

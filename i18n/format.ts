@@ -29,6 +29,9 @@ const moments = new Intl.DateTimeFormat('en-GB', {
 });
 
 export const dayText = (iso: string): string => days.format(new Date(iso));
+/** A date such as 2027-03-01. It is read as local noon, so no time zone moves it. */
+export const dateText = (date: string): string => dayText(`${date}T12:00:00`);
+
 export const momentText = (iso: string): string =>
   moments.format(new Date(iso));
 

@@ -19,9 +19,8 @@ export class NoCalls extends Error {}
 export const ownLists = new OwnLists(listFiles, sha256Of);
 
 /** The bundled list is large, so a browser fetches it after the first screen. */
-export const loadBundledList = (): Promise<
-  typeof import('@/data/bundledList')
-> => import('@/data/bundledList');
+const loadBundledList = (): Promise<typeof import('@/data/bundledList')> =>
+  import('@/data/bundledList');
 
 type CallChoice = CallFilters &
   Pick<PracticeOptions, 'callSource' | 'exchange'>;

@@ -15,6 +15,9 @@ export const TOPICS = {
   history: ['history'],
   // Deleting a run deletes its entry, so the queue follows the history too.
   queue: ['history', 'queue'],
+  /** The call lists, and whatever is counted from them. */
+  calls: ['calls'],
+  keptTapes: ['keptTapes'],
   /** All that the server says of scores, which is both of the next two. */
   scores: ['server', 'scores'],
   /** The public boards, which are kept for use offline. */

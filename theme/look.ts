@@ -34,7 +34,7 @@ export const THUMB = 44;
 /** The widths of window at which the layout changes. */
 export const WINDOW = { cramped: 280, wide: 900 } as const;
 /** One column of content is at most this wide, so that its lines can be read. */
-export const COLUMN = 680;
+const COLUMN = 680;
 /** A page in a wide window is at most this wide, and has room for two columns. */
 export const WIDE_PAGE = 1200;
 

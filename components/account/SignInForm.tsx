@@ -8,7 +8,7 @@ import { Pill } from '@/components/common/Pill';
 import { problemText } from '@/components/common/problemText';
 import { Scroll } from '@/components/common/Scroll';
 import { Words } from '@/components/common/Words';
-import { SlowNote } from '@/components/publish/SlowNote';
+import { WhyWaiting } from '@/components/publish/WhyWaiting';
 import {
   signInSchema,
   signUpSchema,
@@ -86,7 +86,7 @@ export function SignInForm(): ReactElement {
           busy={form.busy && sent === 'signup'}
         />
         {form.busy && (
-          <SlowNote afterMs={SLOW_MS} text={t('account.waitingTurn')} />
+          <WhyWaiting afterMs={SLOW_MS} text={t('account.waitingTurn')} />
         )}
       </Card>
       {lapsed && (

@@ -1,7 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
+import { useHasLasted } from '@/hooks/useHasLasted';
 import { t } from '@/i18n';
 import { layout, tint } from '@/theme/look';
 
@@ -27,11 +28,7 @@ export function Waiting({
   query: UseQueryResult;
 }): ReactElement | null {
   // Storage mostly answers sooner than a spinner could be seen.
-  const [slow, setSlow] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSlow(true), SLOW_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const slow = useHasLasted(SLOW_MS);
   if (!query.isError) return slow ? <Spinner /> : null;
   return (
     <View style={layout.content}>

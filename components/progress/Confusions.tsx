@@ -13,7 +13,7 @@ import {
   MOST_CONFUSIONS,
   type ConfusionTrend,
 } from '@/core/progress/weakSpots';
-import type { Confusion } from '@/core/review/confusions';
+import { pairOf, type Confusion } from '@/core/review/confusions';
 import { charactersTrack } from '@/core/track/listen';
 import { usePlayer } from '@/hooks/usePlayer';
 import { t } from '@/i18n';
@@ -22,8 +22,6 @@ import { useSettings } from '@/store/useSettings';
 import { layout } from '@/theme/look';
 
 type Shown = Confusion | ConfusionTrend;
-
-const pairOf = ({ sent, typed }: Confusion): string => sent + typed;
 
 function trendText({ sent, percent, earlierPercent }: ConfusionTrend): string {
   return dotted(

@@ -5,13 +5,10 @@ import { Circle } from 'react-native-svg';
 import { Card } from '@/components/common/Card';
 import { Words } from '@/components/common/Words';
 import { t } from '@/i18n';
-import { dayText } from '@/i18n/format';
+import { dateText } from '@/i18n/format';
 import { layout, tint } from '@/theme/look';
 
 import { Chart, Course, type Place } from './Chart';
-
-/** Noon, local time, so that the date is the same in every time zone. */
-const mondayText = (monday: string): string => dayText(`${monday}T12:00:00`);
 
 interface Props {
   title: string;
@@ -56,7 +53,7 @@ export function WeeksCard({
 
   const spoken = weeks
     .map(({ monday, text }) =>
-      t('progress.weeks.week', { day: mondayText(monday), text }),
+      t('progress.weeks.week', { day: dateText(monday), text }),
     )
     .join(' ');
   return (
@@ -74,7 +71,7 @@ export function WeeksCard({
       ) : (
         <Chart
           values={scale}
-          ends={[mondayText(first.monday), mondayText(last.monday)]}
+          ends={[dateText(first.monday), dateText(last.monday)]}
           description={t('progress.weeks.spoken', { title, weeks: spoken })}
         >
           {draw}

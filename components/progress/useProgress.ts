@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { readProgress, type Progress } from '@/services/progress/progress';
+import { TOPICS } from '@/services/queryClient';
 import { history } from '@/services/storage/device';
 import { useRun } from '@/store/useRun';
 
@@ -14,7 +15,7 @@ export function useProgress(): UseQueryResult<Progress> {
     ({ stage }) => stage.name === 'starting' || stage.name === 'playing',
   );
   return useQuery({
-    queryKey: ['history', 'progress'],
+    queryKey: [...TOPICS.history, 'progress'],
     queryFn: () => readProgress(history),
     enabled: useIsFocused() && !running,
     refetchInterval: ({ state }) =>

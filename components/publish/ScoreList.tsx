@@ -9,7 +9,7 @@ import { Words } from '@/components/common/Words';
 import type { ScorePages } from '@/hooks/useScorePages';
 import { t } from '@/i18n';
 
-import { SlowNote } from './SlowNote';
+import { WhyWaiting } from './WhyWaiting';
 
 const SLOW_MS = 700;
 
@@ -74,7 +74,7 @@ export function ScoreList<Row extends { id: string }>({
             />
           )}
           {!error && refreshing && (
-            <SlowNote afterMs={SLOW_MS} text={t('leaderboard.refreshing')} />
+            <WhyWaiting afterMs={SLOW_MS} text={t('leaderboard.refreshing')} />
           )}
           {!error && rows?.length === 0 && (
             <Words tone="secondary">{emptyText}</Words>

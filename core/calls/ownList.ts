@@ -1,10 +1,10 @@
 import * as z from 'zod';
 
 import { CALL_LENGTH } from '@/constants/rules';
+import type { CallSource } from '@/constants/settings';
 import { tidyCall } from '@/core/callsign';
 import { SENDABLE } from '@/core/morse/timing';
 import type { CallGroup } from '@/core/pileup/pool';
-import type { PracticeOptions } from '@/core/settings';
 
 import { inSteps, type Steps } from './steps';
 
@@ -42,7 +42,6 @@ export const addsTo = (kept: readonly ListCopy[], copy: ListCopy): boolean =>
     ({ calls, facts }) => calls === copy.calls && (facts || !copy.facts),
   );
 
-type CallSource = PracticeOptions['callSource'];
 const OWN_SOURCE = 'list:';
 
 export const sourceOfList = (id: string): CallSource => `${OWN_SOURCE}${id}`;

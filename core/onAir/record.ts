@@ -1,3 +1,4 @@
+import { percentOf } from '@/core/numbers';
 import type { Tally } from '@/core/run';
 
 /** A line of your log, beside what was sent. */
@@ -41,8 +42,7 @@ interface ContactShare {
 
 function shareOf(count: number, { onAir }: Tally): ContactShare {
   const outOf = onAir ? onAir.contacts.length + onAir.givenUp.length : 0;
-  const percent = outOf > 0 ? Math.round((100 * count) / outOf) : null;
-  return { count, outOf, percent };
+  return { count, outOf, percent: percentOf(count, outOf) };
 }
 
 export const accuracyOf = (tally: Tally): ContactShare =>

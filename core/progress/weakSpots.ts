@@ -1,5 +1,5 @@
 import { passesFilters, type CallFilters } from '@/core/calls/callList';
-import { sum } from '@/core/numbers';
+import { percentOf, sum } from '@/core/numbers';
 import { addUpConfusions, type Confusion } from '@/core/review/confusions';
 
 import type { OpenDigest } from './digest';
@@ -80,8 +80,7 @@ function percentIn(
   const slips = runs
     .flatMap(({ confusions }) => confusions)
     .filter((each) => each.sent === sent && each.typed === typed);
-  const count = sum(slips.map((each) => each.count));
-  return chances > 0 ? Math.round((100 * count) / chances) : null;
+  return percentOf(sum(slips.map(({ count }) => count)), chances);
 }
 
 /** The most frequent confusions of late, each against the runs before. */

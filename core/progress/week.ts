@@ -1,4 +1,4 @@
-import { sum } from '@/core/numbers';
+import { percentOf, sum } from '@/core/numbers';
 
 import { copySpeedFrom, type CopySpeed } from './copySpeed';
 import { evidenceOf, type Digest } from './digest';
@@ -68,8 +68,7 @@ export const weekFirstHearings = (
     .flatMap(({ monday, runs }) => {
       const copied = sum(runs.map((run) => run.firstHearings[0]));
       const heard = sum(runs.map((run) => run.firstHearings[1]));
-      return heard > 0
-        ? { monday, percent: Math.round((100 * copied) / heard) }
-        : [];
+      const percent = percentOf(copied, heard);
+      return percent === null ? [] : { monday, percent };
     })
     .reverse();

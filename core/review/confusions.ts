@@ -26,7 +26,7 @@ function slipsIn(call: string, text: string): Confusion[] {
     .filter(({ typed }) => SENDABLE.test(typed));
 }
 
-const pairOf = ({ sent, typed }: Confusion): string => sent + typed;
+export const pairOf = ({ sent, typed }: Confusion): string => sent + typed;
 
 /** Adds up the counts of each pair of characters, most frequent first. */
 export function addUpConfusions(all: readonly Confusion[]): Confusion[] {

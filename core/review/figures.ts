@@ -1,3 +1,4 @@
+import { percentOf } from '@/core/numbers';
 import type { CallerResult, Tally } from '@/core/run';
 
 export interface CopyRate {
@@ -11,8 +12,7 @@ export interface CopyRate {
 export function copyRate(results: readonly CallerResult[]): CopyRate {
   const copied = results.filter(({ status }) => status === 'copied').length;
   const heard = copied + results.filter(wasMissed).length;
-  const percent = heard > 0 ? Math.round((100 * copied) / heard) : null;
-  return { copied, heard, percent };
+  return { copied, heard, percent: percentOf(copied, heard) };
 }
 
 export const callsPerMinute = ({ results, durationSec }: Tally): number =>

@@ -80,7 +80,7 @@ function lengthsInDits(
   if (!range) return strokes.map((stroke) => PARIS[stroke]);
 
   const habits = new Dice(station.seed, 'fist');
-  const key = KEY_KINDS[habits.integer({ min: 0, max: 2 })]!;
+  const key = habits.oneOf(KEY_KINDS);
   const stray = habits.between(range);
   const weight = stray * habits.between(key.weight);
   const longer = stray * (habits.between(key.dahRatio) - PARIS.dah);

@@ -6,12 +6,13 @@ import { Worker, type MessagePort } from 'node:worker_threads';
 import type { FastifyRequest } from 'fastify';
 
 import type { Submission } from '@/core/api/scores';
+import { callsOn } from '@/core/tape/calls';
 import type { Tape } from '@/core/tape/tape';
+import { bundledListNamed } from '@/data/bundledList';
 
 import { HttpError } from '../http/httpError';
 import { takingTurns } from '../limits/turns';
 import { POST_WAIT_MS } from './postTurns';
-import { callsOn } from './tapeCode';
 import { impossibleRecord, verify, type Findings } from './verify';
 
 type Job = { submission: Submission } | { tape: Tape };
@@ -26,7 +27,10 @@ export type Rerunner = (job: Job) => Outcome | Promise<Outcome>;
 export function onThisThread(job: Job): Outcome {
   try {
     return {
-      value: 'tape' in job ? callsOn(job.tape) : verify(job.submission),
+      value:
+        'tape' in job
+          ? callsOn(job.tape, bundledListNamed(job.tape.listId)!)
+          : verify(job.submission),
     };
   } catch (error) {
     if (!(error instanceof HttpError)) return { error };

@@ -1,8 +1,5 @@
-import { rerun } from '@/core/pileup/rerun';
-import { DEFAULT_RUN_SETTINGS } from '@/core/settings';
 import { CODE_PROBLEMS, readTapeCode } from '@/core/tape/readCode';
-import { isFutureTape, tapeSettings, type Tape } from '@/core/tape/tape';
-import { bundledListNamed } from '@/data/bundledList';
+import { isFutureTape, type Tape } from '@/core/tape/tape';
 
 import { HttpError } from '../http/httpError';
 
@@ -19,14 +16,4 @@ export function tapeOrRefuse(code: string, status: number): Tape {
   if (isFutureTape(tape, new Date()))
     throw new HttpError(status, PROBLEMS.future);
   return tape;
-}
-
-/** A tape's calls in the order of their coming, by a re-run without an entry. */
-export function callsOn(tape: Tape): string[] {
-  const { seed, algoVersion, listId } = tape;
-  const settings = tapeSettings(tape, DEFAULT_RUN_SETTINGS);
-  const pool = bundledListNamed(listId)!.pool(seed, settings);
-  return rerun({ settings, seed, algoVersion, pool }, [])!.results.map(
-    ({ call }) => call,
-  );
 }

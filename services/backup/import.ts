@@ -11,6 +11,7 @@ import { mayPublish } from '@/core/publishing';
 import { consentOf, DEFAULT_SETTINGS, type Settings } from '@/core/settings';
 import { Hearings } from '@/services/storage/hearings';
 import type { IncomingRun } from '@/services/storage/incomingRuns';
+import { pendingRow } from '@/services/storage/publishQueue';
 import { checkSettings } from '@/services/storage/settingsRow';
 
 import type { DeviceData, OnProgress } from './deviceData';
@@ -19,14 +20,7 @@ import { openRun, RunSorter, type Skipped } from './runSorter';
 /** Each addition to the history has a cost of its own, so runs are gathered. */
 const BYTES_AN_ADDITION = 8 * 1024 * 1024;
 
-const queuedSchema = z.object({
-  run: z.object({
-    id: z.string(),
-    algoVersion: z.int(),
-    setupSignature: z.string(),
-  }),
-  userId: z.string(),
-});
+const queuedSchema = pendingRow.pick({ run: true, userId: true });
 type Queued = z.infer<typeof queuedSchema>;
 
 /** What importing a backup would do. Making a plan changes nothing. */

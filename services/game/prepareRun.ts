@@ -16,7 +16,7 @@ export async function prepareRun(
   const setup = runSettingsOf({ ...plan.setup, ...earsOf(ears) });
   const { seed = newSeed(), algoVersion = versionOf(setup) } = plan;
   const list = await openCallList(setup, plan.listId);
-  const start = await newRunStart({
+  const start = newRunStart({
     setup,
     algoVersion,
     seed,

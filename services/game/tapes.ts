@@ -1,14 +1,13 @@
 import { Platform } from 'react-native';
 
 import type { GroupIndex } from '@/core/bests/group';
-import { rerun } from '@/core/pileup/rerun';
-import { DEFAULT_RUN_SETTINGS } from '@/core/settings';
+import { signatureOf } from '@/core/bests/signature';
+import { callsOn } from '@/core/tape/calls';
 import { countsFor } from '@/core/tape/hearing';
 import { nameQuery } from '@/core/tape/name';
-import { tapeSettings, tapeSetup, type Tape } from '@/core/tape/tape';
+import { tapeSetup, type Tape } from '@/core/tape/tape';
 import { hasServer, serverAddress } from '@/services/api/server';
 import { openCallList } from '@/services/callLists';
-import { signatureOf } from '@/services/identity';
 import { hearings, history } from '@/services/storage/device';
 
 /** What one operator has made of a tape so far. */
@@ -25,7 +24,7 @@ export async function historyOf(
 ): Promise<TapeHistory> {
   const { runs, ...group } = await history.index({
     algoVersion: tape.algoVersion,
-    setupSignature: await signatureOf(tapeSetup(tape)),
+    setupSignature: signatureOf(tapeSetup(tape)),
   });
   const all = await hearings.of(tape.code, runs);
   const counted = all.filter((hearing) => countsFor(hearing, operator));
@@ -38,10 +37,8 @@ export async function historyOf(
 
 /** Plays a tape through without sound, to count its calls. */
 export async function countCalls(tape: Tape): Promise<number> {
-  const { seed, algoVersion, listId } = tape;
-  const settings = tapeSettings(tape, DEFAULT_RUN_SETTINGS);
-  const pool = (await openCallList(settings, listId)).pool(seed, settings);
-  return rerun({ settings, seed, algoVersion, pool }, [])!.results.length;
+  const list = await openCallList(tapeSetup(tape), tape.listId);
+  return callsOn(tape, list).length;
 }
 
 /** The tape's page on the web app; null in a phone build with no server. */

@@ -5,7 +5,7 @@ import type { RunRef } from '@/core/run';
 import { runKey } from './keys';
 import type { Rows } from './rows';
 
-const pendingRow = z.object({
+export const pendingRow = z.object({
   run: z.object({
     id: z.string(),
     algoVersion: z.int(),

@@ -1,21 +1,17 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Words } from '@/components/common/Words';
+import { useHasLasted } from '@/hooks/useHasLasted';
 
 /** Explains a wait for the server, once the wait has lasted a while. */
-export function SlowNote({
+export function WhyWaiting({
   afterMs,
   text,
 }: {
   afterMs: number;
   text: string;
 }): ReactElement | null {
-  const [slow, setSlow] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSlow(true), afterMs);
-    return () => clearTimeout(timer);
-  }, [afterMs]);
-  return slow ? (
+  return useHasLasted(afterMs) ? (
     <Words as="small" tone="secondary" role="status">
       {text}
     </Words>
