@@ -15,7 +15,7 @@ import {
   type Added,
   type ImportPlan,
 } from '@/services/backup/import';
-import { noteBackup } from '@/services/backup/lastBackup';
+import { recordBackup } from '@/services/backup/lastBackup';
 import { ownLists } from '@/services/callLists';
 import { pickFile, saveFile, shareFile } from '@/services/device/files';
 import type { NewFile } from '@/services/device/pickedFile';
@@ -103,8 +103,8 @@ export const useBackupExport = (): ExportTask =>
     });
     // A share may have been cancelled, and a partial file is no backup.
     if (made && outlet === 'save' && !made.partial) {
-      // The file is made, even if storage is too full to note that.
-      await noteBackup(deviceRows, now).catch(() => undefined);
+      // The file is made, even if storage is too full to record that.
+      await recordBackup(deviceRows, now).catch(() => undefined);
       void queryClient.invalidateQueries({ queryKey: TOPICS.history });
     }
     return made;

@@ -156,7 +156,7 @@ export const listeningText = ({
     keepEarphonesAwake && t('settings.changed.earphonesAwake'),
   );
 
-export const refusalText = (reason: ListProblem): string =>
+export const listRefusalText = (reason: ListProblem): string =>
   t(`lists.refused.${reason}`, {
     megabytes: MAX_LIST_BYTES / 2 ** 20,
     calls: countText(MAX_LIST_CALLS),

@@ -9,8 +9,8 @@ import { usePublishing } from './usePublishing';
  * that storage refuses waits in memory, and Retry brings it here again.
  */
 export async function endRun(run: Run): Promise<void> {
-  // The run itself shows that its tape was heard, should this note fail.
-  hearings.note(run).catch(() => undefined);
+  // The run itself shows that its tape was heard, should this fail.
+  hearings.record(run).catch(() => undefined);
   const saved = await useHistory.getState().save(run);
   if (!saved) return;
   await usePublishing.getState().offer(run);

@@ -21,18 +21,18 @@ import { unlistTape, useKeptTapes } from '@/hooks/useKeptTapes';
 import { t } from '@/i18n';
 import { layout } from '@/theme/look';
 
-interface Listed {
+interface NamedTape {
   tape: Tape;
   name: string;
 }
 
-const removeText = ({ tape, name }: Listed): string =>
+const removeText = ({ tape, name }: NamedTape): string =>
   t('tape.kept.remove', { title: tapeTitle(tape, name) });
 
 /** The ways to a tape: today's, someone's code, a new one, or one that was kept. */
 export function TapesScreen(): ReactElement {
   const stack = useStack();
-  const [doomed, setDoomed] = useState<Listed | null>(null);
+  const [doomed, setDoomed] = useState<NamedTape | null>(null);
   const tapes = useKeptTapes()?.flatMap(({ code, name, listed }) => {
     const tape = listed && readTapeCode(code).tape;
     return tape ? { tape, name } : [];

@@ -22,7 +22,7 @@ import { Done } from './Done';
 import { TaskCard } from './TaskCard';
 import { TaskMeter } from './TaskMeter';
 
-function Outcome({
+function MadeFile({
   made,
   outlet,
 }: {
@@ -91,7 +91,7 @@ function ExportButtons({
           )}
         />
       )}
-      {data && <Outcome made={data} outlet={outlet} />}
+      {data && <MadeFile made={data} outlet={outlet} />}
     </>
   );
 }

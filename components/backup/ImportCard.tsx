@@ -14,7 +14,7 @@ import { ImportPreview } from './ImportPreview';
 import { TaskCard } from './TaskCard';
 import { TaskMeter } from './TaskMeter';
 
-function refusalText(error: Error): string {
+function whyRefused(error: Error): string {
   if (error instanceof BackupRefused) return t(`backup.refused.${error.fault}`);
   return error instanceof FileTooLarge
     ? t('backup.refused.tooLarge', { limit: MAX_BACKUP_MB })
@@ -65,7 +65,7 @@ export function ImportCard(): ReactElement {
       {reading.error && (
         <Notice
           title={t('backup.refused.title')}
-          text={refusalText(reading.error)}
+          text={whyRefused(reading.error)}
           testID="backup-refused"
         />
       )}

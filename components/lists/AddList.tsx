@@ -10,7 +10,7 @@ import { SectionLabel } from '@/components/common/SectionLabel';
 import { Words } from '@/components/common/Words';
 import { ListRefused } from '@/core/calls/ownList';
 import { t } from '@/i18n';
-import { refusalText } from '@/i18n/format';
+import { listRefusalText } from '@/i18n/format';
 import { readPastedList, readPickedList } from '@/services/lists/importList';
 import type { AddedList } from '@/services/lists/ownLists';
 import { space } from '@/theme/look';
@@ -43,7 +43,7 @@ export function AddList({
 
   const problem =
     error instanceof ListRefused
-      ? refusalText(error.reason)
+      ? listRefusalText(error.reason)
       : error && t('lists.fileFailed');
   return (
     <>

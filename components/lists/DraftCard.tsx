@@ -7,7 +7,7 @@ import { SectionLabel } from '@/components/common/SectionLabel';
 import { Toggle } from '@/components/settings/Toggle';
 import { sourceOfList, type ListRefused } from '@/core/calls/ownList';
 import { t } from '@/i18n';
-import { refusalText } from '@/i18n/format';
+import { listRefusalText } from '@/i18n/format';
 import { ownLists } from '@/services/callLists';
 import type { ListDraft } from '@/services/lists/importList';
 import type { AddedList } from '@/services/lists/ownLists';
@@ -74,7 +74,7 @@ export function DraftCard({ first, onSaved, onCancel }: Props): ReactElement {
             text={
               error.reason === 'noCalls'
                 ? t('lists.columnNeeded')
-                : refusalText(error.reason)
+                : listRefusalText(error.reason)
             }
           />
         )}

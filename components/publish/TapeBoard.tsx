@@ -34,7 +34,7 @@ interface Props {
   above: ReactElement;
 }
 
-const resultText = (
+const copiesText = (
   { total, wrongEntries }: TapeScore,
   calls?: number,
 ): string =>
@@ -94,7 +94,7 @@ function ServedBoard({ code, calls, above }: Props): ReactElement {
           {own && (
             <OwnRankCard
               place={placeText(own)}
-              result={resultText(own.score, calls)}
+              result={copiesText(own.score, calls)}
             />
           )}
           {!!pages.rows?.length && (
@@ -116,7 +116,7 @@ function ServedBoard({ code, calls, above }: Props): ReactElement {
       renderRow={(score, index) => (
         <ScoreRow
           score={score}
-          detail={[resultText(score, calls)]}
+          detail={[copiesText(score, calls)]}
           rank={rankAt(score, index)}
         />
       )}

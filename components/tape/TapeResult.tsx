@@ -9,7 +9,7 @@ import { t } from '@/i18n';
 import { hasServer } from '@/services/api/server';
 
 import { ShareButton } from './ShareButton';
-import { resultText } from './tapeText';
+import { sharedResultText } from './tapeText';
 import { useBoardHearing } from './useBoardHearing';
 
 /** On a tape's Review: shares the result, or says what can follow an interruption. */
@@ -19,7 +19,7 @@ export function TapeResult({ run }: { run: Run }): ReactElement | null {
   const { tape } = readTapeCode(run.setup.tape ?? '');
   if (!tape) return null;
   if (run.complete) {
-    const text = resultText(tape, nameOf(tape.code), run);
+    const text = sharedResultText(tape, nameOf(tape.code), run);
     return <ShareButton label={t('tape.shareResult')} text={text} />;
   }
   if (run.heardBefore || !hasServer) return null;

@@ -18,7 +18,7 @@ export const invitationText = (tape: Tape, name: string): string =>
   messageAbout(tape, name, [setupTitle(tape.recipe)]);
 
 /** A result to share. It gives away no call, so it spoils the tape for nobody. */
-export const resultText = (tape: Tape, name: string, run: Run): string =>
+export const sharedResultText = (tape: Tape, name: string, run: Run): string =>
   messageAbout(tape, name, [
     t('tape.message.result', {
       copied: run.total,

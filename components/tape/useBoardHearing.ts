@@ -13,7 +13,7 @@ export function useBoardHearing(code: string | null): void {
   useEffect(() => {
     if (!code || !operator || !handedIn) return;
     void hearings
-      .noteOnBoard(code, operator)
+      .recordOnBoard(code, operator)
       .then(() => queryClient.invalidateQueries({ queryKey: TOPICS.history }));
   }, [code, operator, handedIn]);
 }

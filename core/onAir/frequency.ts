@@ -12,7 +12,7 @@ interface Message {
 }
 
 /** A caller's move, and the moment from which its delay is counted. */
-interface Plan {
+interface PlannedMove {
   move: Move;
   fromMs: number;
 }
@@ -36,7 +36,7 @@ export class Frequency {
     private readonly outbox: Message[] = [],
     /** These two are by place. */
     private readonly latest = new Map<number, Send>(),
-    private readonly plans = new Map<number, Plan>(),
+    private readonly plans = new Map<number, PlannedMove>(),
     /** When something last happened, or null once silence has followed it. */
     private stirredMs: number | null = null,
   ) {}

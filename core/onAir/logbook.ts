@@ -16,7 +16,7 @@ export class Logbook {
 
   constructor(private readonly rules: ExchangeRules) {}
 
-  noteTry(text: string, meantFor: readonly OnAirCaller[]): void {
+  recordTry(text: string, meantFor: readonly OnAirCaller[]): void {
     this.tries.push({ text, meantFor });
   }
 
@@ -31,7 +31,7 @@ export class Logbook {
       this.rules.judge(caller.exchange, typedExchange).every((it) => it.right);
     const { call = null, exchange = null } = caller ?? {};
     this.contacts.push({ ...typed, call, exchange, good });
-    if (caller) this.noteTry(typedCall, [caller]);
+    if (caller) this.recordTry(typedCall, [caller]);
     if (good) {
       caller.copiedAtMs = atMs;
       this.total++;

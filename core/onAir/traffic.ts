@@ -148,7 +148,7 @@ export class Traffic {
     const { callers } = this.pile;
     const fitting = whoFits(typedCall, callers);
     // However wrong a call is, it can only have been meant for a lone caller.
-    this.logbook.noteTry(typedCall, callers.length === 1 ? callers : fitting);
+    this.logbook.recordTry(typedCall, callers.length === 1 ? callers : fitting);
     const calls = fitting.map(({ call }) => call);
     this.contact = { typedCall, calls, silences: 0 };
     fitting.forEach((caller) => this.askToReply(caller, atMs));

@@ -40,7 +40,7 @@ test("deleting an account makes its runs a guest's, unpublished", async () => {
   const { device, server } = await signedUp();
   const published = await device.playAndPublish();
   const ofVersion1 = await device.playAndPublish();
-  await device.history.notePublication(ofVersion1, { owner: null });
+  await device.history.recordPublication(ofVersion1, { owner: null });
   server.misbehave({ route: POST, times: 1, status: 500 });
   const queued = await device.playAndPublish();
 

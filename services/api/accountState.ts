@@ -90,7 +90,7 @@ export const accountState =
       else if (isHeld(client)) set({ client: null });
     }
 
-    async function noteCallsign(
+    async function keepCallsign(
       { userId }: AccountClient,
       callsign: string | null,
     ): Promise<void> {
@@ -129,11 +129,11 @@ export const accountState =
         const callsign = await client.callsign();
         if (!before && isHeld(client)) set({ client, deletion: null });
         // A callsign that was saved here meanwhile is the newer one.
-        if (get().profile === profile) await noteCallsign(client, callsign);
+        if (get().profile === profile) await keepCallsign(client, callsign);
       },
 
       async setCallsign(client, typed) {
-        await noteCallsign(client, await client.setCallsign(typed));
+        await keepCallsign(client, await client.setCallsign(typed));
       },
 
       async signOut() {

@@ -14,7 +14,7 @@ const guests = simulatedRun(tape.seed, tapeSettings(tape, DEFAULT_SETTINGS));
 
 async function handIn(device) {
   await device.history.save(guests);
-  await device.hearings.note(guests);
+  await device.hearings.record(guests);
   await device.publish(guests);
   return device.api.tapeScores(tape.code, PAGE);
 }

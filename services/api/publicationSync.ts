@@ -52,7 +52,7 @@ export class PublicationSync {
     }
     // The server was restored from a backup that is older than this score.
     if (run.published && run.owner !== null) {
-      await this.history.notePublication(run, UNPUBLISHED, unchanged);
+      await this.history.recordPublication(run, UNPUBLISHED, unchanged);
     }
   }
 
@@ -66,7 +66,7 @@ export class PublicationSync {
     const scores = await everyRow((page) => client.ownScores(page));
     const kept = new Set((await this.history.refs()).map(({ id }) => id));
     for (const score of scores.filter(({ runId }) => kept.has(runId))) {
-      await this.history.notePublication(
+      await this.history.recordPublication(
         runOf(score),
         { owner: client.userId },
         ({ owner }) => owner === null,
@@ -89,7 +89,7 @@ export class PublicationSync {
     publication: Publication,
     when: (run: Run) => boolean = () => true,
   ): Promise<void> {
-    await this.history.notePublication(
+    await this.history.recordPublication(
       ref,
       { ...publication, owner: userId },
       (run) => (run.owner ?? userId) === userId && when(run),

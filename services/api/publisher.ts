@@ -147,7 +147,7 @@ export class Publisher {
     const { value: run } = await history.load(ref);
     if (run?.owner !== null || !mayPublish(run, userId)) return run;
     await hearings.claim(run, userId);
-    await history.notePublication(
+    await history.recordPublication(
       ref,
       { owner: userId },
       ({ owner }) => !owner,
@@ -166,7 +166,7 @@ export class Publisher {
     if (!submission) return queue.drop(ref).then(() => false);
 
     const settle = async (publication: Publication): Promise<false> => {
-      await history.notePublication(
+      await history.recordPublication(
         ref,
         publication,
         ({ owner }) => owner === userId,

@@ -221,7 +221,7 @@ describe("a backup of an account's device", () => {
     async (answer) => {
       const to = device(undefined, 'user-1');
       await importTo(to, await text());
-      await to.history.notePublication(sample.queue[0].run, answer);
+      await to.history.recordPublication(sample.queue[0].run, answer);
       expect((await importTo(to, await text())).queue).toEqual([]);
       expect(to.published).toHaveLength(1);
     },

@@ -12,7 +12,7 @@ export async function lastBackupAt(rows: Rows): Promise<string | null> {
   return (await rows.read(KEY, backupRow)).value?.exportedAt ?? null;
 }
 
-export async function noteBackup(rows: Rows, now: Date): Promise<void> {
+export async function recordBackup(rows: Rows, now: Date): Promise<void> {
   await rows.write(KEY, { exportedAt: now.toISOString() });
 }
 

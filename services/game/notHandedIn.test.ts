@@ -46,6 +46,6 @@ test.each([
 
 test('a tape that was handed in on another device needs no reminder', async () => {
   const device = await deviceWith(made);
-  await device.hearings.noteOnBoard(made.setup.tape, 'ann');
+  await device.hearings.recordOnBoard(made.setup.tape, 'ann');
   expect(await notHandedIn(device, 'ann', NOW)).toEqual([]);
 });

@@ -38,7 +38,7 @@ test.each([
 ])('a stop at %i ms is a hearing: %s', async (ms, expected) => {
   const { history, hearings, heard } = device();
   await history.save(endedAt(ms, 'stopped'));
-  await hearings.note(endedAt(ms, 'stopped'));
+  await hearings.record(endedAt(ms, 'stopped'));
   expect(await heard()).toBe(expected);
 });
 
@@ -53,7 +53,7 @@ test('a tape during which the app was killed has been heard, also once its run i
 test('deleting the runs does not make a tape new', async () => {
   const { history, hearings, heard } = device();
   await history.save(whole);
-  await hearings.note(whole);
+  await hearings.record(whole);
   await history.deleteAll();
   expect(await heard()).toBe(true);
 });
@@ -63,13 +63,13 @@ test('a tape that full storage could not note has been heard all the same', asyn
   store.spy = (call) => {
     if (call === 'write') throw new Error('storage is full');
   };
-  await hearings.note(whole);
+  await hearings.record(whole);
   expect(await heard(hearings)).toBe(true);
 });
 
 test('a tape heard since the launch stays heard when storage cannot be read', async () => {
   const { store, hearings, heard } = device();
-  await hearings.note(whole);
+  await hearings.record(whole);
   store.spy = () => {
     throw new Error('storage is gone');
   };
@@ -83,7 +83,7 @@ test.each([
   'a hearing by %s counts for Ann, Bob and a guest: %o',
   async (owner, expected) => {
     const { hearings, heardBy } = device();
-    await hearings.note({ ...whole, owner });
+    await hearings.record({ ...whole, owner });
     expect(await heardBy('ann', 'bob', null)).toEqual(expected);
   },
 );
@@ -106,6 +106,6 @@ test.each([
 
 test("a row on the tape's board is that account's hearing", async () => {
   const { hearings, heardBy } = device();
-  await hearings.noteOnBoard(tape.code, 'ann');
+  await hearings.recordOnBoard(tape.code, 'ann');
   expect(await heardBy('ann', 'bob')).toEqual([true, false]);
 });

@@ -45,7 +45,7 @@ const distinct = (hearings: Hearing[]): Hearing[] =>
 
 /** Who has heard which tape. Deleting a run does not forget its hearing. */
 export class Hearings {
-  /** Full storage may take neither a run nor its note. */
+  /** Full storage may take neither a run nor its hearing. */
   private readonly sinceLaunch = new Map<string, Hearing[]>();
 
   constructor(
@@ -55,7 +55,7 @@ export class Hearings {
 
   /**
    * All of a tape's hearings, given its stored runs. One that was imported or
-   * ended by a kill is noted now, so that it outlasts its run.
+   * ended by a kill is recorded now, so that it outlasts its run.
    */
   of(code: string, runs: readonly RunSummary[]): Promise<Hearing[]> {
     return this.add(code, runs.filter(isHearing), runs.some(isFirstHearing));
@@ -70,13 +70,13 @@ export class Hearings {
     return hearings.some((hearing) => countsFor(hearing, start.owner));
   }
 
-  async note(run: Run): Promise<void> {
+  async record(run: Run): Promise<void> {
     if (run.setup.tape !== null && isHearing(run))
       await this.add(run.setup.tape, [run]);
   }
 
   /** An account that is on a tape's board has heard it, on whichever device. */
-  async noteOnBoard(code: string, owner: string): Promise<void> {
+  async recordOnBoard(code: string, owner: string): Promise<void> {
     const startedAt = new Date().toISOString();
     await this.add(code, [{ id: boardHearingId(owner), owner, startedAt }]);
   }
@@ -91,7 +91,7 @@ export class Hearings {
       runs.map((each) => (each.id === run.id ? { ...each, owner } : each)),
     );
     if (followsHearing({ ...run, owner }, hearings))
-      await this.history.noteHeardBefore(run);
+      await this.history.recordHeardBefore(run);
   }
 
   /** Leaves each operator one first hearing, after these runs came from elsewhere. */
@@ -103,7 +103,7 @@ export class Hearings {
       const runs = (await this.history.index(group)).runs.filter(isHearing);
       for (const run of runs.filter(isFirstHearing)) {
         if (followsHearing(run, runs))
-          await this.history.noteHeardBefore({ ...group, id: run.id });
+          await this.history.recordHeardBefore({ ...group, id: run.id });
       }
     }
   }

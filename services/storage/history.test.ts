@@ -56,7 +56,7 @@ test('a write keeps the fields that it does not know', async () => {
     note: 1,
     setup: { ...it.setup, rit: 2 },
   }));
-  await historyOn(store).notePublication(run, { published: true });
+  await historyOn(store).recordPublication(run, { published: true });
   expect(row(store, run)).toMatchObject({
     published: true,
     note: 1,
@@ -190,7 +190,7 @@ test("lists follow a change of a run's owner", async () => {
       ),
     );
   expect(await owners()).toEqual([null, null]);
-  await history.notePublication(run, { owner: 'me' });
+  await history.recordPublication(run, { owner: 'me' });
   expect(await owners()).toEqual(['me', 'me']);
   await history.disown('me');
   expect(await owners()).toEqual([null, null]);

@@ -113,7 +113,7 @@ export class History {
   }
 
   /** Records what the server said of a run, if it is kept and `when` agrees. */
-  notePublication(
+  recordPublication(
     ref: RunRef,
     amendment: Amendment,
     when: (run: Run) => boolean = () => true,
@@ -124,7 +124,7 @@ export class History {
   }
 
   /** Records that a run of a tape has turned out not to be its operator's first. */
-  noteHeardBefore(ref: RunRef): Promise<void> {
+  recordHeardBefore(ref: RunRef): Promise<void> {
     return this.changes.announceAfter(() =>
       this.amend([keyOf(ref)], { heardBefore: true }, () => true),
     );

@@ -62,18 +62,18 @@ export class Rows {
     return this.scan(keys, (row) => validate(row, schema));
   }
 
-  /** Reads rows without validating them, and keeps what `digest` makes of each. */
+  /** Reads rows without validating them, and returns what `keep` makes of each. */
   async scan<T>(
     keys: string[],
-    digest: (row: Reading<Row>, key: string) => T,
+    keep: (row: Reading<Row>, key: string) => T,
   ): Promise<T[]> {
-    const digests: T[] = [];
+    const kept: T[] = [];
     for (const batch of inBatches(keys)) {
       const texts = new Map(await this.store.multiGet(batch));
       for (const key of batch)
-        digests.push(digest(openRow(key, texts.get(key) ?? null), key));
+        kept.push(keep(openRow(key, texts.get(key) ?? null), key));
     }
-    return digests;
+    return kept;
   }
 
   /**

@@ -3,7 +3,7 @@ import { readFileSync, statSync } from 'node:fs';
 import { ListRefused, MAX_LIST_BYTES } from '@/core/calls/ownList';
 import { readCalls } from '@/core/calls/readCalls';
 import { atOnce } from '@/core/calls/steps';
-import { refusalText } from '@/i18n/format';
+import { listRefusalText } from '@/i18n/format';
 import { userPath } from '@/tools/userPath';
 
 const USAGE = 'Usage: npm run -s calls -- FILE';
@@ -20,7 +20,7 @@ try {
 } catch (error) {
   console.error(
     error instanceof ListRefused
-      ? refusalText(error.reason)
+      ? listRefusalText(error.reason)
       : (error as Error).message,
   );
   process.exitCode = 1;

@@ -3,7 +3,7 @@ import { isCall } from '@/core/calls/shape';
 
 import { cutByHabit, isNumber, numberIn } from './cutNumbers';
 import type { ExchangeRules, JudgedPart, Part } from './exchange';
-import { readEntry } from './reading';
+import { readExchange } from './reading';
 import { state } from './state';
 
 /** These are for callers whom no call history names. */
@@ -67,7 +67,7 @@ export const name: ExchangeRules = {
     exchange.replace(/\b\d+$/, (number) => cutByHabit(number, dice)),
   youSend: (you) =>
     you.name ? `${you.name} ${you.member ?? you.state ?? ''}`.trim() : '5NN',
-  read: (entry) => readEntry(entry, 2, assemble),
+  read: (entry) => readExchange(entry, 2, assemble),
   // Only the answer shows which of two words such as `NAT ANN` is the name.
   judge(exchange, typed) {
     const asTyped = compare(exchange, typed.split(' '));

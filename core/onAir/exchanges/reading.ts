@@ -22,7 +22,7 @@ function essentials(words: string[], wanted: number): string[] {
  * Reads an entry whose exchange has `wanted` words. `A4T` is shaped like a call,
  * so a word is taken for the call only if the entry is no exchange with it.
  */
-export function readEntry(
+export function readExchange(
   entry: string,
   wanted: number,
   assemble: Assemble,
@@ -49,7 +49,7 @@ export const oneWord = (
 ): Pick<ExchangeRules, 'parts' | 'read' | 'judge'> => ({
   parts: [part],
   read: (entry) =>
-    readEntry(
+    readExchange(
       entry.replace(JOINED_REPORT, '$& '),
       1,
       ([word, extra]) => (word && !extra && valueOf(word)) || [part],
