@@ -5,7 +5,7 @@ import { Page } from '@/components/common/Page';
 import { Scroll } from '@/components/common/Scroll';
 import { NoSoundNotice } from '@/components/common/SoundNotices';
 import { Spinner } from '@/components/common/Waiting';
-import { Exercise } from '@/components/run/Exercise';
+import { RunInProgress } from '@/components/run/RunInProgress';
 import { useRunLifecycle } from '@/hooks/useRunLifecycle';
 import { t } from '@/i18n';
 import { useRun, type Stage } from '@/store/useRun';
@@ -33,7 +33,7 @@ function Obstacle({ stage }: { stage: Stage }): ReactElement {
 export function RunScreen(): ReactElement | null {
   useRunLifecycle();
   const stage = useRun((state) => state.stage);
-  if (stage.name === 'playing') return <Exercise start={stage.start} />;
+  if (stage.name === 'playing') return <RunInProgress start={stage.start} />;
   if (stage.name === 'ended' || stage.name === 'idle') return null;
   return (
     <Page title={t('run.title')}>

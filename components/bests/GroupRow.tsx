@@ -8,7 +8,6 @@ import { Words } from '@/components/common/Words';
 import { viewOf } from '@/components/kinds';
 import { useTapeTitles } from '@/components/tape/useTapeTitles';
 import { isComparable, type Listed } from '@/core/bests/listing';
-import { kindOf } from '@/core/kinds';
 import { useStack } from '@/hooks/routes';
 import { useListName } from '@/hooks/useOwnLists';
 import { t } from '@/i18n';
@@ -37,7 +36,7 @@ export function GroupRow({ summary }: { summary: Listed }): ReactElement {
   return (
     <Tap
       onPress={() => view.openGroup(stack, summary)}
-      testID={kindOf(setup).handedIn ? 'tape-row' : 'bests-row'}
+      testID={view.rowTestID}
       style={[cardStyles.card, cardStyles.listed, layout.row, layout.grow]}
     >
       <View style={layout.fill}>

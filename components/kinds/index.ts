@@ -12,8 +12,8 @@ import type { KindView } from './view';
 const VIEWS: Record<ModeName, KindView> = { pileup, ladder, tape, onAir };
 
 /**
- * How a setup's runs are shown. The views
- * hold Review's cards, so Home and Run, which load first, must not import them.
+ * How a setup's runs are shown. The views hold Review's cards, so Home and Run,
+ * which load first, must not import them.
  */
 export const viewOf = (setup: Kinded): KindView =>
   isDrill(setup) ? drill(VIEWS[setup.mode]) : VIEWS[setup.mode];

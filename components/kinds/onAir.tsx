@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { OwnCallSetting } from '@/components/onAir/OwnCallSetting';
 import { Figure, Total } from '@/components/review/Figure';
 import { accuracyOf, firstTryOf, ratePerHour } from '@/core/onAir/record';
 import { hasMistake, transcriptsOf } from '@/core/onAir/transcript';
@@ -40,6 +41,7 @@ export const onAir: KindView = {
   ringPercent: (run) => accuracyOf(run).percent,
   Cards: undefined,
   MissLines: undefined,
+  OwnSettings: OwnCallSetting,
   listsOf(run) {
     const contacts = transcriptsOf(run);
     return {

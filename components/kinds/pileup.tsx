@@ -1,6 +1,7 @@
 import { Total } from '@/components/review/Figure';
 import { MissFacts } from '@/components/review/MissFacts';
 import { PointsCard } from '@/components/review/PointsCard';
+import { Ranking } from '@/components/review/Ranking';
 import { filterFor } from '@/core/api/scores';
 import { copyRate, wasMissed } from '@/core/review/figures';
 import { setupDetail, setupTitle } from '@/i18n/format';
@@ -9,6 +10,7 @@ import type { KindView } from './view';
 
 export const pileup: KindView = {
   Headline: Total,
+  Ranking,
   ringPercent: ({ results }) => copyRate(results).percent,
   listsOf: ({ results, log, entries }) => ({
     callers: results,
@@ -22,6 +24,7 @@ export const pileup: KindView = {
     setupTitle(setup),
     setupDetail(setup, listName),
   ],
+  rowTestID: 'bests-row',
   openGroup: (stack, { algoVersion, setupSignature }) =>
     stack.navigate('Setup', { algoVersion, setupSignature }),
   openBoard: (stack, { setup, log }) =>

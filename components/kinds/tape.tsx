@@ -15,10 +15,12 @@ const openPage: KindView['openGroup'] = (stack, { setup }) =>
 export const tape: KindView = {
   ...pileup,
   Headline: TapeHeadline,
+  Ranking: undefined,
   Cards: undefined,
   Actions: TapeResult,
   CallerLine: OthersCopied,
   linesFor: (setup, title = '') => [title, setupTitle(setup)],
+  rowTestID: 'tape-row',
   openGroup: openPage,
   openBoard: openPage,
   whyHidden(run, operator) {

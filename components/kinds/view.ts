@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { Comparison } from '@/core/bests/comparison';
 import type { Transcript } from '@/core/onAir/transcript';
 import type { CallerResult, GroupRef, JudgedEntry, Run } from '@/core/run';
 import type { FullSetup } from '@/core/settings';
@@ -15,6 +16,8 @@ export type ListName =
 export interface KindView {
   /** Review's figures, beside the ring. */
   Headline: ComponentType<{ run: Run; gold: boolean }>;
+  /** Where Review says that a run stands among its group's. */
+  Ranking?: ComponentType<{ run: Run; comparison: Comparison; gold: boolean }>;
   /** The share that the ring shows; null if there is none yet. */
   ringPercent(run: Run): number | null;
   /** Review's lists, in order. It opens on the first. */
@@ -27,8 +30,12 @@ export interface KindView {
   CallerLine?: ComponentType<{ run: Run; call: string }>;
   /** What the row of a missed caller says of the miss. */
   MissLines?: ComponentType<{ run: Run; caller: CallerResult }>;
+  /** The card in Settings that only this kind needs. */
+  OwnSettings?: ComponentType;
   /** The two lines that name a group of its runs in a list, given its list's or tape's name. */
   linesFor(setup: FullSetup, name?: string): [string, string];
+  /** The test id of such a group's row. */
+  rowTestID: string;
   /** Opens the page of such a group. */
   openGroup(stack: Stack, group: GroupRef & { setup: FullSetup }): void;
   /** Opens the board on which a run's score belongs. */

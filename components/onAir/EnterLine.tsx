@@ -8,18 +8,17 @@ import { space } from '@/theme/look';
 
 import { enterText } from './enterText';
 
-export const ENTER_LINE_ID = 'enter-line';
-
 /** In a narrower window the line is set smaller, so that it seldom wraps. */
 const FULL_SIZE_FROM = 360;
 
 interface Props {
+  id: string;
   typed: string;
   setup: RunSettings;
 }
 
 /** The line over the field that says what Enter will do with what is in it. */
-export function EnterLine({ typed, setup }: Props): ReactElement {
+export function EnterLine({ id, typed, setup }: Props): ReactElement {
   const text = useRun(({ preview, readout }) => {
     const next = preview(typed);
     return next && enterText(next, readout.working, setup);
@@ -32,8 +31,8 @@ export function EnterLine({ typed, setup }: Props): ReactElement {
       centred
       maxFontSizeMultiplier={1.3}
       style={styles.line}
-      id={ENTER_LINE_ID}
-      testID={ENTER_LINE_ID}
+      id={id}
+      testID="enter-line"
     >
       {text}
     </Words>

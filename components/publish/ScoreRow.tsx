@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { Card, cardStyles } from '@/components/common/Card';
 import { Words } from '@/components/common/Words';
 import type { Score } from '@/core/api/scores';
-import type { TapeScore } from '@/core/api/tapes';
 import { t } from '@/i18n';
 import { dayText, dotted } from '@/i18n/format';
 import { useAccount } from '@/store/useAccount';
@@ -12,10 +11,10 @@ import { layout, space } from '@/theme/look';
 
 interface Props {
   score: Pick<Score, 'userId' | 'callsign' | 'total' | 'createdAt'> &
-    Partial<Pick<Score & TapeScore, 'replayed' | 'heardBefore'>>;
+    Partial<Pick<Score, 'replayed'>>;
   /** Lines below the callsign. The date follows the first. */
   detail: string[];
-  /** Its place on a board, where own rows are marked; null if it is unranked. */
+  /** Its place on a board, where own rows are marked; null for a later hearing. */
   rank?: number | null;
   after?: ReactNode;
 }
@@ -57,7 +56,7 @@ export function ScoreRow({ score, detail, rank, after }: Props): ReactElement {
             {t('leaderboard.notReplayed')}
           </Words>
         )}
-        {score.heardBefore && (
+        {rank === null && (
           <Words as="label" tone="warning">
             {t('leaderboard.tape.later')}
           </Words>

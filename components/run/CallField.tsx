@@ -10,9 +10,7 @@ import {
 import { CALLSIGN_INPUT } from '@/components/common/callsignInput';
 import { RoundButton } from '@/components/common/RoundButton';
 import { Words } from '@/components/common/Words';
-import { ENTER_LINE_ID, EnterLine } from '@/components/onAir/EnterLine';
-import { enterText, standingText } from '@/components/onAir/enterText';
-import { kindOf } from '@/core/kinds';
+import { controlsOf } from '@/components/kinds/controlsOf';
 import type { RunSettings } from '@/core/settings';
 import { MAX_TYPED_LENGTH } from '@/core/typing/draft';
 import { useRunKeys } from '@/hooks/useRunKeys';
@@ -34,6 +32,7 @@ import { useSpokenVerdicts } from './useSpokenVerdicts';
 const NO_SUGGESTIONS: TextInputProps =
   Platform.OS === 'android' ? { keyboardType: 'visible-password' } : {};
 
+const LINE_ID = 'enter-line';
 const STATUS_ACTION = [{ name: 'status', label: t('run.statusAction') }];
 
 /** The time and the score in words, read when they are asked for. */
@@ -43,7 +42,8 @@ function statusText(setup: RunSettings): string {
     ...readout,
     count: readout.secondsLeft,
   });
-  return kindOf(setup).twoWay ? `${status} ${standingText(readout)}` : status;
+  const more = controlsOf(setup).spokenStatus?.(readout);
+  return more ? `${status} ${more}` : status;
 }
 
 export function CallField({ setup }: { setup: RunSettings }): ReactElement {
@@ -55,7 +55,7 @@ export function CallField({ setup }: { setup: RunSettings }): ReactElement {
   const { say, region } = useSpeech();
   const sayStatus = (): void => say(statusText(setup));
   useSpokenVerdicts(setup, say);
-  const { twoWay } = kindOf(setup);
+  const { FieldLine, extraKeys, spokenRefusal } = controlsOf(setup);
   const awaitsExchange = useRun(
     ({ readout }) => !!readout.working && setup.exchange !== 'none',
   );
@@ -73,14 +73,16 @@ export function CallField({ setup }: { setup: RunSettings }): ReactElement {
     if (!enter(typed) && typed.trim()) {
       insert(typed);
       const refusal = useRun.getState().preview(typed);
-      if (refusal) say(enterText(refusal, null, setup));
+      if (refusal && spokenRefusal) say(spokenRefusal(refusal, setup));
     }
     focus();
   }
 
   return (
     <View style={styles.zone} onMagicTap={sayStatus}>
-      {twoWay && <EnterLine typed={field.value ?? ''} setup={setup} />}
+      {FieldLine && (
+        <FieldLine id={LINE_ID} typed={field.value ?? ''} setup={setup} />
+      )}
       <View style={[layout.row, styles.entry]}>
         <TextInput
           {...CALLSIGN_INPUT}
@@ -99,7 +101,7 @@ export function CallField({ setup }: { setup: RunSettings }): ReactElement {
           keyboardAppearance="dark"
           aria-label={t('run.field')}
           aria-describedby={
-            twoWay ? ENTER_LINE_ID : touch ? undefined : 'run-keys'
+            FieldLine ? LINE_ID : touch ? undefined : 'run-keys'
           }
           placeholder={t(awaitsExchange ? 'onAir.exchange' : 'run.field')}
           placeholderTextColor={tint.muted}
@@ -116,7 +118,7 @@ export function CallField({ setup }: { setup: RunSettings }): ReactElement {
         />
       </View>
       {touch ? (
-        <DigitRow onKey={onKey} asks={twoWay} />
+        <DigitRow onKey={onKey} extraKeys={extraKeys} />
       ) : (
         <Words as="caption" tone="muted" centred id="run-keys">
           {t('run.keys')}

@@ -15,15 +15,14 @@ const NAMES: Record<string, string> = {
 /** Sits above the soft keyboard, so that no call needs a switch of layer. */
 export function DigitRow({
   onKey,
-  asks,
+  extraKeys = '',
 }: {
   onKey: (key: string) => void;
-  /** It also has the `?` of a partial call. */
-  asks: boolean;
+  extraKeys?: string;
 }): ReactElement {
   return (
     <View style={styles.row}>
-      {(asks ? [...KEYS, '?'] : KEYS).map((key) => (
+      {[...KEYS, ...extraKeys].map((key) => (
         <Tap
           key={key}
           aria-label={NAMES[key] ?? key}

@@ -9,9 +9,7 @@ import {
 import { Column } from '@/components/common/Column';
 import { MutedNotice } from '@/components/common/SoundNotices';
 import { KEEPS_FOCUS } from '@/components/common/webProps';
-import { FilterStrip } from '@/components/onAir/FilterStrip';
-import { YourStation } from '@/components/onAir/YourStation';
-import { kindOf } from '@/core/kinds';
+import { controlsOf } from '@/components/kinds/controlsOf';
 import type { RunStart } from '@/core/run';
 import { useKeyboardShown } from '@/hooks/useKeyboardShown';
 import { useWide } from '@/hooks/useWidth';
@@ -24,15 +22,15 @@ import { RunLog } from './RunLog';
 import { ScoreCard } from './ScoreCard';
 import { Shake } from './VerdictEffects';
 
-/** The height that the header, the card and the field need, and what on air adds. */
-const NEEDED = { height: 280, onAir: 190 };
+/** The height that the header, the card and the field need. */
+const NEEDED_HEIGHT = 280;
 /** A low room this wide has the field beside the rest, as a phone on its side does. */
 const BESIDE_FROM = 540;
 
 type Room = 'ample' | 'low' | 'lowAndLong';
 
-function roomIn({ width, height }: LayoutRectangle, twoWay: boolean): Room {
-  if (height >= NEEDED.height + (twoWay ? NEEDED.onAir : 0)) return 'ample';
+function roomIn({ width, height }: LayoutRectangle, panelHeight: number): Room {
+  if (height >= NEEDED_HEIGHT + panelHeight) return 'ample';
   return width >= BESIDE_FROM ? 'lowAndLong' : 'low';
 }
 
@@ -40,9 +38,9 @@ function roomIn({ width, height }: LayoutRectangle, twoWay: boolean): Room {
  * A run in progress: the header, the score card, and the field just under it.
  * However little a keyboard leaves, the field stays in view and the rest scrolls.
  */
-export function Exercise({ start }: { start: RunStart }): ReactElement {
+export function RunInProgress({ start }: { start: RunStart }): ReactElement {
   const { setup } = start;
-  const { twoWay } = kindOf(setup);
+  const { Panel, panelHeight = 0 } = controlsOf(setup);
   const [room, setRoom] = useState<Room>('ample');
   const beside = room === 'lowAndLong';
   const logShown = useWide() && !beside;
@@ -53,7 +51,7 @@ export function Exercise({ start }: { start: RunStart }): ReactElement {
         <View
           style={[styles.row, logShown && styles.desk]}
           onLayout={({ nativeEvent }) =>
-            setRoom(roomIn(nativeEvent.layout, twoWay))
+            setRoom(roomIn(nativeEvent.layout, panelHeight))
           }
         >
           <View style={beside ? styles.row : styles.main}>
@@ -73,8 +71,7 @@ export function Exercise({ start }: { start: RunStart }): ReactElement {
                 <MutedNotice />
                 {room === 'ample' && card}
               </View>
-              {twoWay && <YourStation />}
-              {twoWay && <FilterStrip tuning={setup} />}
+              {Panel && <Panel setup={setup} />}
             </ScrollView>
             <View style={beside && styles.side}>
               <Shake>

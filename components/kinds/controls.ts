@@ -1,0 +1,20 @@
+import type { ComponentType } from 'react';
+
+import type { Preview } from '@/core/onAir/intent';
+import type { Figures } from '@/core/pileup/game';
+import type { RunSettings } from '@/core/settings';
+
+/** What one kind of run adds to the Run screen. */
+export interface RunControls {
+  /** It stands between the score card and the field, and needs this much height. */
+  Panel?: ComponentType<{ setup: RunSettings }>;
+  panelHeight?: number;
+  /** A line over the field, which takes the place of the hint in the score card. */
+  FieldLine?: ComponentType<{ id: string; typed: string; setup: RunSettings }>;
+  /** Keys that follow the digits above a soft keyboard. */
+  extraKeys?: string;
+  /** What a screen reader says after the time and the score. */
+  spokenStatus?(figures: Figures): string;
+  /** What it says of an entry that was refused. */
+  spokenRefusal?(refusal: Preview, setup: RunSettings): string;
+}

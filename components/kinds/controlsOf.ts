@@ -1,0 +1,13 @@
+import { onAirControls } from '@/components/onAir/controls';
+import type { ModeName } from '@/constants/settings';
+import type { Kinded } from '@/core/kinds';
+
+import type { RunControls } from './controls';
+
+const CONTROLS: Partial<Record<ModeName, RunControls>> = {
+  onAir: onAirControls,
+};
+
+/** These are apart from the views, because Run is in a browser's first load. */
+export const controlsOf = ({ mode }: Kinded): RunControls =>
+  CONTROLS[mode] ?? {};
