@@ -118,7 +118,8 @@ describe.each(ENGINES)('on %s', (engine) => {
         entryPoints: ['server/testing/killedMigration.ts'],
         outfile,
         bundle: true,
-        packages: 'external',
+        // The other libraries load faster from one file, once for each step.
+        external: ['better-sqlite3', 'pg'],
         platform: 'node',
         format: 'esm',
       });
