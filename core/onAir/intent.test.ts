@@ -3,13 +3,14 @@ import { expect, test } from 'vitest';
 
 import { none } from './exchanges/none';
 import { serial } from './exchanges/serial';
+import { state } from './exchanges/state';
 import { readEntry, tidyEntry } from './intent';
 
 const read = (typed, situation = {}) =>
   readEntry(tidyEntry(typed), {
     rules: none,
     inContact: false,
-    isCalling: (text) => text === 'RAEM',
+    isCalling: (text) => ['RAEM', 'N2NT'].includes(text),
     ...situation,
   });
 
@@ -17,9 +18,14 @@ const work = (call) => ({ to: 'work', call });
 const ask = (partial) => ({ to: 'askPartial', partial });
 
 test.each([
-  ...['', '  ', '?', '??', 'agn', 'AGN?'].map((it) => [it, { to: 'askAgain' }]),
+  ...['', '  ', '?', '??', 'agn', 'AGN?', 'agn pse', 'QRZ?'].map((it) => [
+    it,
+    { to: 'askAgain' },
+  ]),
   ['qrs', { to: 'askSlower' }],
   ['pse qrs', { to: 'askSlower' }],
+  ['QRS?', { to: 'askSlower' }],
+  ['CQ DE N0CALL', { to: 'callCq' }],
   ['cq', { to: 'callCq' }],
   ['CQ TEST', { to: 'callCq' }],
   ['nil', { to: 'giveUp' }],
@@ -28,6 +34,8 @@ test.each([
   ['CQ 3 A', work('CQ3A')],
   ['K1ABC 5NN', work('K1ABC')],
   ['K1ABC 599 12', work('K1ABC')],
+  ['K1ABC 5NN TU', work('K1ABC')],
+  ['K1ABC K1ABC', work('K1ABC')],
   ['ea8/dk1ax', work('EA8/DK1AX')],
   ['raem', work('RAEM')],
   ['k1', ask('K1?')],
@@ -51,11 +59,24 @@ test.each([
 test.each([
   ['104', { to: 'log', call: null, exchange: '104' }],
   ['k1abd 104', { to: 'log', call: 'K1ABD', exchange: '104' }],
+  ['5NN 104 TU', { to: 'log', call: null, exchange: '104' }],
+  ['A4T', { to: 'log', call: null, exchange: '140' }],
+  ['N2NT', work('N2NT')],
+  ['nr?', { to: 'askAgain' }],
   ['k1abd', work('K1ABD')],
   ['k1?', ask('K1?')],
   ['5NN XX', { to: 'refuse', why: 'unfinished', missing: ['serial'] }],
 ])('in a contact with a serial, "%s" means %j', (typed, intent) => {
   expect(read(typed, { rules: serial, inContact: true })).toEqual(intent);
+});
+
+test('a state typed with the call that opens a contact is no part of that call', () => {
+  expect(read('K1ABC OH', { rules: state })).toEqual(work('K1ABC'));
+  expect(read('K1ABC 579 OH', { rules: state })).toEqual(work('K1ABC'));
+});
+
+test.each(['TU', '5NN TU', 'K1ABC TU'])('"%s" logs no state', (typed) => {
+  expect(read(typed, { rules: state, inContact: true }).to).toBe('refuse');
 });
 
 test('an entry as it is logged means what it meant as it was typed', () => {

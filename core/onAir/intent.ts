@@ -47,13 +47,17 @@ export type Command = keyof typeof COMMANDS;
 
 /** Operators type the commands as they would send them, too. */
 const AS_TYPED: [Command, RegExp][] = [
-  ['askAgain', /^(AGN)?[? ]*$/],
-  ['askSlower', /^(PSE )?QRS( PSE)?$/],
-  ['callCq', /^CQ( (CQ|DX|TEST|POTA))*$/],
+  ['askAgain', /^((PSE )?AGN( PSE)?|QRZ)?[? ]*$/],
+  ['askSlower', /^(PSE )?QRS( PSE)?[? ]*$/],
+  ['callCq', /^CQ( (CQ|DX|TEST|POTA|DE))*( [A-Z]+\d\S+)?$/],
   ['giveUp', /^NIL$/],
 ];
 
-const REPORT = /^5(99|NN)$/;
+/** Outside a contact with an exchange, these are partial calls like any other. */
+const ASKS_FOR_EXCHANGE = /^(NR|NAME)(\?+| AGN\?*)$/;
+
+/** These add nothing to the call that they follow. */
+const AFTER_A_CALL = /^(599|5NN|TU)$/;
 
 /** What was typed, in capitals and with its words one space apart. */
 export const tidyEntry = (typed: string): string =>
@@ -61,11 +65,19 @@ export const tidyEntry = (typed: string): string =>
 
 const refuse = (refusal: Refusal): Intent => ({ to: 'refuse', ...refusal });
 
-/** Reads text that holds no exchange, and so is a call or a part of one. */
+/** The words of an entry, less what operators type after a call out of habit. */
+function wordsOfCall(entry: string, rules: ExchangeRules): string[] {
+  const [first = '', ...rest] = entry.split(' ');
+  const others = rest.filter((word) => !AFTER_A_CALL.test(word));
+  if (!isCall(first)) return [first, ...others];
+  return rules.read(entry).is === 'exchange'
+    ? [first]
+    : [first, ...others.filter((word) => word !== first)];
+}
+
+/** Reads text that logs nothing, and so is a call or a part of one. */
 function readCall(entry: string, situation: Situation): Intent {
-  const words = entry
-    .split(' ')
-    .filter((word, i) => i === 0 || !REPORT.test(word));
+  const words = wordsOfCall(entry, situation.rules);
   if (words.filter(isCall).length > 1) return refuse({ why: 'severalCalls' });
   const text = words.join('');
   const stem = text.replace(/\?+$/, '');
@@ -88,7 +100,10 @@ export function readEntry(entry: string, situation: Situation): Intent {
   if (command) return { to: command[0] };
 
   const { rules, inContact } = situation;
-  if (!inContact || rules.parts.length === 0 || entry.includes('?')) {
+  if (!inContact || rules.parts.length === 0) return readCall(entry, situation);
+  if (ASKS_FOR_EXCHANGE.test(entry)) return { to: 'askAgain' };
+  // A correction to N2NT is not the number 9290.
+  if (entry.includes('?') || situation.isCalling(entry)) {
     return readCall(entry, situation);
   }
   const reading = rules.read(entry);
@@ -98,8 +113,6 @@ export function readEntry(entry: string, situation: Situation): Intent {
     case 'call':
       return readCall(reading.call, situation);
     case 'unfinished':
-      return situation.isCalling(entry)
-        ? { to: 'work', call: entry }
-        : refuse({ why: 'unfinished', missing: reading.missing });
+      return refuse({ why: 'unfinished', missing: reading.missing });
   }
 }

@@ -48,6 +48,15 @@ test('a station being worked repeats three times in silence, then rejoins the pi
   expect(pileup.active).toMatchObject([{ call: 'K7AA' }]);
 });
 
+test('one that has rejoined the pile still gives its exchange again when asked', () => {
+  const { enter } = operate(['K7AA', 'DL1XYZ'], {
+    manners: POLITE,
+    exchange: 'serial',
+  });
+  const exchange = enter('K7AA', 40_000)[2];
+  expect(enter('?', 6000)).toEqual(['you: AGN', exchange]);
+});
+
 test.each([
   [POLITE, 0, 0],
   [EAGER, 0.25, 0.2],

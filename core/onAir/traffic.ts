@@ -125,11 +125,12 @@ export class Traffic {
     }
   }
 
-  /** Gives those who will answer. */
+  /** Gives those who will answer. A station being worked has the floor again. */
   private askAgain(atMs: number): OnAirCaller[] {
-    const floor = this.holdingTheFloor;
-    floor.forEach((caller) => this.askToReply(caller, atMs));
-    if (floor.length > 0) return floor;
+    const { contact, worked } = this;
+    this.contact = contact && { ...contact, silences: 0 };
+    worked.forEach((caller) => this.askToReply(caller, atMs));
+    if (worked.length > 0) return worked;
     const { callers } = this.pile;
     callers.forEach((caller) => this.ask(caller, 'everyone', atMs));
     return callers;

@@ -10,8 +10,9 @@ const JOINED_REPORT = /\b(?:5NN|599)/;
 /** Gives the exchange that these words make, or else the parts that they lack. */
 type Assemble = (words: string[]) => string | Part[];
 
-/** Operators also type the report, and twice what they heard twice. */
-function essentials(words: string[], wanted: number): string[] {
+/** Operators also type the report, their TU, and twice what they heard twice. */
+function essentials(typed: string[], wanted: number): string[] {
+  const words = typed.filter((it) => it !== 'TU' || typed.length <= wanted);
   const [first = '', ...rest] = words;
   if (rest.length === 0) return USUAL_REPORT.test(first) ? [] : words;
   const bare = words.length > wanted && REPORT.test(first) ? rest : words;

@@ -5,6 +5,7 @@ import { USUAL_CUTS, withCuts } from './cutNumbers';
 import type { ExchangeRules } from './exchange';
 import { oneWord } from './reading';
 
+const LIKE_A_STATE = /^(?!TU$)[A-Z]{2,3}$/;
 const DB_AN_S_UNIT = 4;
 /** The share of callers who send 579 as 57N. Everyone cuts 599. */
 const CUTTING = 0.6;
@@ -20,7 +21,7 @@ function reportAt(gainDb: number): string {
 
 /** A park activation: `57N OH OH`. */
 export const state: ExchangeRules = {
-  ...oneWord('state', (word) => (/^[A-Z]{2,3}$/.test(word) ? word : null)),
+  ...oneWord('state', (word) => (LIKE_A_STATE.test(word) ? word : null)),
   districtsOnly: true,
   draw: (facts, dice) =>
     facts.state ?? dice.oneOf(statesOf(facts.district) ?? STATES),
