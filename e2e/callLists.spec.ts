@@ -2,13 +2,7 @@ import { upTo } from '@/core/numbers';
 import { CALL_FILES, madeUpCall } from '@/tools/simulation/callFiles';
 
 import { expect, test } from './support/app';
-
-async function chooseFile(app, name, content) {
-  const chooser = app.page.waitForEvent('filechooser');
-  await app.button('Choose a file').click();
-  const buffer = Buffer.from(content);
-  await (await chooser).setFiles({ name, buffer, mimeType: 'text/plain' });
-}
+import { chooseFile } from './support/lists';
 
 async function savePasted(app, calls, name) {
   await app.page.getByLabel('Or paste calls').fill(calls);
