@@ -1,11 +1,13 @@
 import { START_TIMEOUT_MS } from '@/constants/audio';
 import { BUNDLED_LIST_ID } from '@/constants/rules';
-import { versionOf } from '@/core/kinds';
+import type { CallList } from '@/core/calls/callList';
+import { runSettingsOf, versionOf } from '@/core/kinds';
 import type { Run } from '@/core/run';
 import { LiveRun, type Readout } from '@/services/game/liveRun';
 import type { PlaybackEnd } from '@/services/audio/playback';
 import { sha256 } from '@/server/sha256';
 import { bundledListNamed } from '@/data/bundledList';
+import { exchangeList } from '@/data/exchangeList';
 import { runStartFor } from '@/tools/simulation/runStart';
 
 import type { Scene } from './scene';
@@ -25,17 +27,29 @@ export interface Take {
   abort?: PlaybackEnd;
 }
 
+function listOf({ settings, callers, listId }: Scene): CallList {
+  const bundled = bundledListNamed(listId ?? BUNDLED_LIST_ID)!;
+  const list: CallList = callers
+    ? {
+        id: sha256(JSON.stringify(callers)).slice(0, bundled.id.length),
+        count: () => callers.length,
+        pool: () => (turn) => callers[turn],
+      }
+    : bundled;
+  const { exchange } = runSettingsOf(settings);
+  return exchange === 'none' ? list : exchangeList(list, exchange);
+}
+
 /** Presses Start, and waits until the lead-in begins or audio fails. */
 export async function startTake(studio: Studio, scene: Scene): Promise<Take> {
-  const { settings, seed, callers, algoVersion = versionOf(settings) } = scene;
-  const list = bundledListNamed(scene.listId ?? BUNDLED_LIST_ID)!;
-  const listId = callers
-    ? sha256(JSON.stringify(callers)).slice(0, list.id.length)
-    : list.id;
-  const start = { ...runStartFor(settings, seed), algoVersion, listId };
-  const pool = callers
-    ? (turn: number) => callers[turn]
-    : list.pool(seed, settings);
+  const { settings, seed, algoVersion = versionOf(settings) } = scene;
+  const list = listOf(scene);
+  const start = {
+    ...runStartFor(settings, seed),
+    algoVersion,
+    listId: list.id,
+  };
+  const pool = list.pool(seed, settings);
   const take: Take = {
     zeroMs: 0,
     live: new LiveRun(studio, start, pool, {

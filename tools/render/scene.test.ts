@@ -48,6 +48,13 @@ test.each([
     { settings: { toneCentreHz: 450 }, callers: [{ call: 'E', pitchHz: 300 }] },
     'below 100 Hz',
   ],
+  [
+    {
+      settings: { mode: 'onAir', exchange: 'name' },
+      callers: [{ call: 'K1A', exchange: 'Bob' }],
+    },
+    'not a "name" exchange',
+  ],
 ])('%j is refused with its cause', (scene, message) => {
   expect(() => readScene({ seconds: 1, ...scene })).toThrow(message);
 });

@@ -11,6 +11,8 @@ import { tidyCall } from '@/core/callsign';
 import { kindOf } from '@/core/kinds';
 import type { Plan } from '@/core/kinds/kind';
 import { SENDABLE } from '@/core/morse/timing';
+import { EXCHANGE_RULES } from '@/core/onAir/exchanges/exchanges';
+import type { Entrant } from '@/core/pileup/pool';
 import {
   DEFAULT_SETTINGS,
   settingsSchema,
@@ -106,6 +108,20 @@ function tapeOf(written: Written): Tape | undefined {
     : undefined;
 }
 
+/** Reads a caller's exchange as an entry is read, so that it can be logged as good. */
+function withPlainExchange(caller: Entrant, settings: RunSettings): Entrant {
+  if (!caller.exchange || settings.exchange === 'none') return caller;
+  const { read } = EXCHANGE_RULES[settings.exchange];
+  // By itself, a serial number of 599 would be taken for the report.
+  for (const reading of [caller.exchange, `5NN ${caller.exchange}`].map(read)) {
+    if (reading.is === 'exchange')
+      return { ...caller, exchange: reading.exchange };
+  }
+  refuse(
+    `"${caller.exchange}" of ${caller.call} is not a "${settings.exchange}" exchange.`,
+  );
+}
+
 /** A scene's own callers pass through the filters as any call list does. */
 function callersOf({ settings, callers }: Written): Scene['callers'] {
   const kept = callers?.filter(({ call }) => passesFilters(call, settings));
@@ -117,7 +133,7 @@ function callersOf({ settings, callers }: Written): Scene['callers'] {
       refuse(`At this tone centre, ${call} would be below ${LOWEST_HZ} Hz.`);
     }
   }
-  return kept;
+  return kept?.map((caller) => withPlainExchange(caller, settings));
 }
 
 /** Reads a scene as it was written, and throws an error that says what is wrong. */

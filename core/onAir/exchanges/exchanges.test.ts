@@ -26,8 +26,8 @@ const anyFacts = fc.record(
     // These names also read as a number, a state or the start of a report.
     name: fc.constantFrom('ANN', 'NATE', 'OTTO', 'AL', 'MO', 'ENNIO'),
     member: fc.oneof(
-      number(30_000),
-      fc.constantFrom('599', '5991', '812T', 'G', 'EA8', 'CWA'),
+      number(30_000).filter((it) => it !== '599'),
+      fc.constantFrom('579', '5991', '812T', 'G', 'EA8', 'CWA'),
     ),
     state: fc.constantFrom(...STATES),
     zone: number(40),
@@ -88,6 +88,7 @@ test.each([
   ['serial', '599', ['5NN 5NN', '0599']],
   ['zone', '05', ['5', 'T5', 'E', '59905']],
   ['state', 'ON', ['ON', '449 ON ON', '55N ON', '599ON']],
+  ['name', 'AL 599', ['AL 5NN', '599 AL 599']],
   ['name', 'AL AL', ['AL AL']],
   ['name', 'JO 42', ['0042 JO', '5NN JO T42', 'JO JO 42 42']],
 ])('a %s of %s is right as operators type it', (kind, exchange, entries) => {
@@ -102,6 +103,7 @@ test.each([
   ['serial', '104 105', ['serial']],
   ['zone', '140', ['zone']],
   ['state', '579', ['state']],
+  ['name', '5NN BOB', ['member']],
   ['name', 'BOB', ['member']],
   ['name', 'K1ABC BOB', ['member']],
   ['name', '1204', ['name']],

@@ -33,7 +33,7 @@ function assemble(words: string[]): string | Part[] {
   if (extra || (member && isCall(member) && !numberIn(member, MOST_DIGITS))) {
     return ['name', 'member'];
   }
-  if (name && member) return `${name} ${member}`;
+  if (name && member) return `${name} ${member.replace(/^0+(?=.)/, '')}`;
   if (name && looksLikeName(name)) return ['member'];
   return words.length > 0 ? ['name'] : ['name', 'member'];
 }
@@ -42,10 +42,8 @@ function compare(
   exchange: string,
   [name = '', word = '']: string[],
 ): JudgedPart[] {
-  const [sentName = '', sent = ''] = exchange.split(/ 0*/);
-  const typed =
-    (isNumber(sent) && numberIn(word, MOST_DIGITS)) ||
-    word.replace(/^0+(?=.)/, '');
+  const [sentName = '', sent = ''] = exchange.split(' ');
+  const typed = (isNumber(sent) && numberIn(word, MOST_DIGITS)) || word;
   return [
     { part: 'name', sent: sentName, typed: name, right: name === sentName },
     { part: 'member', sent, typed, right: typed === sent },

@@ -14,8 +14,8 @@ type Assemble = (words: string[]) => string | Part[];
 function essentials(typed: string[], wanted: number): string[] {
   const words = typed.filter((it) => it !== 'TU' || typed.length <= wanted);
   const [first = '', ...rest] = words;
-  if (rest.length === 0) return USUAL_REPORT.test(first) ? [] : words;
-  const bare = words.length > wanted && REPORT.test(first) ? rest : words;
+  const report = words.length > wanted ? REPORT : USUAL_REPORT;
+  const bare = report.test(first) ? rest : words;
   return bare.length === 2 * wanted ? Array.from(new Set(bare)) : bare;
 }
 
