@@ -9,6 +9,7 @@ import { AccessibilityInfo, Platform } from 'react-native';
 import config from '@/app.config';
 import { PHONE_SAMPLE_RATE } from '@/constants/audio';
 import { bundledPool } from '@/data/bundledList';
+import { useSettings } from '@/store/useSettings';
 
 import {
   appBecomes,
@@ -159,6 +160,18 @@ test('settings are saved at once, and the band is said to be full', async () => 
     chirp: 1,
     repeats: null,
   });
+});
+
+test('Settings offers a Ladder only what it plays', async () => {
+  act(() => useSettings.getState().change({ mode: 'ladder', callers: 8 }));
+  await openTab('Settings');
+  expect(screen.getByText('Repeats')).toBeOnTheScreen();
+  expect(screen.queryByRole('radio', { name: 'Unlimited' })).toBeNull();
+  await pressButton('Decrease Callers');
+  expect(useSettings.getState().settings.callers).toBe(2);
+  await pressButton('Increase Callers');
+  await pressButton('Increase Callers');
+  expect(useSettings.getState().settings.callers).toBe(3);
 });
 
 test.each([

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { DrawnLater } from '@/components/common/DrawnLater';
 import { Page } from '@/components/common/Page';
 import { TwoColumns } from '@/components/common/TwoColumns';
+import { exerciseName } from '@/components/exercises/exerciseName';
 import { ImpairmentSettings } from '@/components/settings/ImpairmentSettings';
 import { ListeningSettings } from '@/components/settings/ListeningSettings';
 import { MoreSettings } from '@/components/settings/MoreSettings';
@@ -10,6 +11,7 @@ import { PileupSettings } from '@/components/settings/PileupSettings';
 import { PublishSettings } from '@/components/settings/PublishSettings';
 import { Listen, type SamplePlayer } from '@/components/settings/Samples';
 import { SettingsNotice } from '@/components/storage/SettingsNotice';
+import { chosenExercise } from '@/core/exercises';
 import { usePlayer } from '@/hooks/usePlayer';
 import { t } from '@/i18n';
 import { useSettings } from '@/store/useSettings';
@@ -19,9 +21,13 @@ export function SettingsTab(): ReactElement {
   const player: SamplePlayer = usePlayer();
   // A failed save must be seen wherever the page has been scrolled to.
   const unsaved = useSettings(({ fault }) => fault === 'unsaved');
+  const exercise = useSettings(({ settings }) =>
+    exerciseName(chosenExercise(settings)),
+  );
   return (
     <Page
       tab
+      label={exercise}
       title={t('settings.title')}
       footer={
         <>

@@ -7,6 +7,7 @@ import { optionsIn } from '@/components/common/Filter';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { CALLER_WPM } from '@/constants/rules';
 import { SETTINGS } from '@/constants/settings';
+import { runSettingsOf } from '@/core/kinds';
 import { clamp } from '@/core/numbers';
 import { useSetting } from '@/hooks/useSetting';
 import { t } from '@/i18n';
@@ -18,11 +19,18 @@ import { SettingCard } from './SettingCard';
 
 function SpeedSetting(): ReactElement {
   const hint = useSettings(({ settings }) => {
-    const { baseWpm: wpm, speedSpread: count } = settings;
+    const {
+      baseWpm: wpm,
+      speedSpread: count,
+      farnsworthWpm,
+    } = runSettingsOf(settings);
     const [min, max] = [wpm - count, wpm + count].map((it) =>
       clamp(it, CALLER_WPM),
     );
-    return kindText(settings, 'speedHint', { wpm, count, min, max });
+    const speeds = kindText(settings, 'speedHint', { wpm, count, min, max });
+    return (farnsworthWpm ?? max) < max
+      ? t('settings.spacedHint', { speeds, farnsworthWpm })
+      : speeds;
   });
   return <SettingCard field="baseWpm" hint={hint} />;
 }
@@ -35,16 +43,17 @@ const REPEATS = [
 function RepeatsSetting(): ReactElement {
   const [value, onChange] = useSetting('repeats');
   const name = t('settings.repeats');
-  const hint = useSettings(({ settings }) =>
-    kindText(settings, 'repeatsHint', {
-      context: settings.repeats ?? 'unlimited',
-      max: SETTINGS.repeats.max,
-    }),
+  const hint = useSettings(({ settings }) => kindText(settings, 'repeatsHint'));
+  const setByKind = useSettings(
+    ({ settings }) =>
+      runSettingsOf({ ...settings, repeats: null }).repeats !== null,
   );
   return (
     <Card>
       <Caption name={name} hint={hint} />
-      <Choices options={REPEATS} {...{ name, value, onChange }} />
+      {!setByKind && (
+        <Choices options={REPEATS} {...{ name, value, onChange }} />
+      )}
     </Card>
   );
 }
@@ -53,10 +62,14 @@ export function PileupSettings(): ReactElement {
   const callersHint = useSettings(({ settings }) =>
     kindText(settings, 'callersHint'),
   );
+  const mostCallers = useSettings(
+    ({ settings }) =>
+      runSettingsOf({ ...settings, callers: SETTINGS.callers.max }).callers,
+  );
   return (
     <>
       <SectionLabel>{t('settings.pileup')}</SectionLabel>
-      <SettingCard field="callers" hint={callersHint} />
+      <SettingCard field="callers" hint={callersHint} max={mostCallers} />
       <SpeedSetting />
       <SettingCard field="runLengthSec" textOf={lengthText} />
       <DrawnLater>

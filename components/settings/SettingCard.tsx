@@ -17,6 +17,8 @@ interface Props {
   /** These two take the place of the setting's own words. */
   hint?: string;
   textOf?: (value: number) => string;
+  /** Ends the slider early, where the kind of run allows no more. */
+  max?: number;
   children?: ReactNode;
 }
 
@@ -25,10 +27,12 @@ export function SettingCard({
   field,
   hint = settingText(field, 'hint'),
   textOf = (value) => settingText(field, 'value', value),
+  max = Infinity,
   children,
 }: Props): ReactElement {
   const setting: Setting = SETTINGS[field];
-  const [value, onChange] = useSetting(field);
+  const [stored, onChange] = useSetting(field);
+  const value = typeof stored === 'number' ? Math.min(stored, max) : stored;
   const name = settingText(field, 'name');
   const caption = {
     name,
@@ -55,7 +59,7 @@ export function SettingCard({
       {setting.type === 'range' && typeof value === 'number' && (
         <Dial
           name={settingText(field, 'dial') || name}
-          range={setting}
+          range={{ ...setting, max: Math.min(setting.max, max) }}
           valueText={textOf(value)}
           {...{ value, onChange }}
         />
