@@ -4,6 +4,7 @@ import { playedRun, simulatedRun } from '@/tools/simulation/operator';
 import { rowsFor } from '@/tools/simulation/practice';
 
 import { expect, test } from './support/app';
+import { centreOf, fingerOn, TOUCH_SCREEN } from './support/touch';
 
 const addressOf = ({ algoVersion, setupSignature, id }) =>
   `/review/${algoVersion}/${setupSignature}/${id}`;
@@ -180,4 +181,24 @@ test("a setup's best opens its Review, and its pitch spread comes with the setup
   await app.button('Use this setup').click();
   await expect(app.id('start-run')).toBeVisible();
   await expect(app.text(/300 Hz spread/)).toBeVisible();
+});
+
+test.describe('on a touch screen', () => {
+  test.use(TOUCH_SCREEN);
+
+  test('a swipe over the picture plays nobody, and a tap does', async ({
+    app,
+    page,
+  }) => {
+    await app.open({}, await rowsFor([simulatedRun(2)]), '/progress');
+    await app.id('recent-run').click();
+    const picture = page.getByRole('img', { name: /^Chart of the run/ });
+    const finger = await fingerOn(page);
+    for (const way of [{ dy: 40 }, { dx: -60 }, { dy: -60 }]) {
+      await finger.swipe(await centreOf(picture), way);
+    }
+    expect(await page.evaluate(() => window.probe.contexts.length)).toBe(0);
+    await finger.tap(await centreOf(picture));
+    await expect(app.id('run-picture').getByTestId('review-row')).toBeVisible();
+  });
 });

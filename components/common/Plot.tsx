@@ -2,6 +2,8 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
+import { onTapAt } from './webProps';
+
 interface Props {
   height: number;
   /** What the picture shows, for those who cannot see it. */
@@ -25,10 +27,7 @@ export function Plot({
       role="img"
       aria-label={description}
       style={{ height }}
-      onStartShouldSetResponder={() => !!onPress}
-      onResponderRelease={({ nativeEvent: at }) =>
-        onPress?.(at.locationX, at.locationY, width)
-      }
+      {...(onPress && onTapAt((x, y) => onPress(x, y, width)))}
       onLayout={({ nativeEvent: { layout } }) => setWidth(layout.width)}
     >
       {width > 0 && (

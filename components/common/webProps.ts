@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { Platform, type GestureResponderEvent } from 'react-native';
 
 /** Acts on these keys in a browser, in place of what they would do. */
 export const onWebKeys = (actions: Record<string, () => void>): object =>
@@ -13,6 +13,20 @@ export const onWebKeys = (actions: Record<string, () => void>): object =>
       },
     },
     default: {},
+  });
+
+/** Gives the point of a tap. In a browser only a click tells one from a swipe. */
+export const onTapAt = (act: (x: number, y: number) => void): object =>
+  Platform.select<object>({
+    web: {
+      onClick: ({ nativeEvent: at }: { nativeEvent: MouseEvent }) =>
+        act(at.offsetX, at.offsetY),
+    },
+    default: {
+      onStartShouldSetResponder: () => true,
+      onResponderRelease: ({ nativeEvent: at }: GestureResponderEvent) =>
+        act(at.locationX, at.locationY),
+    },
   });
 
 /** In a browser, a press on this view leaves the focus in its field. */

@@ -123,6 +123,9 @@ export function RunPicture({ run }: { run: Run }): ReactElement {
           <Words as="caption" tone="muted">
             {t('common.hz', { hz: lowest })}
           </Words>
+          <Words as="caption" tone="action">
+            {t('review.pictureHint')}
+          </Words>
           <Words as="caption" tone="muted">
             {clockText(run.durationSec)}
           </Words>
