@@ -6,6 +6,7 @@ import {
   chosenExercise,
   customChanges,
   EXERCISE_GROUPS,
+  exerciseOf,
   exercisesIn,
   isCustom,
   keepingSaved,
@@ -53,6 +54,19 @@ test.each(ALL)('$id keeps an own call list that is in use', (exercise) => {
   expect(chosenExercise(settings)).toEqual(exercise);
 });
 
+test.each(ALL)(
+  '$id names its runs, on any list and at any pitch spread',
+  (exercise) => {
+    const setup = runSettingsOf(choose(exercise, MINE));
+    const named = (changes) => exerciseOf({ ...setup, ...changes }, []);
+    expect(named({ callSource: 'list:0a', pitchSpreadHz: 300 })).toEqual(
+      exercise,
+    );
+    expect(named({ callSource: 'weakSpots' })).toBeUndefined();
+    expect(named({ baseWpm: 11 })).toBeUndefined();
+  },
+);
+
 test('the defaults are the standard exercise', () => {
   expect(chosenExercise(DEFAULT_SETTINGS).id).toBe('standard');
   expect(customChanges(DEFAULT_SETTINGS)).toBeNull();
@@ -81,6 +95,9 @@ test('a saved setup comes back by its name', () => {
       const away = through(detour, after(own, savingAs('Field Day', own)));
       const back = choose(away.savedExercises[0], away);
       expect(chosenExercise(back).name).toBe('Field Day');
+      expect(exerciseOf(runSettingsOf(own), away.savedExercises).name).toBe(
+        'Field Day',
+      );
       expect(runSettingsOf(back)).toEqual(runSettingsOf(own));
       expect(customChanges(back)).toBeNull();
     }),

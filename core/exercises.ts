@@ -6,6 +6,7 @@ import {
   earsOf,
   fullSetupOf,
   type Changes,
+  type FullSetup,
   type RunSettings,
   type Settings,
 } from './settings';
@@ -145,11 +146,29 @@ const isInForce = (exercise: Exercise, settings: RunSettings): boolean =>
   JSON.stringify(changesIn(withExercise(settings, exercise))) ===
   JSON.stringify(changesIn(settings));
 
+const withBuiltIn = (saved: Exercise[]): Exercise[] => [
+  ...saved,
+  ...EXERCISE_GROUPS.flatMap(exercisesIn),
+];
+
 /** The exercise that these settings are. */
 export const chosenExercise = (settings: Settings): Exercise =>
-  [...settings.savedExercises, ...EXERCISE_GROUPS.flatMap(exercisesIn)].find(
-    (exercise) => isInForce(exercise, settings),
+  withBuiltIn(settings.savedExercises).find((exercise) =>
+    isInForce(exercise, settings),
   ) ?? { changes: changesIn(settings) };
+
+/** The exercise whose runs have this setup, if any. No pitch spread sets runs apart. */
+export function exerciseOf(
+  setup: FullSetup,
+  saved: Exercise[],
+): Exercise | undefined {
+  const names = Object.keys(fullSetupOf(setup)) as (keyof FullSetup)[];
+  const settings = { ...DEFAULT_RUN_SETTINGS, ...setup };
+  return withBuiltIn(saved).find((exercise) => {
+    const played = withExercise(settings, exercise);
+    return names.every((name) => played[name] === setup[name]);
+  });
+}
 
 export const isCustom = ({ id, name }: Exercise): boolean =>
   id === undefined && name === undefined;

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { EXERCISES } from '@/core/exercises';
 import { DEFAULT_SETTINGS, DEFAULT_SETUP } from '@/core/settings';
 
-import { listeningText, optionsText, setupDetail } from './format';
+import { kindName, listeningText, optionsText, setupDetail } from './format';
 
 test('a standard setup names no option', () => {
   expect(setupDetail(DEFAULT_SETTINGS)).toBe('3 repeats · No impairments');
@@ -19,10 +19,17 @@ test.each([
     { speedSpread: 3, strengthSpreadDb: 8 },
     'Speeds ±3 WPM · Strengths within 8 dB',
   ],
-  [{ mode: 'ladder', callSource: 'weakSpots' }, 'Ladder · Weak spots'],
-  [{ mode: 'tape', tape: '2027-03-01-slow' }, 'Tape'],
+  [{ mode: 'ladder', callSource: 'weakSpots' }, 'Weak spots'],
+  [{ mode: 'tape', tape: '2027-03-01-slow' }, ''],
 ])('names whatever is not standard: %#', (options, text) => {
   expect(optionsText(options)).toBe(text);
+});
+
+test('a kind of run is named with the kind that it builds on', () => {
+  expect(kindName(DEFAULT_SETTINGS)).toBe('');
+  expect(kindName({ mode: 'ladder', callSource: 'weakSpots' })).toBe(
+    'Drill · Ladder',
+  );
 });
 
 test('an own list goes by its name, as text, until it is deleted', () => {

@@ -110,21 +110,28 @@ function sourceText(
     : t('settings.changed.namedList', { name: listName });
 }
 
-/** Names each practice option that is not standard. A standard run has none. */
+/** The kind of run, such as "Drill · Ladder". The plain pileup goes without saying. */
+export const kindName = (setup: Kinded): string =>
+  dotted(
+    ...kindOf(setup).names.map((name) =>
+      t(`kinds.${name}.name`, { defaultValue: '' }),
+    ),
+  );
+
+/** Names each practice option that is not standard, apart from the kind of run. */
 export function optionsText(
   given: Partial<PracticeOptions>,
   listName?: string,
 ): string {
   const options = { ...DEFAULT_OPTIONS, ...given };
   const textOf = (name: keyof PracticeOptions): string => {
-    if (name === 'mode') return kindText(options, 'name');
     if (name === 'callSource') return sourceText(options.callSource, listName);
     return settingText(name, 'summary', options[name]);
   };
   return dotted(...changedOptions(given).map(textOf));
 }
 
-/** With its title, this names every field of a setup's signature. */
+/** With its kind and its title, this names every field of a setup's signature. */
 export const setupDetail = (
   setup: Setup & Partial<PracticeOptions>,
   listName?: string,

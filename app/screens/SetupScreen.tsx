@@ -18,7 +18,7 @@ import { kindOf } from '@/core/kinds';
 import { useGoToTab, useStack, type ScreenProps } from '@/hooks/routes';
 import { useGroupIndex } from '@/hooks/historyQueries';
 import { t } from '@/i18n';
-import { dotted, optionsText, setupTitle } from '@/i18n/format';
+import { dotted, kindName, optionsText, setupTitle } from '@/i18n/format';
 import { history } from '@/services/storage/device';
 import { useSettings } from '@/store/useSettings';
 import { useUnsavedIn } from '@/store/useHistory';
@@ -108,7 +108,11 @@ export function SetupScreen({
           body={
             t('setup.deleteBody', {
               runs,
-              setup: dotted(setupTitle(setup), optionsText(setup)),
+              setup: dotted(
+                kindName(setup),
+                setupTitle(setup),
+                optionsText(setup),
+              ),
             }) + t('storage.unsaved.goToo', { count: unsaved })
           }
           onConfirm={() => history.deleteGroup(params)}

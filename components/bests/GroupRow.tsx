@@ -5,8 +5,8 @@ import { cardStyles } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { Tap } from '@/components/common/Tap';
 import { Words } from '@/components/common/Words';
+import { useSetupName } from '@/components/exercises/useSetupName';
 import { viewOf } from '@/components/kinds';
-import { useTapeTitles } from '@/components/tape/useTapeTitles';
 import { isComparable, type Listed } from '@/core/bests/listing';
 import { useStack } from '@/hooks/routes';
 import { useListName } from '@/hooks/useOwnLists';
@@ -17,6 +17,8 @@ import {
   figureText,
   kindText,
   listeningText,
+  setupDetail,
+  setupTitle,
 } from '@/i18n/format';
 import { layout } from '@/theme/look';
 
@@ -25,9 +27,8 @@ export function GroupRow({ summary }: { summary: Listed }): ReactElement {
   const stack = useStack();
   const { setup, best, runCount, lastPlayedAt } = summary;
   const view = viewOf(setup);
-  const tapeTitleOf = useTapeTitles();
-  const name = useListName(setup) ?? tapeTitleOf(setup);
-  const [title, detail] = view.linesFor(setup, name);
+  const name = useSetupName(setup);
+  const listName = useListName(setup);
   const comparable = isComparable(summary);
   const beside = dotted(
     !!best && listeningText(best),
@@ -54,9 +55,9 @@ export function GroupRow({ summary }: { summary: Listed }): ReactElement {
             })}
           </Words>
         </View>
-        <Words as="strong">{title}</Words>
+        <Words as="strong">{name}</Words>
         <Words as="small" tone="secondary">
-          {detail}
+          {dotted(setupTitle(setup), setupDetail(setup, listName))}
         </Words>
         {beside !== '' && (
           <Words as="small" tone="muted">

@@ -5,8 +5,9 @@ import { Tap } from '@/components/common/Tap';
 import { Words } from '@/components/common/Words';
 import type { Exercise } from '@/core/exercises';
 import { DEFAULT_RUN_SETTINGS } from '@/core/settings';
+import { useListName } from '@/hooks/useOwnLists';
 import { t } from '@/i18n';
-import { dotted, kindText, setupTitle } from '@/i18n/format';
+import { dotted, kindName, setupDetail, setupTitle } from '@/i18n/format';
 import { corner, layout, space, tint } from '@/theme/look';
 
 import { exerciseName } from './exerciseName';
@@ -27,6 +28,7 @@ export function ExerciseRow({
   children,
 }: Props): ReactElement {
   const setup = { ...DEFAULT_RUN_SETTINGS, ...exercise.changes };
+  const listName = useListName(setup);
   return (
     <View style={layout.row}>
       <Tap
@@ -41,7 +43,11 @@ export function ExerciseRow({
         <Words as="small" tone="secondary">
           {exercise.id
             ? t(`exercises.of.${exercise.id}.suits`)
-            : dotted(kindText(setup, 'name'), setupTitle(setup))}
+            : dotted(
+                kindName(setup),
+                setupTitle(setup),
+                setupDetail(setup, listName),
+              )}
         </Words>
       </Tap>
       {children}

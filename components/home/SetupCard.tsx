@@ -9,7 +9,13 @@ import type { RunSettings } from '@/core/settings';
 import { useGoToTab } from '@/hooks/routes';
 import { useListName } from '@/hooks/useOwnLists';
 import { t } from '@/i18n';
-import { clockText, dotted, listeningText, setupDetail } from '@/i18n/format';
+import {
+  clockText,
+  dotted,
+  kindName,
+  listeningText,
+  setupDetail,
+} from '@/i18n/format';
 import { layout, space } from '@/theme/look';
 
 import { CurrentBest } from './CurrentBest';
@@ -43,7 +49,11 @@ export function SetupCard({ setup }: { setup: RunSettings }): ReactElement {
         ]}
       />
       <Words as="small" tone="secondary" centred>
-        {dotted(setupDetail(setup, listName), listeningText(setup))}
+        {dotted(
+          kindName(setup),
+          setupDetail(setup, listName),
+          listeningText(setup),
+        )}
       </Words>
       <CurrentBest setup={setup} />
     </Card>

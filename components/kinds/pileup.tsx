@@ -4,7 +4,6 @@ import { PointsCard } from '@/components/review/PointsCard';
 import { Ranking } from '@/components/review/Ranking';
 import { filterFor } from '@/core/api/scores';
 import { copyRate, wasMissed } from '@/core/review/figures';
-import { setupDetail, setupTitle } from '@/i18n/format';
 
 import type { KindView } from './view';
 
@@ -20,10 +19,6 @@ export const pileup: KindView = {
   }),
   Cards: PointsCard,
   MissLines: MissFacts,
-  linesFor: (setup, listName) => [
-    setupTitle(setup),
-    setupDetail(setup, listName),
-  ],
   rowTestID: 'bests-row',
   openGroup: (stack, { algoVersion, setupSignature }) =>
     stack.navigate('Setup', { algoVersion, setupSignature }),

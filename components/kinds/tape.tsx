@@ -1,9 +1,7 @@
 import { OthersCopied } from '@/components/tape/OthersCopied';
-import { TapeHeadline } from '@/components/tape/TapeHeadline';
 import { TapeResult } from '@/components/tape/TapeResult';
 import { countsFor, HEARING_SEC, isHearing } from '@/core/tape/hearing';
 import { t } from '@/i18n';
-import { setupTitle } from '@/i18n/format';
 
 import { pileup } from './pileup';
 import type { KindView } from './view';
@@ -14,12 +12,10 @@ const openPage: KindView['openGroup'] = (stack, { setup }) =>
 
 export const tape: KindView = {
   ...pileup,
-  Headline: TapeHeadline,
   Ranking: undefined,
   Cards: undefined,
   Actions: TapeResult,
   CallerLine: OthersCopied,
-  linesFor: (setup, title = '') => [title, setupTitle(setup)],
   rowTestID: 'tape-row',
   openGroup: openPage,
   openBoard: openPage,

@@ -32,9 +32,7 @@ export interface KindView {
   MissLines?: ComponentType<{ run: Run; caller: CallerResult }>;
   /** The card in Settings that only this kind needs. */
   OwnSettings?: ComponentType;
-  /** The two lines that name a group of its runs in a list, given its list's or tape's name. */
-  linesFor(setup: FullSetup, name?: string): [string, string];
-  /** The test id of such a group's row. */
+  /** The test id of the row that stands for a group of its runs. */
   rowTestID: string;
   /** Opens the page of such a group. */
   openGroup(stack: Stack, group: GroupRef & { setup: FullSetup }): void;

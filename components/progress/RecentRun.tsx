@@ -4,26 +4,20 @@ import { View } from 'react-native';
 import { cardStyles } from '@/components/common/Card';
 import { Tap } from '@/components/common/Tap';
 import { Words } from '@/components/common/Words';
-import { useTapeTitles } from '@/components/tape/useTapeTitles';
+import { useSetupName } from '@/components/exercises/useSetupName';
 import { summaryOf } from '@/core/bests/group';
 import type { OpenDigest } from '@/core/progress/digest';
 import { refOf } from '@/core/run';
 import { useStack } from '@/hooks/routes';
 import { t } from '@/i18n';
-import {
-  dotted,
-  momentText,
-  optionsText,
-  resultText,
-  setupTitle,
-} from '@/i18n/format';
+import { dotted, momentText, resultText, setupTitle } from '@/i18n/format';
 import { useUnsavedIn } from '@/store/useHistory';
 import { layout } from '@/theme/look';
 
 export function RecentRun({ digest }: { digest: OpenDigest }): ReactElement {
   const stack = useStack();
-  const tapeTitleOf = useTapeTitles();
   const { setup, startedAt } = digest;
+  const name = useSetupName(setup);
   const unsaved = useUnsavedIn(digest).find(({ id }) => id === digest.id);
   const run = unsaved ? summaryOf(unsaved) : digest;
   return (
@@ -33,18 +27,17 @@ export function RecentRun({ digest }: { digest: OpenDigest }): ReactElement {
       testID="recent-run"
     >
       <View style={layout.spread}>
-        <Words as="heading" tone={run.figure === null ? 'muted' : 'text'}>
+        <Words as="strong">{name}</Words>
+        <Words as="strong" tone={run.figure === null ? 'muted' : 'action'}>
           {resultText(setup, run)}
-        </Words>
-        <Words as="small" tone="secondary">
-          {dotted(
-            !!unsaved && t('storage.unsaved.mark'),
-            momentText(startedAt),
-          )}
         </Words>
       </View>
       <Words as="small" tone="muted">
-        {dotted(setupTitle(setup), tapeTitleOf(setup) ?? optionsText(setup))}
+        {dotted(
+          !!unsaved && t('storage.unsaved.mark'),
+          momentText(startedAt),
+          setupTitle(setup),
+        )}
       </Words>
     </Tap>
   );

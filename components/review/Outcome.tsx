@@ -5,6 +5,7 @@ import { Card, cardStyles } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
 import { VersionNotice } from '@/components/common/VersionNotice';
 import { Words } from '@/components/common/Words';
+import { useSetupName } from '@/components/exercises/useSetupName';
 import { viewOf } from '@/components/kinds';
 import { whyUncounted } from '@/core/kinds';
 import { callsPerMinute, copyRate } from '@/core/review/figures';
@@ -21,6 +22,7 @@ import { CopiedRing } from './CopiedRing';
 export function Outcome({ run }: { run: Run }): ReactElement {
   const { setup, ending } = run;
   const comparison = useComparison(run).data;
+  const name = useSetupName(setup);
   const listName = useListName(setup);
   const { Headline, Ranking, ringPercent } = viewOf(setup);
   const unranked = whyUncounted(run, 'bests');
@@ -33,6 +35,9 @@ export function Outcome({ run }: { run: Run }): ReactElement {
   return (
     <>
       <Card style={[styles.card, gold && cardStyles.gold]}>
+        <Words as="strong" testID="review-name">
+          {name}
+        </Words>
         <View style={layout.row}>
           <View style={layout.fill}>
             <Headline run={run} gold={gold} />

@@ -4,7 +4,7 @@ import { SectionLabel } from '@/components/common/SectionLabel';
 import { useStack } from '@/hooks/routes';
 import { useListName } from '@/hooks/useOwnLists';
 import { t } from '@/i18n';
-import { optionsText } from '@/i18n/format';
+import { dotted, kindName, optionsText } from '@/i18n/format';
 import { useSettings } from '@/store/useSettings';
 
 import { MoreCard, Fold } from './MoreCard';
@@ -13,7 +13,10 @@ import { PracticeOptions } from './PracticeOptions';
 
 function PracticeFold(): ReactElement {
   const settings = useSettings((state) => state.settings);
-  const changed = optionsText(settings, useListName(settings));
+  const changed = dotted(
+    kindName(settings),
+    optionsText(settings, useListName(settings)),
+  );
   return (
     <Fold
       name={t('settings.practiceOptions')}

@@ -5,6 +5,7 @@ import { Card, cardStyles } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { Tap } from '@/components/common/Tap';
 import { Words } from '@/components/common/Words';
+import { useSetupName } from '@/components/exercises/useSetupName';
 import type { Listed } from '@/core/bests/listing';
 import { refOf } from '@/core/run';
 import { useStack } from '@/hooks/routes';
@@ -19,13 +20,14 @@ export function SetupOverview({ summary }: { summary: Listed }): ReactElement {
   const { setup, best, runCount } = summary;
   const stack = useStack();
   const figure = <BestFigure {...{ setup, best, runCount }} />;
+  const name = useSetupName(setup);
   const listName = useListName(setup);
   return (
     <Card style={best && cardStyles.gold} testID="setup-overview">
       <View>
-        <Words as="heading">{setupTitle(setup)}</Words>
+        <Words as="heading">{name}</Words>
         <Words as="small" tone="secondary">
-          {setupDetail(setup, listName)}
+          {dotted(setupTitle(setup), setupDetail(setup, listName))}
         </Words>
       </View>
       {best ? (
