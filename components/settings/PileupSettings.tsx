@@ -24,9 +24,8 @@ function SpeedSetting(): ReactElement {
       speedSpread: count,
       farnsworthWpm,
     } = runSettingsOf(settings);
-    const [min, max] = [wpm - count, wpm + count].map((it) =>
-      clamp(it, CALLER_WPM),
-    );
+    const min = clamp(wpm - count, CALLER_WPM);
+    const max = clamp(wpm + count, CALLER_WPM);
     const speeds = kindText(settings, 'speedHint', { wpm, count, min, max });
     return (farnsworthWpm ?? max) < max
       ? t('settings.spacedHint', { speeds, farnsworthWpm })

@@ -10,7 +10,7 @@ import type { Listed } from '@/core/bests/listing';
 import { refOf } from '@/core/run';
 import { useStack } from '@/hooks/routes';
 import { useListName } from '@/hooks/useOwnLists';
-import { setupDetail, setupTitle } from '@/i18n/format';
+import { dotted, setupDetail, setupTitle } from '@/i18n/format';
 import { layout } from '@/theme/look';
 
 import { BestFigure } from './BestFigure';
