@@ -36,7 +36,7 @@ async function listFor({
   ...filters
 }: CallChoice): Promise<CallList | null> {
   const id = listIdOf(callSource);
-  if (id !== null) return ownLists.open(id);
+  if (id !== null) return ownLists.open(id).catch(unreadable);
   const { bundledList, bundledGroups } = await loadBundledList();
   return callSource === 'weakSpots'
     ? weakSpotsList(bundledGroups, filters)
@@ -50,10 +50,19 @@ async function withFacts(
 ): Promise<CallList> {
   const { exchangeList } = await import('@/data/exchangeList');
   const id = listIdOf(callSource);
-  return exchangeList(list, exchange, id ? await ownLists.openFacts(id) : null);
+  return exchangeList(
+    list,
+    exchange,
+    id ? await ownLists.openFacts(id).catch(unreadable) : null,
+  );
 }
 
-function unloaded(): never {
+function unreadable(): never {
+  throw new NoCalls(t('lists.unreadable'));
+}
+
+function unloaded(error: unknown): never {
+  if (error instanceof NoCalls) throw error;
   throw new NoCalls(t('lists.noCalls.unloaded'));
 }
 

@@ -29,6 +29,11 @@ export function SavedList({ list, onNews }: Props): ReactElement {
   const close = (): void => setDoing(undefined);
   const inUse = source === sourceOfList(id);
 
+  function toggleUse(): void {
+    setSource(inUse ? 'bundled' : sourceOfList(id));
+    onNews(undefined);
+  }
+
   async function rename(next: string): Promise<void> {
     await ownLists.rename(list, next);
     onNews(undefined);
@@ -59,7 +64,7 @@ export function SavedList({ list, onNews }: Props): ReactElement {
           <Pill
             label={t(inUse ? 'lists.stopUsing' : 'lists.use')}
             aria-label={`${t(inUse ? 'lists.stopUsing' : 'lists.use')} ${name}`}
-            onPress={() => setSource(inUse ? 'bundled' : sourceOfList(id))}
+            onPress={toggleUse}
             style={layout.fill}
           />
           <RoundButton

@@ -50,3 +50,7 @@ test('at the copy speed it is a Ladder, and with Farnsworth spacing nothing', ()
   expect(step(measured(21), [ran(20)], 0, { mode: 'ladder' })).toBeNull();
   expect(step(measured(30), [ran(20)], 0, { farnsworthWpm: 10 })).toBeNull();
 });
+
+test('an exercise on air is offered no speed that would start a plain pileup', () => {
+  expect(step(measured(14), [ran(20)], 0, { mode: 'onAir' })).toBeNull();
+});

@@ -1,4 +1,5 @@
 import { SETTINGS } from '@/constants/settings';
+import { kindOf } from '@/core/kinds';
 import { drillPlan, isDrill } from '@/core/kinds/drill';
 import type { Plan } from '@/core/kinds/kind';
 import { clamp } from '@/core/numbers';
@@ -61,6 +62,8 @@ export function nextStep(
   if (speed.kind === 'tooFew' || spaced || settings.farnsworthWpm !== null)
     return null;
 
+  // A plain pileup is no next step for somebody who has chosen to go on air.
+  if (kindOf(settings).twoWay) return null;
   const setup: RunSettings = {
     ...settings,
     mode: 'pileup',
