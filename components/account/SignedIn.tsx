@@ -85,7 +85,10 @@ export function SignedIn({ profile, client }: Props): ReactElement {
       {doomed && doomed !== 'account' && (
         <Confirm
           title={t('account.deleteScoreTitle')}
-          body={t('account.deleteScoreBody', { total: doomed.total })}
+          body={t('account.deleteScoreBody', {
+            total: doomed.total,
+            context: doomed.tape ? 'tape' : undefined,
+          })}
           onConfirm={() => publicationSync.deleteScore(doomed, client)}
           onClose={close}
         />

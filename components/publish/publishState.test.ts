@@ -23,6 +23,7 @@ test.each([
   [TAPE, /tape’s board as K1ABC/, 'publish'],
   [{ ...TAPE, heardBefore: true }, /without a rank/, 'publish'],
   [{ ...TAPE, total: 0 }, /tape’s board as K1ABC/, 'publish'],
+  [{ ...TAPE, unlisted: { reason: 'removed' } }, /tape’s board/, undefined],
   [{ total: 0 }, /no copy/, undefined],
   [withOptions({ callSource: 'weakSpots' }), /Drills/, undefined],
   [withOptions({ mode: 'ladder' }), /Ladders/, undefined],

@@ -83,7 +83,8 @@ export function publishState(
     };
   }
   if (pending) return entryState(pending, connection);
-  if (run.unlisted?.reason === 'removed') return { text: t('publish.removed') };
+  if (run.unlisted?.reason === 'removed')
+    return { text: kindText(run.setup, 'removed') };
   const never = whyUncounted(run, 'publishing');
   if (never) {
     return {

@@ -8,6 +8,7 @@ import {
   type RunSummary,
 } from '@/core/bests/group';
 import type { GroupRef } from '@/core/run';
+import { isFirstHearing } from '@/core/tape/hearing';
 import { t } from '@/i18n';
 import { figureText, momentText } from '@/i18n/format';
 import { history } from '@/services/storage/device';
@@ -21,9 +22,10 @@ interface Props {
   onClose: () => void;
 }
 
-function consequence({ runs, setup }: GroupRuns, id: string): string {
-  if (bestOf(runs)?.id !== id) return '';
-  const next = bestOf(withoutRun(runs, id));
+function consequence({ runs, setup }: GroupRuns, run: RunSummary): string {
+  if (setup?.tape) return isFirstHearing(run) ? t('tape.staysHeard') : '';
+  if (bestOf(runs)?.id !== run.id) return '';
+  const next = bestOf(withoutRun(runs, run.id));
   return next
     ? t('setup.nextBest', { total: figureText(setup!, next.figure) })
     : t('setup.lastBest');
@@ -42,7 +44,7 @@ export function ConfirmDeleteRun({
   return (
     <Confirm
       title={t('setup.deleteRunTitle')}
-      body={`${what} ${consequence(group, run.id)}`}
+      body={`${what} ${consequence(group, run)}`}
       onConfirm={() => history.deleteRun({ ...group, id: run.id })}
       onClose={onClose}
     />

@@ -4,11 +4,12 @@ import { View } from 'react-native';
 import { Card } from '@/components/common/Card';
 import { Pill } from '@/components/common/Pill';
 import { Words } from '@/components/common/Words';
+import { runSettingsOf } from '@/core/kinds';
 import { makeTape } from '@/core/tape/madeCode';
 import { tidyName } from '@/core/tape/name';
 import { useStack } from '@/hooks/routes';
 import { t } from '@/i18n';
-import { dotted, setupDetail, setupTitle } from '@/i18n/format';
+import { dotted, kindName, setupDetail, setupTitle } from '@/i18n/format';
 import { newSeed } from '@/services/identity';
 import { useSettings } from '@/store/useSettings';
 
@@ -18,7 +19,7 @@ import { tapeLink } from './tapeLink';
 /** Makes a new tape from the chosen setup, and opens its page. */
 export function MakeTape(): ReactElement {
   const stack = useStack();
-  const settings = useSettings((state) => state.settings);
+  const settings = runSettingsOf(useSettings((state) => state.settings));
   const [typed, setTyped] = useState('');
   // The recipe is the same for every seed.
   const { recipe } = makeTape(settings, 0);
@@ -36,12 +37,14 @@ export function MakeTape(): ReactElement {
           {t('tape.makeTitle')}
         </Words>
         <Words as="small" tone="muted">
-          {dotted(setupTitle(recipe), setupDetail(recipe))}
+          {t('tape.madeFrom', {
+            setup: dotted(setupTitle(recipe), setupDetail(recipe)),
+          })}
         </Words>
       </View>
-      {settings.callSource !== 'bundled' && (
+      {(kindName(settings) !== '' || settings.callSource !== 'bundled') && (
         <Words as="small" tone="muted">
-          {t('tape.makeNeedsBundled')}
+          {t('tape.alwaysPlain')}
         </Words>
       )}
       <NameField value={typed} onChangeText={setTyped} onSubmitEditing={make} />

@@ -5,6 +5,8 @@ import { Card, cardStyles } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { Tap } from '@/components/common/Tap';
 import { Words } from '@/components/common/Words';
+import type { RunRef } from '@/core/run';
+import { useQueue } from '@/hooks/publishQueries';
 import { useStack } from '@/hooks/routes';
 import { useGivenNames } from '@/hooks/useKeptTapes';
 import { useNotHandedIn } from '@/hooks/useTape';
@@ -18,7 +20,15 @@ export function NotHandedInCard(): ReactElement | null {
   const stack = useStack();
   const nameOf = useGivenNames();
   const waiting = useNotHandedIn();
+  const queue = useQueue() ?? [];
   if (waiting.length === 0) return null;
+
+  function adviceFor(run: RunRef | null): string {
+    if (!run) return t('tape.notHandedIn.finish');
+    const queued = queue.some((entry) => entry.run.id === run.id);
+    return t(`tape.notHandedIn.${queued ? 'queued' : 'publish'}`);
+  }
+
   return (
     <Card style={cardStyles.gold}>
       <Words as="label" tone="gold">
@@ -40,7 +50,7 @@ export function NotHandedInCard(): ReactElement | null {
               {tapeTitle(tape, nameOf(tape.code))}
             </Words>
             <Words as="small" tone="secondary">
-              {t(run ? 'tape.notHandedIn.publish' : 'tape.notHandedIn.finish')}
+              {adviceFor(run)}
             </Words>
           </View>
           <Icon name="chevron-forward" size={18} />

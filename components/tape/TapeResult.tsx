@@ -5,6 +5,7 @@ import { Words } from '@/components/common/Words';
 import type { Run } from '@/core/run';
 import { readTapeCode } from '@/core/tape/readCode';
 import { useGivenNames } from '@/hooks/useKeptTapes';
+import { useOwnTape } from '@/hooks/useScores';
 import { t } from '@/i18n';
 import { hasServer } from '@/services/api/server';
 
@@ -16,13 +17,14 @@ import { useBoardHearing } from './useBoardHearing';
 export function TapeResult({ run }: { run: Run }): ReactElement | null {
   const nameOf = useGivenNames();
   useBoardHearing(run.setup.tape);
+  const hasRow = !!useOwnTape(run.setup.tape)?.own;
   const { tape } = readTapeCode(run.setup.tape ?? '');
   if (!tape) return null;
   if (run.complete) {
     const text = sharedResultText(tape, nameOf(tape.code), run);
     return <ShareButton label={t('tape.shareResult')} text={text} />;
   }
-  if (run.heardBefore || !hasServer) return null;
+  if (run.heardBefore || hasRow || !hasServer) return null;
   return (
     <Card>
       <Words as="small">{t('tape.interrupted')}</Words>
