@@ -19,7 +19,7 @@ import { useReviewedRun } from '@/hooks/useReviewedRun';
 import { useFollowsRun } from '@/hooks/useRunLifecycle';
 import { useOperator } from '@/hooks/useTape';
 import { t } from '@/i18n';
-import { momentText } from '@/i18n/format';
+import { kindText, momentText } from '@/i18n/format';
 
 export function ReviewScreen({
   route: { params },
@@ -48,7 +48,7 @@ export function ReviewScreen({
           {again && (
             <StartButton
               plan={again}
-              label={t('review.again')}
+              label={kindText(again.setup, 'again')}
               testID="run-again"
               filled
             />

@@ -82,7 +82,9 @@ export function BestsList({
 }): ReactElement {
   const [order, setOrder] = useState<BestsOrder>('recent');
   const [callers, setCallers] = useState<number>();
-  const [tapesShown, setTapesShown] = useState(false);
+  const [tapesShown, setTapesShown] = useState(() =>
+    summaries.every(({ setup }) => setup?.tape),
+  );
   const { current, notComparable, tapes } = arrangeBests(
     summaries,
     { order, callers },

@@ -48,7 +48,11 @@ export function PublishLine({
       testID={testID}
     >
       <View
-        style={[layout.row, styles.status]}
+        style={[
+          layout.row,
+          styles.status,
+          action === 'password' && styles.long,
+        ]}
         role="status"
         aria-live="polite"
       >
@@ -91,4 +95,5 @@ const styles = StyleSheet.create({
   wrong: { borderColor: tint.warning },
   // The button keeps its size beside the text, and fills a line of its own.
   status: { flexGrow: 100, flexBasis: 150, minHeight: THUMB },
+  long: { flexBasis: 260 },
 });

@@ -55,6 +55,11 @@ export function Outcome({ run }: { run: Run }): ReactElement {
             {kindText(setup, 'unranked', { context: unranked })}
           </Words>
         )}
+        {ending === 'poolExhausted' && (
+          <Words as="small" tone="secondary">
+            {t('review.usedUp')}
+          </Words>
+        )}
         <Words as="caption" tone="muted" testID="review-setup">
           {dotted(setupTitle(setup), setupDetail(setup, listName))}
         </Words>

@@ -11,7 +11,7 @@ import { PublishCard } from '@/components/publish/PublishCard';
 import { PublishPrompt } from '@/components/publish/PublishPrompt';
 import { GroupNotices } from '@/components/storage/GroupNotices';
 import { UnsavedNotice } from '@/components/storage/UnsavedNotice';
-import { kindOf } from '@/core/kinds';
+import { isPublishable, kindOf } from '@/core/kinds';
 import type { Run } from '@/core/run';
 import { useReplay } from '@/hooks/useReplay';
 import { t } from '@/i18n';
@@ -103,7 +103,9 @@ export function RunReview({ run, unsaved }: Props): ReactElement {
             )}
           </>
         }
-        ListFooterComponent={<>{!publishFirst && publishing}</>}
+        ListFooterComponent={
+          <>{!publishFirst && isPublishable(run) && publishing}</>
+        }
       />
       <PublishPrompt run={run} unsaved={unsaved} />
     </>

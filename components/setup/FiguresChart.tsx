@@ -17,7 +17,7 @@ const MOST_DOTS = 40;
 const AVERAGED_RUNS = 5;
 
 interface Props {
-  /** Oldest first, and at least one. */
+  /** Oldest first, and at least two. */
   runs: Scored[];
   best: Scored;
   textOf: (figure: number) => string;
@@ -54,7 +54,7 @@ export function FiguresChart({ runs, best, textOf }: Props): ReactElement {
 
   function draw(place: Place): ReactElement {
     const at = (run: number, figure: number): ReturnType<Place> =>
-      place(runs.length > 1 ? run / (runs.length - 1) : 0.5, figure);
+      place(run / (runs.length - 1), figure);
     const dots = figures.map((figure, run) => at(run, figure));
     const few = runs.length <= MOST_DOTS;
     return (

@@ -42,7 +42,7 @@ export function SetupHistory({ summary, index }: Props): ReactElement {
       <SetupOverview summary={summary} />
       {runs.length > 0 && (
         <>
-          {best && (
+          {best && scoredRuns(runs).length > 1 && (
             <FiguresChart
               runs={scoredRuns(runs)}
               best={best}
