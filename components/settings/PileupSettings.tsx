@@ -27,7 +27,7 @@ function SpeedSetting(): ReactElement {
     const min = clamp(wpm - count, CALLER_WPM);
     const max = clamp(wpm + count, CALLER_WPM);
     const speeds = kindText(settings, 'speedHint', { wpm, count, min, max });
-    return (farnsworthWpm ?? max) < max
+    return farnsworthWpm
       ? t('settings.spacedHint', { speeds, farnsworthWpm })
       : speeds;
   });
