@@ -5,3 +5,7 @@ export const tidyCall = (typed: string): string =>
     .toUpperCase()
     .replace(/[\s\u200B-\u200D]/g, '')
     .replace(/Ø/g, '0');
+
+/** Each word of what was typed, tidied as a callsign is. */
+export const tidyWords = (typed: string): string[] =>
+  typed.split(/\s/).map(tidyCall).filter(Boolean);

@@ -7,7 +7,7 @@ import { notHandedIn, type NotHandedIn } from '@/services/game/notHandedIn';
 import { countCalls, historyOf, type TapeHistory } from '@/services/game/tapes';
 import { TOPICS } from '@/services/queryClient';
 import { hearings, history } from '@/services/storage/device';
-import { useAccount } from '@/store/useAccount';
+import { useOperator } from '@/store/useAccount';
 
 import { useStored } from './historyQueries';
 
@@ -20,10 +20,6 @@ export function playableTape(
   if (isFutureTape(tape, new Date())) return { problem: CODE_PROBLEMS.future };
   return { tape };
 }
-
-/** The account that is signed in; null for a guest. */
-export const useOperator = (): string | null =>
-  useAccount(({ profile }) => profile?.userId ?? null);
 
 export function useTapeHistory(tape: Tape): UseQueryResult<TapeHistory> {
   const operator = useOperator();

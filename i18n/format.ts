@@ -53,6 +53,10 @@ export const countText = (count: number): string =>
 export const callsText = (count: number): string =>
   t('lists.calls', { count, text: countText(count) });
 
+/** A dash stands for a share of nothing. */
+export const percentText = (percent: number | null): string =>
+  percent === null ? '–' : `${percent}%`;
+
 /** With a true minus sign. */
 export const signedText = (value: number): string =>
   String(value).replace('-', '−');

@@ -18,3 +18,7 @@ secret.watch(
       .load()
       .catch(() => undefined),
 );
+
+/** The account that is signed in; null for a guest. */
+export const useOperator = (): string | null =>
+  useAccount(({ profile }) => profile?.userId ?? null);

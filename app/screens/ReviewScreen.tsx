@@ -17,9 +17,9 @@ import { kindOf } from '@/core/kinds';
 import { useGoToTab, type ScreenProps } from '@/hooks/routes';
 import { useReviewedRun } from '@/hooks/useReviewedRun';
 import { useFollowsRun } from '@/hooks/useRunLifecycle';
-import { useOperator } from '@/hooks/useTape';
 import { t } from '@/i18n';
 import { kindText, momentText } from '@/i18n/format';
+import { useOperator } from '@/store/useAccount';
 
 export function ReviewScreen({
   route: { params },

@@ -7,6 +7,7 @@ import { accuracyOf, firstTryOf, ratePerHour } from '@/core/onAir/record';
 import { hasMistake, transcriptsOf } from '@/core/onAir/transcript';
 import type { Run } from '@/core/run';
 import { t } from '@/i18n';
+import { percentText } from '@/i18n/format';
 import { layout, space } from '@/theme/look';
 
 import { pileup } from './pileup';
@@ -26,7 +27,7 @@ function Headline({ run, gold }: { run: Run; gold: boolean }): ReactElement {
         <Total run={run} small />
         <Figure
           label={t('onAir.firstTry')}
-          value={percent === null ? '–' : `${percent}%`}
+          value={percentText(percent)}
           testID="review-first-try"
           small
         />

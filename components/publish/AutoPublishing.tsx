@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { autoNeedsConfirming, confirmingAuto } from '@/core/publishing';
 import { t } from '@/i18n';
-import { useAccount } from '@/store/useAccount';
+import { useAccount, useOperator } from '@/store/useAccount';
 import { useSettings } from '@/store/useSettings';
 
 import { Confirm } from '@/components/common/Confirm';
@@ -15,7 +15,7 @@ export function ConfirmAuto({
   onClose: () => void;
 }): ReactElement {
   const { settings, change } = useSettings();
-  const userId = useAccount(({ profile }) => profile?.userId ?? null);
+  const userId = useOperator();
   return (
     <Confirm
       title={t('publish.autoTitle')}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Stop } from 'react-native-svg';
 
 import { Words } from '@/components/common/Words';
+import { percentText } from '@/i18n/format';
 import { layout, tint } from '@/theme/look';
 
 const SIZE = 92;
@@ -53,7 +54,7 @@ export function CopiedRing({ percent, label, gold }: Props): ReactElement {
       </View>
       <View accessible style={layout.centre}>
         <Words as="heading" maxFontSizeMultiplier={1.2} testID="review-share">
-          {percent === null ? '–' : `${percent}%`}
+          {percentText(percent)}
         </Words>
         <Words as="caption" tone="muted" maxFontSizeMultiplier={1.2}>
           {label}

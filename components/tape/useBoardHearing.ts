@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 
 import { useOwnTape } from '@/hooks/useScores';
-import { useOperator } from '@/hooks/useTape';
 import { queryClient, TOPICS } from '@/services/queryClient';
 import { hearings } from '@/services/storage/device';
+import { useOperator } from '@/store/useAccount';
 
 /** Learns from a tape's board that the operator has handed it in, on whichever device. */
 export function useBoardHearing(code: string | null): void {

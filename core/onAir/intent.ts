@@ -1,6 +1,6 @@
 import { CALL_LENGTH } from '@/constants/rules';
 import { isCall } from '@/core/calls/shape';
-import { tidyCall } from '@/core/callsign';
+import { tidyWords } from '@/core/callsign';
 import { SENDABLE_MESSAGE } from '@/core/morse/timing';
 
 import type { ExchangeRules, Part } from './exchanges/exchange';
@@ -60,8 +60,7 @@ const ASKS_FOR_EXCHANGE = /^(NR|NAME)(\?+| AGN\?*)$/;
 const AFTER_A_CALL = /^(599|5NN|TU)$/;
 
 /** What was typed, in capitals and with its words one space apart. */
-export const tidyEntry = (typed: string): string =>
-  typed.split(/\s/).map(tidyCall).filter(Boolean).join(' ');
+export const tidyEntry = (typed: string): string => tidyWords(typed).join(' ');
 
 const refuse = (refusal: Refusal): Intent => ({ to: 'refuse', ...refusal });
 

@@ -1,5 +1,5 @@
 import { CALL_LENGTH, MAX_ENTRY_LENGTH } from '@/constants/rules';
-import { tidyCall } from '@/core/callsign';
+import { tidyCall, tidyWords } from '@/core/callsign';
 
 import type { Caller } from './caller';
 import type { Candidates } from './candidates';
@@ -17,7 +17,7 @@ export type Match =
  */
 export function callsTyped(typed: string, candidates: Candidates): string[] {
   const joined = tidyCall(typed);
-  const words = typed.split(/\s/).map(tidyCall).filter(Boolean);
+  const words = tidyWords(typed);
   const several =
     !candidates.named(joined) &&
     (words.some((word) => candidates.named(word)) ||
