@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
+import { CALLER_HEADER, callerRows } from '@/core/backup/callerTable';
 import { sendLengthMs, wordGapMs } from '@/core/morse/timing';
 import { sendsOf } from '@/core/pileup/send';
 import { confusionsIn } from '@/core/review/confusions';
@@ -136,6 +137,46 @@ describe('a contact', () => {
     const { enter, pileup } = afterCq(['K7AA']);
     expect(enter('K7AA').at(-1)).toBe('you: TU');
     expect(pileup.completion).toBe('poolExhausted');
+  });
+});
+
+describe('a contact with a serial number', () => {
+  test.each([
+    ['DL1XYZ #', 'DL1XYZ TU', { typedCall: 'DL1XYZ', good: true }],
+    ['#', 'TU', { typedCall: 'DL1XYC', good: false }],
+    ['DL1XYZ 9999', 'DL1XYZ TU', { typedExchange: '9999', good: false }],
+  ])(
+    'after a correction, "%s" sends %s and logs %j',
+    (typed, message, contact) => {
+      const { enter, run, pileup } = afterCq(CALLS, { exchange: 'serial' });
+      const [yours, theirs] = enter('DL1XYC');
+      expect(yours).toBe('you: DL1XYC 5NN 1');
+      const [, number] = /: DL1XYZ DL1XYZ \S+ (\S+)$/.exec(theirs);
+      expect(answersTo(message, enter(typed.replace('#', number)))).toEqual(
+        calling('K7AA', 'K7AB'),
+      );
+      expect(run().onAir.contacts).toMatchObject([
+        { call: 'DL1XYZ', ...contact },
+      ]);
+      expect(pileup.preview('K7AA').message).toBe('K7AA 5NN 2');
+    },
+  );
+
+  test('the CSV tells a busted station from one given up and one not worked', () => {
+    const { enter, run } = afterCq(CALLS, { exchange: 'serial' });
+    ['K7AA', '9999', 'AB', 'NIL'].forEach((typed) => enter(typed));
+    const rows = callerRows({ ...run(), startedAt: '' }, new Map());
+    const column = (name) =>
+      rows.map((row) => row[CALLER_HEADER.indexOf(name)]);
+    expect(column('result')).toEqual(['busted', 'missed', 'not worked']);
+    expect(column('exchange_typed')).toEqual(['9999', null, null]);
+  });
+
+  test('one that nobody answered is busted, and nobody leaves', () => {
+    const { enter, run } = afterCq(CALLS, { exchange: 'serial' });
+    enter('ZS9QQQ');
+    expect(answersTo('TU', enter('12'))).toEqual(EVERYONE);
+    expect(run().onAir.contacts).toMatchObject([{ call: null, good: false }]);
   });
 });
 
