@@ -28,15 +28,13 @@ afterEach(shutDown);
 test('on air with result tones, only a refusal, a given-up call and the status are spoken', async () => {
   act(() => {
     useAccount.setState({ profile: { userId: 'user-1', callsign: 'G4ABC' } });
-    useSettings
-      .getState()
-      .change({
-        mode: 'onAir',
-        manners: 0,
-        callers: 1,
-        baseWpm: 50,
-        resultTones: true,
-      });
+    useSettings.getState().change({
+      mode: 'onAir',
+      manners: 0,
+      callers: 1,
+      baseWpm: 50,
+      resultTones: true,
+    });
   });
   await pressId('start-run');
   expect(text('last-sent')).toBe('CQ G4ABC');

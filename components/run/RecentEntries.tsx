@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
   },
   beside: { flex: 1, marginLeft: space(2) },
-  call: { flexShrink: 1 },
-  narrowCall: { fontSize: 14, letterSpacing: 0 },
+  call: { flexShrink: 1, letterSpacing: 0 },
+  narrowCall: { fontSize: 14 },
   line: { maxHeight: LINE },
 });

@@ -48,6 +48,7 @@ function play(scenario, handSeed) {
   let queuedUntilMs = 3000;
   let queue = pileup.forecast(queuedUntilMs);
   let worked;
+  let typesAtMs = 0;
   while (pileup.elapsedMs < 120_000) {
     const stepMs = dice.integer({
       min: 0,
@@ -70,8 +71,14 @@ function play(scenario, handSeed) {
       pitches.some((hz, i) => pitches[i + 1] - hz < PITCH_SEPARATION_HZ),
     ).toBe(false);
 
-    if (dice.chance(0.2)) {
-      const typed = anythingTyped(pileup, dice);
+    if (nowMs >= typesAtMs) {
+      // A long pause lets callers repeat, rejoin the pile and leave.
+      typesAtMs =
+        nowMs + dice.integer({ min: 0, max: dice.chance(0.1) ? 80_000 : 4000 });
+      const wrong = [`${calls[0]}E`, 'ZS9QQQ', ''];
+      const typed = dice.chance(0.3)
+        ? dice.shuffled(wrong)[0]
+        : anythingTyped(pileup, dice);
       const { to, call } = pileup.preview(typed);
       enterAndCheckQueue(pileup, typed);
       if (to === 'askAgain') expectAnAnswer(pileup);
