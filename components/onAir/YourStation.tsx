@@ -9,7 +9,7 @@ import { useRun } from '@/store/useRun';
 import { corner, layout, space, tint, type Tint } from '@/theme/look';
 
 const REQUESTS = ['askAgain', 'askSlower', 'giveUp'] as const;
-const SIZED = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
+const SIZED = { maxFontSizeMultiplier: 1.3 };
 
 interface FactProps {
   label: string;
@@ -34,7 +34,7 @@ function Fact({ label, text, tone, testID }: FactProps): ReactElement {
 function Standing(): ReactElement {
   const { lastSent, working, unsent } = useRun((state) => state.readout);
   return (
-    <View style={[layout.row, styles.standing]}>
+    <View style={[layout.spread, styles.standing]}>
       <Fact
         label={t(unsent ? 'onAir.sending' : 'onAir.sent')}
         text={lastSent}
@@ -69,12 +69,12 @@ export function YourStation(): ReactElement {
   return (
     <View style={[layout.tight, styles.zone]}>
       <Standing />
-      <View style={layout.row}>
+      <View style={layout.wrap}>
         {REQUESTS.map((name) => (
           <Tap
             key={name}
             onPress={() => request(COMMANDS[name])}
-            style={[layout.fill, layout.centre, styles.request]}
+            style={[layout.centre, styles.request]}
           >
             <Words as="strong" tone="action" {...SIZED}>
               {t(`onAir.ask.${name}`)}
@@ -91,7 +91,12 @@ export function YourStation(): ReactElement {
 
 const styles = StyleSheet.create({
   zone: { paddingHorizontal: space(3), paddingBottom: space(2) },
-  standing: { justifyContent: 'space-between', paddingHorizontal: space(1) },
+  standing: { paddingHorizontal: space(1) },
   fact: { flexShrink: 1 },
-  request: { borderRadius: corner.small, backgroundColor: tint.actionWash },
+  request: {
+    flexGrow: 1,
+    minWidth: space(20),
+    borderRadius: corner.small,
+    backgroundColor: tint.actionWash,
+  },
 });
