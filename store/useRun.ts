@@ -178,7 +178,7 @@ export const useRun = create<RunState>((set, get) => {
     },
 
     enter(typed) {
-      if (live?.preview(typed)?.to !== 'refuse') {
+      if (!live?.refuses(typed)) {
         live?.enter(typed);
         checkpoints?.write();
         return true;

@@ -65,6 +65,12 @@ export class LiveRun {
     return verdicts;
   }
 
+  /** It reads the clock first, since a message may have ended since the last tick. */
+  refuses(typed: string): boolean {
+    this.pileup.advanceTo(this.playback.now());
+    return this.preview(typed)?.to === 'refuse';
+  }
+
   /** What entering this would do, in a kind of run that tells beforehand. */
   preview(typed: string): Preview | undefined {
     return this.pileup.preview(typed);
