@@ -24,12 +24,11 @@ async function tour(app, inspect) {
   await app.open({ mode: 'ladder' });
   await app.playRun();
   await at("a Ladder's Review", app.id('review-row').first());
-  await app.open({ mode: 'onAir' });
+  await app.open({ mode: 'onAir', baseWpm: 50 });
   await app.start();
   await app.type(callNumber(0));
   await at('Run on air', app.id('working'));
-  await app.skip(8);
-  await app.type('NIL');
+  await expect(app.id('score')).toHaveText('1');
   await app.runOutTheClock();
   await app.id('review-row').first().getByRole('button').click();
   await at('a transcript', app.id('transcript-line').first());
