@@ -1,3 +1,4 @@
+import { figureOf } from '@/core/kinds';
 import { sum, upTo } from '@/core/numbers';
 import { runByModel, modelWithLimit } from '@/tools/simulation/modelOperator';
 import { rowsFor } from '@/tools/simulation/practice';
@@ -91,7 +92,10 @@ test("a setup's chart and a Ladder's climb are also given in words", async ({
   ).toBeVisible();
 
   await page.goto('/progress');
+  const settled = `${figureOf(ladder)} WPM`;
+  await expect(app.id('recent-run').first()).toContainText(settled);
   await app.id('recent-run').first().click();
+  await expect(app.id('review-settled')).toHaveText(settled);
   const { wpm } = ladder.rungs.at(-1);
   await expect(app.id('ladder-climb').getByRole('img')).toHaveAccessibleName(
     new RegExp(`began at 20 WPM.* ended at ${wpm}\\.`),

@@ -257,7 +257,7 @@ test('with result tones on, only F2 makes a screen reader speak', async ({
   );
 });
 
-test('a Ladder shows its rung, and its Review leads with the settled speed', async ({
+test('a Ladder shows its rung, and has no settled speed if it is stopped', async ({
   app,
 }) => {
   await app.open({ mode: 'ladder', callers: 1 });
@@ -267,7 +267,7 @@ test('a Ladder shows its rung, and its Review leads with the settled speed', asy
   await expect(app.id('run-aims')).toHaveText('Rung 21 WPM');
   const score = await app.id('score').innerText();
   await app.id('stop-run').click();
-  await expect(app.id('review-settled')).toHaveText(/^2[01] WPM$/);
+  await expect(app.id('review-settled')).toHaveText('–');
   await expect(app.id('review-fastest')).toHaveText('20 WPM');
   await expect(app.id('review-total')).toHaveText(score);
 });

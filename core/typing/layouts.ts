@@ -22,6 +22,11 @@ export function characterByPlace({
   return /^(?:Key|Digit)(.)$/.exec(code)?.[1];
 }
 
-/** Whether a tidied entry has letters that are not Latin, or AZERTY's top row. */
-export const isOfOtherLayout = (text: string): boolean =>
-  /[\u0080-\uFFFF&"'(_-]/.test(text);
+/** AZERTY's unshifted top row, and letters other than A to Z. */
+const FOREIGN = /[&"'(_\-\u00C0-\u1FFF\u3040-\uD7AF]/g;
+
+/** Whether a tidied entry would be a call, had its keys been on a US layout. */
+export function isOfOtherLayout(text: string): boolean {
+  const rest = text.replace(FOREIGN, '');
+  return rest !== text && /^[A-Z0-9/?]*$/.test(rest);
+}
