@@ -88,6 +88,16 @@ describe('a contact', () => {
     ]);
   });
 
+  test('a wrong call still counts when another station was worked in between', () => {
+    const { enter, run } = afterCq();
+    ['DL1XYC', 'K7AC', 'K7AA', 'K7AB', 'DL1XYZ'].forEach((it) => enter(it));
+    expect(run().results.map(({ wrongTexts }) => wrongTexts)).toEqual([
+      ['K7AC'],
+      [],
+      ['DL1XYC'],
+    ]);
+  });
+
   test('its transcript runs from the call that you answered to your TU', () => {
     const { enter, run } = afterCq();
     ['K7AA', 'DL', 'DL1XYC', 'DL1XYZ', 'NIL'].forEach((typed) => enter(typed));

@@ -11,7 +11,7 @@ export class Logbook {
   /** The number of good contacts. */
   total = 0;
   private verdicts: Verdict[] = [];
-  /** The whole calls sent since the last line, and whom each was taken for. */
+  /** The whole calls sent to stations not yet in the log, and whom each was taken for. */
   private tries: { text: string; meantFor: readonly OnAirCaller[] }[] = [];
 
   constructor(private readonly rules: ExchangeRules) {}
@@ -60,8 +60,8 @@ export class Logbook {
         .filter((it) => it.meantFor.includes(caller) && it.text !== caller.call)
         .map(({ text }) => text);
       caller.wrongTexts = Array.from(new Set(texts));
+      this.tries = this.tries.filter((it) => !it.meantFor.includes(caller));
     }
-    this.tries = [];
     this.verdicts.push(verdict);
   }
 }
