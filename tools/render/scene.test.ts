@@ -24,6 +24,11 @@ test('beside a tape, the settings give only the listener’s part', () => {
   });
 });
 
+test('your own call is tidied as a caller’s is', () => {
+  const settings = { mode: 'onAir', ownCall: 'gØabc' };
+  expect(readScene({ seconds: 1, settings }).settings.ownCall).toBe('G0ABC');
+});
+
 test('a scene’s own callers pass through the call filters', () => {
   const callers = ['K1A', 'DL1ABC', 'F/K1A', 'G4BP'].map((call) => ({ call }));
   const settings = { longestCall: 5, noPortables: true };

@@ -62,7 +62,13 @@ const writtenSchema = z.strictObject({
   seed: z.int().default(1),
   tape: z.string().nullish(),
   settings: z
-    .strictObject(settingsSchema.shape)
+    .strictObject({
+      ...settingsSchema.shape,
+      ownCall: z
+        .string()
+        .overwrite(tidyCall)
+        .pipe(settingsSchema.shape.ownCall),
+    })
     .partial()
     .default({})
     .transform((given): RunSettings => ({ ...DEFAULT_SETTINGS, ...given })),
