@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Words } from '@/components/common/Words';
+import type { Preview } from '@/core/onAir/intent';
 import type { RunSettings } from '@/core/settings';
 import { useRun } from '@/store/useRun';
-import { space } from '@/theme/look';
+import { space, type Tint } from '@/theme/look';
 
 import { enterText } from './enterText';
 
@@ -17,17 +18,25 @@ interface Props {
   setup: RunSettings;
 }
 
+/** Every exchange is unfinished while it is being typed, so that is no warning. */
+function toneOf(preview: Preview | undefined): Tint {
+  if (preview?.to !== 'refuse') return 'action';
+  return preview.why === 'unfinished' ? 'secondary' : 'warning';
+}
+
 /** The line over the field that says what Enter will do with what is in it. */
 export function EnterLine({ id, typed, setup }: Props): ReactElement {
   const text = useRun(({ preview, readout }) => {
     const next = preview(typed);
     return next && enterText(next, readout.working, setup);
   });
-  const refused = useRun(({ preview }) => preview(typed)?.to === 'refuse');
+  const tone = useRun(({ preview }) =>
+    typed ? toneOf(preview(typed)) : 'secondary',
+  );
   return (
     <Words
       as={useWindowDimensions().width < FULL_SIZE_FROM ? 'caption' : 'small'}
-      tone={refused ? 'warning' : typed ? 'action' : 'secondary'}
+      tone={tone}
       centred
       maxFontSizeMultiplier={1.3}
       style={styles.line}

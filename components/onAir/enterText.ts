@@ -24,7 +24,10 @@ export function enterText(
     case 'askAgain':
       if (!working) return t('onAir.enter.askAgain');
       return parts.length > 0
-        ? t('onAir.enter.awaitExchange', { parts: partsText(parts) })
+        ? t('onAir.enter.awaitExchange', {
+            parts: partsText(parts),
+            context: exchange,
+          })
         : t('onAir.enter.awaitCall');
     case 'callCq':
       return t(working ? 'onAir.enter.dropContact' : 'onAir.enter.callCq');
