@@ -3,6 +3,7 @@ import { LEAD_IN_MS } from '@/constants/rules';
 import type { Send } from '@/core/pileup/send';
 import type { Filter } from '@/core/signal/filter';
 import type { ResultTone } from '@/core/signal/resultTones';
+import { firstAnswersUntilMs } from '@/core/track/firstAnswers';
 import type { Track } from '@/core/track/track';
 
 import type { AudioHost, Loss } from './host';
@@ -70,14 +71,21 @@ export class Playback {
   }
 
   /**
-   * Makes the queue match the track, at a time that `now` has just given. When
-   * the track has changed, call it with no `untilMs`: the queue then grows no
-   * longer, and so the operator waits for no more shaping than is needed.
+   * Makes the queue match a track that has changed, at a time that `now` has just
+   * given. The queue grows no longer, so the operator waits for little shaping.
    */
-  reschedule(nowMs: number, untilMs = this.queuedUntilMs): void {
-    if (!this.mixer || this.ended) return;
-    const sends = this.lookAhead(nowMs, untilMs);
-    this.mixer.update(sends, this.queuedUntilMs);
+  reschedule(nowMs: number): void {
+    if (!this.mixer) return;
+    const sends = this.track.sendsDue(nowMs, this.queuedUntilMs);
+    const untilMs = Math.min(
+      this.queuedUntilMs,
+      firstAnswersUntilMs(sends, nowMs),
+    );
+    this.queuedUntilMs = untilMs;
+    this.mixer.update(
+      sends.filter(({ startMs }) => startMs <= untilMs),
+      untilMs,
+    );
   }
 
   /**
@@ -155,7 +163,8 @@ export class Playback {
   }
 
   private fillQueue(nowMs: number): void {
-    this.reschedule(nowMs, Math.ceil(nowMs) + LOOKAHEAD_MS);
+    const untilMs = Math.ceil(nowMs) + LOOKAHEAD_MS;
+    this.mixer?.update(this.lookAhead(nowMs, untilMs), untilMs);
   }
 
   private lookAhead(nowMs: number, untilMs: number): Send[] {

@@ -6,6 +6,7 @@ import {
   type Filter,
 } from '@/core/signal/filter';
 
+import { keepConstant } from './constantParam';
 import type { Graph } from './graph';
 import { Ramps } from './ramps';
 
@@ -58,6 +59,7 @@ export class ReceiverFilter {
     const { sampleRate } = context;
     // Phones allow this fork only because each of our gains copies its input.
     this.input = graph.gainNode(1, channelCount);
+    keepConstant(this.input.gain);
     const round = graph.gainNode(0, channelCount);
     const through = graph.gainNode(0, channelCount);
     const stages = [0, 1, 2].map(() => context.createBiquadFilter());

@@ -106,3 +106,31 @@ test('with Enter held among ten unruly callers, each message of yours is whole a
   }
   expect(Math.max(peak(left), peak(right))).toBeLessThan(0.99);
 });
+
+test('a stall straight after an entry loses none of ten answers', async () => {
+  const callers = upTo(10).map((i) => ({
+    call: `T${i}T`,
+    wpm: 20,
+    pitchHz: 400 + 250 * i,
+    gainDb: 0,
+    pan: 0,
+  }));
+  const settings = { ...CONTACT.settings, callers: 10, baseWpm: 10 };
+  const { left, sampleRate, run } = await scripted(
+    'phone',
+    { seconds: 24, settings, callers },
+    async ({ studio, take, until }) => {
+      await until(14_000);
+      take.live.enter('?');
+      studio.stall(4000);
+    },
+  );
+  expect(run.log.at(-1).type).toBe('hold');
+  for (const { pitchHz, sends } of run.results) {
+    const heard = demodulate(left, sampleRate, pitchHz - 60, pitchHz + 60)
+      .crossings()
+      .filter((ms) => ms > 15_900);
+    expect(heard).toHaveLength(14);
+    expect(Math.abs(heard[0] - sends[1])).toBeLessThan(2);
+  }
+});
