@@ -8,6 +8,8 @@ import { AccessibilityInfo, Platform } from 'react-native';
 
 import config from '@/app.config';
 import { PHONE_SAMPLE_RATE } from '@/constants/audio';
+import { DEFAULT_RUN_SETTINGS } from '@/core/settings';
+import { makeTape } from '@/core/tape/madeCode';
 import { bundledPool } from '@/data/bundledList';
 import { useSettings } from '@/store/useSettings';
 
@@ -202,6 +204,20 @@ test('a tape’s link opens over any screen with Home behind it, and no other li
   expect(screen.getByTestId('tape-title')).toHaveTextContent('Week 3');
   await pressBack();
   expect(screen.getByTestId('start-run')).toBeOnTheScreen();
+});
+
+test('a tape is stored as complete as soon as its sound ends', async () => {
+  const { code } = makeTape({ ...DEFAULT_RUN_SETTINGS, runLengthSec: 60 }, 1);
+  await openLink(`${config.scheme}://tape/${code}`);
+  await pressId('start-tape');
+  await pass(58_500);
+  // An entry puts the next timed write off until well after the sound.
+  enter('QRZ');
+  await pass(1800);
+  expect(screen.getByText(/The tape is over/)).toBeOnTheScreen();
+  const { history } = jest.requireActual('@/services/storage/device');
+  const [stored] = await history.loadMany(await history.refs());
+  expect(stored.value).toMatchObject({ ending: 'unfinished', complete: true });
 });
 
 test('a background, a call and a kill each end a run, and a restart by a link finds them all', async () => {

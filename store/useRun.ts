@@ -113,6 +113,8 @@ export const useRun = create<RunState>((set, get) => {
         onReadout(readout) {
           const lengthSec = Math.max(get().lengthSec, readout.secondsLeft);
           set({ readout, lengthSec });
+          // A tape is complete from here on, even if the app is killed.
+          if (readout.soundOver) checkpoints?.write();
           if (checkpoints) return;
           checkpoints = keepCheckpoints(history, () => run.checkpoint());
           set({ stage: { name: 'playing', start } });
