@@ -57,7 +57,10 @@ export function GroupRow({ summary }: { summary: Listed }): ReactElement {
         </View>
         <Words as="strong">{name}</Words>
         <Words as="small" tone="secondary">
-          {dotted(setupTitle(setup), setupDetail(setup, listName))}
+          {setupTitle(setup)}
+        </Words>
+        <Words as="small" tone="muted">
+          {setupDetail(setup, listName)}
         </Words>
         {beside !== '' && (
           <Words as="small" tone="muted">

@@ -10,7 +10,7 @@ import type { Listed } from '@/core/bests/listing';
 import { refOf } from '@/core/run';
 import { useStack } from '@/hooks/routes';
 import { useListName } from '@/hooks/useOwnLists';
-import { dotted, setupDetail, setupTitle } from '@/i18n/format';
+import { setupDetail, setupTitle } from '@/i18n/format';
 import { layout } from '@/theme/look';
 
 import { BestFigure } from './BestFigure';
@@ -27,7 +27,10 @@ export function SetupOverview({ summary }: { summary: Listed }): ReactElement {
       <View>
         <Words as="heading">{name}</Words>
         <Words as="small" tone="secondary">
-          {dotted(setupTitle(setup), setupDetail(setup, listName))}
+          {setupTitle(setup)}
+        </Words>
+        <Words as="small" tone="muted">
+          {setupDetail(setup, listName)}
         </Words>
       </View>
       {best ? (
