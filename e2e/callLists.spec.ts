@@ -38,7 +38,7 @@ test('a pasted list is played to its end, and its run outlives it', async ({
   await page.goto('/lists');
   await app.button('Delete Tuesday net').click();
   await app.confirm('Delete');
-  await expect(app.text(/New runs use the bundled/)).toBeVisible();
+  await expect(app.text(/New runs use the contest/)).toBeVisible();
   await app.button('Back').click();
   await expect(app.text('3 repeats · No impairments')).toHaveText(
     /impairments$/,
