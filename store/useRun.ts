@@ -3,11 +3,9 @@ import { create } from 'zustand';
 import { kindOf } from '@/core/kinds';
 import type { Plan } from '@/core/kinds/kind';
 import type { Preview } from '@/core/onAir/intent';
-import { ownCallOf } from '@/core/onAir/messages';
 import type { Verdict } from '@/core/pileup/game';
 import type { Pool } from '@/core/pileup/pool';
 import { refOf, type RunRef, type RunStart } from '@/core/run';
-import type { Ears } from '@/core/settings';
 import type { Filter } from '@/core/signal/filter';
 import { deviceHost } from '@/services/audio/deviceHost';
 import { NoCalls } from '@/services/callLists';
@@ -75,13 +73,9 @@ interface RunState {
   leaveReview(): void;
 }
 
-/** The account's callsign is stored only with a run that sends it. */
-function earsFor({ setup }: Plan): Ears {
-  const { settings } = useSettings.getState();
-  if (!kindOf(setup).twoWay) return settings;
-  const callsign = useAccount.getState().profile?.callsign;
-  return { ...settings, ownCall: ownCallOf(settings.ownCall, callsign) };
-}
+/** Whether a run is being played, or is about to be. */
+export const isRunning = ({ stage }: RunState): boolean =>
+  stage.name === 'starting' || stage.name === 'playing';
 
 export const useRun = create<RunState>((set, get) => {
   let live: LiveRun | undefined;
@@ -163,8 +157,11 @@ export const useRun = create<RunState>((set, get) => {
         latestEntry: undefined,
       });
       try {
-        const owner = useAccount.getState().profile?.userId ?? null;
-        const { start, pool } = await prepareRun(plan, earsFor(plan), owner);
+        const { profile } = useAccount.getState();
+        const { settings } = useSettings.getState();
+        const ears = kindOf(plan.setup).ears(settings, profile?.callsign);
+        const owner = profile?.userId ?? null;
+        const { start, pool } = await prepareRun(plan, ears, owner);
         // The operator may have left Run while a retry was being prepared.
         if (get().stage === starting) await play(start, pool, retry);
       } catch (error) {

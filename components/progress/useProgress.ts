@@ -4,16 +4,14 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { readProgress, type Progress } from '@/services/progress/progress';
 import { TOPICS } from '@/services/queryClient';
 import { history } from '@/services/storage/device';
-import { useRun } from '@/store/useRun';
+import { isRunning, useRun } from '@/store/useRun';
 
 /** The pause between two steps of a long reading, in which taps are handled. */
 const BETWEEN_STEPS_MS = 16;
 
 /** Reads progress while its screen is in view, and never during a run. */
 export function useProgress(): UseQueryResult<Progress> {
-  const running = useRun(
-    ({ stage }) => stage.name === 'starting' || stage.name === 'playing',
-  );
+  const running = useRun(isRunning);
   return useQuery({
     queryKey: [...TOPICS.history, 'progress'],
     queryFn: () => readProgress(history),

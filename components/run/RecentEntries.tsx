@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Words } from '@/components/common/Words';
-import { kindOf } from '@/core/kinds';
+import { controlsOf } from '@/components/kinds/controlsOf';
 import { clamp } from '@/core/numbers';
 import type { RunSettings } from '@/core/settings';
 import { t } from '@/i18n';
@@ -66,8 +66,8 @@ interface Props {
 export function RecentEntries({ setup, within }: Props): ReactElement {
   const verdicts = useRun((state) => state.verdicts);
   const soundOver = useRun(({ readout }) => readout.soundOver);
-  // On air, the line over the field says what to do.
-  const untold = verdicts.length === 0 && !kindOf(setup).twoWay;
+  // A line over the field would already say what to do.
+  const untold = verdicts.length === 0 && !controlsOf(setup).FieldLine;
   const hint = soundOver ? 'tapeOver' : untold && 'hint';
   const fitting = clamp(Math.floor((within ?? Infinity) / LINE), {
     min: 1,

@@ -6,16 +6,14 @@ import { Words } from '@/components/common/Words';
 import { t } from '@/i18n';
 import { onUpdateReady, takeUpdate } from '@/services/device/offlineCopy';
 import { useHistory } from '@/store/useHistory';
-import { useRun } from '@/store/useRun';
+import { isRunning, useRun } from '@/store/useRun';
 import { layout, space, tint } from '@/theme/look';
 
 /** Offers the web app's next release, whenever a reload would cost no run. */
 export function UpdateOffer(): ReactElement | null {
   const [ready, setReady] = useState(false);
   const [putOff, setPutOff] = useState(false);
-  const running = useRun(
-    ({ stage }) => stage.name === 'starting' || stage.name === 'playing',
-  );
+  const running = useRun(isRunning);
   const unsaved = useHistory((history) => history.unsaved.length > 0);
   useEffect(() => onUpdateReady(() => setReady(true)), []);
 

@@ -46,6 +46,8 @@ export interface Kind {
   twoWay: boolean;
   /** The nearest setup to this one with which it can be played. */
   fit(setup: PlannedSetup): PlannedSetup;
+  /** The ears with which it is played, given the listener's and the account's callsign. */
+  ears(chosen: Ears, callsign?: string | null): Ears;
   /** Whether a run that was left before its end is complete all the same. */
   isCompleteEarly(end: RunEnd): boolean;
   /** What Run again plays; null if this release cannot play it. */

@@ -1,5 +1,6 @@
 import { EMPTY_DIRECTORY } from '@/core/onAir/exchanges/exchange';
 import { EXCHANGE_RULES } from '@/core/onAir/exchanges/exchanges';
+import { ownCallOf } from '@/core/onAir/messages';
 import { OnAirGame } from '@/core/onAir/onAirGame';
 import { ratePerHour } from '@/core/onAir/record';
 import { copyRate, wasMissed } from '@/core/review/figures';
@@ -26,6 +27,10 @@ export const onAir: Kind = {
   },
   unusedOptions: [],
   twoWay: true,
+  ears: (chosen, callsign) => ({
+    ...chosen,
+    ownCall: ownCallOf(chosen.ownCall, callsign),
+  }),
   figure: ({ total, durationSec }) => ratePerHour(total, durationSec),
   mistakes: ({ results }) => [
     ...results.filter(({ wrongAttempts }) => wrongAttempts > 0),
