@@ -11,16 +11,13 @@ import { Waiting } from '@/components/common/Waiting';
 import { Words } from '@/components/common/Words';
 import { viewOf } from '@/components/kinds';
 import { SetupHistory } from '@/components/setup/SetupHistory';
-import { isListed, type Listed } from '@/core/bests/listing';
+import { isListed } from '@/core/bests/listing';
 import { summariseGroup, type GroupSummary } from '@/core/bests/group';
-import { switchingTo } from '@/core/exercises';
-import { kindOf } from '@/core/kinds';
 import { useGoToTab, useStack, type ScreenProps } from '@/hooks/routes';
 import { useGroupIndex } from '@/hooks/historyQueries';
 import { t } from '@/i18n';
 import { dotted, kindName, optionsText, setupTitle } from '@/i18n/format';
 import { history } from '@/services/storage/device';
-import { useSettings } from '@/store/useSettings';
 import { useUnsavedIn } from '@/store/useHistory';
 
 /** What a link to a setup shows on a device that has no run of it. */
@@ -44,27 +41,6 @@ function NoRuns({ summary }: { summary: GroupSummary }): ReactElement {
   );
 }
 
-/** The listener's own choices stay as they are. */
-function UseButton({
-  group,
-  pitchSpreadHz,
-}: {
-  group: Listed;
-  pitchSpreadHz: number;
-}): ReactElement {
-  const { handedIn } = kindOf(group.setup);
-  const stack = useStack();
-  const goToTab = useGoToTab();
-  const { settings, change } = useSettings();
-  function use(): void {
-    if (handedIn) return viewOf(group.setup).openGroup(stack, group);
-    change(switchingTo({ ...group.setup, pitchSpreadHz }, settings));
-    goToTab('Home');
-  }
-  const label = t(handedIn ? 'setup.openTape' : 'setup.use');
-  return <Pill label={label} onPress={use} filled large />;
-}
-
 export function SetupScreen({
   route: { params },
 }: ScreenProps<'Setup'>): ReactElement {
@@ -83,6 +59,7 @@ export function SetupScreen({
     );
   }
   const { setup, runCount, damaged } = summary;
+  const { GroupButton } = viewOf(setup);
   const runs = t('common.runs', { count: runCount + damaged });
   return (
     <Page
@@ -95,7 +72,7 @@ export function SetupScreen({
         />
       }
       footer={
-        <UseButton
+        <GroupButton
           group={summary}
           pitchSpreadHz={(summary.best ?? index.runs.at(-1)!).pitchSpreadHz}
         />

@@ -82,13 +82,15 @@ export function BestsList({
 }): ReactElement {
   const [order, setOrder] = useState<BestsOrder>('recent');
   const [callers, setCallers] = useState<number>();
-  const [tapesShown, setTapesShown] = useState(() =>
-    summaries.every(({ setup }) => setup?.tape),
-  );
+
   const { current, notComparable, tapes } = arrangeBests(
     summaries,
     { order, callers },
     readAt,
+  );
+  // With nothing else to list, the tapes start unfolded.
+  const [tapesShown, setTapesShown] = useState(
+    current.length + notComparable.length === 0,
   );
   const rows = [
     ...(tapesShown ? [...tapes, ...under('setups', current)] : current),

@@ -2,6 +2,7 @@ import { Total } from '@/components/review/Figure';
 import { MissFacts } from '@/components/review/MissFacts';
 import { PointsCard } from '@/components/review/PointsCard';
 import { Ranking } from '@/components/review/Ranking';
+import { UseSetupButton } from '@/components/setup/UseSetupButton';
 import { filterFor } from '@/core/api/scores';
 import { copyRate, wasMissed } from '@/core/review/figures';
 
@@ -22,6 +23,7 @@ export const pileup: KindView = {
   rowTestID: 'bests-row',
   openGroup: (stack, { algoVersion, setupSignature }) =>
     stack.navigate('Setup', { algoVersion, setupSignature }),
+  GroupButton: UseSetupButton,
   openBoard: (stack, { setup, log }) =>
     stack.navigate('Leaderboard', {
       ...filterFor(setup),

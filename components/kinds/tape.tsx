@@ -1,6 +1,16 @@
+import type { ReactElement } from 'react';
+
+import { Pill } from '@/components/common/Pill';
 import { OthersCopied } from '@/components/tape/OthersCopied';
 import { TapeResult } from '@/components/tape/TapeResult';
-import { countsFor, HEARING_SEC, isHearing } from '@/core/tape/hearing';
+import type { Listed } from '@/core/bests/listing';
+import {
+  countsFor,
+  HEARING_SEC,
+  isFirstHearing,
+  isHearing,
+} from '@/core/tape/hearing';
+import { useStack } from '@/hooks/routes';
 import { t } from '@/i18n';
 
 import { pileup } from './pileup';
@@ -10,6 +20,18 @@ import type { KindView } from './view';
 const openPage: KindView['openGroup'] = (stack, { setup }) =>
   stack.navigate('Tape', { code: setup.tape ?? '' }, { pop: true });
 
+function GroupButton({ group }: { group: Listed }): ReactElement {
+  const stack = useStack();
+  return (
+    <Pill
+      label={t('setup.openTape')}
+      onPress={() => openPage(stack, group)}
+      filled
+      large
+    />
+  );
+}
+
 export const tape: KindView = {
   ...pileup,
   Ranking: undefined,
@@ -18,6 +40,8 @@ export const tape: KindView = {
   CallerLine: OthersCopied,
   rowTestID: 'tape-row',
   openGroup: openPage,
+  GroupButton,
+  deletionText: (run) => (isFirstHearing(run) ? t('tape.staysHeard') : ''),
   openBoard: openPage,
   whyHidden(run, operator) {
     if (!isHearing(run))

@@ -1,6 +1,8 @@
 import type { ComponentType } from 'react';
 
 import type { Comparison } from '@/core/bests/comparison';
+import type { RunSummary } from '@/core/bests/group';
+import type { Listed } from '@/core/bests/listing';
 import type { Transcript } from '@/core/onAir/transcript';
 import type { CallerResult, GroupRef, JudgedEntry, Run } from '@/core/run';
 import type { FullSetup } from '@/core/settings';
@@ -36,6 +38,10 @@ export interface KindView {
   rowTestID: string;
   /** Opens the page of such a group. */
   openGroup(stack: Stack, group: GroupRef & { setup: FullSetup }): void;
+  /** The main button under the list of a group's runs. */
+  GroupButton: ComponentType<{ group: Listed; pitchSpreadHz: number }>;
+  /** What deleting a run means, where that is not a change of best. */
+  deletionText?(run: RunSummary): string;
   /** Opens the board on which a run's score belongs. */
   openBoard(stack: Stack, run: Run): void;
   /** Why Review shows this operator none of a run's calls, if that is so. */

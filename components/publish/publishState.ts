@@ -1,4 +1,4 @@
-import { kindOf, whyUncounted } from '@/core/kinds';
+import { whyUncounted } from '@/core/kinds';
 import { mayPublish } from '@/core/publishing';
 import type { Run } from '@/core/run';
 import { t } from '@/i18n';
@@ -89,7 +89,6 @@ export function publishState(
   if (never) {
     return {
       text: t(`publish.never.${never}`, { defaultValue: '' }),
-      ...(kindOf(run.setup).handedIn && { action: 'board' }),
     };
   }
   if (!profile) return { text: t('publish.signIn'), action: 'account' };

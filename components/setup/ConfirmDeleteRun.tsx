@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Confirm } from '@/components/common/Confirm';
+import { viewOf } from '@/components/kinds';
 import {
   bestOf,
   withoutRun,
@@ -8,7 +9,6 @@ import {
   type RunSummary,
 } from '@/core/bests/group';
 import type { GroupRef } from '@/core/run';
-import { isFirstHearing } from '@/core/tape/hearing';
 import { t } from '@/i18n';
 import { figureText, momentText } from '@/i18n/format';
 import { history } from '@/services/storage/device';
@@ -22,8 +22,7 @@ interface Props {
   onClose: () => void;
 }
 
-function consequence({ runs, setup }: GroupRuns, run: RunSummary): string {
-  if (setup?.tape) return isFirstHearing(run) ? t('tape.staysHeard') : '';
+function changeOfBest({ runs, setup }: GroupRuns, run: RunSummary): string {
   if (bestOf(runs)?.id !== run.id) return '';
   const next = bestOf(withoutRun(runs, run.id));
   return next
@@ -41,10 +40,12 @@ export function ConfirmDeleteRun({
     unsaved ? 'storage.unsaved.deleteBody' : 'setup.deleteRunBody',
     { date: momentText(run.startedAt) },
   );
+  const consequence =
+    viewOf(group.setup!).deletionText?.(run) ?? changeOfBest(group, run);
   return (
     <Confirm
       title={t('setup.deleteRunTitle')}
-      body={`${what} ${consequence(group, run)}`}
+      body={`${what} ${consequence}`}
       onConfirm={() => history.deleteRun({ ...group, id: run.id })}
       onClose={onClose}
     />
