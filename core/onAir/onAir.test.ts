@@ -75,7 +75,7 @@ function play(scenario, handSeed) {
       // A long pause lets callers repeat, rejoin the pile and leave.
       typesAtMs =
         nowMs + dice.integer({ min: 0, max: dice.chance(0.1) ? 80_000 : 4000 });
-      const wrong = [`${calls[0]}E`, 'ZS9QQQ', ''];
+      const wrong = [`${calls[0]}E`, 'ZS9QQQ', 'QQQ?', ''];
       const typed = dice.chance(0.3)
         ? dice.shuffled(wrong)[0]
         : anythingTyped(pileup, dice);

@@ -4,11 +4,14 @@ import { describe, expect, test } from 'vitest';
 
 import { BackupRefused, readBackup } from '@/core/backup/file';
 import { sourceOfList } from '@/core/calls/ownList';
+import { runSettingsOf } from '@/core/kinds';
 import { drillPlan } from '@/core/kinds/drill';
 import { missesId } from '@/core/progress/drill';
+import { runFrom } from '@/core/run';
 import { DEFAULT_SETTINGS } from '@/core/settings';
 import { dailyTape } from '@/core/tape/daily';
 import { tapeSettings } from '@/core/tape/tape';
+import { operate } from '@/core/testing/onAir';
 import { sha256 } from '@/server/sha256';
 import { signedUp } from '@/services/api/testing/signedUp';
 import { OwnLists } from '@/services/lists/ownLists';
@@ -26,6 +29,7 @@ import {
   storeWith,
 } from '@/services/storage/testing/runs';
 import { filesIn } from '@/tools/simulation/callFiles';
+import { runStartFor } from '@/tools/simulation/runStart';
 import { WatchedStore } from '@/tools/simulation/watchedStore';
 import { simulatedRun } from '@/tools/simulation/operator';
 import { longPractice, practice } from '@/tools/simulation/practice';
@@ -45,6 +49,29 @@ import {
 
 const RUNS = practice(4, 2);
 const LIST = { name: 'Club', calls: 'K1ABC W2XYZ' };
+
+/** It has a corrected contact, a busted one, one with nobody, and a NIL. */
+function runOnAir(seed) {
+  const calls = ['K7AA', 'DL1XYZ', 'F5NEW'];
+  const { pileup, enter } = operate(
+    calls,
+    { exchange: 'name', ownCall: 'G4ABC' },
+    seed,
+  );
+  const [{ exchange }] = pileup.active;
+  ['K7AB', 'QRS', `K7AA ${exchange}`].forEach((typed) => enter(typed));
+  ['DL1XYZ', 'ZED 1', 'ZS9QQQ', 'ZED 1', 'NIL'].forEach((typed) =>
+    enter(typed),
+  );
+  const start = runStartFor(runSettingsOf(pileup.scenario.settings), seed);
+  const run = runFrom(start, pileup.tally(), 'stopped');
+  expect(run.onAir.contacts.map(({ good }) => good)).toEqual([
+    true,
+    false,
+    false,
+  ]);
+  return run;
+}
 
 const usualBackup = async () =>
   backupOf(device(await storeWith(RUNS), null, [LIST]));
@@ -107,6 +134,7 @@ test('own lists, and runs of every kind, round-trip exactly', async () => {
       ...simulatedRun(5, drillPlan(SETTINGS).setup),
       listId: missesId(RUNS[0]),
     },
+    runOnAir(6),
   ];
   for (const run of runs) await from.history.save(run);
 
