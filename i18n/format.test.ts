@@ -25,6 +25,12 @@ test.each([
   expect(optionsText(options)).toBe(text);
 });
 
+test('patient callers are not said to have three repeats', () => {
+  expect(setupDetail({ ...DEFAULT_SETUP, mode: 'onAir', manners: 0 })).toBe(
+    'No impairments · Patient callers',
+  );
+});
+
 test('a kind of run is named with the kind that it builds on', () => {
   expect(kindName(DEFAULT_SETTINGS)).toBe('');
   expect(kindName({ mode: 'ladder', callSource: 'weakSpots' })).toBe(

@@ -135,15 +135,24 @@ export function optionsText(
   return dotted(...changedOptions(given).map(textOf));
 }
 
+/** Patient callers never leave, so their repeats are named only to tell setups apart. */
+function repeatsText({
+  repeats,
+  manners,
+}: Setup & Partial<PracticeOptions>): string {
+  if (manners === 0 && repeats === SETTINGS.repeats.initial) return '';
+  return repeats === null
+    ? t('common.unlimitedRepeats')
+    : t('common.repeats', { count: repeats });
+}
+
 /** With its kind and its title, this names every field of a setup's signature. */
 export const setupDetail = (
   setup: Setup & Partial<PracticeOptions>,
   listName?: string,
 ): string =>
   dotted(
-    setup.repeats === null
-      ? t('common.unlimitedRepeats')
-      : t('common.repeats', { count: setup.repeats }),
+    repeatsText(setup),
     impairmentsText(setup),
     optionsText(setup, listName),
   );
