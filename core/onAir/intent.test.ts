@@ -62,6 +62,7 @@ test.each([
   ['5NN 104 TU', { to: 'log', call: null, exchange: '104' }],
   ['A4T', { to: 'log', call: null, exchange: '140' }],
   ['N2NT', work('N2NT')],
+  ['RAEM 104', { to: 'log', call: 'RAEM', exchange: '104' }],
   ['nr?', { to: 'askAgain' }],
   ['k1abd', work('K1ABD')],
   ['k1?', ask('K1?')],

@@ -98,19 +98,33 @@ export function readEntry(entry: string, situation: Situation): Intent {
   const command = AS_TYPED.find(([, pattern]) => pattern.test(entry));
   if (command) return { to: command[0] };
 
-  const { rules, inContact } = situation;
-  if (!inContact || rules.parts.length === 0) return readCall(entry, situation);
+  return situation.inContact && situation.rules.parts.length > 0
+    ? readReply(entry, situation)
+    : readCall(entry, situation);
+}
+
+/** Reads text that was entered while an exchange was awaited. */
+function readReply(entry: string, situation: Situation): Intent {
   if (ASKS_FOR_EXCHANGE.test(entry)) return { to: 'askAgain' };
-  // A correction to N2NT is not the number 9290.
-  if (entry.includes('?') || situation.isCalling(entry)) {
-    return readCall(entry, situation);
-  }
-  const reading = rules.read(entry);
+  if (entry.includes('?')) return readCall(entry, situation);
+
+  // Shape alone would take N2NT for the number 9290, and BV100 for no call.
+  const words = entry.split(' ');
+  const named = words.slice(0, 1).find(situation.isCalling);
+  const rest = words.filter((word) => word !== named).join(' ');
+  if (named && !rest) return { to: 'work', call: named };
+  const reading = situation.rules.read(rest);
   switch (reading.is) {
     case 'exchange':
-      return { to: 'log', call: reading.call, exchange: reading.exchange };
+      return named && reading.call
+        ? refuse({ why: 'severalCalls' })
+        : {
+            to: 'log',
+            call: named ?? reading.call,
+            exchange: reading.exchange,
+          };
     case 'call':
-      return readCall(reading.call, situation);
+      return readCall(entry, situation);
     case 'unfinished':
       return refuse({ why: 'unfinished', missing: reading.missing });
   }
