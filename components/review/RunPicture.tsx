@@ -11,7 +11,7 @@ import type { CallerResult, Run } from '@/core/run';
 import { heardHz } from '@/core/signal/toneCentre';
 import { useReplay } from '@/hooks/useReplay';
 import { t } from '@/i18n';
-import { clockText } from '@/i18n/format';
+import { clockText, kindText } from '@/i18n/format';
 import { layout, space, tint } from '@/theme/look';
 
 import { CallerRow } from './CallerRow';
@@ -110,7 +110,7 @@ export function RunPicture({ run }: { run: Run }): ReactElement {
             {LINES.filter(({ status }) => having(status).length > 0).map(
               ({ status, tone, sign }) => (
                 <Words key={status} as="caption" tone={tone}>
-                  {`${sign} ${t(`review.status.${status}`)}`}
+                  {`${sign} ${kindText(run.setup, 'mark', { context: status })}`}
                 </Words>
               ),
             )}
