@@ -62,6 +62,11 @@ async function launch() {
 export async function launchFresh() {
   jest.useFakeTimers();
   jest.clearAllMocks();
+  // The app's modules outlast a test, and they remember which keys are stored.
+  const { texts } = jest.requireActual(
+    '@/services/storage/deviceStore',
+  ).deviceStore;
+  await texts.multiRemove(await texts.keys(''));
   await wipePhone();
   await launch();
 }
