@@ -61,8 +61,11 @@ export const leaderboardCache: Omit<PersistQueryClientOptions, 'queryClient'> =
     },
   };
 
+/** Invalidating alone would let a first reading that is under way pass for fresh. */
 const readAgain = (queryKey: readonly string[]): void =>
-  void queryClient.invalidateQueries({ queryKey });
+  void queryClient
+    .cancelQueries({ queryKey })
+    .then(() => queryClient.invalidateQueries({ queryKey }));
 
 onlineManager.setEventListener(watchOnline);
 history.subscribe(() => readAgain(TOPICS.history));

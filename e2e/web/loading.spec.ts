@@ -11,9 +11,10 @@ withPolicy(
       (route) => route.abort(),
       (route) => route.fulfill({ status: 404 }),
     ]) {
-      await page.route('**/*.js', fail, { times: 1 });
+      await page.route('**/*.js', fail);
       await page.goto('/');
       await expect(page.getByRole('alert')).toContainText('has not loaded');
+      await page.unrouteAll();
     }
 
     await page.route('**/*.js', () => {}, { times: 1 });
