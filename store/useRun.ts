@@ -108,7 +108,7 @@ export const useRun = create<RunState>((set, get) => {
           const lengthSec = Math.max(get().lengthSec, readout.secondsLeft);
           set({ readout, lengthSec });
           // A tape is complete from here on, even if the app is killed.
-          if (readout.soundOver) checkpoints?.write();
+          if (readout.soundOver) checkpoints?.writeSoon();
           if (checkpoints) return;
           checkpoints = keepCheckpoints(history, () => run.checkpoint());
           set({ stage: { name: 'playing', start } });
@@ -179,7 +179,7 @@ export const useRun = create<RunState>((set, get) => {
     enter(typed) {
       if (!live?.refuses(typed)) {
         live?.enter(typed);
-        checkpoints?.write();
+        checkpoints?.writeSoon();
         return true;
       }
       // An Enter that is only held down is no mistake.

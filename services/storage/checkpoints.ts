@@ -3,10 +3,12 @@ import type { Run } from '@/core/run';
 import type { History } from './history';
 
 const CHECKPOINT_MS = 3000;
+/** Storing a long run takes a while, so an entry's verdict is drawn first. */
+const SOON_MS = 50;
 
 export interface Checkpoints {
-  /** Stores the run at once, as after an entry. */
-  write(): void;
+  /** Stores the run in a moment, as after an entry. */
+  writeSoon(): void;
   stop(): void;
 }
 
@@ -17,7 +19,13 @@ export function keepCheckpoints(
 ): Checkpoints {
   let listed = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
-  const stop = (): void => clearTimeout(timer);
+  let soon: typeof timer;
+
+  function stop(): void {
+    clearTimeout(timer);
+    clearTimeout(soon);
+    soon = undefined;
+  }
 
   function write(): void {
     stop();
@@ -31,5 +39,5 @@ export function keepCheckpoints(
   }
 
   write();
-  return { write, stop };
+  return { writeSoon: () => void (soon ??= setTimeout(write, SOON_MS)), stop };
 }
