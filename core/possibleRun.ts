@@ -28,6 +28,8 @@ const isClockTime = between(0, 2 ** 32);
 const fitsCall = noLongerThan(40);
 const fitsName = noLongerThan(200);
 const fitsEntry = noLongerThan(500);
+/** A drill's list id spells out its calls, which can be thousands. */
+const fitsListId = noLongerThan(100_000);
 const fitsMessage = noLongerThan(10_000);
 
 const MOST_CALLERS_AT_ONCE = 50;
@@ -52,7 +54,8 @@ const hasPossibleSetup = ({ setup, setupSignature }: Run): boolean =>
   signatureOf(setup) === setupSignature;
 
 const hasPossibleSize = (run: Run): boolean =>
-  [run.id, run.listId, run.owner, run.remoteId].every(fitsName) &&
+  [run.id, run.owner, run.remoteId].every(fitsName) &&
+  fitsListId(run.listId) &&
   (run.unlisted?.reason !== 'refused' || fitsMessage(run.unlisted.message)) &&
   run.results.reduce(
     (items, { sends, wrongTexts }) =>

@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { ALGO_VERSION } from '@/constants/rules';
 import { MODE_NAMES } from '@/constants/settings';
 import { rerun } from '@/core/pileup/rerun';
-import { drillListNamed, weakSpotsId } from '@/core/progress/drill';
+import { drillListNamed, missesId, weakSpotsId } from '@/core/progress/drill';
 import { runFrom } from '@/core/run';
 import { DEFAULT_RUN_SETTINGS } from '@/core/settings';
 import { LAYOUTS, makeTape } from '@/core/tape/madeCode';
@@ -12,6 +12,7 @@ import { playLive } from '@/core/testing/played';
 import { replayTrack } from '@/core/track/replay';
 import { BUNDLED_GROUPS, bundledListNamed } from '@/data/bundledList';
 import { storeWith } from '@/services/storage/testing/runs';
+import { simulatedRun } from '@/tools/simulation/operator';
 import { runStartFor } from '@/tools/simulation/runStart';
 import { historyOn } from '@/tools/simulation/watchedStore';
 
@@ -120,4 +121,12 @@ test('a stored tape is played again from its code alone, or not at all', () => {
   expect(
     tape.again({ setup: { ...setup, tape: '2027-01-01-brisk' } }),
   ).toBeNull();
+});
+
+test('a drill of many calls, whose list has a long id, is stored and read back', async () => {
+  const crowded = simulatedRun(1, { callers: 10 }, 0);
+  const { run } = play(drillPlan(SETUP, missesId(crowded)), 2);
+  expect(run.listId.length).toBeGreaterThan(200);
+  const history = historyOn(await storeWith([run]));
+  expect((await history.load(run)).value).toEqual(run);
 });
