@@ -101,7 +101,6 @@ export function BestsList({
   return (
     <List
       data={rows}
-      drawDistance={250}
       numColumns={columns}
       overrideItemLayout={(cell, row) => {
         cell.span = typeof row === 'string' ? columns : 1;
