@@ -141,21 +141,22 @@ const withExercise = (
   ...earsOf(settings),
 });
 
-/** Whether choosing this exercise would change nothing that is played. */
-const isInForce = (exercise: Exercise, settings: RunSettings): boolean =>
-  JSON.stringify(changesIn(withExercise(settings, exercise))) ===
-  JSON.stringify(changesIn(settings));
-
 const withBuiltIn = (saved: Exercise[]): Exercise[] => [
   ...saved,
   ...EXERCISE_GROUPS.flatMap(exercisesIn),
 ];
 
-/** The exercise that these settings are. */
-export const chosenExercise = (settings: Settings): Exercise =>
-  withBuiltIn(settings.savedExercises).find((exercise) =>
-    isInForce(exercise, settings),
-  ) ?? { changes: changesIn(settings) };
+/** The exercise whose choice would change nothing that these settings play. */
+export function chosenExercise(settings: Settings): Exercise {
+  const changes = changesIn(settings);
+  const inForce = JSON.stringify(changes);
+  return (
+    withBuiltIn(settings.savedExercises).find(
+      (exercise) =>
+        JSON.stringify(changesIn(withExercise(settings, exercise))) === inForce,
+    ) ?? { changes }
+  );
+}
 
 /** The exercise whose runs have this setup, if any. No pitch spread sets runs apart. */
 export function exerciseOf(
