@@ -3,7 +3,12 @@ import { sum } from '@/core/numbers';
 import type { Digest } from '@/core/progress/digest';
 import type { GroupRef, Run, RunRef } from '@/core/run';
 
-import { GroupDigests, PAGE_RUNS, pageRow, type Page } from './groupDigests';
+import {
+  GroupDigests,
+  PAGE_RUNS,
+  pageRow,
+  type PageChange,
+} from './groupDigests';
 import { runIn } from './incomingRuns';
 import { prefixOf, refIn } from './keys';
 import type { Rows } from './rows';
@@ -47,20 +52,21 @@ export class Catalogue {
   /** Reads a few of the runs that have no digest, in one group or in all. */
   async step(only?: GroupRef): Promise<Step> {
     const groups = await this.open(only);
-    const runs: Run[] = [];
+    const changed: PageChange[] = [];
     let room = PAGE_RUNS;
     for (const group of groups) {
       if (room === 0 || group.unread.size === 0) continue;
       const ids = Array.from(group.unread).slice(0, room);
       const keys = ids.map((id) => group.prefix + id);
-      (await this.rows.scan(keys, runIn)).forEach((run, i) =>
-        run.state === 'ok'
-          ? runs.push(run.value)
-          : group.enter(ids[i]!, run.state),
-      );
+      // Each run is let go before the next is parsed, which spares the collector.
+      await this.rows.scan(keys, (row, key) => {
+        const run = runIn(row, key);
+        if (run.state === 'ok') changed.push(...group.add(run.value));
+        else group.enter(key.slice(group.prefix.length), run.state);
+      });
       room -= ids.length;
     }
-    await this.add(runs);
+    await this.store(changed);
     return {
       runsRead: sum(groups.map(({ read }) => read.size)),
       runCount: sum(groups.map(({ read, unread }) => read.size + unread.size)),
@@ -68,16 +74,14 @@ export class Catalogue {
     };
   }
 
-  /** Takes in runs that have just been stored or read. */
+  /** Takes in runs that have just been stored. */
   async add(runs: readonly Run[]): Promise<void> {
-    const changed = new Map<string, Page>();
+    const changed: PageChange[] = [];
     for (const run of runs) {
       const [group] = await this.open(run);
-      const key = group!.add(run);
-      if (key) changed.set(key, group!.pages.get(key)!);
+      changed.push(...group!.add(run));
     }
-    // With storage full, the digests last until the app closes.
-    await this.rows.writeMany(Array.from(changed)).catch(() => 0);
+    await this.store(changed);
   }
 
   /** Drops the pages that name these runs, which are about to change or go. */
@@ -100,6 +104,11 @@ export class Catalogue {
   async lists(ref: RunRef): Promise<boolean> {
     const [group] = await this.open(ref);
     return typeof group!.read.get(ref.id) === 'object';
+  }
+
+  /** With storage full, the digests last until the app closes. */
+  private async store(changed: PageChange[]): Promise<void> {
+    await this.rows.writeMany(changed).catch(() => undefined);
   }
 
   private async open(only?: GroupRef): Promise<GroupDigests[]> {

@@ -19,7 +19,8 @@ export const pageRow = z.object({
     (list) => Array.isArray(list) && list.every((each) => each?.startedAt),
   ),
 });
-export type Page = z.infer<typeof pageRow>;
+type Page = z.infer<typeof pageRow>;
+export type PageChange = [key: string, page: Page];
 
 /** What the catalogue holds in memory of one group. */
 export class GroupDigests {
@@ -46,20 +47,21 @@ export class GroupDigests {
     page.digests.forEach((digest) => this.enter(digest.id, digest));
   }
 
-  /** Returns the key of the page that changed. A checkpoint is on no page. */
-  add(run: Run): string | null {
+  /** Returns the page that changed, if any. A checkpoint is on no page. */
+  add(run: Run): PageChange[] {
     const digest = digestOf(run);
     const setup = (this.setup ??= fullSetupOf(run.setup));
     this.enter(run.id, digest);
-    if (run.ending === 'unfinished') return null;
+    if (run.ending === 'unfinished') return [];
     const key =
       Array.from(this.pages.keys()).find(
         (each) => this.pages.get(each)!.digests.length < PAGE_RUNS,
       ) ?? runKey('digests', run);
     const others = this.pages.get(key)?.digests ?? [];
     const digests = others.filter(({ id }) => id !== run.id).concat(digest);
-    this.pages.set(key, { version: DIGEST_VERSION, setup, digests });
-    return key;
+    const page: Page = { version: DIGEST_VERSION, setup, digests };
+    this.pages.set(key, page);
+    return [[key, page]];
   }
 
   index(): GroupIndex<Digest> {
