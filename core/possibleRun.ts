@@ -2,9 +2,9 @@ import { CALLER_WPM } from '@/constants/rules';
 import { IMPAIRMENTS, type ModeName } from '@/constants/settings';
 
 import { signatureOf } from './bests/signature';
-import { sum } from './numbers';
 import type { CallerResult, Run } from './run';
 import { awardFor } from './scoring/points';
+import { impairmentSum } from './settings';
 
 // A run that fails here is called damaged, and can then be removed. So these
 // bounds lie well beyond all that any release has played, and owe nothing to
@@ -103,7 +103,7 @@ function hasPossibleEvents({ results, entries, endedAtMs }: Run): boolean {
 function addsUp({ results, total, basePoints, challengePoints }: Run): boolean {
   const awarded = basePoints + challengePoints;
   return (
-    total === sum(results.map(({ points }) => points)) &&
+    total === results.reduce((sum, { points }) => sum + points, 0) &&
     total <= awarded &&
     awarded <= MOST_POINTS_A_CALLER * results.length
   );
@@ -126,15 +126,16 @@ const hasPossibleCallers = (
   );
 
 /** The specification's scoring is that of version 2. */
-const isPossiblePileup = (run: Run): boolean =>
-  hasPossibleCallers(run, ({ wpm, gainDb }) =>
+function isPossiblePileup(run: Run): boolean {
+  const activeCallers = run.setup.callers;
+  const impairments = impairmentSum(run.setup);
+  return hasPossibleCallers(run, ({ wpm, gainDb }) =>
     run.algoVersion === 2
-      ? awardFor(
-          { wpm, gainDb, activeCallers: run.setup.callers, wrongAttempts: 0 },
-          run.setup,
-        ).points
+      ? awardFor({ wpm, gainDb, activeCallers, impairments, wrongAttempts: 0 })
+          .points
       : MOST_POINTS_A_CALLER,
   );
+}
 
 /** A Ladder starts at its base speed. In version 2 it moves by 1 WPM at a time. */
 const isPossibleClimb = ({

@@ -1,6 +1,7 @@
 import { CUT_OFF_WITHIN_MS } from '@/constants/rules';
 import { sum } from '@/core/numbers';
 import type { CallerResult, Entry, Outcome } from '@/core/run';
+import { impairmentSum } from '@/core/settings';
 
 import type { Caller } from './caller';
 import { liveCandidates, tapeCandidates, type Candidates } from './candidates';
@@ -112,11 +113,13 @@ export class CopyGame implements Game {
 
   private copy(caller: Caller, atMs: number): number {
     const { wpm, gainDb, wrongTexts } = caller;
-    const activeCallers = this.active.length;
-    caller.award = this.rules.award(
-      { wpm, gainDb, activeCallers, wrongAttempts: wrongTexts.length },
-      this.scenario.settings,
-    );
+    caller.award = this.rules.award({
+      wpm,
+      gainDb,
+      activeCallers: this.active.length,
+      impairments: impairmentSum(this.scenario.settings),
+      wrongAttempts: wrongTexts.length,
+    });
     caller.copiedAtMs = atMs;
     this.points += caller.award.points;
     this.timeline.dismiss(caller, atMs);

@@ -5,7 +5,7 @@ import {
   WPM_VARIATION,
 } from '@/constants/rules';
 import { sendLengthMs } from '@/core/morse/timing';
-import type { Setup } from '@/core/settings';
+import { impairmentSum, type Setup } from '@/core/settings';
 
 import { awardFor } from './points';
 
@@ -20,14 +20,12 @@ export function highestPossibleTotal(setup: Setup): number {
   const wpm = Math.min(setup.baseWpm + WPM_VARIATION, CALLER_WPM.max);
   const turnMs = sendLengthMs(QUICKEST_CALL, wpm) + REPLACEMENT_GAP_MS.min;
   const turns = 1 + Math.ceil((setup.runLengthSec * 1000) / turnMs);
-  const { points } = awardFor(
-    {
-      wpm,
-      gainDb: CALLER_GAIN_DB.min,
-      activeCallers: setup.callers,
-      wrongAttempts: 0,
-    },
-    setup,
-  );
+  const { points } = awardFor({
+    wpm,
+    gainDb: CALLER_GAIN_DB.min,
+    activeCallers: setup.callers,
+    impairments: impairmentSum(setup),
+    wrongAttempts: 0,
+  });
   return setup.callers * turns * points;
 }

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 
 import { IMPAIRMENTS } from '@/constants/settings';
 import { sum } from '@/core/numbers';
-import { NO_IMPAIRMENTS } from '@/core/settings';
+import { impairmentSum } from '@/core/settings';
 import { anySettings, within } from '@/core/testing/arbitraries';
 
 import { awardFor } from './points';
@@ -17,7 +17,7 @@ test.each([
   '%i WPM among %i at %i dB after %i wrong attempts is %i',
   (wpm, activeCallers, gainDb, wrongAttempts, points) => {
     expect(
-      awardFor({ wpm, activeCallers, gainDb, wrongAttempts }, NO_IMPAIRMENTS)
+      awardFor({ wpm, activeCallers, gainDb, impairments: 0, wrongAttempts })
         .points,
     ).toBe(points);
   },
@@ -40,7 +40,9 @@ test('is the nearest whole number to the exact product, halves up, with all six 
           0.05 * levels -
           0.02 * copy.gainDb);
       const points = Math.round(exact + 1e-9);
-      expect(awardFor(copy, settings)).toEqual({
+      expect(
+        awardFor({ ...copy, impairments: impairmentSum(settings) }),
+      ).toEqual({
         base: copy.wpm,
         challenge: points - copy.wpm,
         points,

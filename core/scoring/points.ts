@@ -1,5 +1,3 @@
-import { impairmentSum, type Levels } from '@/core/settings';
-
 const WRONG_ATTEMPT_COST = 2;
 
 export interface Copy {
@@ -7,6 +5,8 @@ export interface Copy {
   gainDb: number;
   /** The pileup's active count at the entry, the copied caller included. */
   activeCallers: number;
+  /** The sum of the run's six impairment levels. */
+  impairments: number;
   wrongAttempts: number;
 }
 
@@ -18,12 +18,12 @@ export interface Award {
 }
 
 /** Works in hundredths: with floats some halves would round down. */
-export function awardFor(copy: Copy, levels: Levels): Award {
+export function awardFor(copy: Copy): Award {
   const base = 10 + (copy.wpm - 10);
   const hundredths =
     100 +
     10 * (copy.activeCallers - 1) +
-    5 * impairmentSum(levels) +
+    5 * copy.impairments +
     2 * Math.max(0, -copy.gainDb);
   const rounded = Math.floor((base * hundredths + 50) / 100);
   return {
