@@ -1,4 +1,4 @@
-import type { Share } from '@/core/numbers';
+import { countOf, type Share } from '@/core/numbers';
 import { overlapsWith, sendCopied, type Period } from '@/core/pileup/busy';
 import { sendsOf, type Send } from '@/core/pileup/send';
 import { copyRate, wasMissed } from '@/core/review/figures';
@@ -93,11 +93,12 @@ export function listenedMisses({ results, entries }: Tally): CallerResult[] {
 
 /** How many callers were copied cleanly from their first send, and out of how many. */
 export function firstHearings({ results }: Tally): Share {
-  const atOnce = followed(results).filter(
+  const atOnce = countOf(
+    followed(results),
     ({ caller, caught }) =>
       caller.wrongAttempts === 0 &&
       caller.status === 'copied' &&
       caught?.startMs === caller.sends[0],
   );
-  return [atOnce.length, copyRate(results).heard];
+  return [atOnce, copyRate(results).heard];
 }

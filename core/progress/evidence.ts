@@ -15,19 +15,32 @@ export type Evidence = SpeedCount[];
 const TOO_LATE_MS = 2000;
 
 /** Adds up counts, so that each speed appears once. */
+class Pool {
+  private readonly bySpeed = new Map<number, SpeedCount>();
+
+  add(wpm: number, successes: number, failures: number): void {
+    let total = this.bySpeed.get(wpm);
+    if (!total) this.bySpeed.set(wpm, (total = [wpm, 0, 0]));
+    total[1] += successes;
+    total[2] += failures;
+  }
+
+  evidence(): Evidence {
+    const totals: Evidence = [];
+    // Two decimals keep a stored row short.
+    this.bySpeed.forEach((total, wpm) =>
+      totals.push([wpm, total[1], Math.round(100 * total[2]) / 100]),
+    );
+    return totals.sort((a, b) => a[0] - b[0]);
+  }
+}
+
+/** The evidence of several runs together. */
 export function pooled(counts: readonly SpeedCount[]): Evidence {
-  const bySpeed = new Map<number, SpeedCount>();
+  const pool = new Pool();
   // Hermes runs this several times faster without destructuring.
-  counts.forEach((count) => {
-    const total = bySpeed.get(count[0]) ?? [count[0], 0, 0];
-    total[1] += count[1];
-    total[2] += count[2];
-    bySpeed.set(count[0], total);
-  });
-  const totals = Array.from(bySpeed.values());
-  // Two decimals keep a stored row short.
-  totals.forEach((total) => (total[2] = Math.round(100 * total[2]) / 100));
-  return totals.sort((a, b) => a[0] - b[0]);
+  counts.forEach((count) => pool.add(count[0], count[1], count[2]));
+  return pool.evidence();
 }
 
 /** With Farnsworth spacing, a send counts at the speed of the whole call. */
@@ -40,22 +53,17 @@ export const overallWpm = ({ station }: Send): number =>
  * failure between them, because only one of them can have been followed.
  */
 export function evidenceIn({ results, endedAtMs }: Tally): Evidence {
-  const copies: Send[] = [];
+  const pool = new Pool();
   const failures: Send[] = [];
   for (const { caught, passed } of followed(results)) {
-    if (caught) copies.push(caught);
+    if (caught) pool.add(overallWpm(caught), 1, 0);
     for (const send of passed)
       if (send.endMs <= endedAtMs - TOO_LATE_MS) failures.push(send);
   }
   const failuresDuring = overlapsWith(failures);
-  return pooled([
-    ...copies.map((send): SpeedCount => [overallWpm(send), 1, 0]),
-    ...failures.map((send): SpeedCount => [
-      overallWpm(send),
-      0,
-      1 / failuresDuring(send),
-    ]),
-  ]);
+  for (const send of failures)
+    pool.add(overallWpm(send), 0, 1 / failuresDuring(send));
+  return pool.evidence();
 }
 
 /** A shorter run is a false start, and would push a real one out of the ten. */

@@ -15,15 +15,18 @@ export interface Confusion {
  */
 function slipsIn(call: string, text: string): Confusion[] {
   if (text.length !== call.length) return [];
-  const wrong: number[] = [];
-  for (let i = 0; i < call.length; i++) if (call[i] !== text[i]) wrong.push(i);
-  if (3 * wrong.length > call.length) return [];
   const swapped = (i: number, j: number): boolean =>
     call[i] === text[j] && call[j] === text[i];
-  return wrong
-    .filter((i) => !swapped(i, i - 1) && !swapped(i, i + 1))
-    .map((i) => ({ sent: call[i]!, typed: text[i]!, count: 1 }))
-    .filter(({ typed }) => SENDABLE.test(typed));
+  const slips: Confusion[] = [];
+  let wrong = 0;
+  for (let i = 0; i < call.length; i++) {
+    const typed = text[i]!;
+    if (typed === call[i]) continue;
+    wrong++;
+    if (!swapped(i, i - 1) && !swapped(i, i + 1) && SENDABLE.test(typed))
+      slips.push({ sent: call[i]!, typed, count: 1 });
+  }
+  return 3 * wrong > call.length ? [] : slips;
 }
 
 export const pairOf = ({ sent, typed }: Confusion): string => sent + typed;
@@ -43,6 +46,7 @@ type Attempts = Pick<CallerResult, 'call' | 'wrongTexts'>;
 
 /** A confusion counts once for a caller, however often it was typed. */
 function confusionsOfCaller({ call, wrongTexts }: Attempts): Confusion[] {
+  if (wrongTexts.length === 1) return slipsIn(call, wrongTexts[0]!);
   const slips = wrongTexts.flatMap((text) => slipsIn(call, text));
   const pairs = slips.map(pairOf);
   return slips.filter((_, i) => pairs.indexOf(pairs[i]!) === i);
