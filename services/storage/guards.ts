@@ -5,7 +5,8 @@ import * as z from 'zod';
 
 type Guard<T> = (value: unknown) => value is T;
 
-export const isNumber = Number.isFinite as Guard<number>;
+/** It lets an infinity pass, which the bounds of a possible run then refuse. */
+export const isNumber: Guard<number> = (value) => typeof value === 'number';
 
 export const isText: Guard<string> = (value) => typeof value === 'string';
 
