@@ -6,16 +6,6 @@ export const clamp = (value: number, { min, max }: Span): number =>
 export const sum = (values: readonly number[]): number =>
   values.reduce((total, value) => total + value, 0);
 
-/** How many of the items pass a test. */
-export function countOf<T>(
-  items: readonly T[],
-  test: (item: T) => boolean,
-): number {
-  let count = 0;
-  for (const item of items) if (test(item)) count++;
-  return count;
-}
-
 export const amplitudeOf = (decibels: number): number => 10 ** (decibels / 20);
 
 /** The integers from 0 up to but not including `count`. */

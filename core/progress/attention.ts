@@ -1,4 +1,4 @@
-import { countOf, type Share } from '@/core/numbers';
+import type { Share } from '@/core/numbers';
 import { overlapsWith, sendCopied, type Period } from '@/core/pileup/busy';
 import { sendsOf, type Send } from '@/core/pileup/send';
 import { copyRate, wasMissed } from '@/core/review/figures';
@@ -37,40 +37,36 @@ export function attentionTo(
   return { send, startMs: send.startMs, endMs: send.endMs + USUAL_TYPING_MS };
 }
 
-/** What became of one caller's sends. */
+/** What became of a run's sends. */
 interface Followed {
-  caller: CallerResult;
-  /** The send that led to its copy. */
-  caught: Send | undefined;
-  /** Its sends before that one which came while the operator was not busy. */
+  /** For each caller in turn, the send that led to its copy, if one did. */
+  caught: (Send | undefined)[];
+  /** The sends of callers not yet caught that came while the operator was free. */
   passed: Send[];
 }
 
-function followedIn(results: readonly CallerResult[]): Followed[] {
+function followedIn(results: readonly CallerResult[]): Followed {
   const sends = results.map(sendsOf);
   const copies = results.map((caller, i) => attentionTo(caller, sends[i]));
+  const caught = copies.map((copy) => copy?.send);
   const busyDuring = overlapsWith(copies.filter((copy) => copy !== undefined));
-  return results.map((caller, i) => {
-    const caught = copies[i]?.send;
-    const passed: Send[] = [];
+  const passed: Send[] = [];
+  for (let i = 0; i < sends.length; i++) {
     for (const send of sends[i]!) {
-      if (send === caught) break;
+      if (send === caught[i]) break;
       if (busyDuring(send) === 0) passed.push(send);
     }
-    return { caller, caught, passed };
-  });
+  }
+  return { caught, passed };
 }
 
-let latest:
-  { results: readonly CallerResult[]; callers: Followed[] } | undefined;
+let latest: { results: readonly CallerResult[]; sends: Followed } | undefined;
 
 /** A digest asks this three times of one run, so the latest answer is kept. */
-export function followed(
-  results: readonly CallerResult[],
-): readonly Followed[] {
+export function followed(results: readonly CallerResult[]): Followed {
   if (latest?.results !== results)
-    latest = { results, callers: followedIn(results) };
-  return latest.callers;
+    latest = { results, sends: followedIn(results) };
+  return latest.sends;
 }
 
 /**
@@ -78,27 +74,29 @@ export function followed(
  * whose every send came during another's copy was never listened to.
  */
 export function listenedMisses({ results, entries }: Tally): CallerResult[] {
-  const entered = new Set(
-    entries.filter(({ match }) => match !== 'copied').map(({ call }) => call),
-  );
+  const listenedTo = new Set<string | null>();
+  for (const { station } of followed(results).passed)
+    listenedTo.add(station.call);
+  for (const { match, call } of entries)
+    if (match !== 'copied') listenedTo.add(call);
   const mistyped: CallerResult[] = [];
   const others: CallerResult[] = [];
-  for (const { caller, passed } of followed(results)) {
+  for (const caller of results) {
     if (!wasMissed(caller)) continue;
     if (caller.wrongAttempts > 0) mistyped.push(caller);
-    else if (passed.length > 0 || entered.has(caller.call)) others.push(caller);
+    else if (listenedTo.has(caller.call)) others.push(caller);
   }
   return mistyped.concat(others);
 }
 
 /** How many callers were copied cleanly from their first send, and out of how many. */
 export function firstHearings({ results }: Tally): Share {
-  const atOnce = countOf(
-    followed(results),
-    ({ caller, caught }) =>
-      caller.wrongAttempts === 0 &&
-      caller.status === 'copied' &&
-      caught?.startMs === caller.sends[0],
+  const { caught } = followed(results);
+  const atOnce = results.filter(
+    ({ wrongAttempts, status, sends }, i) =>
+      wrongAttempts === 0 &&
+      status === 'copied' &&
+      caught[i]?.startMs === sends[0],
   );
-  return [atOnce, copyRate(results).heard];
+  return [atOnce.length, copyRate(results).heard];
 }

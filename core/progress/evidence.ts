@@ -53,13 +53,12 @@ export const overallWpm = ({ station }: Send): number =>
  * failure between them, because only one of them can have been followed.
  */
 export function evidenceIn({ results, endedAtMs }: Tally): Evidence {
+  const { caught, passed } = followed(results);
   const pool = new Pool();
-  const failures: Send[] = [];
-  for (const { caught, passed } of followed(results)) {
-    if (caught) pool.add(overallWpm(caught), 1, 0);
-    for (const send of passed)
-      if (send.endMs <= endedAtMs - TOO_LATE_MS) failures.push(send);
-  }
+  for (const send of caught) if (send) pool.add(overallWpm(send), 1, 0);
+  const failures = passed.filter(
+    ({ endMs }) => endMs <= endedAtMs - TOO_LATE_MS,
+  );
   const failuresDuring = overlapsWith(failures);
   for (const send of failures)
     pool.add(overallWpm(send), 0, 1 / failuresDuring(send));

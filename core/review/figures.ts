@@ -1,4 +1,4 @@
-import { countOf, percentOf } from '@/core/numbers';
+import { percentOf } from '@/core/numbers';
 import type { CallerResult, Tally } from '@/core/run';
 
 export interface CopyRate {
@@ -10,8 +10,8 @@ export interface CopyRate {
 }
 
 export function copyRate(results: readonly CallerResult[]): CopyRate {
-  const copied = countOf(results, ({ status }) => status === 'copied');
-  const heard = copied + countOf(results, wasMissed);
+  const copied = results.filter(({ status }) => status === 'copied').length;
+  const heard = copied + results.filter(wasMissed).length;
   return { copied, heard, percent: percentOf(copied, heard) };
 }
 
