@@ -2,6 +2,7 @@ import { CALLER_WPM } from '@/constants/rules';
 import { IMPAIRMENTS, type ModeName } from '@/constants/settings';
 
 import { signatureOf } from './bests/signature';
+import type { Station } from './pileup/send';
 import type { CallerResult, Run } from './run';
 import { awardFor } from './scoring/points';
 import { impairmentSum } from './settings';
@@ -79,24 +80,24 @@ function hasPossibleLength(run: Run): boolean {
   );
 }
 
+const isPossibleStation = (station: Station): boolean =>
+  fitsCall(station.call) &&
+  isSpeed(station.wpm) &&
+  isPitch(station.pitchHz) &&
+  isGain(station.gainDb) &&
+  isSeed(station.seed);
+
 function hasPossibleEvents({ results, entries, endedAtMs }: Run): boolean {
   const isInRun = between(0, endedAtMs);
-  return (
-    results.every(
-      (caller) =>
-        fitsCall(caller.call) &&
-        isSpeed(caller.wpm) &&
-        isPitch(caller.pitchHz) &&
-        isGain(caller.gainDb) &&
-        isSeed(caller.seed) &&
-        isInRun(caller.copiedAtMs ?? 0) &&
-        caller.sends.every(isInRun) &&
-        caller.wrongTexts.every(fitsEntry),
-    ) &&
-    entries.every(
-      ({ atMs, text, call }) =>
-        isInRun(atMs) && fitsEntry(text) && fitsEntry(call),
-    )
+  for (const caller of results) {
+    for (const startMs of caller.sends) if (!isInRun(startMs)) return false;
+    for (const text of caller.wrongTexts) if (!fitsEntry(text)) return false;
+    if (!isPossibleStation(caller) || !isInRun(caller.copiedAtMs ?? 0))
+      return false;
+  }
+  return entries.every(
+    ({ atMs, text, call }) =>
+      isInRun(atMs) && fitsEntry(text) && fitsEntry(call),
   );
 }
 
@@ -110,20 +111,25 @@ function addsUp({ results, total, basePoints, challengePoints }: Run): boolean {
 }
 
 /** Each caller comes once, to one of the setup's places, and scores if copied. */
-const hasPossibleCallers = (
+function hasPossibleCallers(
   { results, setup }: Run,
   mostPointsFor: (caller: CallerResult) => number,
-): boolean =>
-  new Set(results.map(({ call }) => call)).size === results.length &&
-  results.every(
-    (caller) =>
-      caller.wpm <= CALLER_WPM.max &&
-      caller.place >= 0 &&
-      caller.place < setup.callers &&
-      (caller.status === 'copied'
-        ? caller.points >= 1 && caller.points <= mostPointsFor(caller)
-        : caller.points === 0),
-  );
+): boolean {
+  const calls = new Set<string>();
+  for (const caller of results) {
+    const { call, wpm, place, status, points } = caller;
+    const isPossibleCaller =
+      wpm <= CALLER_WPM.max &&
+      place >= 0 &&
+      place < setup.callers &&
+      (status === 'copied'
+        ? points >= 1 && points <= mostPointsFor(caller)
+        : points === 0);
+    if (!isPossibleCaller) return false;
+    calls.add(call);
+  }
+  return calls.size === results.length;
+}
 
 /** The specification's scoring is that of version 2. */
 function isPossiblePileup(run: Run): boolean {
