@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { SENDABLE } from '@/core/morse/timing';
+import { isSendable } from '@/core/morse/timing';
 
 import { directoryOfLines } from './facts';
 import { readCalls } from './readCalls';
@@ -33,7 +33,8 @@ test('damaged facts give nothing that cannot be keyed', () => {
   fc.assert(
     fc.property(fields, (damaged) => {
       const facts = directoryOfLines(`N3QQ,${damaged.join()}`)('N3QQ');
-      for (const value of Object.values(facts)) expect(value).toMatch(SENDABLE);
+      for (const value of Object.values(facts))
+        expect(value).toSatisfy(isSendable);
     }),
   );
 });

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { CALL_LENGTH } from '@/constants/rules';
 import type { CallSource } from '@/constants/settings';
 import { tidyCall } from '@/core/callsign';
-import { SENDABLE } from '@/core/morse/timing';
+import { isSendable } from '@/core/morse/timing';
 import type { CallGroup } from '@/core/pileup/pool';
 
 import { inSteps, type Steps } from './steps';
@@ -50,14 +50,12 @@ export const sourceOfList = (id: string): CallSource => `${OWN_SOURCE}${id}`;
 export const listIdOf = (source: CallSource): string | null =>
   source.startsWith(OWN_SOURCE) ? source.slice(OWN_SOURCE.length) : null;
 
-const isSendable = (call: string): boolean =>
-  call.length >= CALL_LENGTH.min &&
-  call.length <= CALL_LENGTH.max &&
-  SENDABLE.test(call);
+const hasCallLength = ({ length }: string): boolean =>
+  length >= CALL_LENGTH.min && length <= CALL_LENGTH.max;
 
 /** Tidying is slow on a phone, and most calls are tidy already. */
 export const tidied = (call: string): string =>
-  SENDABLE.test(call) ? call : tidyCall(call);
+  isSendable(call) ? call : tidyCall(call);
 
 /**
  * The one door through which outside calls reach a pileup. A call that cannot
@@ -69,7 +67,7 @@ export class CallSet {
 
   add(given: string): 'added' | 'repeated' | 'unsendable' {
     const call = tidied(given);
-    if (!isSendable(call)) return 'unsendable';
+    if (!hasCallLength(call) || !isSendable(call)) return 'unsendable';
     if (this.kept.has(call)) return 'repeated';
     if (this.kept.size === MAX_LIST_CALLS) {
       throw new ListRefused('tooManyCalls');

@@ -1,6 +1,6 @@
 import { CALL_LENGTH } from '@/constants/rules';
 import { tidyCall } from '@/core/callsign';
-import { SENDABLE } from '@/core/morse/timing';
+import { isSendable } from '@/core/morse/timing';
 
 const PREFIX = '(?:[A-Z]{1,3}|\\d[A-Z]{1,2})';
 /** A prefix, a number and a suffix that ends in a letter, as the ITU has it. */
@@ -25,7 +25,7 @@ export const CALL_LIKE = new RegExp(
 /** Tidying is slow on a phone, and most calls are tidy already. */
 export const isCall = (word: string): boolean =>
   word.length <= 2 * CALL_LENGTH.max &&
-  (CALL.test(word) || (!SENDABLE.test(word) && CALL.test(tidyCall(word))));
+  (CALL.test(word) || (!isSendable(word) && CALL.test(tidyCall(word))));
 
 /** A log says which field is the call, so special ones such as BV100 pass. */
 export const isLoggedCall = (field: string): boolean =>

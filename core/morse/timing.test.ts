@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import {
   ditMs,
-  SENDABLE,
+  isSendable,
   SENDABLE_MESSAGE,
   sendLengthMs,
   wordGapMs,
@@ -11,7 +11,7 @@ import {
 test('a message may hold words and question marks, and a call may not', () => {
   for (const text of ['?', 'JK4?M?', 'CQ K1ABC/P']) {
     expect(text).toMatch(SENDABLE_MESSAGE);
-    expect(text).not.toMatch(SENDABLE);
+    expect(text).not.toSatisfy(isSendable);
   }
   for (const text of ['', ' ', ' TU', 'TU ', '5NN  TU', 'tu', 'TU!', 'TU\n']) {
     expect(text).not.toMatch(SENDABLE_MESSAGE);

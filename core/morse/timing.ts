@@ -18,8 +18,14 @@ export const PARIS = {
 } as const;
 export type Stroke = keyof typeof PARIS;
 
-/** What a call may hold. */
-export const SENDABLE = /^[A-Z0-9/]+$/;
+const NOT_IN_A_CALL = /[^A-Z0-9/]/;
+
+/**
+ * Whether a text holds only what a call may. It looks for a wrong character,
+ * because Hermes takes three times as long over a pattern that matches.
+ */
+export const isSendable = (text: string): boolean =>
+  text !== '' && !NOT_IN_A_CALL.test(text);
 
 /** What a message may hold: words, which can have a `?`, one space apart. */
 export const SENDABLE_MESSAGE = /^[A-Z0-9/?]+( [A-Z0-9/?]+)*$/;
@@ -49,12 +55,13 @@ export function strokesOf(text: string): Stroke[] {
   return strokes;
 }
 
-const CHARACTER_DITS = new Map(
-  Object.keys(CODES).map((character) => [
-    character,
-    strokesOf(character).reduce((dits, stroke) => dits + PARIS[stroke], 0),
-  ]),
-);
+/** The length of each character, by its code unit. */
+const CHARACTER_DITS: number[] = [];
+for (const character of Object.keys(CODES))
+  CHARACTER_DITS[character.charCodeAt(0)] = strokesOf(character).reduce(
+    (dits, stroke) => dits + PARIS[stroke],
+    0,
+  );
 
 /**
  * The gap between two letters. With Farnsworth spacing it is stretched, as the
@@ -86,9 +93,9 @@ export function sendLengthMs(
   const space = (WORD_GAP_IN_LETTER_GAPS - 2) * letterGap;
   let dits = letterGap * (text.length - 1);
   for (let i = 0; i < text.length; i++) {
-    const character = text[i]!;
-    if (character === ' ') dits += space;
-    else dits += CHARACTER_DITS.get(character) ?? unsendable(character);
+    dits +=
+      CHARACTER_DITS[text.charCodeAt(i)] ??
+      (text[i] === ' ' ? space : unsendable(text[i]!));
   }
   return dits * ditMs(wpm);
 }

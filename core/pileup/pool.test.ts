@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { SENDABLE, sendLengthMs } from '@/core/morse/timing';
+import { isSendable, sendLengthMs } from '@/core/morse/timing';
 import { upTo } from '@/core/numbers';
 import list from '@/data/callsigns.json';
 
@@ -35,7 +35,7 @@ test('the bundled list has no duplicate, and no call quicker than the score ceil
   const quickest = sendLengthMs('E5E', 20);
   expect(
     calls.filter(
-      (call) => !SENDABLE.test(call) || sendLengthMs(call, 20) < quickest,
+      (call) => !isSendable(call) || sendLengthMs(call, 20) < quickest,
     ),
   ).toEqual([]);
 });

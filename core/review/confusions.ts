@@ -1,4 +1,4 @@
-import { SENDABLE } from '@/core/morse/timing';
+import { isSendable } from '@/core/morse/timing';
 import type { CallerResult } from '@/core/run';
 
 /** One character that was typed for another, and for how many callers. */
@@ -23,7 +23,7 @@ function slipsIn(call: string, text: string): Confusion[] {
     const typed = text[i]!;
     if (typed === call[i]) continue;
     wrong++;
-    if (!swapped(i, i - 1) && !swapped(i, i + 1) && SENDABLE.test(typed))
+    if (!swapped(i, i - 1) && !swapped(i, i + 1) && isSendable(typed))
       slips.push({ sent: call[i]!, typed, count: 1 });
   }
   return 3 * wrong > call.length ? [] : slips;
@@ -34,10 +34,11 @@ export const pairOf = ({ sent, typed }: Confusion): string => sent + typed;
 /** Adds up the counts of each pair of characters, most frequent first. */
 export function addUpConfusions(all: readonly Confusion[]): Confusion[] {
   const byPair = new Map<string, Confusion>();
-  for (const each of all) {
-    const total = byPair.get(pairOf(each));
-    if (total) total.count += each.count;
-    else byPair.set(pairOf(each), { ...each });
+  for (const { sent, typed, count } of all) {
+    const pair = sent + typed;
+    const total = byPair.get(pair);
+    if (total) total.count += count;
+    else byPair.set(pair, { sent, typed, count });
   }
   return Array.from(byPair.values()).sort((a, b) => b.count - a.count);
 }

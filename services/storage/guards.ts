@@ -2,10 +2,10 @@ import * as z from 'zod';
 
 // A long history has half a million callers and entries. Zod's tuples would
 // take seconds over them on a phone, so they are checked by plain guards.
+// These let an infinity pass, which the bounds of a possible run then refuse.
 
 type Guard<T> = (value: unknown) => value is T;
 
-/** It lets an infinity pass, which the bounds of a possible run then refuse. */
 export const isNumber: Guard<number> = (value) => typeof value === 'number';
 
 export const isText: Guard<string> = (value) => typeof value === 'string';

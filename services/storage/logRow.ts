@@ -1,6 +1,6 @@
 import type { JudgedEntry, Tally } from '@/core/run';
 
-import { isNumber, isText, listOf } from './guards';
+import { listOf } from './guards';
 
 /** The letter under which each result of an entry is stored. */
 const LETTERS: Record<JudgedEntry['match'], string> = {
@@ -28,13 +28,13 @@ const KNOWN_LETTERS = new Set(Object.values(LETTERS));
 
 const isEventRow = (row: unknown): row is EntryRow | HoldRow =>
   Array.isArray(row) &&
-  isNumber(row[0]) &&
+  typeof row[0] === 'number' &&
   (row.length === 2
-    ? isNumber(row[1])
+    ? typeof row[1] === 'number'
     : row.length <= 4 &&
-      isText(row[1]) &&
+      typeof row[1] === 'string' &&
       KNOWN_LETTERS.has(row[2]) &&
-      (row.length === 3 || row[3] === null || isText(row[3])));
+      (row.length === 3 || row[3] === null || typeof row[3] === 'string'));
 
 /** A run's log and its judged entries overlap, so they are stored as one. */
 export const logRow = listOf(isEventRow).nullable();

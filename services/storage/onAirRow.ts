@@ -1,11 +1,11 @@
 import * as z from 'zod';
 
-import { SENDABLE, SENDABLE_MESSAGE } from '@/core/morse/timing';
+import { isSendable, SENDABLE_MESSAGE } from '@/core/morse/timing';
 import type { OnAirRecord } from '@/core/onAir/record';
 import type { Sayings } from '@/core/pileup/send';
 import type { CallerResult } from '@/core/run';
 
-const call = z.string().regex(SENDABLE);
+const call = z.string().refine(isSendable);
 const message = z.string().regex(SENDABLE_MESSAGE);
 
 /** What a caller on air sent. Most of that is its call, which is stored as 0. */

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { SENDABLE } from '@/core/morse/timing';
+import { isSendable } from '@/core/morse/timing';
 import { isPossible } from '@/core/possibleRun';
 import { ENDINGS, isComplete, type CallerResult, type Run } from '@/core/run';
 
@@ -33,19 +33,19 @@ type ResultRow = [
 
 const isResultRow = (row: unknown): row is ResultRow =>
   Array.isArray(row) &&
-  isText(row[0]) &&
-  SENDABLE.test(row[0]) &&
-  isNumber(row[1]) &&
+  typeof row[0] === 'string' &&
+  isSendable(row[0]) &&
+  typeof row[1] === 'number' &&
   row[1] > 0 &&
-  isNumber(row[2]) &&
-  isNumber(row[3]) &&
-  isNumber(row[4]) &&
+  typeof row[2] === 'number' &&
+  typeof row[3] === 'number' &&
+  typeof row[4] === 'number' &&
   Math.abs(row[4]) <= 1 &&
-  isNumber(row[5]) &&
-  isNumber(row[6]) &&
+  typeof row[5] === 'number' &&
+  typeof row[6] === 'number' &&
   isListOf(row[7], isNumber) &&
-  (row[8] === null || isNumber(row[8])) &&
-  isNumber(row[9]) &&
+  (row[8] === null || typeof row[8] === 'number') &&
+  typeof row[9] === 'number' &&
   isListOf(row[10], isText) &&
   (row[11] === 0 || row[11] === CUT_OFF || row[11] === NOT_WORKED) &&
   (row.length === 12 ||

@@ -10,7 +10,7 @@ import { passesFilters } from '@/core/calls/callList';
 import { tidyCall } from '@/core/callsign';
 import { kindOf } from '@/core/kinds';
 import type { Plan } from '@/core/kinds/kind';
-import { SENDABLE } from '@/core/morse/timing';
+import { isSendable } from '@/core/morse/timing';
 import { EXCHANGE_RULES } from '@/core/onAir/exchanges/exchanges';
 import type { Entrant } from '@/core/pileup/pool';
 import {
@@ -31,7 +31,7 @@ const callerSchema = z.strictObject({
     .string()
     .overwrite(tidyCall)
     .max(CALL_LENGTH.max)
-    .regex(SENDABLE, 'A call holds only A-Z, 0-9 and /'),
+    .refine(isSendable, 'A call holds only A-Z, 0-9 and /'),
   wpm: z.number().min(CALLER_WPM.min).max(CALLER_WPM.max).exactOptional(),
   pitchHz: z.number().min(LOWEST_HZ).max(3000).exactOptional(),
   gainDb: z.number().min(-60).max(CALLER_GAIN_DB.max).exactOptional(),
