@@ -34,24 +34,27 @@ export const busyTime = (
 const ascending = (times: number[]): Float64Array =>
   new Float64Array(times).sort();
 
-/**
- * Counts the periods that overlap another: those that have begun by its end,
- * less those that are over by its start. Each count goes on from the last one,
- * because a run can have thousands of sends, which are asked nearly in order.
- */
+/** How many of these ascending times come before a moment. */
+function countBefore(times: Float64Array, ms: number): number {
+  let low = 0;
+  let high = times.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (times[middle]! < ms) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** Counts overlaps by bisection, because a run can have thousands of sends. */
 export function overlapsWith(
   periods: readonly Period[],
 ): (period: Period) => number {
   const starts = ascending(periods.map(({ startMs }) => startMs));
   const ends = ascending(periods.map(({ endMs }) => endMs));
-  const all = periods.length;
-  let begun = 0;
-  let over = 0;
   return ({ startMs, endMs }) => {
-    while (begun < all && starts[begun]! < endMs) begun++;
-    while (begun > 0 && starts[begun - 1]! >= endMs) begun--;
-    while (over < all && ends[over]! <= startMs) over++;
-    while (over > 0 && ends[over - 1]! > startMs) over--;
-    return begun - over;
+    let over = countBefore(ends, startMs);
+    while (ends[over] === startMs) over++;
+    return countBefore(starts, endMs) - over;
   };
 }
