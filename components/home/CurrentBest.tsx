@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CardLabel } from '@/components/common/CardLabel';
 import { Icon } from '@/components/common/Icon';
 import { Tap } from '@/components/common/Tap';
 import { UnreadableNotices } from '@/components/common/UnreadableNotices';
@@ -31,17 +32,14 @@ export function CurrentBest({ setup }: { setup: FullSetup }): ReactElement {
           style={[layout.row, styles.line]}
         >
           <Icon name="trophy" tone="gold" />
-          <View style={layout.fill}>
-            <Words as="label" tone="secondary">
-              {t('home.best')}
-            </Words>
-            <Words as="small" tone="muted">
-              {dotted(
-                dayText(best.startedAt),
-                t('common.runs', { count: runCount }),
-              )}
-            </Words>
-          </View>
+          <CardLabel
+            label={t('home.best')}
+            detail={dotted(
+              dayText(best.startedAt),
+              t('common.runs', { count: runCount }),
+            )}
+            style={layout.fill}
+          />
           <Words as="title" tone="gold" testID="home-best">
             {figureText(setup, best.figure)}
           </Words>

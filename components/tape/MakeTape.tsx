@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
+import { CardLabel } from '@/components/common/CardLabel';
 import { Pill } from '@/components/common/Pill';
 import { Words } from '@/components/common/Words';
 import { runSettingsOf } from '@/core/kinds';
@@ -32,16 +32,12 @@ export function MakeTape(): ReactElement {
 
   return (
     <Card>
-      <View>
-        <Words as="label" tone="secondary">
-          {t('tape.makeTitle')}
-        </Words>
-        <Words as="small" tone="muted">
-          {t('tape.madeFrom', {
-            setup: dotted(setupTitle(recipe), setupDetail(recipe)),
-          })}
-        </Words>
-      </View>
+      <CardLabel
+        label={t('tape.makeTitle')}
+        detail={t('tape.madeFrom', {
+          setup: dotted(setupTitle(recipe), setupDetail(recipe)),
+        })}
+      />
       {(kindName(settings) !== '' || settings.callSource !== 'bundled') && (
         <Words as="small" tone="muted">
           {t('tape.alwaysPlain')}

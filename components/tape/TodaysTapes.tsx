@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
-import { Words } from '@/components/common/Words';
+import { CardLabel } from '@/components/common/CardLabel';
 import { dailyTape } from '@/core/tape/daily';
 import { DAILY_SPEEDS } from '@/core/tape/tape';
 import { useToday } from '@/hooks/useToday';
@@ -14,14 +13,7 @@ export function TodaysTapes(): ReactElement {
   const day = useToday();
   return (
     <Card>
-      <View>
-        <Words as="label" tone="secondary">
-          {t('tape.today')}
-        </Words>
-        <Words as="small" tone="muted">
-          {t('tape.todayHint')}
-        </Words>
-      </View>
+      <CardLabel label={t('tape.today')} detail={t('tape.todayHint')} />
       {DAILY_SPEEDS.map((speed) => (
         <TapeRow
           key={speed}
