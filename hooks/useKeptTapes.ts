@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { tidyName } from '@/core/tape/name';
 import { dayOf, type Tape } from '@/core/tape/tape';
-import { queryClient, TOPICS } from '@/services/queryClient';
+import { readAgain, TOPICS } from '@/services/queryClient';
 import { deviceRows } from '@/services/storage/device';
 import { KeptTapes, type KeptTape } from '@/services/storage/keptTapes';
 
@@ -11,11 +11,7 @@ const keptTapes = new KeptTapes(deviceRows);
 
 const ALL = { queryKey: TOPICS.keptTapes, queryFn: () => keptTapes.all() };
 
-/** A first reading that is under way would otherwise stand, though it is out of date. */
-async function readAgain(): Promise<void> {
-  await queryClient.cancelQueries(ALL);
-  await queryClient.invalidateQueries(ALL);
-}
+const showChange = (): Promise<void> => readAgain(TOPICS.keptTapes);
 
 export const useKeptTapes = (): KeptTape[] | undefined => useQuery(ALL).data;
 
@@ -34,11 +30,11 @@ export function useKeptName({ code, daily }: Tape, linked?: string): string {
     // Today's tapes have a list of their own.
     if (day === dayOf(new Date())) return;
     // The tape plays all the same, and Home tells of storage's faults.
-    keptTapes.keep(code, name).then(readAgain, () => undefined);
+    keptTapes.keep(code, name).then(showChange, () => undefined);
   }, [code, day, name]);
   const nameOf = useGivenNames();
   return name ?? nameOf(code);
 }
 
 export const unlistTape = (code: string): Promise<void> =>
-  keptTapes.unlist(code).then(readAgain);
+  keptTapes.unlist(code).then(showChange);

@@ -62,22 +62,22 @@ export const leaderboardCache: Omit<PersistQueryClientOptions, 'queryClient'> =
   };
 
 /** Invalidating alone would let a first reading that is under way pass for fresh. */
-const readAgain = (queryKey: readonly string[]): void =>
-  void queryClient
-    .cancelQueries({ queryKey })
-    .then(() => queryClient.invalidateQueries({ queryKey }));
+export async function readAgain(queryKey: readonly string[]): Promise<void> {
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
+}
 
 onlineManager.setEventListener(watchOnline);
-history.subscribe(() => readAgain(TOPICS.history));
+history.subscribe(() => void readAgain(TOPICS.history));
 publishQueue.subscribe(() => {
-  readAgain(TOPICS.queue);
+  void readAgain(TOPICS.queue);
   otherTabs.tell('queue');
 });
-otherTabs.listen('queue', () => readAgain(TOPICS.queue));
+otherTabs.listen('queue', () => void readAgain(TOPICS.queue));
 api.onChange = (change) => {
   // A deleted score must not live on in a board that is shown offline.
   if (change === 'deleted') {
     queryClient.removeQueries({ queryKey: TOPICS.scores, type: 'inactive' });
   }
-  readAgain(TOPICS.scores);
+  void readAgain(TOPICS.scores);
 };
