@@ -44,8 +44,7 @@ export async function notHandedIn(
     return wasSent || isOnBoard ? [] : [{ tape, run: refs[0] ?? null }];
   }
 
-  let step = await history.step();
-  while (step.runsRead < step.runCount) step = await history.step();
+  const step = await history.lastStep();
   const tapes = step.indexes().filter(({ setup }) => setup?.tape);
   return (await Promise.all(tapes.map(check))).flat();
 }

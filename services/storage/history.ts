@@ -168,14 +168,20 @@ export class History {
     return this.rows.exclusive(() => this.catalogue.step(only));
   }
 
+  /** Takes steps until every run has been read. */
+  async lastStep(only?: GroupRef): Promise<Step> {
+    let step = await this.step(only);
+    while (step.runsRead < step.runCount) step = await this.step(only);
+    return step;
+  }
+
   async index(group: GroupRef): Promise<GroupIndex> {
     return (await this.indexes(group))[0]!;
   }
 
   /** Reads to the end, and sees that no best has been cut short. */
   async indexes(only?: GroupRef): Promise<GroupIndex[]> {
-    let step = await this.step(only);
-    while (step.runsRead < step.runCount) step = await this.step(only);
+    const step = await this.lastStep(only);
     const now = new Date().toISOString();
     const indexes = step
       .indexes()
