@@ -15,7 +15,7 @@ export type Evidence = SpeedCount[];
 const TOO_LATE_MS = 2000;
 
 /** Adds up counts, so that each speed appears once. */
-class Pool {
+class SpeedTotals {
   private readonly bySpeed = new Map<number, SpeedCount>();
 
   add(wpm: number, successes: number, failures: number): void {
@@ -37,10 +37,10 @@ class Pool {
 
 /** The evidence of several runs together. */
 export function pooled(counts: readonly SpeedCount[]): Evidence {
-  const pool = new Pool();
+  const totals = new SpeedTotals();
   // Hermes runs this several times faster without destructuring.
-  counts.forEach((count) => pool.add(count[0], count[1], count[2]));
-  return pool.evidence();
+  counts.forEach((count) => totals.add(count[0], count[1], count[2]));
+  return totals.evidence();
 }
 
 /** With Farnsworth spacing, a send counts at the speed of the whole call. */
@@ -54,15 +54,15 @@ export const overallWpm = ({ station }: Send): number =>
  */
 export function evidenceIn({ results, endedAtMs }: Tally): Evidence {
   const { caught, passed } = followed(results);
-  const pool = new Pool();
-  for (const send of caught) if (send) pool.add(overallWpm(send), 1, 0);
+  const totals = new SpeedTotals();
+  for (const send of caught) if (send) totals.add(overallWpm(send), 1, 0);
   const failures = passed.filter(
     ({ endMs }) => endMs <= endedAtMs - TOO_LATE_MS,
   );
   const failuresDuring = overlapsWith(failures);
   for (const send of failures)
-    pool.add(overallWpm(send), 0, 1 / failuresDuring(send));
-  return pool.evidence();
+    totals.add(overallWpm(send), 0, 1 / failuresDuring(send));
+  return totals.evidence();
 }
 
 /** A shorter run is a false start, and would push a real one out of the ten. */

@@ -34,8 +34,9 @@ export const pairOf = ({ sent, typed }: Confusion): string => sent + typed;
 /** Adds up the counts of each pair of characters, most frequent first. */
 export function addUpConfusions(all: readonly Confusion[]): Confusion[] {
   const byPair = new Map<string, Confusion>();
-  for (const { sent, typed, count } of all) {
-    const pair = sent + typed;
+  for (const each of all) {
+    const { sent, typed, count } = each;
+    const pair = pairOf(each);
     const total = byPair.get(pair);
     if (total) total.count += count;
     else byPair.set(pair, { sent, typed, count });
