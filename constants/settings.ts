@@ -69,7 +69,7 @@ export const OPTIONS = {
 };
 
 /** The listener's own choices, which no exercise, link or stored setup changes. */
-export const EARS = {
+export const LISTENER_SETTINGS = {
   binaural: toggle(true),
   toneCentreHz: range(450, 900, 750, 10),
   resultTones: toggle(false),
@@ -83,5 +83,5 @@ export const SETTINGS = {
   ...SETUP,
   ...OPTIONS,
   pitchSpreadHz: range(300, 900, 500, 50),
-  ...EARS,
+  ...LISTENER_SETTINGS,
 };

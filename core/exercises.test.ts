@@ -13,7 +13,11 @@ import {
   savingAs,
 } from './exercises';
 import { runSettingsOf } from './kinds';
-import { DEFAULT_SETTINGS, earsOf, settingsSchema } from './settings';
+import {
+  DEFAULT_SETTINGS,
+  listenerSettingsOf,
+  settingsSchema,
+} from './settings';
 import { anyRunSettings } from './testing/played';
 
 const ALL = EXERCISE_GROUPS.flatMap(exercisesIn);
@@ -36,7 +40,7 @@ const choose = (exercise, settings) =>
   after(settings, choosing(exercise, settings));
 
 test.each(ALL)(
-  '$id is played as it is declared, and leaves the ears',
+  '$id is played as it is declared, and leaves the listener’s settings',
   (exercise) => {
     const settings = choose(exercise, MINE);
     expect(chosenExercise(settings)).toEqual(exercise);
@@ -44,7 +48,7 @@ test.each(ALL)(
       callSource: 'bundled',
       ...exercise.changes,
     });
-    expect(earsOf(settings)).toEqual(earsOf(MINE));
+    expect(listenerSettingsOf(settings)).toEqual(listenerSettingsOf(MINE));
   },
 );
 

@@ -3,7 +3,7 @@ import { runSettingsOf } from './kinds';
 import type { PlannedSetup } from './kinds/kind';
 import {
   DEFAULT_RUN_SETTINGS,
-  earsOf,
+  listenerSettingsOf,
   fullSetupOf,
   type Changes,
   type FullSetup,
@@ -114,11 +114,11 @@ export const exercisesIn = (group: ExerciseGroup): Exercise[] =>
 
 export const EXERCISE_GROUPS = Object.keys(EXERCISES) as ExerciseGroup[];
 
-/** How a run with these settings differs from the standard one, whatever the ears. */
+/** How a run with these settings differs from the standard one, whatever the listener's settings. */
 function changesIn(settings: RunSettings): Changes {
   const played = runSettingsOf({
     ...settings,
-    ...earsOf(DEFAULT_RUN_SETTINGS),
+    ...listenerSettingsOf(DEFAULT_RUN_SETTINGS),
   });
   return Object.fromEntries(
     Object.entries(played).filter(
@@ -128,7 +128,7 @@ function changesIn(settings: RunSettings): Changes {
   );
 }
 
-/** The settings with an exercise's setup. The ears stay, and so does an own call list. */
+/** The settings with an exercise's setup. The listener's settings stay, and so does an own call list. */
 const withExercise = (
   settings: RunSettings,
   { changes }: Exercise,
@@ -138,7 +138,7 @@ const withExercise = (
     callSource: settings.callSource,
   }),
   ...changes,
-  ...earsOf(settings),
+  ...listenerSettingsOf(settings),
 });
 
 const withBuiltIn = (saved: Exercise[]): Exercise[] => [

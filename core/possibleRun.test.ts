@@ -9,7 +9,7 @@ import { runFrom } from './run';
 import { DEFAULT_RUN_SETTINGS } from './settings';
 import { anySeed } from './testing/arbitraries';
 import {
-  anyEars,
+  anyListener,
   anyRunSettings,
   playLive,
   scenarioOf,
@@ -25,21 +25,21 @@ const FEW = [
 test('every run that is really played is possible, wherever it stops', () => {
   const anyPlay = fc.record({
     settings: anyRunSettings('pileup', 'ladder', 'tape', 'onAir'),
-    ears: anyEars,
+    listener: anyListener,
     seed: anySeed,
     few: fc.boolean(),
     stopAtMs: fc.oneof(fc.nat(60_000), fc.constantFrom(0, Infinity)),
   });
   fc.assert(
-    fc.property(anyPlay, ({ settings, ears, seed, few, stopAtMs }) => {
-      const scenario = scenarioOf({ ...settings, ...ears }, seed);
+    fc.property(anyPlay, ({ settings, listener, seed, few, stopAtMs }) => {
+      const scenario = scenarioOf({ ...settings, ...listener }, seed);
       if (few) scenario.pool = (turn) => FEW[turn];
-      const { tally, pileup } = playLive(scenario, {
+      const { tally, driver } = playLive(scenario, {
         handSeed: seed,
         stopAtMs,
       });
       const start = runStartFor(scenario.settings, seed);
-      return isPossible(runFrom(start, tally, pileup.completion ?? 'stopped'));
+      return isPossible(runFrom(start, tally, driver.completion ?? 'stopped'));
     }),
     { numRuns: 100 },
   );

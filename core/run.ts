@@ -3,7 +3,7 @@ import type { OnAirRecord } from './onAir/record';
 import type { Hold } from './pileup/holds';
 import type { Rung } from './pileup/ladder';
 import type { MatchKind } from './pileup/matching';
-import type { Sayings, Station } from './pileup/send';
+import type { SentTexts, Station } from './pileup/send';
 import type { RunSettings } from './settings';
 
 export const ENDINGS = [
@@ -23,7 +23,7 @@ export type Completion = 'timeUp' | 'poolExhausted';
 export const isCompletion = (ending: Ending): ending is Completion =>
   ending === 'timeUp' || ending === 'poolExhausted';
 
-export interface CallerResult extends Station, Partial<Sayings> {
+export interface CallerResult extends Station, Partial<SentTexts> {
   /** On air, one who was neither logged nor given up is not worked, and no miss. */
   status: 'copied' | 'missed' | 'notWorked';
   /** Missed, but its first send ended too near the run's end to be typed. */

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import {
-  EARS,
+  LISTENER_SETTINGS,
   IMPAIRMENTS,
   OPTIONS,
   PUBLISH_MODES,
@@ -13,7 +13,7 @@ import type { Range, Setting, ValuesOf } from '@/constants/settingTypes';
 
 export type Setup = ValuesOf<typeof SETUP>;
 export type PracticeOptions = ValuesOf<typeof OPTIONS>;
-export type Ears = ValuesOf<typeof EARS>;
+export type ListenerSettings = ValuesOf<typeof LISTENER_SETTINGS>;
 export type RunSettings = ValuesOf<typeof SETTINGS>;
 /** All that decides which runs compare: the fields of the signature. */
 export type FullSetup = Setup & PracticeOptions;
@@ -132,7 +132,7 @@ export const fullSetupOf: (whole: FullSetup) => FullSetup = partFor({
   ...SETUP,
   ...OPTIONS,
 });
-export const earsOf = partFor(EARS);
+export const listenerSettingsOf = partFor(LISTENER_SETTINGS);
 export const consentOf = (whole: Consent): Consent =>
   consentSchema.parse(whole);
 

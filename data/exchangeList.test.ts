@@ -4,7 +4,7 @@ import { callsIdOf, listOfGroups } from '@/core/calls/callList';
 import { callsIn, groupCalls } from '@/core/calls/ownList';
 import { atOnce } from '@/core/calls/steps';
 import { upTo } from '@/core/numbers';
-import { Pileup } from '@/core/pileup/pileup';
+import { RunDriver } from '@/core/pileup/runDriver';
 import { rerun } from '@/core/pileup/rerun';
 import { DEFAULT_RUN_SETTINGS } from '@/core/settings';
 import { bundledGroups, bundledList } from '@/data/bundledList';
@@ -29,17 +29,17 @@ function work(calls, exchange, contacts, kept) {
     seed: 7,
     pool: exchangeList(calls, exchange, kept).pool(7, settings),
   });
-  const pileup = new Pileup(scenario());
-  const listen = () => pileup.advanceTo(pileup.elapsedMs + 20_000);
+  const driver = new RunDriver(scenario());
+  const listen = () => driver.advanceTo(driver.elapsedMs + 20_000);
   listen();
   for (let i = 0; i < contacts; i++) {
-    const [{ call, keyedExchange }] = pileup.active;
+    const [{ call, keyedExchange }] = driver.active;
     for (const text of [call, keyedExchange.toLowerCase()]) {
-      pileup.enter(text);
+      driver.enter(text);
       listen();
     }
   }
-  const tally = pileup.tally();
+  const tally = driver.tally();
   expect(rerun(scenario(), tally.log, tally.endedAtMs)).toEqual(tally);
   expect(tally.total).toBe(contacts);
   return tally.onAir;

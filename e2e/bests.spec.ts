@@ -106,7 +106,7 @@ test('deleting a run, a setup and everything each says what goes', async ({
   );
 });
 
-test('"Use this setup" applies the practice options, and never the ears', async ({
+test('"Use this setup" applies the practice options, and never the listener’s settings', async ({
   app,
   page,
 }) => {

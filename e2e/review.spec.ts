@@ -13,14 +13,14 @@ const review = async (app, run, others = [], settings = {}) =>
   app.open(settings, await rowsFor([run, ...others]), addressOf(run));
 
 /** Copies the first caller, and enters the second only after it has gone. */
-const LATE = playedRun(7, { runLengthSec: 60, repeats: 1 }, (pileup) => {
-  const [first, second] = pileup.active.map(({ call }) => call);
-  pileup.advanceTo(3000);
-  pileup.enter(`${first}X`);
-  pileup.enter(first);
-  pileup.advanceTo(20_000);
-  pileup.enter(`${second} ${first} QQQQQQQ`);
-  pileup.advanceTo(Infinity);
+const LATE = playedRun(7, { runLengthSec: 60, repeats: 1 }, (driver) => {
+  const [first, second] = driver.active.map(({ call }) => call);
+  driver.advanceTo(3000);
+  driver.enter(`${first}X`);
+  driver.enter(first);
+  driver.advanceTo(20_000);
+  driver.enter(`${second} ${first} QQQQQQQ`);
+  driver.advanceTo(Infinity);
 });
 
 test('every entry is listed, and each miss says what the record shows', async ({
@@ -95,7 +95,7 @@ test('an old Review does not call a beaten score your best', async ({
   );
 });
 
-test("Run again keeps the run's setup and today's ears, and only a Review from a list has Back", async ({
+test("Run again keeps the run's setup and today's listener settings, and only a Review from a list has Back", async ({
   app,
 }) => {
   const run = simulatedRun(2, {

@@ -42,10 +42,10 @@ export function useReplay(run: Run): Replay {
     const startMs = passage ? passage[0]?.startMs : caller.sends[next.send];
     if (startMs === undefined) return player.stop();
     player.play('replay', () => {
-      const ears = useSettings.getState().settings;
+      const listener = useSettings.getState().settings;
       return passage
-        ? passageTrack(run, passage, mode, ears)
-        : replayTrack(run, caller, startMs, mode, ears);
+        ? passageTrack(run, passage, mode, listener)
+        : replayTrack(run, caller, startMs, mode, listener);
     });
   }
 

@@ -46,7 +46,7 @@ test('an own list goes by its name, as text, until it is deleted', () => {
   );
 });
 
-test('the ears are named only where they differ from the default', () => {
+test('the listener’s settings are named only where they differ from the default', () => {
   expect(listeningText(DEFAULT_SETTINGS)).toBe('');
   expect(
     listeningText({

@@ -5,7 +5,7 @@ import {
   MAX_LIST_CALLS,
   type ListProblem,
 } from '@/core/calls/ownList';
-import { kindOf, type Kinded } from '@/core/kinds';
+import { kindOf, type KindSettings } from '@/core/kinds';
 import {
   changedOptions,
   DEFAULT_OPTIONS,
@@ -68,7 +68,7 @@ type Bare<Key> = Key extends `${infer Stem}_${string}` ? Stem : Key;
 
 /** A kind of run's own words for something, or else those of the kind that it builds on. */
 export const kindText = (
-  setup: Kinded,
+  setup: KindSettings,
   key: Bare<keyof typeof kinds.pileup>,
   values: object = {},
 ): string =>
@@ -115,7 +115,7 @@ function sourceText(
 }
 
 /** The kind of run, such as "Drill · Ladder". The plain pileup goes without saying. */
-export const kindName = (setup: Kinded): string =>
+export const kindName = (setup: KindSettings): string =>
   dotted(
     ...kindOf(setup).names.map((name) =>
       t(`kinds.${name}.name`, { defaultValue: '' }),

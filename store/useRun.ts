@@ -159,9 +159,12 @@ export const useRun = create<RunState>((set, get) => {
       try {
         const { profile } = useAccount.getState();
         const { settings } = useSettings.getState();
-        const ears = kindOf(plan.setup).ears(settings, profile?.callsign);
+        const listener = kindOf(plan.setup).listenerSettings(
+          settings,
+          profile?.callsign,
+        );
         const owner = profile?.userId ?? null;
-        const { start, pool } = await prepareRun(plan, ears, owner);
+        const { start, pool } = await prepareRun(plan, listener, owner);
         // The operator may have left Run while a retry was being prepared.
         if (get().stage === starting) await play(start, pool, retry);
       } catch (error) {

@@ -1,6 +1,6 @@
 import { onAirControls } from '@/components/onAir/controls';
 import type { ModeName } from '@/constants/settings';
-import type { Kinded } from '@/core/kinds';
+import type { KindSettings } from '@/core/kinds';
 
 import type { RunControls } from './controls';
 
@@ -9,5 +9,5 @@ const CONTROLS: Partial<Record<ModeName, RunControls>> = {
 };
 
 /** These are apart from the views, because Run is in a browser's first load. */
-export const controlsOf = ({ mode }: Kinded): RunControls =>
+export const controlsOf = ({ mode }: KindSettings): RunControls =>
   CONTROLS[mode] ?? {};

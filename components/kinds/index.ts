@@ -1,5 +1,5 @@
 import type { ModeName } from '@/constants/settings';
-import type { Kinded } from '@/core/kinds';
+import type { KindSettings } from '@/core/kinds';
 import { isDrill } from '@/core/kinds/drill';
 
 import { drill } from './drill';
@@ -15,5 +15,5 @@ const VIEWS: Record<ModeName, KindView> = { pileup, ladder, tape, onAir };
  * How a setup's runs are shown. The views hold Review's cards, so Home and Run,
  * which load first, must not import them.
  */
-export const viewOf = (setup: Kinded): KindView =>
+export const viewOf = (setup: KindSettings): KindView =>
   isDrill(setup) ? drill(VIEWS[setup.mode]) : VIEWS[setup.mode];

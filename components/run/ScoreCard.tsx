@@ -29,7 +29,7 @@ function Score({ setup, best, roomy }: ScoreProps): ReactElement {
   const readout = useRun((state) => state.readout);
   // A kind that is not ranked by its score has no such words.
   const beaten =
-    (readout.secured ?? readout.score) > (best ?? Infinity) &&
+    (readout.figureIfNoMore ?? readout.score) > (best ?? Infinity) &&
     kindText(setup, 'beaten', { best });
   return (
     <View accessible style={roomy ? [layout.fill, layout.centre] : styles.side}>

@@ -3,7 +3,7 @@ import type { Game, Scenario } from '@/core/pileup/game';
 import type { Run } from '@/core/run';
 import {
   DEFAULT_OPTIONS,
-  earsOf,
+  listenerSettingsOf,
   fullSetupOf,
   type PracticeOptions,
   type RunSettings,
@@ -19,13 +19,13 @@ import { tape } from './tape';
 const KINDS: Record<ModeName, Kind> = { pileup, ladder, tape, onAir };
 
 /** The part of a setup that says which kind of run it is. */
-export type Kinded = Pick<PracticeOptions, 'mode' | 'callSource'>;
+export type KindSettings = Pick<PracticeOptions, 'mode' | 'callSource'>;
 
-export const kindOf = (setup: Kinded): Kind =>
+export const kindOf = (setup: KindSettings): Kind =>
   isDrill(setup) ? drill(KINDS[setup.mode]) : KINDS[setup.mode];
 
 /** The newest version of a kind's rules. Only runs of one version compare. */
-export const versionOf = (setup: Kinded): number =>
+export const versionOf = (setup: KindSettings): number =>
   Math.max(...Object.keys(kindOf(setup).rules).map(Number));
 
 /** Looks up the rules that a scenario names, and starts a game under them. */
@@ -48,7 +48,7 @@ export function runSettingsOf(settings: RunSettings): RunSettings {
       ...Object.fromEntries(unused),
       pitchSpreadHz,
     }),
-    ...earsOf(settings),
+    ...listenerSettingsOf(settings),
   };
 }
 

@@ -1,10 +1,14 @@
 import type { Share } from '@/core/numbers';
 import type { Game, Scenario } from '@/core/pileup/game';
 import type { CallerResult, Run, RunEnd, RunStart } from '@/core/run';
-import type { Ears, PracticeOptions, RunSettings } from '@/core/settings';
+import type {
+  ListenerSettings,
+  PracticeOptions,
+  RunSettings,
+} from '@/core/settings';
 
-/** A run's settings without the listener's ears, which are added as it starts. */
-export type PlannedSetup = Omit<RunSettings, keyof Ears>;
+/** A run's settings without the listener's own, which are added as it starts. */
+export type PlannedSetup = Omit<RunSettings, keyof ListenerSettings>;
 
 /** What is to be played. Start, Run again, a link and a suggestion all pass one. */
 export interface Plan {
@@ -46,8 +50,11 @@ export interface Kind {
   twoWay: boolean;
   /** The nearest setup to this one with which it can be played. */
   fit(setup: PlannedSetup): PlannedSetup;
-  /** The ears with which it is played, given the listener's and the account's callsign. */
-  ears(chosen: Ears, callsign?: string | null): Ears;
+  /** The listener's settings with which it is played, given those chosen and the account's callsign. */
+  listenerSettings(
+    chosen: ListenerSettings,
+    callsign?: string | null,
+  ): ListenerSettings;
   /** Whether a run that was left before its end is complete all the same. */
   isCompleteEarly(end: RunEnd): boolean;
   /** What Run again plays; null if this release cannot play it. */

@@ -47,12 +47,12 @@ function play({ setup, ...fixed }, seed, stopAtMs) {
     ...runStartFor({ ...DEFAULT_RUN_SETTINGS, ...setup }, seed),
     ...fixed,
   };
-  const { tally, queued, pileup } = playLive(scenarioOf(start), {
+  const { tally, queued, driver } = playLive(scenarioOf(start), {
     handSeed: seed,
     stopAtMs,
   });
   return {
-    run: runFrom(start, tally, pileup.completion ?? 'stopped'),
+    run: runFrom(start, tally, driver.completion ?? 'stopped'),
     tally,
     queued,
   };

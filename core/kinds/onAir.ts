@@ -27,7 +27,7 @@ export const onAir: Kind = {
   },
   unusedOptions: [],
   twoWay: true,
-  ears: (chosen, callsign) => ({
+  listenerSettings: (chosen, callsign) => ({
     ...chosen,
     ownCall: ownCallOf(chosen.ownCall, callsign),
   }),

@@ -13,7 +13,7 @@ export const pileup: Kind = {
   handedIn: false,
   twoWay: false,
   fit: (setup) => setup,
-  ears: (chosen) => chosen,
+  listenerSettings: (chosen) => chosen,
   isCompleteEarly: () => false,
   again: ({ setup }) => ({ setup }),
   figure: ({ total }) => total,

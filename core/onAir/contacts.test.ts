@@ -61,7 +61,7 @@ describe('asking', () => {
 
 describe('a contact', () => {
   test('with K7AA and K7AB calling, K7AA brings only K7AA, and then a newcomer joins', () => {
-    const { enter, run, pileup } = afterCq([...CALLS, 'F5NEW'], { callers: 3 });
+    const { enter, run, driver } = afterCq([...CALLS, 'F5NEW'], { callers: 3 });
     const heard = enter('K7AA');
     expect(heard.slice(0, 2)).toEqual(['you: K7AA 5NN', 'K7AA: 5NN TU']);
     expect(answersTo('TU', heard.slice(2))).toEqual(
@@ -70,7 +70,7 @@ describe('a contact', () => {
     expect(run().onAir.contacts).toMatchObject([
       { typedCall: 'K7AA', call: 'K7AA', good: true },
     ]);
-    expect(pileup.takeVerdicts()).toEqual([
+    expect(driver.takeVerdicts()).toEqual([
       { text: 'K7AA', kind: 'copied', points: 1 },
     ]);
   });
@@ -112,12 +112,12 @@ describe('a contact', () => {
   });
 
   test('another call moves it, and CQ drops it', () => {
-    const { enter, run, pileup } = afterCq();
+    const { enter, run, driver } = afterCq();
     enter('K7AA', 100);
     enter('DL1XYC');
-    expect(pileup.figures.working).toBe('DL1XYC');
+    expect(driver.figures.working).toBe('DL1XYC');
     expect(answersTo('CQ N0CALL', enter('CQ'))).toEqual(EVERYONE);
-    expect(pileup.figures.working).toBeNull();
+    expect(driver.figures.working).toBeNull();
     expect(run().onAir.contacts).toEqual([]);
   });
 
@@ -130,10 +130,10 @@ describe('a contact', () => {
   });
 
   test('a run that ends in mid-contact counts nothing against the operator', () => {
-    const { enter, run, pileup } = afterCq();
+    const { enter, run, driver } = afterCq();
     enter('K7AA');
     enter('DL1XYC', Infinity);
-    expect(pileup.completion).toBe('timeUp');
+    expect(driver.completion).toBe('timeUp');
     expect([accuracyOf(run()).percent, firstTryOf(run()).percent]).toEqual([
       100, 100,
     ]);
@@ -144,9 +144,9 @@ describe('a contact', () => {
   });
 
   test('the run is complete once the last station has had its TU', () => {
-    const { enter, pileup } = afterCq(['K7AA']);
+    const { enter, driver } = afterCq(['K7AA']);
     expect(enter('K7AA').at(-1)).toBe('you: TU');
-    expect(pileup.completion).toBe('poolExhausted');
+    expect(driver.completion).toBe('poolExhausted');
   });
 });
 
@@ -158,7 +158,7 @@ describe('a contact with a serial number', () => {
   ])(
     'after a correction, "%s" sends %s and logs %j',
     (typed, message, contact) => {
-      const { enter, run, pileup } = afterCq(CALLS, { exchange: 'serial' });
+      const { enter, run, driver } = afterCq(CALLS, { exchange: 'serial' });
       const [yours, theirs] = enter('DL1XYC');
       expect(yours).toBe('you: DL1XYC 5NN 1');
       const [, number] = /: DL1XYZ DL1XYZ \S+ (\S+)$/.exec(theirs);
@@ -168,7 +168,7 @@ describe('a contact with a serial number', () => {
       expect(run().onAir.contacts).toMatchObject([
         { call: 'DL1XYZ', ...contact },
       ]);
-      expect(pileup.preview('K7AA').message).toBe('K7AA 5NN 2');
+      expect(driver.preview('K7AA').message).toBe('K7AA 5NN 2');
     },
   );
 
@@ -196,12 +196,12 @@ test.each([
 ])(
   'NIL sends away %s, shows its call and counts it as missed',
   (_, before, call) => {
-    const { enter, run, pileup } = afterCq();
+    const { enter, run, driver } = afterCq();
     before.forEach((typed) => enter(typed));
     expect(answersTo('NIL', enter('NIL'))).toEqual(
       calling(...CALLS.filter((each) => each !== call)),
     );
-    expect(pileup.takeVerdicts()).toEqual([{ text: call, kind: 'givenUp' }]);
+    expect(driver.takeVerdicts()).toEqual([{ text: call, kind: 'givenUp' }]);
     expect(
       run().results.filter(({ status }) => status === 'missed'),
     ).toMatchObject([{ call }]);
@@ -241,9 +241,9 @@ describe('your sending', () => {
   });
 
   test('a call takes the place of a ? that waits, but not of another call', () => {
-    const { enter, listen, pileup } = afterCq();
+    const { enter, listen, driver } = afterCq();
     ['', '', 'K7AA'].forEach((typed) => enter(typed, 100));
-    expect(pileup.preview('K7AB')).toEqual({ to: 'refuse', why: 'busy' });
+    expect(driver.preview('K7AB')).toEqual({ to: 'refuse', why: 'busy' });
     expect(listen().slice(0, 2)).toEqual(['you: K7AA 5NN', 'K7AA: 5NN TU']);
   });
 
@@ -257,8 +257,8 @@ describe('your sending', () => {
     [50, ['K7AA: K7AA', 'you: QQ?']],
     [51, ['you: QQ?']],
   ])('entered %i ms before a call is due, it gives %j', (beforeMs, heard) => {
-    const { enter, listen, pileup } = operate(['K7AA']);
-    listen(pileup.forecast(20_000)[1].startMs - beforeMs);
+    const { enter, listen, driver } = operate(['K7AA']);
+    listen(driver.forecast(20_000)[1].startMs - beforeMs);
     expect(enter('QQ')).toEqual(heard);
   });
 });

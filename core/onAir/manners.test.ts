@@ -29,23 +29,23 @@ test('a polite caller calls again after 2.5 to 4 s, and leaves unworked after it
 });
 
 test('one that has made its last call still answers ?', () => {
-  const { listen, enter, pileup } = operate(['K7AA'], {
+  const { listen, enter, driver } = operate(['K7AA'], {
     manners: POLITE,
     repeats: 1,
   });
-  listen(pileup.forecast(20_000)[1].endMs + 3990);
+  listen(driver.forecast(20_000)[1].endMs + 3990);
   expect(enter('?')).toEqual(['you: ?', 'K7AA: K7AA']);
 });
 
 test('a station being worked repeats three times in silence, then rejoins the pile, and stays', () => {
-  const { enter, listen, pileup } = operate(['K7AA', 'DL1XYZ'], {
+  const { enter, listen, driver } = operate(['K7AA', 'DL1XYZ'], {
     manners: POLITE,
   });
   const heard = enter('K7AB', 60_000).slice(2);
   expect(heard.slice(0, 4)).toEqual(Array(4).fill('K7AA: K7AA'));
   expect(heard.slice(4, 6).sort()).toEqual(['DL1XYZ: DL1XYZ', 'K7AA: K7AA']);
   listen(Infinity);
-  expect(pileup.active).toMatchObject([{ call: 'K7AA' }]);
+  expect(driver.active).toMatchObject([{ call: 'K7AA' }]);
 });
 
 test('one that has rejoined the pile still gives its exchange again when asked', () => {
@@ -67,11 +67,13 @@ test.each([
     const share = (test) =>
       upTo(2000).filter((seed) => test({ seed, sends: [], sendsLeft: 3 }))
         .length / 2000;
-    const callsTwice = (mind) =>
-      decide(mind, 'everyone', level).does === 'callTwice';
+    const callsTwice = (caller) =>
+      decide(caller, 'everyone', level).does === 'callTwice';
     expect(Math.abs(share(callsTwice) - twice)).toBeLessThan(0.03);
     expect(
-      Math.abs(share((mind) => decide(mind, 'otherPartial', level)) - pushy),
+      Math.abs(
+        share((caller) => decide(caller, 'otherPartial', level)) - pushy,
+      ),
     ).toBeLessThan(0.03);
   },
 );

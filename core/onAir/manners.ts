@@ -64,23 +64,30 @@ export interface Move {
 }
 
 /** All of a caller that its decisions depend on. */
-type Mind = Pick<Caller, 'seed' | 'sends' | 'sendsLeft'>;
+type CallerState = Pick<Caller, 'seed' | 'sends' | 'sendsLeft'>;
 
 /** A habit is drawn from the caller's seed alone, so it lasts for life. */
-const hasHabit = ({ seed }: Mind, habit: string, share: number): boolean =>
-  share > 0 && new Dice(seed, habit).chance(share);
+const hasHabit = (
+  { seed }: CallerState,
+  habit: string,
+  share: number,
+): boolean => share > 0 && new Dice(seed, habit).chance(share);
 
 /** What a caller does at a cue; null if it keeps quiet. */
-export function decide(mind: Mind, cue: Cue, level: number): Move | null {
+export function decide(
+  caller: CallerState,
+  cue: Cue,
+  level: number,
+): Move | null {
   const manners = LEVELS[level]!;
-  const dice = new Dice(mind.seed, cue, mind.sends.length);
+  const dice = new Dice(caller.seed, cue, caller.sends.length);
   const move = (does: Move['does'], delay: Span, answers = true): Move => ({
     does,
     delayMs: dice.integer(delay),
     answers,
   });
-  const call = hasHabit(mind, 'twice', manners.twice) ? 'callTwice' : 'call';
-  const hadEnough = manners.restless && mind.sendsLeft === 0;
+  const call = hasHabit(caller, 'twice', manners.twice) ? 'callTwice' : 'call';
+  const hadEnough = manners.restless && caller.sendsLeft === 0;
 
   switch (cue) {
     case 'everyone':
@@ -97,7 +104,7 @@ export function decide(mind: Mind, cue: Cue, level: number): Move | null {
     case 'myPartial':
       return move(call, ANSWER_MS);
     case 'otherPartial':
-      return hasHabit(mind, 'pushy', manners.pushy)
+      return hasHabit(caller, 'pushy', manners.pushy)
         ? move(call, ANSWER_MS)
         : null;
     case 'otherExchange':

@@ -12,7 +12,7 @@ export const ownCallOf = (chosen: string, callsign?: string | null): string =>
   chosen === SETTINGS.ownCall.initial ? (callsign ?? chosen) : chosen;
 
 /** What your message depends on, besides what you entered. */
-export interface Standing {
+export interface ContactState {
   /** The call to which a contact is open, as you sent it. */
   working: string | null;
   /** How many contacts are in your log. */
@@ -22,7 +22,7 @@ export interface Standing {
 /** What your station sends. */
 export function yourMessage(
   order: Order,
-  { working, logged }: Standing,
+  { working, logged }: ContactState,
   { settings: { ownCall }, rules, directory }: OnAirScenario,
 ): string {
   switch (order.to) {

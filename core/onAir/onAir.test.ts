@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { BEGUN_WITHIN_MS, PITCH_SEPARATION_HZ } from '@/constants/rules';
-import { Pileup } from '@/core/pileup/pileup';
+import { RunDriver } from '@/core/pileup/runDriver';
 import { rerun } from '@/core/pileup/rerun';
 import { isOwn, isSameSend } from '@/core/pileup/send';
 import { Dice } from '@/core/random';
@@ -21,50 +21,50 @@ const nameOf = ({ station, text, startMs, endMs }) =>
   `${station.call} ${text} ${startMs} ${endMs}`;
 
 /** An entry never takes back a send that is already with the audio device. */
-function enterAndCheckQueue(pileup, typed) {
-  const nearMs = pileup.elapsedMs + BEGUN_WITHIN_MS;
-  const before = pileup.forecast(nearMs);
-  pileup.enter(typed);
-  const after = pileup.forecast(nearMs);
+function enterAndCheckQueue(driver, typed) {
+  const nearMs = driver.elapsedMs + BEGUN_WITHIN_MS;
+  const before = driver.forecast(nearMs);
+  driver.enter(typed);
+  const after = driver.forecast(nearMs);
   expect(before.filter((a) => !after.some((b) => isSameSend(a, b)))).toEqual(
     [],
   );
 }
 
-function expectAnAnswer(pileup) {
-  if (pileup.elapsedMs + AMPLE_MS > pileup.lengthMs) return;
-  const sends = pileup.forecast(pileup.elapsedMs + AMPLE_MS);
+function expectAnAnswer(driver) {
+  if (driver.elapsedMs + AMPLE_MS > driver.lengthMs) return;
+  const sends = driver.forecast(driver.elapsedMs + AMPLE_MS);
   const question = sends.findLast(({ text }) => text === '?' || text === 'AGN');
-  const asked = pileup.active.map(({ call }) => call);
+  const asked = driver.active.map(({ call }) => call);
   const answer = sends.find(({ startMs }) => startMs > question.endMs);
   expect(asked).toContain(answer?.station.call);
 }
 
 /** Types at random for two minutes, with stalls, checking each step. */
 function play(scenario, handSeed) {
-  const pileup = new Pileup(scenario);
+  const driver = new RunDriver(scenario);
   const dice = new Dice(handSeed, 'hand');
   const played = new Set();
   let queuedUntilMs = 3000;
-  let queue = pileup.forecast(queuedUntilMs);
+  let queue = driver.forecast(queuedUntilMs);
   let worked;
   let typesAtMs = 0;
-  while (pileup.elapsedMs < 120_000) {
+  while (driver.elapsedMs < 120_000) {
     const stepMs = dice.integer({
       min: 0,
       max: dice.chance(0.03) ? 9000 : 1200,
     });
-    const nowMs = pileup.elapsedMs + stepMs;
+    const nowMs = driver.elapsedMs + stepMs;
     if (nowMs + 150 > queuedUntilMs)
-      pileup.hold({ fromMs: queuedUntilMs, toMs: nowMs + 150 });
+      driver.hold({ fromMs: queuedUntilMs, toMs: nowMs + 150 });
     queue
       .filter(({ startMs }) => startMs <= nowMs)
       .forEach((send) => played.add(nameOf(send)));
-    pileup.advanceTo(nowMs);
+    driver.advanceTo(nowMs);
 
-    const calls = pileup.active.map(({ call }) => call);
-    if (worked && pileup.figures.working) expect(calls).toContain(worked);
-    const pitches = pileup.active
+    const calls = driver.active.map(({ call }) => call);
+    if (worked && driver.figures.working) expect(calls).toContain(worked);
+    const pitches = driver.active
       .map(({ pitchHz }) => pitchHz)
       .sort((a, b) => a - b);
     expect(
@@ -78,19 +78,19 @@ function play(scenario, handSeed) {
       const wrong = [`${calls[0]}E`, 'ZS9QQQ', 'QQQ?', ''];
       const typed = dice.chance(0.3)
         ? dice.shuffled(wrong)[0]
-        : anythingTyped(pileup, dice);
-      const { to, call } = pileup.preview(typed);
-      enterAndCheckQueue(pileup, typed);
-      if (to === 'askAgain') expectAnAnswer(pileup);
+        : anythingTyped(driver, dice);
+      const { to, call } = driver.preview(typed);
+      enterAndCheckQueue(driver, typed);
+      if (to === 'askAgain') expectAnAnswer(driver);
       if (to === 'work')
         worked =
           calls.find((it) => it === call) ??
           calls.find((it) => `${it}E` === call);
     }
     queuedUntilMs = nowMs + 3000;
-    queue = pileup.forecast(queuedUntilMs);
+    queue = driver.forecast(queuedUntilMs);
   }
-  return { tally: pileup.tally(), played };
+  return { tally: driver.tally(), played };
 }
 
 test.each([0, 1, 2, 3])(

@@ -38,15 +38,18 @@ export class OnAirGame implements Game {
   }
 
   get figures(): Figures {
-    const { frequency, logbook, standing } = this.traffic;
+    const { schedule, logbook, contactState } = this.traffic;
     return {
       score: logbook.total,
       activeCount: this.active.length,
-      working: standing.working,
-      lastSent: frequency.waiting.pop() ?? frequency.lastMessage?.text,
+      working: contactState.working,
+      lastSent: schedule.waiting.pop() ?? schedule.lastMessage?.text,
       unsent: this.unfinishedMessages,
       rate: ratePerHour(logbook.total, Math.floor(this.nowMs / 1000)),
-      secured: ratePerHour(logbook.total, this.scenario.settings.runLengthSec),
+      figureIfNoMore: ratePerHour(
+        logbook.total,
+        this.scenario.settings.runLengthSec,
+      ),
     };
   }
 
@@ -58,27 +61,27 @@ export class OnAirGame implements Game {
   forecast(untilMs: number): Send[] {
     const fork = this.traffic.fork();
     fork.advanceTo(untilMs);
-    const sounding = this.traffic.frequency.sounding(this.nowMs);
-    return [...sounding, ...fork.frequency.begun];
+    const sounding = this.traffic.schedule.sounding(this.nowMs);
+    return [...sounding, ...fork.schedule.begun];
   }
 
   hold(hold: Hold): void {
-    this.traffic.frequency.hold(hold);
+    this.traffic.schedule.hold(hold);
   }
 
   preview(typed: string): Preview {
     const { scenario, active } = this;
-    const { standing } = this.traffic;
+    const { contactState } = this.traffic;
     const intent = readEntry(tidyEntry(typed), {
       rules: scenario.rules,
-      inContact: standing.working !== null,
+      inContact: contactState.working !== null,
       isCalling: (text) => active.some(({ call }) => call === text),
     });
     if (intent.to === 'refuse') return intent;
     const full = this.unfinishedMessages > 1 && !this.displaces(intent);
     return full || active.length === 0
       ? { to: 'refuse', why: 'busy' }
-      : { ...intent, message: yourMessage(intent, standing, scenario) };
+      : { ...intent, message: yourMessage(intent, contactState, scenario) };
   }
 
   /** What is not sent is not logged, so a held Enter cannot fill the log. */
@@ -90,7 +93,7 @@ export class OnAirGame implements Game {
   judge({ atMs, text }: Entry): { judged: JudgedEntry } {
     const order = this.preview(text);
     if (order.to !== 'refuse') {
-      if (this.displaces(order)) this.traffic.frequency.unsay();
+      if (this.displaces(order)) this.traffic.schedule.unsay();
       this.traffic.enter(order, atMs);
       this.lastOrder = order.to;
     }
@@ -102,10 +105,10 @@ export class OnAirGame implements Game {
   }
 
   outcome(nowMs: number): Outcome {
-    const { pile, frequency, logbook } = this.traffic;
+    const { pile, schedule, logbook } = this.traffic;
     const { total, contacts, givenUp } = logbook;
     const dealtWith = new Set([...contacts, ...givenUp].map((it) => it.call));
-    const own = frequency.begun
+    const own = schedule.begun
       .filter(isOwn)
       .map(({ text, startMs }) => ({ text, startMs }));
     return {
@@ -121,7 +124,7 @@ export class OnAirGame implements Game {
   }
 
   private get unfinishedMessages(): number {
-    const { waiting, lastMessage } = this.traffic.frequency;
+    const { waiting, lastMessage } = this.traffic.schedule;
     return waiting.length + Number((lastMessage?.endMs ?? 0) > this.nowMs);
   }
 

@@ -1,7 +1,7 @@
 import { newCaller, type Caller } from '@/core/pileup/caller';
 import type { Scenario } from '@/core/pileup/game';
 import { newcomerPitch, openingSeats, type Seat } from '@/core/pileup/seats';
-import type { Sayings } from '@/core/pileup/send';
+import type { SentTexts } from '@/core/pileup/send';
 import { Dice } from '@/core/random';
 
 import type { Directory, ExchangeRules } from './exchanges/exchange';
@@ -13,7 +13,7 @@ export interface OnAirScenario extends Scenario {
 }
 
 /** On air, `sendsLeft` is how many more calls it will make without an answer. */
-export interface OnAirCaller extends Caller, Sayings {
+export interface OnAirCaller extends Caller, SentTexts {
   /** What there is to copy, and how it keys that with its report. */
   exchange: string;
   keyedExchange: string;

@@ -3,11 +3,11 @@ import { wordGapMs } from '@/core/morse/timing';
 import { ownStation, sendOf } from '@/core/pileup/send';
 
 import { whoFits } from './fits';
-import { Frequency, type Due, type DueMove } from './frequency';
+import { Schedule, type Due, type DueMove } from './schedule';
 import type { Order } from './intent';
 import { Logbook } from './logbook';
 import { decide, type Cue } from './manners';
-import { callerMessage, yourMessage, type Standing } from './messages';
+import { callerMessage, yourMessage, type ContactState } from './messages';
 import { Pile, type OnAirCaller, type OnAirScenario } from './pile';
 
 /** Your message begins this long after Enter. */
@@ -38,32 +38,32 @@ export class Traffic {
   private constructor(
     private readonly scenario: OnAirScenario,
     readonly pile: Pile,
-    readonly frequency: Frequency,
+    readonly schedule: Schedule,
     private contact: OpenContact | null = null,
   ) {
     this.logbook = new Logbook(scenario.rules);
   }
 
   static open(scenario: OnAirScenario): Traffic {
-    const frequency = new Frequency(ownStation(scenario.settings.baseWpm));
-    const traffic = new Traffic(scenario, Pile.open(scenario), frequency);
+    const schedule = new Schedule(ownStation(scenario.settings.baseWpm));
+    const traffic = new Traffic(scenario, Pile.open(scenario), schedule);
     traffic.send({ to: 'callCq' }, FIRST_KEY_DOWN_MS - KEYING_DELAY_MS);
     return traffic;
   }
 
   fork(): Traffic {
-    const { scenario, pile, frequency, contact } = this;
-    return new Traffic(scenario, pile.fork(), frequency.fork(), contact);
+    const { scenario, pile, schedule, contact } = this;
+    return new Traffic(scenario, pile.fork(), schedule.fork(), contact);
   }
 
-  get standing(): Standing {
+  get contactState(): ContactState {
     const working = this.contact?.typedCall ?? null;
     return { working, logged: this.logbook.contacts.length };
   }
 
   advanceTo(nowMs: number): void {
     for (;;) {
-      const due = this.frequency.next();
+      const due = this.schedule.next();
       const logsAtMs = this.contact?.logsAtMs ?? Infinity;
       if (due && due.atMs <= Math.min(nowMs, logsAtMs)) this.step(due);
       else if (logsAtMs <= nowMs) this.logItself(logsAtMs);
@@ -73,7 +73,7 @@ export class Traffic {
 
   /** Acts on an entry. The traffic has already been advanced to its time. */
   enter(order: Order, atMs: number): void {
-    this.frequency.beyondRecall(atMs).forEach((due) => this.step(due));
+    this.schedule.tooNearToCancel(atMs).forEach((due) => this.step(due));
     // A quick operator turns to the next call while the last still says TU.
     const turnsAway =
       order.to === 'askPartial' ||
@@ -97,8 +97,8 @@ export class Traffic {
 
   /** Callers decide now what they will do once the message has ended. */
   private send(order: Order, atMs: number): void {
-    const text = yourMessage(order, this.standing, this.scenario);
-    this.frequency.say(text, atMs + KEYING_DELAY_MS);
+    const text = yourMessage(order, this.contactState, this.scenario);
+    this.schedule.say(text, atMs + KEYING_DELAY_MS);
     if (this.contact && this.holdingTheFloor.length > 0) {
       this.contact = { ...this.contact, silences: 0, logsAtMs: undefined };
     }
@@ -194,11 +194,11 @@ export class Traffic {
 
   private cue(caller: OnAirCaller, cue: Cue, atMs: number): void {
     const move = decide(caller, cue, this.scenario.settings.manners);
-    if (move) this.frequency.plan(caller.place, move, atMs);
+    if (move) this.schedule.plan(caller.place, move, atMs);
   }
 
   private step(due: Due): void {
-    this.frequency.take(due);
+    this.schedule.take(due);
     if (due.is === 'move') this.move(due);
     if (due.is === 'silence') this.fallSilent(due.atMs);
   }
@@ -212,7 +212,7 @@ export class Traffic {
     }
     const text = callerMessage(caller, does, this.scenario);
     const send = sendOf(caller, atMs, text);
-    this.frequency.begin(send);
+    this.schedule.begin(send);
     caller.sends = [...caller.sends, atMs];
     caller.texts = [...caller.texts, text];
     if (answers) this.lastToAnswer = caller;
@@ -229,7 +229,7 @@ export class Traffic {
       const gapMs = Math.ceil(wordGapMs(this.scenario.settings.baseWpm));
       this.contact = { ...contact, logsAtMs: endMs + gapMs - KEYING_DELAY_MS };
     }
-    const sending = this.frequency
+    const sending = this.schedule
       .sounding(startMs)
       .map((it) => it.station.place);
     const fromMs = Math.max(startMs, endMs - BARGES_WITHIN_MS);

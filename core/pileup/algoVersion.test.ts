@@ -6,7 +6,7 @@ import { DEFAULT_SETTINGS } from '@/core/settings';
 import { noiseRms } from '@/core/signal/noise';
 import { shapeSend } from '@/core/signal/shape';
 
-import { Pileup } from './pileup';
+import { RunDriver } from './runDriver';
 import { weightedPool } from './pool';
 import { sendsOf } from './send';
 
@@ -29,18 +29,18 @@ const HARD = {
 
 function describeRun(seed, changes) {
   const settings = { ...DEFAULT_SETTINGS, runLengthSec: 60, ...changes };
-  const pileup = new Pileup({
+  const driver = new RunDriver({
     settings,
     seed,
     pool: weightedPool(FIXTURE, seed),
   });
-  for (let turn = 1; !pileup.completion; turn++) {
-    pileup.advanceTo(turn * 2900);
-    const call = pileup.active[0]?.call ?? '';
-    pileup.enter(turn % 3 ? call : call.slice(1));
+  for (let turn = 1; !driver.completion; turn++) {
+    driver.advanceTo(turn * 2900);
+    const call = driver.active[0]?.call ?? '';
+    driver.enter(turn % 3 ? call : call.slice(1));
   }
   const { results, durationSec, basePoints, challengePoints, total } =
-    pileup.tally();
+    driver.tally();
   const totals = { durationSec, basePoints, challengePoints, total };
   const lines = results.map((caller) => {
     const { gain, frequency } = shapeSend(sendsOf(caller)[0], settings);

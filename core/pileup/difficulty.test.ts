@@ -13,7 +13,7 @@ import { PLAIN_STATION } from '@/core/signal/plainStation';
 import { shapeSend } from '@/core/signal/shape';
 import { crashIn } from '@/core/signal/static';
 
-import { Pileup } from './pileup';
+import { RunDriver } from './runDriver';
 import { sendAt } from './send';
 
 const LEVELS = [0, 1, 2, 3];
@@ -79,19 +79,19 @@ const crashes = (level) =>
 /** A run by a model that copies, slips by up to three letters, idles and stalls. */
 function played(changes) {
   const settings = settingsWith(changes);
-  const pileup = new Pileup({
+  const driver = new RunDriver({
     settings,
     seed: 5,
     pool: LIST.pool(5, settings),
   });
-  for (let turn = 1; !pileup.completion; turn++) {
-    pileup.advanceTo(turn * 1310);
-    const call = pileup.active[turn % 3]?.call ?? '';
+  for (let turn = 1; !driver.completion; turn++) {
+    driver.advanceTo(turn * 1310);
+    const call = driver.active[turn % 3]?.call ?? '';
     const idle = turn % 40 > 22;
-    if (!idle) pileup.enter(call + '/'.repeat(Math.max(0, (turn % 7) - 3)));
-    if (turn === 20) pileup.hold({ fromMs: 29_000, toMs: 33_000 });
+    if (!idle) driver.enter(call + '/'.repeat(Math.max(0, (turn % 7) - 3)));
+    if (turn === 20) driver.hold({ fromMs: 29_000, toMs: 33_000 });
   }
-  const { results, entries, rungs, total, endedAtMs } = pileup.tally();
+  const { results, entries, rungs, total, endedAtMs } = driver.tally();
   const course = digest([
     results.map((each) => [
       [each.call, each.wpm, each.pitchHz, each.gainDb, each.pan, each.seed],
@@ -107,12 +107,12 @@ function played(changes) {
 const tapeMarginMs = () =>
   upTo(100).find((marginMs) => {
     const ditMs = 60_000 - rules.FIRST_KEY_DOWN_MS - marginMs - 0.5;
-    const pileup = new Pileup({
+    const driver = new RunDriver({
       settings: settingsWith({ mode: 'tape', callers: 1, runLengthSec: 60 }),
       seed: 1,
       pool: (turn) => [{ call: 'E', wpm: 1200 / ditMs }][turn],
     });
-    return pileup.forecast(1000).length > 0;
+    return driver.forecast(1000).length > 0;
   });
 
 const RUNS = [

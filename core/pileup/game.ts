@@ -43,12 +43,12 @@ export interface Figures {
   unsent?: number;
   /** On air: good contacts an hour so far, and at the end if no more are made. */
   rate?: number;
-  secured?: number;
+  figureIfNoMore?: number;
 }
 
 /**
  * The callers of one run, and the judge of its entries. The run's kind makes
- * it, and `Pileup` drives it. Its times are whole milliseconds that never go back.
+ * it, and `RunDriver` drives it. Its times are whole milliseconds that never go back.
  */
 export interface Game {
   readonly active: readonly Caller[];

@@ -6,10 +6,10 @@ import { anySeed } from '@/core/testing/arbitraries';
 import { anyRunSettings, playLive, scenarioOf } from '@/core/testing/played';
 
 import { settledWpm } from './ladder';
-import { Pileup } from './pileup';
+import { RunDriver } from './runDriver';
 
 const ladder = (changes, seed = 1) =>
-  new Pileup(
+  new RunDriver(
     scenarioOf(
       {
         ...DEFAULT_RUN_SETTINGS,
@@ -22,13 +22,13 @@ const ladder = (changes, seed = 1) =>
     ),
   );
 
-function copyEveryone(pileup) {
-  while (!pileup.completion) {
-    pileup.advanceTo(pileup.elapsedMs + 100);
-    const [caller] = pileup.active;
-    if (caller?.state === 'sending') pileup.enter(caller.call);
+function copyEveryone(driver) {
+  while (!driver.completion) {
+    driver.advanceTo(driver.elapsedMs + 100);
+    const [caller] = driver.active;
+    if (caller?.state === 'sending') driver.enter(caller.call);
   }
-  return pileup.tally().results.map(({ wpm }) => wpm);
+  return driver.tally().results.map(({ wpm }) => wpm);
 }
 
 test('each copy raises the next caller by one, up to 60 WPM', () => {
@@ -39,34 +39,34 @@ test('each copy raises the next caller by one, up to 60 WPM', () => {
 });
 
 test('each miss lowers the next caller by one, down to 5 WPM', () => {
-  const pileup = ladder({ baseWpm: 10, runLengthSec: 300 });
-  pileup.advanceTo(300_000);
-  const speeds = pileup.tally().results.map(({ wpm }) => wpm);
+  const driver = ladder({ baseWpm: 10, runLengthSec: 300 });
+  driver.advanceTo(300_000);
+  const speeds = driver.tally().results.map(({ wpm }) => wpm);
   expect(speeds.slice(0, 8)).toEqual([10, 9, 8, 7, 6, 5, 5, 5]);
 });
 
 test('a caller who sent only while another was being copied costs no rung', () => {
-  const pileup = ladder({ callers: 2 });
-  const [copied, missed] = pileup.active;
-  pileup.advanceTo(3500);
-  pileup.enter(copied.call);
-  while (missed.state !== 'done') pileup.advanceTo(pileup.elapsedMs + 10);
-  expect(pileup.tally().rungs.map(({ wpm }) => wpm)).toEqual([20, 21]);
+  const driver = ladder({ callers: 2 });
+  const [copied, missed] = driver.active;
+  driver.advanceTo(3500);
+  driver.enter(copied.call);
+  while (missed.state !== 'done') driver.advanceTo(driver.elapsedMs + 10);
+  expect(driver.tally().rungs.map(({ wpm }) => wpm)).toEqual([20, 21]);
 });
 
 test('a copy never changes a caller who joins within 50 ms of it', () => {
   let raised = 0;
   for (let seed = 1; seed <= 30; seed++) {
     for (const earlyMs of [20, 50, 51]) {
-      const pileup = ladder({ callers: 2, repeats: 5 }, seed);
-      const [first, second] = pileup.active;
-      pileup.advanceTo(200);
-      pileup.enter(first.call);
+      const driver = ladder({ callers: 2, repeats: 5 }, seed);
+      const [first, second] = driver.active;
+      driver.advanceTo(200);
+      driver.enter(first.call);
       const joining = () =>
-        pileup.forecast(20_000).find(({ station }) => station.id === 2);
+        driver.forecast(20_000).find(({ station }) => station.id === 2);
       const { startMs } = joining();
-      pileup.advanceTo(startMs - earlyMs);
-      pileup.enter(second.call);
+      driver.advanceTo(startMs - earlyMs);
+      driver.enter(second.call);
       expect(joining().station.wpm).toBe(earlyMs > 50 ? 22 : 21);
       raised += Number(earlyMs > 50);
     }

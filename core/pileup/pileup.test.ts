@@ -8,35 +8,35 @@ import { scripted } from '@/core/testing/scripted';
 const FIRST_MS = 166;
 const endOfFirst = (call) => FIRST_MS + sendLengthMs(call, 20);
 
-function at(pileup, ms) {
-  pileup.advanceTo(ms);
-  return pileup;
+function at(driver, ms) {
+  driver.advanceTo(ms);
+  return driver;
 }
 
 describe('a copy', () => {
   test('acceptance 3: scores at once, and the caller finishes its send and no more', () => {
-    const pileup = at(scripted(['K1ABC'], { repeats: null }), 500);
-    expect(pileup.enter('K1ABC')).toEqual([
+    const driver = at(scripted(['K1ABC'], { repeats: null }), 500);
+    expect(driver.enter('K1ABC')).toEqual([
       { text: 'K1ABC', kind: 'copied', points: 20 },
     ]);
-    expect(at(pileup, endOfFirst('K1ABC') - 1).active).toMatchObject([
+    expect(at(driver, endOfFirst('K1ABC') - 1).active).toMatchObject([
       { state: 'finishing' },
     ]);
-    expect(pileup.forecast(60_000)).toHaveLength(1);
-    expect(at(pileup, endOfFirst('K1ABC')).completion).toBe('poolExhausted');
+    expect(driver.forecast(60_000)).toHaveLength(1);
+    expect(at(driver, endOfFirst('K1ABC')).completion).toBe('poolExhausted');
   });
 
   test('of a waiting caller ends it at once', () => {
-    const pileup = at(scripted(['K1ABC']), endOfFirst('K1ABC') + 100);
-    pileup.enter('K1ABC');
-    expect([pileup.active, pileup.forecast(60_000)]).toEqual([[], []]);
+    const driver = at(scripted(['K1ABC']), endOfFirst('K1ABC') + 100);
+    driver.enter('K1ABC');
+    expect([driver.active, driver.forecast(60_000)]).toEqual([[], []]);
   });
 
   test('leaves a send that is due within 50 ms to play', () => {
     const second = scripted(['K1ABC']).forecast(10_000)[1];
-    const pileup = at(scripted(['K1ABC']), second.startMs - 40);
-    pileup.enter('K1ABC');
-    expect(pileup.forecast(60_000)).toMatchObject([
+    const driver = at(scripted(['K1ABC']), second.startMs - 40);
+    driver.enter('K1ABC');
+    expect(driver.forecast(60_000)).toMatchObject([
       { startMs: second.startMs },
     ]);
   });
@@ -51,18 +51,18 @@ describe('a copy', () => {
   });
 
   test('counts once', () => {
-    const pileup = at(scripted(['K1ABC', 'W9XYZ']), 500);
-    pileup.enter('K1ABC');
-    expect(pileup.enter('K1ABC')).toMatchObject([{ kind: 'alreadyCopied' }]);
-    expect(at(pileup, 9000).enter('K1ABC')).toMatchObject([
+    const driver = at(scripted(['K1ABC', 'W9XYZ']), 500);
+    driver.enter('K1ABC');
+    expect(driver.enter('K1ABC')).toMatchObject([{ kind: 'alreadyCopied' }]);
+    expect(at(driver, 9000).enter('K1ABC')).toMatchObject([
       { kind: 'alreadyCopied' },
     ]);
-    expect(pileup.figures.score).toBe(22);
+    expect(driver.figures.score).toBe(22);
   });
 
   test("is multiplied by the pileup's own active count, itself included", () => {
-    const pileup = at(scripted(['K1ABC', 'W9XYZ', 'G4XX']), FIRST_MS - 60);
-    const points = pileup.enter('K1ABC W9XYZ G4XX').map((each) => each.points);
+    const driver = at(scripted(['K1ABC', 'W9XYZ', 'G4XX']), FIRST_MS - 60);
+    const points = driver.enter('K1ABC W9XYZ G4XX').map((each) => each.points);
     expect(points).toEqual([24, 22, 20]);
   });
 });
@@ -95,26 +95,26 @@ describe('typing', () => {
   ])(
     '%s is a wrong attempt on the closest caller within 2, the lowest id on a tie',
     (typed, attempts) => {
-      const pileup = at(scripted(['K1ABC', 'K1ABE']), 2000);
-      expect(pileup.enter(typed)).toMatchObject([{ kind: 'noMatch' }]);
-      expect(pileup.tally().results.map((each) => each.wrongAttempts)).toEqual(
+      const driver = at(scripted(['K1ABC', 'K1ABE']), 2000);
+      expect(driver.enter(typed)).toMatchObject([{ kind: 'noMatch' }]);
+      expect(driver.tally().results.map((each) => each.wrongAttempts)).toEqual(
         attempts,
       );
     },
   );
 
   test('a copied call is never a wrong attempt on its neighbour', () => {
-    const pileup = at(scripted(['K1ABC', 'K1ABE']), 2000);
-    ['K1ABC', 'K1ABC'].forEach((text) => pileup.enter(text));
-    expect(pileup.tally().results[1].wrongAttempts).toBe(0);
+    const driver = at(scripted(['K1ABC', 'K1ABE']), 2000);
+    ['K1ABC', 'K1ABC'].forEach((text) => driver.enter(text));
+    expect(driver.tally().results[1].wrongAttempts).toBe(0);
   });
 
   test('anything at all leaves the run going', () => {
     fc.assert(
       fc.property(fc.string({ unit: 'binary', maxLength: 200 }), (typed) => {
-        const pileup = at(scripted(['K1ABC']), 500);
-        pileup.enter(typed);
-        expect([pileup.completion, pileup.figures.score]).toEqual([null, 0]);
+        const driver = at(scripted(['K1ABC']), 500);
+        driver.enter(typed);
+        expect([driver.completion, driver.figures.score]).toEqual([null, 0]);
       }),
     );
   });
@@ -122,12 +122,12 @@ describe('typing', () => {
 
 describe('the end of a run', () => {
   test('time-out stops input', () => {
-    const pileup = at(
+    const driver = at(
       scripted(['K1ABC'], { repeats: null, runLengthSec: 60 }),
       70_000,
     );
-    expect([pileup.completion, pileup.enter('K1ABC')]).toEqual(['timeUp', []]);
-    expect(pileup.tally()).toMatchObject({
+    expect([driver.completion, driver.enter('K1ABC')]).toEqual(['timeUp', []]);
+    expect(driver.tally()).toMatchObject({
       durationSec: 60,
       results: [{ status: 'missed', points: 0, cutOff: false }],
     });
@@ -144,9 +144,9 @@ describe('the end of a run', () => {
 
 test('a send that the audio was too late for moves whole, in the record too', () => {
   const planned = scripted(['K1ABC']).forecast(10_000)[1].startMs;
-  const pileup = scripted(['K1ABC']);
-  pileup.hold({ fromMs: planned - 100, toMs: planned + 400 });
-  expect(at(pileup, planned + 600).tally().results[0].sends).toEqual([
+  const driver = scripted(['K1ABC']);
+  driver.hold({ fromMs: planned - 100, toMs: planned + 400 });
+  expect(at(driver, planned + 600).tally().results[0].sends).toEqual([
     FIRST_MS,
     planned + 500,
   ]);
@@ -159,8 +159,8 @@ test.each([
   'a caller whose first send ended %i ms before the run is cut off: %s',
   (ms, cutOff) => {
     const runLengthSec = (endOfFirst('K1ABC') + ms) / 1000;
-    const pileup = at(scripted(['K1ABC'], { runLengthSec }), Infinity);
-    expect(pileup.tally().results).toMatchObject([
+    const driver = at(scripted(['K1ABC'], { runLengthSec }), Infinity);
+    expect(driver.tally().results).toMatchObject([
       { status: 'missed', cutOff },
     ]);
   },
@@ -173,19 +173,19 @@ test.each([
   ['K1ABC QRZ', ['K1ABC', 'QRZ']],
   ['K1ABC K', ['K1ABC', 'K']],
 ])('%j is entered as %j', (typed, texts) => {
-  const pileup = at(scripted(['K1ABC', 'W2XYZ', 'DL1ABC']), 2000);
-  expect(pileup.enter(typed).map(({ text }) => text)).toEqual(texts);
+  const driver = at(scripted(['K1ABC', 'W2XYZ', 'DL1ABC']), 2000);
+  expect(driver.enter(typed).map(({ text }) => text)).toEqual(texts);
 });
 
 test('every entry is kept, with what it came to', () => {
-  const pileup = at(
+  const driver = at(
     scripted(['K1ABC', 'W9XYZ/QRP', 'G4XX'], { repeats: 1 }),
     2000,
   );
-  pileup.enter('G4XY G4XX G4XX QRZ');
-  at(pileup, endOfFirst('K1ABC') + 4000).enter('K1ABC');
+  driver.enter('G4XY G4XX G4XX QRZ');
+  at(driver, endOfFirst('K1ABC') + 4000).enter('K1ABC');
   expect(
-    pileup.tally().entries.map(({ text, match, call }) => [text, match, call]),
+    driver.tally().entries.map(({ text, match, call }) => [text, match, call]),
   ).toEqual([
     ['G4XY', 'near', 'G4XX'],
     ['G4XX', 'copied', 'G4XX'],

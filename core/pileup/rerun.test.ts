@@ -49,11 +49,11 @@ test('every send in a record was given to audio, however long the stalls', () =>
 });
 
 test('a second hold does not undo the first', () => {
-  const pileup = scripted(['K1ABC', 'W2XYZ', 'G4XX'], { repeats: null });
-  pileup.hold({ fromMs: 3000, toMs: 15_150 });
-  pileup.hold({ fromMs: 15_150, toMs: 15_153 });
-  pileup.advanceTo(30_000);
-  const starts = pileup.tally().results.flatMap(({ sends }) => sends);
+  const driver = scripted(['K1ABC', 'W2XYZ', 'G4XX'], { repeats: null });
+  driver.hold({ fromMs: 3000, toMs: 15_150 });
+  driver.hold({ fromMs: 15_150, toMs: 15_153 });
+  driver.advanceTo(30_000);
+  const starts = driver.tally().results.flatMap(({ sends }) => sends);
   expect(starts.filter((ms) => ms > 3000 && ms <= 15_153)).toEqual([]);
   expect(starts.filter((ms) => ms > 15_153).length).toBeGreaterThan(3);
 });

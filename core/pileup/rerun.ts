@@ -2,7 +2,7 @@ import { MAX_ENTRIES } from '@/constants/rules';
 import type { RunEvent, Tally } from '@/core/run';
 
 import type { Scenario } from './game';
-import { Pileup } from './pileup';
+import { RunDriver } from './runDriver';
 
 /** Far more stalls than a run can have: a new one needs the queue to run dry. */
 export const MAX_HOLDS = 1000;
@@ -46,9 +46,9 @@ export function rerun(
     !entries.some(({ text }) => UNTIDY.test(text)) &&
     isInOrder(log);
   if (!possible) return null;
-  const pileup = new Pileup(scenario);
-  log.forEach((event) => pileup.apply(event));
-  pileup.advanceTo(endedAtMs);
-  const tally = pileup.tally();
+  const driver = new RunDriver(scenario);
+  log.forEach((event) => driver.apply(event));
+  driver.advanceTo(endedAtMs);
+  const tally = driver.tally();
   return tally.log?.length === log.length ? tally : null;
 }

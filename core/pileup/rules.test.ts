@@ -9,27 +9,27 @@ import { DEFAULT_SETTINGS } from '@/core/settings';
 import { anySeed, anySettings } from '@/core/testing/arbitraries';
 import { bundledPool } from '@/data/bundledList';
 
-import { Pileup } from './pileup';
+import { RunDriver } from './runDriver';
 import { sendsOf } from './send';
 
 /** Plays a whole run with random entries, calling `look` at every step. */
 function play(settings, seed, look = () => {}) {
-  const pileup = new Pileup({ settings, seed, pool: bundledPool(seed) });
+  const driver = new RunDriver({ settings, seed, pool: bundledPool(seed) });
   const dice = new Dice(seed, 'test');
   const awarded = [];
-  look(pileup);
-  while (!pileup.completion) {
-    pileup.advanceTo(pileup.elapsedMs + dice.between({ min: 1, max: 1900 }));
-    look(pileup);
-    const [target] = dice.shuffled(pileup.active);
+  look(driver);
+  while (!driver.completion) {
+    driver.advanceTo(driver.elapsedMs + dice.between({ min: 1, max: 1900 }));
+    look(driver);
+    const [target] = dice.shuffled(driver.active);
     if (target && dice.chance(0.5)) {
       const text = dice.chance(0.6) ? target.call : target.call.slice(1);
-      const [verdict] = pileup.enter(text);
+      const [verdict] = driver.enter(text);
       if (verdict?.kind === 'copied') awarded.push(verdict.points);
     }
-    look(pileup);
+    look(driver);
   }
-  return { ...pileup.tally(), awarded };
+  return { ...driver.tally(), awarded };
 }
 
 const overRuns = (check, numRuns = 30) =>
@@ -167,9 +167,9 @@ test('planning ahead changes nothing, and foresees every send', () => {
     const foreseen = new Set();
     const name = ({ station, startMs }) =>
       `${station.call} ${station.pitchHz} ${startMs}`;
-    const planned = play(settings, seed, (pileup) =>
-      pileup
-        .forecast(pileup.elapsedMs + 3000)
+    const planned = play(settings, seed, (driver) =>
+      driver
+        .forecast(driver.elapsedMs + 3000)
         .forEach((send) => foreseen.add(name(send))),
     );
     expect(planned).toEqual(play(settings, seed));

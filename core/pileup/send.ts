@@ -79,7 +79,7 @@ export const isSameSend = (a: Send, b: Send): boolean =>
   STATION_FIELDS.every((name) => a.station[name] === b.station[name]);
 
 /** On air a caller sends more than its call, and can be asked to slow down. */
-export interface Sayings {
+export interface SentTexts {
   /** The text of each of its sends. */
   texts: string[];
   /** When it heard QRS, if it did. */
@@ -91,7 +91,7 @@ const QRS_SHARE = 2 / 3;
 
 /** A caller's send, at the speed that the caller has by then. */
 export function sendOf(
-  caller: Station & Partial<Sayings>,
+  caller: Station & Partial<SentTexts>,
   startMs: number,
   text?: string,
 ): Send {
@@ -107,7 +107,7 @@ export function sendOf(
 
 /** Each send of a caller that began, in order. */
 export function sendsOf(
-  caller: Station & Partial<Sayings> & { sends: number[] },
+  caller: Station & Partial<SentTexts> & { sends: number[] },
 ): Send[] {
   const { call, sends, texts } = caller;
   if (texts)

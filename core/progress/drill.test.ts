@@ -92,9 +92,9 @@ describe('missed calls', () => {
     const misses = listenedMisses(run);
     const list = missesList(missesId(run));
     const settings = drillPlan({ ...run.setup, runLengthSec: 600 }).setup;
-    const copyAll = (pileup) => {
-      pileup.advanceTo(pileup.elapsedMs + 2000);
-      pileup.active.forEach(({ call }) => pileup.enter(call));
+    const copyAll = (driver) => {
+      driver.advanceTo(driver.elapsedMs + 2000);
+      driver.active.forEach(({ call }) => driver.enter(call));
     };
     const drill = playedRun(9, settings, copyAll, list.pool(9, settings));
     expect(misses.length).toBeGreaterThan(3);

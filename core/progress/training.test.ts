@@ -128,9 +128,9 @@ test('a call that the filters leave out is not waiting', () => {
 
 test('a stop cuts off everyone who was still calling, and nobody who had given up', () => {
   const fates = [3, 1].map((repeats) => {
-    const pileup = scripted(['K1ABC', 'W2XYZ'], { callers: 1, repeats });
-    pileup.advanceTo(11_000);
-    return pileup.tally().results[0].cutOff;
+    const driver = scripted(['K1ABC', 'W2XYZ'], { callers: 1, repeats });
+    driver.advanceTo(11_000);
+    return driver.tally().results[0].cutOff;
   });
   expect(fates).toEqual([true, false]);
 });

@@ -1,6 +1,6 @@
 import { sum } from '@/core/numbers';
 import { placePans } from '@/core/pileup/pan';
-import type { Ears, Levels, Setup } from '@/core/settings';
+import type { ListenerSettings, Levels, Setup } from '@/core/settings';
 
 import { FADING_CREST } from './fading';
 import { mainsAmplitude } from './hum';
@@ -9,7 +9,7 @@ import { resultToneAmplitude } from './resultTones';
 import { staticCrest } from './static';
 
 /** The settings that decide how a set of sends sounds. */
-export type Conditions = Levels & Ears & Pick<Setup, 'callers'>;
+export type Conditions = Levels & ListenerSettings & Pick<Setup, 'callers'>;
 
 /** Too low and faint to hear, but enough to stop earphones from sleeping. */
 export const KEEP_AWAKE = { hz: 30, amplitude: 0.01 };

@@ -1,6 +1,6 @@
 import { ditMs } from '@/core/morse/timing';
 import { sendAt, type Send } from '@/core/pileup/send';
-import type { Ears } from '@/core/settings';
+import type { ListenerSettings } from '@/core/settings';
 
 import { PLAIN_STATION } from './plainStation';
 import { SEND_MARGIN_MS } from './shape';
@@ -22,7 +22,7 @@ export const BETWEEN_NOTES_MS = 2 * SEND_MARGIN_MS + 4;
 /** A tone's peak in each ear, where a full-strength caller has amplitude 1. */
 export const resultToneAmplitude = ({
   resultTones,
-}: Pick<Ears, 'resultTones'>): number => (resultTones ? 0.3 : 0);
+}: Pick<ListenerSettings, 'resultTones'>): number => (resultTones ? 0.3 : 0);
 
 /** Each note is sent as the letter E, so it has the edges of clean keying. */
 export function notesOf(tone: ResultTone, startMs: number): Send[] {

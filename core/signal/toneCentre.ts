@@ -1,7 +1,7 @@
 import { SETTINGS } from '@/constants/settings';
-import type { Ears } from '@/core/settings';
+import type { ListenerSettings } from '@/core/settings';
 
-export type Tuning = Pick<Ears, 'toneCentreHz'>;
+export type Tuning = Pick<ListenerSettings, 'toneCentreHz'>;
 
 /**
  * The pitch at which something is heard. Like a receiver's pitch control, the

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { Pileup } from '@/core/pileup/pileup';
+import { RunDriver } from '@/core/pileup/runDriver';
 import { rerun } from '@/core/pileup/rerun';
 import { DEFAULT_RUN_SETTINGS } from '@/core/settings';
 import { scenarioOf } from '@/core/testing/played';
@@ -16,11 +16,11 @@ test('a result shows each tenth of the tape, and counts entries that named nobod
     tape.seed,
   );
   const calls = rerun(scenario, []).results.map(({ call }) => call);
-  const pileup = new Pileup(scenario);
-  pileup.advanceTo(301_000);
+  const driver = new RunDriver(scenario);
+  driver.advanceTo(301_000);
   for (const call of [...calls.slice(0, 25), calls[0], 'QRZ', `${calls[99]}X`])
-    pileup.enter(call);
-  expect([resultSquares(pileup.tally()), wrongEntries(pileup.tally())]).toEqual(
+    driver.enter(call);
+  expect([resultSquares(driver.tally()), wrongEntries(driver.tally())]).toEqual(
     ['🟩🟩🟨⬛⬛⬛⬛⬛⬛⬛', 2],
   );
 });

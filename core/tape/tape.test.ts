@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 
 import { BUNDLED_LIST_ID } from '@/constants/rules';
 import { upTo } from '@/core/numbers';
-import { Pileup } from '@/core/pileup/pileup';
+import { RunDriver } from '@/core/pileup/runDriver';
 import { sendsOf } from '@/core/pileup/send';
 import { DEFAULT_RUN_SETTINGS } from '@/core/settings';
 import { anySeed } from '@/core/testing/arbitraries';
@@ -13,7 +13,7 @@ import {
   stationOf,
   untouched,
 } from '@/core/testing/pinnedTapes';
-import { anyEars, anyRunSettings, playLive } from '@/core/testing/played';
+import { anyListener, anyRunSettings, playLive } from '@/core/testing/played';
 import { bundledGroups } from '@/data/bundledList';
 import { sha256 } from '@/server/sha256';
 
@@ -25,12 +25,12 @@ const anyTape = fc
   .tuple(anyRunSettings('pileup'), anySeed)
   .map(([settings, seed]) => makeTape(settings, seed));
 
-test('callers and send times are the same whatever is typed, for any ears', () => {
+test('callers and send times are the same whatever is typed, for any listener', () => {
   const heard = (results) =>
     results.map((each) => ({ ...stationOf(each), sends: each.sends }));
   fc.assert(
-    fc.property(anyTape, anyEars, anySeed, (tape, ears, handSeed) => {
-      const { results } = playLive(scenarioFor(tape, ears), {
+    fc.property(anyTape, anyListener, anySeed, (tape, listener, handSeed) => {
+      const { results } = playLive(scenarioFor(tape, listener), {
         handSeed,
         stalls: false,
       }).tally;
@@ -45,10 +45,10 @@ test('a stall loses no send, and the end cuts none off', () => {
     results.map((each) => ({ ...stationOf(each), sends: each.sends.length }));
   fc.assert(
     fc.property(anyTape, anySeed, (tape, handSeed) => {
-      const { tally, pileup } = playLive(scenarioFor(tape), { handSeed });
+      const { tally, driver } = playLive(scenarioFor(tape), { handSeed });
       expect(heard(tally.results)).toEqual(heard(untouched(tape)));
       const ends = tally.results.flatMap(sendsOf).map(({ endMs }) => endMs);
-      expect(Math.max(...ends)).toBeLessThan(pileup.soundEndMs - 16);
+      expect(Math.max(...ends)).toBeLessThan(driver.soundEndMs - 16);
       expect(tally.results.filter(({ cutOff }) => cutOff)).toEqual([]);
     }),
     { numRuns: 20 },
@@ -58,9 +58,9 @@ test('a stall loses no send, and the end cuts none off', () => {
 test('a call counts once, from its first send until 5 s after the sound ends', () => {
   const tape = makeTape({ ...DEFAULT_RUN_SETTINGS, runLengthSec: 60 }, 1);
   const [first, second, third] = untouched(tape);
-  const pileup = new Pileup(scenarioFor(tape));
+  const driver = new RunDriver(scenarioFor(tape));
   const enter = (atMs, text) =>
-    pileup.apply({ type: 'entry', atMs, text })?.kind;
+    driver.apply({ type: 'entry', atMs, text })?.kind;
   expect([
     enter(second.sends[0] - 1, second.call),
     enter(second.sends[0], second.call),
@@ -68,7 +68,7 @@ test('a call counts once, from its first send until 5 s after the sound ends', (
     enter(64_999, first.call),
     enter(65_000, third.call),
   ]).toEqual(['noMatch', 'copied', 'alreadyCopied', 'copied', undefined]);
-  expect([pileup.completion, pileup.figures.score]).toEqual(['timeUp', 2]);
+  expect([driver.completion, driver.figures.score]).toEqual(['timeUp', 2]);
 });
 
 test('the fast daily tape has 85 to 115 calls, sent once or twice, on every day of a year', () => {

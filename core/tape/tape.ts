@@ -1,8 +1,8 @@
 import type { PlannedSetup } from '@/core/kinds/kind';
 import {
   DEFAULT_OPTIONS,
-  earsOf,
-  type Ears,
+  listenerSettingsOf,
+  type ListenerSettings,
   type RunSettings,
   type Setup,
 } from '@/core/settings';
@@ -42,10 +42,13 @@ export const tapeSetup = ({ recipe, code }: Tape): PlannedSetup => ({
   tape: code,
 });
 
-/** What a tape is played with: its own recipe, through the listener's ears. */
-export const tapeSettings = (tape: Tape, listener: Ears): RunSettings => ({
+/** What a tape is played with: its own recipe, with the listener's settings. */
+export const tapeSettings = (
+  tape: Tape,
+  listener: ListenerSettings,
+): RunSettings => ({
   ...tapeSetup(tape),
-  ...earsOf(listener),
+  ...listenerSettingsOf(listener),
 });
 
 /** The UTC date of a moment, as daily tapes are named. */

@@ -11,21 +11,21 @@ export const allSendsOf = (run) =>
 
 /** An operator on air whose callers are these, and patient unless changed. */
 export function operate(calls, changes = {}, seed = 1) {
-  const pileup = scripted(
+  const driver = scripted(
     calls,
     { mode: 'onAir', manners: 0, runLengthSec: 600, ...changes },
     seed,
   );
   const run = () => ({
-    ...pileup.tally(),
-    setup: pileup.scenario.settings,
+    ...driver.tally(),
+    setup: driver.scenario.settings,
     seed,
   });
   let told = 0;
 
   /** Lets time pass, and gives each send not yet told of, as `who: text`. */
   function listen(forMs = 20_000) {
-    pileup.advanceTo(pileup.elapsedMs + forMs);
+    driver.advanceTo(driver.elapsedMs + forMs);
     const sends = allSendsOf(run()).slice(told);
     told += sends.length;
     return sends.map(
@@ -34,9 +34,9 @@ export function operate(calls, changes = {}, seed = 1) {
   }
 
   function enter(typed, forMs) {
-    pileup.enter(typed);
+    driver.enter(typed);
     return listen(forMs);
   }
 
-  return { pileup, run, listen, enter };
+  return { driver, run, listen, enter };
 }

@@ -6,9 +6,9 @@ import { tapeSettings } from '@/core/tape/tape';
 import { bundledListNamed } from '@/data/bundledList';
 import { sha256 } from '@/server/sha256';
 
-export function scenarioFor(tape, ears = DEFAULT_RUN_SETTINGS) {
+export function scenarioFor(tape, listener = DEFAULT_RUN_SETTINGS) {
   const { seed, algoVersion, listId } = tape;
-  const settings = tapeSettings(tape, ears);
+  const settings = tapeSettings(tape, listener);
   return {
     settings,
     seed,

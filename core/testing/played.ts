@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { OPTIONS, SETTINGS } from '@/constants/settings';
 import { runSettingsOf } from '@/core/kinds';
-import { Pileup } from '@/core/pileup/pileup';
+import { RunDriver } from '@/core/pileup/runDriver';
 import { Dice } from '@/core/random';
 import { bundledList } from '@/data/bundledList';
 
@@ -18,7 +18,7 @@ const anyOptions = fc.record({
   exchange: fc.constantFrom('none', ...OPTIONS.exchange.choices),
 });
 
-export const anyEars = fc.record({
+export const anyListener = fc.record({
   binaural: fc.boolean(),
   toneCentreHz: within(SETTINGS.toneCentreHz),
   resultTones: fc.boolean(),
@@ -40,14 +40,14 @@ export const scenarioOf = (settings, seed) => ({
 });
 
 /** Something that an operator might enter now, in a run of any kind. */
-export function anythingTyped(pileup, dice) {
+export function anythingTyped(driver, dice) {
   const [call = '', other = ''] = dice
-    .shuffled(pileup.active)
+    .shuffled(driver.active)
     .map((it) => it.call);
   const typed = [call, call, call.slice(1), `${call} ${other}`, 'QRZ?'];
-  if (!pileup.preview('')) return dice.shuffled(typed)[0];
-  const worked = pileup.active.find((it) =>
-    pileup.figures.working?.startsWith(it.call),
+  if (!driver.preview('')) return dice.shuffled(typed)[0];
+  const worked = driver.active.find((it) =>
+    driver.figures.working?.startsWith(it.call),
   );
   const onAir = worked
     ? [
@@ -70,29 +70,29 @@ export function playLive(
   scenario,
   { handSeed = 1, stalls = true, stopAtMs = Infinity } = {},
 ) {
-  const pileup = new Pileup(scenario);
+  const driver = new RunDriver(scenario);
   const dice = new Dice(handSeed, 'hand');
   // On air, callers can be heard only while the operator is not sending.
-  const typingChance = pileup.preview('') ? 0.1 : 0.5;
+  const typingChance = driver.preview('') ? 0.1 : 0.5;
   const queued = [];
   let clockMs = 0;
   let queuedUntilMs = 0;
   function reschedule() {
     queuedUntilMs = Math.ceil(clockMs) + 3000;
-    queued.push(...pileup.forecast(queuedUntilMs));
+    queued.push(...driver.forecast(queuedUntilMs));
   }
 
   reschedule();
-  while (!pileup.completion && clockMs < stopAtMs) {
+  while (!driver.completion && clockMs < stopAtMs) {
     const stalled = stalls && dice.chance(0.03);
     clockMs += dice.between({ min: 0, max: stalled ? 12_000 : 1200 });
     const safeMs = Math.ceil(clockMs) + 150;
     if (safeMs > queuedUntilMs) {
-      pileup.hold({ fromMs: queuedUntilMs, toMs: safeMs });
+      driver.hold({ fromMs: queuedUntilMs, toMs: safeMs });
     }
-    pileup.advanceTo(clockMs);
-    if (dice.chance(typingChance)) pileup.enter(anythingTyped(pileup, dice));
+    driver.advanceTo(clockMs);
+    if (dice.chance(typingChance)) driver.enter(anythingTyped(driver, dice));
     reschedule();
   }
-  return { tally: pileup.tally(), queued, pileup };
+  return { tally: driver.tally(), queued, driver };
 }

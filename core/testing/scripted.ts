@@ -1,9 +1,9 @@
-import { Pileup } from '@/core/pileup/pileup';
+import { RunDriver } from '@/core/pileup/runDriver';
 import { DEFAULT_SETTINGS } from '@/core/settings';
 
 /** A pileup whose whole pool is these calls, at 20 WPM and full strength. */
 export function scripted(calls, changes = {}, seed = 1) {
   const entrants = calls.map((call) => ({ call, wpm: 20, gainDb: 0 }));
   const settings = { ...DEFAULT_SETTINGS, callers: calls.length, ...changes };
-  return new Pileup({ settings, seed, pool: (turn) => entrants[turn] });
+  return new RunDriver({ settings, seed, pool: (turn) => entrants[turn] });
 }

@@ -1,23 +1,27 @@
 import { FIRST_KEY_DOWN_MS, LEAD_IN_MS } from '@/constants/rules';
 import { ditMs } from '@/core/morse/timing';
 import type { Scenario } from '@/core/pileup/game';
-import { Pileup } from '@/core/pileup/pileup';
+import { RunDriver } from '@/core/pileup/runDriver';
 import { isOwn, sendAt, type Send, type Station } from '@/core/pileup/send';
-import { earsOf, NO_IMPAIRMENTS, type Ears } from '@/core/settings';
+import {
+  listenerSettingsOf,
+  NO_IMPAIRMENTS,
+  type ListenerSettings,
+} from '@/core/settings';
 import { PLAIN_STATION } from '@/core/signal/plainStation';
 
-import { fixedSends, pileupTrack, type Track } from './track';
+import { fixedSends, liveTrack, type Track } from './track';
 
 const SAMPLE_MS = 7000;
 
 /** The first seconds of a run with these settings, and each result tone. */
 export function sampleTrack(scenario: Scenario): Track {
-  const pileup = new Pileup(scenario);
+  const driver = new RunDriver(scenario);
   // On air the callers come only after your CQ.
-  const cq = pileup.forecast(FIRST_KEY_DOWN_MS).find(isOwn);
+  const cq = driver.forecast(FIRST_KEY_DOWN_MS).find(isOwn);
   const toMs = Math.ceil(cq?.endMs ?? 0) + SAMPLE_MS;
   return {
-    ...pileupTrack(pileup),
+    ...liveTrack(driver),
     toMs,
     silentFromMs: toMs,
     tones: [
@@ -31,7 +35,11 @@ export function sampleTrack(scenario: Scenario): Track {
 type Turn = Pick<Station, 'call' | 'wpm'> & Partial<Station>;
 
 /** Clean sends, one after another, with nothing else on the band. */
-function inTurn(turns: readonly Turn[], gapMs: number, ears: Ears): Track {
+function inTurn(
+  turns: readonly Turn[],
+  gapMs: number,
+  listener: ListenerSettings,
+): Track {
   const sends: Send[] = [];
   let startMs = FIRST_KEY_DOWN_MS;
   for (const turn of turns) {
@@ -40,7 +48,11 @@ function inTurn(turns: readonly Turn[], gapMs: number, ears: Ears): Track {
     startMs = Math.ceil(send.endMs + gapMs);
   }
   return {
-    conditions: { ...NO_IMPAIRMENTS, ...earsOf(ears), callers: 1 },
+    conditions: {
+      ...NO_IMPAIRMENTS,
+      ...listenerSettingsOf(listener),
+      callers: 1,
+    },
     bandSeed: null,
     fromMs: LEAD_IN_MS,
     toMs: Math.ceil(startMs - gapMs) + 50,
@@ -49,24 +61,24 @@ function inTurn(turns: readonly Turn[], gapMs: number, ears: Ears): Track {
 }
 
 /** The letter L twice in the left ear, then R twice in the right. */
-export const earCheckTrack = (ears: Ears): Track =>
+export const earCheckTrack = (listener: ListenerSettings): Track =>
   inTurn(
     [
       { call: 'LL', wpm: 18, pan: -1 },
       { call: 'RR', wpm: 18, pan: 1 },
     ],
     600,
-    { ...ears, binaural: true },
+    { ...listener, binaural: true },
   );
 
 /** The characters in turn, twice over, so that they can be told apart. */
 export const charactersTrack = (
   characters: readonly string[],
   wpm: number,
-  ears: Ears,
+  listener: ListenerSettings,
 ): Track =>
   inTurn(
     [...characters, ...characters].map((call) => ({ call, wpm })),
     Math.max(500, 7 * ditMs(wpm)),
-    ears,
+    listener,
   );

@@ -2,7 +2,11 @@ import { LEAD_IN_MS } from '@/constants/rules';
 import { ownSendsOf } from '@/core/onAir/transcript';
 import { isOwn, sendsOf, type Send } from '@/core/pileup/send';
 import type { CallerResult, Run } from '@/core/run';
-import { earsOf, NO_IMPAIRMENTS, type Ears } from '@/core/settings';
+import {
+  listenerSettingsOf,
+  NO_IMPAIRMENTS,
+  type ListenerSettings,
+} from '@/core/settings';
 import { SEND_MARGIN_MS } from '@/core/signal/shape';
 
 import { fixedSends, type Track } from './track';
@@ -14,17 +18,17 @@ export type ReplayMode = (typeof REPLAY_MODES)[number];
 const CONTEXT_MS = 600;
 
 /**
- * Some recorded sends, through the ears that the listener has now. The pileup's
+ * Some recorded sends, with the settings that the listener has now. The pileup's
  * rules are never run again.
  */
 export function passageTrack(
   run: Run,
   chosen: readonly Send[],
   mode: ReplayMode,
-  ears: Ears,
+  listener: ListenerSettings,
 ): Track {
   // A run that was played in mono has no pans to give back.
-  const binaural = ears.binaural && run.setup.binaural;
+  const binaural = listener.binaural && run.setup.binaural;
   const changes = {
     ...(!binaural && { pan: 0 }),
     ...(mode === 'clean' && { gainDb: 0, pan: 0 }),
@@ -43,7 +47,7 @@ export function passageTrack(
   return {
     conditions: {
       ...run.setup,
-      ...earsOf(ears),
+      ...listenerSettingsOf(listener),
       binaural,
       ...(mode === 'clean' && NO_IMPAIRMENTS),
     },
@@ -66,11 +70,11 @@ export const replayTrack = (
   caller: CallerResult,
   startMs: number,
   mode: ReplayMode,
-  ears: Ears,
+  listener: ListenerSettings,
 ): Track =>
   passageTrack(
     run,
     sendsOf(caller).filter((send) => send.startMs === startMs),
     mode,
-    ears,
+    listener,
   );

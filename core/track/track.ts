@@ -1,6 +1,6 @@
 import { LEAD_IN_MS } from '@/constants/rules';
 import type { Hold } from '@/core/pileup/holds';
-import type { Pileup } from '@/core/pileup/pileup';
+import type { RunDriver } from '@/core/pileup/runDriver';
 import type { Send } from '@/core/pileup/send';
 import type { Conditions } from '@/core/signal/loudness';
 import type { ResultTone } from '@/core/signal/resultTones';
@@ -23,23 +23,23 @@ export interface Track {
   hold?(hold: Hold): void;
 }
 
-export function pileupTrack(pileup: Pileup): Track {
+export function liveTrack(driver: RunDriver): Track {
   return {
-    conditions: pileup.scenario.settings,
-    bandSeed: pileup.scenario.seed,
+    conditions: driver.scenario.settings,
+    bandSeed: driver.scenario.seed,
     fromMs: LEAD_IN_MS,
     // A stall makes a tape longer.
     get toMs() {
-      return pileup.lengthMs;
+      return driver.lengthMs;
     },
     get silentFromMs() {
-      return pileup.soundEndMs;
+      return driver.soundEndMs;
     },
     sendsDue(nowMs, untilMs) {
-      pileup.advanceTo(nowMs);
-      return pileup.forecast(untilMs);
+      driver.advanceTo(nowMs);
+      return driver.forecast(untilMs);
     },
-    hold: (hold) => pileup.hold(hold),
+    hold: (hold) => driver.hold(hold),
   };
 }
 

@@ -24,10 +24,10 @@ const kindsOf = (verdicts) => verdicts.map(({ kind }) => kind);
 test.each(['S((OO', 'Ы55ЩЩ', 'S55OО'])(
   '%s costs nothing, and blames the layout',
   (typed) => {
-    const pileup = scripted(['S55OO']);
-    expect(kindsOf(pileup.enter(typed))).toEqual(['otherLayout']);
-    expect(pileup.enter('S55OO')).toEqual(scripted(['S55OO']).enter('S55OO'));
-    expect(pileup.tally().entries).toHaveLength(1);
+    const driver = scripted(['S55OO']);
+    expect(kindsOf(driver.enter(typed))).toEqual(['otherLayout']);
+    expect(driver.enter('S55OO')).toEqual(scripted(['S55OO']).enter('S55OO'));
+    expect(driver.tally().entries).toHaveLength(1);
   },
 );
 

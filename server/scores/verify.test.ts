@@ -12,7 +12,7 @@ import { makeTape } from '@/core/tape/madeCode';
 import { tapeSettings } from '@/core/tape/tape';
 import { anySeed, anySettings } from '@/core/testing/arbitraries';
 import {
-  anyEars,
+  anyListener,
   anyRunSettings,
   playLive,
   scenarioOf,
@@ -26,17 +26,17 @@ import { dump, startWithAnn } from '../testing/server';
 import { ENGINES } from '../testing/storage';
 
 const anyTapeSettings = fc
-  .tuple(anyRunSettings('tape'), anySeed, anyEars)
-  .map(([recipe, seed, ears]) => ({
+  .tuple(anyRunSettings('tape'), anySeed, anyListener)
+  .map(([recipe, seed, listener]) => ({
     seed,
-    settings: tapeSettings(makeTape(recipe, seed), ears),
+    settings: tapeSettings(makeTape(recipe, seed), listener),
   }));
 
 const anyStandardSettings = fc
-  .tuple(anySettings, anySeed, anyEars)
-  .map(([chosen, seed, ears]) => ({
+  .tuple(anySettings, anySeed, anyListener)
+  .map(([chosen, seed, listener]) => ({
     seed,
-    settings: runSettingsOf({ ...chosen, ...ears }),
+    settings: runSettingsOf({ ...chosen, ...listener }),
   }));
 
 test.each([

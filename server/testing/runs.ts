@@ -1,6 +1,6 @@
 import { MAX_ENTRIES, MAX_ENTRY_LENGTH } from '@/constants/rules';
 import { submissionFor, type Submission } from '@/core/api/scores';
-import type { Pileup } from '@/core/pileup/pileup';
+import type { RunDriver } from '@/core/pileup/runDriver';
 import { MAX_HOLDS } from '@/core/pileup/rerun';
 import { DEFAULT_RUN_SETTINGS, type RunSettings } from '@/core/settings';
 import { tapeSettings, type Tape } from '@/core/tape/tape';
@@ -10,7 +10,7 @@ import { playedRun } from '@/tools/simulation/operator';
 function postOf(
   seed: number,
   settings: RunSettings,
-  act: (pileup: Pileup) => void,
+  act: (driver: RunDriver) => void,
 ): Submission {
   return submissionFor(playedRun(seed, settings, act))!;
 }
@@ -24,12 +24,12 @@ export function tapeRun(
   return postOf(
     tape.seed,
     tapeSettings(tape, DEFAULT_RUN_SETTINGS),
-    (pileup) => {
-      pileup.advanceTo(pileup.soundEndMs);
-      const { results } = pileup.tally();
-      for (const index of copied) pileup.enter(results[index]!.call);
-      for (let made = 0; made < wrongEntries; made++) pileup.enter('QRZ?');
-      pileup.advanceTo(Infinity);
+    (driver) => {
+      driver.advanceTo(driver.soundEndMs);
+      const { results } = driver.tally();
+      for (const index of copied) driver.enter(results[index]!.call);
+      for (let made = 0; made < wrongEntries; made++) driver.enter('QRZ?');
+      driver.advanceTo(Infinity);
     },
   );
 }
@@ -46,15 +46,15 @@ export function longestRun(
   stray: string,
 ): Submission {
   let steps = 0;
-  return postOf(seed, settings, (pileup) => {
-    if (steps === MAX_ENTRIES) return pileup.advanceTo(Infinity);
-    pileup.advanceTo(pileup.elapsedMs + STEP_MS);
-    const sending = pileup.active.find(
+  return postOf(seed, settings, (driver) => {
+    if (steps === MAX_ENTRIES) return driver.advanceTo(Infinity);
+    driver.advanceTo(driver.elapsedMs + STEP_MS);
+    const sending = driver.active.find(
       ({ state, award }) => state === 'sending' && !award,
     );
-    pileup.enter(sending?.call ?? stray.repeat(MAX_ENTRY_LENGTH));
+    driver.enter(sending?.call ?? stray.repeat(MAX_ENTRY_LENGTH));
     if (steps++ % (MAX_ENTRIES / MAX_HOLDS) > 0) return;
-    const fromMs = pileup.elapsedMs + STEP_MS;
-    pileup.hold({ fromMs, toMs: fromMs + STEP_MS });
+    const fromMs = driver.elapsedMs + STEP_MS;
+    driver.hold({ fromMs, toMs: fromMs + STEP_MS });
   });
 }

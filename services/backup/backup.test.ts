@@ -53,18 +53,18 @@ const LIST = { name: 'Club', calls: 'K1ABC W2XYZ' };
 /** It has a corrected contact, a busted one, one with nobody, and a NIL. */
 function runOnAir(seed) {
   const calls = ['K7AA', 'DL1XYZ', 'F5NEW'];
-  const { pileup, enter } = operate(
+  const { driver, enter } = operate(
     calls,
     { exchange: 'name', ownCall: 'G4ABC' },
     seed,
   );
-  const [{ exchange }] = pileup.active;
+  const [{ exchange }] = driver.active;
   ['K7AB', 'QRS', `K7AA ${exchange}`].forEach((typed) => enter(typed));
   ['DL1XYZ', 'ZED 1', 'ZS9QQQ', 'ZED 1', 'NIL'].forEach((typed) =>
     enter(typed),
   );
-  const start = runStartFor(runSettingsOf(pileup.scenario.settings), seed);
-  const run = runFrom(start, pileup.tally(), 'stopped');
+  const start = runStartFor(runSettingsOf(driver.scenario.settings), seed);
+  const run = runFrom(start, driver.tally(), 'stopped');
   expect(run.onAir.contacts.map(({ good }) => good)).toEqual([
     true,
     false,

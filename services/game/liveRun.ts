@@ -1,11 +1,11 @@
 import { kindOf } from '@/core/kinds';
 import type { Preview } from '@/core/onAir/intent';
 import type { Figures, Verdict } from '@/core/pileup/game';
-import { Pileup } from '@/core/pileup/pileup';
+import { RunDriver } from '@/core/pileup/runDriver';
 import type { Pool } from '@/core/pileup/pool';
 import { runFrom, type Run, type RunStart } from '@/core/run';
 import { wideFilter, type Filter } from '@/core/signal/filter';
-import { pileupTrack } from '@/core/track/track';
+import { liveTrack } from '@/core/track/track';
 import type { AudioHost } from '@/services/audio/host';
 import { Playback, type PlaybackEnd } from '@/services/audio/playback';
 
@@ -28,7 +28,7 @@ export interface LiveRunListener {
 
 /** A pileup played in real time: the audio clock drives it, and entries. */
 export class LiveRun {
-  private readonly pileup: Pileup;
+  private readonly driver: RunDriver;
   private readonly playback: Playback;
   private shown: Readout | undefined;
   private over = false;
@@ -40,10 +40,10 @@ export class LiveRun {
     private readonly listener: LiveRunListener,
   ) {
     const { setup: settings, seed, algoVersion } = start;
-    this.pileup = new Pileup({ settings, seed, pool, algoVersion });
+    this.driver = new RunDriver({ settings, seed, pool, algoVersion });
     this.playback = new Playback(
       host,
-      pileupTrack(this.pileup),
+      liveTrack(this.driver),
       {
         onStart: () => this.show(0),
         onTick: (nowMs) => this.show(nowMs),
@@ -57,8 +57,8 @@ export class LiveRun {
   enter(typed: string): Verdict[] {
     if (!this.shown || this.over) return [];
     const nowMs = this.playback.now();
-    this.pileup.advanceTo(nowMs);
-    const verdicts = this.pileup.enter(typed);
+    this.driver.advanceTo(nowMs);
+    const verdicts = this.driver.enter(typed);
     this.playback.reschedule(nowMs);
     this.announce(verdicts);
     this.show(nowMs);
@@ -67,18 +67,18 @@ export class LiveRun {
 
   /** It reads the clock first, since a message may have ended since the last tick. */
   refuses(typed: string): boolean {
-    this.pileup.advanceTo(this.playback.now());
+    this.driver.advanceTo(this.playback.now());
     return this.preview(typed)?.to === 'refuse';
   }
 
   /** What entering this would do, in a kind of run that tells beforehand. */
   preview(typed: string): Preview | undefined {
-    return this.pileup.preview(typed);
+    return this.driver.preview(typed);
   }
 
   /** The run as it should be found if the app is killed now. */
   checkpoint(): Run {
-    return runFrom(this.start, this.pileup.tally(), 'unfinished');
+    return runFrom(this.start, this.driver.tally(), 'unfinished');
   }
 
   setFilter(filter: Filter): void {
@@ -98,20 +98,20 @@ export class LiveRun {
 
   /** Brings the pileup, and then the readout, up to this time. */
   private show(nowMs: number): void {
-    const { pileup, shown } = this;
-    pileup.advanceTo(nowMs);
-    this.announce(pileup.takeVerdicts());
+    const { driver, shown } = this;
+    driver.advanceTo(nowMs);
+    this.announce(driver.takeVerdicts());
     const readout: Readout = {
-      secondsLeft: Math.ceil((pileup.lengthMs - pileup.elapsedMs) / 1000),
-      soundOver: pileup.elapsedMs >= pileup.soundEndMs && !pileup.completion,
-      ...pileup.figures,
+      secondsLeft: Math.ceil((driver.lengthMs - driver.elapsedMs) / 1000),
+      soundOver: driver.elapsedMs >= driver.soundEndMs && !driver.completion,
+      ...driver.figures,
     };
     const figures = Object.keys(readout) as (keyof Readout)[];
     if (figures.some((name) => readout[name] !== shown?.[name])) {
       this.shown = readout;
       this.listener.onReadout(readout);
     }
-    if (!pileup.completion) return;
+    if (!driver.completion) return;
     this.playback.playTone('end');
     this.playback.stop();
   }
@@ -119,10 +119,10 @@ export class LiveRun {
   private finish(end: PlaybackEnd): void {
     this.over = true;
     if (!this.shown) return this.listener.onAbort(end);
-    const { pileup } = this;
-    pileup.advanceTo(this.playback.now());
+    const { driver } = this;
+    driver.advanceTo(this.playback.now());
     const ending =
-      pileup.completion ?? (end.why === 'finished' ? 'timeUp' : end.why);
-    this.listener.onFinish(runFrom(this.start, pileup.tally(), ending));
+      driver.completion ?? (end.why === 'finished' ? 'timeUp' : end.why);
+    this.listener.onFinish(runFrom(this.start, driver.tally(), ending));
   }
 }

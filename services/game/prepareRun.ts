@@ -2,7 +2,7 @@ import { runSettingsOf, versionOf } from '@/core/kinds';
 import type { Plan } from '@/core/kinds/kind';
 import type { Pool } from '@/core/pileup/pool';
 import type { RunStart } from '@/core/run';
-import { earsOf, type Ears } from '@/core/settings';
+import { listenerSettingsOf, type ListenerSettings } from '@/core/settings';
 import { openCallList } from '@/services/callLists';
 import { newRunStart, newSeed } from '@/services/identity';
 import { hearings } from '@/services/storage/device';
@@ -10,10 +10,13 @@ import { hearings } from '@/services/storage/device';
 /** Draws up a run from a plan, and chooses whatever the plan leaves open. */
 export async function prepareRun(
   plan: Plan,
-  ears: Ears,
+  listener: ListenerSettings,
   owner: string | null,
 ): Promise<{ start: RunStart; pool: Pool }> {
-  const setup = runSettingsOf({ ...plan.setup, ...earsOf(ears) });
+  const setup = runSettingsOf({
+    ...plan.setup,
+    ...listenerSettingsOf(listener),
+  });
   const { seed = newSeed(), algoVersion = versionOf(setup) } = plan;
   const list = await openCallList(setup, plan.listId);
   const start = newRunStart({

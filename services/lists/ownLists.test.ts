@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 
 import { addsTo, listCopySchema } from '@/core/calls/ownList';
 import { upTo } from '@/core/numbers';
-import { Pileup } from '@/core/pileup/pileup';
+import { RunDriver } from '@/core/pileup/runDriver';
 import { DEFAULT_RUN_SETTINGS as settings } from '@/core/settings';
 import { filesIn } from '@/tools/simulation/callFiles';
 
@@ -29,9 +29,9 @@ test('lower case, duplicates and unsendable calls never reach a pileup', async (
       .map((turn) => pool(turn)?.call)
       .sort(),
   ).toEqual(['K0ZZ', 'N3QQ', undefined]);
-  const pileup = new Pileup({ settings, seed: 1, pool });
-  pileup.advanceTo(60_000);
-  expect(pileup.active).toEqual([]);
+  const driver = new RunDriver({ settings, seed: 1, pool });
+  driver.advanceTo(60_000);
+  expect(driver.active).toEqual([]);
 });
 
 test('a list with no sendable call is refused, and nothing is written', async () => {

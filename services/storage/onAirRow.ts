@@ -2,20 +2,20 @@ import * as z from 'zod';
 
 import { isSendable, SENDABLE_MESSAGE } from '@/core/morse/timing';
 import type { OnAirRecord } from '@/core/onAir/record';
-import type { Sayings } from '@/core/pileup/send';
+import type { SentTexts } from '@/core/pileup/send';
 import type { CallerResult } from '@/core/run';
 
 const call = z.string().refine(isSendable);
 const message = z.string().regex(SENDABLE_MESSAGE);
 
 /** What a caller on air sent. Most of that is its call, which is stored as 0. */
-export const sayingsRow = z.tuple([
+export const sentTextsRow = z.tuple([
   z.array(z.union([z.literal(0), message])), // texts
   z.number().nullable(), // slowFromMs
 ]);
-type SayingsRow = z.infer<typeof sayingsRow>;
+type SentTextsRow = z.infer<typeof sentTextsRow>;
 
-export const packSayings = (caller: CallerResult): [SayingsRow] | [] =>
+export const packSentTexts = (caller: CallerResult): [SentTextsRow] | [] =>
   caller.texts
     ? [
         [
@@ -25,10 +25,10 @@ export const packSayings = (caller: CallerResult): [SayingsRow] | [] =>
       ]
     : [];
 
-export const unpackSayings = (
-  [texts, slowFromMs]: SayingsRow,
+export const unpackSentTexts = (
+  [texts, slowFromMs]: SentTextsRow,
   itsCall: string,
-): Sayings => ({
+): SentTexts => ({
   texts: texts.map((text) => text || itsCall),
   slowFromMs,
 });

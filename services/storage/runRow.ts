@@ -7,7 +7,12 @@ import { ENDINGS, isComplete, type CallerResult, type Run } from '@/core/run';
 import type { Row } from './formats';
 import { isListOf, isNumber, isText, listOf } from './guards';
 import { logRow, packLog, unpackLog } from './logRow';
-import { onAirRow, packSayings, sayingsRow, unpackSayings } from './onAirRow';
+import {
+  onAirRow,
+  packSentTexts,
+  sentTextsRow,
+  unpackSentTexts,
+} from './onAirRow';
 import { count, storedRunSettings } from './setupRow';
 
 /** The two ways in which a caller who was not copied is no miss. */
@@ -28,7 +33,7 @@ type ResultRow = [
   points: number,
   wrongTexts: string[],
   excuse: 0 | typeof CUT_OFF | typeof NOT_WORKED,
-  sayings?: z.infer<typeof sayingsRow>,
+  sentTexts?: z.infer<typeof sentTextsRow>,
 ];
 
 const isResultRow = (row: unknown): row is ResultRow =>
@@ -49,7 +54,7 @@ const isResultRow = (row: unknown): row is ResultRow =>
   isListOf(row[10], isText) &&
   (row[11] === 0 || row[11] === CUT_OFF || row[11] === NOT_WORKED) &&
   (row.length === 12 ||
-    (row.length === 13 && sayingsRow.safeParse(row[12]).success));
+    (row.length === 13 && sentTextsRow.safeParse(row[12]).success));
 
 const packResult = (result: CallerResult): ResultRow => [
   result.call,
@@ -64,7 +69,7 @@ const packResult = (result: CallerResult): ResultRow => [
   result.points,
   result.wrongTexts,
   result.status === 'notWorked' ? NOT_WORKED : result.cutOff ? CUT_OFF : 0,
-  ...packSayings(result),
+  ...packSentTexts(result),
 ];
 
 function unpackResult(
@@ -93,7 +98,7 @@ function unpackResult(
     wrongAttempts: row[10].length,
     cutOff: row[11] === CUT_OFF,
   };
-  return row[12] ? { ...result, ...unpackSayings(row[12], row[0]) } : result;
+  return row[12] ? { ...result, ...unpackSentTexts(row[12], row[0]) } : result;
 }
 
 export const runRow: z.ZodType<Run> = z

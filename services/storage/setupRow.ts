@@ -5,7 +5,7 @@ import type { Range } from '@/constants/settingTypes';
 import {
   DEFAULT_OPTIONS,
   DEFAULT_RUN_SETTINGS,
-  earsOf,
+  listenerSettingsOf,
   schemaOf,
 } from '@/core/settings';
 
@@ -16,7 +16,10 @@ const anyNumber = ({ min }: Range): z.ZodInt =>
   min > 0 ? count.min(1) : count;
 
 /** A run that was stored before a setting existed was played with its default. */
-const ADDABLE = { ...DEFAULT_OPTIONS, ...earsOf(DEFAULT_RUN_SETTINGS) };
+const ADDABLE = {
+  ...DEFAULT_OPTIONS,
+  ...listenerSettingsOf(DEFAULT_RUN_SETTINGS),
+};
 const withDefaults = (stored: unknown): unknown => ({
   ...ADDABLE,
   ...(stored as object),

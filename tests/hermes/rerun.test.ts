@@ -6,7 +6,7 @@ import { makeTape } from '@/core/tape/madeCode';
 import { DAILY_SPEEDS, tapeSettings } from '@/core/tape/tape';
 import { anySeed } from '@/core/testing/arbitraries';
 import {
-  anyEars,
+  anyListener,
   anyRunSettings,
   playLive,
   scenarioOf,
@@ -26,8 +26,8 @@ const anyTape = fc.oneof(
 const anyStart = fc.oneof(
   fc.record({ setup: anyRunSettings('pileup', 'ladder'), seed: anySeed }),
   fc.record({ setup: anyRunSettings('onAir'), seed: anySeed }),
-  fc.tuple(anyTape, anyEars).map(([tape, ears]) => ({
-    setup: tapeSettings(tape, ears),
+  fc.tuple(anyTape, anyListener).map(([tape, listener]) => ({
+    setup: tapeSettings(tape, listener),
     seed: tape.seed,
   })),
 );

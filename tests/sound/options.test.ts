@@ -32,12 +32,12 @@ function worstErrorMs(take, ideal) {
   return peak(heard.map((ms, i) => ms - ideal[i]));
 }
 
-const replayOf = (engine, { run }, mode, ears) =>
+const replayOf = (engine, { run }, mode, listener) =>
   playTrack(
     engine,
     replayTrack(run, run.results[0], run.results[0].sends[0], mode, {
       ...DEFAULT_SETTINGS,
-      ...ears,
+      ...listener,
     }),
   );
 
@@ -120,8 +120,11 @@ describe.each(ENGINES)('on the %s engine', (engine) => {
   );
 
   test('two confused characters are sent in turn, twice', async () => {
-    const ears = { ...DEFAULT_SETTINGS, toneCentreHz: 600 };
-    const take = await playTrack(engine, charactersTrack(['S', 'H'], 30, ears));
+    const listener = { ...DEFAULT_SETTINGS, toneCentreHz: 600 };
+    const take = await playTrack(
+      engine,
+      charactersTrack(['S', 'H'], 30, listener),
+    );
     const times = keyTimes(take);
     const read = [0, 6, 14, 20].map((edge) => readMorse(times.slice(edge)));
     expect([read.join(''), times.length]).toEqual(['SHSH', 28]);

@@ -1,5 +1,5 @@
 import { overlap } from '@/core/pileup/busy';
-import type { Pileup } from '@/core/pileup/pileup';
+import type { RunDriver } from '@/core/pileup/runDriver';
 import type { Send } from '@/core/pileup/send';
 import { overallWpm } from '@/core/progress/evidence';
 import { Dice } from '@/core/random';
@@ -41,9 +41,12 @@ export function modelWithLimit(limitWpm: number, seed: number): ModelOperator {
   };
 }
 
-function nextToFollow(pileup: Pileup, model: ModelOperator): Send | undefined {
-  const nowMs = pileup.elapsedMs;
-  const coming = pileup
+function nextToFollow(
+  driver: RunDriver,
+  model: ModelOperator,
+): Send | undefined {
+  const nowMs = driver.elapsedMs;
+  const coming = driver
     .forecast(nowMs + LOOK_AHEAD_MS)
     .filter(({ startMs }) => startMs >= nowMs);
   const firstMs = Math.min(...coming.map(({ startMs }) => startMs));
@@ -52,10 +55,10 @@ function nextToFollow(pileup: Pileup, model: ModelOperator): Send | undefined {
     .sort((a, b) => b.station.gainDb - a.station.gainDb)[0];
 }
 
-function chanceOf(send: Send, pileup: Pileup, model: ModelOperator): number {
+function chanceOf(send: Send, driver: RunDriver, model: ModelOperator): number {
   const { gainDb, pitchHz } = send.station;
   const wpm = overallWpm(send);
-  const maskers = pileup
+  const maskers = driver
     .forecast(send.endMs)
     .filter(
       (other) =>
@@ -75,14 +78,14 @@ export function runByModel(
   model: ModelOperator,
 ): Run {
   const dice = new Dice(seed, 'listener');
-  return playedRun(seed, changes, (pileup) => {
-    const send = nextToFollow(pileup, model);
-    if (!send) return pileup.advanceTo(pileup.elapsedMs + LOOK_AHEAD_MS);
+  return playedRun(seed, changes, (driver) => {
+    const send = nextToFollow(driver, model);
+    if (!send) return driver.advanceTo(driver.elapsedMs + LOOK_AHEAD_MS);
     const { call } = send.station;
-    const copied = dice.chance(chanceOf(send, pileup, model));
+    const copied = dice.chance(chanceOf(send, driver, model));
     const guesses = mishear(call) !== call && dice.chance(GUESSING);
-    if (!copied && !guesses) return pileup.advanceTo(send.endMs);
-    pileup.advanceTo(send.endMs + model.typingMs);
-    pileup.enter(copied ? call : mishear(call));
+    if (!copied && !guesses) return driver.advanceTo(send.endMs);
+    driver.advanceTo(send.endMs + model.typingMs);
+    driver.enter(copied ? call : mishear(call));
   });
 }

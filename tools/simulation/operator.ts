@@ -1,6 +1,6 @@
 import { runSettingsOf } from '@/core/kinds';
 import type { Caller } from '@/core/pileup/caller';
-import { Pileup } from '@/core/pileup/pileup';
+import { RunDriver } from '@/core/pileup/runDriver';
 import type { Pool } from '@/core/pileup/pool';
 import { Dice } from '@/core/random';
 import { runFrom, type Run } from '@/core/run';
@@ -28,17 +28,17 @@ const ease = ({ wpm, gainDb }: Caller): number => 1.2 - wpm / 60 + gainDb / 50;
 export function playedRun(
   seed: number,
   changes: Partial<RunSettings>,
-  act: (pileup: Pileup) => void,
+  act: (driver: RunDriver) => void,
   givenPool?: Pool,
 ): Run {
   const settings = runSettingsOf({ ...DEFAULT_RUN_SETTINGS, ...changes });
   const pool = givenPool ?? bundledList.pool(seed, settings);
-  const pileup = new Pileup({ settings, seed, pool });
-  while (!pileup.completion) act(pileup);
+  const driver = new RunDriver({ settings, seed, pool });
+  while (!driver.completion) act(driver);
   return runFrom(
     runStartFor(settings, seed),
-    pileup.tally(),
-    pileup.completion,
+    driver.tally(),
+    driver.completion,
   );
 }
 
@@ -49,21 +49,21 @@ export function simulatedRun(
   skill = 0.5,
 ): Run {
   const dice = new Dice(seed, 'operator');
-  return playedRun(seed, changes, (pileup) => {
-    pileup.advanceTo(pileup.elapsedMs + 1000);
-    for (const caller of pileup.active) {
+  return playedRun(seed, changes, (driver) => {
+    driver.advanceTo(driver.elapsedMs + 1000);
+    for (const caller of driver.active) {
       const heard = caller.state === 'waiting' && caller.sends.length > 0;
       if (!heard || !dice.chance(skill * ease(caller))) continue;
-      pileup.enter(dice.chance(0.3) ? mishear(caller.call) : caller.call);
+      driver.enter(dice.chance(0.3) ? mishear(caller.call) : caller.call);
     }
   });
 }
 
 /** The most callers that a run can hold: each is copied as it starts. */
 export const busiestRun = (seed: number): Run =>
-  playedRun(seed, { callers: 10, baseWpm: 50, runLengthSec: 600 }, (pileup) => {
-    pileup.advanceTo(pileup.elapsedMs + 200);
-    for (const { state, call } of pileup.active) {
-      if (state === 'sending') pileup.enter(call);
+  playedRun(seed, { callers: 10, baseWpm: 50, runLengthSec: 600 }, (driver) => {
+    driver.advanceTo(driver.elapsedMs + 200);
+    for (const { state, call } of driver.active) {
+      if (state === 'sending') driver.enter(call);
     }
   });

@@ -26,7 +26,7 @@ export type Due = DueMove | { is: 'message' | 'silence'; atMs: number };
  * Says when each station sends, and nothing of what it decides to send. Your
  * messages go in turn, and no caller begins while one is sent or waits.
  */
-export class Frequency {
+export class Schedule {
   /** The sends begun since it was made or forked, your own among them. */
   readonly begun: Send[] = [];
 
@@ -38,18 +38,18 @@ export class Frequency {
     private readonly latest = new Map<number, Send>(),
     private readonly plans = new Map<number, PlannedMove>(),
     /** When something last happened, or null once silence has followed it. */
-    private stirredMs: number | null = null,
+    private lastActivityMs: number | null = null,
   ) {}
 
-  fork(): Frequency {
-    const { own, holds, outbox, latest, plans, stirredMs } = this;
-    return new Frequency(
+  fork(): Schedule {
+    const { own, holds, outbox, latest, plans, lastActivityMs } = this;
+    return new Schedule(
       own,
       holds,
       [...outbox],
       new Map(latest),
       new Map(plans),
-      stirredMs,
+      lastActivityMs,
     );
   }
 
@@ -91,13 +91,13 @@ export class Frequency {
     const [message] = this.outbox;
     if (message) return { is: 'message', atMs: this.startOf(message) };
     const [move] = this.dueMoves();
-    if (move || this.stirredMs === null) return move;
+    if (move || this.lastActivityMs === null) return move;
     const ends = Array.from(this.latest.keys(), (place) => this.freeMs(place));
-    return { is: 'silence', atMs: Math.max(this.stirredMs, ...ends) };
+    return { is: 'silence', atMs: Math.max(this.lastActivityMs, ...ends) };
   }
 
   /** The callers' sends that are so near as to be with the audio device. */
-  beyondRecall(nowMs: number): DueMove[] {
+  tooNearToCancel(nowMs: number): DueMove[] {
     if (this.outbox.length > 0) return [];
     return this.dueMoves().filter(
       ({ atMs, move }) =>
@@ -107,7 +107,7 @@ export class Frequency {
 
   /** Takes what was due off the schedule. A message of yours begins with that. */
   take(due: Due): void {
-    this.stirredMs = due.is === 'silence' ? null : due.atMs;
+    this.lastActivityMs = due.is === 'silence' ? null : due.atMs;
     if (due.is === 'move') this.plans.delete(due.place);
     if (due.is === 'message') {
       this.begin(sendAt(this.own, due.atMs, this.outbox.shift()!.text));

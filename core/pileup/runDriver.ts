@@ -10,7 +10,7 @@ import type { Hold } from './holds';
 import type { Send } from './send';
 
 /** The clock and the log of a run of any kind. They reproduce it exactly. */
-export class Pileup {
+export class RunDriver {
   private readonly game: Game;
   private readonly log: RunEvent[] = [];
   private readonly entries: JudgedEntry[] = [];
