@@ -14,7 +14,7 @@ import { TOPICS } from '@/services/queryClient';
 import { deviceRows, history } from '@/services/storage/device';
 import { deviceStore, type Risk } from '@/services/storage/deviceStore';
 import { tryStorage, type StorageFault } from '@/services/storage/room';
-import type { Reading } from '@/services/storage/rows';
+import type { Loaded } from '@/services/storage/rows';
 
 /** What to practise depends on recent runs, and reading them stays quick. */
 export const STUDIED_RUNS = 100;
@@ -67,7 +67,7 @@ export const useInsights = (group: GroupRef): UseQueryResult<Insights> =>
     return insightsFrom(runs);
   });
 
-export const useStoredRun = (run: RunRef): UseQueryResult<Reading<Run>> =>
+export const useStoredRun = (run: RunRef): UseQueryResult<Loaded<Run>> =>
   useStored(['run', run.id], () => history.load(run));
 
 export const useComparison = (run: Run): UseQueryResult<Comparison | null> =>

@@ -54,7 +54,7 @@ export const useHistory = create<HistoryState>((set, get) => {
       history.subscribe(follow);
       // If this fails, the next launch does it.
       await dropOldIndexes(deviceStore.texts).catch(() => undefined);
-      const refused = await history.recoverSpares();
+      const refused = await history.recoverRuns();
       set({ unsaved: [...refused, ...get().unsaved] });
     },
 

@@ -1,5 +1,5 @@
 import { isSameGroup, type Run, type RunRef } from '@/core/run';
-import { upgrade, type Reading } from '@/services/storage/formats';
+import { upgrade, type Loaded } from '@/services/storage/formats';
 import {
   improves,
   incomingRunIn,
@@ -12,7 +12,7 @@ import type { DeviceData } from './deviceData';
 /** How many of a backup's runs are not added, by the reason. */
 export type Skipped = Record<'alreadyKept' | 'damaged' | 'newer', number>;
 
-export const openRun = (row: unknown): Reading<IncomingRun> =>
+export const openRun = (row: unknown): Loaded<IncomingRun> =>
   incomingRunIn(upgrade('run:', () => row));
 
 /** Sorts a backup's runs, in the file's order, into wanted and skipped ones. */

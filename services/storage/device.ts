@@ -8,7 +8,7 @@ import { Rows } from './rows';
 export const deviceRows = new Rows(deviceStore.texts, deviceStore.exclusive);
 export const history = new History(deviceRows, {
   otherTabs,
-  spares: deviceStore.spares,
+  recoveryCopies: deviceStore.recoveryCopies,
 });
 export const hearings = new Hearings(deviceRows, history);
 export const publishQueue = new PublishQueue(deviceRows);

@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { exclusive } from './exclusive';
 import { phoneStore } from './phoneStore';
 import type { Exclusive, KeyValueStore } from './rows';
-import type { Spares } from './spares';
+import type { RecoveryCopies } from './recoveryCopies';
 
 /**
  * How rows can vanish unasked: Safari erases a site that is not visited, any
@@ -15,7 +15,7 @@ export type Risk = 'unvisited' | 'evicted' | 'fault';
 export interface DeviceStore {
   texts: KeyValueStore;
   exclusive: Exclusive;
-  spares?: Spares;
+  recoveryCopies?: RecoveryCopies;
   /** Storage is forbidden, so rows last only until the app closes. */
   blocked?: boolean;
   /** Asks that the rows never be cleared to make room for other sites'. */

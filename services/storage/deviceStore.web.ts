@@ -4,7 +4,7 @@ import { exclusive as withinThisTab } from './exclusive';
 import { MemoryStore } from './memoryStore';
 import { afterMove } from './migrations';
 import type { Exclusive } from './rows';
-import { Spares } from './spares';
+import { RecoveryCopies } from './recoveryCopies';
 
 /** Tabs take turns. Those of earlier releases use the same lock. */
 const exclusive: Exclusive = async (task) =>
@@ -21,7 +21,7 @@ async function risk(): Promise<Risk | null> {
 const browserStore = (local: Storage): DeviceStore => ({
   texts: afterMove(local, openDatabase()),
   exclusive,
-  spares: new Spares(local),
+  recoveryCopies: new RecoveryCopies(local),
   askToKeep: async () => navigator.storage.persist(),
   risk,
 });

@@ -1,7 +1,9 @@
 /** A stored row: a JSON object whose `format` is its kind's version. */
-export type Row = Record<string, unknown>;
+export type StoredRow = Record<string, unknown>;
+/** The old name, which only runRow.ts still uses. */
+export type Row = StoredRow;
 
-type Upgrade = (row: Row) => Row;
+type Upgrade = (row: StoredRow) => StoredRow;
 
 /** Release 1.0 had none of these settings, and played as if they were so. */
 const ADDED_IN_FORMAT_2 = {
@@ -21,7 +23,7 @@ const ADDED_IN_FORMAT_2 = {
 /** A run of format 1 has no record, and carries the consent to publish. */
 const runToFormat2: Upgrade = ({ complete, ...run }) => {
   const { publishMode, autoConfirmedAt, autoConfirmedFor, ...setup } =
-    run.setup as Row;
+    run.setup as StoredRow;
   return {
     ...run,
     setup: { ...ADDED_IN_FORMAT_2, ...setup },
@@ -48,14 +50,14 @@ const upgradesFor = (key: string): Upgrade[] =>
 
 export const formatFor = (key: string): number => upgradesFor(key).length + 1;
 
-export type Reading<T> =
+export type Loaded<T> =
   | { state: 'ok'; value: T }
   | { state: 'missing' | 'damaged' | 'newer'; value?: undefined };
 
 /** Brings whatever was stored under a key to its kind's present format. */
-export function upgrade(key: string, stored: () => unknown): Reading<Row> {
+export function upgrade(key: string, stored: () => unknown): Loaded<StoredRow> {
   try {
-    const row = stored() as Row;
+    const row = stored() as StoredRow;
     const { format } = row;
     if (typeof format !== 'number' || !Number.isInteger(format) || format < 1)
       return { state: 'damaged' };

@@ -24,9 +24,9 @@ import {
 import { improves, runIn, type IncomingRun } from './incomingRuns';
 import { prefixOf, refIn, runKey } from './keys';
 import type { Tabs } from './otherTabs';
-import { inBatches, type Reading, type Rows } from './rows';
+import { inBatches, type Loaded, type Rows } from './rows';
 import { isCheckpoint, packRun } from './runRow';
-import type { Spares } from './spares';
+import type { RecoveryCopies } from './recoveryCopies';
 
 type Amendment = Partial<Publication & Pick<Run, 'owner' | 'heardBefore'>>;
 
@@ -36,13 +36,16 @@ const keyOf = (run: RunRef): string => runKey('run', run);
 export class History {
   private readonly catalogue: Catalogue;
   private readonly changes: HistoryChanges;
-  private readonly spares: Spares | undefined;
+  private readonly recoveryCopies: RecoveryCopies | undefined;
   /** The latest checkpoint of each run that is waiting for the lock. */
   private readonly checkpoints = new Map<string, Run>();
 
   constructor(
     private readonly rows: Rows,
-    { otherTabs, spares }: { otherTabs?: Tabs; spares?: Spares } = {},
+    {
+      otherTabs,
+      recoveryCopies,
+    }: { otherTabs?: Tabs; recoveryCopies?: RecoveryCopies } = {},
   ) {
     this.catalogue = new Catalogue(rows);
     // This listens first, so that a screen which reads again finds it closed.
@@ -50,7 +53,7 @@ export class History {
       void rows.exclusive(async () => this.catalogue.close());
     });
     this.changes = new HistoryChanges(otherTabs);
-    this.spares = spares;
+    this.recoveryCopies = recoveryCopies;
   }
 
   /** Calls back after each change but a checkpoint, in any tab, until stopped. */
@@ -60,9 +63,9 @@ export class History {
 
   /** Stores a run as it starts, and again as it ends. */
   async save(run: Run): Promise<void> {
-    this.spares?.keep(run);
+    this.recoveryCopies?.keep(run);
     await this.rows.exclusive(() => this.write([{ run, row: packRun(run) }]));
-    if (run.ending !== 'unfinished') this.spares?.drop(keyOf(run));
+    if (run.ending !== 'unfinished') this.recoveryCopies?.drop(keyOf(run));
     this.changes.announce({ kind: 'saved', run: refOf(run) });
   }
 
@@ -71,7 +74,7 @@ export class History {
    * Checkpoints that wait for the lock together become one write of the latest.
    */
   async checkpoint(run: Run): Promise<void> {
-    this.spares?.keep(run);
+    this.recoveryCopies?.keep(run);
     this.checkpoints.set(run.id, run);
     await this.rows.exclusive(async () => {
       const latest = this.checkpoints.get(run.id);
@@ -82,20 +85,20 @@ export class History {
   }
 
   /**
-   * Stores the spares that a closed page left. If storage refuses them, the
+   * Stores the copies that a closed page left. If storage refuses them, the
    * result holds those that had ended, so that Retry can be offered.
    */
-  async recoverSpares(): Promise<Run[]> {
-    const spares = this.spares?.all() ?? [];
-    if (spares.length === 0) return [];
+  async recoverRuns(): Promise<Run[]> {
+    const copies = this.recoveryCopies?.all() ?? [];
+    if (copies.length === 0) return [];
     try {
-      await this.add(spares);
+      await this.add(copies);
     } catch {
-      return spares
+      return copies
         .map(({ run }) => run)
         .filter(({ ending }) => ending !== 'unfinished');
     }
-    for (const { run } of spares) this.spares?.drop(keyOf(run));
+    for (const { run } of copies) this.recoveryCopies?.drop(keyOf(run));
     return [];
   }
 
@@ -147,7 +150,7 @@ export class History {
   }
 
   /** A listed run that turns out not to open is taken off the lists. */
-  loadMany(refs: readonly RunRef[]): Promise<Reading<Run>[]> {
+  loadMany(refs: readonly RunRef[]): Promise<Loaded<Run>[]> {
     return this.rows.exclusive(async () => {
       const runs = await this.rows.scan(refs.map(keyOf), runIn);
       for (const ref of refs.filter((_, i) => !runs[i]!.value)) {
@@ -159,7 +162,7 @@ export class History {
     });
   }
 
-  async load(ref: RunRef): Promise<Reading<Run>> {
+  async load(ref: RunRef): Promise<Loaded<Run>> {
     return (await this.loadMany([ref]))[0]!;
   }
 
@@ -257,11 +260,11 @@ export class History {
     });
   }
 
-  /** A run goes with its digest, its spare and its entry in the publish queue. */
+  /** A run goes with its digest, its recovery copy and its entry in the publish queue. */
   private async remove(refs: readonly RunRef[]): Promise<void> {
     await this.catalogue.drop(refs);
     await this.rows.remove(refs.map((ref) => runKey('queued', ref)));
-    refs.forEach((ref) => this.spares?.drop(keyOf(ref)));
+    refs.forEach((ref) => this.recoveryCopies?.drop(keyOf(ref)));
     await this.rows.remove(refs.map(keyOf));
   }
 
@@ -269,7 +272,7 @@ export class History {
     this.catalogue.close(only);
     for (const kind of ['digests', 'queued', 'run'] as const) {
       const keys = await this.rows.keys(prefixOf(kind, only));
-      this.spares?.drop(prefixOf(kind, only));
+      this.recoveryCopies?.drop(prefixOf(kind, only));
       await this.rows.remove(keys);
     }
   }
@@ -298,8 +301,8 @@ export class History {
     when: (run: Run) => boolean,
   ): Promise<unknown> {
     return this.rows.exclusive(async () => {
-      const readings = await this.rows.scan(keys, runIn);
-      const runs = readings.flatMap(({ value }) => value ?? []).filter(when);
+      const loaded = await this.rows.scan(keys, runIn);
+      const runs = loaded.flatMap(({ value }) => value ?? []).filter(when);
       // These two are the only parts of an ended run's digest that can change.
       await this.catalogue.drop(
         runs.filter((run) => {

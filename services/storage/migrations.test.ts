@@ -26,7 +26,7 @@ const BEST = sample.runs.find(({ total }) => total === 151);
 /** What the app does with storage from its launch to Bests. */
 async function launch({ store, history }) {
   await dropOldIndexes(store);
-  await history.recoverSpares();
+  await history.recoverRuns();
   return history.summaries();
 }
 
@@ -70,7 +70,7 @@ const RELEASES = {
         ...value,
         calls: value.results.map(({ call }) => call).join(' '),
       }));
-      // The last run's end had reached only its spare.
+      // The last run's end had reached only its recovery copy.
       expect(runs).toMatchObject(
         sample2.runs.with(-1, { ...sample2.runs.at(-1), ending: 'background' }),
       );

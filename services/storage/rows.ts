@@ -1,8 +1,8 @@
 import type * as z from 'zod';
 
-import { formatFor, upgrade, type Reading, type Row } from './formats';
+import { formatFor, upgrade, type Loaded, type StoredRow } from './formats';
 
-export type { Reading };
+export type { Loaded };
 
 /** Texts by key. These are AsyncStorage's calls, with a listing by prefix. */
 export interface KeyValueStore {
@@ -28,13 +28,13 @@ export const inBatches = <T>(items: readonly T[], size = BATCH): T[][] =>
 export const rowText = (key: string, fields: object): string =>
   JSON.stringify({ ...fields, format: formatFor(key) });
 
-export const openRow = (key: string, text: string | null): Reading<Row> =>
+export const openRow = (key: string, text: string | null): Loaded<StoredRow> =>
   text === null ? { state: 'missing' } : upgrade(key, () => JSON.parse(text));
 
 export function validate<T>(
-  row: Reading<Row>,
+  row: Loaded<StoredRow>,
   schema: z.ZodType<T>,
-): Reading<T> {
+): Loaded<T> {
   if (row.state !== 'ok') return row;
   const { success, data } = schema.safeParse(row.value);
   return success ? { state: 'ok', value: data } : { state: 'damaged' };
@@ -54,18 +54,18 @@ export class Rows {
     return this.store.keys(prefix);
   }
 
-  async read<T>(key: string, schema: z.ZodType<T>): Promise<Reading<T>> {
+  async read<T>(key: string, schema: z.ZodType<T>): Promise<Loaded<T>> {
     return (await this.readMany([key], schema))[0]!;
   }
 
-  readMany<T>(keys: string[], schema: z.ZodType<T>): Promise<Reading<T>[]> {
+  readMany<T>(keys: string[], schema: z.ZodType<T>): Promise<Loaded<T>[]> {
     return this.scan(keys, (row) => validate(row, schema));
   }
 
   /** Reads rows without validating them, and returns what `keep` makes of each. */
   async scan<T>(
     keys: string[],
-    keep: (row: Reading<Row>, key: string) => T,
+    keep: (row: Loaded<StoredRow>, key: string) => T,
   ): Promise<T[]> {
     const kept: T[] = [];
     for (const batch of inBatches(keys)) {
@@ -83,7 +83,7 @@ export class Rows {
   async write(
     key: string,
     fields: object,
-    when: (present: Row | undefined) => boolean = () => true,
+    when: (present: StoredRow | undefined) => boolean = () => true,
   ): Promise<boolean> {
     const written = await this.writeMany([[key, fields]], ({ value }) =>
       when(value),
@@ -94,7 +94,7 @@ export class Rows {
   /** Writes as `write` does, and returns the keys of the rows written. */
   async writeMany(
     rows: [key: string, fields: object][],
-    when: (present: Reading<Row>, key: string) => boolean = () => true,
+    when: (present: Loaded<StoredRow>, key: string) => boolean = () => true,
   ): Promise<string[]> {
     const changes = new Map(rows);
     const merged = await this.scan([...changes.keys()], (row, key) => {

@@ -22,7 +22,7 @@ const CALL_HEADING =
   /^(?:(?:his|their|dx|current|primary|member)?call(?:sign)?s?|rufzeichen|indicati(?:f|vo)|nominativo|roepnaam|znak)$/i;
 const OWN_CALL_HEADING = /^(?:my|own|station)call(?:sign)?$/i;
 
-type Row = string[];
+type Cells = string[];
 
 interface Column extends Omit<CallColumn, 'taken'> {
   /** Its heading says that it holds calls. */
@@ -36,7 +36,7 @@ interface Column extends Omit<CallColumn, 'taken'> {
 }
 
 /** Where a table keeps its calls, judged by its first rows. */
-interface Layout {
+interface TableLayout {
   delimiter: string;
   /** The row below the headings, or 0 if there are none. */
   firstRow: number;
@@ -49,16 +49,16 @@ interface Layout {
 const isFilled = (cell: string): boolean => cell.trim() !== '';
 
 /** Without its space, a remark's `#` may begin a number or a `#N/A`. */
-export const isEntry = (row: Row): boolean =>
+export const isEntry = (row: Cells): boolean =>
   !row[0]?.startsWith('# ') && row.some(isFilled);
 
-const holdsCall = (row: Row): boolean =>
+const holdsCall = (row: Cells): boolean =>
   row.some((cell) => isCall(callOfField(cell)));
 
 const lettersOf = (cell: string): string => cell.replace(/[^a-z]/gi, '');
 
 /** The row that names a call column, or else the one above the first call. */
-function headingRow(rows: Row[]): number {
+function headingRow(rows: Cells[]): number {
   const naming = rows.findIndex(
     (row) =>
       row.length > 1 &&
@@ -95,7 +95,7 @@ function columnOf(index: number, heading: string, cells: string[]): Column {
 }
 
 /** Names or numbers beside the calls are what tell a table from a list. */
-function hasOtherColumn(rows: Row[], width: number): boolean {
+function hasOtherColumn(rows: Cells[], width: number): boolean {
   const isOther = (cell = ''): boolean =>
     isFilled(cell) && !wordsOf(cell).some(isClearCall);
   return upTo(width).some(
@@ -121,7 +121,7 @@ function suggestedAmong(columns: Column[]): Column[] {
   return likely.length > 0 ? likely : [likeliest(columns)];
 }
 
-function layoutBy(delimiter: string, start: string): Layout | null {
+function layoutBy(delimiter: string, start: string): TableLayout | null {
   const [piece = []] = tableRows(start, delimiter);
   const rows = piece
     .slice(0, SAMPLE_ROWS)
@@ -147,7 +147,7 @@ function layoutBy(delimiter: string, start: string): Layout | null {
 }
 
 /** There is none if the start of a text is not that of a table of calls. */
-export const layoutOf = (start: string): Layout | undefined =>
+export const layoutOf = (start: string): TableLayout | undefined =>
   DELIMITERS.filter((delimiter) => start.includes(delimiter))
     .flatMap((delimiter) => layoutBy(delimiter, start) ?? [])
     .sort((a, b) =>

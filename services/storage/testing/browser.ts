@@ -2,7 +2,7 @@ import { WatchedStore, rowsOn } from '@/tools/simulation/watchedStore';
 
 import { History } from '../history';
 import { afterMove } from '../migrations';
-import { Spares } from '../spares';
+import { RecoveryCopies } from '../recoveryCopies';
 import sample from './format1.json';
 
 export const textsOf = (rows) =>
@@ -30,7 +30,9 @@ export function fakeBrowser(
   };
   const store = afterMove(local, database);
   const rows = rowsOn(store);
-  const history = new History(rows, { spares: new Spares(local) });
+  const history = new History(rows, {
+    recoveryCopies: new RecoveryCopies(local),
+  });
   /** The same stores as a new page finds them, free of faults. */
   const reload = () =>
     fakeBrowser(new Map(localTexts), new WatchedStore(new Map(database.texts)));

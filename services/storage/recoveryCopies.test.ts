@@ -18,7 +18,7 @@ describe('a page that closes before the database has taken a write', () => {
     const { history, localTexts } = browser.reload();
     await writing;
     expect((await history.load(run)).value).toEqual(BEGUN);
-    expect(await history.recoverSpares()).toEqual([]);
+    expect(await history.recoverRuns()).toEqual([]);
     expect((await history.load(run)).value).toEqual(run);
     expect(localTexts.size).toBe(0);
   });
@@ -29,12 +29,12 @@ describe('a page that closes before the database has taken a write', () => {
       if (call === 'write') throw new Error('full');
     };
     await expect(history.save(ENDED)).rejects.toThrow('full');
-    expect(await history.recoverSpares()).toEqual([ENDED]);
+    expect(await history.recoverRuns()).toEqual([ENDED]);
     await history.deleteAll();
     expect(localTexts.size).toBe(0);
   });
 
-  test('a saved run leaves no spare', async () => {
+  test('a saved run leaves no recovery copy', async () => {
     const { history, localTexts } = fakeBrowser();
     await history.save(BEGUN);
     await history.save(ENDED);
@@ -43,7 +43,7 @@ describe('a page that closes before the database has taken a write', () => {
 });
 
 test.each(['deleteRun', 'deleteGroup', 'deleteAll'])(
-  'after %s, the next launch does not bring a run back from its spare',
+  'after %s, the next launch does not bring a run back from its recovery copy',
   async (deletion) => {
     const run = plainRun(1, { ending: 'unfinished' });
     const browser = fakeBrowser();
@@ -51,7 +51,7 @@ test.each(['deleteRun', 'deleteGroup', 'deleteAll'])(
     expect(browser.localTexts.size).toBe(1);
     await browser.history[deletion](run);
     const { history } = browser.reload();
-    await history.recoverSpares();
+    await history.recoverRuns();
     expect(await history.refs()).toEqual([]);
   },
 );

@@ -11,9 +11,9 @@ const PREFIX = 'spare:';
 /**
  * A second copy of each run that the database has not yet taken whole. A page
  * that closes abandons its database writes, but not one to `localStorage`.
- * A spare is named by its run's key.
+ * A copy is named by its run's key.
  */
-export class Spares {
+export class RecoveryCopies {
   constructor(private readonly local: LocalTexts) {}
 
   keep(run: Run): void {
@@ -21,11 +21,11 @@ export class Spares {
     try {
       this.local.setItem(PREFIX + key, rowText(key, packRun(run)));
     } catch {
-      // There is no room for a spare, but the database may still take the run.
+      // There is no room for a copy, but the database may still take the run.
     }
   }
 
-  /** Drops the spares of the runs whose keys begin like this. */
+  /** Drops the copies of the runs whose keys begin like this. */
   drop(keyPrefix: string): void {
     for (const key of this.keys(keyPrefix)) this.local.removeItem(PREFIX + key);
   }
