@@ -20,7 +20,7 @@ import {
  * Raise this with any change to what `digestOf` gives, or to which runs are
  * damaged. Every device then makes its stored digests again from its runs.
  */
-export const DIGEST_VERSION = 3;
+export const DIGEST_VERSION = 4;
 
 /**
  * All that lists and Progress need of a run. Thousands are read at a launch and

@@ -1,6 +1,6 @@
-import type { JudgedEntry, Tally } from '@/core/run';
+import * as z from 'zod';
 
-import { listOf } from './guards';
+import type { JudgedEntry, Tally } from '@/core/run';
 
 /** The letter under which each result of an entry is stored. */
 const LETTERS: Record<JudgedEntry['match'], string> = {
@@ -15,30 +15,23 @@ const MATCHES = Object.fromEntries(
   Object.entries(LETTERS).map(([match, letter]) => [letter, match]),
 ) as Record<string, JudgedEntry['match']>;
 
-/** The caller's call is left out where it is the text that was entered. */
-type EntryRow = [
-  atMs: number,
-  text: string,
-  letter: string,
-  call?: string | null,
-];
-type HoldRow = [fromMs: number, toMs: number];
+/** Review aligns what was entered with a call, which a huge text would hang. */
+export const enteredText = z.string().max(500);
 
-const KNOWN_LETTERS = new Set(Object.values(LETTERS));
+const entryRow = z.tuple([
+  z.number(), // atMs
+  enteredText,
+  z.enum(Object.values(LETTERS)),
+  enteredText.nullish(), // the caller's call, left out where it is the text
+]);
+type EntryRow = z.infer<typeof entryRow>;
 
-const isEventRow = (row: unknown): row is EntryRow | HoldRow =>
-  Array.isArray(row) &&
-  typeof row[0] === 'number' &&
-  (row.length === 2
-    ? typeof row[1] === 'number'
-    : row.length <= 4 &&
-      typeof row[1] === 'string' &&
-      KNOWN_LETTERS.has(row[2]) &&
-      (row.length === 3 || row[3] === null || typeof row[3] === 'string'));
+const holdRow = z.tuple([z.number(), z.number()]); // fromMs, toMs
+type HoldRow = z.infer<typeof holdRow>;
 
 /** A run's log and its judged entries overlap, so they are stored as one. */
-export const logRow = listOf(isEventRow).nullable();
-type LogRow = (EntryRow | HoldRow)[] | null;
+export const logRow = z.array(z.union([entryRow, holdRow])).nullable();
+type LogRow = z.infer<typeof logRow>;
 type Logged = Pick<Tally, 'log' | 'entries'>;
 
 const isEntryRow = (row: EntryRow | HoldRow): row is EntryRow =>
@@ -73,6 +66,6 @@ export const unpackLog = (rows: LogRow): Logged => ({
     atMs: row[0],
     text: row[1],
     match: MATCHES[row[2]]!,
-    call: row.length === 3 ? row[1] : (row[3] ?? null),
+    call: row[3] === undefined ? row[1] : row[3],
   })),
 });

@@ -6,7 +6,7 @@ import type { SentTexts } from '@/core/pileup/send';
 import type { CallerResult } from '@/core/run';
 
 const call = z.string().refine(isSendable);
-const message = z.string().regex(SENDABLE_MESSAGE);
+const message = z.string().max(500).regex(SENDABLE_MESSAGE);
 
 /** What a caller on air sent. Most of that is its call, which is stored as 0. */
 export const sentTextsRow = z.tuple([

@@ -5,8 +5,7 @@ import { isPossible } from '@/core/possibleRun';
 import { ENDINGS, isComplete, type CallerResult, type Run } from '@/core/run';
 
 import type { Row } from './formats';
-import { isListOf, isNumber, isText, listOf } from './guards';
-import { logRow, packLog, unpackLog } from './logRow';
+import { enteredText, logRow, packLog, unpackLog } from './logRow';
 import {
   onAirRow,
   packSentTexts,
@@ -20,41 +19,22 @@ const CUT_OFF = 1;
 const NOT_WORKED = 2;
 
 /** A caller is a tuple: field names would be most of a run's size. */
-type ResultRow = [
-  call: string,
-  wpm: number,
-  pitchHz: number,
-  gainDb: number,
-  pan: number,
-  place: number,
-  seed: number,
-  sends: number[],
-  copiedAtMs: number | null,
-  points: number,
-  wrongTexts: string[],
-  excuse: 0 | typeof CUT_OFF | typeof NOT_WORKED,
-  sentTexts?: z.infer<typeof sentTextsRow>,
-];
-
-const isResultRow = (row: unknown): row is ResultRow =>
-  Array.isArray(row) &&
-  typeof row[0] === 'string' &&
-  isSendable(row[0]) &&
-  typeof row[1] === 'number' &&
-  row[1] > 0 &&
-  typeof row[2] === 'number' &&
-  typeof row[3] === 'number' &&
-  typeof row[4] === 'number' &&
-  Math.abs(row[4]) <= 1 &&
-  typeof row[5] === 'number' &&
-  typeof row[6] === 'number' &&
-  isListOf(row[7], isNumber) &&
-  (row[8] === null || typeof row[8] === 'number') &&
-  typeof row[9] === 'number' &&
-  isListOf(row[10], isText) &&
-  (row[11] === 0 || row[11] === CUT_OFF || row[11] === NOT_WORKED) &&
-  (row.length === 12 ||
-    (row.length === 13 && sentTextsRow.safeParse(row[12]).success));
+const resultRow = z.tuple([
+  z.string().max(40).refine(isSendable), // call
+  z.number(), // wpm
+  z.number(), // pitchHz
+  z.number(), // gainDb
+  z.number().min(-1).max(1), // pan
+  count, // place
+  z.number(), // seed
+  z.array(z.number()), // sends
+  z.number().nullable(), // copiedAtMs
+  count, // points
+  z.array(enteredText), // wrongTexts
+  z.literal([0, CUT_OFF, NOT_WORKED]), // whyNoMiss
+  sentTextsRow.optional(),
+]);
+type ResultRow = z.infer<typeof resultRow>;
 
 const packResult = (result: CallerResult): ResultRow => [
   result.call,
@@ -76,35 +56,33 @@ function unpackResult(
   row: ResultRow,
   farnsworthWpm: number | null,
 ): CallerResult {
-  const result: CallerResult = {
+  const [call, wpm, pitchHz, gainDb, pan, place, seed, ...outcome] = row;
+  const [sends, copiedAtMs, points, wrongTexts, whyNoMiss, sentTexts] = outcome;
+  const uncopied = whyNoMiss === NOT_WORKED ? 'notWorked' : 'missed';
+  return {
     farnsworthWpm,
-    call: row[0],
-    wpm: row[1],
-    pitchHz: row[2],
-    gainDb: row[3],
-    pan: row[4],
-    place: row[5],
-    seed: row[6],
-    sends: row[7],
-    copiedAtMs: row[8],
-    status:
-      row[8] !== null
-        ? 'copied'
-        : row[11] === NOT_WORKED
-          ? 'notWorked'
-          : 'missed',
-    points: row[9],
-    wrongTexts: row[10],
-    wrongAttempts: row[10].length,
-    cutOff: row[11] === CUT_OFF,
+    call,
+    wpm,
+    pitchHz,
+    gainDb,
+    pan,
+    place,
+    seed,
+    sends,
+    copiedAtMs,
+    status: copiedAtMs === null ? uncopied : 'copied',
+    points,
+    wrongTexts,
+    wrongAttempts: wrongTexts.length,
+    cutOff: whyNoMiss === CUT_OFF,
+    ...(sentTexts && unpackSentTexts(sentTexts, call)),
   };
-  return row[12] ? { ...result, ...unpackSentTexts(row[12], row[0]) } : result;
 }
 
 export const runRow: z.ZodType<Run> = z
   .object({
     // The id and the signature are parts of the run's key.
-    id: z.string().regex(/^[^:]+$/),
+    id: z.string().regex(/^[^:]{1,200}$/),
     setupSignature: z.string().regex(/^[0-9a-f]{64}$/),
     algoVersion: count,
     startedAt: z.iso.datetime(),
@@ -116,7 +94,7 @@ export const runRow: z.ZodType<Run> = z
     ending: z.enum(ENDINGS),
     durationSec: count,
     endedAtMs: z.number(),
-    results: listOf(isResultRow),
+    results: z.array(resultRow),
     log: logRow,
     rungs: z.array(z.tuple([z.number(), z.number()])), // atMs, wpm
     onAir: onAirRow.optional(),
