@@ -57,6 +57,26 @@ export const sendAt = (
   endMs: startMs + sendLengthMs(text, station.wpm, station.farnsworthWpm),
 });
 
+/**
+ * Each character of a send that has no fist, as a send of its own. Its times
+ * depend only on what comes before it, so a mended message keeps them.
+ */
+export function charactersOf({ station, text, startMs }: Send): Send[] {
+  const lengthMs = (part: string): number =>
+    sendLengthMs(part, station.wpm, station.farnsworthWpm);
+  return Array.from(text).flatMap((character, i) => {
+    if (character === ' ') return [];
+    const afterMs = lengthMs(text.slice(0, i + 1)) - lengthMs(character);
+    return sendAt(station, startMs + afterMs, character);
+  });
+}
+
+/** What is left of a send's text if no character may begin after this time. */
+export function textBegunBy(send: Send, ms: number): string {
+  const begun = charactersOf(send).filter(({ startMs }) => startMs <= ms);
+  return new RegExp(`^( ?.){${begun.length}}`).exec(send.text)![0];
+}
+
 export const isOwn = ({ station }: Send): boolean =>
   station.place === OWN_PLACE;
 
