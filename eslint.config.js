@@ -2,6 +2,8 @@ const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 const globals = require('globals');
 
+const noCircle = require('./scripts/lib/noCircle');
+
 const TESTS = ['**/*.test.*', '**/testing/**', 'tests/**', 'e2e/**'];
 
 /** Top to bottom. A folder imports only from its own layer and those below. */
@@ -22,6 +24,16 @@ const zones = [
     target: folders(layer),
     from: folders([...LAYERS.slice(0, above + 1).flat(), 'server']),
   })),
+  // What every kind of run shares knows none of them.
+  {
+    target: folders([
+      'core/run.ts',
+      'core/pileup',
+      'core/calls',
+      'core/signal',
+    ]),
+    from: folders(['core/kinds', 'core/onAir']),
+  },
   { target: './server', from: folders(LAYERS.slice(0, -3).flat()) },
 ];
 
@@ -80,7 +92,9 @@ module.exports = defineConfig([
   {
     files: ['core/**'],
     ignores: TESTS,
+    plugins: { local: { rules: { 'no-circle': noCircle } } },
     rules: {
+      'local/no-circle': 'error',
       'no-restricted-imports': ['error', { patterns: ['react*', 'expo*'] }],
       'no-restricted-globals': ['error', 'setTimeout', 'performance'],
       'no-restricted-properties': [

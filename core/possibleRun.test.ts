@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { runFrom } from '@/core/kinds';
 import { busiestRun } from '@/tools/simulation/operator';
 import { runStartFor } from '@/tools/simulation/runStart';
 
 import { isPossible } from './possibleRun';
-import { runFrom } from './run';
 import { anySeed } from './testing/arbitraries';
 import {
   anyListener,

@@ -1,8 +1,5 @@
-import { kindOf } from './kinds';
-import type { OnAirRecord } from './onAir/record';
 import type { Hold } from './pileup/holds';
 import type { Rung } from './pileup/ladder';
-import type { MatchKind } from './pileup/matching';
 import type { SentTexts, Station } from './pileup/send';
 import type { RunSettings } from './settings';
 
@@ -49,6 +46,9 @@ export type RunEvent = ({ type: 'entry' } & Entry) | ({ type: 'hold' } & Hold);
 export const withoutTags = (log: readonly RunEvent[]): (Entry | Hold)[] =>
   log.map(({ type, ...event }) => event);
 
+export type MatchKind =
+  'copied' | 'near' | 'unknown' | 'alreadyCopied' | 'tooLate';
+
 export interface JudgedEntry extends Entry {
   /** On air an entry is only sent, and it is contacts that are judged. */
   match: MatchKind | 'sent';
@@ -56,12 +56,11 @@ export interface JudgedEntry extends Entry {
   call: string | null;
 }
 
-/** What a run's game came to. */
+/** What a run's game came to. A kind with results of its own declares them beside its rules. */
 export interface Outcome {
   results: CallerResult[];
   /** Each rung that a Ladder stood on. Other kinds have none. */
   rungs: Rung[];
-  onAir?: OnAirRecord;
   basePoints: number;
   challengePoints: number;
   total: number;
@@ -130,18 +129,3 @@ export const refOf = ({ algoVersion, setupSignature, id }: RunRef): RunRef => ({
 
 /** What tells how far a run came. */
 export type RunEnd = Pick<Run, 'setup' | 'ending' | 'endedAtMs' | 'log'>;
-
-export const isComplete = (end: RunEnd): boolean =>
-  isCompletion(end.ending) || kindOf(end.setup).isCompleteEarly(end);
-
-export const runFrom = (
-  start: RunStart,
-  tally: Tally,
-  ending: Ending,
-): Run => ({
-  ...start,
-  ...tally,
-  ending,
-  complete: isComplete({ ...start, ...tally, ending }),
-  ...UNPUBLISHED,
-});

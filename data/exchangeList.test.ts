@@ -3,9 +3,9 @@ import { expect, test } from 'vitest';
 import { callsIdOf, listOfGroups } from '@/core/calls/callList';
 import { callsIn, groupCalls } from '@/core/calls/ownList';
 import { atOnce } from '@/core/calls/steps';
+import { driverOf } from '@/core/kinds';
 import { upTo } from '@/core/numbers';
-import { RunDriver } from '@/core/pileup/runDriver';
-import { rerun } from '@/core/pileup/rerun';
+import { rerun } from '@/core/rerun';
 import { DEFAULT_RUN_SETTINGS } from '@/core/settings';
 import { bundledGroups, bundledList } from '@/data/bundledList';
 import { COUNTRY_TABLE_ID, countryDirectory } from '@/data/countryTable';
@@ -29,7 +29,7 @@ function work(calls, exchange, contacts, kept) {
     seed: 7,
     pool: exchangeList(calls, exchange, kept).pool(7, settings),
   });
-  const driver = new RunDriver(scenario());
+  const driver = driverOf(scenario());
   const listen = () => driver.advanceTo(driver.elapsedMs + 20_000);
   listen();
   for (let i = 0; i < contacts; i++) {

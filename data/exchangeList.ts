@@ -1,7 +1,7 @@
 import { ID_JOINT, type CallList } from '@/core/calls/callList';
 import { directoryOfLines, type KeptFacts } from '@/core/calls/facts';
 import { callsIn } from '@/core/calls/ownList';
-import type { Directory } from '@/core/onAir/exchanges/exchange';
+import type { Directory } from '@/core/calls/directory';
 import { EXCHANGE_RULES } from '@/core/onAir/exchanges/exchanges';
 import type { CallGroup } from '@/core/pileup/pool';
 import type { PracticeOptions } from '@/core/settings';

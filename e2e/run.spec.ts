@@ -1,4 +1,4 @@
-import { rerun } from '@/core/pileup/rerun';
+import { rerun } from '@/core/rerun';
 import { readTapeCode } from '@/core/tape/readCode';
 import { bundledList, bundledPool } from '@/data/bundledList';
 import { rerunUnderHermes } from '@/tests/hermes/underHermes';

@@ -2,8 +2,7 @@ import { create } from 'zustand';
 
 import { kindOf } from '@/core/kinds';
 import type { Plan } from '@/core/kinds/kind';
-import type { Preview } from '@/core/onAir/intent';
-import type { Verdict } from '@/core/pileup/game';
+import type { Game, Verdict } from '@/core/pileup/game';
 import type { Pool } from '@/core/pileup/pool';
 import { refOf, type RunRef, type RunStart } from '@/core/run';
 import type { Filter } from '@/core/signal/filter';
@@ -63,8 +62,8 @@ interface RunState {
   start(plan: Plan): Promise<boolean>;
   /** Acts on what was typed. It is false if the run refuses that. */
   enter(typed: string): boolean;
-  /** What entering this would do, in a kind of run that tells beforehand. */
-  preview(typed: string): Preview | undefined;
+  /** The game being played, of which its kind's own controls can ask more. */
+  game(): Game | undefined;
   setFilter(filter: Filter): void;
   stop(): void;
   /** The Run screen has gone, so nothing may play or wait to be shown on it. */
@@ -190,7 +189,7 @@ export const useRun = create<RunState>((set, get) => {
       return false;
     },
 
-    preview: (typed) => live?.preview(typed),
+    game: () => live?.game,
 
     setFilter: (filter) => live?.setFilter(filter),
 

@@ -8,7 +8,7 @@ import { signatureText } from '@/core/bests/signature';
 import { kindOf, versionOf } from '@/core/kinds';
 import { CopyGame } from '@/core/pileup/copyGame';
 import { SPECIFIED } from '@/core/pileup/copyRules';
-import { rerun } from '@/core/pileup/rerun';
+import { rerun } from '@/core/rerun';
 import { drillListNamed } from '@/core/progress/drill';
 import { DEFAULT_RUN_SETTINGS, settingsSchema } from '@/core/settings';
 import { LAYOUTS, makeTape } from '@/core/tape/madeCode';

@@ -1,6 +1,5 @@
 import type { ComponentType } from 'react';
 
-import type { Preview } from '@/core/onAir/intent';
 import type { Figures } from '@/core/pileup/game';
 import type { RunSettings } from '@/core/settings';
 
@@ -13,8 +12,10 @@ export interface RunControls {
   FieldLine?: ComponentType<{ id: string; typed: string; setup: RunSettings }>;
   /** Keys that follow the digits above a soft keyboard. */
   extraKeys?: string;
+  /** Whether the field is for an exchange now, and not for a call. */
+  awaitsExchange?(figures: Figures, setup: RunSettings): boolean;
   /** What a screen reader says after the time and the score. */
   spokenStatus?(figures: Figures): string;
   /** What it says of an entry that was refused. */
-  spokenRefusal?(refusal: Preview, setup: RunSettings): string;
+  spokenRefusal?(typed: string, setup: RunSettings): string | undefined;
 }

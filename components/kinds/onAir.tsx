@@ -1,17 +1,23 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { ContactRow } from '@/components/onAir/ContactRow';
 import { OwnCallSetting } from '@/components/onAir/OwnCallSetting';
+import { callerRows } from '@/components/review/CallerRow';
 import { Figure, Total } from '@/components/review/Figure';
 import { accuracyOf, firstTryOf, ratePerHour } from '@/core/onAir/record';
-import { hasMistake, transcriptsOf } from '@/core/onAir/transcript';
+import {
+  hasMistake,
+  transcriptsOf,
+  type Transcript,
+} from '@/core/onAir/transcript';
 import type { Run } from '@/core/run';
 import { t } from '@/i18n';
 import { percentText } from '@/i18n/format';
 import { layout, space } from '@/theme/look';
 
 import { pileup } from './pileup';
-import type { KindView } from './view';
+import type { KindView, ReviewRow } from './view';
 
 function Headline({ run, gold }: { run: Run; gold: boolean }): ReactElement {
   const { percent } = firstTryOf(run);
@@ -36,19 +42,25 @@ function Headline({ run, gold }: { run: Run; gold: boolean }): ReactElement {
   );
 }
 
+const contactRow = (transcript: Transcript): ReviewRow => ({
+  call: transcript.caller?.call,
+  draw: (props) => <ContactRow {...props} transcript={transcript} />,
+});
+
 export const onAir: KindView = {
   ...pileup,
   Headline,
   ringPercent: (run) => accuracyOf(run).percent,
   Cards: undefined,
-  MissLines: undefined,
   OwnSettings: OwnCallSetting,
   listsOf(run) {
     const contacts = transcriptsOf(run);
     return {
-      contacts,
-      mistakes: contacts.filter(hasMistake),
-      notWorked: run.results.filter(({ status }) => status === 'notWorked'),
+      contacts: contacts.map(contactRow),
+      mistakes: contacts.filter(hasMistake).map(contactRow),
+      notWorked: callerRows(
+        run.results.filter(({ status }) => status === 'notWorked'),
+      ),
     };
   },
 };

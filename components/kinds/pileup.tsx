@@ -1,3 +1,5 @@
+import { callerRows, type CallerLines } from '@/components/review/CallerRow';
+import { entryRow } from '@/components/review/EntryRow';
 import { Total } from '@/components/review/Figure';
 import { MissFacts } from '@/components/review/MissFacts';
 import { PointsCard } from '@/components/review/PointsCard';
@@ -8,18 +10,22 @@ import { copyRate, wasMissed } from '@/core/review/figures';
 
 import type { KindView } from './view';
 
+/** The lists of a run in which calls are copied, with these lines in a caller's row. */
+export const listsWith =
+  (Lines: CallerLines): KindView['listsOf'] =>
+  ({ results, log, entries }) => ({
+    callers: callerRows(results, Lines),
+    missed: callerRows(results.filter(wasMissed), Lines),
+    // A run from before logs were kept has no entries to list.
+    ...(log && { entries: entries.map(entryRow) }),
+  });
+
 export const pileup: KindView = {
   Headline: Total,
   Ranking,
   ringPercent: ({ results }) => copyRate(results).percent,
-  listsOf: ({ results, log, entries }) => ({
-    callers: results,
-    missed: results.filter(wasMissed),
-    // A run from before logs were kept has no entries to list.
-    ...(log && { entries }),
-  }),
+  listsOf: listsWith(MissFacts),
   Cards: PointsCard,
-  MissLines: MissFacts,
   rowTestID: 'bests-row',
   openGroup: (stack, { algoVersion, setupSignature }) =>
     stack.navigate('Setup', { algoVersion, setupSignature }),

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Pill } from '@/components/common/Pill';
+import type { CallerLines } from '@/components/review/CallerRow';
+import { MissFacts } from '@/components/review/MissFacts';
 import { OthersCopied } from '@/components/tape/OthersCopied';
 import { TapeResult } from '@/components/tape/TapeResult';
 import type { Listed } from '@/core/bests/listing';
@@ -13,7 +15,7 @@ import {
 import { useStack } from '@/hooks/routes';
 import { t } from '@/i18n';
 
-import { pileup } from './pileup';
+import { listsWith, pileup } from './pileup';
 import type { KindView } from './view';
 
 /** A tape's page has both its runs and its board. */
@@ -32,12 +34,19 @@ function GroupButton({ group }: { group: Listed }): ReactElement {
   );
 }
 
+const TapeLines: CallerLines = ({ run, caller }) => (
+  <>
+    <OthersCopied run={run} call={caller.call} />
+    <MissFacts run={run} caller={caller} />
+  </>
+);
+
 export const tape: KindView = {
   ...pileup,
   Ranking: undefined,
   Cards: undefined,
   Actions: TapeResult,
-  CallerLine: OthersCopied,
+  listsOf: listsWith(TapeLines),
   rowTestID: 'tape-row',
   openGroup: openPage,
   GroupButton,

@@ -1,16 +1,22 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 
+import type { RowProps } from '@/components/review/StationRow';
 import type { Comparison } from '@/core/bests/comparison';
 import type { RunSummary } from '@/core/bests/group';
 import type { Listed } from '@/core/bests/listing';
-import type { Transcript } from '@/core/onAir/transcript';
-import type { CallerResult, GroupRef, JudgedEntry, Run } from '@/core/run';
+import type { GroupRef, Run } from '@/core/run';
 import type { FullSetup } from '@/core/settings';
 import type { useStack } from '@/hooks/routes';
 
 type Stack = ReturnType<typeof useStack>;
 
-export type Row = CallerResult | JudgedEntry | Transcript;
+/** A row of one of Review's lists. The kind that makes the list draws it. */
+export interface ReviewRow {
+  /** The station that it is about, if there is one. */
+  call?: string;
+  draw(props: RowProps): ReactElement;
+}
+
 export type ListName =
   'callers' | 'missed' | 'entries' | 'contacts' | 'mistakes' | 'notWorked';
 
@@ -23,15 +29,11 @@ export interface KindView {
   /** The share that the ring shows; null if there is none yet. */
   ringPercent(run: Run): number | null;
   /** Review's lists, in order. It opens on the first. */
-  listsOf(run: Run): Partial<Record<ListName, readonly Row[]>>;
+  listsOf(run: Run): Partial<Record<ListName, readonly ReviewRow[]>>;
   /** What Review offers to do with the result. */
   Actions?: ComponentType<{ run: Run }>;
   /** Review's cards of details. */
   Cards?: ComponentType<{ run: Run }>;
-  /** A line more in each caller's row of Review. */
-  CallerLine?: ComponentType<{ run: Run; call: string }>;
-  /** What the row of a missed caller says of the miss. */
-  MissLines?: ComponentType<{ run: Run; caller: CallerResult }>;
   /** The card in Settings that only this kind needs. */
   OwnSettings?: ComponentType;
   /** The test id of the row that stands for a group of its runs. */

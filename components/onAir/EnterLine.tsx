@@ -8,6 +8,7 @@ import { useRun } from '@/store/useRun';
 import { space, type Tint } from '@/theme/look';
 
 import { enterText } from './enterText';
+import { onAirFigures, previewOf } from './liveGame';
 
 /** In a narrower window the line is set smaller, so that it seldom wraps. */
 const FULL_SIZE_FROM = 360;
@@ -26,13 +27,11 @@ function toneOf(preview: Preview | undefined): Tint {
 
 /** The line over the field that says what Enter will do with what is in it. */
 export function EnterLine({ id, typed, setup }: Props): ReactElement {
-  const text = useRun(({ preview, readout }) => {
-    const next = preview(typed);
-    return next && enterText(next, readout.working, setup);
+  const text = useRun(({ readout }) => {
+    const next = previewOf(typed);
+    return next && enterText(next, onAirFigures(readout).working, setup);
   });
-  const tone = useRun(({ preview }) =>
-    typed ? toneOf(preview(typed)) : 'secondary',
-  );
+  const tone = useRun(() => (typed ? toneOf(previewOf(typed)) : 'secondary'));
   return (
     <Words
       as={useWindowDimensions().width < FULL_SIZE_FROM ? 'caption' : 'small'}

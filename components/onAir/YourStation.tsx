@@ -8,6 +8,8 @@ import { t } from '@/i18n';
 import { useRun } from '@/store/useRun';
 import { corner, layout, space, tint, type Tint } from '@/theme/look';
 
+import { onAirFigures, previewOf } from './liveGame';
+
 const REQUESTS = ['askAgain', 'askSlower', 'giveUp'] as const;
 const SIZED = { maxFontSizeMultiplier: 1.3 };
 
@@ -32,7 +34,9 @@ function Fact({ label, text, tone, testID }: FactProps): ReactElement {
 }
 
 function Standing(): ReactElement {
-  const { lastSent, working, unsent } = useRun((state) => state.readout);
+  const { lastSent, working, unsent } = useRun(({ readout }) =>
+    onAirFigures(readout),
+  );
   return (
     <View style={[layout.spread, styles.standing]}>
       <Fact
@@ -55,10 +59,11 @@ function Standing(): ReactElement {
 
 /** A second tap, before the first has been sent, would give up a second station. */
 function request(command: string): void {
-  const { readout, enter, preview } = useRun.getState();
-  const next = preview(command);
-  const repeated = next?.to !== 'refuse' && next?.message === readout.lastSent;
-  if (!(repeated && readout.unsent)) enter(command);
+  const { readout, enter } = useRun.getState();
+  const { lastSent, unsent } = onAirFigures(readout);
+  const next = previewOf(command);
+  const repeated = next?.to !== 'refuse' && next?.message === lastSent;
+  if (!(repeated && unsent)) enter(command);
 }
 
 /**

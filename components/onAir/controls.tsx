@@ -6,6 +6,7 @@ import type { RunSettings } from '@/core/settings';
 import { EnterLine } from './EnterLine';
 import { enterText, standingText } from './enterText';
 import { FilterStrip } from './FilterStrip';
+import { onAirFigures, previewOf } from './liveGame';
 import { YourStation } from './YourStation';
 
 function Panel({ setup }: { setup: RunSettings }): ReactElement {
@@ -22,6 +23,11 @@ export const onAirControls: RunControls = {
   panelHeight: 190,
   FieldLine: EnterLine,
   extraKeys: '?',
-  spokenStatus: standingText,
-  spokenRefusal: (refusal, setup) => enterText(refusal, null, setup),
+  awaitsExchange: (figures, { exchange }) =>
+    !!onAirFigures(figures).working && exchange !== 'none',
+  spokenStatus: (figures) => standingText(onAirFigures(figures)),
+  spokenRefusal(typed, setup) {
+    const refusal = previewOf(typed);
+    return refusal && enterText(refusal, null, setup);
+  },
 };

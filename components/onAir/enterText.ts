@@ -1,7 +1,7 @@
 import type { Part } from '@/core/onAir/exchanges/exchange';
 import { EXCHANGE_RULES } from '@/core/onAir/exchanges/exchanges';
 import type { Preview } from '@/core/onAir/intent';
-import type { Figures } from '@/core/pileup/game';
+import type { OnAirFigures } from '@/core/onAir/onAirGame';
 import type { RunSettings } from '@/core/settings';
 import { t } from '@/i18n';
 import { spelled } from '@/i18n/format';
@@ -42,7 +42,10 @@ export function enterText(
 }
 
 /** Whom you are working and what you last sent, for a screen reader. */
-export const standingText = ({ working, lastSent = '' }: Figures): string =>
+export const standingText = ({
+  working,
+  lastSent = '',
+}: OnAirFigures): string =>
   t(working ? 'onAir.standing_working' : 'onAir.standing', {
     working: spelled(working ?? ''),
     lastSent: spelled(lastSent),

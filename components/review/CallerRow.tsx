@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 
-import { viewOf } from '@/components/kinds';
+import type { ReviewRow } from '@/components/kinds/view';
 import { fateOf } from '@/core/review/figures';
-import type { CallerResult } from '@/core/run';
+import type { CallerResult, Run } from '@/core/run';
 import { t } from '@/i18n';
 import { kindText } from '@/i18n/format';
 
@@ -16,23 +16,31 @@ const TONES = {
   notWorked: 'muted',
 } as const;
 
+/** What a kind of run adds to a caller's row. */
+export type CallerLines = ComponentType<{ run: Run; caller: CallerResult }>;
+
+export const callerRows = (
+  callers: readonly CallerResult[],
+  Lines?: CallerLines,
+): ReviewRow[] =>
+  callers.map((caller) => ({
+    call: caller.call,
+    draw: (props) => <CallerRow {...props} caller={caller} Lines={Lines} />,
+  }));
+
 export function CallerRow(
-  props: RowProps & { caller: CallerResult },
+  props: RowProps & { caller: CallerResult; Lines?: CallerLines },
 ): ReactElement {
-  const { caller, run } = props;
+  const { caller, run, Lines } = props;
   const { call, points } = caller;
   const status = fateOf(caller);
-  const { CallerLine, MissLines } = viewOf(run.setup);
   const result =
     status === 'copied'
       ? kindText(run.setup, status, { points, context: 'listed' })
       : t(`review.status.${status}`);
   return (
     <StationRow {...props} result={result} tone={TONES[status]}>
-      {CallerLine && <CallerLine run={run} call={call} />}
-      {MissLines && status === 'missed' && (
-        <MissLines caller={caller} run={run} />
-      )}
+      {Lines && <Lines run={run} caller={caller} />}
       {[...new Set(caller.wrongTexts)].map((text) => (
         <TypedAgainst key={text} call={call} text={text} />
       ))}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Card, cardStyles } from '@/components/common/Card';
 import { Words } from '@/components/common/Words';
+import type { ReviewRow } from '@/components/kinds/view';
 import { callMeant } from '@/core/review/callMeant';
 import type { JudgedEntry, Run } from '@/core/run';
 import { t } from '@/i18n';
@@ -25,8 +26,12 @@ interface Props {
   run: Run;
 }
 
+export const entryRow = (entry: JudgedEntry): ReviewRow => ({
+  draw: ({ run }) => <EntryRow entry={entry} run={run} />,
+});
+
 /** One entry: when it was made, what was typed, and what it came to. */
-export function EntryRow({ entry, run }: Props): ReactElement {
+function EntryRow({ entry, run }: Props): ReactElement {
   const { atMs, text, match } = entry;
   const call = callMeant(entry, run.results);
   const words = call && match === 'unknown' ? 'lateSlip' : match;

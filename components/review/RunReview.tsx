@@ -4,8 +4,7 @@ import { Choices } from '@/components/common/Choices';
 import { List } from '@/components/common/List';
 import { Words } from '@/components/common/Words';
 import { viewOf } from '@/components/kinds';
-import type { ListName, Row } from '@/components/kinds/view';
-import { ContactRow } from '@/components/onAir/ContactRow';
+import type { ListName, ReviewRow } from '@/components/kinds/view';
 import { PractiseThese } from '@/components/progress/PractiseThese';
 import { PublishCard } from '@/components/publish/PublishCard';
 import { PublishPrompt } from '@/components/publish/PublishPrompt';
@@ -18,21 +17,9 @@ import { t } from '@/i18n';
 import { hasServer } from '@/services/api/server';
 import { useAccount } from '@/store/useAccount';
 
-import { CallerRow } from './CallerRow';
-import { EntryRow } from './EntryRow';
 import { Outcome } from './Outcome';
 import { RunPicture } from './RunPicture';
-import type { RowProps } from './StationRow';
 import { useReveal } from './useReveal';
-
-function ListRow({ row, ...rest }: RowProps & { row: Row }): ReactElement {
-  if ('match' in row) return <EntryRow entry={row} run={rest.run} />;
-  return 'status' in row ? (
-    <CallerRow caller={row} {...rest} />
-  ) : (
-    <ContactRow transcript={row} {...rest} />
-  );
-}
 
 interface Props {
   run: Run;
@@ -42,7 +29,7 @@ interface Props {
 /** A run at a glance, and after it or beside it the callers or the entries. */
 export function RunReview({ run, unsaved }: Props): ReactElement {
   const replay = useReplay(run);
-  const { list, reveal } = useReveal<Row>();
+  const { list, reveal } = useReveal<ReviewRow>();
   const { Actions, Cards, listsOf } = viewOf(run.setup);
   const lists = useMemo(() => listsOf(run), [listsOf, run]);
   const names = Object.keys(lists) as ListName[];
@@ -59,16 +46,15 @@ export function RunReview({ run, unsaved }: Props): ReactElement {
       <List
         ref={list}
         data={lists[shown]}
-        keyExtractor={(row, i) => ('status' in row ? row.call : String(i))}
+        keyExtractor={(row, i) => row.call ?? String(i)}
         getItemType={() => shown}
-        renderItem={({ item, index }) => (
-          <ListRow
-            row={item}
-            run={run}
-            replay={replay}
-            onOpened={(height) => reveal(index, height)}
-          />
-        )}
+        renderItem={({ item, index }) =>
+          item.draw({
+            run,
+            replay,
+            onOpened: (height) => reveal(index, height),
+          })
+        }
         aside={
           <>
             {unsaved && <UnsavedNotice />}

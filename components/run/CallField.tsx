@@ -56,8 +56,8 @@ export function CallField({ setup }: { setup: RunSettings }): ReactElement {
   const sayStatus = (): void => say(statusText(setup));
   useSpokenVerdicts(setup, say);
   const { FieldLine, extraKeys, spokenRefusal } = controlsOf(setup);
-  const awaitsExchange = useRun(
-    ({ readout }) => !!readout.working && setup.exchange !== 'none',
+  const awaitsExchange = useRun(({ readout }) =>
+    controlsOf(setup).awaitsExchange?.(readout, setup),
   );
 
   const focus = (): void => input.current?.focus();
@@ -72,8 +72,8 @@ export function CallField({ setup }: { setup: RunSettings }): ReactElement {
     const typed = take();
     if (!enter(typed) && typed.trim()) {
       insert(typed);
-      const refusal = useRun.getState().preview(typed);
-      if (refusal && spokenRefusal) say(spokenRefusal(refusal, setup));
+      const refusal = spokenRefusal?.(typed, setup);
+      if (refusal) say(refusal);
     }
     focus();
   }

@@ -1,4 +1,4 @@
-import type { Directory, Facts } from '@/core/onAir/exchanges/exchange';
+import type { Directory, Facts } from '@/core/calls/directory';
 
 import { districtOfState, isDistrict } from './districts';
 import { homeCallOf, isCall } from './shape';

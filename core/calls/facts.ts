@@ -1,4 +1,4 @@
-import type { Directory, Facts } from '@/core/onAir/exchanges/exchange';
+import type { Directory, Facts } from '@/core/calls/directory';
 
 import { STATES } from './districts';
 

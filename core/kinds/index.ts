@@ -1,6 +1,15 @@
 import type { ModeName } from '@/constants/settings';
-import type { Game, Scenario } from '@/core/pileup/game';
-import type { Run } from '@/core/run';
+import type { Scenario } from '@/core/pileup/game';
+import { RunDriver } from '@/core/pileup/runDriver';
+import {
+  isCompletion,
+  UNPUBLISHED,
+  type Ending,
+  type Run,
+  type RunEnd,
+  type RunStart,
+  type Tally,
+} from '@/core/run';
 import {
   DEFAULT_OPTIONS,
   listenerSettingsOf,
@@ -28,14 +37,29 @@ export const kindOf = (setup: KindSettings): Kind =>
 export const versionOf = (setup: KindSettings): number =>
   Math.max(...Object.keys(kindOf(setup).rules).map(Number));
 
-/** Looks up the rules that a scenario names, and starts a game under them. */
-export function gameOf(scenario: Scenario): Game {
+/** Looks up the rules that a scenario names, and starts a run under them. */
+export function driverOf(scenario: Scenario): RunDriver {
   const { settings, algoVersion = versionOf(settings) } = scenario;
   const start = kindOf(settings).rules[algoVersion];
   if (!start)
     throw new RangeError(`There are no rules of version ${algoVersion}`);
-  return start(scenario);
+  return new RunDriver(scenario, start(scenario));
 }
+
+export const isComplete = (end: RunEnd): boolean =>
+  isCompletion(end.ending) || kindOf(end.setup).isCompleteEarly(end);
+
+export const runFrom = (
+  start: RunStart,
+  tally: Tally,
+  ending: Ending,
+): Run => ({
+  ...start,
+  ...tally,
+  ending,
+  complete: isComplete({ ...start, ...tally, ending }),
+  ...UNPUBLISHED,
+});
 
 /** What a run that is started from these settings is played with. */
 export function runSettingsOf(settings: RunSettings): RunSettings {

@@ -3,9 +3,9 @@ import { describe, expect, test } from 'vitest';
 
 import { ALGO_VERSION } from '@/constants/rules';
 import { MODE_NAMES } from '@/constants/settings';
-import { rerun } from '@/core/pileup/rerun';
+import { runFrom, kindOf, versionOf, whyUncounted } from '.';
+import { rerun } from '@/core/rerun';
 import { drillListNamed, missesId, weakSpotsId } from '@/core/progress/drill';
-import { runFrom } from '@/core/run';
 import { DEFAULT_RUN_SETTINGS } from '@/core/settings';
 import { LAYOUTS, makeTape } from '@/core/tape/madeCode';
 import { playLive } from '@/core/testing/played';
@@ -16,7 +16,6 @@ import { simulatedRun } from '@/tools/simulation/operator';
 import { runStartFor } from '@/tools/simulation/runStart';
 import { historyOn } from '@/tools/simulation/watchedStore';
 
-import { kindOf, versionOf, whyUncounted } from '.';
 import { drillPlan } from './drill';
 import { tape, tapePlan } from './tape';
 

@@ -1,4 +1,4 @@
-import { EMPTY_DIRECTORY } from '@/core/onAir/exchanges/exchange';
+import { EMPTY_DIRECTORY } from '@/core/calls/directory';
 import { EXCHANGE_RULES } from '@/core/onAir/exchanges/exchanges';
 import { ownCallOf } from '@/core/onAir/messages';
 import { OnAirGame } from '@/core/onAir/onAirGame';

@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 
 import { submissionFor } from '@/core/api/scores';
-import { rerun } from '@/core/pileup/rerun';
+import { runFrom, whyUncounted } from '.';
+import { rerun } from '@/core/rerun';
 import { publishModeFor } from '@/core/publishing';
-import { runFrom } from '@/core/run';
 import { DEFAULT_RUN_SETTINGS } from '@/core/settings';
 import { dailyTape } from '@/core/tape/daily';
 import { makeTape } from '@/core/tape/madeCode';
@@ -14,7 +14,6 @@ import { verify } from '@/server/scores/verify';
 import { packRun, runRow } from '@/services/storage/runRow';
 import { runStartFor } from '@/tools/simulation/runStart';
 
-import { whyUncounted } from '.';
 import { tape as kind } from './tape';
 
 const tape = dailyTape('2025-01-01', 'fast');

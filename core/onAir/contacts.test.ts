@@ -168,7 +168,7 @@ describe('a contact with a serial number', () => {
       expect(run().onAir.contacts).toMatchObject([
         { call: 'DL1XYZ', ...contact },
       ]);
-      expect(driver.preview('K7AA').message).toBe('K7AA 5NN 2');
+      expect(driver.game.preview('K7AA').message).toBe('K7AA 5NN 2');
     },
   );
 
@@ -243,7 +243,7 @@ describe('your sending', () => {
   test('a call takes the place of a ? that waits, but not of another call', () => {
     const { enter, listen, driver } = afterCq();
     ['', '', 'K7AA'].forEach((typed) => enter(typed, 100));
-    expect(driver.preview('K7AB')).toEqual({ to: 'refuse', why: 'busy' });
+    expect(driver.game.preview('K7AB')).toEqual({ to: 'refuse', why: 'busy' });
     expect(listen().slice(0, 2)).toEqual(['you: K7AA 5NN', 'K7AA: 5NN TU']);
   });
 

@@ -2,8 +2,8 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { BEGUN_WITHIN_MS, PITCH_SEPARATION_HZ } from '@/constants/rules';
-import { RunDriver } from '@/core/pileup/runDriver';
-import { rerun } from '@/core/pileup/rerun';
+import { driverOf } from '@/core/kinds';
+import { rerun } from '@/core/rerun';
 import { isOwn, isSameSend } from '@/core/pileup/send';
 import { Dice } from '@/core/random';
 import { anySeed } from '@/core/testing/arbitraries';
@@ -42,7 +42,7 @@ function expectAnAnswer(driver) {
 
 /** Types at random for two minutes, with stalls, checking each step. */
 function play(scenario, handSeed) {
-  const driver = new RunDriver(scenario);
+  const driver = driverOf(scenario);
   const dice = new Dice(handSeed, 'hand');
   const played = new Set();
   let queuedUntilMs = 3000;
@@ -79,7 +79,7 @@ function play(scenario, handSeed) {
       const typed = dice.chance(0.3)
         ? dice.shuffled(wrong)[0]
         : anythingTyped(driver, dice);
-      const { to, call } = driver.preview(typed);
+      const { to, call } = driver.game.preview(typed);
       enterAndCheckQueue(driver, typed);
       if (to === 'askAgain') expectAnAnswer(driver);
       if (to === 'work')

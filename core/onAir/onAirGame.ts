@@ -15,6 +15,16 @@ import type { OnAirCaller, OnAirScenario } from './pile';
 import { ratePerHour } from './record';
 import { Traffic } from './traffic';
 
+export interface OnAirFigures extends Figures {
+  /** The call to which a contact is open, as you sent it. */
+  working: string | null;
+  /** Your latest message, and how many you have yet to finish. */
+  lastSent: string | undefined;
+  unsent: number;
+  /** Good contacts an hour so far. */
+  rate: number;
+}
+
 /** The game in which callers hear you, and are worked one at a time. */
 export class OnAirGame implements Game {
   readonly endMs: number;
@@ -37,7 +47,7 @@ export class OnAirGame implements Game {
     return this.active.length === 0 && this.unfinishedMessages === 0;
   }
 
-  get figures(): Figures {
+  get figures(): OnAirFigures {
     const { schedule, logbook, contactState } = this.traffic;
     return {
       score: logbook.total,
@@ -69,6 +79,7 @@ export class OnAirGame implements Game {
     this.traffic.schedule.hold(hold);
   }
 
+  /** What entering this would do now. */
   preview(typed: string): Preview {
     const { scenario, active } = this;
     const { contactState } = this.traffic;
@@ -84,9 +95,13 @@ export class OnAirGame implements Game {
       : { ...intent, message: yourMessage(intent, contactState, scenario) };
   }
 
+  refuses(typed: string): boolean {
+    return this.preview(typed).to === 'refuse';
+  }
+
   /** What is not sent is not logged, so a held Enter cannot fill the log. */
   entriesIn(typed: string): string[] {
-    if (this.preview(typed).to === 'refuse') return [];
+    if (this.refuses(typed)) return [];
     return [tidyEntry(typed) || COMMANDS.askAgain];
   }
 

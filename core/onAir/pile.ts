@@ -1,10 +1,11 @@
+import type { Directory } from '@/core/calls/directory';
 import { newCaller, type Caller } from '@/core/pileup/caller';
 import type { Scenario } from '@/core/pileup/game';
 import { newcomerPitch, openingSeats, type Seat } from '@/core/pileup/seats';
 import type { SentTexts } from '@/core/pileup/send';
 import { Dice } from '@/core/random';
 
-import type { Directory, ExchangeRules } from './exchanges/exchange';
+import type { ExchangeRules } from './exchanges/exchange';
 
 /** All that is fixed when a run goes on air. */
 export interface OnAirScenario extends Scenario {

@@ -26,6 +26,12 @@ export interface OnAirRecord {
   givenUp: GivenUp[];
 }
 
+declare module '@/core/run' {
+  interface Outcome {
+    onAir?: OnAirRecord;
+  }
+}
+
 const HOUR_SEC = 3600;
 
 /** Good contacts an hour. */

@@ -2,11 +2,11 @@ import { createHash } from 'node:crypto';
 import { expect, test } from 'vitest';
 
 import { ALGO_VERSION } from '@/constants/rules';
+import { driverOf } from '@/core/kinds';
 import { DEFAULT_SETTINGS } from '@/core/settings';
 import { noiseRms } from '@/core/signal/noise';
 import { shapeSend } from '@/core/signal/shape';
 
-import { RunDriver } from './runDriver';
 import { weightedPool } from './pool';
 import { sendsOf } from './send';
 
@@ -29,7 +29,7 @@ const HARD = {
 
 function describeRun(seed, changes) {
   const settings = { ...DEFAULT_SETTINGS, runLengthSec: 60, ...changes };
-  const driver = new RunDriver({
+  const driver = driverOf({
     settings,
     seed,
     pool: weightedPool(FIXTURE, seed),

@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import * as rules from '@/constants/rules';
 import { IMPAIRMENTS } from '@/constants/settings';
 import { listOfGroups } from '@/core/calls/callList';
+import { driverOf } from '@/core/kinds';
 import { upTo } from '@/core/numbers';
 import { DEFAULT_RUN_SETTINGS } from '@/core/settings';
 import { mainsLoop } from '@/core/signal/hum';
@@ -13,7 +14,6 @@ import { PLAIN_STATION } from '@/core/signal/plainStation';
 import { shapeSend } from '@/core/signal/shape';
 import { crashIn } from '@/core/signal/static';
 
-import { RunDriver } from './runDriver';
 import { sendAt } from './send';
 
 const LEVELS = [0, 1, 2, 3];
@@ -79,7 +79,7 @@ const crashes = (level) =>
 /** A run by a model that copies, slips by up to three letters, idles and stalls. */
 function played(changes) {
   const settings = settingsWith(changes);
-  const driver = new RunDriver({
+  const driver = driverOf({
     settings,
     seed: 5,
     pool: LIST.pool(5, settings),
@@ -107,7 +107,7 @@ function played(changes) {
 const tapeMarginMs = () =>
   upTo(100).find((marginMs) => {
     const ditMs = 60_000 - rules.FIRST_KEY_DOWN_MS - marginMs - 0.5;
-    const driver = new RunDriver({
+    const driver = driverOf({
       settings: settingsWith({ mode: 'tape', callers: 1, runLengthSec: 60 }),
       seed: 1,
       pool: (turn) => [{ call: 'E', wpm: 1200 / ditMs }][turn],

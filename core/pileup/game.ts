@@ -1,4 +1,3 @@
-import type { Preview } from '@/core/onAir/intent';
 import type { Entry, JudgedEntry, Outcome } from '@/core/run';
 import type { RunSettings } from '@/core/settings';
 
@@ -30,19 +29,13 @@ export type Verdict = { text: string } & (
     }
 );
 
-/** What a game shows while it is played. Nothing here reveals a callsign. */
+/** What a game shows while it is played. A kind can add to it, but nothing reveals a callsign. */
 export interface Figures {
   score: number;
   activeCount: number;
   /** The speed at which a Ladder's next caller joins. */
   rungWpm?: number;
-  /** On air: the call to which a contact is open, as you sent it. */
-  working?: string | null;
-  /** On air: your latest message, and how many you have yet to finish. */
-  lastSent?: string;
-  unsent?: number;
-  /** On air: good contacts an hour so far, and at the end if no more are made. */
-  rate?: number;
+  /** The figure that the run will be ranked by if nothing more is scored, unless that is the score. */
   figureIfNoMore?: number;
 }
 
@@ -69,8 +62,8 @@ export interface Game {
   judge(entry: Entry): { judged: JudgedEntry; verdict?: Verdict };
   /** The verdicts that belong to no one entry, and have not yet been given. */
   takeVerdicts?(): Verdict[];
-  /** What entering this would do, in a game that tells beforehand. */
-  preview?(typed: string): Preview;
+  /** Whether it would not act on this, so that the text should stay in the field. */
+  refuses?(typed: string): boolean;
   /** The results as they stand if the run ends at this time. */
   outcome(nowMs: number): Outcome;
 }

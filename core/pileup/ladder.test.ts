@@ -1,15 +1,15 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { driverOf } from '@/core/kinds';
 import { DEFAULT_RUN_SETTINGS } from '@/core/settings';
 import { anySeed } from '@/core/testing/arbitraries';
 import { anyRunSettings, playLive, scenarioOf } from '@/core/testing/played';
 
 import { settledWpm } from './ladder';
-import { RunDriver } from './runDriver';
 
 const ladder = (changes, seed = 1) =>
-  new RunDriver(
+  driverOf(
     scenarioOf(
       {
         ...DEFAULT_RUN_SETTINGS,

@@ -1,11 +1,9 @@
 import { CALL_LENGTH, MAX_ENTRY_LENGTH } from '@/constants/rules';
 import { tidyCall, tidyWords } from '@/core/callsign';
+import type { MatchKind } from '@/core/run';
 
 import type { Caller } from './caller';
 import type { Candidates } from './candidates';
-
-export type MatchKind =
-  'copied' | 'near' | 'unknown' | 'alreadyCopied' | 'tooLate';
 
 export type Match =
   | { kind: Exclude<MatchKind, 'unknown'>; caller: Caller }

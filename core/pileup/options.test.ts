@@ -9,7 +9,7 @@ import { DEFAULT_SETTINGS } from '@/core/settings';
 import { anySeed } from '@/core/testing/arbitraries';
 import { anyRunSettings, scenarioOf } from '@/core/testing/played';
 
-import { rerun } from './rerun';
+import { rerun } from '../rerun';
 
 test('callers keep within the spreads and the call filters', () => {
   fc.assert(

@@ -1,5 +1,5 @@
 import { sum } from '@/core/numbers';
-import type { Directory } from '@/core/onAir/exchanges/exchange';
+import type { Directory } from '@/core/calls/directory';
 import { Dice } from '@/core/random';
 
 import type { Station } from './send';

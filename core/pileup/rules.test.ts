@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { driverOf } from '@/core/kinds';
 import { sum } from '@/core/numbers';
 import { Dice } from '@/core/random';
 import { deductions } from '@/core/review/figures';
@@ -9,12 +10,11 @@ import { DEFAULT_SETTINGS } from '@/core/settings';
 import { anySeed, anySettings } from '@/core/testing/arbitraries';
 import { bundledPool } from '@/data/bundledList';
 
-import { RunDriver } from './runDriver';
 import { sendsOf } from './send';
 
 /** Plays a whole run with random entries, calling `look` at every step. */
 function play(settings, seed, look = () => {}) {
-  const driver = new RunDriver({ settings, seed, pool: bundledPool(seed) });
+  const driver = driverOf({ settings, seed, pool: bundledPool(seed) });
   const dice = new Dice(seed, 'test');
   const awarded = [];
   look(driver);

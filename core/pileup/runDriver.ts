@@ -1,6 +1,4 @@
 import { MAX_ENTRIES } from '@/constants/rules';
-import { gameOf } from '@/core/kinds';
-import type { Preview } from '@/core/onAir/intent';
 import type { Completion, JudgedEntry, RunEvent, Tally } from '@/core/run';
 import { isOfOtherLayout } from '@/core/typing/layouts';
 
@@ -11,14 +9,14 @@ import type { Send } from './send';
 
 /** The clock and the log of a run of any kind. They reproduce it exactly. */
 export class RunDriver {
-  private readonly game: Game;
   private readonly log: RunEvent[] = [];
   private readonly entries: JudgedEntry[] = [];
   private nowMs = 0;
 
-  constructor(readonly scenario: Scenario) {
-    this.game = gameOf(scenario);
-  }
+  constructor(
+    readonly scenario: Scenario,
+    readonly game: Game,
+  ) {}
 
   get soundEndMs(): number {
     return this.game.soundEndMs;
@@ -72,10 +70,6 @@ export class RunDriver {
           ? { text, kind: 'otherLayout' }
           : (this.apply({ type: 'entry', atMs, text }) ?? []),
       );
-  }
-
-  preview(typed: string): Preview | undefined {
-    return this.game.preview?.(typed);
   }
 
   /** The verdicts that `enter` does not give, such as on a contact that logs itself. */

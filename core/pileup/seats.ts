@@ -1,7 +1,7 @@
 import { FIRST_SENDS_WITHIN_MS } from '@/constants/rules';
 import { Dice } from '@/core/random';
+import type { RunSettings } from '@/core/settings';
 
-import type { Scenario } from './game';
 import { placePans } from './pan';
 import { freePitch, openingPitches, pitchBand } from './pitch';
 import type { Station } from './send';
@@ -9,11 +9,17 @@ import type { Station } from './send';
 /** Where a caller is heard. An empty seat keeps its pitch, so a newcomer always fits. */
 export type Seat = Pick<Station, 'place' | 'pan' | 'pitchHz'>;
 
+/** What decides the seats of a run. */
+interface Seating {
+  settings: RunSettings;
+  seed: number;
+}
+
 /** The seats in the order in which they are filled, each with its first send's delay. */
 export function openingSeats({
   settings,
   seed,
-}: Scenario): (Seat & { delayMs: number })[] {
+}: Seating): (Seat & { delayMs: number })[] {
   const dice = new Dice(seed, 'opening');
   const band = pitchBand(settings.pitchSpreadHz);
   const pitches = openingPitches(band, settings.callers, dice);
@@ -28,7 +34,7 @@ export function openingSeats({
 
 /** The pitch of the caller who takes an empty seat in this turn. */
 export const newcomerPitch = (
-  { settings, seed }: Scenario,
+  { settings, seed }: Seating,
   seats: readonly Seat[],
   empty: Seat,
   turn: number,

@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { isPublishable, isRanked } from '@/core/kinds';
 import { drillPlan } from '@/core/kinds/drill';
 import { upTo } from '@/core/numbers';
-import { rerun } from '@/core/pileup/rerun';
+import { rerun } from '@/core/rerun';
 import { DEFAULT_OPTIONS, DEFAULT_RUN_SETTINGS } from '@/core/settings';
 import { bundledGroups, bundledList } from '@/data/bundledList';
 import { playedRun, simulatedRun } from '@/tools/simulation/operator';

@@ -1,5 +1,5 @@
 import type { CallList } from '@/core/calls/callList';
-import { rerun } from '@/core/pileup/rerun';
+import { rerun } from '@/core/rerun';
 import { DEFAULT_RUN_SETTINGS } from '@/core/settings';
 
 import { tapeSettings, type Tape } from './tape';

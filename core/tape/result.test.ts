@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { RunDriver } from '@/core/pileup/runDriver';
-import { rerun } from '@/core/pileup/rerun';
+import { driverOf } from '@/core/kinds';
+import { rerun } from '@/core/rerun';
 import { DEFAULT_RUN_SETTINGS } from '@/core/settings';
 import { scenarioOf } from '@/core/testing/played';
 
@@ -16,7 +16,7 @@ test('a result shows each tenth of the tape, and counts entries that named nobod
     tape.seed,
   );
   const calls = rerun(scenario, []).results.map(({ call }) => call);
-  const driver = new RunDriver(scenario);
+  const driver = driverOf(scenario);
   driver.advanceTo(301_000);
   for (const call of [...calls.slice(0, 25), calls[0], 'QRZ', `${calls[99]}X`])
     driver.enter(call);

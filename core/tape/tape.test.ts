@@ -2,8 +2,8 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { BUNDLED_LIST_ID } from '@/constants/rules';
+import { driverOf } from '@/core/kinds';
 import { upTo } from '@/core/numbers';
-import { RunDriver } from '@/core/pileup/runDriver';
 import { sendsOf } from '@/core/pileup/send';
 import { DEFAULT_RUN_SETTINGS } from '@/core/settings';
 import { anySeed } from '@/core/testing/arbitraries';
@@ -58,7 +58,7 @@ test('a stall loses no send, and the end cuts none off', () => {
 test('a call counts once, from its first send until 5 s after the sound ends', () => {
   const tape = makeTape({ ...DEFAULT_RUN_SETTINGS, runLengthSec: 60 }, 1);
   const [first, second, third] = untouched(tape);
-  const driver = new RunDriver(scenarioFor(tape));
+  const driver = driverOf(scenarioFor(tape));
   const enter = (atMs, text) =>
     driver.apply({ type: 'entry', atMs, text })?.kind;
   expect([

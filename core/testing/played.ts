@@ -1,8 +1,7 @@
 import * as fc from 'fast-check';
 
 import { OPTIONS, SETTINGS } from '@/constants/settings';
-import { runSettingsOf } from '@/core/kinds';
-import { RunDriver } from '@/core/pileup/runDriver';
+import { driverOf, runSettingsOf } from '@/core/kinds';
 import { Dice } from '@/core/random';
 import { bundledList } from '@/data/bundledList';
 
@@ -45,7 +44,7 @@ export function anythingTyped(driver, dice) {
     .shuffled(driver.active)
     .map((it) => it.call);
   const typed = [call, call, call.slice(1), `${call} ${other}`, 'QRZ?'];
-  if (!driver.preview('')) return dice.shuffled(typed)[0];
+  if (!driver.game.refuses) return dice.shuffled(typed)[0];
   const worked = driver.active.find((it) =>
     driver.figures.working?.startsWith(it.call),
   );
@@ -70,10 +69,10 @@ export function playLive(
   scenario,
   { handSeed = 1, stalls = true, stopAtMs = Infinity } = {},
 ) {
-  const driver = new RunDriver(scenario);
+  const driver = driverOf(scenario);
   const dice = new Dice(handSeed, 'hand');
   // On air, callers can be heard only while the operator is not sending.
-  const typingChance = driver.preview('') ? 0.1 : 0.5;
+  const typingChance = driver.game.refuses ? 0.1 : 0.5;
   const queued = [];
   let clockMs = 0;
   let queuedUntilMs = 0;

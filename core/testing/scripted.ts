@@ -1,9 +1,9 @@
-import { RunDriver } from '@/core/pileup/runDriver';
+import { driverOf } from '@/core/kinds';
 import { DEFAULT_SETTINGS } from '@/core/settings';
 
 /** A pileup whose whole pool is these calls, at 20 WPM and full strength. */
 export function scripted(calls, changes = {}, seed = 1) {
   const entrants = calls.map((call) => ({ call, wpm: 20, gainDb: 0 }));
   const settings = { ...DEFAULT_SETTINGS, callers: calls.length, ...changes };
-  return new RunDriver({ settings, seed, pool: (turn) => entrants[turn] });
+  return driverOf({ settings, seed, pool: (turn) => entrants[turn] });
 }

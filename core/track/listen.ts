@@ -1,7 +1,7 @@
 import { FIRST_KEY_DOWN_MS, LEAD_IN_MS } from '@/constants/rules';
+import { driverOf } from '@/core/kinds';
 import { ditMs } from '@/core/morse/timing';
 import type { Scenario } from '@/core/pileup/game';
-import { RunDriver } from '@/core/pileup/runDriver';
 import { isOwn, sendAt, type Send, type Station } from '@/core/pileup/send';
 import {
   listenerSettingsOf,
@@ -16,7 +16,7 @@ const SAMPLE_MS = 7000;
 
 /** The first seconds of a run with these settings, and each result tone. */
 export function sampleTrack(scenario: Scenario): Track {
-  const driver = new RunDriver(scenario);
+  const driver = driverOf(scenario);
   // On air the callers come only after your CQ.
   const cq = driver.forecast(FIRST_KEY_DOWN_MS).find(isOwn);
   const toMs = Math.ceil(cq?.endMs ?? 0) + SAMPLE_MS;

@@ -2,7 +2,7 @@ import { test as base, expect } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 
-import { RunDriver } from '@/core/pileup/runDriver';
+import { driverOf } from '@/core/kinds';
 import { DEFAULT_SETTINGS } from '@/core/settings';
 import { bundledPool } from '@/data/bundledList';
 import { historyOn, WatchedStore } from '@/tools/simulation/watchedStore';
@@ -78,7 +78,7 @@ export class App {
   /** Scores exactly this much under PATIENT, shedding points by wrong attempts. */
   async score(total) {
     const settings = { ...DEFAULT_SETTINGS, ...PATIENT };
-    const twin = new RunDriver({
+    const twin = driverOf({
       settings,
       seed: SEED,
       pool: bundledPool(SEED),

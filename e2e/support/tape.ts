@@ -1,4 +1,4 @@
-import { rerun } from '@/core/pileup/rerun';
+import { rerun } from '@/core/rerun';
 import { DEFAULT_RUN_SETTINGS } from '@/core/settings';
 import { readTapeCode } from '@/core/tape/readCode';
 import { tapeSettings } from '@/core/tape/tape';

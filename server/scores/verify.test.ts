@@ -5,9 +5,8 @@ import { describe, expect, test } from 'vitest';
 
 import { MAX_ENTRIES } from '@/constants/rules';
 import { submissionFor } from '@/core/api/scores';
-import { runSettingsOf } from '@/core/kinds';
-import { MAX_HOLDS } from '@/core/pileup/rerun';
-import { runFrom } from '@/core/run';
+import { runFrom, runSettingsOf } from '@/core/kinds';
+import { MAX_HOLDS } from '@/core/rerun';
 import { makeTape } from '@/core/tape/madeCode';
 import { tapeSettings } from '@/core/tape/tape';
 import { anySeed, anySettings } from '@/core/testing/arbitraries';

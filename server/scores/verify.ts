@@ -3,7 +3,7 @@ import { logSchema, type Submission } from '@/core/api/scores';
 import { signatureText } from '@/core/bests/signature';
 import { kindOf } from '@/core/kinds';
 import type { Scenario } from '@/core/pileup/game';
-import { MAX_HOLDS, rerun } from '@/core/pileup/rerun';
+import { MAX_HOLDS, rerun } from '@/core/rerun';
 import type { Tally } from '@/core/run';
 import {
   DEFAULT_RUN_SETTINGS,

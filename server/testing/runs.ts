@@ -1,7 +1,7 @@
 import { MAX_ENTRIES, MAX_ENTRY_LENGTH } from '@/constants/rules';
 import { submissionFor, type Submission } from '@/core/api/scores';
 import type { RunDriver } from '@/core/pileup/runDriver';
-import { MAX_HOLDS } from '@/core/pileup/rerun';
+import { MAX_HOLDS } from '@/core/rerun';
 import { DEFAULT_RUN_SETTINGS, type RunSettings } from '@/core/settings';
 import { tapeSettings, type Tape } from '@/core/tape/tape';
 import { playedRun } from '@/tools/simulation/operator';

@@ -4,10 +4,9 @@ import { describe, expect, test } from 'vitest';
 
 import { BackupRefused, readBackup } from '@/core/backup/file';
 import { sourceOfList } from '@/core/calls/ownList';
-import { runSettingsOf } from '@/core/kinds';
+import { runFrom, runSettingsOf } from '@/core/kinds';
 import { drillPlan } from '@/core/kinds/drill';
 import { missesId } from '@/core/progress/drill';
-import { runFrom } from '@/core/run';
 import { DEFAULT_SETTINGS } from '@/core/settings';
 import { dailyTape } from '@/core/tape/daily';
 import { tapeSettings } from '@/core/tape/tape';

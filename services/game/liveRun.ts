@@ -1,9 +1,8 @@
-import { kindOf } from '@/core/kinds';
-import type { Preview } from '@/core/onAir/intent';
-import type { Figures, Verdict } from '@/core/pileup/game';
-import { RunDriver } from '@/core/pileup/runDriver';
+import { driverOf, kindOf, runFrom } from '@/core/kinds';
+import type { Figures, Game, Verdict } from '@/core/pileup/game';
+import type { RunDriver } from '@/core/pileup/runDriver';
 import type { Pool } from '@/core/pileup/pool';
-import { runFrom, type Run, type RunStart } from '@/core/run';
+import type { Run, RunStart } from '@/core/run';
 import { wideFilter, type Filter } from '@/core/signal/filter';
 import { liveTrack } from '@/core/track/track';
 import type { AudioHost } from '@/services/audio/host';
@@ -40,7 +39,7 @@ export class LiveRun {
     private readonly listener: LiveRunListener,
   ) {
     const { setup: settings, seed, algoVersion } = start;
-    this.driver = new RunDriver({ settings, seed, pool, algoVersion });
+    this.driver = driverOf({ settings, seed, pool, algoVersion });
     this.playback = new Playback(
       host,
       liveTrack(this.driver),
@@ -68,12 +67,11 @@ export class LiveRun {
   /** It reads the clock first, since a message may have ended since the last tick. */
   refuses(typed: string): boolean {
     this.driver.advanceTo(this.playback.now());
-    return this.preview(typed)?.to === 'refuse';
+    return this.game.refuses?.(typed) ?? false;
   }
 
-  /** What entering this would do, in a kind of run that tells beforehand. */
-  preview(typed: string): Preview | undefined {
-    return this.driver.preview(typed);
+  get game(): Game {
+    return this.driver.game;
   }
 
   /** The run as it should be found if the app is killed now. */

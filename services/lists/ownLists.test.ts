@@ -2,8 +2,8 @@ import { createHash } from 'node:crypto';
 import { expect, test } from 'vitest';
 
 import { addsTo, listCopySchema } from '@/core/calls/ownList';
+import { driverOf } from '@/core/kinds';
 import { upTo } from '@/core/numbers';
-import { RunDriver } from '@/core/pileup/runDriver';
 import { DEFAULT_RUN_SETTINGS as settings } from '@/core/settings';
 import { filesIn } from '@/tools/simulation/callFiles';
 
@@ -29,7 +29,7 @@ test('lower case, duplicates and unsendable calls never reach a pileup', async (
       .map((turn) => pool(turn)?.call)
       .sort(),
   ).toEqual(['K0ZZ', 'N3QQ', undefined]);
-  const driver = new RunDriver({ settings, seed: 1, pool });
+  const driver = driverOf({ settings, seed: 1, pool });
   driver.advanceTo(60_000);
   expect(driver.active).toEqual([]);
 });

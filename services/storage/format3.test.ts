@@ -2,7 +2,7 @@
 import { expect, test } from 'vitest';
 
 import { callsIdOf } from '@/core/calls/callList';
-import { rerun } from '@/core/pileup/rerun';
+import { rerun } from '@/core/rerun';
 import { drillListNamed } from '@/core/progress/drill';
 import { BUNDLED_GROUPS, bundledListNamed } from '@/data/bundledList';
 import { exchangeList } from '@/data/exchangeList';

@@ -1,8 +1,9 @@
 import * as z from 'zod';
 
+import { isComplete } from '@/core/kinds';
 import { isSendable } from '@/core/morse/timing';
 import { isPossible } from '@/core/possibleRun';
-import { ENDINGS, isComplete, type CallerResult, type Run } from '@/core/run';
+import { ENDINGS, type CallerResult, type Run } from '@/core/run';
 
 import type { Row } from './formats';
 import { enteredText, logRow, packLog, unpackLog } from './logRow';

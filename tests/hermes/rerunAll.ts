@@ -1,5 +1,5 @@
 // Runs under Hermes: plays each record again, and prints the tallies.
-import { rerun } from '@/core/pileup/rerun';
+import { rerun } from '@/core/rerun';
 import { readTapeCode } from '@/core/tape/readCode';
 import { tapeSettings } from '@/core/tape/tape';
 import { bundledList } from '@/data/bundledList';

@@ -1,9 +1,9 @@
-import { runSettingsOf } from '@/core/kinds';
+import { driverOf, runFrom, runSettingsOf } from '@/core/kinds';
 import type { Caller } from '@/core/pileup/caller';
-import { RunDriver } from '@/core/pileup/runDriver';
+import type { RunDriver } from '@/core/pileup/runDriver';
 import type { Pool } from '@/core/pileup/pool';
 import { Dice } from '@/core/random';
-import { runFrom, type Run } from '@/core/run';
+import type { Run } from '@/core/run';
 import { DEFAULT_RUN_SETTINGS, type RunSettings } from '@/core/settings';
 import { bundledList } from '@/data/bundledList';
 
@@ -33,7 +33,7 @@ export function playedRun(
 ): Run {
   const settings = runSettingsOf({ ...DEFAULT_RUN_SETTINGS, ...changes });
   const pool = givenPool ?? bundledList.pool(seed, settings);
-  const driver = new RunDriver({ settings, seed, pool });
+  const driver = driverOf({ settings, seed, pool });
   while (!driver.completion) act(driver);
   return runFrom(
     runStartFor(settings, seed),

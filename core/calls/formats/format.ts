@@ -1,4 +1,4 @@
-import type { Facts } from '@/core/onAir/exchanges/exchange';
+import type { Facts } from '@/core/calls/directory';
 
 import type { Steps } from '../steps';
 

@@ -1,4 +1,4 @@
-import { runFrom } from '@/core/run';
+import { runFrom } from '@/core/kinds';
 import { DEFAULT_SETTINGS } from '@/core/settings';
 import { WatchedStore } from '@/tools/simulation/watchedStore';
 import { rowsFor } from '@/tools/simulation/practice';

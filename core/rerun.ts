@@ -1,8 +1,8 @@
 import { MAX_ENTRIES } from '@/constants/rules';
-import type { RunEvent, Tally } from '@/core/run';
 
-import type { Scenario } from './game';
-import { RunDriver } from './runDriver';
+import { driverOf } from './kinds';
+import type { Scenario } from './pileup/game';
+import type { RunEvent, Tally } from './run';
 
 /** Far more stalls than a run can have: a new one needs the queue to run dry. */
 export const MAX_HOLDS = 1000;
@@ -46,7 +46,7 @@ export function rerun(
     !entries.some(({ text }) => UNTIDY.test(text)) &&
     isInOrder(log);
   if (!possible) return null;
-  const driver = new RunDriver(scenario);
+  const driver = driverOf(scenario);
   log.forEach((event) => driver.apply(event));
   driver.advanceTo(endedAtMs);
   const tally = driver.tally();

@@ -8,7 +8,7 @@ import { anyRunSettings, playLive, scenarioOf } from '@/core/testing/played';
 import { scripted } from '@/core/testing/scripted';
 
 import { rerun } from './rerun';
-import { sendsOf } from './send';
+import { sendsOf } from './pileup/send';
 
 const anyMode = anyRunSettings('pileup', 'ladder', 'tape');
 const nameOf = ({ station, startMs }) =>
