@@ -64,8 +64,11 @@ export const OPTIONS = {
   tape: offAtFirst(text(/./, '')),
   /** How callers on air behave: patient, polite, eager or unruly. */
   manners: choice<number>([0, 1, 2, 3], 1),
-  /** What callers on air send besides their call, for you to copy. */
-  exchange: choice(['none', 'serial', 'zone', 'state', 'name'], 'none'),
+  /** The event on air, named by what its callers send for you to copy. */
+  exchange: choice(
+    ['none', 'serial', 'zone', 'state', 'name', 'nameState', 'classSection'],
+    'none',
+  ),
 };
 
 /** The listener's own choices, which no exercise, link or stored setup changes. */
@@ -76,6 +79,12 @@ export const LISTENER_SETTINGS = {
   keepEarphonesAwake: toggle(false),
   /** The call that your station sends on air. */
   ownCall: text(/^[A-Z0-9/]{3,20}$/, 'N0CALL'),
+  /** The rest of your station. Each is empty until it is given. */
+  ownName: text(/^([A-Z]{2,12})?$/, ''),
+  /** A state, a province or DX. */
+  ownState: text(/^([A-Z]{2})?$/, ''),
+  /** Your number in a club, which you send in place of your state. */
+  ownNumber: text(/^\d{0,6}$/, ''),
 };
 
 /** All that a run is played with. The last two parts are in no signature. */

@@ -4,4 +4,12 @@ import { serial } from './serial';
 import { state } from './state';
 import { zone } from './zone';
 
-export const EXCHANGE_RULES = { none, serial, zone, state, name };
+export const EXCHANGE_RULES = {
+  none,
+  serial,
+  zone,
+  state,
+  name,
+  nameState: name,
+  classSection: name,
+};
