@@ -1,3 +1,4 @@
+import { signatureText } from './bests/signature';
 import { listIdOf } from './calls/ownList';
 import { runSettingsOf } from './kinds';
 import type { PlannedSetup } from './kinds/kind';
@@ -10,15 +11,24 @@ import {
   type RunSettings,
   type Settings,
 } from './settings';
+import { speedOf } from './speed';
 
-const FOR_A_LEARNER = {
+const ONE_CALLER = {
   callers: 1,
   baseWpm: 18,
   speedSpread: 0,
   strengthSpreadDb: 0,
-  farnsworthWpm: 10,
   noPortables: true,
 };
+
+const ONE_PATIENT_CALLER = {
+  ...ONE_CALLER,
+  mode: 'onAir',
+  manners: 0,
+  runLengthSec: 300,
+  farnsworthWpm: 10,
+  longestCall: 5,
+} as const;
 
 const ON_AIR = {
   mode: 'onAir',
@@ -29,90 +39,164 @@ const ON_AIR = {
   noise: 1,
 } as const;
 
-/** The exercises by purpose, easiest first, each as it differs from the standard run. */
-export const EXERCISES = {
-  learn: {
-    firstLesson: { ...FOR_A_LEARNER, repeats: 5, longestCall: 4 },
-    oneAtATime: {
-      ...FOR_A_LEARNER,
-      mode: 'onAir',
-      manners: 0,
-      runLengthSec: 300,
-      longestCall: 5,
-    },
-    clubNight: {
-      callers: 2,
-      baseWpm: 18,
-      runLengthSec: 180,
-      fist: 1,
-      speedSpread: 3,
-      strengthSpreadDb: 8,
-      noPortables: true,
-    },
-  },
-  copy: {
-    standard: {},
-    ladder: { mode: 'ladder' },
-    contest: {
-      callers: 4,
-      baseWpm: 28,
-      runLengthSec: 300,
-      repeats: 2,
-      clicks: 1,
-      qsb: 1,
-      noise: 1,
-    },
-    dxpedition: {
-      callers: 8,
-      baseWpm: 32,
-      runLengthSec: 300,
-      repeats: 4,
-      fist: 1,
-      chirp: 1,
-      qsb: 2,
-      noise: 2,
-    },
-  },
-  work: {
-    park: {
-      ...ON_AIR,
-      exchange: 'state',
-      baseWpm: 18,
-      speedSpread: 4,
-      fist: 1,
-    },
-    clubSprint: { ...ON_AIR, exchange: 'name', callers: 2, baseWpm: 26 },
-    serialContest: { ...ON_AIR, exchange: 'serial', baseWpm: 28 },
-    zoneContest: {
-      ...ON_AIR,
-      exchange: 'zone',
-      manners: 2,
-      callers: 5,
-      baseWpm: 30,
-    },
-    dxPileup: { ...ON_AIR, manners: 2, callers: 5, baseWpm: 28 },
-  },
-} satisfies Record<string, Record<string, Changes>>;
+const GENTLY_ON_AIR = {
+  ...ON_AIR,
+  speedSpread: 2,
+  strengthSpreadDb: 8,
+  qsb: 0,
+} as const;
 
-export type ExerciseGroup = keyof typeof EXERCISES;
-export type ExerciseId = {
-  [Group in ExerciseGroup]: keyof (typeof EXERCISES)[Group];
-}[ExerciseGroup];
+const PARK = {
+  ...ON_AIR,
+  exchange: 'state',
+  baseWpm: 18,
+  speedSpread: 4,
+  fist: 1,
+} as const;
+
+/**
+ * The app's exercises, each as it differs from the standard run. Any two differ
+ * in more than their speed, since an exercise keeps its name at every speed.
+ */
+export const EXERCISES = {
+  firstLesson: { ...ONE_CALLER, farnsworthWpm: 10, repeats: 5, longestCall: 4 },
+  oneAtATime: ONE_PATIENT_CALLER,
+  fullSpeed: { ...ONE_CALLER, baseWpm: 15 },
+  twoAtOnce: {
+    callers: 2,
+    baseWpm: 18,
+    runLengthSec: 180,
+    fist: 1,
+    speedSpread: 3,
+    strengthSpreadDb: 8,
+    noPortables: true,
+  },
+  threeAtOnce: { runLengthSec: 180, speedSpread: 3, strengthSpreadDb: 8 },
+  standard: {},
+  fastPileup: {
+    callers: 4,
+    baseWpm: 28,
+    runLengthSec: 300,
+    repeats: 2,
+    clicks: 1,
+    qsb: 1,
+    noise: 1,
+  },
+  dxpedition: {
+    callers: 8,
+    baseWpm: 32,
+    runLengthSec: 300,
+    repeats: 4,
+    fist: 1,
+    chirp: 1,
+    qsb: 2,
+    noise: 2,
+  },
+
+  patientHunter: { ...ONE_PATIENT_CALLER, exchange: 'state' },
+  smallTalk: { ...GENTLY_ON_AIR, exchange: 'state', callers: 1, baseWpm: 14 },
+  twoHunters: { ...GENTLY_ON_AIR, exchange: 'state', callers: 2, baseWpm: 16 },
+  park: { ...PARK, runLengthSec: 600 },
+  busyPark: { ...PARK, callers: 5, manners: 2, baseWpm: 20, qsb: 2 },
+
+  slowContest: {
+    ...GENTLY_ON_AIR,
+    exchange: 'nameState',
+    callers: 1,
+    baseWpm: 18,
+    farnsworthWpm: 12,
+  },
+  fieldDay: { ...ON_AIR, exchange: 'classSection', callers: 2, speedSpread: 3 },
+  serialContest: { ...ON_AIR, exchange: 'serial', baseWpm: 24 },
+  clubSprint: { ...ON_AIR, exchange: 'name', callers: 2, baseWpm: 26 },
+  zoneContest: {
+    ...ON_AIR,
+    exchange: 'zone',
+    manners: 2,
+    callers: 5,
+    baseWpm: 30,
+  },
+  dxPileup: { ...ON_AIR, manners: 2, callers: 5, baseWpm: 32 },
+
+  ladder: { mode: 'ladder' },
+} satisfies Record<string, Changes>;
+
+export type ExerciseId = keyof typeof EXERCISES;
 
 /** One of the app's has an id, one that the operator saved has a name, and Custom has neither. */
 export interface Exercise {
   id?: ExerciseId;
   name?: string;
   changes: Changes;
+  /** The speed at which it is played, if that is not its own. */
+  atWpm?: number;
 }
 
-export const exercisesIn = (group: ExerciseGroup): Exercise[] =>
-  Object.entries(EXERCISES[group]).map(([id, changes]) => ({
-    id: id as ExerciseId,
-    changes,
-  }));
+export const builtIn = (id: ExerciseId): Exercise => ({
+  id,
+  changes: EXERCISES[id],
+});
 
-export const EXERCISE_GROUPS = Object.keys(EXERCISES) as ExerciseGroup[];
+export const BUILT_IN = (Object.keys(EXERCISES) as ExerciseId[]).map(builtIn);
+
+/** The settings with an exercise's setup. The listener's settings stay, and so does an own call list. */
+export const withExercise = (
+  settings: RunSettings,
+  { changes }: Exercise,
+): RunSettings => ({
+  ...DEFAULT_RUN_SETTINGS,
+  ...(listIdOf(settings.callSource) !== null && {
+    callSource: settings.callSource,
+  }),
+  ...changes,
+  ...listenerSettingsOf(settings),
+});
+
+export const setupOfExercise = (exercise: Exercise): RunSettings =>
+  withExercise(DEFAULT_RUN_SETTINGS, exercise);
+
+/** Setups that differ only in their speeds have the same text. */
+const textAtAnySpeed = (setup: FullSetup): string =>
+  signatureText({
+    ...setup,
+    baseWpm: 0,
+    farnsworthWpm: setup.farnsworthWpm && 0,
+  });
+
+const BUILT_IN_BY_TEXT = new Map(
+  BUILT_IN.map((each) => [textAtAnySpeed(setupOfExercise(each)), each]),
+);
+
+/** The app's exercise that has this setup at some speed, on the bundled calls or an own list. */
+export const builtInOf = (setup: FullSetup): Exercise | undefined =>
+  BUILT_IN_BY_TEXT.get(
+    textAtAnySpeed(
+      listIdOf(setup.callSource) ? { ...setup, callSource: 'bundled' } : setup,
+    ),
+  );
+
+/**
+ * The exercise whose runs have this setup, if any. No pitch spread sets runs
+ * apart. One that has this speed comes first, and then the app's before a saved one.
+ */
+export function exerciseOf(
+  setup: FullSetup,
+  saved: Exercise[],
+): Exercise | undefined {
+  const settings = { ...DEFAULT_RUN_SETTINGS, ...setup };
+  const text = textAtAnySpeed(setup);
+  const alike = [
+    builtInOf(setup) ?? [],
+    saved.filter(
+      (each) => textAtAnySpeed(withExercise(settings, each)) === text,
+    ),
+  ].flat();
+  const atWpm = speedOf(setup);
+  return (
+    alike.find((each) => speedOf(setupOfExercise(each)) === atWpm) ??
+    (alike[0] && { ...alike[0], atWpm })
+  );
+}
 
 /** How a run with these settings differs from the standard one, whatever the listener's settings. */
 function changesIn(settings: RunSettings): Changes {
@@ -128,48 +212,23 @@ function changesIn(settings: RunSettings): Changes {
   );
 }
 
-/** The settings with an exercise's setup. The listener's settings stay, and so does an own call list. */
-const withExercise = (
-  settings: RunSettings,
-  { changes }: Exercise,
-): RunSettings => ({
-  ...DEFAULT_RUN_SETTINGS,
-  ...(listIdOf(settings.callSource) !== null && {
-    callSource: settings.callSource,
-  }),
-  ...changes,
-  ...listenerSettingsOf(settings),
-});
-
-const withBuiltIn = (saved: Exercise[]): Exercise[] => [
-  ...saved,
-  ...EXERCISE_GROUPS.flatMap(exercisesIn),
-];
-
 /** The exercise whose choice would change nothing that these settings play. */
-export function chosenExercise(settings: Settings): Exercise {
-  const changes = changesIn(settings);
-  const inForce = JSON.stringify(changes);
-  return (
-    withBuiltIn(settings.savedExercises).find(
-      (exercise) =>
-        JSON.stringify(changesIn(withExercise(settings, exercise))) === inForce,
-    ) ?? { changes }
-  );
+export function unchangedExercise(settings: Settings): Exercise | undefined {
+  const inForce = JSON.stringify(changesIn(settings));
+  return [builtInOf(runSettingsOf(settings)) ?? [], settings.savedExercises]
+    .flat()
+    .find(
+      (each) =>
+        JSON.stringify(changesIn(withExercise(settings, each))) === inForce,
+    );
 }
 
-/** The exercise whose runs have this setup, if any. No pitch spread sets runs apart. */
-export function exerciseOf(
-  setup: FullSetup,
-  saved: Exercise[],
-): Exercise | undefined {
-  const names = Object.keys(fullSetupOf(setup)) as (keyof FullSetup)[];
-  const settings = { ...DEFAULT_RUN_SETTINGS, ...setup };
-  return withBuiltIn(saved).find((exercise) => {
-    const played = withExercise(settings, exercise);
-    return names.every((name) => played[name] === setup[name]);
-  });
-}
+/** The exercise that these settings play, at whatever speed and pitch spread. */
+export const chosenExercise = (settings: Settings): Exercise =>
+  unchangedExercise(settings) ??
+  exerciseOf(runSettingsOf(settings), settings.savedExercises) ?? {
+    changes: changesIn(settings),
+  };
 
 export const isCustom = ({ id, name }: Exercise): boolean =>
   id === undefined && name === undefined;
@@ -190,24 +249,19 @@ export const switchingTo = (
   replacedCustom: customChanges(settings),
 });
 
-export const choosing = (
-  exercise: Exercise,
-  settings: Settings,
-): Partial<Settings> => switchingTo(withExercise(settings, exercise), settings);
+/** The change of settings that saves the setup in force, over any that has this name. */
+export function savingAs(name: string, settings: Settings): Partial<Settings> {
+  const saved = { name, changes: changesIn(settings) };
+  const others = settings.savedExercises;
+  return {
+    savedExercises: others.some((each) => each.name === name)
+      ? others.map((each) => (each.name === name ? saved : each))
+      : [...others, saved],
+    ...(isCustom(chosenExercise(settings)) && { replacedCustom: null }),
+  };
+}
 
-/** The change of settings that gives the custom setup in force a name. */
-export const savingAs = (
-  name: string,
-  settings: Settings,
-): Partial<Settings> => ({
-  savedExercises: [
-    ...settings.savedExercises,
-    { name, changes: changesIn(settings) },
-  ],
-  replacedCustom: null,
-});
-
-/** A backup's settings, with those saved exercises of this device that it has no name for. */
+/** A backup's settings, with those saved exercises and the course of this device that it lacks. */
 export function keepingSaved(
   imported: Partial<Settings>,
   own: Settings,
@@ -216,5 +270,9 @@ export function keepingSaved(
   const others = own.savedExercises.filter(({ name }) =>
     savedExercises.every((each) => each.name !== name),
   );
-  return { ...imported, savedExercises: [...savedExercises, ...others] };
+  return {
+    ...imported,
+    savedExercises: [...savedExercises, ...others],
+    course: imported.course ?? own.course,
+  };
 }

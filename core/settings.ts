@@ -86,7 +86,12 @@ const changesSchema = runSettingsSchema.partial();
 
 export const SAVED_EXERCISES = { most: 50, nameLength: 30 };
 
-const ownSetupsSchema = z.object({
+export const COURSE_NAMES = ['callsigns', 'parks', 'contests'] as const;
+export type CourseName = (typeof COURSE_NAMES)[number];
+
+const exerciseChoicesSchema = z.object({
+  /** The course that the operator follows; null until they have been asked. */
+  course: z.enum(COURSE_NAMES).nullable(),
   savedExercises: z.array(
     z.object({
       name: z.string().min(1).max(SAVED_EXERCISES.nameLength),
@@ -99,8 +104,10 @@ const ownSetupsSchema = z.object({
 
 export const settingsSchema = runSettingsSchema
   .extend(consentSchema.shape)
-  .extend(ownSetupsSchema.shape);
-export type Settings = RunSettings & Consent & z.infer<typeof ownSetupsSchema>;
+  .extend(exerciseChoicesSchema.shape);
+export type Settings = RunSettings &
+  Consent &
+  z.infer<typeof exerciseChoicesSchema>;
 
 const defaultsOf = <T extends Table>(table: T): ValuesOf<T> =>
   mapped(table, ({ initial }) => initial) as ValuesOf<T>;
@@ -114,6 +121,7 @@ export const DEFAULT_SETTINGS: Settings = {
   autoConfirmedAt: null,
   autoConfirmedFor: null,
   autoConfirmedEarlierFor: [],
+  course: null,
   savedExercises: [],
   replacedCustom: null,
 };

@@ -12,7 +12,7 @@ test('a standard setup names no option', () => {
 
 test.each([
   [
-    EXERCISES.learn.firstLesson,
+    EXERCISES.firstLesson,
     'One speed · Equal strength · Farnsworth 10 WPM · Calls up to 4 characters · No portables',
   ],
   [

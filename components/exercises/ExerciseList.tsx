@@ -6,15 +6,15 @@ import { Pill } from '@/components/common/Pill';
 import { RoundButton } from '@/components/common/RoundButton';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { Words } from '@/components/common/Words';
+import { choosing, stepsIn } from '@/core/courses/courses';
 import {
-  choosing,
+  builtIn,
   chosenExercise,
   customChanges,
-  EXERCISE_GROUPS,
-  exercisesIn,
   isCustom,
   type Exercise,
 } from '@/core/exercises';
+import { COURSE_NAMES } from '@/core/settings';
 import { useListName } from '@/hooks/useOwnLists';
 import { t } from '@/i18n';
 import { useSettings } from '@/store/useSettings';
@@ -76,10 +76,13 @@ export function ExerciseList({
         aria-label={t('exercises.title')}
         style={layout.stack}
       >
-        {[...EXERCISE_GROUPS, 'own' as const].map((group) => (
+        {[...COURSE_NAMES, 'own' as const].map((group) => (
           <View key={group} style={layout.tight}>
             <SectionLabel>{t(`exercises.group.${group}`)}</SectionLabel>
-            {(group === 'own' ? own : exercisesIn(group)).map(row)}
+            {(group === 'own'
+              ? [builtIn('ladder'), ...own]
+              : stepsIn(group).map(({ id }) => builtIn(id))
+            ).map(row)}
           </View>
         ))}
       </View>

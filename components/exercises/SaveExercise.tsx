@@ -4,12 +4,7 @@ import { Field } from '@/components/common/Field';
 import { Pill } from '@/components/common/Pill';
 import { PillRow } from '@/components/common/PillRow';
 import { Sheet } from '@/components/common/Sheet';
-import {
-  EXERCISE_GROUPS,
-  exercisesIn,
-  savingAs,
-  type Exercise,
-} from '@/core/exercises';
+import { BUILT_IN, savingAs, type Exercise } from '@/core/exercises';
 import { SAVED_EXERCISES } from '@/core/settings';
 import { t } from '@/i18n';
 import { useSettings } from '@/store/useSettings';
@@ -20,11 +15,7 @@ function problemWith(name: string, saved: Exercise[]): string | undefined {
   if (saved.length >= SAVED_EXERCISES.most)
     return t('exercises.tooMany', { count: SAVED_EXERCISES.most });
   if (name === '') return t('exercises.nameNeeded');
-  const taken = [
-    ...saved,
-    ...EXERCISE_GROUPS.flatMap(exercisesIn),
-    { changes: {} },
-  ].some(
+  const taken = [...saved, ...BUILT_IN, { changes: {} }].some(
     (exercise) => exerciseName(exercise).toLowerCase() === name.toLowerCase(),
   );
   return taken ? t('exercises.nameTaken') : undefined;

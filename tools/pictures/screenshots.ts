@@ -22,7 +22,7 @@ const PHONE = {
 };
 const LAPTOP = { viewport: { width: 1280, height: 800 } };
 
-const ON_AIR = { ...EXERCISES.work.dxPileup, repeats: null };
+const ON_AIR = { ...EXERCISES.dxPileup, repeats: null };
 /** Long enough for a contact with no exchange to log itself. */
 const CONTACT_MS = 11_000;
 
