@@ -26,7 +26,7 @@ export interface ModelOperator {
 const NEAR_HZ = 80;
 const UNMASKED = 0.75;
 /** How often it types a wrong call after a failure, rather than nothing. */
-const GUESSING = 0.4;
+export const GUESSING = 0.4;
 const LOOK_AHEAD_MS = 2000;
 
 /** A model with this limit, and habits that are drawn from the seed. */
@@ -55,7 +55,11 @@ function nextToFollow(
     .sort((a, b) => b.station.gainDb - a.station.gainDb)[0];
 }
 
-function chanceOf(send: Send, driver: RunDriver, model: ModelOperator): number {
+export function chanceOf(
+  send: Send,
+  driver: RunDriver,
+  model: ModelOperator,
+): number {
   const { gainDb, pitchHz } = send.station;
   const wpm = overallWpm(send);
   const maskers = driver
