@@ -31,15 +31,15 @@ async function listNamed(id: string): Promise<CallList | undefined> {
   return bundledListNamed(id) ?? drillListNamed(id, BUNDLED_GROUPS);
 }
 
-async function listFor({
-  callSource,
-  ...filters
-}: CallChoice): Promise<CallList | null> {
+async function listFor(
+  { callSource, ...filters }: CallChoice,
+  operator: string | null,
+): Promise<CallList | null> {
   const id = listIdOf(callSource);
   if (id !== null) return ownLists.open(id).catch(unreadable);
   const { bundledList, bundledGroups } = await loadBundledList();
   return callSource === 'weakSpots'
-    ? weakSpotsList(bundledGroups, filters)
+    ? weakSpotsList(bundledGroups, filters, operator)
     : bundledList;
 }
 
@@ -73,9 +73,10 @@ function unloaded(error: unknown): never {
 export async function openCallList(
   choice: CallChoice,
   listId?: string,
+  operator: string | null = null,
 ): Promise<CallList> {
   const list = await (
-    listId ? listNamed(callsIdOf(listId)) : listFor(choice)
+    listId ? listNamed(callsIdOf(listId)) : listFor(choice, operator)
   ).catch(unloaded);
   if (!list) throw new NoCalls(t('lists.noCalls.missing'));
   if (list.count(choice) === 0) throw new NoCalls(t('lists.noCalls.filtered'));

@@ -45,28 +45,17 @@ interface Followed {
   passed: Send[];
 }
 
-function followedIn(results: readonly CallerResult[]): Followed {
+export function followed(results: readonly CallerResult[]): Followed {
   const sends = results.map(sendsOf);
   const copies = results.map((caller, i) => attentionTo(caller, sends[i]));
   const caught = copies.map((copy) => copy?.send);
   const busyDuring = overlapsWith(copies.filter((copy) => copy !== undefined));
-  const passed: Send[] = [];
-  for (let i = 0; i < sends.length; i++) {
-    for (const send of sends[i]!) {
-      if (send === caught[i]) break;
-      if (busyDuring(send) === 0) passed.push(send);
-    }
-  }
+  const passed = sends
+    .flatMap((own, i) =>
+      caught[i] ? own.slice(0, own.indexOf(caught[i])) : own,
+    )
+    .filter((send) => busyDuring(send) === 0);
   return { caught, passed };
-}
-
-let latest: { results: readonly CallerResult[]; sends: Followed } | undefined;
-
-/** A digest asks this three times of one run, so the latest answer is kept. */
-export function followed(results: readonly CallerResult[]): Followed {
-  if (latest?.results !== results)
-    latest = { results, sends: followedIn(results) };
-  return latest.sends;
 }
 
 /**
@@ -74,19 +63,15 @@ export function followed(results: readonly CallerResult[]): Followed {
  * whose every send came during another's copy was never listened to.
  */
 export function listenedMisses({ results, entries }: Tally): CallerResult[] {
-  const listenedTo = new Set<string | null>();
-  for (const { station } of followed(results).passed)
-    listenedTo.add(station.call);
-  for (const { match, call } of entries)
-    if (match !== 'copied') listenedTo.add(call);
-  const mistyped: CallerResult[] = [];
-  const others: CallerResult[] = [];
-  for (const caller of results) {
-    if (!wasMissed(caller)) continue;
-    if (caller.wrongAttempts > 0) mistyped.push(caller);
-    else if (listenedTo.has(caller.call)) others.push(caller);
-  }
-  return mistyped.concat(others);
+  const listenedTo = new Set([
+    ...followed(results).passed.map(({ station }) => station.call),
+    ...entries.map(({ call }) => call),
+  ]);
+  const misses = results.filter(wasMissed);
+  return [
+    ...misses.filter(({ wrongAttempts }) => wrongAttempts > 0),
+    ...misses.filter((it) => it.wrongAttempts === 0 && listenedTo.has(it.call)),
+  ];
 }
 
 /** How many callers were copied cleanly from their first send, and out of how many. */

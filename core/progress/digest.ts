@@ -1,14 +1,11 @@
 import { summaryOf, type RunSummary } from '@/core/bests/group';
 import { kindOf } from '@/core/kinds';
 import type { Share } from '@/core/numbers';
+import { copyRate } from '@/core/review/figures';
 import type { GroupRef, Run } from '@/core/run';
 import type { FullSetup } from '@/core/settings';
 
-import {
-  callOutcomesIn,
-  callOutcomesText,
-  type CallOutcomes,
-} from './callOutcomes';
+import { callOutcomesOf, type CallOutcomes } from './callOutcomes';
 import {
   evidenceIn,
   hadListener,
@@ -22,24 +19,27 @@ import {
  */
 export const DIGEST_VERSION = 4;
 
-/**
- * All that lists and Progress need of a run. Thousands are read at a launch and
- * few are looked into, so the long parts stay text until they are wanted.
- */
-export interface Digest extends RunSummary {
+/** All that lists and Progress need of a run. */
+export interface Digest extends RunSummary, CallOutcomes {
+  /** Its calls copied, or on air its good contacts. */
+  good: number;
   /** Null for a run that does not measure the copy speed. */
-  evidence: string | null;
+  evidence: Evidence | null;
   /** It had Farnsworth spacing, so its evidence is by overall speed. */
   spaced: boolean;
   firstHearings: Share;
-  calls: string;
 }
+
+export const goodCount = (run: Run): number =>
+  kindOf(run.setup).twoWay ? run.total : copyRate(run.results).copied;
 
 export function digestOf(run: Run): Digest {
   const kind = kindOf(run.setup);
   return {
     ...summaryOf(run),
-    evidence: measuresSpeed(run) ? JSON.stringify(evidenceIn(run)) : null,
+    ...callOutcomesOf(run),
+    good: goodCount(run),
+    evidence: measuresSpeed(run) ? evidenceIn(run) : null,
     spaced: run.results.some(
       ({ wpm, farnsworthWpm }) => (farnsworthWpm ?? wpm) < wpm,
     ),
@@ -47,31 +47,10 @@ export function digestOf(run: Run): Digest {
       kind.excludes(run, 'bests') || !hadListener(run)
         ? [0, 0]
         : kind.firstHearings(run),
-    calls: callOutcomesText(run),
   };
 }
 
-export const evidenceOf = ({ evidence }: Digest): Evidence | null =>
-  evidence === null ? null : JSON.parse(evidence);
-
-/** A digest that has been opened, with its group. */
-export interface OpenDigest extends GroupRef, RunSummary, CallOutcomes {
+/** One of the latest runs, with what its group says of it. */
+export interface OpenDigest extends Digest, GroupRef {
   setup: FullSetup;
-  evidence: Evidence | null;
 }
-
-export const openDigest = (
-  {
-    algoVersion,
-    setupSignature,
-    setup,
-  }: GroupRef & { setup: FullSetup | null },
-  digest: Digest,
-): OpenDigest => ({
-  ...digest,
-  ...callOutcomesIn(digest.calls),
-  evidence: evidenceOf(digest),
-  algoVersion,
-  setupSignature,
-  setup: setup!,
-});

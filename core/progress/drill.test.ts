@@ -10,7 +10,7 @@ import { bundledGroups, bundledList } from '@/data/bundledList';
 import { playedRun, simulatedRun } from '@/tools/simulation/operator';
 
 import { listenedMisses } from './attention';
-import { digestOf, openDigest } from './digest';
+import { digestOf } from './digest';
 import {
   drillListNamed,
   missesId,
@@ -18,7 +18,7 @@ import {
   weakSpotsId,
   weakSpotsListOf,
 } from './drill';
-import { confusionTrends, dueCalls, weakSpotsIn } from './weakSpots';
+import { confusionTrends, dueCalls, dueDrill, weakSpotsIn } from './weakSpots';
 
 const drawn = (list, seed, turns, filters = DEFAULT_OPTIONS) => {
   const pool = list.pool(seed, filters);
@@ -75,12 +75,23 @@ describe('missed calls', () => {
     expect(drawn(list, 1, 12)).toContain('K1ABC');
   });
 
+  test('a drill is due once three calls wait and three other runs have passed', () => {
+    const setup = DEFAULT_RUN_SETTINGS;
+    const run = digest({ setup, missed: ['K1A', 'K2A', 'K3A'] });
+    const fewer = { ...run, missed: ['K1A', 'K2A'] };
+    const drilled = { ...run, ...drillPlan(setup) };
+    expect(dueDrill([run, run, run], setup)).toEqual(drillPlan(setup));
+    expect(dueDrill([run, run], setup)).toBeNull();
+    expect(dueDrill([fewer, fewer, fewer], setup)).toBeNull();
+    expect(dueDrill([run, run, drilled], setup)).toBeNull();
+  });
+
   test('a caller whom the end cut off was not missed', () => {
     const run = simulatedRun(3, { callers: 10 });
     const cutOff = run.results.filter((each) => each.cutOff);
     expect(cutOff).not.toEqual([]);
     for (const { call } of cutOff) {
-      expect(openDigest(run, digestOf(run)).missed).not.toContain(call);
+      expect(digestOf(run).missed).not.toContain(call);
       expect(missesId(run)).not.toContain(call);
     }
   });

@@ -15,32 +15,20 @@ export type Evidence = SpeedCount[];
 const TOO_LATE_MS = 2000;
 
 /** Adds up counts, so that each speed appears once. */
-class SpeedTotals {
-  private readonly bySpeed = new Map<number, SpeedCount>();
-
-  add(wpm: number, successes: number, failures: number): void {
-    let total = this.bySpeed.get(wpm);
-    if (!total) this.bySpeed.set(wpm, (total = [wpm, 0, 0]));
-    total[1] += successes;
-    total[2] += failures;
-  }
-
-  evidence(): Evidence {
-    const totals: Evidence = [];
-    // Two decimals keep a stored row short.
-    this.bySpeed.forEach((total, wpm) =>
-      totals.push([wpm, total[1], Math.round(100 * total[2]) / 100]),
-    );
-    return totals.sort((a, b) => a[0] - b[0]);
-  }
-}
-
-/** The evidence of several runs together. */
 export function pooled(counts: readonly SpeedCount[]): Evidence {
-  const totals = new SpeedTotals();
-  // Hermes runs this several times faster without destructuring.
-  counts.forEach((count) => totals.add(count[0], count[1], count[2]));
-  return totals.evidence();
+  const bySpeed = new Map<number, SpeedCount>();
+  for (const [wpm, successes, failures] of counts) {
+    const total = bySpeed.get(wpm) ?? [wpm, 0, 0];
+    bySpeed.set(wpm, [wpm, total[1] + successes, total[2] + failures]);
+  }
+  // Two decimals keep a stored row short.
+  return Array.from(bySpeed.values())
+    .map(([wpm, successes, failures]): SpeedCount => [
+      wpm,
+      successes,
+      Math.round(100 * failures) / 100,
+    ])
+    .sort(([a], [b]) => a - b);
 }
 
 /** With Farnsworth spacing, a send counts at the speed of the whole call. */
@@ -54,15 +42,19 @@ export const overallWpm = ({ station }: Send): number =>
  */
 export function evidenceIn({ results, endedAtMs }: Tally): Evidence {
   const { caught, passed } = followed(results);
-  const totals = new SpeedTotals();
-  for (const send of caught) if (send) totals.add(overallWpm(send), 1, 0);
+  const successes = caught.filter((send) => send !== undefined);
   const failures = passed.filter(
     ({ endMs }) => endMs <= endedAtMs - TOO_LATE_MS,
   );
   const failuresDuring = overlapsWith(failures);
-  for (const send of failures)
-    totals.add(overallWpm(send), 0, 1 / failuresDuring(send));
-  return totals.evidence();
+  return pooled([
+    ...successes.map((send): SpeedCount => [overallWpm(send), 1, 0]),
+    ...failures.map((send): SpeedCount => [
+      overallWpm(send),
+      0,
+      1 / failuresDuring(send),
+    ]),
+  ]);
 }
 
 /** A shorter run is a false start, and would push a real one out of the ten. */

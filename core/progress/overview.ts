@@ -4,9 +4,10 @@ import {
   type GroupIndex,
 } from '@/core/bests/group';
 import { sum } from '@/core/numbers';
+import { countsFor } from '@/core/tape/hearing';
 
 import { RUNS_IN_FIGURE, type CopySpeed } from './copySpeed';
-import { openDigest, type Digest, type OpenDigest } from './digest';
+import type { Digest, OpenDigest } from './digest';
 import { LATELY_RUNS } from './weakSpots';
 import { speedOver, weeksOf, type Week, type WeekStart } from './week';
 
@@ -26,14 +27,30 @@ export interface Overview {
   weeks: Week[];
   /** The latest runs, newest first. */
   recent: OpenDigest[];
+  /** The whole history. */
+  groups: readonly GroupIndex<Digest>[];
+}
+
+/** Drilling a tape that somebody else played would give its calls away. */
+function recentDigestOf(
+  run: Digest,
+  groups: readonly GroupIndex<Digest>[],
+  operator: string | null,
+): OpenDigest {
+  const group = groups.find(({ runs }) => runs.includes(run))!;
+  const { algoVersion, setupSignature } = group;
+  const setup = group.setup!;
+  const missed = setup.tape && !countsFor(run, operator) ? [] : run.missed;
+  return { ...run, algoVersion, setupSignature, setup, missed };
 }
 
 export function overviewOf(
-  indexes: readonly GroupIndex<Digest>[],
+  groups: readonly GroupIndex<Digest>[],
   now: string,
   weekStart: WeekStart,
+  operator: string | null,
 ): Overview {
-  const all = indexes.flatMap(({ runs }) => runs).sort(oldestFirst);
+  const all = groups.flatMap(({ runs }) => runs).sort(oldestFirst);
   const latest = misdatedFirst(all, now).reverse();
   const counted = latest.filter(({ evidence }) => evidence);
   const lately = counted.slice(0, RUNS_IN_FIGURE);
@@ -41,12 +58,6 @@ export function overviewOf(
   const measuring = counted
     .filter((run) => run.spaced === spaced)
     .slice(0, RUNS_IN_FIGURE);
-  const recent = latest.slice(0, RECENT_RUNS).map((run) =>
-    openDigest(
-      indexes.find(({ runs }) => runs.includes(run))!,
-      run,
-    ),
-  );
   return {
     speed: speedOver(measuring, spaced),
     spaced,
@@ -56,6 +67,9 @@ export function overviewOf(
       latest.filter(({ startedAt }) => startedAt <= now),
       weekStart,
     ),
-    recent,
+    recent: latest
+      .slice(0, RECENT_RUNS)
+      .map((run) => recentDigestOf(run, groups, operator)),
+    groups,
   };
 }

@@ -1,4 +1,6 @@
 import { passesFilters, type CallFilters } from '@/core/calls/callList';
+import { drillPlan, isDrill } from '@/core/kinds/drill';
+import type { Plan, PlannedSetup } from '@/core/kinds/kind';
 import { percentOf, sum } from '@/core/numbers';
 import { addUpConfusions, type Confusion } from '@/core/review/confusions';
 
@@ -44,6 +46,23 @@ export function dueCalls(
     .map(([call]) => call)
     .filter((call) => passesFilters(call, filters))
     .slice(0, MOST_DUE);
+}
+
+/** A drill is due after this many other runs, once this many calls wait. */
+const RUNS_BETWEEN_DRILLS = 3;
+const FEWEST_DUE = 3;
+
+/** The drill of weak spots in this setup, if one is due. */
+export function dueDrill(
+  runs: readonly OpenDigest[],
+  settings: PlannedSetup,
+): Plan | null {
+  const latest = runs.slice(0, RUNS_BETWEEN_DRILLS);
+  const isDue =
+    latest.length === RUNS_BETWEEN_DRILLS &&
+    ![settings, ...latest.map(({ setup }) => setup)].some(isDrill) &&
+    dueCalls(runs, settings).length >= FEWEST_DUE;
+  return isDue ? drillPlan(settings) : null;
 }
 
 /** The confusions of these runs together, most frequent first. */

@@ -1,7 +1,7 @@
 import { percentOf, sum } from '@/core/numbers';
 
 import { copySpeedFrom, type CopySpeed } from './copySpeed';
-import { evidenceOf, type Digest } from './digest';
+import type { Digest } from './digest';
 import { pooled } from './evidence';
 
 /** Where a week begins in the device's time zone: a date, and its first moment. */
@@ -40,7 +40,7 @@ export const speedOver = (
   runs: readonly Digest[],
   spaced: boolean,
 ): CopySpeed =>
-  copySpeedFrom(pooled(runs.flatMap((run) => evidenceOf(run) ?? [])), spaced);
+  copySpeedFrom(pooled(runs.flatMap((run) => run.evidence ?? [])), spaced);
 
 /** The copy speeds of the latest weeks that have one, oldest first. */
 export function weekSpeeds(

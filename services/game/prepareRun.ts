@@ -18,7 +18,7 @@ export async function prepareRun(
     ...listenerSettingsOf(listener),
   });
   const { seed = newSeed(), algoVersion = versionOf(setup) } = plan;
-  const list = await openCallList(setup, plan.listId);
+  const list = await openCallList(setup, plan.listId, owner);
   const start = newRunStart({
     setup,
     algoVersion,

@@ -13,7 +13,8 @@ import { recentDigests } from './progress';
 export async function weakSpotsList(
   bundledGroups: readonly CallGroup[],
   filters: CallFilters,
+  operator: string | null,
 ): Promise<CallList> {
-  const recent = await recentDigests(history).catch(() => []);
+  const recent = await recentDigests(history, operator).catch(() => []);
   return weakSpotsListOf(weakSpotsIn(recent, filters), bundledGroups);
 }

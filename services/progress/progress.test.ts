@@ -5,6 +5,10 @@ import { sum, upTo } from '@/core/numbers';
 import { copySpeedFrom } from '@/core/progress/copySpeed';
 import { evidenceIn, measuresSpeed, pooled } from '@/core/progress/evidence';
 import { weekSpeeds } from '@/core/progress/week';
+import { dueCalls } from '@/core/progress/weakSpots';
+import { DEFAULT_OPTIONS } from '@/core/settings';
+import { dailyTape } from '@/core/tape/daily';
+import { tapeSetup } from '@/core/tape/tape';
 import { packRun } from '@/services/storage/runRow';
 import { format1Texts } from '@/services/storage/testing/browser';
 import sample from '@/services/storage/testing/format1.json';
@@ -127,6 +131,16 @@ test('a drill does not wait for a first reading', async () => {
   const read = runRowsRead(store);
   expect(await recentDigests(historyOn(store))).toHaveLength(40);
   expect(read).toHaveLength(50);
+});
+
+test('the calls of a tape wait only for the operator who played it', async () => {
+  const tape = simulatedRun(1, tapeSetup(dailyTape('2027-01-01', 'slow')), 0.3);
+  const history = historyOn(await storeWith([{ ...tape, owner: 'ann' }]));
+  const waitingFor = async (operator) =>
+    dueCalls(await recentDigests(history, operator), DEFAULT_OPTIONS);
+  expect(await waitingFor('ann')).not.toEqual([]);
+  expect(await waitingFor('bob')).toEqual([]);
+  expect(await waitingFor(null)).toEqual([]);
 });
 
 test('a run that is going on in another tab counts as it stands, and then whole', async () => {

@@ -10,18 +10,24 @@ export type Progress =
   | { overview: Overview }
   | { overview?: undefined; runsRead: number; runCount: number };
 
-const overviewAt = (step: Step): Overview =>
-  overviewOf(step.indexes(), new Date().toISOString(), weekStart);
+/** The operator is the account that is signed in, or null for a guest. */
+const overviewAt = (step: Step, operator: string | null): Overview =>
+  overviewOf(step.indexes(), new Date().toISOString(), weekStart, operator);
 
 /** Does one short step of work. Call it again until it gives an overview. */
-export async function readProgress(history: History): Promise<Progress> {
+export async function readProgress(
+  history: History,
+  operator: string | null = null,
+): Promise<Progress> {
   const step = await history.step();
   const { runsRead, runCount } = step;
   return runsRead < runCount
     ? { runsRead, runCount }
-    : { overview: overviewAt(step) };
+    : { overview: overviewAt(step, operator) };
 }
 
 /** The latest runs, newest first. It never waits for an old history to be read. */
-export const recentDigests = async (history: History): Promise<OpenDigest[]> =>
-  overviewAt(await history.step()).recent;
+export const recentDigests = async (
+  history: History,
+  operator: string | null = null,
+): Promise<OpenDigest[]> => overviewAt(await history.step(), operator).recent;

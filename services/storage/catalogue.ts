@@ -6,7 +6,7 @@ import type { GroupRef, Run, RunRef } from '@/core/run';
 import {
   GroupDigests,
   PAGE_RUNS,
-  pageRow,
+  digestPageRow,
   type PageChange,
 } from './groupDigests';
 import { runIn } from './incomingRuns';
@@ -90,7 +90,7 @@ export class Catalogue {
     const groups = new Map(refs.map((ref) => [prefixOf('run', ref), ref]));
     for (const ref of groups.values()) {
       const keys = await this.rows.keys(prefixOf('digests', ref));
-      const pages = await this.rows.readMany(keys, pageRow);
+      const pages = await this.rows.readMany(keys, digestPageRow);
       this.close(ref);
       await this.rows.remove(
         keys.filter((_, i) =>
@@ -129,7 +129,7 @@ export class Catalogue {
     const keys = (await this.rows.keys(prefixOf('digests', only))).filter(
       (key) => !this.groups.has(prefixOf('run', refIn(key))),
     );
-    const pages = await this.rows.readMany(keys, pageRow);
+    const pages = await this.rows.readMany(keys, digestPageRow);
     const wrong: string[] = [];
     keys.forEach((key, i) => {
       const group = groupIn(found, prefixOf('run', refIn(key)));

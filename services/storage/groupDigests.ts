@@ -12,15 +12,15 @@ import { storedFullSetup } from './setupRow';
 export const PAGE_RUNS = 50;
 
 /** A page of another version does not pass, and so is made again. */
-export const pageRow = z.object({
+export const digestPageRow = z.object({
   version: z.literal(DIGEST_VERSION),
   setup: storedFullSetup,
   digests: z.custom<Digest[]>(
     (list) => Array.isArray(list) && list.every((each) => each?.startedAt),
   ),
 });
-type Page = z.infer<typeof pageRow>;
-export type PageChange = [key: string, page: Page];
+type DigestPage = z.infer<typeof digestPageRow>;
+export type PageChange = [key: string, page: DigestPage];
 
 /** What the catalogue holds in memory of one group. */
 export class GroupDigests {
@@ -28,7 +28,7 @@ export class GroupDigests {
   readonly read = new Map<string, Digest | 'damaged' | 'newer'>();
   /** The ids of the other stored runs. */
   readonly unread = new Set<string>();
-  readonly pages = new Map<string, Page>();
+  readonly pages = new Map<string, DigestPage>();
   private setup: FullSetup | null = null;
   private sorted: GroupIndex<Digest> | undefined;
 
@@ -41,7 +41,7 @@ export class GroupDigests {
     this.sorted = undefined;
   }
 
-  takePage(key: string, page: Page): void {
+  takePage(key: string, page: DigestPage): void {
     this.setup = page.setup;
     this.pages.set(key, page);
     page.digests.forEach((digest) => this.enter(digest.id, digest));
@@ -59,7 +59,7 @@ export class GroupDigests {
       ) ?? runKey('digests', run);
     const others = this.pages.get(key)?.digests ?? [];
     const digests = others.filter(({ id }) => id !== run.id).concat(digest);
-    const page: Page = { version: DIGEST_VERSION, setup, digests };
+    const page: DigestPage = { version: DIGEST_VERSION, setup, digests };
     this.pages.set(key, page);
     return [[key, page]];
   }
