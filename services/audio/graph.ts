@@ -18,7 +18,8 @@ const NOTICE_MS = Math.ceil(PHONE_BLOCK_MS) + 1;
 /** One context on the run's clock, and the safe ways to build on it. */
 export class Graph {
   private zeroTime = 0;
-  private opensAtMs = 0;
+  /** When the lead-in ends. */
+  opensAtMs = 0;
 
   constructor(
     readonly kit: AudioKit,

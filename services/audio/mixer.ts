@@ -89,7 +89,6 @@ export class Mixer {
   /** Lets each silent voice rest. */
   rest(nowMs: number): void {
     for (const voice of this.voices) voice.rest(nowMs);
-    this.transmitter?.voice.rest(nowMs);
     this.aids?.voice?.rest(nowMs);
   }
 
@@ -124,10 +123,11 @@ export class Mixer {
   /** The operator's station is built when it first sends: most tracks have none. */
   private transmit(sends: readonly Send[], untilMs: number): void {
     const own = sends.filter(isOwn);
-    if (own.length > 0) {
+    if (own[0]) {
       this.transmitter ??= new Transmitter(
         this.graph,
         this.track.conditions,
+        own[0].station,
         this.master,
       );
     }
