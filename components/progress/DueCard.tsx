@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/common/Card';
+import { StartButton } from '@/components/common/StartButton';
 import { Words } from '@/components/common/Words';
 import { drillPlan } from '@/core/kinds/drill';
 import type { OpenDigest } from '@/core/progress/digest';
@@ -8,8 +9,6 @@ import { dueCalls, MOST_DUE } from '@/core/progress/weakSpots';
 import { DEFAULT_OPTIONS } from '@/core/settings';
 import { t } from '@/i18n';
 import { useSettings } from '@/store/useSettings';
-
-import { StepButton } from './StepButton';
 
 function waitingText(recent: OpenDigest[], count: number): string {
   if (count === 0 && dueCalls(recent, DEFAULT_OPTIONS).length > 0)
@@ -30,8 +29,11 @@ export function DueCard({ recent }: { recent: OpenDigest[] }): ReactElement {
         {`${waitingText(recent, count)} ${t('progress.due.rule')}`}
       </Words>
       {count > 0 && (
-        <StepButton
-          step={{ kind: 'drill', plan: drillPlan(settings) }}
+        <StartButton
+          plan={drillPlan(settings)}
+          label={t('progress.step.drill')}
+          icon="barbell-outline"
+          large={false}
           testID="drill-weak-spots"
         />
       )}

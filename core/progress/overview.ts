@@ -3,8 +3,8 @@ import {
   oldestFirst,
   type GroupIndex,
 } from '@/core/bests/group';
+import { isDrill } from '@/core/kinds/drill';
 import { sum } from '@/core/numbers';
-import { countsFor } from '@/core/tape/hearing';
 
 import { RUNS_IN_FIGURE, type CopySpeed } from './copySpeed';
 import type { Digest, OpenDigest } from './digest';
@@ -31,7 +31,10 @@ export interface Overview {
   groups: readonly GroupIndex<Digest>[];
 }
 
-/** Drilling a tape that somebody else played would give its calls away. */
+/**
+ * An operator drills only their own misses. A guest's carry over to whoever
+ * signs in, unless they could give away the calls of a tape.
+ */
 function recentDigestOf(
   run: Digest,
   groups: readonly GroupIndex<Digest>[],
@@ -40,7 +43,8 @@ function recentDigestOf(
   const group = groups.find(({ runs }) => runs.includes(run))!;
   const { algoVersion, setupSignature } = group;
   const setup = group.setup!;
-  const missed = setup.tape && !countsFor(run, operator) ? [] : run.missed;
+  const carriesOver = run.owner === null && !setup.tape && !isDrill(setup);
+  const missed = run.owner === operator || carriesOver ? run.missed : [];
   return { ...run, algoVersion, setupSignature, setup, missed };
 }
 

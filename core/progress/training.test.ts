@@ -85,7 +85,7 @@ test('a learner who goes from 8 to 13 WPM in 48 first lessons sees that rise', (
     };
   });
   const index = { ...runs[0], runs: runs.map(digestOf) };
-  const { speed, spaced, weeks } = overviewOf([index], '2027', weekStart);
+  const { speed, spaced, weeks } = overviewOf([index], '2027', weekStart, null);
   const speeds = weekSpeeds(weeks, spaced).map((week) => week.speed.wpm);
   const shares = weekFirstHearings(weeks).map(({ percent }) => percent);
   expect([spaced, speed.kind, speeds.length]).toEqual([true, 'measured', 8]);

@@ -133,15 +133,27 @@ test('a drill does not wait for a first reading', async () => {
   expect(read).toHaveLength(50);
 });
 
-test('the calls of a tape wait only for the operator who played it', async () => {
-  const tape = simulatedRun(1, tapeSetup(dailyTape('2027-01-01', 'slow')), 0.3);
-  const history = historyOn(await storeWith([{ ...tape, owner: 'ann' }]));
-  const waitingFor = async (operator) =>
-    dueCalls(await recentDigests(history, operator), DEFAULT_OPTIONS);
-  expect(await waitingFor('ann')).not.toEqual([]);
-  expect(await waitingFor('bob')).toEqual([]);
-  expect(await waitingFor(null)).toEqual([]);
-});
+const TAPE = tapeSetup(dailyTape('2027-01-01', 'slow'));
+
+test.each([
+  ['a tape', TAPE, 'ann', ['ann']],
+  ['a tape', TAPE, null, [null]],
+  ['a drill', { callSource: 'weakSpots' }, null, [null]],
+  ['a pileup', {}, null, ['ann', 'bob', null]],
+])(
+  'the misses of %s wait only for those who may hear them',
+  async (_, setup, owner, operators) => {
+    const run = { ...simulatedRun(1, setup, 0.3), owner };
+    const history = historyOn(await storeWith([run]));
+    for (const operator of ['ann', 'bob', null]) {
+      const due = dueCalls(
+        await recentDigests(history, operator),
+        DEFAULT_OPTIONS,
+      );
+      expect(due.length > 0).toBe(operators.includes(operator));
+    }
+  },
+);
 
 test('a run that is going on in another tab counts as it stands, and then whole', async () => {
   const [run] = RUNS;
