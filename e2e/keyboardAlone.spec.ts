@@ -1,3 +1,4 @@
+import { STILL_MS } from '@/store/useSettling';
 import { practice, rowsFor } from '@/tools/simulation/practice';
 
 import { callNumber, expect, PATIENT, test } from './support/app';
@@ -90,17 +91,31 @@ test.describe('on a laptop', () => {
     }
   });
 
-  test('the Enter of a call that the time-out cut off starts no run', async ({
-    app,
-    page,
-  }) => {
-    await app.open(PATIENT);
-    await app.start();
-    await app.runOutTheClock();
-    await settled(page);
-    await page.keyboard.type('ABC\n');
-    await app.id('go-home').click();
-    await expect(app.id('start-run')).toBeVisible();
-    expect(await page.evaluate(() => window.probe.contexts.length)).toBe(1);
-  });
+  for (const [name, stray] of Object.entries({
+    'that ends a call which the time-out cut off': (page) =>
+      page.keyboard.type('ABC\n'),
+    'alone, just after the time-out,': (page) => page.keyboard.press('Enter'),
+    'after text that ends in a space': async (page) => {
+      await page.waitForTimeout(STILL_MS);
+      await page.keyboard.type('ABC \n');
+    },
+    'on a chosen filter': async (page) => {
+      await page.waitForTimeout(STILL_MS);
+      await page.getByRole('radio', { checked: true }).first().press('Enter');
+    },
+  })) {
+    test(`an Enter ${name} starts no run`, async ({ app, page }) => {
+      await app.open(PATIENT);
+      await app.start();
+      await app.runOutTheClock();
+      await settled(page);
+      await stray(page);
+      await page.waitForTimeout(STILL_MS);
+      expect(await page.evaluate(() => window.probe.contexts.length)).toBe(1);
+
+      await page.evaluate(() => document.activeElement.blur());
+      await page.keyboard.press('Enter');
+      await expect(app.id('call-input')).toBeFocused();
+    });
+  }
 });

@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 
-import { isSettled, useSettling } from '@/store/useSettling';
+import { useRun } from '@/store/useRun';
+import { isSettled, STILL_MS, useSettling } from '@/store/useSettling';
 
 /** Marks a screen's main button. */
 export const PRESSED_BY_ENTER: object = { 'aria-keyshortcuts': 'Enter' };
@@ -9,37 +10,40 @@ export const PRESSED_BY_ENTER: object = { 'aria-keyshortcuts': 'Enter' };
 const MAIN_BUTTON = '[aria-keyshortcuts=Enter]:not([aria-hidden=true] *)';
 /** Where Enter has a meaning of its own. */
 const CONTROL =
-  'a, button, input, textarea, [role=radio], [role=switch], [role=slider]';
-/** A control that has been chosen already, and has no more use for Enter. */
-const CHOSEN =
-  '[role=radio][aria-checked=true], [aria-selected=true], [aria-current=page]';
+  'a, button, input, textarea, [role=button], [role=tab], [role=radio], [role=switch], [role=slider]';
+/** The keys that an operator who has not seen the run end goes on pressing. */
+const TYPING = /^(.|Backspace|Enter)$/;
 
-/** An Enter this soon after a character ends a call that the run's end cut off. */
-const ENTRY_MS = 3000;
+function press(event: KeyboardEvent): void {
+  if (document.querySelector('[aria-modal=true]')) return;
+  const button = document.querySelector<HTMLElement>(MAIN_BUTTON);
+  if (!button || !isSettled(useSettling.getState())) return;
+  event.preventDefault();
+  event.stopPropagation();
+  button.click();
+}
 
 function listen(): () => void {
   let typedAtMs = -Infinity;
 
+  // An operator may be about to press Enter when a run ends by itself.
+  const unsubscribe = useRun.subscribe(({ stage }, before) => {
+    if (stage !== before.stage && stage.name === 'ended' && !stage.stopped)
+      typedAtMs = performance.now();
+  });
+
   function onKey(event: KeyboardEvent): void {
-    const endsEntry = event.timeStamp - typedAtMs < ENTRY_MS;
-    typedAtMs = /^(\S|Backspace)$/.test(event.key)
-      ? event.timeStamp
-      : -Infinity;
-    if (event.key !== 'Enter' || event.repeat || endsEntry) return;
-
-    const focused = event.target as Element;
-    if (focused.matches(CONTROL) && !focused.matches(CHOSEN)) return;
-    if (document.querySelector('[aria-modal=true]')) return;
-    const button = document.querySelector<HTMLElement>(MAIN_BUTTON);
-    if (!button || !isSettled(useSettling.getState())) return;
-
-    event.preventDefault();
-    event.stopPropagation();
-    button.click();
+    if ((event.target as Element).matches(CONTROL)) return;
+    const still = event.timeStamp - typedAtMs >= STILL_MS;
+    if (event.key === 'Enter' && still && !event.repeat) press(event);
+    else if (TYPING.test(event.key)) typedAtMs = event.timeStamp;
   }
 
   document.addEventListener('keydown', onKey, true);
-  return () => document.removeEventListener('keydown', onKey, true);
+  return () => {
+    unsubscribe();
+    document.removeEventListener('keydown', onKey, true);
+  };
 }
 
 /** In a browser, lets Enter press the main button of whichever screen is open. */

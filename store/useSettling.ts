@@ -3,6 +3,9 @@ import { create } from 'zustand';
 /** Longer than the gap in a double tap, and shorter than reading a screen. */
 export const SETTLE_MS = 400;
 
+/** Enter presses a screen's main button only after this long without typing. */
+export const STILL_MS = 2500;
+
 interface Settling {
   /** A screen or sheet has just come or gone, so a press may be a stray one. */
   changed: boolean;
