@@ -90,6 +90,7 @@ const config: ExpoConfig = {
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['./plugins/withAsyncStorageSize', { megabytes: 512 }],
     './plugins/withBackupRules',
+    './plugins/withKeyboardChanges',
   ],
 };
 

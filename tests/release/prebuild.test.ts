@@ -110,6 +110,13 @@ describe('the Android project', () => {
     });
   });
 
+  test('keeps its activity, and so a run, when a Bluetooth keyboard wakes', () => {
+    const { $ } = AndroidConfig.Manifest.getMainActivityOrThrow(app);
+    expect($['android:configChanges']?.split('|')).toEqual(
+      expect.arrayContaining(['keyboard', 'keyboardHidden', 'navigation']),
+    );
+  });
+
   test('declares no service, libraries included', () => {
     const services = merged
       .flatMap(({ manifest }) => manifest.application ?? [])
