@@ -1,8 +1,9 @@
 import { expect, jest, test } from '@jest/globals';
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { DEFAULT_RUN_SETTINGS } from '@/core/settings';
+import { useRun } from '@/store/useRun';
 
 import { CallField } from './CallField';
 
@@ -35,3 +36,18 @@ test.each([
     expect(speak.mock.calls.flat()).toEqual(expected);
   },
 );
+
+test("a keypad's Enter, which Android reports going down and coming up, enters once", () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  jest.useFakeTimers();
+  const entered = [];
+  useRun.setState({ enter: (text) => entered.push(text) > 0 });
+  render(<CallField setup={DEFAULT_RUN_SETTINGS} />);
+  const field = screen.getByTestId('call-input');
+  fireEvent.changeText(field, 'K1ABC');
+  for (const afterMs of [0, 120, 1000, 120]) {
+    jest.advanceTimersByTime(afterMs);
+    fireEvent(field, 'submitEditing');
+  }
+  expect(entered).toEqual(['K1ABC', '']);
+});

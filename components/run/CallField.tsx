@@ -32,6 +32,12 @@ import { useSpokenVerdicts } from './useSpokenVerdicts';
 const NO_SUGGESTIONS: TextInputProps =
   Platform.OS === 'android' ? { keyboardType: 'visible-password' } : {};
 
+/**
+ * Android submits a keypad's Enter both going down and coming up, and on air
+ * the second would transmit. A key that is held for longer than this repeats.
+ */
+const KEY_UP_WITHIN_MS = 500;
+
 const LINE_ID = 'enter-line';
 const STATUS_ACTION = [{ name: 'status', label: t('run.statusAction') }];
 
@@ -50,6 +56,7 @@ export function CallField({ setup }: { setup: RunSettings }): ReactElement {
   const enter = useRun((state) => state.enter);
   const stop = useRun((state) => state.stop);
   const input = useRef<TextInput>(null);
+  const submittedAtMs = useRef(-Infinity);
   const { field, insert, take } = useTyping();
   const [touch] = useState(isTouchDevice);
   const { say, region } = useSpeech();
@@ -70,6 +77,9 @@ export function CallField({ setup }: { setup: RunSettings }): ReactElement {
 
   function submit(): void {
     const typed = take();
+    const soon = Date.now() - submittedAtMs.current < KEY_UP_WITHIN_MS;
+    submittedAtMs.current = Date.now();
+    if (Platform.OS === 'android' && soon && !typed) return;
     if (!enter(typed) && typed.trim()) {
       insert(typed);
       const refusal = spokenRefusal?.(typed, setup);
