@@ -6,6 +6,6 @@ export const tidyCall = (typed: string): string =>
     .replace(/[\s\u200B-\u200D]/g, '')
     .replace(/Ø/g, '0');
 
-/** Each word of what was typed, tidied as a callsign is. */
+/** The words between spaces and commas, each tidied as a callsign is. */
 export const tidyWords = (typed: string): string[] =>
-  typed.split(/\s/).map(tidyCall).filter(Boolean);
+  typed.split(/[\s,]/).map(tidyCall).filter(Boolean);

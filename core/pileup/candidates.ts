@@ -12,6 +12,8 @@ const WHOLE_TAPE_SEARCHES = 100;
 export interface Candidates {
   named(call: string): Caller | undefined;
   canBeCopied(caller: Caller): boolean;
+  /** All who could be copied now. */
+  uncopied(): Caller[];
   /** The one who gets a wrong attempt for a text that names nobody. */
   near(text: string): Caller | undefined;
 }
@@ -24,6 +26,7 @@ const isUncopied = ({ award }: Caller): boolean => !award;
 export const liveCandidates = (timeline: Timeline): Candidates => ({
   named: (call) => timeline.joined.get(call),
   canBeCopied: ({ state }) => state === 'waiting' || state === 'sending',
+  uncopied: () => timeline.active.filter(isUncopied),
   near: (text) =>
     closestTo(text, timeline.active.filter(isUncopied).sort(byId)),
 });
@@ -37,18 +40,17 @@ export function tapeCandidates({ joined, begun }: Timeline): Candidates {
       .slice(-RECENT_SENDS)
       .map(({ station }) => joined.get(station.call)!)
       .sort(byId);
-  const all = (): Caller[] =>
-    searches++ < WHOLE_TAPE_SEARCHES
-      ? Array.from(joined.values()).filter(hasSent)
-      : [];
+  const uncopied = (): Caller[] =>
+    Array.from(joined.values()).filter(hasSent).filter(isUncopied);
   return {
     named(call) {
       const caller = joined.get(call);
       return caller && hasSent(caller) ? caller : undefined;
     },
     canBeCopied: () => true,
+    uncopied,
     near: (text) =>
       closestTo(text, recent().filter(isUncopied)) ??
-      closestTo(text, all().filter(isUncopied)),
+      closestTo(text, searches++ < WHOLE_TAPE_SEARCHES ? uncopied() : []),
   };
 }

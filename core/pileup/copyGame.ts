@@ -2,13 +2,14 @@ import { CUT_OFF_WITHIN_MS } from '@/constants/rules';
 import { sum } from '@/core/numbers';
 import type { CallerResult, Entry, Outcome } from '@/core/run';
 import { impairmentSum } from '@/core/settings';
+import { callsTyped } from '@/core/typing/callsTyped';
 
 import type { Caller } from './caller';
 import { liveCandidates, tapeCandidates, type Candidates } from './candidates';
 import type { CopyRules } from './copyRules';
 import type { Figures, Game, Scenario, Verdict } from './game';
 import type { Hold } from './holds';
-import { callsTyped, matchEntry, type Match } from './matching';
+import { matchEntry, type Match } from './matching';
 import { sendAt, type Send } from './send';
 import { Timeline } from './timeline';
 

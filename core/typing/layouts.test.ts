@@ -13,6 +13,7 @@ test.each([
   ["AZERTY's A", 'a', 'KeyQ', false, undefined],
   ['a German slash', '/', 'Digit7', true, undefined],
   ["AZERTY's question mark", '?', 'KeyM', true, undefined],
+  ["AZERTY's comma", ',', 'KeyM', false, undefined],
   ['a Danish Ø', 'ø', 'Quote', false, undefined],
   ['a dead key', 'Dead', 'Digit6', true, undefined],
 ])('%s is read rightly', (_, key, code, shiftKey, read) => {

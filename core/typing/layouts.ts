@@ -19,6 +19,8 @@ export function characterByPlace({
 }: Key): string | undefined {
   if (key.length > 1 || MEANT.test(key)) return undefined;
   if (code === 'Slash') return shiftKey ? '?' : '/';
+  // A comma parts two calls, also where a layout has it among the letters.
+  if (key === ',') return undefined;
   return /^(?:Key|Digit)(.)$/.exec(code)?.[1];
 }
 
