@@ -42,6 +42,6 @@ export const AFTER_TAPE_MS = 5000;
 
 export const CALL_LENGTH: Span = { min: 3, max: 20 };
 export const MAX_ENTRY_LENGTH = CALL_LENGTH.max;
-/** A run takes no more entries than this: eight a second for ten minutes. */
+/** A run takes no more entries than this: 83 a minute for an hour. */
 export const MAX_ENTRIES = 5000;
 export const NEAR_MISS_DISTANCE = 2;

@@ -41,6 +41,9 @@ export const SETUP = {
   noise: LEVEL,
 };
 
+/** A run on air may also last this long. No other kind outlasts the setup's range. */
+export const LONG_RUNS_SEC = [900, 1800, 3600];
+
 /**
  * The practice options. The signature lists, in this order, those that differ
  * from their defaults. So a new one goes last, its default is how runs were

@@ -1,7 +1,14 @@
 import { expect, test } from 'vitest';
 
+import { runSettingsOf } from './kinds';
 import { publishModeFor } from './publishing';
-import { DEFAULT_SETTINGS, isStandard, settingsSchema } from './settings';
+import {
+  DEFAULT_SETTINGS,
+  isStandard,
+  settingsSchema,
+  setupSchema,
+} from './settings';
+import { makeTape } from './tape/madeCode';
 
 test("a fresh install has the specification's setup, and is standard", () => {
   expect(settingsSchema.strict().parse(DEFAULT_SETTINGS)).toMatchObject({
@@ -10,6 +17,15 @@ test("a fresh install has the specification's setup, and is standard", () => {
     ...{ pitchSpreadHz: 500, binaural: true, publishMode: 'manual' },
   });
   expect(isStandard(DEFAULT_SETTINGS)).toBe(true);
+});
+
+test.each([900, 1800, 3600])('only a run on air lasts %i s', (runLengthSec) => {
+  const long = settingsSchema.parse({ ...DEFAULT_SETTINGS, runLengthSec });
+  const lengthOf = (mode) => runSettingsOf({ ...long, mode }).runLengthSec;
+  expect(lengthOf('onAir')).toBe(runLengthSec);
+  expect(['pileup', 'ladder'].map(lengthOf)).toEqual([600, 600]);
+  expect(makeTape(long, 1).recipe.runLengthSec).toBe(600);
+  expect(setupSchema.safeParse(long).success).toBe(false);
 });
 
 test('auto publishes only for the account that confirmed it', () => {

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import {
   LISTENER_SETTINGS,
   IMPAIRMENTS,
+  LONG_RUNS_SEC,
   OPTIONS,
   PUBLISH_MODES,
   SETTINGS,
@@ -78,7 +79,9 @@ const consentSchema = z.object({
 });
 export type Consent = z.infer<typeof consentSchema>;
 
-const runSettingsSchema = schemaOf(SETTINGS, within);
+const runSettingsSchema = schemaOf(SETTINGS, within).extend({
+  runLengthSec: setupSchema.shape.runLengthSec.or(z.literal(LONG_RUNS_SEC)),
+});
 
 /** A setup as it differs from the standard run's, so that a later option changes nothing. */
 export type Changes = Partial<RunSettings>;

@@ -24,7 +24,7 @@ test.describe('under a thumb', () => {
     ]) {
       const { x, y } = await centreOf(length);
       await finger.swipe({ x: x + along, y }, { dx, dy });
-      await expect(length).toHaveAttribute('aria-valuenow', '120');
+      await expect(length).toHaveAttribute('aria-valuetext', '2 min');
       if (dy < 0) expect((await length.boundingBox()).y).toBeLessThan(y - 80);
       await length.evaluate((it) => it.scrollIntoView({ block: 'end' }));
     }

@@ -6,15 +6,16 @@ import { DrawnLater } from '@/components/common/DrawnLater';
 import { optionsIn } from '@/components/common/Filter';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { CALLER_WPM } from '@/constants/rules';
-import { SETTINGS } from '@/constants/settings';
+import { LONG_RUNS_SEC, SETTINGS } from '@/constants/settings';
 import { runSettingsOf } from '@/core/kinds';
 import { clamp } from '@/core/numbers';
 import { useSetting } from '@/hooks/useSetting';
 import { t } from '@/i18n';
-import { kindText, lengthText } from '@/i18n/format';
+import { kindText, lengthText, settingText } from '@/i18n/format';
 import { useSettings } from '@/store/useSettings';
 
 import { Caption } from './Caption';
+import { Dial } from './Dial';
 import { SettingCard } from './SettingCard';
 
 function SpeedSetting(): ReactElement {
@@ -32,6 +33,35 @@ function SpeedSetting(): ReactElement {
       : speeds;
   });
   return <SettingCard field="baseWpm" hint={hint} />;
+}
+
+const LENGTHS_SEC = [
+  ...optionsIn(SETTINGS.runLengthSec, String).map(({ value }) => value),
+  ...LONG_RUNS_SEC,
+];
+
+/** The lengths are not evenly spaced, so the slider moves through their list. */
+function LengthSetting(): ReactElement {
+  const [chosenSec, onChange] = useSetting('runLengthSec');
+  const longestSec = useSettings(
+    ({ settings }) =>
+      runSettingsOf({ ...settings, runLengthSec: Math.max(...LENGTHS_SEC) })
+        .runLengthSec,
+  );
+  const seconds = Math.min(chosenSec, longestSec);
+  const name = settingText('runLengthSec', 'name');
+  const valueText = lengthText(seconds);
+  return (
+    <Card>
+      <Caption {...{ name, valueText }} />
+      <Dial
+        {...{ name, valueText }}
+        range={{ min: 0, max: LENGTHS_SEC.indexOf(longestSec), step: 1 }}
+        value={LENGTHS_SEC.indexOf(seconds)}
+        onChange={(index) => onChange(LENGTHS_SEC[index]!)}
+      />
+    </Card>
+  );
 }
 
 const REPEATS = [
@@ -70,7 +100,7 @@ export function PileupSettings(): ReactElement {
       <SectionLabel>{t('settings.pileup')}</SectionLabel>
       <SettingCard field="callers" hint={callersHint} max={mostCallers} />
       <SpeedSetting />
-      <SettingCard field="runLengthSec" textOf={lengthText} />
+      <LengthSetting />
       <DrawnLater>
         <RepeatsSetting />
       </DrawnLater>

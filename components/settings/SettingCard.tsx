@@ -14,9 +14,8 @@ import { Toggle } from './Toggle';
 
 interface Props {
   field: keyof RunSettings;
-  /** These two take the place of the setting's own words. */
+  /** Takes the place of the setting's own hint. */
   hint?: string;
-  textOf?: (value: number) => string;
   /** Ends the slider early, where the kind of run allows no more. */
   max?: number;
   children?: ReactNode;
@@ -26,7 +25,6 @@ interface Props {
 export function SettingCard({
   field,
   hint = settingText(field, 'hint'),
-  textOf = (value) => settingText(field, 'value', value),
   max = Infinity,
   children,
 }: Props): ReactElement {
@@ -34,6 +32,7 @@ export function SettingCard({
   const [stored, onChange] = useSetting(field);
   const value = typeof stored === 'number' ? Math.min(stored, max) : stored;
   const name = settingText(field, 'name');
+  const textOf = (count: number): string => settingText(field, 'value', count);
   const caption = {
     name,
     hint,

@@ -1,4 +1,4 @@
-import type { ModeName } from '@/constants/settings';
+import { SETUP, type ModeName } from '@/constants/settings';
 import type { Scenario } from '@/core/pileup/game';
 import { RunDriver } from '@/core/pileup/runDriver';
 import {
@@ -63,13 +63,15 @@ export const runFrom = (
 
 /** What a run that is started from these settings is played with. */
 export function runSettingsOf(settings: RunSettings): RunSettings {
-  const { unusedOptions, fit } = kindOf(settings);
+  const { unusedOptions, fit, twoWay } = kindOf(settings);
   const unused = unusedOptions.map((name) => [name, DEFAULT_OPTIONS[name]]);
   const { pitchSpreadHz } = settings;
+  const longestSec = twoWay ? Infinity : SETUP.runLengthSec.max;
   return {
     ...fit({
       ...fullSetupOf(settings),
       ...Object.fromEntries(unused),
+      runLengthSec: Math.min(settings.runLengthSec, longestSec),
       pitchSpreadHz,
     }),
     ...listenerSettingsOf(settings),

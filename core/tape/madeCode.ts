@@ -115,6 +115,11 @@ export function makeTape(settings: Recipe, seed: number): Tape {
   const recipe = {
     ...settings,
     repeats: settings.repeats ?? IN_PLACE_OF_UNLIMITED,
+    // A setup on air can be longer than any tape.
+    runLengthSec: Math.min(
+      settings.runLengthSec,
+      LAYOUTS[version]!.runLengthSec.max,
+    ),
   };
   const written = [
     bitsOf(version, CHARACTER_BITS),
