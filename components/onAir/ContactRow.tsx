@@ -6,10 +6,9 @@ import { Words } from '@/components/common/Words';
 import { Spelled } from '@/components/review/Spelled';
 import { StationRow, type RowProps } from '@/components/review/StationRow';
 import { TypedAgainst } from '@/components/review/TypedAgainst';
-import { EXCHANGE_RULES } from '@/core/onAir/exchanges/exchanges';
+import type { Part } from '@/core/onAir/exchanges/exchange';
 import type { Contact } from '@/core/onAir/record';
 import type { Transcript } from '@/core/onAir/transcript';
-import type { Run } from '@/core/run';
 import { t } from '@/i18n';
 import { corner, layout, space } from '@/theme/look';
 
@@ -17,22 +16,10 @@ import { FullTranscript, ShortTranscript } from './Transcripts';
 
 /** Names each part of a contact that was logged wrongly, and shows how. */
 function WrongParts({
-  contact,
-  run,
+  contact: { parts },
 }: {
   contact: Contact;
-  run: Run;
 }): ReactElement {
-  const { call, typedCall, exchange, typedExchange } = contact;
-  const parts = [
-    {
-      part: 'call' as const,
-      sent: call ?? '',
-      typed: typedCall,
-      right: call === typedCall,
-    },
-    ...EXCHANGE_RULES[run.setup.exchange].judge(exchange ?? '', typedExchange),
-  ];
   return (
     <>
       {parts
@@ -40,7 +27,7 @@ function WrongParts({
         .map(({ part, sent, typed }) => (
           <View key={part} style={styles.part}>
             <Words as="small" tone="wrong">
-              {t('onAir.wrongPart', { part: t(`onAir.part.${part}`) })}
+              {t('onAir.wrongPart', { part: t(`onAir.part.${part as Part}`) })}
             </Words>
             <TypedAgainst call={sent} text={typed} />
           </View>
@@ -54,7 +41,7 @@ function Unanswered({ contact }: { contact: Contact }): ReactElement {
   return (
     <Card accessible style={styles.unanswered} testID="review-row">
       <View style={layout.spread}>
-        <Spelled as="call">{contact.typedCall}</Spelled>
+        <Spelled as="call">{contact.parts[0]?.typed ?? ''}</Spelled>
         <Words as="strong" tone="wrong">
           {t('onAir.result.busted')}
         </Words>
@@ -70,15 +57,15 @@ function Unanswered({ contact }: { contact: Contact }): ReactElement {
 export function ContactRow({
   transcript: { contact, caller, sends },
   ...row
-}: RowProps & { transcript: Transcript }): ReactElement | undefined {
-  if (!caller) return contact && <Unanswered contact={contact} />;
-  const result = contact ? (contact.good ? 'good' : 'busted') : 'givenUp';
+}: RowProps & { transcript: Transcript }): ReactElement {
+  if (!caller) return <Unanswered contact={contact} />;
+  const { result, parts } = contact;
   return (
     <StationRow
       {...row}
       caller={caller}
       result={t(`onAir.result.${result}`)}
-      tone={contact?.good ? 'right' : 'wrong'}
+      tone={result === 'good' ? 'right' : 'wrong'}
       passage={sends}
       whenOpen={<FullTranscript sends={sends} />}
     >
@@ -86,13 +73,11 @@ export function ContactRow({
         <ShortTranscript sends={sends} />
       )}
       {caller.wrongTexts
-        .filter((text) => text !== contact?.typedCall)
+        .filter((text) => text !== parts[0]?.typed)
         .map((text) => (
           <TypedAgainst key={text} call={caller.call} text={text} />
         ))}
-      {contact?.good === false && (
-        <WrongParts contact={contact} run={row.run} />
-      )}
+      <WrongParts contact={contact} />
     </StationRow>
   );
 }

@@ -5,8 +5,11 @@ import { Line, Path } from 'react-native-svg';
 import { Card } from '@/components/common/Card';
 import { Plot } from '@/components/common/Plot';
 import { Words } from '@/components/common/Words';
+import { viewOf } from '@/components/kinds';
+import type { ReviewRow } from '@/components/kinds/view';
+import { kindOf } from '@/core/kinds';
 import { pitchBand } from '@/core/pileup/pitch';
-import { fateOf, type Fate } from '@/core/review/figures';
+import type { Fate } from '@/core/review/figures';
 import type { CallerResult, Run } from '@/core/run';
 import { heardHz } from '@/core/signal/toneCentre';
 import { useReplay } from '@/hooks/useReplay';
@@ -14,7 +17,6 @@ import { t } from '@/i18n';
 import { clockText, kindText } from '@/i18n/format';
 import { layout, space, tint } from '@/theme/look';
 
-import { CallerRow } from './CallerRow';
 import { marksOf, nearestMark, PICTURE_EDGE, PICTURE_HEIGHT } from './marks';
 
 /** Each fate has a line of its own, so that colour is not the only sign. */
@@ -33,6 +35,14 @@ const LINES = [
     dashes: undefined,
     sign: '―',
   },
+  {
+    status: 'busted',
+    tone: 'wrong',
+    thickness: 2,
+    dashes: undefined,
+    sign: '―',
+  },
+  { status: 'givenUp', tone: 'wrong', thickness: 2, dashes: '6 3', sign: '╌' },
   { status: 'cutOff', tone: 'muted', thickness: 2, dashes: '2 2', sign: '┄' },
   {
     status: 'notWorked',
@@ -43,10 +53,17 @@ const LINES = [
   },
 ] as const;
 
+/** A caller has the same row under the picture as in Review's lists. */
+const rowOf = (run: Run, { call }: CallerResult): ReviewRow | undefined =>
+  Object.values(viewOf(run.setup).listsOf(run))
+    .flat()
+    .find((row) => row.call === call);
+
 /** The callers by time and pitch. A tap on one plays it, and shows its row. */
 export function RunPicture({ run }: { run: Run }): ReactElement {
   const { min, max } = pitchBand(run.setup.pitchSpreadHz);
   const replay = useReplay(run);
+  const fateOf = kindOf(run.setup).fatesIn(run);
   const having = (status: Fate): CallerResult[] =>
     run.results.filter((each) => fateOf(each) === status);
 
@@ -91,10 +108,12 @@ export function RunPicture({ run }: { run: Run }): ReactElement {
   }
 
   const [lowest, highest] = [min, max].map((hz) => heardHz(hz, run.setup));
-  const description = t('review.pictureSpoken', {
+  const description = kindText(run.setup, 'pictureSpoken', {
     copied: having('copied').length,
     missed: having('missed').length,
     cutOff: having('cutOff').length,
+    busted: having('busted').length,
+    givenUp: having('givenUp').length,
     seconds: run.durationSec,
     lowest,
     highest,
@@ -131,9 +150,7 @@ export function RunPicture({ run }: { run: Run }): ReactElement {
           </Words>
         </View>
       </Card>
-      {replay.choice && (
-        <CallerRow caller={replay.choice.caller} run={run} replay={replay} />
-      )}
+      {replay.choice && rowOf(run, replay.choice.caller)?.draw({ run, replay })}
     </View>
   );
 }

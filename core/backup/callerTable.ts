@@ -1,7 +1,14 @@
 import { IMPAIRMENTS, SETTINGS } from '@/constants/settings';
 import { listIdOf } from '@/core/calls/ownList';
 import type { Cell } from '@/core/csv';
-import type { Contact } from '@/core/onAir/record';
+import { kindOf } from '@/core/kinds';
+import {
+  contactsByCall,
+  contactsOf,
+  exchangeIn,
+  type Contact,
+} from '@/core/onAir/record';
+import type { Fate } from '@/core/review/figures';
 import type { CallerResult, Run } from '@/core/run';
 import type { RunSettings } from '@/core/settings';
 import { heardHz } from '@/core/signal/toneCentre';
@@ -48,35 +55,52 @@ const LEADING_COLUMNS: RunColumns = {
   ...settingColumns(LEADING_SETTINGS),
 };
 
-const contactWith = (
-  { call }: CallerResult,
-  { onAir }: Run,
-): Contact | undefined =>
-  onAir?.contacts.find((contact) => contact.call === call);
-
-function resultOf(caller: CallerResult, run: Run): string {
-  if (caller.cutOff) return 'cut off';
-  if (caller.status === 'notWorked') return 'not worked';
-  return contactWith(caller, run)?.good === false ? 'busted' : caller.status;
+/** A contact has no caller if nobody had answered the call that was logged. */
+interface Line {
+  caller?: CallerResult;
+  contact?: Contact;
+  fate: Fate;
 }
 
-const CALLER_COLUMNS: Record<string, (caller: CallerResult, run: Run) => Cell> =
-  {
-    call: (caller) => caller.call,
-    result: resultOf,
-    wpm: (caller) => caller.wpm,
-    pitch_hz: (caller, { setup }) => heardHz(caller.pitchHz, setup),
-    strength_db: (caller) => caller.gainDb,
-    sends: (caller) => caller.sends.length,
-    first_send_sec: (caller) => seconds(caller.sends[0]),
-    copied_at_sec: (caller) => seconds(caller.copiedAtMs),
-    wrong_attempts: (caller) => caller.wrongAttempts,
-    typed_instead: (caller) => caller.wrongTexts.join(' '),
-    points: (caller) => caller.points,
-    exchange_sent: (caller, run) => contactWith(caller, run)?.exchange ?? null,
-    exchange_typed: (caller, run) =>
-      contactWith(caller, run)?.typedExchange ?? null,
-  };
+const exchangeCell =
+  (side: 'sent' | 'typed') =>
+  ({ contact }: Line): Cell =>
+    (contact && exchangeIn(contact, side).trim()) || null;
+
+const CALLER_COLUMNS: Record<
+  string,
+  (line: Line, run: Run) => Cell | undefined
+> = {
+  call: ({ caller }) => caller?.call,
+  result: ({ fate }) => fate.replace(/[A-Z]/, ' $&').toLowerCase(),
+  wpm: ({ caller }) => caller?.wpm,
+  pitch_hz: ({ caller }, { setup }) => caller && heardHz(caller.pitchHz, setup),
+  strength_db: ({ caller }) => caller?.gainDb,
+  sends: ({ caller }) => caller?.sends.length,
+  first_send_sec: ({ caller }) => seconds(caller?.sends[0]),
+  copied_at_sec: ({ caller }) => seconds(caller?.copiedAtMs),
+  wrong_attempts: ({ caller }) => caller?.wrongAttempts,
+  typed_instead: ({ caller, contact }) =>
+    caller?.wrongTexts.join(' ') ?? contact?.parts[0]?.typed,
+  points: ({ caller }) => caller?.points ?? 0,
+  exchange_sent: exchangeCell('sent'),
+  exchange_typed: exchangeCell('typed'),
+};
+
+function linesOf(run: Run): Line[] {
+  const contacts = contactsByCall(run);
+  const fateOf = kindOf(run.setup).fatesIn(run);
+  return [
+    ...run.results.map((caller) => ({
+      caller,
+      contact: contacts.get(caller.call),
+      fate: fateOf(caller),
+    })),
+    ...contactsOf(run)
+      .filter(({ call }) => call === null)
+      .map((contact): Line => ({ contact, fate: 'busted' })),
+  ];
+}
 
 /** Every other setting comes last, so that a new one moves no released column. */
 const TRAILING_COLUMNS: RunColumns = {
@@ -103,9 +127,9 @@ export function callerRows(run: Run, listNames: ListNames): Cell[][] {
   const leading = cellsIn(LEADING_COLUMNS);
   const trailing = cellsIn(TRAILING_COLUMNS);
   const cells = Object.values(CALLER_COLUMNS);
-  return run.results.map((caller) =>
+  return linesOf(run).map((line) =>
     leading.concat(
-      cells.map((cell) => cell(caller, run)),
+      cells.map((cell) => cell(line, run) ?? null),
       trailing,
     ),
   );

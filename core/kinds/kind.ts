@@ -1,5 +1,6 @@
 import type { Share } from '@/core/numbers';
 import type { Game, Scenario } from '@/core/pileup/game';
+import type { Fate } from '@/core/review/figures';
 import type { CallerResult, Run, RunEnd, RunStart } from '@/core/run';
 import type {
   ListenerSettings,
@@ -63,7 +64,9 @@ export interface Kind {
   figure(run: Run): number | null;
   /** The callers who are worth drilling, the most pressing first. */
   mistakes(run: Run): CallerResult[];
-  /** The calls that were copied the first time that they were sent. */
+  /** What Review and the CSV say became of each caller. */
+  fatesIn(run: Run): (caller: CallerResult) => Fate;
+  /** The calls that were copied at the first hearing, or on air at the first try. */
   firstHearings(run: Run): Share;
   /** Why a run of this kind does not count, as far as its start can tell. */
   excludes(start: RunStart, purpose: Purpose): Uncounted | null;

@@ -2,16 +2,11 @@ import { EMPTY_DIRECTORY } from '@/core/calls/directory';
 import { EXCHANGE_RULES } from '@/core/onAir/exchanges/exchanges';
 import { ownCallOf } from '@/core/onAir/messages';
 import { OnAirGame } from '@/core/onAir/onAirGame';
-import { ratePerHour } from '@/core/onAir/record';
-import { copyRate, wasMissed } from '@/core/review/figures';
-import type { CallerResult } from '@/core/run';
+import { contactsByCall, firstTryOf, ratePerHour } from '@/core/onAir/record';
+import { wasMissed } from '@/core/review/figures';
 
 import type { Kind } from './kind';
 import { pileup } from './pileup';
-
-const wasWorkedAtOnce = ({ status, call, texts = [] }: CallerResult): boolean =>
-  status === 'copied' &&
-  texts.filter((text) => text.includes(call)).length <= 1;
 
 /** A pileup whose callers hear you. Its result is good contacts an hour. */
 export const onAir: Kind = {
@@ -36,10 +31,17 @@ export const onAir: Kind = {
     ...results.filter(({ wrongAttempts }) => wrongAttempts > 0),
     ...results.filter((caller) => wasMissed(caller) && !caller.wrongAttempts),
   ],
-  firstHearings: ({ results }) => [
-    results.filter(wasWorkedAtOnce).length,
-    copyRate(results).heard,
-  ],
+  firstHearings(run) {
+    const { count, outOf } = firstTryOf(run);
+    return [count, outOf];
+  },
+  fatesIn(run) {
+    const contacts = contactsByCall(run);
+    return ({ call }) => {
+      const result = contacts.get(call)?.result ?? 'notWorked';
+      return result === 'good' ? 'copied' : result;
+    };
+  },
   // A call can be asked for again, so a copy says little of the copy speed.
   excludes: (_, purpose) => (purpose === 'bests' ? null : 'onAir'),
 };

@@ -1,6 +1,7 @@
 import { CopyGame } from '@/core/pileup/copyGame';
 import { SPECIFIED } from '@/core/pileup/copyRules';
 import { firstHearings, listenedMisses } from '@/core/progress/attention';
+import { fateOf } from '@/core/review/figures';
 import { isStandard } from '@/core/settings';
 
 import type { Kind } from './kind';
@@ -18,6 +19,7 @@ export const pileup: Kind = {
   again: ({ setup }) => ({ setup }),
   figure: ({ total }) => total,
   mistakes: listenedMisses,
+  fatesIn: () => fateOf,
   firstHearings,
   excludes: ({ setup }, purpose) =>
     purpose === 'publishing' && !isStandard(setup) ? 'options' : null,

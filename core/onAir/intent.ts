@@ -42,8 +42,18 @@ export const COMMANDS = {
   askSlower: 'QRS',
   callCq: 'CQ',
   giveUp: 'NIL',
+  stop: 'STOP',
 } as const;
-export type Command = keyof typeof COMMANDS;
+export type Command = Exclude<keyof typeof COMMANDS, 'stop'>;
+
+/** The words that begin the entries of a logger's keys. No call has a colon. */
+export const KEYED = {
+  call: 'CALL:',
+  exchange: 'EXCHANGE:',
+  log: 'LOG:',
+  request: 'REQUEST:',
+  text: 'TEXT:',
+} as const;
 
 /** Operators type the commands as they would send them, too. */
 const AS_TYPED: [Command, RegExp][] = [

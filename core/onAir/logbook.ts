@@ -2,16 +2,32 @@ import type { Verdict } from '@/core/pileup/game';
 
 import type { ExchangeRules } from './exchanges/exchange';
 import type { OnAirCaller } from './pile';
-import type { Contact, GivenUp } from './record';
+import { exchangeIn, type Contact, type OnAirRecord } from './record';
+
+/** What one of your messages was about. A CQ is about no contact. */
+export interface Topic {
+  /** The line of the log that was next to be written. */
+  line: number;
+  /** The stations that it was meant for. With none, it was meant for anyone. */
+  calls: readonly string[];
+}
+
+interface SentMessage {
+  text: string;
+  startMs: number;
+  topic: Topic | null;
+  asksRepeat: boolean;
+}
+
+type Line = Omit<Contact, 'repeatsAsked'>;
 
 /** Your log. It judges each contact, and marks the result on the caller. */
 export class Logbook {
-  readonly contacts: Contact[] = [];
-  readonly givenUp: GivenUp[] = [];
+  readonly lines: Line[] = [];
   /** The number of good contacts. */
   total = 0;
   private verdicts: Verdict[] = [];
-  /** The whole calls sent to stations not yet in the log, and whom each was taken for. */
+  /** The wrong calls sent to stations not yet in the log, and whom each was taken for. */
   private tries: { text: string; meantFor: readonly OnAirCaller[] }[] = [];
 
   constructor(private readonly rules: ExchangeRules) {}
@@ -20,32 +36,39 @@ export class Logbook {
     this.tries.push({ text, meantFor });
   }
 
-  /** There is no caller if nobody answered the call that opened the contact. */
   log(
-    typed: Pick<Contact, 'atMs' | 'typedCall' | 'typedExchange'>,
     caller: OnAirCaller | undefined,
+    typed: { call: string; exchange: string },
+    atMs: number,
   ): void {
-    const { atMs, typedCall, typedExchange } = typed;
-    const good =
-      caller?.call === typedCall &&
-      this.rules.judge(caller.exchange, typedExchange).every((it) => it.right);
-    const { call = null, exchange = null } = caller ?? {};
-    this.contacts.push({ ...typed, call, exchange, good });
-    if (caller) this.recordTry(typedCall, [caller]);
-    if (good) {
-      caller.copiedAtMs = atMs;
-      this.total++;
+    const call = caller?.call ?? '';
+    const copied = typed.call === call;
+    const parts = [
+      { part: 'call', sent: call, typed: typed.call, right: copied },
+      ...this.rules.judge(caller?.exchange ?? '', typed.exchange),
+    ];
+    const good = parts.every(({ right }) => right);
+    if (caller) {
+      if (copied) caller.copiedAtMs = atMs;
+      else this.recordTry(typed.call, [caller]);
+      this.settleTries(caller);
     }
-    const text = `${typedCall} ${typedExchange}`.trim();
-    this.close(
-      caller,
+    const firstTry = caller?.wrongTexts.length === 0;
+    const result = good ? 'good' : 'busted';
+    this.lines.push({ atMs, call: call || null, result, parts, firstTry });
+    this.total += Number(good);
+    const text = `${typed.call} ${exchangeIn({ parts }, 'typed')}`.trim();
+    this.verdicts.push(
       good ? { text, kind: 'copied', points: 1 } : { text, kind: 'busted' },
     );
   }
 
   giveUp(caller: OnAirCaller, atMs: number): void {
-    this.givenUp.push({ atMs, call: caller.call });
-    this.close(caller, { text: caller.call, kind: 'givenUp' });
+    const { call } = caller;
+    this.settleTries(caller);
+    const result = 'givenUp';
+    this.lines.push({ atMs, call, result, parts: [], firstTry: false });
+    this.verdicts.push({ text: call, kind: result });
   }
 
   /** The verdicts on the lines that were written since it was last asked. */
@@ -53,15 +76,26 @@ export class Logbook {
     return this.verdicts.splice(0);
   }
 
+  /** The log, with each of these messages of yours in the contact that it was about. */
+  recordWith(messages: readonly SentMessage[]): OnAirRecord {
+    const contacts = this.lines.map((line) => ({ ...line, repeatsAsked: 0 }));
+    const own = messages.map(({ text, startMs, topic, asksRepeat }) => {
+      const contact = topic && contacts[topic.line];
+      const isPart =
+        contact &&
+        (topic.calls.length === 0 || topic.calls.includes(contact.call!));
+      if (isPart && asksRepeat) contact.repeatsAsked++;
+      return { text, startMs, contact: isPart ? topic.line : null };
+    });
+    return { own, contacts };
+  }
+
   /** A wrong call counts only now, so an unfinished contact costs nothing. */
-  private close(caller: OnAirCaller | undefined, verdict: Verdict): void {
-    if (caller) {
-      const texts = this.tries
-        .filter((it) => it.meantFor.includes(caller) && it.text !== caller.call)
-        .map(({ text }) => text);
-      caller.wrongTexts = Array.from(new Set(texts));
-      this.tries = this.tries.filter((it) => !it.meantFor.includes(caller));
-    }
-    this.verdicts.push(verdict);
+  private settleTries(caller: OnAirCaller): void {
+    const texts = this.tries
+      .filter((it) => it.meantFor.includes(caller) && it.text !== caller.call)
+      .map(({ text }) => text);
+    caller.wrongTexts = Array.from(new Set(texts));
+    this.tries = this.tries.filter((it) => !it.meantFor.includes(caller));
   }
 }

@@ -12,7 +12,7 @@ import {
 } from './intent';
 import { yourMessage } from './messages';
 import type { OnAirCaller, OnAirScenario } from './pile';
-import { ratePerHour } from './record';
+import { ratePerHour, type Contact } from './record';
 import { Traffic } from './traffic';
 
 export interface OnAirFigures extends Figures {
@@ -108,7 +108,10 @@ export class OnAirGame implements Game {
   judge({ atMs, text }: Entry): { judged: JudgedEntry } {
     const order = this.preview(text);
     if (order.to !== 'refuse') {
-      if (this.displaces(order)) this.traffic.schedule.unsay();
+      if (this.displaces(order)) {
+        this.traffic.schedule.unsay();
+        this.traffic.topics.pop();
+      }
       this.traffic.enter(order, atMs);
       this.lastOrder = order.to;
     }
@@ -120,17 +123,17 @@ export class OnAirGame implements Game {
   }
 
   outcome(nowMs: number): Outcome {
-    const { pile, schedule, logbook } = this.traffic;
-    const { total, contacts, givenUp } = logbook;
-    const dealtWith = new Set([...contacts, ...givenUp].map((it) => it.call));
-    const own = schedule.begun
-      .filter(isOwn)
-      .map(({ text, startMs }) => ({ text, startMs }));
+    const { pile, schedule, logbook, topics } = this.traffic;
+    const { total } = logbook;
+    const onAir = logbook.recordWith(
+      schedule.begun.filter(isOwn).map((it, i) => ({ ...it, ...topics[i]! })),
+    );
+    const contacts = new Map(onAir.contacts.map((it) => [it.call, it]));
     return {
       results: pile.joined
-        .map((caller) => resultOf(caller, dealtWith.has(caller.call), nowMs))
-        .filter(({ call, sends }) => sends.length > 0 || dealtWith.has(call)),
-      onAir: { own, contacts: [...contacts], givenUp: [...givenUp] },
+        .map((caller) => resultOf(caller, contacts.get(caller.call), nowMs))
+        .filter(({ call, sends }) => sends.length > 0 || contacts.has(call)),
+      onAir,
       rungs: [],
       basePoints: total,
       challengePoints: 0,
@@ -153,22 +156,23 @@ export class OnAirGame implements Game {
   }
 }
 
+/** A caller's status is about its call alone, and its point about the whole contact. */
 function resultOf(
   caller: OnAirCaller,
-  dealtWith: boolean,
+  contact: Contact | undefined,
   nowMs: number,
 ): CallerResult {
   const { id, state, sendsLeft, award, exchange, keyedExchange, ...kept } =
     caller;
   const sends = caller.sends.filter((startMs) => startMs <= nowMs);
-  const good = caller.copiedAtMs !== null;
+  const uncopied = contact ? 'missed' : 'notWorked';
   return {
     ...kept,
     sends,
     texts: caller.texts.slice(0, sends.length),
-    status: good ? 'copied' : dealtWith ? 'missed' : 'notWorked',
+    status: caller.copiedAtMs === null ? uncopied : 'copied',
     cutOff: false,
     wrongAttempts: caller.wrongTexts.length,
-    points: Number(good),
+    points: Number(contact?.result === 'good'),
   };
 }

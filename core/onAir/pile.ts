@@ -88,7 +88,7 @@ export class Pile {
       exchange,
       keyedExchange: rules.callerSends(exchange, caller.gainDb, dice),
       texts: [],
-      slowFromMs: null,
+      slowings: [],
     };
     this.joined.push(place.caller);
   }

@@ -1,29 +1,46 @@
-import { percentOf } from '@/core/numbers';
+import { percentOf, sum } from '@/core/numbers';
 import type { Tally } from '@/core/run';
 
-/** A line of your log, beside what was sent. */
-export interface Contact {
-  atMs: number;
-  typedCall: string;
-  typedExchange: string;
-  /** Both are null if nobody answered the call that you sent. */
-  call: string | null;
-  exchange: string | null;
-  good: boolean;
+// A run on air is never re-run. Its record is what was sent and judged, and
+// whoever reads it judges nothing again.
+
+/** Both texts are in digits where they are numbers, however they were cut. */
+export interface LoggedPart {
+  /** `call`, or one of the parts of the run's event. */
+  part: string;
+  sent: string;
+  typed: string;
+  right: boolean;
 }
 
-/** A station that you sent away with NIL. */
-export interface GivenUp {
+export const CONTACT_RESULTS = ['good', 'busted', 'givenUp'] as const;
+
+/** A station that you logged or gave up. */
+export interface Contact {
   atMs: number;
-  call: string;
+  /** The station's call. Release 1.2 also logged calls that nobody had answered. */
+  call: string | null;
+  result: (typeof CONTACT_RESULTS)[number];
+  /** The call comes first. A station that was given up has none. */
+  parts: LoggedPart[];
+  /** Its call was logged right, and no wrong call had been sent to it. */
+  firstTry: boolean;
+  /** How many of its messages asked for something again, or slower. */
+  repeatsAsked: number;
+}
+
+/** A message of yours, as it really went out. Its speed is the run's base speed. */
+export interface OwnMessage {
+  text: string;
+  startMs: number;
+  /** The index of the contact that it is a part of, if there is one. */
+  contact: number | null;
 }
 
 /** What a run on air keeps besides its callers. Each list is in order of time. */
 export interface OnAirRecord {
-  /** Those of your messages that began. */
-  own: { text: string; startMs: number }[];
+  own: OwnMessage[];
   contacts: Contact[];
-  givenUp: GivenUp[];
 }
 
 declare module '@/core/run' {
@@ -31,6 +48,23 @@ declare module '@/core/run' {
     onAir?: OnAirRecord;
   }
 }
+
+export const contactsOf = ({ onAir }: Tally): Contact[] =>
+  onAir?.contacts ?? [];
+
+/** Each contact, under its station's call. */
+export const contactsByCall = (tally: Tally): Map<string | null, Contact> =>
+  new Map(contactsOf(tally).map((contact) => [contact.call, contact]));
+
+/** A contact's parts after the call, as one text. */
+export const exchangeIn = (
+  { parts }: Pick<Contact, 'parts'>,
+  side: 'sent' | 'typed',
+): string =>
+  parts
+    .slice(1)
+    .map((part) => part[side])
+    .join(' ');
 
 const HOUR_SEC = 3600;
 
@@ -46,19 +80,18 @@ interface ContactShare {
   percent: number | null;
 }
 
-function shareOf(count: number, { onAir }: Tally): ContactShare {
-  const outOf = onAir ? onAir.contacts.length + onAir.givenUp.length : 0;
+function shareOf(tally: Tally, counts: (it: Contact) => boolean): ContactShare {
+  const contacts = contactsOf(tally);
+  const count = contacts.filter(counts).length;
+  const outOf = contacts.length;
   return { count, outOf, percent: percentOf(count, outOf) };
 }
 
 export const accuracyOf = (tally: Tally): ContactShare =>
-  shareOf(tally.total, tally);
+  shareOf(tally, ({ result }) => result === 'good');
 
-/** The calls that were logged right, with no wrong call sent to them before. */
-export function firstTryOf(tally: Tally): ContactShare {
-  const logged = new Set(tally.onAir?.contacts.map(({ call }) => call));
-  const clean = tally.results.filter(
-    ({ call, wrongAttempts }) => logged.has(call) && wrongAttempts === 0,
-  );
-  return shareOf(clean.length, tally);
-}
+export const firstTryOf = (tally: Tally): ContactShare =>
+  shareOf(tally, ({ firstTry }) => firstTry);
+
+export const repeatsAskedIn = (tally: Tally): number =>
+  sum(contactsOf(tally).map(({ repeatsAsked }) => repeatsAsked));

@@ -5,7 +5,7 @@ import { ownStation, sendOf } from '@/core/pileup/send';
 import { whoFits } from './fits';
 import { Schedule, type Due, type DueMove } from './schedule';
 import type { Order } from './intent';
-import { Logbook } from './logbook';
+import { Logbook, type Topic } from './logbook';
 import { decide, type Cue } from './manners';
 import { callerMessage, yourMessage, type ContactState } from './messages';
 import { Pile, type OnAirCaller, type OnAirScenario } from './pile';
@@ -33,6 +33,8 @@ interface OpenContact {
  */
 export class Traffic {
   readonly logbook: Logbook;
+  /** What each of your messages was about, in order. */
+  readonly topics: { topic: Topic | null; asksRepeat: boolean }[] = [];
   private lastToAnswer: OnAirCaller | undefined;
 
   private constructor(
@@ -58,7 +60,10 @@ export class Traffic {
 
   get contactState(): ContactState {
     const working = this.contact?.typedCall ?? null;
-    return { working, logged: this.logbook.contacts.length };
+    return {
+      working,
+      logged: this.logbook.lines.filter((it) => it.parts[0]).length,
+    };
   }
 
   advanceTo(nowMs: number): void {
@@ -99,6 +104,20 @@ export class Traffic {
   private send(order: Order, atMs: number): void {
     const text = yourMessage(order, this.contactState, this.scenario);
     this.schedule.say(text, atMs + KEYING_DELAY_MS);
+    const named =
+      order.to === 'work'
+        ? order.call
+        : order.to === 'askPartial' && order.partial;
+    const calls = named
+      ? whoFits(named, this.pile.callers).map((it) => it.call)
+      : [];
+    this.topics.push({
+      topic:
+        order.to === 'callCq'
+          ? null
+          : { line: this.logbook.lines.length, calls },
+      asksRepeat: order.to.startsWith('ask'),
+    });
     if (this.contact && this.holdingTheFloor.length > 0) {
       this.contact = { ...this.contact, silences: 0, logsAtMs: undefined };
     }
@@ -111,7 +130,11 @@ export class Traffic {
       case 'askSlower':
         // A send that has begun keeps its speed.
         for (const caller of this.askAgain(atMs)) {
-          caller.slowFromMs ??= atMs + KEYING_DELAY_MS;
+          const { wpm, farnsworthWpm, slowings } = caller;
+          const slower = (2 / 3) * Math.min(wpm, farnsworthWpm ?? Infinity);
+          const fromMs = atMs + KEYING_DELAY_MS;
+          if (slowings.length === 0)
+            caller.slowings = [{ fromMs, wpm, farnsworthWpm: slower }];
         }
         return;
       case 'askPartial':
@@ -163,7 +186,11 @@ export class Traffic {
     const typedCall = call ?? this.contact!.typedCall;
     const { worked } = this;
     const caller = whoFits(typedCall, worked)[0] ?? worked[0];
-    this.logbook.log({ atMs, typedCall, typedExchange }, caller);
+    this.logbook.log(
+      caller,
+      { call: typedCall, exchange: typedExchange },
+      atMs,
+    );
     this.partWith(caller, atMs);
   }
 

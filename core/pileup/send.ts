@@ -98,16 +98,19 @@ export const isSameSend = (a: Send, b: Send): boolean =>
   a.text === b.text &&
   STATION_FIELDS.every((name) => a.station[name] === b.station[name]);
 
+/** A caller's speed from the time at which it heard QRS. */
+export interface Slowing {
+  fromMs: number;
+  wpm: number;
+  farnsworthWpm: number;
+}
+
 /** On air a caller sends more than its call, and can be asked to slow down. */
 export interface SentTexts {
   /** The text of each of its sends. */
   texts: string[];
-  /** When it heard QRS, if it did. */
-  slowFromMs: number | null;
+  slowings: Slowing[];
 }
-
-/** QRS stretches a caller's gaps until it goes at this share of its speed. */
-const QRS_SHARE = 2 / 3;
 
 /** A caller's send, at the speed that the caller has by then. */
 export function sendOf(
@@ -115,14 +118,10 @@ export function sendOf(
   startMs: number,
   text?: string,
 ): Send {
-  if (startMs < (caller.slowFromMs ?? Infinity))
-    return sendAt(caller, startMs, text);
-  const overallWpm = Math.min(caller.wpm, caller.farnsworthWpm ?? Infinity);
-  return sendAt(
-    { ...caller, farnsworthWpm: QRS_SHARE * overallWpm },
-    startMs,
-    text,
-  );
+  const slowing = caller.slowings?.filter((it) => it.fromMs <= startMs).pop();
+  if (!slowing) return sendAt(caller, startMs, text);
+  const { wpm, farnsworthWpm } = slowing;
+  return sendAt({ ...caller, wpm, farnsworthWpm }, startMs, text);
 }
 
 /** Each send of a caller that began, in order. */

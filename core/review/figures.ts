@@ -23,9 +23,12 @@ export const deductions = (tally: Tally): number =>
   tally.basePoints + tally.challengePoints - tally.total;
 
 /** How a caller is shown. One that was cut off is not shown as missed. */
-export type Fate = CallerResult['status'] | 'cutOff';
+export type Fate = CallerResult['status'] | 'cutOff' | 'busted' | 'givenUp';
 
-export const fateOf = ({ status, cutOff }: CallerResult): Fate =>
+export const fateOf = ({
+  status,
+  cutOff,
+}: CallerResult): CallerResult['status'] | 'cutOff' =>
   cutOff ? 'cutOff' : status;
 
 export const wasMissed = (caller: CallerResult): boolean =>

@@ -1,5 +1,4 @@
-import { isNumber } from '@/core/onAir/exchanges/cutNumbers';
-import { EXCHANGE_RULES } from '@/core/onAir/exchanges/exchanges';
+import { contactsOf } from '@/core/onAir/record';
 import type { Run } from '@/core/run';
 
 import { addUpConfusions, confusionsIn, type Confusion } from './confusions';
@@ -8,16 +7,12 @@ import { addUpConfusions, confusionsIn, type Confusion } from './confusions';
  * Each digit of an exchange that was logged as another. A number that is wrong
  * in more than one place does not show which digit was taken for which.
  */
-function confusedDigitsIn({ setup, onAir }: Run): Confusion[] {
-  if (!onAir) return [];
-  const { judge } = EXCHANGE_RULES[setup.exchange];
-  return onAir.contacts
-    .flatMap(({ exchange, typedExchange }) =>
-      exchange ? judge(exchange, typedExchange) : [],
-    )
+function confusedDigitsIn(run: Run): Confusion[] {
+  return contactsOf(run)
+    .flatMap(({ parts }) => parts.slice(1))
     .filter(
       ({ sent, typed }) =>
-        isNumber(sent + typed) && sent.length === typed.length,
+        /^\d+$/.test(sent + typed) && sent.length === typed.length,
     )
     .flatMap(({ sent, typed }) => {
       const slips = [...sent]

@@ -21,3 +21,17 @@ test('a run in which nothing is typed is stored every 3 s, until it stops', asyn
   }
   expect(stored).toEqual([0, 0, 3, 3, 3, 6, 6, 6, 6, 6]);
 });
+
+test('late in an hour, a run is stored twice a minute however much is typed', async () => {
+  vi.useFakeTimers({ now: 3_000_000 });
+  const soFar = vi.fn(() =>
+    plainRun(1, { ending: 'unfinished', durationSec: Date.now() / 1000 }),
+  );
+  const checkpoints = keepCheckpoints(historyOn(new WatchedStore()), soFar);
+  for (let second = 0; second < 59; second++) {
+    checkpoints.writeSoon();
+    await vi.advanceTimersByTimeAsync(1000);
+  }
+  checkpoints.stop();
+  expect(soFar).toHaveBeenCalledTimes(2);
+});

@@ -1,3 +1,5 @@
+import { runToFormat4 } from './runToFormat4';
+
 /** A stored row: a JSON object whose `format` is its kind's version. */
 export type StoredRow = Record<string, unknown>;
 /** The old name, which only runRow.ts still uses. */
@@ -42,7 +44,7 @@ const runToFormat2: Upgrade = ({ complete, ...run }) => {
  */
 const UPGRADES: Record<string, Upgrade[] | undefined> = {
   // Format 3 only adds runs on air, which release 1.1 would take for damaged.
-  run: [runToFormat2, (run) => run],
+  run: [runToFormat2, (run) => run, runToFormat4],
 };
 
 const upgradesFor = (key: string): Upgrade[] =>

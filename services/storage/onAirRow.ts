@@ -1,49 +1,91 @@
 import * as z from 'zod';
 
 import { isSendable, SENDABLE_MESSAGE } from '@/core/morse/timing';
-import type { OnAirRecord } from '@/core/onAir/record';
+import { CONTACT_RESULTS, type OnAirRecord } from '@/core/onAir/record';
 import type { SentTexts } from '@/core/pileup/send';
 import type { CallerResult } from '@/core/run';
 
-const call = z.string().refine(isSendable);
+import { enteredText } from './logRow';
+import { count } from './setupRow';
+
 const message = z.string().max(500).regex(SENDABLE_MESSAGE);
+const speed = z.number().min(1).max(200);
 
 /** What a caller on air sent. Most of that is its call, which is stored as 0. */
 export const sentTextsRow = z.tuple([
   z.array(z.union([z.literal(0), message])), // texts
-  z.number().nullable(), // slowFromMs
+  z.array(z.tuple([z.number(), speed, speed])), // fromMs, wpm, farnsworthWpm
 ]);
 type SentTextsRow = z.infer<typeof sentTextsRow>;
 
-export const packSentTexts = (caller: CallerResult): [SentTextsRow] | [] =>
-  caller.texts
+export const packSentTexts = ({
+  call,
+  texts,
+  slowings = [],
+}: CallerResult): [SentTextsRow] | [] =>
+  texts
     ? [
         [
-          caller.texts.map((text) => (text === caller.call ? 0 : text)),
-          caller.slowFromMs ?? null,
+          texts.map((text) => (text === call ? 0 : text)),
+          slowings.map((it) => [it.fromMs, it.wpm, it.farnsworthWpm]),
         ],
       ]
     : [];
 
 export const unpackSentTexts = (
-  [texts, slowFromMs]: SentTextsRow,
+  [texts, slowings]: SentTextsRow,
   itsCall: string,
 ): SentTexts => ({
   texts: texts.map((text) => text || itsCall),
-  slowFromMs,
+  slowings: slowings.map(([fromMs, wpm, farnsworthWpm]) => ({
+    fromMs,
+    wpm,
+    farnsworthWpm,
+  })),
 });
 
-export const onAirRow: z.ZodType<OnAirRecord> = z.object({
-  own: z.array(z.object({ text: message, startMs: z.number() })),
-  contacts: z.array(
-    z.object({
-      atMs: z.number(),
-      typedCall: call,
-      typedExchange: z.string(),
-      call: call.nullable(),
-      exchange: z.string().nullable(),
-      good: z.boolean(),
-    }),
-  ),
-  givenUp: z.array(z.object({ atMs: z.number(), call })),
+const ownMessageRow = z
+  .tuple([z.number(), message, count.nullable()])
+  .transform(([startMs, text, contact]) => ({ text, startMs, contact }));
+
+const partRow = z
+  .tuple([enteredText, enteredText, enteredText, z.boolean()])
+  .transform(([part, sent, typed, right]) => ({ part, sent, typed, right }));
+
+const contactRow = z
+  .tuple([
+    z.number(),
+    z.string().refine(isSendable).nullable(),
+    z.enum(CONTACT_RESULTS),
+    z.array(partRow),
+    z.boolean(),
+    count,
+  ])
+  .transform(([atMs, call, result, parts, firstTry, repeatsAsked]) => ({
+    atMs,
+    call,
+    result,
+    parts,
+    firstTry,
+    repeatsAsked,
+  }));
+
+export const onAirRow = z.object({
+  own: z.array(ownMessageRow),
+  contacts: z.array(contactRow),
+});
+
+export const packOnAir = ({
+  own,
+  contacts,
+}: OnAirRecord): z.input<typeof onAirRow> => ({
+  own: own.map(({ startMs, text, contact }) => [startMs, text, contact]),
+  contacts: contacts.map((it) => [
+    it.atMs,
+    it.call,
+    it.result,
+    it.parts.map(({ part, sent, typed, right }) => [part, sent, typed, right]),
+    it.firstTry,
+    it.repeatsAsked,
+  ]),
 });

@@ -9,6 +9,7 @@ import type { Row } from './formats';
 import { enteredText, logRow, packLog, unpackLog } from './logRow';
 import {
   onAirRow,
+  packOnAir,
   packSentTexts,
   sentTextsRow,
   unpackSentTexts,
@@ -132,6 +133,7 @@ export const packRun = ({ complete, entries, ...run }: Run): Row => ({
   results: run.results.map(packResult),
   log: packLog({ log: run.log, entries }),
   rungs: run.rungs.map(({ atMs, wpm }) => [atMs, wpm]),
+  ...(run.onAir && { onAir: packOnAir(run.onAir) }),
 });
 
 /** Whether a row, read without validating its callers, is only a checkpoint. */

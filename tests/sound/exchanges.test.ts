@@ -28,8 +28,6 @@ test.each([
       ],
     });
     expect(multimon({ ...take, wpm: 30 })).toContain(sent);
-    expect(take.run.onAir.contacts).toMatchObject([
-      { exchange: sent, good: true },
-    ]);
+    expect(take.run.contacts).toMatchObject([{ exchange: sent, good: true }]);
   },
 );

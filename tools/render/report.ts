@@ -1,5 +1,6 @@
 import { submissionFor } from '@/core/api/scores';
 import { csvLines } from '@/core/csv';
+import { exchangeIn, type Contact } from '@/core/onAir/record';
 import { ownSendsOf } from '@/core/onAir/transcript';
 import { sendsOf, type Send } from '@/core/pileup/send';
 import { withoutTags, type Run } from '@/core/run';
@@ -11,6 +12,17 @@ const lineOf = ({ text, startMs, endMs }: Send): object => ({
   text,
   startMs,
   endMs,
+});
+
+const wasLogged = ({ result }: Contact): boolean => result !== 'givenUp';
+
+const loggedOf = (contact: Contact): object => ({
+  atMs: contact.atMs,
+  typedCall: contact.parts[0]!.typed,
+  typedExchange: exchangeIn(contact, 'typed'),
+  call: contact.call,
+  exchange: exchangeIn(contact, 'sent'),
+  good: contact.result === 'good',
 });
 
 /** What `render` prints about the run that it played. */
@@ -27,7 +39,7 @@ export function reportOf(run: Run, scene: Scene): object {
     run: {
       ...run,
       entries,
-      contacts: run.onAir?.contacts,
+      contacts: run.onAir?.contacts.filter(wasLogged).map(loggedOf),
       log: run.log && withoutTags(run.log),
     },
     // The server could not play a scene's own callers again.
