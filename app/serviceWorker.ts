@@ -57,6 +57,23 @@ addEventListener('message', ({ data, source }: MessageEvent<ToWorker>) => {
   else source?.postMessage('updateReady');
 });
 
+// Workbox stores the files only as it installs, and a browser can erase them
+// later. Each visit fetches those that are missing, and checks their integrity.
+addEventListener('fetch', (event) => {
+  const visit = event as Parameters<typeof copy.activate>[0] & {
+    request: Request;
+  };
+  if (visit.request.mode !== 'navigate') return;
+  const mending = BUILD_FILES.map(({ url, integrity }) =>
+    copy.strategy.handle({
+      event: visit,
+      request: url,
+      params: { cacheKey: copy.getCacheKeyForURL(url), integrity },
+    }),
+  );
+  visit.waitUntil(Promise.allSettled(mending));
+});
+
 registerRoute(new PrecacheRoute(copy));
 registerRoute(
   new NavigationRoute(copy.createHandlerBoundToURL('index.html'), {

@@ -260,19 +260,3 @@ export function savingAs(name: string, settings: Settings): Partial<Settings> {
     ...(isCustom(chosenExercise(settings)) && { replacedCustom: null }),
   };
 }
-
-/** A backup's settings, with those saved exercises and the course of this device that it lacks. */
-export function keepingSaved(
-  imported: Partial<Settings>,
-  own: Settings,
-): Partial<Settings> {
-  const { savedExercises = [] } = imported;
-  const others = own.savedExercises.filter(({ name }) =>
-    savedExercises.every((each) => each.name !== name),
-  );
-  return {
-    ...imported,
-    savedExercises: [...savedExercises, ...others],
-    course: imported.course ?? own.course,
-  };
-}

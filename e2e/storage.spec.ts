@@ -28,7 +28,7 @@ test('a backup carries the history to another browser, and a bad one changes not
   app,
   browser,
 }) => {
-  const runs = practice(6, 2);
+  const runs = practice(10, 2);
   await app.open({ baseWpm: 31 }, await rowsFor(runs), '/bests');
   await app.button(/no recent backup/).click();
   const backup = await download(app, 'backup-export');
@@ -45,10 +45,10 @@ test('a backup carries the history to another browser, and a bad one changes not
   await choose(other, backup.subarray(0, -50));
   await expect(other.id('backup-refused')).toContainText('cut short');
   await choose(other, backup);
-  await expect(other.id('backup-preview')).toContainText('It adds 6 runs');
+  await expect(other.id('backup-preview')).toContainText('It adds 10 runs');
   expect(await other.storedRuns()).toEqual([]);
   await other.id('backup-confirm').click();
-  await expect(other.id('backup-done')).toContainText('Added 6 runs.');
+  await expect(other.id('backup-done')).toContainText('Added 10 runs.');
   expect(await other.storedRuns()).toEqual(await app.storedRuns());
   expect(await storedRows(other.page)).not.toHaveProperty('settings');
 
@@ -122,40 +122,70 @@ test('a best that is cut short is reported on Home, and can be removed alone', a
   expect(await app.storedRuns()).toMatchObject([{ id: LOW.id }]);
 });
 
-test('full storage is told before Start, loses no run, and can be given room', async ({
+/** Runs in the page: fills the site's quota, from a database of its own. */
+async function fillQuota() {
+  const opening = indexedDB.open('filler');
+  opening.onupgradeneeded = () =>
+    opening.result.createObjectStore('bytes', { autoIncrement: true });
+  await new Promise((opened) => (opening.onsuccess = opened));
+  for (let size = 65_536; size >= 1;) {
+    const writing = opening.result.transaction('bytes', 'readwrite');
+    const bytes = new Uint8Array(size).map(() => 256 * Math.random());
+    writing.objectStore('bytes').add(bytes);
+    await new Promise(
+      (ended) => (writing.oncomplete = writing.onabort = ended),
+    );
+    if (writing.error) size /= 4;
+  }
+}
+
+test('a real quota fills during a new best, and nothing that is offered loses a run', async ({
   app,
   page,
+  baseURL,
 }) => {
-  // Chromium caches the room that is left, so a lowered quota bites too late.
-  await page.addInitScript(() => {
-    const { put } = IDBObjectStore.prototype;
-    IDBObjectStore.prototype.put = function (...row) {
-      if (sessionStorage.full) throw new DOMException('', 'QuotaExceededError');
-      return put.apply(this, row);
-    };
-  });
-  const setFull = (full) =>
-    page.evaluate((flag) => (sessionStorage.full = flag), full ? 'yes' : '');
-  await app.open(PATIENT, await rowsFor([LOW, BEST]), '/health');
-  await setFull(true);
-  await page.goto('/');
-  await expect(app.text('Storage is full')).toBeVisible();
+  const devtools = await page.context().newCDPSession(page);
+  const setQuota = (quotaSize) =>
+    devtools.send('Storage.overrideQuotaForOrigin', {
+      origin: baseURL,
+      quotaSize,
+    });
+  // Chromium caches the room that is left, so the quota is set before any write.
+  await setQuota(1_000_000);
+  await app.open(PATIENT, await rowsFor([LOW]));
+  const first = Number(await app.playRun());
+  await app.start('run-again');
+  await expect.poll(() => app.storedRuns()).toHaveLength(3);
+  await page.evaluate(fillQuota);
+  await app.score(first + 20);
+  await app.runOutTheClock();
 
-  const total = await app.playRun();
+  const notice = app.id('storage-notice').filter({ visible: true });
+  const offered = app.button(/Retry|Back up|Remove|Reload/);
+  async function pressEverything() {
+    await expect(app.text('Storage is full')).toBeVisible();
+    await expect(offered).toHaveText(['Retry', 'Back up']);
+    await app.button('Retry').click();
+    await expect(notice).toContainText('could not store');
+    await app.button('Back up').click();
+    const { runs } = JSON.parse(await download(app, 'backup-export'));
+    expect(runs.map(({ total }) => total)).toEqual([200, first, first + 20]);
+    await app.button('Back').click();
+  }
   await expect(app.text('This run is not saved')).toBeVisible();
-  await app.button('Retry').click();
-  await expect(app.text('could not store')).toBeVisible();
+  await pressEverything();
   await page.goto('/');
   await expect(app.text('1 run is not saved')).toBeVisible();
+  await pressEverything();
 
-  await app.button('Remove old runs').click();
-  await expect(page.getByRole('dialog')).toContainText('deletes 1 run');
-  await setFull(false);
-  await app.confirm('Delete');
-  await expect(app.id('home-best')).toHaveText(total);
-  await expect(app.text(/not saved|Storage is full/)).toHaveCount(0);
-  const totals = (await app.storedRuns()).map((run) => run.total);
-  expect(totals.sort((a, b) => a - b)).toEqual([Number(total), 250]);
+  await setQuota(100_000_000);
+  await app.button('Retry').click();
+  await expect(notice).toHaveCount(0);
+  await page.reload();
+  await expect(app.id('home-best')).toHaveText(String(first + 20));
+  expect(await app.storedRuns()).toMatchObject(
+    Array(3).fill({ complete: true }),
+  );
 });
 
 test('with cookies blocked the app opens, plays, and says that nothing can be saved', async ({

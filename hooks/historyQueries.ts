@@ -13,7 +13,7 @@ import { isRecent, lastBackupAt } from '@/services/backup/lastBackup';
 import { TOPICS } from '@/services/queryClient';
 import { deviceRows, history } from '@/services/storage/device';
 import { deviceStore, type Risk } from '@/services/storage/deviceStore';
-import { tryStorage, type StorageFault } from '@/services/storage/room';
+import { tryStorage } from '@/services/storage/room';
 import type { Loaded } from '@/services/storage/rows';
 
 /** What to practise depends on recent runs, and reading them stays quick. */
@@ -75,15 +75,19 @@ export const useComparison = (run: Run): UseQueryResult<Comparison | null> =>
     compareRun(run, (await history.index(run)).runs),
   );
 
-export const useStorageFault = (): UseQueryResult<StorageFault | null> =>
+export const useStorageFault = (): UseQueryResult<string | null> =>
   useStored(['fault'], () => tryStorage(deviceRows));
 
 export const useLastBackup = (): UseQueryResult<string | null> =>
   useStored(['lastBackup'], () => lastBackupAt(deviceRows));
 
+/** Fewer runs than this are too little to warn about. */
+const RUNS_WORTH_KEEPING = 10;
+
 /** What to warn of. A recent backup answers any risk but Safari's, which is routine. */
 export const useRisk = (): UseQueryResult<Risk | null> =>
   useStored(['risk'], async () => {
+    if ((await history.refs()).length < RUNS_WORTH_KEEPING) return null;
     const risk = await deviceStore.risk();
     const backedUp = isRecent(await lastBackupAt(deviceRows), new Date());
     return backedUp && risk !== 'unvisited' ? null : risk;

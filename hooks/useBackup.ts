@@ -2,7 +2,6 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { MAX_BACKUP_BYTES } from '@/core/backup/file';
-import { keepingSaved } from '@/core/exercises';
 import {
   exportBackup,
   exportCsv,
@@ -18,9 +17,10 @@ import {
 import { recordBackup } from '@/services/backup/lastBackup';
 import { ownLists } from '@/services/callLists';
 import { pickFile, saveFile, shareFile } from '@/services/device/files';
-import type { NewFile } from '@/services/device/pickedFile';
+import type { NewFile, Written } from '@/services/device/pickedFile';
 import { queryClient, TOPICS } from '@/services/queryClient';
 import { deviceRows, history, publishQueue } from '@/services/storage/device';
+import { ERASED_KEY } from '@/services/storage/keys';
 import { useAccount } from '@/store/useAccount';
 import { useHistory } from '@/store/useHistory';
 import { usePublishing } from '@/store/usePublishing';
@@ -58,7 +58,7 @@ const deviceData = (): DeviceData => ({
 /** A file is saved to a place of the operator's, or handed to the share sheet. */
 export type Outlet = 'save' | 'share';
 
-export type Made = Exported & { name: string; length: number };
+export type Made = Written<Exported> & { name: string };
 
 /** The result is null if the operator picked no place for the file. */
 export type ExportTask = Task<Made | null, Outlet>;
@@ -67,17 +67,15 @@ async function make(
   outlet: Outlet,
   file: NewFile<Exported>,
 ): Promise<Made | null> {
-  let length = 0;
-  const counts = await (outlet === 'save' ? saveFile : shareFile)({
-    ...file,
-    fill: (write) =>
-      file.fill((text) => {
-        length += text.length;
-        write(text);
-      }),
-  });
-  return counts && { ...counts, name: file.name, length };
+  const written = await (outlet === 'save' ? saveFile : shareFile)(file);
+  return written && { ...written, name: file.name };
 }
+
+/** Whether importing the file would bring back all that this device holds. */
+const isWhole = (made: Made): boolean =>
+  !made.partial &&
+  made.runsLeftOut + made.listsLeftOut === 0 &&
+  made.size <= MAX_BACKUP_BYTES;
 
 /** The local time, as in 2027-01-31-184502, so that no file replaces another. */
 const stampOf = (now: Date): string =>
@@ -101,8 +99,8 @@ export const useBackupExport = (): ExportTask =>
           onProgress,
         ),
     });
-    // A share may have been cancelled, and a partial file is no backup.
-    if (made && outlet === 'save' && !made.partial) {
+    // A share may have been cancelled, so it does not count.
+    if (made && outlet === 'save' && isWhole(made)) {
       // The file is made, even if storage is too full to record that.
       await recordBackup(deviceRows, now).catch(() => undefined);
       void queryClient.invalidateQueries({ queryKey: TOPICS.history });
@@ -128,13 +126,13 @@ export const useCsvExport = (): ExportTask =>
 /** Picks a backup and reads it. The result is null if none was chosen. */
 export const useImportPlan = (): Task<ImportPlan | null> =>
   useTask(async (onProgress) => {
-    const file = await pickFile(MAX_BACKUP_BYTES);
+    const file = await pickFile();
     if (!file) return null;
     onProgress(0);
     return planImport(deviceData(), file, onProgress);
   });
 
-export type Imported = Added & { settings: boolean };
+export type Imported = Added & { settings?: 'replaced' | 'refused' };
 
 export const useImport = (): Task<
   Imported,
@@ -143,9 +141,8 @@ export const useImport = (): Task<
   useTask(async (onProgress, { plan, settings }) => {
     onProgress(0);
     const added = await applyImport(deviceData(), plan, onProgress);
-    if (settings && plan.settings) {
-      const own = useSettings.getState();
-      own.change(keepingSaved(plan.settings, own.settings));
-    }
-    return { ...added, settings };
+    await deviceRows.remove([ERASED_KEY]);
+    if (!settings || !plan.settings) return added;
+    const stored = await useSettings.getState().replace(plan.settings);
+    return { ...added, settings: stored ? 'replaced' : 'refused' };
   });

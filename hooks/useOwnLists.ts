@@ -17,6 +17,13 @@ const ALL = {
 
 export const useOwnLists = (): UseQueryResult<OwnList[]> => useQuery(ALL);
 
+/** This reads all of a list's calls, so only Call lists asks. */
+export const useIsDamaged = (id: string): boolean =>
+  useQuery({
+    queryKey: [...TOPICS.calls, 'damaged', id],
+    queryFn: () => ownLists.isDamaged(id),
+  }).data ?? false;
+
 /** The name of the own list that a setup uses, while it is on this device. */
 export function useListName({
   callSource = 'bundled',

@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 
+import { packRun } from '@/services/storage/runRow';
 import { twoTabs } from '@/services/storage/testing/browser';
 import { plainRun } from '@/services/storage/testing/runs';
 import { WatchedStore } from '@/tools/simulation/watchedStore';
@@ -43,9 +44,15 @@ describe.each([
     });
   });
 
-  test('storing a refused run ends its wait', async () => {
+  test.each([
+    ['storing', (history, run) => history.save(run)],
+    ['importing', (history, run) => history.add([{ run, row: packRun(run) }])],
+  ])('%s a refused run ends its wait', async (_name, store) => {
     device.texts.spy = () => {};
-    await device[tab].save(RUNS[0]);
-    expect(useHistory.getState().unsaved).toEqual(RUNS.slice(1));
+    await store(device[tab], { ...RUNS[1], ending: 'unfinished' });
+    await store(device[tab], RUNS[0]);
+    await vi.waitFor(() =>
+      expect(useHistory.getState().unsaved).toEqual(RUNS.slice(1)),
+    );
   });
 });

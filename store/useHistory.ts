@@ -3,10 +3,7 @@ import { create } from 'zustand';
 import { isSameGroup, type GroupRef, type Run } from '@/core/run';
 import { history } from '@/services/storage/device';
 import { deviceStore } from '@/services/storage/deviceStore';
-import type {
-  HistoryChange,
-  RunScope,
-} from '@/services/storage/historyChanges';
+import type { HistoryChange, RunScope } from '@/services/storage/history';
 import { dropOldIndexes } from '@/services/storage/migrations';
 
 interface HistoryState {
@@ -31,18 +28,25 @@ export const useHistory = create<HistoryState>((set, get) => {
   let askedToKeep = false;
 
   /** Whichever tab deletes a run, neither Review nor Retry may bring it back. */
-  function follow(change: HistoryChange): void {
+  function forget(scope: RunScope): void {
     const { latest, unsaved } = get();
-    if (change.kind === 'saved') {
-      set({ unsaved: unsaved.filter(({ id }) => id !== change.run.id) });
-    } else if (change.kind === 'removed') {
-      const stays = (run: Run): boolean =>
-        !change.scopes?.some((scope) => covers(scope, run));
-      set({
-        latest: latest && stays(latest) ? latest : null,
-        unsaved: unsaved.filter(stays),
-      });
-    }
+    set({
+      latest: latest && covers(scope, latest) ? null : latest,
+      unsaved: unsaved.filter((run) => !covers(scope, run)),
+    });
+  }
+
+  /** Another tab or an import may have stored a run that is waiting here. */
+  async function dropStored(): Promise<void> {
+    const loaded = await history.loadMany(get().unsaved).catch(() => []);
+    const isStored = ({ id, ending }: Run): boolean =>
+      loaded.some(({ value }) => value?.id === id && value.ending === ending);
+    set({ unsaved: get().unsaved.filter((run) => !isStored(run)) });
+  }
+
+  function follow({ deleted }: HistoryChange): void {
+    if (deleted) forget(deleted);
+    else if (get().unsaved.length > 0) void dropStored();
   }
 
   return {

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
+import { keepingSaved } from '@/core/backup/settings';
 import { DEFAULT_SETTINGS, type Settings } from '@/core/settings';
 import { watchScreenReader } from '@/services/device/screenReader';
 import { deviceRows } from '@/services/storage/device';
@@ -26,6 +27,8 @@ interface SettingsState {
   load(): Promise<void>;
   /** Takes effect at once. Only the settings in the patch are stored. */
   change(patch: Partial<Settings>): void;
+  /** Takes a backup's settings, even over damage. Resolves to whether they are stored. */
+  replace(imported: Partial<Settings>): Promise<boolean>;
   /** Stores what is in force, even over damage. It fails if a fault remains. */
   repair(): Promise<void>;
 }
@@ -91,6 +94,16 @@ export const useSettings = create<SettingsState>((set, get) => {
       unsaved = { ...unsaved, ...checkSettings(patch).chosen };
       show();
       void save();
+    },
+
+    async replace(imported) {
+      await read();
+      const { settings, fault } = get();
+      // Such a row may hold saved exercises, which would be overwritten unseen.
+      if (fault === 'unreadable' || fault === 'newer') return false;
+      unsaved = { ...unsaved, ...keepingSaved(imported, settings) };
+      await save(true);
+      return get().fault !== 'unsaved';
     },
 
     async repair() {

@@ -4,7 +4,7 @@ import { BackupCard, CsvCard } from '@/components/backup/ExportCards';
 import { ImportCard } from '@/components/backup/ImportCard';
 import { Page } from '@/components/common/Page';
 import { TwoColumns } from '@/components/common/TwoColumns';
-import { FaultNotice } from '@/components/storage/FaultNotice';
+import { SavingNotice } from '@/components/storage/SavingNotice';
 import { t } from '@/i18n';
 
 export function BackupScreen(): ReactElement {
@@ -13,7 +13,7 @@ export function BackupScreen(): ReactElement {
       <TwoColumns
         left={
           <>
-            <FaultNotice />
+            <SavingNotice />
             <BackupCard />
           </>
         }

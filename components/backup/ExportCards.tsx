@@ -29,7 +29,8 @@ function MadeFile({
   made: Made;
   outlet: Outlet;
 }): ReactElement {
-  const { name, runCount, listCount, leftOut, partial } = made;
+  const { name, runCount, listCount, runsLeftOut, listsLeftOut, partial } =
+    made;
   const text = t(
     HAS_SHARE_SHEET && outlet === 'save' ? 'backup.saved' : 'backup.made',
     {
@@ -47,7 +48,13 @@ function MadeFile({
       ) : (
         <Done text={text} />
       )}
-      {leftOut > 0 && <Notice text={t('backup.leftOut', { count: leftOut })} />}
+      {runsLeftOut + listsLeftOut > 0 && (
+        <Notice
+          text={t('backup.leftOut', {
+            what: amountText(runsLeftOut, listsLeftOut),
+          })}
+        />
+      )}
     </>
   );
 }
@@ -118,7 +125,7 @@ export function BackupCard(): ReactElement {
           {t('backup.shareNotCounted')}
         </Words>
       )}
-      {task.data && task.data.length > MAX_BACKUP_BYTES && (
+      {task.data && task.data.size > MAX_BACKUP_BYTES && (
         <Notice text={t('backup.overLimit', { limit: MAX_BACKUP_MB })} />
       )}
     </TaskCard>

@@ -5,7 +5,6 @@ import { Pill } from '@/components/common/Pill';
 import { BackupRefused, MAX_BACKUP_MB } from '@/core/backup/file';
 import { useImport, useImportPlan, type Imported } from '@/hooks/useBackup';
 import { t } from '@/i18n';
-import { FileTooLarge } from '@/services/device/pickedFile';
 import { isFull } from '@/services/storage/isFull';
 
 import { amountText } from './amountText';
@@ -15,16 +14,17 @@ import { TaskCard } from './TaskCard';
 import { TaskMeter } from './TaskMeter';
 
 function whyRefused(error: Error): string {
-  if (error instanceof BackupRefused) return t(`backup.refused.${error.fault}`);
-  return error instanceof FileTooLarge
-    ? t('backup.refused.tooLarge', { limit: MAX_BACKUP_MB })
-    : t('backup.refused.unreadable');
+  const fault = error instanceof BackupRefused ? error.fault : 'unreadable';
+  return t(`backup.refused.${fault}`, { limit: MAX_BACKUP_MB });
 }
 
 function importedText({ runs, lists, queued, settings }: Imported): string {
-  const added = t(settings ? 'backup.addedWithSettings' : 'backup.added', {
-    what: amountText(runs, lists),
-  });
+  const added = t(
+    settings === 'replaced' ? 'backup.addedWithSettings' : 'backup.added',
+    {
+      what: amountText(runs, lists),
+    },
+  );
   return queued > 0
     ? `${added} ${t('backup.queued', { count: queued })}`
     : added;
@@ -79,6 +79,9 @@ export function ImportCard(): ReactElement {
         />
       )}
       {adding.data && <Done text={importedText(adding.data)} />}
+      {adding.data?.settings === 'refused' && (
+        <Notice text={t('backup.settingsRefused')} />
+      )}
     </TaskCard>
   );
 }

@@ -5,8 +5,10 @@ import { Card, cardStyles } from '@/components/common/Card';
 import { Confirm } from '@/components/common/Confirm';
 import { Pill } from '@/components/common/Pill';
 import { RoundButton } from '@/components/common/RoundButton';
+import { Words } from '@/components/common/Words';
 import { Caption } from '@/components/settings/Caption';
 import { sourceOfList } from '@/core/calls/ownList';
+import { useIsDamaged } from '@/hooks/useOwnLists';
 import { useSetting } from '@/hooks/useSetting';
 import { t } from '@/i18n';
 import { callsText, dotted } from '@/i18n/format';
@@ -28,6 +30,7 @@ export function SavedList({ list, onNews }: Props): ReactElement {
   const [doing, setDoing] = useState<'rename' | 'delete'>();
   const close = (): void => setDoing(undefined);
   const inUse = source === sourceOfList(id);
+  const damaged = useIsDamaged(id);
 
   function toggleUse(): void {
     setSource(inUse ? 'bundled' : sourceOfList(id));
@@ -52,6 +55,11 @@ export function SavedList({ list, onNews }: Props): ReactElement {
         name={name}
         hint={dotted(callsText(count), inUse && t('lists.inUse'))}
       />
+      {damaged && (
+        <Words as="small" tone="warning">
+          {t('lists.damaged')}
+        </Words>
+      )}
       {doing === 'rename' ? (
         <NameForm
           initialName={name}
@@ -65,6 +73,7 @@ export function SavedList({ list, onNews }: Props): ReactElement {
             label={t(inUse ? 'lists.stopUsing' : 'lists.use')}
             aria-label={`${t(inUse ? 'lists.stopUsing' : 'lists.use')} ${name}`}
             onPress={toggleUse}
+            disabled={damaged && !inUse}
             style={layout.fill}
           />
           <RoundButton

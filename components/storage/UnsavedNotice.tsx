@@ -2,11 +2,9 @@ import { useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { ScreenProps } from '@/hooks/routes';
-import { t } from '@/i18n';
 import { useHistory } from '@/store/useHistory';
 
-import { FaultNotice } from './FaultNotice';
-import { UnsavedRuns } from './UnsavedRuns';
+import { SavingNotice } from './SavingNotice';
 
 /** On Review: says that the run is not saved, and offers the ways to mend it. */
 export function UnsavedNotice(): ReactElement | null {
@@ -14,11 +12,5 @@ export function UnsavedNotice(): ReactElement | null {
   const refused = useHistory(({ unsaved }) =>
     unsaved.some((run) => run.id === id),
   );
-  if (!refused) return null;
-  return (
-    <>
-      <UnsavedRuns title={t('storage.unsaved.thisRun')} />
-      <FaultNotice />
-    </>
-  );
+  return refused ? <SavingNotice unsaved="thisRun" /> : null;
 }

@@ -16,6 +16,9 @@ const PIECE_BYTES = 512 * 1024;
 const LONGEST_OUTLINE = 20_000_000;
 /** This many characters of each end of a file tell what is wrong with it. */
 const END_LENGTH = 100;
+/** How a zip or gzip file, and JSON in UTF-16, begin when they are read as UTF-8. */
+const ARCHIVE = /^(?:PK\x03\x04|\x1F\uFFFD)/;
+const UTF16_JSON = /^\uFFFD*\0?\{\0/;
 
 /** The items of each part are checked one by one, so a bad one spoils no other. */
 const contentsSchema = z.object({
@@ -45,7 +48,14 @@ const labelSchema = z.object({
 });
 
 export type BackupFault =
-  'empty' | 'cutShort' | 'damaged' | 'foreign' | 'newer' | 'utf16';
+  | 'empty'
+  | 'cutShort'
+  | 'damaged'
+  | 'foreign'
+  | 'newer'
+  | 'notUtf8'
+  | 'zipped'
+  | 'tooLarge';
 
 export class BackupRefused extends Error {
   constructor(readonly fault: BackupFault) {
@@ -65,13 +75,13 @@ export const backupLine = (row: object, index: number): string =>
 
 export const BACKUP_CLOSING = '\n]}\n';
 
-/** Why a text that begins like this, and is not JSON, is no backup. */
-function faultIn(first: string, cutShort: boolean): BackupFault {
+/** Why a file that begins like this is no backup, given the fault that it would have as one. */
+function faultIn(first: string, asBackup: BackupFault): BackupFault {
+  if (ARCHIVE.test(first)) return 'zipped';
   const start = first.replace(/\s/g, '').slice(0, OPENING.length);
   if (start === '') return 'empty';
-  if (/^\uFFFD*\0?\{\0/.test(start)) return 'utf16';
-  if (!OPENING.startsWith(start)) return 'foreign';
-  return cutShort ? 'cutShort' : 'damaged';
+  if (UTF16_JSON.test(start)) return 'notUtf8';
+  return OPENING.startsWith(start) ? asBackup : 'foreign';
 }
 
 function contentsOf(json: unknown): z.infer<typeof contentsSchema> {
@@ -96,36 +106,43 @@ export async function readBackup(
   file: ByteSource,
   onRuns: (runs: unknown[], share: number) => Promise<void>,
 ): Promise<BackupHead> {
-  // The decoder drops the byte order mark that some editors add.
-  const decoder = new TextDecoder();
+  if (file.size > MAX_BACKUP_BYTES) throw new BackupRefused('tooLarge');
+  const opening = await file.slice(0, Math.min(END_LENGTH, file.size));
+  // A decoder drops the byte order mark that some editors add.
+  const first = new TextDecoder().decode(opening);
+  const decoder = new TextDecoder('utf-8', { fatal: true });
   const cutter = new ItemCutter(['runs', 'lists']);
   const lists: unknown[] = [];
-  let [first, last] = ['', ''];
+  let last = '';
 
-  function parse(text: string, cutShort = false): unknown {
+  function orRefuse<T>(read: () => T, asBackup: BackupFault): T {
     try {
-      return JSON.parse(text);
+      return read();
     } catch {
-      throw new BackupRefused(faultIn(first, cutShort));
+      throw new BackupRefused(faultIn(first, asBackup));
     }
   }
 
   for (let from = 0; from < file.size; from += PIECE_BYTES) {
     const to = Math.min(from + PIECE_BYTES, file.size);
-    const piece = decoder.decode(await file.slice(from, to), { stream: true });
-    first ||= piece.trimStart().slice(0, END_LENGTH);
+    const bytes = await file.slice(from, to);
+    const piece = orRefuse(
+      () => decoder.decode(bytes, { stream: true }),
+      'notUtf8',
+    );
     last = (last + piece.slice(-END_LENGTH)).slice(-END_LENGTH);
     const found = { runs: [] as unknown[], lists };
     for (const { name, text } of cutter.take(piece))
-      found[name].push(parse(text));
+      found[name].push(orRefuse(() => JSON.parse(text), 'damaged'));
     if (cutter.outline.length > LONGEST_OUTLINE)
-      throw new BackupRefused(faultIn(first, false));
+      throw new BackupRefused(faultIn(first, 'damaged'));
     await onRuns(found.runs, to / file.size);
   }
 
   const closed = /\n\s*\]\s*\}\s*$/.test(last);
+  const fault = cutter.isOpen && !closed ? 'cutShort' : 'damaged';
   const { runs, ...head } = contentsOf(
-    parse(cutter.outline.trim(), cutter.isOpen && !closed),
+    orRefuse(() => JSON.parse(cutter.outline.trim()), fault),
   );
   await onRuns(uncut(runs), 1);
   return { ...head, lists: [...lists, ...uncut(head.lists)] };

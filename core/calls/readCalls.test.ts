@@ -141,7 +141,7 @@ test("a table's columns are named, and any of them can be chosen", () => {
   expect(read(text).columns).toEqual([
     { index: 0, heading: 'Call', example: 'N3QQ', taken: true },
     { index: 2, heading: 'Was', example: 'N2OLD', taken: false },
-    { index: 3, heading: '', example: 'G3YY', taken: true },
+    { index: 3, heading: '', example: 'G3YY', taken: false },
   ]);
   expect(atOnce(readCalls(text, [0, 2]))).toMatchObject({
     calls: ['N3QQ', 'N2OLD', 'W4RR'],
@@ -149,6 +149,14 @@ test("a table's columns are named, and any of them can be chosen", () => {
     leftOut: 0,
     others: 2,
   });
+});
+
+test('beside a column that is headed Call, rigs that look like calls start switched off', () => {
+  const { calls, columns } = read(
+    'Nr;Name;Rufzeichen;Rig\n1;Uwe;DL1ABC;FT991A\n2;Eva;DK2XY;TS590SG',
+  );
+  expect(calls).toEqual(['DL1ABC', 'DK2XY']);
+  expect(columns.map(({ taken }) => taken)).toEqual([true, false]);
 });
 
 test('every bundled call is taken for a callsign', () => {

@@ -51,6 +51,24 @@ test('with the server gone the app opens at any address, plays, and has the run 
   await expect(app.page.goto(`${url}/scores`)).rejects.toThrow(/net::ERR/);
 });
 
+test('an offline copy that was erased is whole again after the next visit', async ({
+  launch,
+}) => {
+  const app = await launch();
+  const storedFiles = () =>
+    app.page.evaluate(async () => {
+      const [name = 'none'] = await caches.keys();
+      if (!(await caches.has(name))) return [];
+      const requests = await (await caches.open(name)).keys();
+      return requests.map(({ url }) => url).sort();
+    });
+  await visit(app, '/');
+  const whole = await storedFiles();
+  await app.page.evaluate(async () => caches.delete((await caches.keys())[0]));
+  await app.page.reload();
+  await expect.poll(storedFiles).toEqual(whole);
+});
+
 test('the app can be installed', async ({ launch }) => {
   const app = await launch();
   await visit(app, '/');

@@ -19,8 +19,9 @@ import type { DeviceData, OnProgress } from './deviceData';
 export interface Exported {
   runCount: number;
   listCount: number;
-  /** Stored runs that are known of, but could not be read. */
-  leftOut: number;
+  /** How many stored runs and lists are known of, but could not be read. */
+  runsLeftOut: number;
+  listsLeftOut: number;
   /** Storage failed, so the file may lack anything that is stored. */
   partial: boolean;
 }
@@ -41,7 +42,8 @@ class Gathering {
   readonly counts: Exported = {
     runCount: 0,
     listCount: 0,
-    leftOut: 0,
+    runsLeftOut: 0,
+    listsLeftOut: 0,
     partial: false,
   };
 
@@ -66,9 +68,9 @@ class Gathering {
     const keys = await this.orNone(keysOldestFirst(rows));
     const batches = inBatches(keys.filter((key) => !inMemory.has(key)));
     for (const [i, batch] of batches.entries()) {
-      const readings = await this.orNone(rows.scan(batch, incomingRunIn));
-      const runs = readings.flatMap(({ value }) => value ?? []);
-      this.counts.leftOut += batch.length - runs.length;
+      const loaded = await this.orNone(rows.scan(batch, incomingRunIn));
+      const runs = loaded.flatMap(({ value }) => value ?? []);
+      this.counts.runsLeftOut += batch.length - runs.length;
       writeAll(runs);
       onProgress?.((i + 1) / batches.length);
     }
@@ -89,6 +91,7 @@ export async function exportBackup(
   onProgress?: OnProgress,
 ): Promise<Exported> {
   const gathering = new Gathering();
+  const kept = await gathering.orNone(lists.all());
   const head = {
     exportedAt: present.now.toISOString(),
     settings: present.settings,
@@ -104,7 +107,12 @@ export async function exportBackup(
     onProgress,
   );
   write(BACKUP_CLOSING);
-  return { ...gathering.counts, listCount: head.lists.length };
+  const listCount = head.lists.length;
+  return {
+    ...gathering.counts,
+    listCount,
+    listsLeftOut: kept.length - listCount,
+  };
 }
 
 /** A table for a spreadsheet, with a row for each caller of each run. */

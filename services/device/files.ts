@@ -1,8 +1,10 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
-import { FileTooLarge, type NewFile, type PickedFile } from './pickedFile';
+import { diskError } from './diskError';
+import type { NewFile, PickedFile, Written } from './pickedFile';
 
 /** Whether sharing a file is anything other than saving it. */
 export const HAS_SHARE_SHEET: boolean = true;
@@ -34,15 +36,15 @@ async function sliceOf(
 }
 
 /** Lets the user choose a file. The result is null if they cancel. */
-export async function pickFile(maxBytes: number): Promise<PickedFile | null> {
-  const asset = (await getDocumentAsync()).assets?.[0];
+export async function pickFile(): Promise<PickedFile | null> {
+  const earlierCopies = new Directory(Paths.cache, 'DocumentPicker');
+  if (earlierCopies.exists) earlierCopies.delete();
+  // Android would copy on its main thread, and can read the file where it lies.
+  // iOS hands over a temporary file, which it may remove before it is read.
+  const copyToCacheDirectory = Platform.OS === 'ios';
+  const asset = (await getDocumentAsync({ copyToCacheDirectory })).assets?.[0];
   if (!asset) return null;
   const file = new File(asset.uri);
-  if (file.size > maxBytes) {
-    // This is the copy that the picker made in the app's cache.
-    file.delete();
-    throw new FileTooLarge(asset.name);
-  }
   return {
     name: asset.name,
     size: file.size,
@@ -51,55 +53,64 @@ export async function pickFile(maxBytes: number): Promise<PickedFile | null> {
   };
 }
 
-/**
- * Makes the file in the app's cache. Another app may read a shared file long
- * after the sheet has closed, so it stays until the next of its type is made.
- */
-async function draftOf<Result>({
-  name,
-  type,
-  fill,
-}: NewFile<Result>): Promise<{ draft: File; result: Result }> {
-  const drafts = new Directory(Paths.cache, IOS_TYPES[type]);
-  if (drafts.exists) drafts.delete();
-  drafts.create();
-  const draft = new File(drafts, name);
-  draft.create();
-  const handle = draft.open();
+async function fillFile<Result>(
+  file: File,
+  fill: NewFile<Result>['fill'],
+): Promise<Result> {
+  file.create();
+  const handle = file.open();
   const encoder = new TextEncoder();
   try {
-    const result = await fill((text) =>
-      handle.writeBytes(encoder.encode(text)),
-    );
-    return { draft, result };
+    return await fill((text) => handle.writeBytes(encoder.encode(text)));
   } finally {
     handle.close();
+  }
+}
+
+/**
+ * Makes the file in the app's cache, and hands it over. Another app may read a
+ * shared file long after the sheet has closed, so a draft that is not deleted
+ * stays until the next of its type is made.
+ */
+async function withDraft<Result>(
+  { name, type, fill }: NewFile<Result>,
+  handOver: (draft: File) => Promise<void>,
+): Promise<Written<Result>> {
+  const drafts = new Directory(Paths.cache, IOS_TYPES[type]);
+  if (drafts.exists) drafts.delete();
+  try {
+    drafts.create();
+    const draft = new File(drafts, name);
+    const written = { ...(await fillFile(draft, fill)), size: draft.size };
+    await handOver(draft);
+    return written;
+  } catch (error) {
+    // The free space is measured before the draft gives its own back.
+    const failure = diskError(error);
+    if (drafts.exists) drafts.delete();
+    throw failure;
   }
 }
 
 /** Saves a file in a folder that the user picks. The result is null if they cancel. */
 export async function saveFile<Result>(
   file: NewFile<Result>,
-): Promise<Result | null> {
+): Promise<Written<Result> | null> {
   const folder = await Directory.pickDirectoryAsync().catch(
     (error: Error & { code: string }) => {
       if (!CANCELLED.includes(error.code)) throw error;
     },
   );
   if (!folder) return null;
-  const { draft, result } = await draftOf(file);
-  await draft.copy(folder).finally(() => draft.delete());
-  return result;
+  return withDraft(file, (draft) =>
+    draft.copy(folder).then(() => draft.delete()),
+  );
 }
 
 /** Hands a file to the share sheet, which never tells whether it was sent. */
-export async function shareFile<Result>(
+export const shareFile = <Result>(
   file: NewFile<Result>,
-): Promise<Result> {
-  const { draft, result } = await draftOf(file);
-  await shareAsync(draft.uri, {
-    mimeType: file.type,
-    UTI: IOS_TYPES[file.type],
-  });
-  return result;
-}
+): Promise<Written<Result>> =>
+  withDraft(file, ({ uri }) =>
+    shareAsync(uri, { mimeType: file.type, UTI: IOS_TYPES[file.type] }),
+  );

@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import { FileTooLarge, type NewFile, type PickedFile } from './pickedFile';
+import type { NewFile, PickedFile, Written } from './pickedFile';
 
 export const HAS_SHARE_SHEET: boolean = false;
 
@@ -10,10 +10,9 @@ const KEEP_ADDRESS_MS = 60_000;
 const bytesOf = async (blob: Blob): Promise<Uint8Array> =>
   new Uint8Array(await blob.arrayBuffer());
 
-export async function pickFile(maxBytes: number): Promise<PickedFile | null> {
+export async function pickFile(): Promise<PickedFile | null> {
   const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
   if (!file) return null;
-  if (file.size > maxBytes) throw new FileTooLarge(file.name);
   return {
     name: file.name,
     size: file.size,
@@ -27,13 +26,14 @@ export async function saveFile<Result>({
   name,
   type,
   fill,
-}: NewFile<Result>): Promise<Result> {
+}: NewFile<Result>): Promise<Written<Result>> {
   const pieces: Blob[] = [];
   const result = await fill((text) => pieces.push(new Blob([text])));
-  const href = URL.createObjectURL(new Blob(pieces, { type }));
+  const whole = new Blob(pieces, { type });
+  const href = URL.createObjectURL(whole);
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), KEEP_ADDRESS_MS);
-  return result;
+  return { ...result, size: whole.size };
 }
 
 export const shareFile = saveFile;

@@ -15,9 +15,5 @@ export interface NewFile<Result> {
   fill(write: Write): Promise<Result>;
 }
 
-/** The chosen file is over the limit. None of it has been read. */
-export class FileTooLarge extends Error {
-  constructor(readonly fileName: string) {
-    super(`${fileName} is too large`);
-  }
-}
+/** What filling a file gave, with the file's size in bytes. */
+export type Written<Result> = Result & { size: number };

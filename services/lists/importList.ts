@@ -6,7 +6,6 @@ import {
 import type { FoundCalls } from '@/core/calls/readCalls';
 import { t } from '@/i18n';
 import { pickFile } from '@/services/device/files';
-import { FileTooLarge } from '@/services/device/pickedFile';
 
 import { betweenFrames } from './betweenFrames';
 
@@ -37,10 +36,9 @@ export const readPastedList = (text: string): Promise<ListDraft> =>
 
 /** Asks for a file and reads it. The result is null if the operator cancels. */
 export async function readPickedList(): Promise<ListDraft | null> {
-  const file = await pickFile(MAX_LIST_BYTES).catch((error: unknown) => {
-    throw error instanceof FileTooLarge ? new ListRefused('tooLarge') : error;
-  });
+  const file = await pickFile();
   if (!file) return null;
+  if (file.size > MAX_LIST_BYTES) throw new ListRefused('tooLarge');
   const name = file.name.replace(/(.)\.\w+$/, '$1');
   return draftOf(name.slice(0, MAX_LIST_NAME_LENGTH), await file.bytes());
 }

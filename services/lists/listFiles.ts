@@ -1,5 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { diskError } from '@/services/device/diskError';
+
 import type { ListFiles } from './ownLists';
 
 const folder = (): Directory => new Directory(Paths.document, 'call-lists');
@@ -12,8 +14,12 @@ export const listFiles: ListFiles = {
   read: async (name) =>
     fileFor(name).exists ? fileFor(name).text() : undefined,
   async write(name, text) {
-    folder().create({ idempotent: true });
-    fileFor(name).write(text);
+    try {
+      folder().create({ idempotent: true });
+      fileFor(name).write(text);
+    } catch (error) {
+      throw diskError(error);
+    }
   },
   async remove(name) {
     if (fileFor(name).exists) fileFor(name).delete();

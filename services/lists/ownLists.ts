@@ -9,6 +9,7 @@ import {
   MAX_LIST_NAME_LENGTH,
   type ListCopy,
 } from '@/core/calls/ownList';
+import { freeName } from '@/core/names';
 import type { CallGroup } from '@/core/pileup/pool';
 import { DEFAULT_OPTIONS } from '@/core/settings';
 
@@ -67,6 +68,10 @@ export class OwnLists {
     if (this.lastOpened?.id === id) return this.lastOpened;
     const groups = await this.groupsOf(id);
     return groups && (this.lastOpened = listOfGroups(id, groups));
+  }
+
+  async isDamaged(id: string): Promise<boolean> {
+    return (await this.groupsOf(id)) === null;
   }
 
   /** What the call history that a list was read from says of its calls. */
@@ -166,11 +171,8 @@ export class OwnLists {
   /** Writes a list's label. A name that another list has gets a number. */
   private async label({ id, name: wanted, count }: OwnList): Promise<OwnList> {
     const others = (await this.all()).filter((list) => list.id !== id);
-    const stem = listNameSchema.parse(wanted);
-    let name = stem;
-    for (let n = 2; others.some((list) => list.name === name); n++) {
-      name = `${stem.slice(0, MAX_LIST_NAME_LENGTH - ` ${n}`.length)} ${n}`;
-    }
+    const tidy = listNameSchema.parse(wanted);
+    const name = freeName(tidy, others, MAX_LIST_NAME_LENGTH);
     await this.files.write(id + LABEL, JSON.stringify({ name, count }));
     return { id, name, count };
   }

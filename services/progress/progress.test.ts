@@ -94,7 +94,8 @@ test('progress follows saves, imports and deletions, across kills at any step', 
         if (action === 'kill') history = historyOn(store);
         if (action === 'readALittle') await readProgress(history);
         if (action === 'import') await history.add(arrivals(runs));
-        if (action === 'delete') await history.deleteRuns(runs);
+        if (action === 'delete')
+          for (const it of runs) await history.deleteRun(it);
         if (action === 'save') for (const it of runs) await history.save(it);
         runs.forEach((it) => kept[action === 'delete' ? 'delete' : 'add'](it));
         if (action !== 'read') continue;
@@ -209,7 +210,7 @@ test('nothing of deleted runs stays behind', async () => {
   const store = await storeWith(RUNS.slice(0, 5));
   const history = historyOn(store);
   await shown(history);
-  await history.deleteRuns(RUNS.slice(0, 5));
+  for (const run of RUNS.slice(0, 5)) await history.deleteRun(run);
   await shown(history);
   expect([...store.texts.keys()]).toEqual([]);
 });

@@ -6,9 +6,10 @@ import { PublishQueue } from './publishQueue';
 import { Rows } from './rows';
 
 export const deviceRows = new Rows(deviceStore.texts, deviceStore.exclusive);
-export const history = new History(deviceRows, {
+export const history = new History(
+  deviceRows,
   otherTabs,
-  recoveryCopies: deviceStore.recoveryCopies,
-});
+  deviceStore.recoveryCopies,
+);
 export const hearings = new Hearings(deviceRows, history);
 export const publishQueue = new PublishQueue(deviceRows);

@@ -3,7 +3,8 @@ import { describe, expect, test } from 'vitest';
 import { historyOn, WatchedStore } from '@/tools/simulation/watchedStore';
 
 import { runKey } from './keys';
-import { atEachCall, FAULTS } from './testing/browser';
+import { packRun } from './runRow';
+import { atEachCall, FAULTS, twoTabs } from './testing/browser';
 import { plainRun, recomputed, shown, storeWith } from './testing/runs';
 
 const [LOW, BEST] = [plainRun(1, { total: 200 }), plainRun(2, { total: 250 })];
@@ -38,6 +39,11 @@ const ACTIONS = {
     before: [OTHER],
     act: (h) => h.save(FINISHED),
     after: [OTHER, FINISHED],
+  },
+  'importing a run': {
+    before: KEPT,
+    act: (h) => h.add([{ run: FINISHED, row: packRun(FINISHED) }]),
+    after: [...KEPT, FINISHED],
   },
   'deleting the best': {
     before: KEPT,
@@ -104,6 +110,27 @@ describe.each(Object.entries(FAULTS))(
       },
     );
   },
+);
+
+test.each(Object.entries(ACTIONS).filter(([name]) => name !== 'a checkpoint'))(
+  'a tab that is closed while %s leaves another tab right',
+  (_name, action) =>
+    atEachCall(FAULTS['the app is killed'], async (spy) => {
+      const store = await storeWith(action.before);
+      const { history, other, close } = twoTabs(store);
+      await other.summaries();
+      store.spy = (call) => {
+        try {
+          spy(call);
+        } catch (error) {
+          close();
+          throw error;
+        }
+      };
+      await action.act(history).catch(() => undefined);
+      store.spy = () => {};
+      await expectSound(store, other, action, false);
+    }),
 );
 
 describe('a late checkpoint', () => {

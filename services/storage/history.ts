@@ -16,11 +16,6 @@ import {
 } from '@/core/run';
 
 import { Catalogue, type Step } from './catalogue';
-import {
-  HistoryChanges,
-  type HistoryChange,
-  type RunScope,
-} from './historyChanges';
 import { improves, runIn, type IncomingRun } from './incomingRuns';
 import { prefixOf, refIn, runKey } from './keys';
 import type { Tabs } from './otherTabs';
@@ -30,43 +25,46 @@ import type { RecoveryCopies } from './recoveryCopies';
 
 type Amendment = Partial<Publication & Pick<Run, 'owner' | 'heardBefore'>>;
 
+/** One run, one group, or with no field at all every run. */
+export type RunScope = Partial<RunRef>;
+
+export interface HistoryChange {
+  /** What the operator has deleted, if anything. */
+  deleted?: RunScope;
+}
+
 const keyOf = (run: RunRef): string => runKey('run', run);
 
 /** The stored runs, one key each, and the bests that follow from them. */
 export class History {
   private readonly catalogue: Catalogue;
-  private readonly changes: HistoryChanges;
-  private readonly recoveryCopies: RecoveryCopies | undefined;
+  private readonly listeners = new Set<(change: HistoryChange) => void>();
   /** The latest checkpoint of each run that is waiting for the lock. */
   private readonly checkpoints = new Map<string, Run>();
 
   constructor(
     private readonly rows: Rows,
-    {
-      otherTabs,
-      recoveryCopies,
-    }: { otherTabs?: Tabs; recoveryCopies?: RecoveryCopies } = {},
+    private readonly otherTabs?: Tabs,
+    private readonly recoveryCopies?: RecoveryCopies,
   ) {
     this.catalogue = new Catalogue(rows);
-    // This listens first, so that a screen which reads again finds it closed.
-    otherTabs?.listen('history', () => {
+    otherTabs?.listen('history', (change) => {
+      // This is queued first, so a screen that reads again finds it closed.
       void rows.exclusive(async () => this.catalogue.close());
+      this.listeners.forEach((listener) => listener(change as HistoryChange));
     });
-    this.changes = new HistoryChanges(otherTabs);
-    this.recoveryCopies = recoveryCopies;
   }
 
-  /** Calls back after each change but a checkpoint, in any tab, until stopped. */
-  subscribe(listener: (change: HistoryChange) => void): () => void {
-    return this.changes.subscribe(listener);
+  /** Calls back after each change but a checkpoint, in any tab. */
+  subscribe(listener: (change: HistoryChange) => void): void {
+    this.listeners.add(listener);
   }
 
   /** Stores a run as it starts, and again as it ends. */
   async save(run: Run): Promise<void> {
     this.recoveryCopies?.keep(run);
-    await this.rows.exclusive(() => this.write([{ run, row: packRun(run) }]));
+    await this.change(() => this.write([{ run, row: packRun(run) }]));
     if (run.ending !== 'unfinished') this.recoveryCopies?.drop(keyOf(run));
-    this.changes.announce({ kind: 'saved', run: refOf(run) });
   }
 
   /**
@@ -103,43 +101,34 @@ export class History {
   }
 
   /** Merges runs in by id, a batch at a time. */
-  add(incoming: readonly IncomingRun[]): Promise<void> {
+  async add(incoming: readonly IncomingRun[]): Promise<void> {
     // A batch of few groups rewrites few of the catalogue's pages.
     const grouped = [...incoming].sort((a, b) =>
       compareText(a.run.setupSignature, b.run.setupSignature),
     );
-    return this.changes.announceAfter(async () => {
-      for (const batch of inBatches(grouped)) {
-        await this.rows.exclusive(() => this.write(batch, improves));
-      }
-    });
+    for (const batch of inBatches(grouped))
+      await this.change(() => this.write(batch, improves));
   }
 
   /** Records what the server said of a run, if it is kept and `when` agrees. */
   recordPublication(
     ref: RunRef,
     amendment: Amendment,
-    when: (run: Run) => boolean = () => true,
+    when?: (run: Run) => boolean,
   ): Promise<void> {
-    return this.changes.announceAfter(() =>
-      this.amend([keyOf(ref)], amendment, when),
-    );
+    return this.amend([keyOf(ref)], amendment, when);
   }
 
   /** Records that a run of a tape has turned out not to be its operator's first. */
   recordHeardBefore(ref: RunRef): Promise<void> {
-    return this.changes.announceAfter(() =>
-      this.amend([keyOf(ref)], { heardBefore: true }, () => true),
-    );
+    return this.amend([keyOf(ref)], { heardBefore: true });
   }
 
   /** Makes a deleted account's runs a guest's, and unpublished. */
-  disown(userId: string): Promise<void> {
+  async disown(userId: string): Promise<void> {
     const unowned = { ...UNPUBLISHED, owner: null };
-    return this.changes.announceAfter(async () => {
-      for (const keys of inBatches(await this.rows.keys('run:')))
-        await this.amend(keys, unowned, ({ owner }) => owner === userId);
-    });
+    for (const keys of inBatches(await this.rows.keys('run:')))
+      await this.amend(keys, unowned, ({ owner }) => owner === userId);
   }
 
   /** Every stored run of every setup, in no order. No row is read for it. */
@@ -156,7 +145,7 @@ export class History {
       for (const ref of refs.filter((_, i) => !runs[i]!.value)) {
         if (!(await this.catalogue.lists(ref))) continue;
         await this.catalogue.drop([ref]);
-        this.changes.announce({ kind: 'changed' });
+        this.announce();
       }
       return runs;
     });
@@ -223,16 +212,12 @@ export class History {
   }
 
   deleteRun(ref: RunRef): Promise<void> {
-    return this.deleteRuns([ref]);
-  }
-
-  deleteRuns(refs: readonly RunRef[]): Promise<void> {
-    return this.deleting(refs.map(refOf), () => this.remove(refs));
+    return this.change(() => this.remove([ref]), { deleted: refOf(ref) });
   }
 
   /** Deletes a group's damaged runs, and no others. */
   deleteDamaged(group: GroupRef): Promise<void> {
-    return this.deleting([], async () => {
+    return this.change(async () => {
       const damaged = await this.rows.scan(
         await this.rows.keys(prefixOf('run', group)),
         (row, key) => (runIn(row, key).state === 'damaged' ? refIn(key) : []),
@@ -243,21 +228,37 @@ export class History {
 
   deleteGroup({ algoVersion, setupSignature }: GroupRef): Promise<void> {
     const group = { algoVersion, setupSignature };
-    return this.deleting([group], () => this.clear(group));
+    return this.change(() => this.clear(group), { deleted: group });
   }
 
   deleteAll(): Promise<void> {
-    return this.deleting([{}], () => this.clear());
+    return this.change(() => this.clear(), { deleted: {} });
   }
 
-  private deleting(
-    scopes: RunScope[],
-    task: () => Promise<void>,
+  /**
+   * Runs a task under the lock, and announces it even if it fails, because it
+   * may have done part of its work. Other tabs are also told beforehand, in case
+   * this one is closed halfway. They read again once the lock is free.
+   */
+  private async change(
+    task: () => Promise<unknown>,
+    done?: HistoryChange,
   ): Promise<void> {
-    return this.changes.announceAfter(() => this.rows.exclusive(task), {
-      kind: 'removed',
-      scopes,
-    });
+    try {
+      await this.rows.exclusive(() => {
+        this.otherTabs?.tell('history', {});
+        return task();
+      });
+    } catch (error) {
+      this.announce();
+      throw error;
+    }
+    this.announce(done);
+  }
+
+  private announce(change: HistoryChange = {}): void {
+    this.otherTabs?.tell('history', change);
+    this.listeners.forEach((listener) => listener(change));
   }
 
   /** A run goes with its digest, its recovery copy and its entry in the publish queue. */
@@ -298,9 +299,9 @@ export class History {
   private amend(
     keys: string[],
     amendment: Amendment,
-    when: (run: Run) => boolean,
-  ): Promise<unknown> {
-    return this.rows.exclusive(async () => {
+    when: (run: Run) => boolean = () => true,
+  ): Promise<void> {
+    return this.change(async () => {
       const loaded = await this.rows.scan(keys, runIn);
       const runs = loaded.flatMap(({ value }) => value ?? []).filter(when);
       // These two are the only parts of an ended run's digest that can change.

@@ -1,6 +1,8 @@
 import type { GroupRef, RunRef } from '@/core/run';
 
 export const SETTINGS_KEY = 'settings';
+/** This row is there after a browser has erased a corrupt database. */
+export const ERASED_KEY = 'erased';
 export const profileKey = (userId: string): string => `profile:${userId}`;
 
 /** The kinds of row whose key names a run. */

@@ -115,10 +115,12 @@ const likeliest = (columns: Column[]): Column =>
 
 function suggestedAmong(columns: Column[]): Column[] {
   const theirs = columns.filter(({ own }) => !own);
-  const sure = theirs.filter(({ named, mostlyCalls }) => named || mostlyCalls);
-  if (sure.length > 0) return sure;
-  const likely = theirs.filter((column) => column.mostlyBeginsWithCall);
-  return likely.length > 0 ? likely : [likeliest(columns)];
+  const surestFirst = [
+    theirs.filter(({ named }) => named),
+    theirs.filter(({ mostlyCalls }) => mostlyCalls),
+    theirs.filter(({ mostlyBeginsWithCall }) => mostlyBeginsWithCall),
+  ];
+  return surestFirst.find(({ length }) => length > 0) ?? [likeliest(columns)];
 }
 
 function layoutBy(delimiter: string, start: string): TableLayout | null {

@@ -30,9 +30,7 @@ export function fakeBrowser(
   };
   const store = afterMove(local, database);
   const rows = rowsOn(store);
-  const history = new History(rows, {
-    recoveryCopies: new RecoveryCopies(local),
-  });
+  const history = new History(rows, undefined, new RecoveryCopies(local));
   /** The same stores as a new page finds them, free of faults. */
   const reload = () =>
     fakeBrowser(new Map(localTexts), new WatchedStore(new Map(database.texts)));
@@ -45,13 +43,13 @@ export function twoTabs(store) {
   const [history, other] = [0, 1].map(
     (tab) =>
       new History(rowsOn(store), {
-        otherTabs: {
-          listen: (_topic, listener) => listeners[tab].push(listener),
-          tell: (_topic, news) => listeners[1 - tab].forEach((it) => it(news)),
-        },
+        listen: (_topic, listener) => listeners[tab].push(listener),
+        tell: (_topic, news) => listeners[1 - tab].forEach((it) => it(news)),
       }),
   );
-  return { history, other };
+  /** After this the first tab tells the other nothing. */
+  const close = () => listeners[1].splice(0);
+  return { history, other, close };
 }
 
 /** Whether the nth storage call fails, when the fault strikes at call `at`. */
