@@ -1,5 +1,5 @@
 import { simulatedRun } from '@/tools/simulation/operator';
-import { rowsFor } from '@/tools/simulation/practice';
+import { practice, rowsFor } from '@/tools/simulation/practice';
 
 import { App, callNumber, expect, PATIENT, test } from './support/app';
 
@@ -81,6 +81,6 @@ test('Safari is told that it erases runs after a week, and to install the app', 
       storage: { value: undefined },
     }),
   );
-  await app.open({}, await rowsFor([EARLIER]), '/bests');
+  await app.open({}, await rowsFor(practice(10, 1)), '/bests');
   await expect(app.text(/about a week.*install the app/)).toBeVisible();
 });

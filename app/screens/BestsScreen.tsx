@@ -6,7 +6,7 @@ import { Page } from '@/components/common/Page';
 import { RoundButton } from '@/components/common/RoundButton';
 import { Waiting } from '@/components/common/Waiting';
 import { sum } from '@/core/numbers';
-import { useGroupSummaries, useRisk } from '@/hooks/historyQueries';
+import { useGroupSummaries } from '@/hooks/historyQueries';
 import { useStack } from '@/hooks/routes';
 import { t } from '@/i18n';
 import { history } from '@/services/storage/device';
@@ -14,7 +14,6 @@ import { useHistory } from '@/store/useHistory';
 
 export function BestsScreen(): ReactElement {
   const stack = useStack();
-  const { data: risk = null } = useRisk();
   const query = useGroupSummaries();
   const [clearing, setClearing] = useState(false);
   const unsaved = useHistory((state) => state.unsaved.length);
@@ -47,7 +46,6 @@ export function BestsScreen(): ReactElement {
         <BestsList
           summaries={query.data}
           readAt={new Date(query.dataUpdatedAt).toISOString()}
-          risk={risk}
         />
       ) : (
         <Waiting query={query} />

@@ -22,7 +22,6 @@ import {
 import { useStack } from '@/hooks/routes';
 import { useWide } from '@/hooks/useWidth';
 import { t } from '@/i18n';
-import type { Risk } from '@/services/storage/deviceStore';
 import { layout, space } from '@/theme/look';
 
 import { GroupRow } from './GroupRow';
@@ -73,12 +72,10 @@ const under = (heading: Heading, groups: Listed[]): (Heading | Listed)[] =>
 export function BestsList({
   summaries,
   readAt,
-  risk,
 }: {
   summaries: GroupSummary[];
   /** When the summaries were read. */
   readAt: string;
-  risk: Risk | null;
 }): ReactElement {
   const [order, setOrder] = useState<BestsOrder>('recent');
   const [callers, setCallers] = useState<number>();
@@ -122,9 +119,7 @@ export function BestsList({
       above={
         <>
           <UnreadableNotices groups={summaries} />
-          {risk && summaries.some(({ best }) => best) && (
-            <BackupReminder risk={risk} />
-          )}
+          <BackupReminder />
           {any ? (
             <View style={layout.wrap}>
               <View style={styles.order}>

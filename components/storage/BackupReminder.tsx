@@ -3,14 +3,16 @@ import type { ReactElement } from 'react';
 import { Icon } from '@/components/common/Icon';
 import { Tap } from '@/components/common/Tap';
 import { Words } from '@/components/common/Words';
+import { useRisk } from '@/hooks/historyQueries';
 import { useStack } from '@/hooks/routes';
 import { t } from '@/i18n';
-import type { Risk } from '@/services/storage/deviceStore';
 import { layout } from '@/theme/look';
 
 /** Few devices promise to keep the runs, so this is a quiet reminder. */
-export function BackupReminder({ risk }: { risk: Risk }): ReactElement {
+export function BackupReminder(): ReactElement | null {
   const stack = useStack();
+  const { data: risk } = useRisk();
+  if (!risk) return null;
   return (
     <Tap onPress={() => stack.navigate('Backup')} style={layout.row}>
       <Icon name="warning-outline" tone="warning" />
