@@ -11,18 +11,22 @@ import {
 import { StyleSheet, View } from 'react-native';
 
 import { PressGuard } from '@/components/common/PressGuard';
-import type { Dispatcher } from '@/hooks/routes';
+import type { atTab, Dispatcher } from '@/hooks/routes';
 import { useEnterKey } from '@/hooks/useEnterKey';
+import { useScrollKeys } from '@/hooks/useScrollKeys';
 import { useWide } from '@/hooks/useWidth';
 import { letSettle } from '@/store/useSettling';
 
 import { Rail } from './Rail';
 import { TITLES, type ScreenName } from './titles';
 
-/** The navigators around Home have no state until one of them has been used. */
+/** Until a tab has been used, only the parameters of `Main` say which is open. */
 function openScreen(state: NavigationState): ScreenName {
-  const name = findFocusedRoute(state)?.name ?? '';
-  return name in TITLES ? (name as ScreenName) : 'Home';
+  const { name = '', params } = findFocusedRoute(state) ?? {};
+  if (name in TITLES) return name as ScreenName;
+  return (
+    (params as ReturnType<typeof atTab> | undefined)?.params?.screen ?? 'Home'
+  );
 }
 
 interface Props {
@@ -34,10 +38,12 @@ interface Props {
 /** Wraps the stack: it adds the rail, and guards each screen or tab as it opens. */
 export function Frame({ state, navigation, children }: Props): ReactElement {
   useEnterKey();
+  useScrollKeys();
   const wide = useWide();
   const screen = openScreen(state);
 
-  const top = `${state.routes[state.index]?.key} ${screen}`;
+  const topKey = state.routes[state.index]!.key;
+  const top = `${topKey} ${screen}`;
   const shown = useRef(top);
   useLayoutEffect(() => {
     if (shown.current !== top) letSettle();
@@ -47,7 +53,7 @@ export function Frame({ state, navigation, children }: Props): ReactElement {
   return (
     <View style={styles.frame}>
       {wide && screen !== 'Run' && (
-        <Rail open={screen} navigation={navigation} />
+        <Rail open={screen} topKey={topKey} navigation={navigation} />
       )}
       <View style={styles.screens}>{children}</View>
       <PressGuard />

@@ -4,7 +4,7 @@ import {
   useDrawerStatus,
   type DrawerContentComponentProps,
 } from '@react-navigation/drawer';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useGuardedOverlay } from '@/components/common/PressGuard';
@@ -14,12 +14,14 @@ import {
   TAKES_FOCUS,
 } from '@/components/common/webProps';
 import { Words } from '@/components/common/Words';
-import type { DrawerRoutes } from '@/hooks/routes';
+import type { DrawerRoutes, ScreenProps } from '@/hooks/routes';
+import { useWide } from '@/hooks/useWidth';
 import { t } from '@/i18n';
 import { layout, space, tint } from '@/theme/look';
 
-import { goTo, Places } from './Places';
-import { Tabs } from './Tabs';
+import { goTo } from './destinations';
+import { MenuItems } from './MenuItems';
+import { Tabs, type TabsProps } from './Tabs';
 
 const Drawer = createDrawerNavigator<DrawerRoutes>();
 
@@ -27,6 +29,10 @@ const WIDTH = 272;
 
 function OpenMenu({ navigation }: DrawerContentComponentProps): ReactElement {
   useGuardedOverlay();
+  const railShown = useWide();
+  useEffect(() => {
+    if (railShown) navigation.closeDrawer();
+  }, [railShown, navigation]);
   return (
     <DrawerContentScrollView
       role="navigation"
@@ -37,12 +43,12 @@ function OpenMenu({ navigation }: DrawerContentComponentProps): ReactElement {
           {t('home.title')}
         </Words>
       </View>
-      <Places
+      <MenuItems
         open="Home"
-        onChoose={(place) => {
+        onChoose={(destination) => {
           navigation.closeDrawer();
           // A browser's history must drop the drawer's entry before it gains one.
-          setTimeout(() => goTo(navigation, place));
+          setTimeout(() => goTo(navigation, destination));
         }}
       />
     </DrawerContentScrollView>
@@ -55,17 +61,17 @@ function MenuIfOpen(props: DrawerContentComponentProps): ReactElement | null {
   return useDrawerStatus() === 'open' ? <OpenMenu {...props} /> : null;
 }
 
-function TabsBehind(): ReactElement {
+function TabsBehind(props: TabsProps): ReactElement {
   const covered = useDrawerStatus() === 'open';
   return (
     <View style={layout.fill} {...(covered && OUT_OF_REACH)}>
-      <Tabs />
+      <Tabs {...props} />
     </View>
   );
 }
 
 /** The drawer behind Home's menu button, around the tabs. */
-export function Menu(): ReactElement {
+export function Menu({ route }: ScreenProps<'Main'>): ReactElement {
   const { width } = useWindowDimensions();
   return (
     <Drawer.Navigator
@@ -79,7 +85,9 @@ export function Menu(): ReactElement {
         swipeEnabled: false,
       }}
     >
-      <Drawer.Screen name="Tabs" component={TabsBehind} />
+      <Drawer.Screen name="Tabs">
+        {() => <TabsBehind overReview={!!route.params?.over} />}
+      </Drawer.Screen>
     </Drawer.Navigator>
   );
 }

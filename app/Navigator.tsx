@@ -72,7 +72,11 @@ export function Navigator(): ReactElement {
         screenListeners={TRANSITION_LISTENERS}
         screenOptions={{ headerShown: false, animation: 'fade' }}
       >
-        <Stack.Screen name="Main" component={Menu} />
+        <Stack.Screen
+          name="Main"
+          component={Menu}
+          getId={({ params }) => params?.over ?? 'bottom'}
+        />
         <Stack.Screen
           name="Run"
           component={RunScreen}

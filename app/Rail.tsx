@@ -7,16 +7,24 @@ import type { Dispatcher } from '@/hooks/routes';
 import { t } from '@/i18n';
 import { space, tint } from '@/theme/look';
 
-import { goTo, Places } from './Places';
+import { goTo, openOver, type Destination } from './destinations';
+import { MenuItems } from './MenuItems';
 import type { ScreenName } from './titles';
 
 interface Props {
   open: ScreenName;
+  /** The key of the stack's top screen. */
+  topKey: string;
   navigation: Dispatcher;
 }
 
 /** Takes the place of the tab bar and the drawer in a wide window. */
-export function Rail({ open, navigation }: Props): ReactElement {
+export function Rail({ open, topKey, navigation }: Props): ReactElement {
+  function choose(chosen: Destination): void {
+    if (open === 'Review' && chosen.screen !== 'Home')
+      openOver(topKey, navigation, chosen);
+    else if (chosen.screen !== open) goTo(navigation, chosen);
+  }
   return (
     <SafeAreaView
       role="navigation"
@@ -27,10 +35,7 @@ export function Rail({ open, navigation }: Props): ReactElement {
         <Words as="heading" tone="gold" style={styles.name}>
           {t('home.title')}
         </Words>
-        <Places
-          open={open}
-          onChoose={(place) => place.screen !== open && goTo(navigation, place)}
-        />
+        <MenuItems open={open} onChoose={choose} />
       </ScrollView>
     </SafeAreaView>
   );

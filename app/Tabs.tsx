@@ -9,6 +9,7 @@ import type { TabRoutes } from '@/hooks/routes';
 import { useCramped, useWide } from '@/hooks/useWidth';
 import { tint } from '@/theme/look';
 
+import { TABS } from './destinations';
 import { later } from './later';
 import { HomeScreen } from './screens/HomeScreen';
 import { TITLES } from './titles';
@@ -20,31 +21,25 @@ if (Platform.OS === 'web') enableScreens();
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 const TAB = { tab: true };
-const TABS = [
-  { name: 'Home', screen: HomeScreen, icons: ['radio-outline', 'radio'] },
-  {
-    name: 'Bests',
-    screen: later('BestsScreen', TAB),
-    icons: ['trophy-outline', 'trophy'],
-  },
-  {
-    name: 'Progress',
-    screen: later('ProgressScreen', TAB),
-    icons: ['stats-chart-outline', 'stats-chart'],
-  },
-  {
-    name: 'Settings',
-    screen: later('SettingsTab', TAB),
-    icons: ['settings-outline', 'settings'],
-  },
-] as const;
+const SCREENS = {
+  Home: HomeScreen,
+  Bests: later('BestsScreen', TAB),
+  Progress: later('ProgressScreen', TAB),
+  Settings: later('SettingsTab', TAB),
+};
 
-export function Tabs(): ReactElement {
+export interface TabsProps {
+  /** Back then leads to that Review, and not to Home. */
+  overReview: boolean;
+}
+
+export function Tabs({ overReview }: TabsProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const wide = useWide();
   const cramped = useCramped();
   return (
     <Tab.Navigator
+      backBehavior={overReview ? 'none' : 'firstRoute'}
       tabBar={wide ? () => null : undefined}
       screenOptions={{
         headerShown: false,
@@ -58,17 +53,17 @@ export function Tabs(): ReactElement {
         tabBarLabelStyle: { fontSize: 12, fontWeight: '700' },
       }}
     >
-      {TABS.map(({ name, screen, icons: [outline, filled] }) => (
+      {TABS.map(({ screen: name, icon, filled }) => (
         <Tab.Screen
           key={name}
           name={name}
-          component={screen}
+          component={SCREENS[name]}
           options={{
             title: TITLES[name],
             tabBarAccessibilityLabel: cramped ? TITLES[name] : undefined,
             tabBarIcon: ({ focused }) => (
               <Icon
-                name={focused ? filled : outline}
+                name={focused ? filled : icon}
                 tone={focused ? 'action' : 'secondary'}
                 size={24}
               />

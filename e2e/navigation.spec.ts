@@ -1,3 +1,6 @@
+import { plainRun } from '@/services/storage/testing/runs';
+import { rowsFor } from '@/tools/simulation/practice';
+
 import { expect, test } from './support/app';
 import { settled } from './support/touch';
 import { LAPTOP, ZOOMED_PHONE } from './support/windows';
@@ -95,4 +98,98 @@ test.describe('on a phone whose page is zoomed to 200%', () => {
       page.getByRole('navigation').getByRole('button', { name: 'Settings' }),
     ).toBeInViewport({ ratio: 1 });
   });
+});
+
+test.describe('with one run stored, on a laptop', () => {
+  test.use(LAPTOP);
+  test.beforeEach(async ({ app }) => {
+    await app.open({}, await rowsFor([plainRun(1, { total: 200 })]));
+    await app.tab('Bests');
+  });
+
+  test('Back closes a sheet with the screen that opened it', async ({
+    app,
+    page,
+  }) => {
+    await app.button('Delete all runs').click();
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await expectBackToLeadHome(app);
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  });
+
+  test('Back returns to a Review from what the rail opened', async ({
+    app,
+    page,
+  }) => {
+    await app.tab('Home');
+    await app.start();
+    await page.keyboard.press('F10');
+    await expect(page).toHaveURL(/\/review\//);
+    for (const name of ['Bests', 'About']) {
+      await app.menu(name);
+      await expect(page).toHaveURL(`/${name.toLowerCase()}`);
+      await settled(page);
+      await page.goBack();
+      await expect(app.id('review-incomplete')).toBeVisible();
+    }
+    await app.menu('Progress');
+    await app.menu('Home');
+    await expect(page).toHaveURL('/');
+    await expect(app.id('start-run')).toBeVisible();
+  });
+
+  test('after Run again from a best, each Back shows another screen', async ({
+    app,
+    page,
+  }) => {
+    await app.id('bests-row').click();
+    await app.id('open-best').click();
+    await app.start('run-again');
+    await page.keyboard.press('F10');
+    await expect(app.id('review-incomplete')).toBeVisible();
+    await settled(page);
+    await page.goBack();
+    await expect(app.id('bests-row')).toBeVisible();
+    await expectBackToLeadHome(app);
+  });
+
+  test("deleting a setup's last run returns to Bests", async ({
+    app,
+    page,
+  }) => {
+    await app.id('bests-row').click();
+    await app.button(/^Delete the run/).click();
+    await app.confirm('Delete');
+    await expect(app.text('If somebody sent you')).toHaveCount(0);
+    await expect(page).toHaveURL('/bests');
+    await expect(app.text('No runs yet')).toBeVisible();
+  });
+});
+
+test('keys scroll About as soon as it opens', async ({ app, page }) => {
+  await app.open();
+  await app.menu('About');
+  await expect(page).toHaveURL('/about');
+  await settled(page);
+  await page.keyboard.press('End');
+  await expect(page.getByRole('heading', { name: 'Credits' })).toBeInViewport();
+});
+
+test('the drawer closes when the window becomes wide enough for the rail', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await app.button('Open menu').click();
+  await page.setViewportSize(LAPTOP.viewport);
+  await expect(app.button('Open menu')).toHaveCount(0);
+  await expect(page.getByRole('navigation')).toHaveCount(1);
+});
+
+test('a sheet with a field focuses it', async ({ app, page }) => {
+  await app.open();
+  await app.signUp();
+  await app.menu('Account');
+  await app.button('Change password').click();
+  await expect(page.getByRole('dialog').locator('input').first()).toBeFocused();
 });

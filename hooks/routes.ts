@@ -22,7 +22,8 @@ export type TabRoutes = {
 export type DrawerRoutes = { Tabs: NavigatorScreenParams<TabRoutes> };
 
 export type StackRoutes = {
-  Main: NavigatorScreenParams<DrawerRoutes>;
+  /** The tabs lie under all else, unless `over` names a Review that they cover. */
+  Main: NavigatorScreenParams<DrawerRoutes> & { over?: string };
   Run: undefined;
   Review: RunRef;
   Setup: GroupRef;
@@ -47,15 +48,25 @@ export interface Dispatcher {
   dispatch(action: NavigationAction): void;
 }
 
+/** Closes every screen above the tabs. */
+export const closeScreens = (navigation: Dispatcher): void =>
+  navigation.dispatch(StackActions.popTo('Main'));
+
+/** The parameters with which `Main` shows one tab. */
+export const atTab = (
+  screen: keyof TabRoutes,
+): { screen: 'Tabs'; params: { screen: keyof TabRoutes } } => ({
+  screen: 'Tabs',
+  params: { screen },
+});
+
 /** Closes every screen above the tabs, and shows one of them. */
 export function goToTab(navigation: Dispatcher, screen: keyof TabRoutes): void {
   const show = (): void =>
-    navigation.dispatch(
-      StackActions.popTo('Main', { screen: 'Tabs', params: { screen } }),
-    );
+    navigation.dispatch(StackActions.popTo('Main', atTab(screen)));
   if (screen === 'Home') return show();
   // Done in one step, this would overwrite Home in a browser's history.
-  navigation.dispatch(StackActions.popTo('Main'));
+  closeScreens(navigation);
   setTimeout(show);
 }
 

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { Card } from '@/components/common/Card';
 import { Confirm } from '@/components/common/Confirm';
@@ -13,17 +13,17 @@ import { viewOf } from '@/components/kinds';
 import { SetupHistory } from '@/components/setup/SetupHistory';
 import { isListed } from '@/core/bests/listing';
 import { summariseGroup, type GroupSummary } from '@/core/bests/group';
-import { useGoToTab, useStack, type ScreenProps } from '@/hooks/routes';
+import { goToTab, useStack, type ScreenProps } from '@/hooks/routes';
 import { useGroupIndex } from '@/hooks/historyQueries';
 import { t } from '@/i18n';
 import { dotted, kindName, optionsText, setupTitle } from '@/i18n/format';
 import { history } from '@/services/storage/device';
 import { useUnsavedIn } from '@/store/useHistory';
+import { afterSettling } from '@/store/useSettling';
 
 /** What a link to a setup shows on a device that has no run of it. */
 function NoRuns({ summary }: { summary: GroupSummary }): ReactElement {
   const stack = useStack();
-  const goToTab = useGoToTab();
   return (
     <Scroll>
       <UnreadableNotices groups={[summary]} />
@@ -32,7 +32,11 @@ function NoRuns({ summary }: { summary: GroupSummary }): ReactElement {
         <Words tone="secondary">{t('setup.goneWhy')}</Words>
         <Words tone="secondary">{t('setup.goneShared')}</Words>
       </Card>
-      <Pill label={t('setup.goHome')} onPress={() => goToTab('Home')} filled />
+      <Pill
+        label={t('setup.goHome')}
+        onPress={() => goToTab(stack, 'Home')}
+        filled
+      />
       <Pill
         label={t('bests.restore')}
         onPress={() => stack.navigate('Backup')}
@@ -44,17 +48,29 @@ function NoRuns({ summary }: { summary: GroupSummary }): ReactElement {
 export function SetupScreen({
   route: { params },
 }: ScreenProps<'Setup'>): ReactElement {
-  const goToTab = useGoToTab();
+  const stack = useStack();
   const unsaved = useUnsavedIn(params).length;
   const query = useGroupIndex(params);
   const [deleting, setDeleting] = useState(false);
 
   const index = query.data;
   const summary = index && summariseGroup(index);
-  if (!index || !summary || !isListed(summary)) {
+  const listed = !!summary && isListed(summary);
+  const [wasListed, setWasListed] = useState(listed);
+  if (listed && !wasListed) setWasListed(true);
+  const emptied = wasListed && !listed;
+  useEffect(() => {
+    if (emptied) afterSettling(() => goToTab(stack, 'Bests'));
+  }, [emptied, stack]);
+
+  if (!index || !listed) {
     return (
       <Page title={t('setup.title')}>
-        {summary ? <NoRuns summary={summary} /> : <Waiting query={query} />}
+        {!summary ? (
+          <Waiting query={query} />
+        ) : (
+          !emptied && <NoRuns summary={summary} />
+        )}
       </Page>
     );
   }
@@ -94,7 +110,6 @@ export function SetupScreen({
           }
           onConfirm={() => history.deleteGroup(params)}
           onClose={() => setDeleting(false)}
-          afterClose={() => goToTab('Bests')}
         />
       )}
     </Page>

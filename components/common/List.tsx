@@ -6,6 +6,7 @@ import {
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 
+import { SCROLLS_THE_PAGE } from '@/hooks/useScrollKeys';
 import { useWide } from '@/hooks/useWidth';
 import { layout, space } from '@/theme/look';
 
@@ -44,6 +45,7 @@ export function List<Row>({ aside, above, ...rest }: Props<Row>): ReactElement {
       <View style={layout.fill}>
         <RestsWhileHidden>
           <FlashList
+            {...SCROLLS_THE_PAGE}
             drawDistance={1000}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={layout.content}

@@ -1,4 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -27,13 +28,19 @@ interface Props {
 /**
  * A dialog at the bottom of the screen. It is open while it is mounted, but
  * first waits for the screen to settle: iOS can freeze if it is asked to
- * present one thing while it is still animating another.
+ * present one thing while it is still animating another. It closes when its
+ * screen is left, as by a browser's Back.
  */
 export function Sheet(props: Props): ReactElement | null {
   const [open, setOpen] = useState(false);
   const mayOpen = useSettling((state) => open || isSettled(state));
   if (mayOpen && !open) setOpen(true);
-  return open ? <OpenSheet {...props} /> : null;
+  const left = !useIsFocused();
+  const { onClose } = props;
+  useEffect(() => {
+    if (left) onClose();
+  }, [left, onClose]);
+  return open && !left ? <OpenSheet {...props} /> : null;
 }
 
 function OpenSheet({ title, onClose, children }: Props): ReactElement {
@@ -62,7 +69,7 @@ function OpenSheet({ title, onClose, children }: Props): ReactElement {
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={layout.stack}
             >
-              {/* The focus starts here, so that a stray Enter presses nothing. */}
+              {/* Unless a field takes it, the focus starts here, so that a stray Enter presses nothing. */}
               <Words
                 as="heading"
                 role="heading"

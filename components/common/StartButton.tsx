@@ -2,7 +2,7 @@ import { useRoute } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 
 import type { Plan } from '@/core/kinds/kind';
-import { useGoToTab, useStack } from '@/hooks/routes';
+import { closeScreens, useStack } from '@/hooks/routes';
 import { useSetting } from '@/hooks/useSetting';
 import { t } from '@/i18n';
 import { sharedLoop } from '@/services/audio/bandNoise';
@@ -22,7 +22,6 @@ interface Props extends Omit<PillProps, 'onPress'> {
 /** Starts a run. Sound comes first, so that drawing Run overlaps the lead-in. */
 export function StartButton({ plan, label, ...pill }: Props): ReactElement {
   const stack = useStack();
-  const goToTab = useGoToTab();
   const onHome = useRoute().name === 'Home';
   const [slow, setSlow] = useState(false);
 
@@ -44,8 +43,8 @@ export function StartButton({ plan, label, ...pill }: Props): ReactElement {
     clearTimeout(patience);
     setSlow(false);
     if (!started) return;
-    // Only Home lies under a run.
-    if (!onHome) goToTab('Home');
+    // Only a tab lies under a run.
+    if (!onHome) closeScreens(stack);
     stack.navigate('Run');
   }
 

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { SCROLLS_THE_PAGE } from '@/hooks/useScrollKeys';
 import { useWide } from '@/hooks/useWidth';
 import { layout, space } from '@/theme/look';
 
@@ -19,6 +20,7 @@ export function TwoColumns({ left, right }: Props): ReactElement {
   const side = [layout.stack, split && layout.fill];
   return (
     <ScrollView
+      {...SCROLLS_THE_PAGE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         layout.content,

@@ -15,6 +15,7 @@ import { TRANSITION_LISTENERS } from '@/store/useSettling';
 import { Confirm } from './Confirm';
 import { Notice } from './Notice';
 
+jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
 jest.mock('./Icon', () => ({ Icon: () => null }));
 jest.mock(
   'react-native-safe-area-context',
