@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 
-import { useRun } from '@/store/useRun';
 import { isSettled, STILL_MS, useSettling } from '@/store/useSettling';
 
 /** Marks a screen's main button. */
@@ -23,15 +22,14 @@ function press(event: KeyboardEvent): void {
   button.click();
 }
 
+let typedAtMs = -Infinity;
+
+/** Call it when a run ends by itself, since its operator may be about to press Enter. */
+export function awaitStillKeyboard(): void {
+  typedAtMs = performance.now();
+}
+
 function listen(): () => void {
-  let typedAtMs = -Infinity;
-
-  // An operator may be about to press Enter when a run ends by itself.
-  const unsubscribe = useRun.subscribe(({ stage }, before) => {
-    if (stage !== before.stage && stage.name === 'ended' && !stage.stopped)
-      typedAtMs = performance.now();
-  });
-
   function onKey(event: KeyboardEvent): void {
     if ((event.target as Element).matches(CONTROL)) return;
     const still = event.timeStamp - typedAtMs >= STILL_MS;
@@ -40,10 +38,7 @@ function listen(): () => void {
   }
 
   document.addEventListener('keydown', onKey, true);
-  return () => {
-    unsubscribe();
-    document.removeEventListener('keydown', onKey, true);
-  };
+  return () => document.removeEventListener('keydown', onKey, true);
 }
 
 /** In a browser, lets Enter press the main button of whichever screen is open. */

@@ -7,6 +7,7 @@ import { useRun } from '@/store/useRun';
 import { letSettle } from '@/store/useSettling';
 
 import { useStack } from './routes';
+import { awaitStillKeyboard } from './useEnterKey';
 
 /** An operator who is not looking goes on typing for a moment after the end. */
 const TYPING_ON_MS = 1000;
@@ -30,7 +31,10 @@ export function useRunLifecycle(): void {
 
   useEffect(() => {
     if (stage.name === 'ended') {
-      if (!stage.stopped) letSettle(TYPING_ON_MS);
+      if (!stage.stopped) {
+        letSettle(TYPING_ON_MS);
+        awaitStillKeyboard();
+      }
       stack.replace('Review', stage.run);
     }
     // A reloaded page, or a retry that was interrupted: there is no run.
