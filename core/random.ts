@@ -3,6 +3,11 @@ import type { RandomGenerator } from 'pure-rand/types/RandomGenerator';
 
 import type { Span } from '@/constants/rules';
 
+import { sum } from './numbers';
+
+/** Texts, each with how often it comes beside the others. */
+export type Shares = Readonly<Record<string, number>>;
+
 /** Spreads neighbouring integers over all 32 bits (MurmurHash3's finaliser). */
 function scramble(value: number): number {
   let bits = Math.imul(value ^ (value >>> 16), 0x85ebca6b);
@@ -53,6 +58,11 @@ export class Dice {
 
   oneOf<T>(items: readonly T[]): T {
     return items[this.integer({ min: 0, max: items.length - 1 })]!;
+  }
+
+  byShare(shares: Shares): string {
+    let left = this.fraction() * sum(Object.values(shares));
+    return Object.keys(shares).find((text) => (left -= shares[text]!) < 0)!;
   }
 
   /** In radians. */

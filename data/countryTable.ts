@@ -1,11 +1,11 @@
-import { directoryOfCountries } from '@/core/calls/countries';
+import { factsOfCountries } from '@/core/calls/countries';
 
 import countries from './countries.json';
 
 /**
- * The start of the SHA-256 of the table, as JSON. A run's record names the table
- * by it, so the table is never changed in place.
+ * The start of the SHA-256 of the table, as JSON. A run's list id says by it
+ * which table its zones came from.
  */
-export const COUNTRY_TABLE_ID = 'd921b70f';
+export const COUNTRY_TABLE_ID = 'e6b12afd';
 
-export const countryDirectory = directoryOfCountries(countries.table);
+export const countryFacts = factsOfCountries(countries.table);

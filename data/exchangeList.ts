@@ -1,50 +1,77 @@
-import { ID_JOINT, type CallList } from '@/core/calls/callList';
-import { directoryOfLines, type KeptFacts } from '@/core/calls/facts';
-import { callsIn } from '@/core/calls/ownList';
+import {
+  ID_JOINT,
+  type CallFilters,
+  type CallList,
+} from '@/core/calls/callList';
 import type { Directory } from '@/core/calls/directory';
-import { EXCHANGE_RULES } from '@/core/onAir/exchanges/exchanges';
+import { factsOfLines, type KeptFacts } from '@/core/calls/facts';
+import { profileOf } from '@/core/calls/madeUp';
+import { callsIn } from '@/core/calls/ownList';
+import { upTo } from '@/core/numbers';
+import { EVENTS } from '@/core/onAir/events';
 import type { CallGroup } from '@/core/pileup/pool';
 import type { PracticeOptions } from '@/core/settings';
 
-import { COUNTRY_TABLE_ID, countryDirectory } from './countryTable';
+import { COUNTRY_TABLE_ID, countryFacts } from './countryTable';
 
 /** Only such a call can have a district, and this is quicker than the table. */
 const MAY_HAVE_DISTRICT = /^[4AKNWCVX]|\//;
-const narrowed = new WeakMap<CallGroup, CallGroup>();
 
-/** A group's calls in the US and Canada. They are looked up only once. */
-function inDistricts(group: CallGroup): CallGroup {
-  if (!narrowed.has(group)) {
-    const calls = callsIn([group]).filter(
-      (call) => MAY_HAVE_DISTRICT.test(call) && countryDirectory(call).district,
-    );
-    narrowed.set(group, { ...group, calls: calls.join('') });
+/** A group's calls in the US and Canada, and its others. */
+type Split = Record<'home' | 'dx', string[]>;
+const splits = new WeakMap<CallGroup, Split>();
+
+/** A group's calls are looked up only once. */
+function splitOf(group: CallGroup): Split {
+  if (!splits.has(group)) {
+    const split: Split = { home: [], dx: [] };
+    for (const call of callsIn([group])) {
+      const isHome =
+        MAY_HAVE_DISTRICT.test(call) && countryFacts(call).district;
+      split[isHome ? 'home' : 'dx'].push(call);
+    }
+    splits.set(group, split);
   }
-  return narrowed.get(group)!;
+  return splits.get(group)!;
+}
+
+/** Keeps a group's calls in the US and Canada, and evenly spaced others up to a share. */
+function withDxUpTo(share: number, group: CallGroup): CallGroup {
+  const { home, dx } = splitOf(group);
+  const room = Math.round((home.length * share) / (1 - share));
+  const count = Math.min(room, dx.length);
+  const kept = upTo(count).map((i) => dx[Math.floor((i * dx.length) / count)]);
+  return { ...group, calls: home.join('') + kept.join('') };
+}
+
+/** A call history knows better than the country table, and the rest is made up. */
+export function directoryOf(historyLines = ''): Directory {
+  const historyFacts = factsOfLines(historyLines);
+  return (call, given) =>
+    profileOf(call, { ...countryFacts(call), ...historyFacts(call), ...given });
 }
 
 /**
  * A list as a run with an exchange draws from it: only those who take part, and
- * with what is known of them. A call history knows better than the country table.
- * The id names all three, so that the run's record does too.
+ * with what is known of them. Its id names the calls, the table and the history.
  */
 export function exchangeList(
   list: CallList,
   exchange: PracticeOptions['exchange'],
   kept: KeptFacts | null = null,
 ): CallList {
-  const narrow = EXCHANGE_RULES[exchange].districtsOnly
-    ? inDistricts
-    : undefined;
-  const history = directoryOfLines(kept?.lines ?? '');
-  const directory: Directory = (call) => ({
-    ...countryDirectory(call),
-    ...history(call),
-  });
+  const { dxShare } = EVENTS[exchange];
+  const directory = directoryOf(kept?.lines);
+  function takingPart(filters: CallFilters): CallFilters {
+    if (dxShare === undefined) return filters;
+    // Patient callers are for beginners, who have enough to do with the states.
+    const share = filters.manners === 0 ? 0 : dxShare;
+    return { ...filters, narrow: (group) => withDxUpTo(share, group) };
+  }
   return {
     id: [list.id, COUNTRY_TABLE_ID, kept?.id].filter(Boolean).join(ID_JOINT),
-    count: (filters) => list.count({ ...filters, narrow }),
+    count: (filters) => list.count(takingPart(filters)),
     pool: (seed, filters) =>
-      Object.assign(list.pool(seed, { ...filters, narrow }), { directory }),
+      Object.assign(list.pool(seed, takingPart(filters)), { directory }),
   };
 }

@@ -23,11 +23,12 @@ export function useChosenCalls(): ChosenCalls {
   const [callSource] = useSetting('callSource');
   const [longestCall] = useSetting('longestCall');
   const [noPortables] = useSetting('noPortables');
+  const [manners] = useSetting('manners');
   // Only some kinds of run have an exchange.
   const exchange = useSettings(
     ({ settings }) => runSettingsOf(settings).exchange,
   );
-  const choice = { callSource, longestCall, noPortables, exchange };
+  const choice = { callSource, longestCall, noPortables, manners, exchange };
   const {
     data: list,
     error,

@@ -11,6 +11,8 @@ export interface CallFilters extends Pick<
   PracticeOptions,
   'longestCall' | 'noPortables'
 > {
+  /** On air, fewer kinds of station call when callers are patient. */
+  manners?: number;
   /** Leaves only the calls that take part in an event. */
   narrow?: (group: CallGroup) => CallGroup;
 }

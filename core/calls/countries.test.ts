@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 
 import { bundledGroups } from '@/data/bundledList';
 import countries from '@/data/countries.json';
-import { COUNTRY_TABLE_ID, countryDirectory } from '@/data/countryTable';
+import { COUNTRY_TABLE_ID, countryFacts } from '@/data/countryTable';
 
 import { callsIn } from './ownList';
 
@@ -14,7 +14,7 @@ test('the table is named by its content', () => {
 
 test('every bundled call has a zone', () => {
   const hasZone = (call) => {
-    const zone = Number(countryDirectory(call).zone);
+    const zone = Number(countryFacts(call).zone);
     return zone >= 1 && zone <= 40;
   };
   expect(callsIn(bundledGroups).filter((call) => !hasZone(call))).toEqual([]);
@@ -23,6 +23,7 @@ test('every bundled call has a zone', () => {
 // prettier-ignore
 test.each([
   ['the US', { W1AW: '5 W1', N0CALL: '4 W0', K6QQQ: '3 W6', KL7RA: '1 KL7', KH6LC: '31 KH6', KG4QQQ: '5 W4' }],
+  ['US stations outside their district', { K5ZD: '5 W5', N2IC: '4 W2' }],
   ['Canada', { VE3EJ: '4 VE3', VA7QQ: '3 VE7', VO1QQ: '5 VO', VO2QQ: '2 VO', VY1QQ: '1 VY1', VY2ZM: '5 VY2' }],
   ['the rest of North America', { XE2X: '6', TI7W: '7', KP4QQ: '8', KG4QQ: '8', OX3XR: '40' }],
   ['South America', { P40W: '9', OA4O: '10', PY2NY: '11', CE3CT: '12', LU8QQ: '13' }],
@@ -37,15 +38,11 @@ test.each([
   ['an ending that names no place', { 'DL1QQ/P': '14', 'K6QQQ/M': '3 W6', 'JA1QQQ/MM': '25', 'OH/OZ4DD/QRP': '15' }],
 ])('knows the zone and district for %s', (_, cases) => {
   for (const [call, place] of Object.entries(cases)) {
-    const { zone, district = '' } = countryDirectory(call);
+    const { zone, district = '' } = countryFacts(call);
     expect(`${zone} ${district}`.trim(), call).toBe(place);
   }
 });
 
 test('says nothing of a call that it does not know', () => {
-  expect(['Q1ABC', '///', 'Q1A/Q2'].map(countryDirectory)).toEqual([
-    {},
-    {},
-    {},
-  ]);
+  expect(['Q1ABC', '///', 'Q1A/Q2'].map(countryFacts)).toEqual([{}, {}, {}]);
 });

@@ -1,12 +1,12 @@
-import type { Directory, Facts } from '@/core/calls/directory';
+import type { Facts, FactSource } from '@/core/calls/directory';
 
 import { districtOfState, isDistrict } from './districts';
 import { homeCallOf, isCall } from './shape';
 
 /**
- * Each key is a CQ zone, followed in the US and Canada by the letters of its
- * districts, as in `4 VE`. Its value lists the prefixes that are there, and the
- * whole calls, each after a `=`, that are there despite their prefix.
+ * Each key is a CQ zone and a country, followed in the US and Canada by the
+ * letters of its districts, as in `4 K W`. Its value lists the prefixes that are
+ * there, and the whole calls, each after a `=`, that are there despite their prefix.
  */
 export type CountryTable = Readonly<Record<string, string>>;
 
@@ -35,12 +35,12 @@ function whereabouts(call: string): string[] {
   return [district || away, home];
 }
 
-/** Gives the zone of any call that the table knows, and its district if any. */
-export function directoryOfCountries(table: CountryTable): Directory {
+/** Gives the zone and country of any call that the table knows, and its district if any. */
+export function factsOfCountries(table: CountryTable): FactSource {
   const places = new Map<string, string[]>();
   for (const [place, keys] of Object.entries(table)) {
-    const zoneAndLetters = place.split(' ');
-    for (const key of keys.split(' ')) places.set(key, zoneAndLetters);
+    const fields = place.split(' ');
+    for (const key of keys.split(' ')) places.set(key, fields);
   }
 
   function byPrefix(text: string): string[] | undefined {
@@ -54,12 +54,12 @@ export function directoryOfCountries(table: CountryTable): Directory {
   return (call): Facts => {
     const listed = places.get(`=${call}`);
     for (const text of call.includes('/') ? whereabouts(call) : [call]) {
-      const [zone, letters] =
+      const [zone, country, letters] =
         listed ?? places.get(`=${text}`) ?? byPrefix(text) ?? [];
       if (!zone) continue;
-      if (!letters) return { zone };
+      if (!letters) return { zone, country };
       const numbered = letters + DISTRICT_DIGIT.exec(text)?.[1];
-      return { zone, district: [numbered, letters].find(isDistrict) };
+      return { zone, country, district: [numbered, letters].find(isDistrict) };
     }
     return {};
   };

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 
 import { isSendable } from '@/core/morse/timing';
 
-import { directoryOfLines } from './facts';
+import { factsOfLines } from './facts';
 import { readCalls } from './readCalls';
 import { atOnce } from './steps';
 
@@ -17,14 +17,21 @@ test("a call history's exchanges are kept as they can be keyed", () => {
     '!!Order!!;Sect;Call;CQZone',
     'EPA;N3QQ;05',
     'DX;DK0QQ;14',
+    '!!Order!!,Call,Exch1,Sect',
+    'K5QQ,3a,NTX',
+    '9A1QQ,9A,',
   ];
-  const factsOf = directoryOfLines(atOnce(readCalls(history.join('\n'))).facts);
-  expect(['DK0QQ', 'W4RR', 'KN3QQ', 'N3QQ', 'G3YY'].map(factsOf)).toEqual([
-    { name: 'JORG', member: '412', zone: '14' },
+  const factsOf = factsOfLines(atOnce(readCalls(history.join('\n'))).facts);
+  expect(
+    ['DK0QQ', 'W4RR', 'KN3QQ', 'N3QQ', 'G3YY', 'K5QQ', '9A1QQ'].map(factsOf),
+  ).toEqual([
+    { name: 'JORG', member: '412', zone: '14', section: 'DX' },
     { name: 'MARY', member: 'GA', state: 'GA' },
     { name: 'ED', member: '812T' },
-    { zone: '5' },
+    { zone: '5', section: 'EPA' },
     {},
+    { class: '3A', section: 'NTX' },
+    { member: '9A' },
   ]);
 });
 
@@ -32,7 +39,7 @@ test('damaged facts give nothing that cannot be keyed', () => {
   const fields = fc.array(fc.string({ unit: 'grapheme-ascii', maxLength: 4 }));
   fc.assert(
     fc.property(fields, (damaged) => {
-      const facts = directoryOfLines(`N3QQ,${damaged.join()}`)('N3QQ');
+      const facts = factsOfLines(`N3QQ,${damaged.join()}`)('N3QQ');
       for (const value of Object.values(facts))
         expect(value).toSatisfy(isSendable);
     }),

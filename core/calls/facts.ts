@@ -1,9 +1,9 @@
-import type { Directory, Facts } from '@/core/calls/directory';
+import type { Facts, FactSource } from '@/core/calls/directory';
 
 import { STATES } from './districts';
 
 /** What a list keeps of a call history, in the order in which it is stored. */
-const KEPT = ['name', 'member', 'state', 'zone'] as const;
+const KEPT = ['name', 'member', 'state', 'zone', 'class', 'section'] as const;
 export type FactName = (typeof KEPT)[number];
 
 const NAME = /^[A-Z]{2,12}$/;
@@ -25,6 +25,8 @@ const TIDY: Record<FactName, (text: string) => string | undefined> = {
   member: (text) => /^#?0*([A-Z1-9][A-Z\d]{0,5})$/.exec(text)?.[1],
   state: (text) => (STATES.includes(text) ? text : undefined),
   zone: (text) => /^0?([1-9]|[1-3]\d|40)$/.exec(text)?.[1],
+  class: (text) => /^[1-9]\d?[A-F]$/.exec(text)?.[0],
+  section: (text) => /^[A-Z]{2,3}$/.exec(text)?.[0],
 };
 
 /**
@@ -42,12 +44,15 @@ export function factsIn(
     const value = TIDY[fact](field.replace(/"/g, '').trim().toUpperCase());
     if (value) facts[fact] = value;
   });
+  // Field Day's history has a class where a club's has a number. Without a
+  // section beside it, 9A is Croatia.
+  const { member = '', ...others } = facts;
+  if (facts.section && TIDY.class(member)) return { class: member, ...others };
   // A club's history gives a guest's state in place of a number.
-  const guestState = facts.member && TIDY.state(facts.member);
-  return guestState ? { state: guestState, ...facts } : facts;
+  return TIDY.state(member) ? { state: member, ...facts } : facts;
 }
 
-/** A list's facts are stored as lines such as `K1ABC,AL,1204,CT,5`. */
+/** A list's facts are stored as lines such as `K1ABC,AL,1204,CT,5,1D,CT`. Older ones end at the zone. */
 export const factsLine = (call: string, facts: Facts): string =>
   `${call},${KEPT.map((fact) => facts[fact]).join()}`;
 
@@ -58,7 +63,7 @@ export interface KeptFacts {
 }
 
 /** A run meets few of a list's calls, so each is searched for when first needed. */
-export function directoryOfLines(lines: string): Directory {
+export function factsOfLines(lines: string): FactSource {
   const text = `\n${lines}\n`;
   const found = new Map<string, Facts>();
   return (call) => {

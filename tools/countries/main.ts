@@ -3,14 +3,11 @@ import { createHash } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import {
-  directoryOfCountries,
-  type CountryTable,
-} from '@/core/calls/countries';
+import { factsOfCountries, type CountryTable } from '@/core/calls/countries';
 import { callsIn } from '@/core/calls/ownList';
 import { bundledGroups } from '@/data/bundledList';
 
-const [source = '/usr/share/hamradio-files/cty.csv'] = process.argv.slice(2);
+const [source = '/usr/share/hamradio-files/cty.dat'] = process.argv.slice(2);
 const TARGET = path.resolve(__dirname, '../../data/countries.json');
 
 /** By the file's name for a country, the letters that its districts begin with. */
@@ -30,18 +27,22 @@ function lettersOf(country: string, key: string): string | undefined {
   return DISTRICT_LETTERS[country];
 }
 
-/** The place of every prefix and listed call. A zone in brackets overrides. */
+/**
+ * The place of every prefix and listed call. A country is eight fields, each
+ * ended by a colon, and then its entries. A zone in brackets overrides its own.
+ */
 function placesIn(text: string): Map<string, string> {
   const places = new Map<string, string>();
-  for (const line of text.trim().split(/;\s*/).filter(Boolean)) {
-    const fields = line.split(',');
-    for (const entry of fields.at(-1)!.split(' ')) {
-      const [, key = '', zone = fields.at(-6)] =
-        /^([=\w/]+)(?:\((\d+)\))?/.exec(entry)!;
-      places.set(
-        key,
-        `${Number(zone)} ${lettersOf(fields[0]!, key) ?? ''}`.trim(),
-      );
+  for (const record of text.split(';').filter((it) => it.trim())) {
+    const [, usualZone, , , , , , prefix = '', entries = ''] =
+      record.split(':');
+    const country = /\w+/.exec(prefix)![0];
+    for (const entry of entries.split(',')) {
+      const [, key = '', zone = usualZone] = /([=\w/]+)(?:\((\d+)\))?/.exec(
+        entry,
+      )!;
+      const letters = lettersOf(country, key) ?? '';
+      places.set(key, `${Number(zone)} ${country} ${letters}`.trim());
     }
   }
   return places;
@@ -67,8 +68,8 @@ const prefixes = [...places.keys()].filter(
   (key) =>
     key[0] !== '=' && places.get(key) !== placeByPrefix(key.slice(0, -1)),
 );
-const byWholeFile = directoryOfCountries(tableOf([...places.keys()]));
-const byPrefixes = directoryOfCountries(tableOf(prefixes));
+const byWholeFile = factsOfCountries(tableOf([...places.keys()]));
+const byPrefixes = factsOfCountries(tableOf(prefixes));
 const isException = (call: string): boolean =>
   JSON.stringify(byWholeFile(call)) !== JSON.stringify(byPrefixes(call));
 const exceptions = callsIn(bundledGroups)
@@ -78,7 +79,7 @@ const exceptions = callsIn(bundledGroups)
   .filter((key) => places.has(key));
 
 const table = tableOf([...prefixes, ...new Set(exceptions)]);
-const credit = `From cty.csv ${/=VER(\d{8})/.exec(text)?.[1]} (country-files.com), copyright Jim Reisert AD1C, under the MIT License`;
+const credit = `From cty.dat ${/=VER(\d{8})/.exec(text)?.[1]} (country-files.com), copyright Jim Reisert AD1C, under the MIT License`;
 writeFileSync(TARGET, `${JSON.stringify({ credit, table }, null, 2)}\n`);
 console.log(
   createHash('sha256').update(JSON.stringify(table)).digest('hex').slice(0, 8),

@@ -8,14 +8,16 @@ const ORDER = /^"?!!Order!!/im;
 const LINE = /(\S.{0,999}).*/;
 const SEPARATORS = [',', ';', '\t'];
 
-/** The fields that an exchange can use. A section is often a whole state. */
+/** The fields that an exchange can use. */
 const FACT_FIELDS = new Map<string, FactName>([
   ['name', 'name'],
   ['exch1', 'member'],
   ['number', 'member'],
   ['nr', 'member'],
   ['state', 'state'],
-  ['sect', 'state'],
+  ['sect', 'section'],
+  ['section', 'section'],
+  ['class', 'class'],
   ['cqzone', 'zone'],
   ['zone', 'zone'],
 ]);
