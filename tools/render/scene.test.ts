@@ -43,6 +43,7 @@ test.each([
   [{ tape: '2027-02-30-slow' }, CODE_PROBLEMS.mistyped],
   [{ tape: code, callers: [{ call: 'K1A' }] }, 'A tape has its own callers'],
   [{ seconds: undefined }, 'needs "seconds"'],
+  [{ settings: { runLengthSec: 900 } }, 'Only a run on air can last'],
   [{ settings: { farnsworth: 10 } }, 'farnsworth'],
   [{ settings: { callSource: 'weakSpots' } }, 'exists only in the app'],
   [

@@ -8,7 +8,7 @@ import {
 } from '@/constants/rules';
 import { passesFilters } from '@/core/calls/callList';
 import { tidyCall } from '@/core/callsign';
-import { kindOf } from '@/core/kinds';
+import { kindOf, runSettingsOf } from '@/core/kinds';
 import type { Plan } from '@/core/kinds/kind';
 import { isSendable } from '@/core/morse/timing';
 import { EXCHANGE_RULES } from '@/core/onAir/exchanges/exchanges';
@@ -23,7 +23,7 @@ import { makeTape } from '@/core/tape/madeCode';
 import { CODE_PROBLEMS, readTapeCode } from '@/core/tape/readCode';
 import { tapeSettings, type Tape } from '@/core/tape/tape';
 
-const MAX_SECONDS = 900;
+const MAX_SECONDS = 3660;
 const LOWEST_HZ = 100;
 
 const callerSchema = z.strictObject({
@@ -153,6 +153,11 @@ export function readScene(json: unknown): Scene {
   if (written.filter && !kindOf(settings).twoWay) {
     refuse(
       'Only a run on air has a filter. Give "mode": "onAir" in "settings".',
+    );
+  }
+  if (runSettingsOf(settings).runLengthSec < settings.runLengthSec) {
+    refuse(
+      'Only a run on air can last that long. Give "mode": "onAir" in "settings".',
     );
   }
   const wholeTapeSec = tape && tape.recipe.runLengthSec + AFTER_TAPE_MS / 1000;
