@@ -1,6 +1,10 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
 import { expect, test } from 'vitest';
 
 import { readConfig } from './config';
+import { PASSWORD, signUp } from './testing/client';
 import { startServer } from './testing/server';
 import { emptyStorage } from './testing/storage';
 
@@ -22,4 +26,36 @@ test('a contact address cannot bring markup into it', () => {
   expect(() => readConfig({ CONTACT_EMAIL: '"><b>@example.org' })).toThrow(
     'CONTACT_EMAIL',
   );
+});
+
+test('it names what outlasts a sign-out or a deletion', async () => {
+  const { guest } = await startServer(await emptyStorage('sqlite'));
+  const { data } = await guest.get('/privacy');
+  expect(data).toMatch(/Signing out while offline/);
+  expect(data).toMatch(/can ask whether it exists or was deleted/);
+});
+
+test("a deleted account's username, callsign and password hashes leave SQLite's files", async () => {
+  const env = await emptyStorage('sqlite');
+  const { url, db } = await startServer(env);
+  const { api, publish } = await signUp(url, 'annabelle', 'DL1XYZ');
+  const hashNow = async () =>
+    (await db.selectFrom('users').select('passwordHash').execute())[0]
+      .passwordHash;
+  const secrets = ['annabelle', 'DL1XYZ', await hashNow()];
+  await api.put('/me/password', {
+    password: PASSWORD,
+    newPassword: 'a new one',
+  });
+  secrets.push(await hashNow());
+  await publish();
+  await signUp(url, 'bob');
+
+  await api.delete('/me');
+  const files = readdirSync(env.DATA_DIR)
+    .map((name) => readFileSync(join(env.DATA_DIR, name), 'latin1'))
+    .join();
+  expect(['bob', ...secrets].filter((text) => files.includes(text))).toEqual([
+    'bob',
+  ]);
 });

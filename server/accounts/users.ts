@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Credentials } from '@/core/api/account';
 
 import { deleteFromBoards } from '../boards/upkeep';
+import { emptySqliteLog } from '../db/sqlite';
 import type { Database } from '../db/tables';
 import { now } from '../db/timestamp';
 import { hashPassword, passwordMatches, type Cost } from './passwords';
@@ -113,12 +114,13 @@ export function changeScoresOf<T>(
 }
 
 /** The user's sessions and published runs go too, by their foreign keys. */
-export function removeUser(db: Database, userId: string): Promise<void> {
-  return changeScoresOf(db, userId, async (trx) => {
+export async function removeUser(db: Database, userId: string): Promise<void> {
+  await changeScoresOf(db, userId, async (trx) => {
     await deleteFromBoards(trx, { userId });
     await trx.deleteFrom('users').where('id', '=', userId).execute();
     await trx.insertInto('deletedAccounts').values({ userId }).execute();
   });
+  await emptySqliteLog(db);
 }
 
 export async function wasDeleted(

@@ -1,5 +1,5 @@
 import Sqlite from 'better-sqlite3';
-import { Kysely, SqliteDialect } from 'kysely';
+import { Kysely, sql, SqliteDialect, SqliteIntrospector } from 'kysely';
 
 import type { Database, Tables } from './tables';
 
@@ -13,7 +13,15 @@ export function connectSqlite(file: string): Database {
   // The log would otherwise stay as large as a migration once made it.
   connection.pragma(`journal_size_limit = ${LOG_LIMIT_BYTES}`);
   connection.pragma('foreign_keys = ON');
+  // What is deleted or replaced is overwritten with zeros.
+  connection.pragma('secure_delete = ON');
   return new Kysely<Tables>({
     dialect: new SqliteDialect({ database: connection }),
   });
+}
+
+/** SQLite's log holds earlier copies of deleted rows until it is emptied. */
+export async function emptySqliteLog(db: Database): Promise<void> {
+  if (db.introspection instanceof SqliteIntrospector)
+    await sql`pragma wal_checkpoint(truncate)`.execute(db);
 }
