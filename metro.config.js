@@ -6,8 +6,9 @@ const { isUnused } = require('./scripts/lib/unusedModules');
 
 const config = getDefaultConfig(__dirname);
 
-// The address is compiled into the app, and Metro's cache would keep an old one.
+// These addresses are compiled into the app, and Metro's cache would keep old ones.
 config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? '';
+config.cacheVersion += process.env.EXPO_PUBLIC_PRIVACY_URL ?? '';
 
 /** The cut-down copy of a font that `npm run build` made, if there is one. */
 function trimmedCopyOf(name) {

@@ -1,6 +1,7 @@
 import { phone } from './testing/phone';
+import { resetServer, sent } from './testing/server';
 
-import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
+import { afterEach, beforeEach, expect, test } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { setItemAsync } from 'expo-secure-store';
@@ -19,58 +20,14 @@ import {
   shutDown,
 } from './testing/operate';
 
-const mockServer = { callsign: null, scores: [], requests: [] };
-
-// The clients are tested against the real server; here it only has to answer.
-function mockAnswer({ method = 'get', url, data, headers }) {
-  const route = `${method} ${url}`;
-  mockServer.requests.push({ route, data, token: headers?.Authorization });
-  const account = { userId: 'me', callsign: mockServer.callsign };
-  const routes = {
-    'post /auth/signup': () => ({ ...account, token: 'secret-token' }),
-    'post /auth/signout': () => '',
-    'put /profile': () => ({ callsign: (mockServer.callsign = data.callsign) }),
-    'post /scores'() {
-      const createdAt = new Date().toISOString();
-      const { runId: id, setup } = data;
-      const listed = { id, createdAt, replayed: true, tape: null };
-      mockServer.scores.push({ ...setup, ...data, ...account, ...listed });
-      return { id };
-    },
-    'get /me': () => account,
-    'get /me/rank': () => ({ own: null }),
-    'get /me/runs': () =>
-      mockServer.scores.map((score) => ({ runId: score.runId, score })),
-    'get /me/scores': () => mockServer.scores,
-    'get /scores': () => mockServer.scores,
-  };
-  return routes[route]();
-}
-
-jest.mock('@/services/api/server', () => {
-  process.env.EXPO_PUBLIC_API_URL = 'https://pileup.example';
-  return jest.requireActual('@/services/api/server');
-});
-jest.mock('@/services/api/transport', () => ({
-  ...jest.requireActual('@/services/api/transport'),
-  transportTo: () => async (reply, request) => {
-    const { Unreachable } = jest.requireActual('@/services/api/failure');
-    if (!mockServer.isReachable()) throw new Unreachable();
-    return reply.parse(mockAnswer(request));
-  },
-}));
-
 beforeEach(() => {
-  Object.assign(mockServer, { callsign: null, scores: [], requests: [] });
-  mockServer.isReachable = () => phone.online;
+  resetServer();
   return launchFresh();
 });
 afterEach(shutDown);
 
 const fill = (label, typed) =>
   fireEvent.changeText(screen.getByLabelText(label), typed);
-const sent = (route) =>
-  mockServer.requests.filter((request) => request.route === route);
 
 async function signUp() {
   await chooseFromMenu('Account');

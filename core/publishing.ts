@@ -42,9 +42,28 @@ export const publishModeFor = (
     ? 'manual'
     : consent.publishMode;
 
-/** An account may publish its own runs, and those that belong to nobody. */
+/** Takes the place of a run's owner once that account has been deleted. */
+export const DELETED_ACCOUNT = 'deleted';
+
+/** Whether a run's owner is an account, and neither a guest nor a deleted one. */
+export const isAccount = (owner: string | null): owner is string =>
+  owner !== null && owner !== DELETED_ACCOUNT;
+
+/** Whether a run is the operator's own, or belongs to no account. */
+export const isOpenTo = (
+  { owner }: Pick<Run, 'owner'>,
+  operator: string | null,
+): boolean => owner === operator || !isAccount(owner);
+
+/** The account that owns a run, or else the one that has queued it. */
+export const holderOf = (
+  { owner }: Run,
+  queued?: { userId: string } | null,
+): string | null => (isAccount(owner) ? owner : (queued?.userId ?? null));
+
+/** An account may publish its own runs, and those that belong to no account. */
 export const mayPublish = (run: Run, userId: string): boolean =>
-  isPublishable(run) && (run.owner === null || run.owner === userId);
+  isPublishable(run) && isOpenTo(run, userId);
 
 export const publishedAs = (remoteId: string): Publication => ({
   published: true,

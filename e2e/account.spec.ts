@@ -29,6 +29,7 @@ test('a lapsed sign-in still asks and queues, and its password sends the run', a
 
   // Whoever has lost the account is rid of its warning by signing out.
   await app.button('Sign out').click();
+  await app.confirm('Sign out anyway');
   await expect(page.getByLabel('Username')).toHaveValue('');
   await page.goto('/', { waitUntil: 'networkidle' });
   await expect(app.id('start-run')).toBeVisible();

@@ -22,9 +22,9 @@ export function useGivenNames(): (code: string) => string {
   return (code) => data?.find((kept) => kept.code === code)?.name ?? '';
 }
 
-/** Keeps a tape whose page is open, under its link's name, and returns its name. */
+/** Keeps a tape whose page is open, and returns its name. */
 export function useKeptName({ code, daily }: Tape, linked?: string): string {
-  const name = linked === undefined ? undefined : tidyName(linked);
+  const name = tidyName(linked);
   const day = daily?.day;
   useEffect(() => {
     // Today's tapes have a list of their own.
@@ -32,9 +32,16 @@ export function useKeptName({ code, daily }: Tape, linked?: string): string {
     // The tape plays all the same, and Home tells of storage's faults.
     keptTapes.keep(code, name).then(showChange, () => undefined);
   }, [code, day, name]);
-  const nameOf = useGivenNames();
-  return name ?? nameOf(code);
+  return useGivenNames()(code) || name;
 }
+
+export const renameTape = (code: string, name: string): Promise<void> =>
+  keptTapes.rename(code, name).then(showChange);
 
 export const unlistTape = (code: string): Promise<void> =>
   keptTapes.unlist(code).then(showChange);
+
+export const dismissReminder = (
+  code: string,
+  operator: string | null,
+): Promise<void> => keptTapes.dismissReminder(code, operator).then(showChange);

@@ -10,6 +10,7 @@ import { hearings, history } from '@/services/storage/device';
 import { useOperator } from '@/store/useAccount';
 
 import { useStored } from './historyQueries';
+import { useKeptTapes } from './useKeptTapes';
 
 /** The tape behind a code or link, or why it cannot be played today. */
 export function playableTape(
@@ -33,7 +34,14 @@ export function useNotHandedIn(): NotHandedIn[] {
   const { data } = useStored(['notHandedIn', operator], async () =>
     hasServer ? notHandedIn({ history, hearings }, operator, new Date()) : [],
   );
-  return data ?? [];
+  const kept = useKeptTapes();
+  if (!data || !kept) return [];
+  return data.filter(
+    ({ tape, owner }) =>
+      !kept
+        .find(({ code }) => code === tape.code)
+        ?.dismissedBy.some((each) => each === operator || each === owner),
+  );
 }
 
 /** How many calls a tape has, once its call list has been loaded. */

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
 import { publishingState } from '@/services/api/publishingState';
+import { publicationSync } from '@/services/api/server';
 import { watchOnline } from '@/services/device/connectivity';
 import { hearings, history, publishQueue } from '@/services/storage/device';
 import { otherTabs } from '@/services/storage/otherTabs';
@@ -14,6 +15,7 @@ export const usePublishing = create(
     history,
     hearings,
     queue: publishQueue,
+    publicationSync,
     otherTabs,
     consent: () => useSettings.getState().settings,
     watchOnline,

@@ -7,6 +7,7 @@ import { RoundButton } from '@/components/common/RoundButton';
 import { Waiting } from '@/components/common/Waiting';
 import { sum } from '@/core/numbers';
 import { useGroupSummaries } from '@/hooks/historyQueries';
+import { useOthersQueuedText } from '@/hooks/publishQueries';
 import { useStack } from '@/hooks/routes';
 import { t } from '@/i18n';
 import { history } from '@/services/storage/device';
@@ -15,6 +16,7 @@ import { useHistory } from '@/store/useHistory';
 export function BestsScreen(): ReactElement {
   const stack = useStack();
   const query = useGroupSummaries();
+  const othersQueued = useOthersQueuedText(() => true);
   const [clearing, setClearing] = useState(false);
   const unsaved = useHistory((state) => state.unsaved.length);
   const count = sum(
@@ -55,7 +57,8 @@ export function BestsScreen(): ReactElement {
           title={t('bests.clearTitle')}
           body={
             t('bests.clearBody', { runs: t('common.runs', { count }) }) +
-            t('storage.unsaved.goToo', { count: unsaved })
+            t('storage.unsaved.goToo', { count: unsaved }) +
+            othersQueued
           }
           onConfirm={() => history.deleteAll()}
           onClose={() => setClearing(false)}

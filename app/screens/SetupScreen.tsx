@@ -14,7 +14,9 @@ import { SetupHistory } from '@/components/setup/SetupHistory';
 import { isListed } from '@/core/bests/listing';
 import { summariseGroup, type GroupSummary } from '@/core/bests/group';
 import { goToTab, useStack, type ScreenProps } from '@/hooks/routes';
+import { isSameGroup } from '@/core/run';
 import { useGroupIndex } from '@/hooks/historyQueries';
+import { useOthersQueuedText } from '@/hooks/publishQueries';
 import { t } from '@/i18n';
 import { dotted, kindName, optionsText, setupTitle } from '@/i18n/format';
 import { history } from '@/services/storage/device';
@@ -51,6 +53,7 @@ export function SetupScreen({
   const stack = useStack();
   const unsaved = useUnsavedIn(params).length;
   const query = useGroupIndex(params);
+  const othersQueued = useOthersQueuedText((run) => isSameGroup(run, params));
   const [deleting, setDeleting] = useState(false);
 
   const index = query.data;
@@ -106,7 +109,7 @@ export function SetupScreen({
                 setupTitle(setup),
                 optionsText(setup),
               ),
-            }) + t('storage.unsaved.goToo', { count: unsaved })
+            }) + t('storage.unsaved.goToo', { count: unsaved }) + othersQueued
           }
           onConfirm={() => history.deleteGroup(params)}
           onClose={() => setDeleting(false)}

@@ -23,7 +23,7 @@ function TapePage({
   linkedName?: string;
 }): ReactElement {
   const name = useKeptName(tape, linkedName);
-  const { heard = null } = useTapeHistory(tape).data ?? {};
+  const { heard = false } = useTapeHistory(tape).data ?? {};
   const Standings = useLaterScreens()?.TapeStandings;
   const card = <TapeCard tape={tape} name={name} heard={heard} />;
   return (

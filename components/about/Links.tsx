@@ -5,12 +5,10 @@ import { SectionLabel } from '@/components/common/SectionLabel';
 import { Words } from '@/components/common/Words';
 import { LINKS } from '@/constants/links';
 import { t } from '@/i18n';
-import { hasServer, serverAddress } from '@/services/api/server';
 import { layout } from '@/theme/look';
 
 import { Link } from './Link';
-
-const PRIVACY_PAGE = `${serverAddress.replace(/\/$/, '')}/privacy`;
+import { PrivacyLink } from './PrivacyLink';
 
 export function Links(): ReactElement {
   return (
@@ -23,9 +21,7 @@ export function Links(): ReactElement {
         {LINKS.map(({ name, url }) => (
           <Link key={name} label={t(`about.link.${name}`)} href={url} />
         ))}
-        {hasServer && (
-          <Link label={t('about.link.privacy')} href={PRIVACY_PAGE} />
-        )}
+        <PrivacyLink />
       </Card>
     </>
   );

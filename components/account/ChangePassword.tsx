@@ -1,7 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 
-import { Field } from '@/components/common/Field';
 import { Notice } from '@/components/common/Notice';
 import { Pill } from '@/components/common/Pill';
 import { PillRow } from '@/components/common/PillRow';
@@ -12,6 +11,9 @@ import { passwordChangeSchema, type PasswordChange } from '@/core/api/account';
 import { useValidated } from '@/hooks/useValidated';
 import { t } from '@/i18n';
 import type { AccountClient } from '@/services/api/accountClient';
+import { Unreachable } from '@/services/api/failure';
+
+import { PasswordField } from './PasswordField';
 
 interface Props {
   client: AccountClient;
@@ -33,6 +35,10 @@ function PasswordSheet({
   function close(): void {
     if (!form.busy) onClose();
   }
+  const problem =
+    form.error instanceof Unreachable
+      ? t('account.change.noReply')
+      : form.error && problemText(form.error);
 
   return (
     <Sheet title={t('account.change.title')} onClose={close}>
@@ -45,19 +51,19 @@ function PasswordSheet({
         </>
       ) : (
         <>
-          <Field
+          <PasswordField
             label={t('account.change.current')}
+            autoFocus
             value={password}
             onChangeText={setPassword}
             error={form.fieldError('password')}
             autoComplete="current-password"
-            secureTextEntry
             returnKeyType="next"
             submitBehavior="submit"
             blurOnSubmit={false}
             onSubmitEditing={() => newInput.current?.focus()}
           />
-          <Field
+          <PasswordField
             ref={newInput}
             label={t('account.change.new')}
             hint={t('account.change.hint')}
@@ -65,11 +71,10 @@ function PasswordSheet({
             onChangeText={setNewPassword}
             error={form.fieldError('newPassword')}
             autoComplete="new-password"
-            secureTextEntry
             returnKeyType="go"
             onSubmitEditing={send}
           />
-          {form.error && <Notice text={problemText(form.error)} />}
+          {problem && <Notice text={problem} />}
           <PillRow>
             <Pill
               label={t('common.cancel')}

@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 
+import { PrivacyLink } from '@/components/about/PrivacyLink';
 import { Card } from '@/components/common/Card';
 import { Field } from '@/components/common/Field';
 import { Notice } from '@/components/common/Notice';
@@ -16,7 +17,11 @@ import {
 } from '@/core/api/account';
 import { useValidated } from '@/hooks/useValidated';
 import { t } from '@/i18n';
+import { isErrorReply } from '@/services/api/failure';
 import { useAccount } from '@/store/useAccount';
+
+import { PasswordField } from './PasswordField';
+import { SignOut } from './SignOut';
 
 const SCHEMAS = { signin: signInSchema, signup: signUpSchema };
 type Route = keyof typeof SCHEMAS;
@@ -25,7 +30,7 @@ const SLOW_MS = 3000;
 
 /** It also asks for the password of an account whose sign-in has lapsed. */
 export function SignInForm(): ReactElement {
-  const { profile: lapsed, deletion, signIn, signOut } = useAccount();
+  const { profile: lapsed, unknown, deletion, signIn } = useAccount();
   const [username, setUsername] = useState(lapsed?.username ?? '');
   const [password, setPassword] = useState('');
   const passwordInput = useRef<TextInput>(null);
@@ -38,12 +43,21 @@ export function SignInForm(): ReactElement {
       signIn(route, values),
     );
   }
+  // The password may be right for the database that the server had before.
+  const problem =
+    unknown && isErrorReply(form.error, 401)
+      ? t('account.noMatch')
+      : form.error && problemText(form.error);
 
   return (
     <Scroll>
       {deletion && <Notice text={t(`account.deletion.${deletion}`)} />}
       {lapsed ? (
-        <Notice text={t('account.lapsed', { username: lapsed.username })} />
+        <Notice
+          text={t(unknown ? 'account.unknown' : 'account.lapsed', {
+            username: lapsed.username,
+          })}
+        />
       ) : (
         <Words tone="secondary">{t('account.why')}</Words>
       )}
@@ -59,7 +73,7 @@ export function SignInForm(): ReactElement {
           blurOnSubmit={false}
           onSubmitEditing={() => passwordInput.current?.focus()}
         />
-        <Field
+        <PasswordField
           ref={passwordInput}
           label={t('account.password')}
           hint={t('account.passwordHint')}
@@ -67,11 +81,10 @@ export function SignInForm(): ReactElement {
           onChangeText={setPassword}
           error={form.fieldError('password')}
           autoComplete="current-password"
-          secureTextEntry
           returnKeyType="go"
           onSubmitEditing={() => send('signin')}
         />
-        {form.error && <Notice text={problemText(form.error)} />}
+        {problem && <Notice text={problem} />}
         <Pill
           label={t('account.signIn')}
           onPress={() => send('signin')}
@@ -89,13 +102,8 @@ export function SignInForm(): ReactElement {
           <WhyWaiting afterMs={SLOW_MS} text={t('account.waitingTurn')} />
         )}
       </Card>
-      {lapsed && (
-        <Pill
-          label={t('account.signOut')}
-          onPress={signOut}
-          disabled={form.busy}
-        />
-      )}
+      {lapsed && <SignOut disabled={form.busy} />}
+      <PrivacyLink />
     </Scroll>
   );
 }

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { PrivacyLink } from '@/components/about/PrivacyLink';
 import { AutoPausedNotice } from '@/components/publish/AutoPublishing';
 import { Confirm } from '@/components/common/Confirm';
 import { Pill } from '@/components/common/Pill';
@@ -22,6 +23,7 @@ import { useAccount } from '@/store/useAccount';
 
 import { CallsignForm } from './CallsignForm';
 import { ChangePassword } from './ChangePassword';
+import { SignOut } from './SignOut';
 
 interface Props {
   profile: Profile;
@@ -30,7 +32,7 @@ interface Props {
 
 export function SignedIn({ profile, client }: Props): ReactElement {
   const { username, callsign } = profile;
-  const { signOut, deleteAccount } = useAccount();
+  const deleteAccount = useAccount((state) => state.deleteAccount);
   const pages = useOwnScores(client);
   const [doomed, setDoomed] = useState<OwnScore | 'account' | null>(null);
   const tapeTitleOf = useTapeTitles();
@@ -48,13 +50,14 @@ export function SignedIn({ profile, client }: Props): ReactElement {
             <CallsignForm client={client} saved={callsign} />
             <ChangePassword client={client} />
             <PillRow>
-              <Pill label={t('account.signOut')} onPress={signOut} />
+              <SignOut />
               <Pill
                 label={t('account.delete')}
                 tone="wrong"
                 onPress={() => setDoomed('account')}
               />
             </PillRow>
+            <PrivacyLink />
           </>
         }
         renderRow={(score) => (

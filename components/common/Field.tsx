@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { corner, layout, space, tint } from '@/theme/look';
@@ -9,6 +9,8 @@ interface Props extends TextInputProps {
   label: string;
   hint?: string;
   error?: string;
+  /** A button at the field's end. */
+  beside?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
@@ -17,22 +19,26 @@ export function Field({
   label,
   hint,
   error,
+  beside,
   style,
   ...input
 }: Props): ReactElement {
   return (
     <View style={layout.tight}>
       <Words as="strong">{label}</Words>
-      <TextInput
-        aria-label={label}
-        accessibilityHint={error ?? hint}
-        autoCapitalize="none"
-        autoCorrect={false}
-        keyboardAppearance="dark"
-        selectionColor={tint.action}
-        style={[styles.input, !!error && styles.invalid, style]}
-        {...input}
-      />
+      <View style={layout.row}>
+        <TextInput
+          aria-label={label}
+          accessibilityHint={error ?? hint}
+          autoCapitalize="none"
+          autoCorrect={false}
+          keyboardAppearance="dark"
+          selectionColor={tint.action}
+          style={[styles.input, !!error && styles.invalid, style]}
+          {...input}
+        />
+        {beside}
+      </View>
       {error ? (
         <Words as="small" tone="wrong" role="alert" aria-live="assertive">
           {error}
@@ -50,6 +56,8 @@ export function Field({
 
 const styles = StyleSheet.create({
   input: {
+    flex: 1,
+    minWidth: 0,
     minHeight: 48,
     paddingHorizontal: space(3),
     borderWidth: 1,

@@ -6,12 +6,8 @@ import { MissFacts } from '@/components/review/MissFacts';
 import { OthersCopied } from '@/components/tape/OthersCopied';
 import { TapeResult } from '@/components/tape/TapeResult';
 import type { Listed } from '@/core/bests/listing';
-import {
-  countsFor,
-  HEARING_SEC,
-  isFirstHearing,
-  isHearing,
-} from '@/core/tape/hearing';
+import { isOpenTo } from '@/core/publishing';
+import { HEARING_SEC, isFirstHearing, isHearing } from '@/core/tape/hearing';
 import { useStack } from '@/hooks/routes';
 import { t } from '@/i18n';
 
@@ -55,6 +51,6 @@ export const tape: KindView = {
   whyHidden(run, operator) {
     if (!isHearing(run))
       return t('tape.hidden.noHearing', { seconds: HEARING_SEC });
-    return countsFor(run, operator) ? null : t('tape.hidden.otherOwner');
+    return isOpenTo(run, operator) ? null : t('tape.hidden.otherOwner');
   },
 };

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
@@ -21,6 +21,8 @@ interface Props {
   /** The way to the board on which a published score stands. */
   board?: { label: string; onPress: () => void };
   testID: string;
+  /** A further button. */
+  children?: ReactNode;
 }
 
 /** One compact row: how publishing stands, and the one thing to do about it. */
@@ -30,12 +32,14 @@ export function PublishLine({
   onSend,
   board,
   testID,
+  children,
 }: Props): ReactElement {
   const stack = useStack();
   const { mutate, isPending, error } = useMutation({ mutationFn: onSend });
   const openAccount = (): void => stack.navigate('Account');
   const actions = {
     publish: { label: t('publish.publish'), onPress: mutate },
+    claim: { label: t('publish.claimIt'), onPress: mutate },
     retry: { label: t('common.retry'), onPress: mutate },
     account: { label: t('publish.account'), onPress: openAccount },
     password: { label: t('publish.password'), onPress: openAccount },
@@ -51,7 +55,7 @@ export function PublishLine({
         style={[
           layout.row,
           styles.status,
-          action === 'password' && styles.long,
+          (action === 'password' || action === 'claim') && styles.long,
         ]}
         role="status"
         aria-live="polite"
@@ -82,6 +86,7 @@ export function PublishLine({
           style={layout.grow}
         />
       )}
+      {children}
     </Card>
   );
 }

@@ -13,7 +13,7 @@ import { kindText } from '@/i18n/format';
 import { useAccount } from '@/store/useAccount';
 import { usePublishing } from '@/store/usePublishing';
 
-import { usePublishState } from './usePublishState';
+import { useConnection, usePublishState } from './usePublishState';
 
 const question = ({ total: count, setup }: Run, callsign: string): string =>
   kindText(setup, 'ask', {
@@ -29,14 +29,15 @@ function PublishSheet({
   run: Run;
   callsign: string;
 }): ReactElement {
-  const { publish, askAbout, online } = usePublishing();
+  const { publish, askAbout } = usePublishing();
+  const { online, lapsed } = useConnection();
   const state = usePublishState(run);
   const { mutate, isPending, isSuccess, error } = useMutation({
     mutationFn: () => publish(run),
   });
   const close = (): void => askAbout(null);
   // No answer is coming while the device is offline or the sign-in has lapsed.
-  const waits = !online || state.action === 'password';
+  const waits = !online || lapsed;
   const done = state.action === 'board' || (isSuccess && waits);
   useEffect(() => {
     if (done) askAbout(null);

@@ -4,7 +4,7 @@ import { plainRun } from '@/services/storage/testing/runs';
 
 import { publishState, queueState } from './publishState';
 
-const RUN = plainRun(1, { total: 250 });
+const RUN = { ...plainRun(1, { total: 250 }), owner: 'me' };
 const ME = { profile: { userId: 'me', callsign: 'K1ABC' }, online: true };
 const ENTRY = {
   userId: 'me',
@@ -28,6 +28,9 @@ test.each([
   [withOptions({ callSource: 'weakSpots' }), /Drills/, undefined],
   [withOptions({ mode: 'ladder' }), /Ladders/, undefined],
   [withOptions({ farnsworthWpm: 10 }), /standard practice/, undefined],
+  [{ owner: null }, /as a guest. Did you play it/, 'claim'],
+  [{ owner: null, log: null }, /who played it. Did you/, 'claim'],
+  [{ owner: 'deleted' }, /been deleted. Did you play it/, 'claim'],
   [{ owner: 'another' }, /Only the account/, undefined],
 ])('a run with %o says %s', (changes, words, action) => {
   const state = publishState({ ...RUN, ...changes }, null, ME);
@@ -72,7 +75,18 @@ test('Home and Review ask for the password of a lapsed sign-in, with or without 
 test("an operator who has a row on a tape's board is offered neither Publish nor Retry", () => {
   for (const unlisted of [null, { reason: 'refused', message: 'No.' }]) {
     expect(
-      publishState({ ...RUN, ...TAPE, unlisted }, null, ME, true).action,
+      publishState({ ...RUN, ...TAPE, unlisted }, null, ME, {
+        hasTapeRow: true,
+      }).action,
     ).toBe('board');
   }
+});
+
+test('a run is not called published while the server does not know its account', () => {
+  const published = { ...RUN, published: true };
+  const own = publishState(published, null, { ...ME, unknown: true });
+  const others = publishState({ ...published, owner: 'another' }, null, ME, {
+    holderUnknown: true,
+  });
+  expect([own.action, others.action]).toEqual(['account', 'claim']);
 });

@@ -1,5 +1,5 @@
 import { whyUncounted } from '@/core/kinds';
-import { mayPublish } from '@/core/publishing';
+import { isAccount } from '@/core/publishing';
 import type { Run } from '@/core/run';
 import { t } from '@/i18n';
 import { kindText, momentText } from '@/i18n/format';
@@ -8,35 +8,49 @@ import type { PendingPublish } from '@/services/storage/publishQueue';
 import type { Profile } from '@/services/storage/signInRecord';
 
 /** Who is signed in, and whether the device has a network. */
-interface Connection {
+export interface Connection {
   profile: Profile | null;
   lapsed: boolean;
+  /** The server does not know the account that is signed in. */
+  unknown: boolean;
   online: boolean;
 }
 
 export interface PublishState {
   text: string;
-  action?: 'publish' | 'retry' | 'account' | 'password' | 'board';
+  action?: 'publish' | 'claim' | 'retry' | 'account' | 'password' | 'board';
   /** The run is being sent at this moment. */
   busy?: boolean;
   /** It is not published, although the operator asked for that. */
   wrong?: boolean;
 }
 
-const askForPassword = (): PublishState => ({
-  text: t('publish.lapsed'),
-  action: 'password',
-});
+/** What the server has said of a run. */
+interface Findings {
+  /** The operator has a row on the board of the run's tape. */
+  hasTapeRow?: boolean;
+  /** The server does not know the other account that holds the run. */
+  holderUnknown?: boolean;
+}
+
+const lapseState = ({ unknown }: Connection, queued = false): PublishState =>
+  unknown
+    ? { text: t('publish.unknown'), action: 'account', wrong: true }
+    : {
+        text: t(queued ? 'publish.lapsedQueue' : 'publish.lapsed'),
+        action: 'password',
+        wrong: queued,
+      };
 
 function entryState(
   entry: PendingPublish,
-  { profile, lapsed, online }: Connection,
+  connection: Connection,
 ): PublishState {
+  const { profile, lapsed, online } = connection;
   if (entry.userId !== profile?.userId) {
     return { text: t('publish.otherQueue'), action: 'account' };
   }
-  if (lapsed)
-    return { text: t('publish.lapsedQueue'), action: 'password', wrong: true };
+  if (lapsed) return lapseState(connection, true);
   const stage = stageOf(entry);
   const message = entry.lastError || t('publish.unreachable');
   if (stage === 'failed') {
@@ -64,7 +78,36 @@ export function queueState(
     entries.filter((each) => stageOf(each) === stage),
   );
   if (entry) return entryState(entry, connection);
-  return connection.lapsed ? askForPassword() : undefined;
+  return connection.lapsed ? lapseState(connection) : undefined;
+}
+
+/** Says whose a run was, for an operator who may claim it. */
+function formerOwnerText({ owner, log }: Run): string {
+  if (isAccount(owner)) return t('publish.whose.unknown');
+  if (owner) return t('publish.whose.deleted');
+  // A run with no record is from before owners were stored.
+  return t(log ? 'publish.whose.guest' : 'publish.whose.nobody');
+}
+
+function readyText(run: Run, callsign: string): string {
+  if (run.log === null) return t('publish.readyUnrecorded', { callsign });
+  if (run.heardBefore) return t('publish.readyLater', { callsign });
+  return kindText(run.setup, 'ready', { callsign });
+}
+
+/** Where a run stands that has been queued or sent, if it has. */
+function sentState(
+  run: Run,
+  pending: PendingPublish | null,
+  connection: Connection,
+): PublishState | undefined {
+  if (run.published) {
+    const context = run.log === null ? 'unrecorded' : undefined;
+    return { text: t('publish.published', { context }), action: 'board' };
+  }
+  if (pending) return entryState(pending, connection);
+  if (run.unlisted?.reason === 'removed')
+    return { text: kindText(run.setup, 'removed') };
 }
 
 /** What a complete run's review says of publishing, and what it offers. */
@@ -72,44 +115,31 @@ export function publishState(
   run: Run,
   pending: PendingPublish | null,
   connection: Connection,
-  hasTapeRow = false,
+  { hasTapeRow, holderUnknown }: Findings = {},
 ): PublishState {
   const { profile } = connection;
-  const unrecorded = run.log === null;
-  if (run.published) {
-    return {
-      text: t(unrecorded ? 'publish.publishedUnrecorded' : 'publish.published'),
-      action: 'board',
-    };
-  }
-  if (pending) return entryState(pending, connection);
-  if (run.unlisted?.reason === 'removed')
-    return { text: kindText(run.setup, 'removed') };
   const never = whyUncounted(run, 'publishing');
-  if (never) {
-    return {
-      text: t(`publish.never.${never}`, { defaultValue: '' }),
-    };
+  if (never) return { text: t(`publish.never.${never}`, { defaultValue: '' }) };
+  const isOwn = run.owner === profile?.userId;
+  if (isOwn && connection.unknown) return lapseState(connection);
+  // What became of a run on another database says nothing of this one.
+  if (!holderUnknown) {
+    const sent = sentState(run, pending, connection);
+    if (sent) return sent;
+    if (!isOwn && isAccount(run.owner))
+      return { text: t('publish.otherOwner') };
   }
   if (!profile) return { text: t('publish.signIn'), action: 'account' };
-  if (!mayPublish(run, profile.userId))
-    return { text: t('publish.otherOwner') };
-  if (connection.lapsed) return askForPassword();
+  if (connection.lapsed) return lapseState(connection);
   if (hasTapeRow) return { text: t('publish.hasTapeRow'), action: 'board' };
   const { callsign } = profile;
-  if (run.unlisted) {
-    return {
-      text: t('publish.refused', { message: run.unlisted.message }),
-      action: callsign ? 'retry' : 'account',
-      wrong: true,
-    };
+  if (!callsign) return { text: t('publish.needsCallsign'), action: 'account' };
+  const text = readyText(run, callsign);
+  if (!isOwn) {
+    const whose = formerOwnerText(run);
+    return { text: t('publish.claim', { whose, text }), action: 'claim' };
   }
-  const text = unrecorded
-    ? t('publish.readyUnrecorded', { callsign })
-    : run.heardBefore
-      ? t('publish.readyLater', { callsign })
-      : kindText(run.setup, 'ready', { callsign });
-  return callsign
-    ? { text, action: 'publish' }
-    : { text: t('publish.needsCallsign'), action: 'account' };
+  if (run.unlisted?.reason !== 'refused') return { text, action: 'publish' };
+  const refusal = t('publish.refused', { message: run.unlisted.message });
+  return { text: refusal, action: 'retry', wrong: true };
 }

@@ -9,6 +9,7 @@ import {
   type RunSummary,
 } from '@/core/bests/group';
 import type { GroupRef } from '@/core/run';
+import { useOthersQueuedText } from '@/hooks/publishQueries';
 import { t } from '@/i18n';
 import { figureText, momentText } from '@/i18n/format';
 import { history } from '@/services/storage/device';
@@ -36,6 +37,7 @@ export function ConfirmDeleteRun({
   unsaved,
   onClose,
 }: Props): ReactElement {
+  const othersQueued = useOthersQueuedText(({ id }) => id === run.id);
   const what = t(
     unsaved ? 'storage.unsaved.deleteBody' : 'setup.deleteRunBody',
     { date: momentText(run.startedAt) },
@@ -45,7 +47,7 @@ export function ConfirmDeleteRun({
   return (
     <Confirm
       title={t('setup.deleteRunTitle')}
-      body={`${what} ${consequence}`}
+      body={`${what}${othersQueued} ${consequence}`}
       onConfirm={() => history.deleteRun({ ...group, id: run.id })}
       onClose={onClose}
     />

@@ -8,9 +8,11 @@ import { runSettingsOf } from '@/core/kinds';
 import { makeTape } from '@/core/tape/madeCode';
 import { tidyName } from '@/core/tape/name';
 import { useStack } from '@/hooks/routes';
+import { dismissReminder } from '@/hooks/useKeptTapes';
 import { t } from '@/i18n';
 import { dotted, kindName, setupDetail, setupTitle } from '@/i18n/format';
 import { newSeed } from '@/services/identity';
+import { useOperator } from '@/store/useAccount';
 import { useSettings } from '@/store/useSettings';
 
 import { NameField } from './NameField';
@@ -19,6 +21,7 @@ import { tapeLink } from './tapeLink';
 /** Makes a new tape from the chosen setup, and opens its page. */
 export function MakeTape(): ReactElement {
   const stack = useStack();
+  const operator = useOperator();
   const settings = runSettingsOf(useSettings((state) => state.settings));
   const [typed, setTyped] = useState('');
   // The recipe is the same for every seed.
@@ -26,6 +29,8 @@ export function MakeTape(): ReactElement {
 
   function make(): void {
     const { code } = makeTape(settings, newSeed());
+    // Its maker may listen to it, but has nobody to hand it in to.
+    dismissReminder(code, operator).catch(() => undefined);
     stack.navigate('Tape', tapeLink(code, tidyName(typed)));
     setTyped('');
   }

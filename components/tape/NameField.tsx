@@ -5,7 +5,9 @@ import { Field } from '@/components/common/Field';
 import { MAX_NAME_LENGTH } from '@/core/tape/name';
 import { t } from '@/i18n';
 
-export function NameField(input: TextInputProps): ReactElement {
+export function NameField(
+  input: TextInputProps & { error?: string },
+): ReactElement {
   return (
     <Field
       label={t('tape.name')}

@@ -1,30 +1,44 @@
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { useRunRows } from '@/components/setup/useRunRows';
-import type { GroupIndex } from '@/core/bests/group';
+import type { GroupIndex, RunSummary } from '@/core/bests/group';
+import { isAccount } from '@/core/publishing';
 import { isFirstHearing } from '@/core/tape/hearing';
+import { useUnknownAccounts } from '@/hooks/publishQueries';
 import { t } from '@/i18n';
+import { useOperator } from '@/store/useAccount';
 
-/** The operator's runs of a tape, from the first hearing on. */
-export function OwnResults({
-  index,
-}: {
-  index: GroupIndex;
-}): ReactElement | null {
+/** The operator's runs of a tape, and then those that the operator could claim. */
+export function OwnResults({ index }: { index: GroupIndex }): ReactElement {
+  const operator = useOperator();
   const { rowFor, confirmation } = useRunRows(index);
-  if (index.runs.length === 0) return null;
+  // A guest's practice makes no request.
+  const unknown = useUnknownAccounts(
+    operator ? index.runs.map(({ owner }) => owner) : [],
+  );
+  const own = index.runs.filter(({ owner }) => owner === operator);
+  const unclaimed = index.runs.filter(({ owner }) =>
+    isAccount(owner) ? unknown.includes(owner) : owner !== operator,
+  );
+  const section = (label: string, runs: RunSummary[]): ReactNode =>
+    runs.length > 0 && (
+      <>
+        <SectionLabel>{label}</SectionLabel>
+        <View>
+          {runs.map((run) => (
+            <Fragment key={run.id}>
+              {rowFor(run, isFirstHearing(run) && t('tape.firstHearing'))}
+            </Fragment>
+          ))}
+        </View>
+      </>
+    );
   return (
     <>
-      <SectionLabel>{t('tape.results')}</SectionLabel>
-      <View>
-        {index.runs.map((run) => (
-          <Fragment key={run.id}>
-            {rowFor(run, isFirstHearing(run) && t('tape.firstHearing'))}
-          </Fragment>
-        ))}
-      </View>
+      {section(t('tape.results.own'), own)}
+      {section(t('tape.results.unclaimed'), unclaimed)}
       {confirmation}
     </>
   );

@@ -1,25 +1,36 @@
+import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
 import { Pill } from '@/components/common/Pill';
 import { PillRow } from '@/components/common/PillRow';
+import { problemText } from '@/components/common/problemText';
 import { RoundButton } from '@/components/common/RoundButton';
 import { Sheet } from '@/components/common/Sheet';
 import { tidyName } from '@/core/tape/name';
 import { useStack } from '@/hooks/routes';
+import { renameTape } from '@/hooks/useKeptTapes';
 import { t } from '@/i18n';
 
 import { NameField } from './NameField';
 
-/** Changes the name in the address of a tape's page, from which it is kept. */
-export function RenameTape({ name }: { name: string }): ReactElement {
+/** Changes the name that is kept, and the one in the address of the tape's page. */
+export function RenameTape({
+  code,
+  name,
+}: {
+  code: string;
+  name: string;
+}): ReactElement {
   const stack = useStack();
   const [typed, setTyped] = useState<string | null>(null);
   const close = (): void => setTyped(null);
-
-  function save(): void {
-    stack.setParams({ name: tidyName(typed) });
-    close();
-  }
+  const { mutate, error } = useMutation({
+    mutationFn: () => renameTape(code, tidyName(typed)),
+    onSuccess() {
+      stack.setParams({ name: tidyName(typed) });
+      close();
+    },
+  });
 
   return (
     <>
@@ -31,13 +42,15 @@ export function RenameTape({ name }: { name: string }): ReactElement {
       {typed !== null && (
         <Sheet title={t('tape.rename')} onClose={close}>
           <NameField
+            autoFocus
             value={typed}
             onChangeText={setTyped}
-            onSubmitEditing={save}
+            onSubmitEditing={() => mutate()}
+            error={error ? problemText(error) : undefined}
           />
           <PillRow>
             <Pill label={t('common.cancel')} onPress={close} />
-            <Pill label={t('tape.saveName')} onPress={save} filled />
+            <Pill label={t('tape.saveName')} onPress={mutate} filled />
           </PillRow>
         </Sheet>
       )}

@@ -9,9 +9,10 @@ import type { Tape } from '@/core/tape/tape';
 import { useCallCount } from '@/hooks/useTape';
 import { t } from '@/i18n';
 import { callsText, dotted, setupDetail, setupTitle } from '@/i18n/format';
-import type { TapeHistory } from '@/services/game/tapes';
+import { hasServer } from '@/services/api/server';
 import { layout } from '@/theme/look';
 
+import { PlayingAs } from './PlayingAs';
 import { RenameTape } from './RenameTape';
 import { ShareButton } from './ShareButton';
 import { invitationText } from './tapeText';
@@ -20,7 +21,7 @@ import { tapeTitle } from './tapeTitle';
 interface Props {
   tape: Tape;
   name: string;
-  heard: TapeHistory['heard'];
+  heard: boolean;
 }
 
 /** What a tape is, how it is played, and the way to pass it on. */
@@ -33,7 +34,7 @@ export function TapeCard({ tape, name, heard }: Props): ReactElement {
           <Words as="heading" style={layout.fill} testID="tape-title">
             {tapeTitle(tape, name)}
           </Words>
-          {!tape.daily && <RenameTape name={name} />}
+          {!tape.daily && <RenameTape code={tape.code} name={name} />}
         </View>
         <Words as="strong" tone="secondary">
           {setupTitle(tape.recipe)}
@@ -42,10 +43,11 @@ export function TapeCard({ tape, name, heard }: Props): ReactElement {
           {dotted(!!calls && callsText(calls), setupDetail(tape.recipe))}
         </Words>
       </View>
+      {hasServer && <PlayingAs />}
       <View style={layout.row}>
         <Icon name="ear-outline" tone={heard ? 'muted' : 'warning'} />
         <Words as="small" style={layout.fill} testID="tape-hearing">
-          {t(`tape.hearing.${heard ?? 'none'}`, {
+          {t(heard ? 'tape.hearing.later' : 'tape.hearing.first', {
             seconds: HEARING_SEC,
           })}
         </Words>

@@ -10,6 +10,7 @@ import { useStack } from '@/hooks/routes';
 import { useTapeHistory } from '@/hooks/useTape';
 import { t } from '@/i18n';
 import { setupTitle } from '@/i18n/format';
+import { useOperator } from '@/store/useAccount';
 import { layout } from '@/theme/look';
 
 import { tapeLink } from './tapeLink';
@@ -26,7 +27,9 @@ interface Props {
 export function TapeRow({ tape, name = '', title }: Props): ReactElement {
   const stack = useStack();
   const { heard, index } = useTapeHistory(tape).data ?? {};
-  const count = bestOf(index?.runs ?? [])?.figure;
+  const operator = useOperator();
+  const own = index?.runs.filter(({ owner }) => owner === operator);
+  const count = bestOf(own ?? [])?.figure;
   return (
     <Tap
       onPress={() => stack.navigate('Tape', tapeLink(tape.code, name))}

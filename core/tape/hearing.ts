@@ -13,17 +13,11 @@ export const isFirstHearing = (
 /** Who heard a tape, when, and in which run. */
 export type Hearing = Pick<Run, 'id' | 'owner' | 'startedAt'>;
 
-/** A guest could be anyone, so a guest's run counts for whoever is there. */
-export const countsFor = (
-  { owner }: Pick<Run, 'owner'>,
-  operator: string | null,
-): boolean => owner === null || owner === operator;
-
 /** Whether one of these hearings shows that a run's owner had heard its tape. */
 export const followsHearing = (
   run: Hearing,
   hearings: readonly Hearing[],
 ): boolean =>
   hearings.some(
-    (other) => other.startedAt < run.startedAt && countsFor(other, run.owner),
+    (other) => other.startedAt < run.startedAt && other.owner === run.owner,
   );

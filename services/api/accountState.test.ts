@@ -1,10 +1,12 @@
 import { expect, test } from 'vitest';
 
+import { DELETED_ACCOUNT } from '@/core/publishing';
+
 import { Unreachable } from './failure';
 import { honestRun } from './testing/device';
 import { POST, signedUp } from './testing/signedUp';
 
-const GUESTS_RUN = { owner: null, published: false, unlisted: null };
+const RELEASED = { owner: DELETED_ACCOUNT, published: false, unlisted: null };
 const LAPSED = { profile: { username: 'first' }, client: null };
 
 test('a slow deletion deletes the account that began it, and not the next', async () => {
@@ -15,8 +17,8 @@ test('a slow deletion deletes the account that began it, and not the next', asyn
   await device.signUp('second');
   await deletion;
   expect(device.account.profile).toMatchObject({ username: 'second' });
-  expect(await device.api.wasDeleted(device.userId)).toBe(false);
-  expect(await device.api.wasDeleted(first)).toBe(true);
+  expect((await device.api.existence(device.userId)).deleted).toBe(false);
+  expect((await device.api.existence(first)).deleted).toBe(true);
   await device.launch();
   expect(device.account.profile).toMatchObject({ username: 'second' });
 });
@@ -36,7 +38,7 @@ test('a slow sign-in or callsign does not overwrite a later sign-in', async () =
   });
 });
 
-test("deleting an account makes its runs a guest's, unpublished", async () => {
+test('deleting an account leaves its runs unpublished, and free to be claimed', async () => {
   const { device, server } = await signedUp();
   const published = await device.playAndPublish();
   const ofVersion1 = await device.playAndPublish();
@@ -48,7 +50,7 @@ test("deleting an account makes its runs a guest's, unpublished", async () => {
   expect([device.secret, await device.queue.entries()]).toEqual([null, []]);
   await device.signUp('second');
   for (const run of [published, ofVersion1, queued]) {
-    expect(await device.stored(run)).toMatchObject(GUESTS_RUN);
+    expect(await device.stored(run)).toMatchObject(RELEASED);
     await device.publish(run);
   }
   expect(await device.ownScores()).toHaveLength(3);
@@ -66,7 +68,7 @@ test('a lost reply to Delete account ends as a deletion, at once or on the retry
     }
     await deleteAccount(client);
     expect(device.account).toMatchObject({ profile: null, deletion: 'done' });
-    expect(await device.stored(run)).toMatchObject(GUESTS_RUN);
+    expect(await device.stored(run)).toMatchObject(RELEASED);
   }
 });
 
@@ -87,7 +89,7 @@ test('a server on an empty database takes nothing away, and all goes on once the
   const putBack = await server.loseDatabase();
   const queued = await device.playAndPublish();
   await device.launch();
-  expect(device.account).toMatchObject({ ...LAPSED, deletion: null });
+  expect(device.account).toMatchObject({ ...LAPSED, unknown: true });
   expect(await device.review(published)).toMatchObject({
     owner,
     published: true,
@@ -103,6 +105,22 @@ test('a server on an empty database takes nothing away, and all goes on once the
   expect(await board()).toMatchObject([{ userId: owner }, { userId: owner }]);
 });
 
+test('the runs of an account that was made on the wrong database can be claimed once the right one is back', async () => {
+  const { device, server, board } = await signedUp();
+  const userId = device.userId;
+  const putBack = await server.loseDatabase();
+  await device.signUp('first');
+  const published = await device.playAndPublish();
+  await device.setOnline(false);
+  const queued = await device.playAndPublish();
+  await putBack();
+  await device.signIn('first');
+  await device.setOnline(true);
+  for (const run of [published, queued]) await device.publish(run);
+  expect(await board()).toMatchObject([{ userId }, { userId }]);
+  expect(await device.queue.entries()).toEqual([]);
+});
+
 test('while a sign-in has lapsed its runs are its own, and each mode queues or asks as ever', async () => {
   const { device, server, board } = await signedUp();
   const userId = device.userId;
@@ -110,7 +128,7 @@ test('while a sign-in has lapsed its runs are its own, and each mode queues or a
   const asked = await device.play();
   await server.expireSignIns();
   await device.review(asked);
-  expect(device.account).toMatchObject(LAPSED);
+  expect(device.account).toMatchObject({ ...LAPSED, unknown: false });
   expect(device.publishing.askingAbout).toBe(asked.id);
   await device.publish(asked);
   device.confirmAuto();
@@ -165,7 +183,7 @@ test('a review learns what another device did to the callsign, score and account
 
   await device.account.signOut();
   await other.account.deleteAccount(client);
-  expect(await device.review(kept)).toMatchObject(GUESTS_RUN);
+  expect(await device.review(kept)).toMatchObject(RELEASED);
 });
 
 test('a review sees that a lost reply was a success, and that a lost score is unpublished', async () => {

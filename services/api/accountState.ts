@@ -1,6 +1,6 @@
 import type { StateCreator } from 'zustand';
 
-import type { Credentials } from '@/core/api/account';
+import type { Credentials, Existence } from '@/core/api/account';
 import type {
   Profile,
   SignIn,
@@ -16,6 +16,8 @@ export interface AccountState {
   profile: Profile | null;
   /** The requests of this sign-in; null for a guest, and while it has lapsed. */
   client: AccountClient | null;
+  /** The sign-in has lapsed because the server does not know the account. */
+  unknown: boolean;
   /** Whether the account was deleted, or an attempt at that met a lapse. */
   deletion: 'done' | 'refused' | null;
   /** Takes up the stored sign-in, which another tab may have changed. */
@@ -35,7 +37,7 @@ export interface AccountState {
 export const isLapsed = ({ profile, client }: AccountState): boolean =>
   profile !== null && client === null;
 
-const GUEST = { profile: null, client: null };
+const GUEST = { profile: null, client: null, unknown: false };
 const ignore = (): void => undefined;
 
 /** Who is signed in on one device. */
@@ -58,7 +60,7 @@ export const accountState =
         () => onRefused(client),
       );
       held = client;
-      set({ profile, client, deletion: null });
+      set({ profile, client, unknown: false, deletion: null });
     }
 
     function becomeGuest(deletion: AccountState['deletion']): void {
@@ -80,14 +82,15 @@ export const accountState =
       await publicationSync.release(client.userId);
     }
 
-    /** False also when the server cannot be asked. */
-    const isDeleted = ({ userId }: AccountClient): Promise<boolean> =>
-      api.wasDeleted(userId).catch(() => false);
+    /** A server that cannot be asked is taken to have the account still. */
+    const existenceOf = ({ userId }: AccountClient): Promise<Existence> =>
+      api.existence(userId).catch(() => ({ exists: true, deleted: false }));
 
     async function onRefused(client: AccountClient): Promise<void> {
       if (!isHeld(client)) return;
-      if (await isDeleted(client)) await forgetDeleted(client).catch(ignore);
-      else if (isHeld(client)) set({ client: null });
+      const { exists, deleted } = await existenceOf(client);
+      if (deleted) await forgetDeleted(client).catch(ignore);
+      else if (isHeld(client)) set({ client: null, unknown: !exists });
     }
 
     async function keepCallsign(
@@ -127,7 +130,8 @@ export const accountState =
         const client = held;
         if (!client) return;
         const callsign = await client.callsign();
-        if (!before && isHeld(client)) set({ client, deletion: null });
+        if (!before && isHeld(client))
+          set({ client, unknown: false, deletion: null });
         // A callsign that was saved here meanwhile is the newer one.
         if (get().profile === profile) await keepCallsign(client, callsign);
       },
@@ -149,7 +153,7 @@ export const accountState =
           await client.deleteAccount();
         } catch (error) {
           // This reply, or an earlier one, may have been lost on its way.
-          if (!(await isDeleted(client))) {
+          if (!(await existenceOf(client)).deleted) {
             // A lapse closes the sheet that would have shown this error.
             if (isHeld(client) && isLapsed(get())) set({ deletion: 'refused' });
             throw error;

@@ -6,6 +6,7 @@ import {
   PASSWORD_WAIT_MS,
   signedInSchema,
   type Credentials,
+  type Existence,
   type SignedIn,
 } from '@/core/api/account';
 import { scoreSchema, type Score, type ScoreFilter } from '@/core/api/scores';
@@ -70,10 +71,9 @@ export class ApiClient {
     }
   }
 
-  /** False also for an account that the server has never heard of. */
-  async wasDeleted(userId: string): Promise<boolean> {
+  existence(userId: string): Promise<Existence> {
     const url = `/accounts/${encodeURIComponent(userId)}`;
-    return (await this.send(existenceSchema, { url })).deleted;
+    return this.send(existenceSchema, { url });
   }
 
   leaderboard(filter: ScoreFilter, page: Page): Promise<Score[]> {

@@ -1,30 +1,31 @@
 import { expect, test } from 'vitest';
 
-import { DEFAULT_SETTINGS } from '@/core/settings';
-import { dailyTape } from '@/core/tape/daily';
-import { tapeSettings } from '@/core/tape/tape';
-import { leftAt } from '@/services/storage/testing/runs';
-import { simulatedRun } from '@/tools/simulation/operator';
-
-import { PAGE } from './testing/device';
+import { PAGE, TAPE, tapeRun } from './testing/device';
 import { signedUp } from './testing/signedUp';
 
-const tape = dailyTape('2025-01-01', 'slow');
-const guests = simulatedRun(tape.seed, tapeSettings(tape, DEFAULT_SETTINGS));
+const boardOf = (device) => device.api.tapeScores(TAPE.code, PAGE);
 
-async function handIn(device) {
-  await device.history.save(guests);
-  await device.hearings.record(guests);
-  await device.publish(guests);
-  return device.api.tapeScores(tape.code, PAGE);
+async function playAsGuest(device, stoppedAtMs) {
+  await device.account.signOut();
+  const run = await device.playTape(tapeRun(stoppedAtMs));
+  await device.signIn('first');
+  return run;
 }
 
-test("a guest's hearing that is published is that account's, and no longer everyone's", async () => {
+test("a guest's interrupted hearing costs nobody who signs in their rank", async () => {
   const { device } = await signedUp();
-  expect(await handIn(device)).toMatchObject([{ heardBefore: false }]);
+  await playAsGuest(device, 30_000);
+  await device.publish(await device.playTape(tapeRun()));
+  expect(await boardOf(device)).toMatchObject([{ heardBefore: false }]);
+});
+
+test("a guest's hearing that is claimed is that account's, and no longer the guest's", async () => {
+  const { device } = await signedUp();
+  const run = await device.publish(await playAsGuest(device));
+  expect(await boardOf(device)).toMatchObject([{ heardBefore: false }]);
   await device.history.deleteAll();
   await device.launch();
-  const heardBy = (owner) => device.hearings.precede({ ...guests, owner });
+  const heardBy = (owner) => device.hearings.hasHeard({ ...run, owner });
   expect([await heardBy(device.userId), await heardBy(null)]).toEqual([
     true,
     false,
@@ -33,9 +34,25 @@ test("a guest's hearing that is published is that account's, and no longer every
 
 test('signing out to hear a tape again gives no first hearing', async () => {
   const { device } = await signedUp();
-  await device.play({
-    ...leftAt(guests, 30_000, 'stopped'),
-    ...{ id: 'earlier', startedAt: '2020-01-01T00:00:00.000Z' },
-  });
-  expect(await handIn(device)).toMatchObject([{ heardBefore: true }]);
+  await device.playTape(tapeRun(30_000));
+  await device.publish(await playAsGuest(device));
+  expect(await boardOf(device)).toMatchObject([{ heardBefore: true }]);
+});
+
+test('publishing a later hearing hands in the complete first one', async () => {
+  const { device } = await signedUp();
+  const first = await device.playTape(tapeRun());
+  await device.publish(await device.playTape(tapeRun()));
+  expect(await device.ownScores()).toMatchObject([{ runId: first.id }]);
+  expect(await boardOf(device)).toMatchObject([{ heardBefore: false }]);
+  expect(await device.queue.entries()).toEqual([]);
+});
+
+test('a later hearing can take the place of a first one that was removed from the board', async () => {
+  const { device } = await signedUp();
+  await device.publish(await device.playTape(tapeRun()));
+  const [score] = await device.ownScores();
+  await device.publicationSync.deleteScore(score, device.account.client);
+  await device.publish(await device.playTape(tapeRun()));
+  expect(await boardOf(device)).toMatchObject([{ heardBefore: true }]);
 });

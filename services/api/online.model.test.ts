@@ -1,12 +1,20 @@
 import * as fc from 'fast-check';
 import { afterEach, expect, test, vi } from 'vitest';
 
+import { DELETED_ACCOUNT } from '@/core/publishing';
+import { isHearing } from '@/core/tape/hearing';
 import { startStandIn } from '@/server/testing/standIn';
 
 import { ErrorReply, Unreachable } from './failure';
-import { Device, honestRun, PAGE } from './testing/device';
+import { Device, honestRun, PAGE, TAPE, tapeRun } from './testing/device';
 
 afterEach(() => vi.useRealTimers());
+
+// Shrinking would start a server for each of some hundreds of tries.
+const SEQUENCES = {
+  numRuns: Number(process.env.MODEL_RUNS ?? 12),
+  endOnFailure: true,
+};
 
 const NAMES = ['anna', 'boris'];
 const WRITES = ['POST /scores', 'DELETE /scores/:id', 'DELETE /me'];
@@ -32,6 +40,8 @@ class World {
   doomed = new Set();
   /** The id of each name's present account. */
   ids = new Map();
+  /** The accounts that were made on a database that has gone again. */
+  shortLivedIds = new Set();
 
   async open() {
     this.server = await startStandIn({ RATE_LIMIT_GUESSES: '1000' });
@@ -63,25 +73,22 @@ class World {
     this.runs.push({ run, device, owner, asked: auto && owner !== null });
   }
 
+  /** Whoever is signed in may claim a run whose account the server lacks. */
   async publish(kept) {
     const { userId } = kept.device;
-    // The device may have learnt that the run's account was deleted.
-    const { owner } = await kept.device.stored(kept.run);
-    const queued = await kept.device.queue.find(kept.run);
-    if (kept.owner && !owner && !queued) {
-      expect(await this.isDeleted(kept.owner)).toBe(true);
-      Object.assign(kept, { owner: null, asked: false });
-      this.doomed.delete(kept.run.id);
-    }
-    if (userId && (kept.owner ?? userId) === userId) {
-      Object.assign(kept, { owner: userId, asked: true });
-    }
+    const isFree = !kept.owner || !(await this.exists(kept.owner));
     await kept.device.publish(kept.run);
+    if (!userId || !(isFree || kept.owner === userId)) return;
+    if (kept.owner !== userId) this.doomed.delete(kept.run.id);
+    Object.assign(kept, { owner: userId, asked: true });
   }
 
   /** The stand-in's faults may hide the answer for a while. */
-  isDeleted = (userId) =>
-    this.api.wasDeleted(userId).catch(() => this.isDeleted(userId));
+  exists = (userId) =>
+    this.api.existence(userId).then(
+      ({ exists }) => exists,
+      () => this.exists(userId),
+    );
 }
 
 const pick = (list, n) => list[n % list.length];
@@ -128,6 +135,20 @@ const STEPS = {
     await putBack();
     expect(device.userId).toBe(userId);
   },
+  /** The account is made again on an empty database, where one run is sent and one waits. */
+  async replaceDatabase(world, device, n) {
+    const name = pick(NAMES, n);
+    const putBack = await world.server.loseDatabase();
+    await device.signUp(name);
+    world.shortLivedIds.add(device.userId);
+    for (const online of [true, false]) {
+      await device.setOnline(online);
+      await STEPS.playAndPublish(world, device).catch(shrug);
+    }
+    await putBack();
+    await device.setOnline(true);
+    await world.signIn(device, name);
+  },
   toggleNetwork: (_, device) => device.setOnline(!device.online),
   relaunch: (_, device) => device.launch(),
   retryAll: (_, device) => device.retryAll(),
@@ -142,7 +163,7 @@ const STEPS = {
     server.misbehave({ route: WRITES[0], ...pick(FAULTS, n), times: 8 }),
 };
 
-/** Ends every fault, and lets each operator press Retry on each device. */
+/** Ends every fault, and lets each operator claim and retry what waits on each device. */
 async function recover(world) {
   world.server.behave();
   for (const device of world.devices) await device.idle();
@@ -152,6 +173,10 @@ async function recover(world) {
     for (const device of world.devices) {
       await device.setOnline(true);
       await world.signIn(device, name);
+      for (const kept of world.runs) {
+        if (kept.device === device && world.shortLivedIds.has(kept.owner))
+          await world.publish(kept);
+      }
       await device.retryAll();
     }
     listed.push(...(await world.devices[0].ownScores()));
@@ -174,7 +199,7 @@ async function expectAgreement(world, listed) {
       published: scores.length === 1,
       remoteId: scores[0]?.id ?? null,
       unlisted: removed ? { reason: 'removed' } : null,
-      owner: name ? owner : null,
+      owner: name ? owner : owner && DELETED_ACCOUNT,
     });
     expect(await device.queue.find(run)).toBeNull();
   }
@@ -203,7 +228,89 @@ test('no score is lost, doubled or listed for the wrong account, and every run e
         }
       },
     ),
-    // Shrinking would start a server for each of some hundreds of tries.
-    { numRuns: Number(process.env.MODEL_RUNS ?? 12), endOnFailure: true },
+    SEQUENCES,
+  );
+});
+
+const STUDENTS = ['anna', 'boris', 'chen'];
+
+/** One computer that a class shares, and its runs of one tape, oldest first. */
+class Classroom {
+  runs = [];
+
+  constructor(readonly device) {}
+
+  hearingsOf = (owner) =>
+    this.runs.filter((run) => run.owner === owner && isHearing(run));
+
+  async play(stoppedAtMs) {
+    const { userId } = this.device;
+    const run = await this.device.playTape(tapeRun(stoppedAtMs));
+    expect(run.heardBefore).toBe(this.hearingsOf(userId).length > 0);
+    this.runs.push(run);
+  }
+
+  /** Review offers a student their own runs and a guest's, until they have a row. */
+  async publish(n) {
+    const { userId, account } = this.device;
+    if (!userId || (await account.client.ownTape(TAPE.code)).own) return;
+    const offered = this.runs.filter(
+      ({ owner, complete }) => complete && (owner ?? userId) === userId,
+    );
+    const run = pick(offered, n);
+    if (!run) return;
+    run.owner = userId;
+    await this.device.publish(run);
+  }
+
+  /** The student hands in their latest run, and the board has their first if it is whole. */
+  async expectRow(name) {
+    await this.device.signIn(name);
+    await this.play();
+    await this.device.publish(this.runs.at(-1));
+    const [first] = this.hearingsOf(this.device.userId);
+    const isRanked = first.complete && !first.heardBefore;
+    const { own } = await this.device.account.client.ownTape(TAPE.code);
+    expect(own.rank !== null).toBe(isRanked);
+    if (isRanked)
+      expect(await this.device.ownScores()).toMatchObject([
+        { runId: first.id },
+      ]);
+  }
+}
+
+const LESSON = {
+  signIn: ({ device }, n) => device.signIn(pick(STUDENTS, n)),
+  signOut: ({ device }) => device.account.signOut(),
+  play: (room) => room.play(),
+  stop: (room, n) => room.play(pick([5000, 30_000], n)),
+  publish: (room, n) => room.publish(n),
+  toggleNetwork: ({ device }) => device.setOnline(!device.online),
+  relaunch: ({ device }) => device.launch(),
+};
+
+test("in a class on one computer, no student's complete first hearing goes unranked", async () => {
+  const names = [...Object.keys(LESSON), 'signIn', 'play', 'publish'];
+  const step = fc.tuple(fc.constantFrom(...names), fc.nat(59));
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(step, { minLength: 5, maxLength: 30, size: 'max' }),
+      async (steps) => {
+        const server = await startStandIn();
+        const device = await new Device(server.url).launch();
+        const room = new Classroom(device);
+        try {
+          for (const name of STUDENTS) await device.signUp(name);
+          await device.account.signOut();
+          for (const [name, n] of steps) await LESSON[name](room, n);
+          await device.setOnline(true);
+          for (const name of STUDENTS) await room.expectRow(name);
+        } finally {
+          await device.close();
+          await server.close();
+        }
+      },
+    ),
+    SEQUENCES,
   );
 });

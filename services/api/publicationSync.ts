@@ -1,11 +1,13 @@
 import type { OwnScore, RunState } from '@/core/api/scores';
-import { publishedAs, unlistedAs } from '@/core/publishing';
+import { isPublishable } from '@/core/kinds';
+import { holderOf, isOpenTo, publishedAs, unlistedAs } from '@/core/publishing';
 import {
   UNPUBLISHED,
   type Publication,
   type Run,
   type RunRef,
 } from '@/core/run';
+import type { Hearings } from '@/services/storage/hearings';
 import type { History } from '@/services/storage/history';
 import type { PublishQueue } from '@/services/storage/publishQueue';
 
@@ -31,6 +33,7 @@ export class PublicationSync {
   constructor(
     private readonly api: ApiClient,
     private readonly history: History,
+    private readonly hearings: Hearings,
     private readonly queue: PublishQueue,
   ) {}
 
@@ -38,10 +41,10 @@ export class PublicationSync {
   async check(ref: RunRef, client: AccountClient | null): Promise<void> {
     const { value: run } = await this.history.load(ref);
     if (!run) return;
-    // A guest's run is held for the account that has queued it.
-    const holder = run.owner ?? (await this.queue.find(run))?.userId;
+    const holder = holderOf(run, await this.queue.find(run));
     if (holder && holder !== client?.userId) {
-      if (await this.api.wasDeleted(holder)) await this.release(holder);
+      const { deleted } = await this.api.existence(holder);
+      if (deleted) await this.release(holder);
       return;
     }
     if (!client) return;
@@ -54,6 +57,29 @@ export class PublicationSync {
     if (run.published && run.owner !== null) {
       await this.history.recordPublication(run, UNPUBLISHED, unchanged);
     }
+  }
+
+  /**
+   * Returns a run that this account is to publish, and first makes it the
+   * account's own. Nobody can claim from an account that the server has.
+   */
+  async claim(ref: RunRef, userId: string): Promise<Run | undefined> {
+    const { value: run } = await this.history.load(ref);
+    if (!run || !isPublishable(run)) return undefined;
+    if (run.owner === userId) return run;
+    const holder = holderOf(run, await this.queue.find(run));
+    if (holder && holder !== userId) {
+      if ((await this.api.existence(holder)).exists) return undefined;
+      await this.queue.drop(run);
+    }
+    await this.history.recordPublication(
+      run,
+      { ...UNPUBLISHED, owner: userId },
+      ({ owner }) => owner === run.owner,
+    );
+    await this.hearings.merge([run]);
+    const { value: claimed } = await this.history.load(ref);
+    return claimed?.owner === userId ? claimed : undefined;
   }
 
   async deleteScore(score: OwnScore, client: AccountClient): Promise<void> {
@@ -74,7 +100,7 @@ export class PublicationSync {
     }
   }
 
-  /** Makes a deleted account's runs a guest's, unpublished. */
+  /** Leaves a deleted account's runs unpublished, and free to be claimed. */
   async release(userId: string): Promise<void> {
     for (const { run } of await this.queue.entriesOf(userId)) {
       await this.queue.drop(run);
@@ -92,7 +118,7 @@ export class PublicationSync {
     await this.history.recordPublication(
       ref,
       { ...publication, owner: userId },
-      (run) => (run.owner ?? userId) === userId && when(run),
+      (run) => isOpenTo(run, userId) && when(run),
     );
     await this.queue.change(ref, (entry) =>
       entry?.userId === userId ? null : entry,

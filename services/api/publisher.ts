@@ -1,8 +1,8 @@
 import { Mutex } from 'async-mutex';
 
 import { submissionFor } from '@/core/api/scores';
-import { mayPublish, publishedAs, unlistedAs } from '@/core/publishing';
-import { refOf, type Publication, type Run, type RunRef } from '@/core/run';
+import { publishedAs, unlistedAs } from '@/core/publishing';
+import { refOf, type Publication, type RunRef } from '@/core/run';
 import type { Hearings } from '@/services/storage/hearings';
 import type { History } from '@/services/storage/history';
 import type {
@@ -25,14 +25,16 @@ import {
   type EntryStage,
 } from './attempts';
 import { ErrorReply, Unreachable } from './failure';
+import type { PublicationSync } from './publicationSync';
 
 /** Longer than a request can take. */
 const LOOK_AGAIN_MS = 15_000;
 
-interface Parts {
+export interface PublisherParts {
   history: History;
   hearings: Hearings;
   queue: PublishQueue;
+  publicationSync: PublicationSync;
   /** Whose runs may be sent now: nobody's while signed out, lapsed or offline. */
   sender(): AccountClient | null;
 }
@@ -42,18 +44,17 @@ export class Publisher {
   private readonly sending = new Mutex();
   private alarm: ReturnType<typeof setTimeout> | undefined;
 
-  constructor(private readonly parts: Parts) {}
+  constructor(private readonly parts: PublisherParts) {}
 
-  /** Queues a run, or retries a queued one, if this account may publish it. */
+  /** Queues a run, or retries a queued one, if this account owns it or can claim it. */
   async enqueue(ref: RunRef, userId: string): Promise<void> {
-    const { history, queue } = this.parts;
-    const { value: run } = await history.load(ref);
-    if (!run || !mayPublish(run, userId)) return;
+    const { publicationSync, queue } = this.parts;
+    const run = await publicationSync.claim(ref, userId);
+    if (!run) return;
     const fresh = { attempts: 0, lastError: null, notBefore: 0, retryAt: 0 };
-    await queue.change(run, (entry) => {
-      if (!entry) return { run: refOf(run), userId, ...fresh };
-      return entry.userId === userId ? retried(entry) : entry;
-    });
+    await queue.change(run, (entry) =>
+      entry ? retried(entry) : { run: refOf(run), userId, ...fresh },
+    );
     this.wake();
   }
 
@@ -138,31 +139,17 @@ export class Publisher {
     return [];
   }
 
-  /**
-   * Loads a run that is about to be sent. The server may store it although no
-   * reply comes, so a guest's run, and its hearing, are this account's from now.
-   */
-  private async claim(ref: RunRef, userId: string): Promise<Run | undefined> {
-    const { history, hearings } = this.parts;
-    const { value: run } = await history.load(ref);
-    if (run?.owner !== null || !mayPublish(run, userId)) return run;
-    await hearings.claim(run, userId);
-    await history.recordPublication(
-      ref,
-      { owner: userId },
-      ({ owner }) => !owner,
-    );
-    return (await history.load(ref)).value;
-  }
-
   /** Resolves to whether the server failed, so that the others must wait. */
   private async send(
     { run: ref, userId, attempts }: PendingPublish,
     client: AccountClient,
   ): Promise<boolean> {
-    const { history, queue, sender } = this.parts;
-    const run = await this.claim(ref, userId);
-    const submission = run && mayPublish(run, userId) && submissionFor(run);
+    const { history, hearings, publicationSync, queue, sender } = this.parts;
+    // Earlier releases queued a guest's run without claiming it.
+    const run = await publicationSync.claim(ref, userId);
+    const first = run && (await hearings.firstInPlaceOf(run));
+    if (first) await this.enqueue(first, userId);
+    const submission = run && !first && submissionFor(run);
     if (!submission) return queue.drop(ref).then(() => false);
 
     const settle = async (publication: Publication): Promise<false> => {
@@ -179,13 +166,9 @@ export class Publisher {
     } catch (error) {
       if (error instanceof ErrorReply && isFinal(error)) {
         const { status, message } = error;
-        return settle(
-          unlistedAs(
-            status === 410
-              ? { reason: 'removed' }
-              : { reason: 'refused', message },
-          ),
-        );
+        if (status === 410) return settle(unlistedAs({ reason: 'removed' }));
+        await queue.noteRefusal(ref);
+        return settle(unlistedAs({ reason: 'refused', message }));
       }
       if (!(error instanceof ErrorReply || error instanceof Unreachable))
         throw error;

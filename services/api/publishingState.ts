@@ -3,13 +3,10 @@ import type { StateCreator, StoreApi } from 'zustand';
 import { publishModeFor } from '@/core/publishing';
 import type { Run, RunRef } from '@/core/run';
 import type { Consent } from '@/core/settings';
-import type { Hearings } from '@/services/storage/hearings';
-import type { History } from '@/services/storage/history';
 import type { Tabs } from '@/services/storage/otherTabs';
-import type { PublishQueue } from '@/services/storage/publishQueue';
 
 import type { AccountState } from './accountState';
-import { Publisher } from './publisher';
+import { Publisher, type PublisherParts } from './publisher';
 
 export interface PublishingState {
   /** False until the device has said otherwise. */
@@ -20,7 +17,7 @@ export interface PublishingState {
   watch(): () => void;
   /** Queues a run that has just been saved, or asks about it, as agreed. */
   offer(run: Run): Promise<void>;
-  /** Queues or retries a run, for the signed-in account unless one is named. */
+  /** Claims and queues a run, or retries it, for the signed-in account unless one is named. */
   publish(run: RunRef, userId?: string): Promise<void>;
   retryAll(): Promise<void>;
   askAbout(runId: string | null): void;
@@ -28,11 +25,8 @@ export interface PublishingState {
   idle(): Promise<void>;
 }
 
-interface Device {
+interface Device extends Omit<PublisherParts, 'sender'> {
   account: StoreApi<AccountState>;
-  history: History;
-  hearings: Hearings;
-  queue: PublishQueue;
   otherTabs: Tabs;
   consent(): Consent;
   watchOnline(onChange: (online: boolean) => void): () => void;
@@ -43,9 +37,7 @@ export const publishingState =
   ({ account, ...device }: Device): StateCreator<PublishingState> =>
   (set, get) => {
     const publisher = new Publisher({
-      history: device.history,
-      hearings: device.hearings,
-      queue: device.queue,
+      ...device,
       sender: () => (get().online ? account.getState().client : null),
     });
 

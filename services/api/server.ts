@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-import { history, publishQueue } from '@/services/storage/device';
+import { hearings, history, publishQueue } from '@/services/storage/device';
 
 import { ApiClient } from './client';
 import { PublicationSync } from './publicationSync';
@@ -14,5 +14,15 @@ export const hasServer =
   serverAddress !== '' &&
   (__DEV__ || Platform.OS === 'web' || serverAddress.startsWith('https://'));
 
+/** A build with no server may name a privacy page of its own. */
+export const privacyAddress =
+  process.env.EXPO_PUBLIC_PRIVACY_URL ||
+  (hasServer ? `${serverAddress.replace(/\/$/, '')}/privacy` : null);
+
 export const api = new ApiClient(serverAddress);
-export const publicationSync = new PublicationSync(api, history, publishQueue);
+export const publicationSync = new PublicationSync(
+  api,
+  history,
+  hearings,
+  publishQueue,
+);

@@ -1,6 +1,5 @@
 import type { GroupIndex } from '@/core/bests/group';
 import { refOf, type RunRef } from '@/core/run';
-import { countsFor, isHearing } from '@/core/tape/hearing';
 import { readTapeCode } from '@/core/tape/readCode';
 import type { Tape } from '@/core/tape/tape';
 import { boardHearingId, type Hearings } from '@/services/storage/hearings';
@@ -11,11 +10,12 @@ const RECENT_MS = 7 * 24 * 3600_000;
 
 export interface NotHandedIn {
   tape: Tape;
-  /** The run to publish; null if the tape has yet to be played to its end. */
-  run: RunRef | null;
+  /** The run to publish, which is the operator's own or else a guest's. */
+  run: RunRef;
+  owner: string | null;
 }
 
-/** The tapes that an operator has heard lately, and is not known to have handed in. */
+/** The tapes that were lately played to the end, and are not known to be handed in. */
 export async function notHandedIn(
   { history, hearings }: { history: History; hearings: Hearings },
   operator: string | null,
@@ -25,23 +25,21 @@ export async function notHandedIn(
     Math.abs(now.getTime() - Date.parse(startedAt)) < RECENT_MS;
 
   async function check(index: GroupIndex): Promise<NotHandedIn[]> {
-    const own = index.runs.filter(
-      (run) => isHearing(run) && countsFor(run, operator),
+    const hasPlayed = index.runs.some(({ owner }) => owner === operator);
+    const owner = hasPlayed ? operator : null;
+    const runs = index.runs.filter(
+      (run) => run.complete && run.owner === owner,
     );
-    const tape = own.some(isRecent) && readTapeCode(index.setup!.tape!).tape;
+    const tape = runs.some(isRecent) && readTapeCode(index.setup!.tape!).tape;
     if (!tape) return [];
-    const refs = own
-      .filter(({ complete }) => complete)
-      .map(({ id }) => refOf({ ...index, id }));
-    // Nobody is waiting for a daily tape that was given up.
-    if (tape.daily && refs.length === 0) return [];
+    const refs = runs.map(({ id }) => refOf({ ...index, id }));
     const wasSent = (await history.loadMany(refs)).some(
       ({ value }) => value?.published || value?.unlisted?.reason === 'removed',
     );
     const isOnBoard = (await hearings.of(tape.code, index.runs)).some(
       ({ id }) => id === boardHearingId(operator),
     );
-    return wasSent || isOnBoard ? [] : [{ tape, run: refs[0] ?? null }];
+    return wasSent || isOnBoard ? [] : [{ tape, run: refs[0]!, owner }];
   }
 
   const step = await history.lastStep();

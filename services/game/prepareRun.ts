@@ -27,7 +27,7 @@ export async function prepareRun(
     owner,
   });
   return {
-    start: { ...start, heardBefore: await hearings.precede(start) },
+    start: { ...start, heardBefore: await hearings.hasHeard(start) },
     pool: list.pool(seed, setup),
   };
 }

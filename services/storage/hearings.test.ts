@@ -23,7 +23,7 @@ function device() {
   const hearings = new Hearings(rowsOn(store), history);
   /** Asks as the next launch would, which remembers only what is stored. */
   const heard = (asked = new Hearings(rowsOn(store), history), owner = null) =>
-    asked.precede({ ...whole, owner });
+    asked.hasHeard({ ...whole, owner });
   const heardBy = async (...owners) => {
     const answers = [];
     for (const owner of owners) answers.push(await heard(undefined, owner));
@@ -78,7 +78,7 @@ test('a tape heard since the launch stays heard when storage cannot be read', as
 
 test.each([
   ['ann', [true, false, false]],
-  [null, [true, true, true]],
+  [null, [false, false, true]],
 ])(
   'a hearing by %s counts for Ann, Bob and a guest: %o',
   async (owner, expected) => {
@@ -89,18 +89,18 @@ test.each([
 );
 
 test.each([
-  ['no run', [], [true, true]],
+  ['no run', [], [false, true]],
   ["Ann's first hearing", [{ owner: 'ann' }], [true, false]],
   ['only a later hearing', [{ owner: 'ann', heardBefore: true }], [true, true]],
 ])(
-  'a row of release 1.1 beside %s keeps its meaning',
+  'a row of release 1.1 beside %s counts for Ann and a guest as it should',
   async (_, runs, expected) => {
     const { store, history, heardBy } = device();
     store.texts.set(`heard:${tape.code}`, '{"format":1}');
     for (const changes of runs) await history.save({ ...whole, ...changes });
-    expect(await heardBy('ann', 'bob')).toEqual(expected);
+    expect(await heardBy('ann', null)).toEqual(expected);
     await history.deleteAll();
-    expect(await heardBy('ann', 'bob')).toEqual(expected);
+    expect(await heardBy('ann', null)).toEqual(expected);
   },
 );
 

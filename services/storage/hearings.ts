@@ -3,7 +3,6 @@ import * as z from 'zod';
 import type { RunSummary } from '@/core/bests/group';
 import type { Run, RunStart } from '@/core/run';
 import {
-  countsFor,
   followsHearing,
   isFirstHearing,
   isHearing,
@@ -25,7 +24,7 @@ const heardRow = z.object({
   ),
 });
 
-/** A row of release 1.1 lists nobody. It says that somebody here heard the tape. */
+/** A row of release 1.1 names nobody, so it stands for a guest's hearing. */
 const BY_SOMEBODY: Hearing = { id: 'somebody', owner: null, startedAt: '' };
 
 /** Stands in for the id of a run that is known only from the tape's board. */
@@ -62,12 +61,12 @@ export class Hearings {
   }
 
   /** Whether the operator who is starting this run has heard its tape. */
-  async precede(start: Omit<RunStart, 'heardBefore'>): Promise<boolean> {
+  async hasHeard(start: Omit<RunStart, 'heardBefore'>): Promise<boolean> {
     const code = start.setup.tape;
     if (code === null) return false;
     const index = await this.history.index(start).catch(() => undefined);
     const hearings = await this.of(code, index?.runs ?? []);
-    return hearings.some((hearing) => countsFor(hearing, start.owner));
+    return hearings.some(({ owner }) => owner === start.owner);
   }
 
   async record(run: Run): Promise<void> {
@@ -81,31 +80,30 @@ export class Hearings {
     await this.add(code, [{ id: boardHearingId(owner), owner, startedAt }]);
   }
 
-  /** Makes a guest's hearing an account's, for which it may be a later one. */
-  async claim(run: Run, owner: string): Promise<void> {
-    const code = run.setup.tape;
-    if (code === null) return;
-    const { runs } = await this.history.index(run);
-    const hearings = await this.of(
-      code,
-      runs.map((each) => (each.id === run.id ? { ...each, owner } : each)),
-    );
-    if (followsHearing({ ...run, owner }, hearings))
-      await this.history.recordHeardBefore(run);
-  }
-
-  /** Leaves each operator one first hearing, after these runs came from elsewhere. */
+  /** Leaves each operator one first hearing, after these runs were imported or claimed. */
   async merge(added: readonly Run[]): Promise<void> {
     for (const [code, group] of new Map(
       added.map((run) => [run.setup.tape, run]),
     )) {
       if (code === null) continue;
-      const runs = (await this.history.index(group)).runs.filter(isHearing);
+      const { runs } = await this.history.index(group);
+      const hearings = await this.of(code, runs);
       for (const run of runs.filter(isFirstHearing)) {
-        if (followsHearing(run, runs))
+        if (followsHearing(run, hearings))
           await this.history.recordHeardBefore({ ...group, id: run.id });
       }
     }
+  }
+
+  /** The complete first hearing that is handed in instead of a later run, if there is one. */
+  async firstInPlaceOf(run: Run): Promise<Run | null> {
+    if (!run.heardBefore) return null;
+    const first = (await this.history.index(run)).runs.find(
+      (each) => each.owner === run.owner && each.complete && !each.heardBefore,
+    );
+    if (!first) return null;
+    const { value } = await this.history.load({ ...run, id: first.id });
+    return value && value.unlisted?.reason !== 'removed' ? value : null;
   }
 
   /**

@@ -6,6 +6,7 @@ import {
   type GroupIndex,
   type GroupSummary,
 } from '@/core/bests/group';
+import { DELETED_ACCOUNT } from '@/core/publishing';
 import {
   refOf,
   UNPUBLISHED,
@@ -124,9 +125,9 @@ export class History {
     return this.amend([keyOf(ref)], { heardBefore: true });
   }
 
-  /** Makes a deleted account's runs a guest's, and unpublished. */
+  /** Marks a deleted account's runs as such, and as unpublished. */
   async disown(userId: string): Promise<void> {
-    const unowned = { ...UNPUBLISHED, owner: null };
+    const unowned = { ...UNPUBLISHED, owner: DELETED_ACCOUNT };
     for (const keys of inBatches(await this.rows.keys('run:')))
       await this.amend(keys, unowned, ({ owner }) => owner === userId);
   }

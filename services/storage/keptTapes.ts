@@ -8,11 +8,14 @@ const PREFIX = 'tape:';
 
 const tapeRow = z.object({
   name: z.string().default(''),
-  openedAt: z.iso.datetime(),
-  listed: z.boolean(),
+  openedAt: z.string().default(''),
+  listed: z.boolean().default(false),
+  /** The operators who want no reminder to hand it in. Null is the guest. */
+  dismissedBy: z.array(z.string().nullable()).default([]),
 });
 
-export type KeptTape = z.infer<typeof tapeRow> & { code: string };
+type TapeFields = z.infer<typeof tapeRow>;
+export type KeptTape = TapeFields & { code: string };
 
 /** The tapes that were made or opened on this device, with their names. */
 export class KeptTapes {
@@ -28,21 +31,38 @@ export class KeptTapes {
       .sort((a, b) => compareText(b.openedAt, a.openedAt));
   }
 
-  /** A tape that is opened without a name keeps the one that it has. */
-  keep(code: string, name?: string): Promise<unknown> {
-    return this.change(code, {
-      ...(name !== undefined && { name }),
+  /** A link's name is taken only for a tape that has none, since the link may be old. */
+  keep(code: string, linkedName: string): Promise<void> {
+    return this.change(code, ({ name }) => ({
+      name: name || linkedName,
       openedAt: new Date().toISOString(),
       listed: true,
-    });
+    }));
+  }
+
+  rename(code: string, name: string): Promise<void> {
+    return this.change(code, () => ({ name }));
   }
 
   /** Its name stays, since its runs go by it. */
-  unlist(code: string): Promise<unknown> {
-    return this.change(code, { listed: false });
+  unlist(code: string): Promise<void> {
+    return this.change(code, () => ({ listed: false }));
   }
 
-  private change(code: string, fields: Partial<KeptTape>): Promise<unknown> {
-    return this.rows.exclusive(() => this.rows.write(PREFIX + code, fields));
+  dismissReminder(code: string, operator: string | null): Promise<void> {
+    return this.change(code, ({ dismissedBy }) => ({
+      dismissedBy: [...dismissedBy, operator],
+    }));
+  }
+
+  private change(
+    code: string,
+    changed: (present: TapeFields) => Partial<TapeFields>,
+  ): Promise<void> {
+    const key = PREFIX + code;
+    return this.rows.exclusive(async () => {
+      const { value = tapeRow.parse({}) } = await this.rows.read(key, tapeRow);
+      await this.rows.write(key, changed(value));
+    });
   }
 }

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import type { RunRef } from '@/core/run';
+import { refOf, type RunRef } from '@/core/run';
 
 import { runKey } from './keys';
 import type { Rows } from './rows';
@@ -22,6 +22,8 @@ export const pendingRow = z.object({
   retryAt: z.number().default(0),
 });
 export type PendingPublish = z.infer<typeof pendingRow>;
+
+const REFUSED = 'refused:';
 
 /** The runs waiting to be published, one key each. */
 export class PublishQueue {
@@ -74,6 +76,24 @@ export class PublishQueue {
 
   drop(run: RunRef): Promise<void> {
     return this.change(run, () => null);
+  }
+
+  /** The runs that the server refused, until their Review has shown why. */
+  unseenRefusals(): Promise<RunRef[]> {
+    return this.rows.exclusive(async () => {
+      const keys = await this.rows.keys(REFUSED);
+      const readings = await this.rows.readMany(keys, pendingRow.shape.run);
+      return readings.flatMap(({ value }) => value ?? []);
+    });
+  }
+
+  async noteRefusal(run: RunRef): Promise<void> {
+    const key = REFUSED + run.id;
+    await this.rows.exclusive(() => this.rows.write(key, refOf(run)));
+  }
+
+  forgetRefusal({ id }: RunRef): Promise<void> {
+    return this.rows.exclusive(() => this.rows.remove([REFUSED + id]));
   }
 
   private async read(run: RunRef): Promise<PendingPublish | null> {

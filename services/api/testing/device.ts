@@ -1,10 +1,13 @@
 import { createStore } from 'zustand';
 
 import { DEFAULT_SETTINGS } from '@/core/settings';
+import { dailyTape } from '@/core/tape/daily';
+import { tapeSettings } from '@/core/tape/tape';
 import { Hearings } from '@/services/storage/hearings';
 import { otherTabs } from '@/services/storage/otherTabs';
 import { PublishQueue } from '@/services/storage/publishQueue';
 import { SignInRecord } from '@/services/storage/signInRecord';
+import { leftAt } from '@/services/storage/testing/runs';
 import {
   historyOn,
   WatchedStore,
@@ -27,6 +30,16 @@ let seed = 0;
 export const honestRun = (changes = {}) =>
   simulatedRun(++seed, { ...SHORT, ...changes }, 2);
 
+export const TAPE = dailyTape('2025-01-01', 'slow');
+const wholeTape = simulatedRun(TAPE.seed, tapeSettings(TAPE, DEFAULT_SETTINGS));
+
+/** A new run of that tape, later than the last: complete, or stopped at this moment. */
+export const tapeRun = (stoppedAtMs) => ({
+  ...(stoppedAtMs ? leftAt(wholeTape, stoppedAtMs, 'stopped') : wholeTape),
+  id: `tape-run-${++seed}`,
+  startedAt: new Date(Date.UTC(2025, 0, 1, 0, seed)).toISOString(),
+});
+
 /** The app without its screens, on one device, as `store/` puts it together. */
 export class Device {
   store = new WatchedStore();
@@ -47,6 +60,7 @@ export class Device {
     this.publicationSync = new PublicationSync(
       this.api,
       this.history,
+      this.hearings,
       this.queue,
     );
     const record = new SignInRecord(rowsOn(this.store), {
@@ -63,6 +77,7 @@ export class Device {
         history: this.history,
         hearings: this.hearings,
         queue: this.queue,
+        publicationSync: this.publicationSync,
         otherTabs,
         consent: () => this.consent,
         watchOnline: (report) => {
@@ -124,6 +139,15 @@ export class Device {
     await this.history.save(run);
     await this.publishing.offer(run);
     await this.idle();
+    return run;
+  }
+
+  /** Starts and ends a run of a tape, as whoever is signed in. */
+  async playTape(played) {
+    const start = { ...played, owner: this.userId };
+    const heardBefore = await this.hearings.hasHeard(start);
+    const run = await this.play({ ...start, heardBefore });
+    await this.hearings.record(run);
     return run;
   }
 
