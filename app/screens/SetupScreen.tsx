@@ -109,7 +109,9 @@ export function SetupScreen({
                 setupTitle(setup),
                 optionsText(setup),
               ),
-            }) + t('storage.unsaved.goToo', { count: unsaved }) + othersQueued
+            }) +
+            t('storage.unsaved.goToo', { count: unsaved }) +
+            othersQueued
           }
           onConfirm={() => history.deleteGroup(params)}
           onClose={() => setDeleting(false)}

@@ -34,8 +34,15 @@ export function TapesLink({ setup }: { setup: FullSetup }): ReactElement {
       testID="open-tapes"
     >
       <Icon name="recording-outline" />
-      <Words as="strong">{t('tape.all')}</Words>
-      <View style={styles.beside}>{bestIsRead && <Reminder />}</View>
+      <View style={layout.fill}>
+        <View style={layout.row}>
+          <Words as="strong">{t('tape.today')}</Words>
+          <View style={styles.beside}>{bestIsRead && <Reminder />}</View>
+        </View>
+        <Words as="small" tone="secondary">
+          {t('tape.what')}
+        </Words>
+      </View>
       <Icon name="chevron-forward" size={16} />
     </Tap>
   );
