@@ -5,7 +5,7 @@ import { SectionLabel } from '@/components/common/SectionLabel';
 import { UnreadableNotices } from '@/components/common/UnreadableNotices';
 import { VersionNotice } from '@/components/common/VersionNotice';
 import { Words } from '@/components/common/Words';
-import { UnsavedRuns } from '@/components/storage/UnsavedRuns';
+import { SavingNotice } from '@/components/storage/SavingNotice';
 import { scoredRuns, type GroupIndex } from '@/core/bests/group';
 import type { Listed } from '@/core/bests/listing';
 import { STUDIED_RUNS, useInsights } from '@/hooks/historyQueries';
@@ -35,9 +35,7 @@ export function SetupHistory({ summary, index }: Props): ReactElement {
   const aside = (
     <>
       <UnreadableNotices groups={[summary]} />
-      {unsaved > 0 && (
-        <UnsavedRuns title={t('storage.unsaved.title', { count: unsaved })} />
-      )}
+      {unsaved > 0 && <SavingNotice unsaved={unsaved} />}
       <VersionNotice group={summary} />
       <SetupOverview summary={summary} />
       {runs.length > 0 && (
