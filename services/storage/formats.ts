@@ -2,8 +2,6 @@ import { runToFormat4 } from './runToFormat4';
 
 /** A stored row: a JSON object whose `format` is its kind's version. */
 export type StoredRow = Record<string, unknown>;
-/** The old name, which only runRow.ts still uses. */
-export type Row = StoredRow;
 
 type Upgrade = (row: StoredRow) => StoredRow;
 

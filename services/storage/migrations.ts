@@ -1,5 +1,4 @@
 import { SETTINGS_KEY } from './keys';
-import { keysIn, type LocalTexts } from './localTexts';
 import { openRow, type KeyValueStore } from './rows';
 
 /** The keys under which release 1.0 kept its rows in `localStorage`. */
@@ -23,8 +22,8 @@ function joinSettings(kept: string | null, old: string): string {
 }
 
 /** The rows are removed only once their copies are committed. */
-async function move(local: LocalTexts, database: KeyValueStore): Promise<void> {
-  const keys = keysIn(local).filter((key) => OLD_KEY.test(key));
+async function move(local: Storage, database: KeyValueStore): Promise<void> {
+  const keys = Object.keys(local).filter((key) => OLD_KEY.test(key));
   if (keys.length === 0) return;
   const [settings] = await database.multiGet([SETTINGS_KEY]);
   await database.multiSet(
@@ -46,7 +45,7 @@ async function move(local: LocalTexts, database: KeyValueStore): Promise<void> {
  * a part of the history never passes for the whole.
  */
 export function afterMove(
-  local: LocalTexts,
+  local: Storage,
   database: KeyValueStore,
 ): KeyValueStore {
   let moving: Promise<void> | undefined;

@@ -2,7 +2,6 @@ import type { Run } from '@/core/run';
 
 import { incomingRunIn, type IncomingRun } from './incomingRuns';
 import { runKey } from './keys';
-import { keysIn, type LocalTexts } from './localTexts';
 import { openRow, rowText } from './rows';
 import { packRun } from './runRow';
 
@@ -14,7 +13,7 @@ const PREFIX = 'spare:';
  * A copy is named by its run's key.
  */
 export class RecoveryCopies {
-  constructor(private readonly local: LocalTexts) {}
+  constructor(private readonly local: Storage) {}
 
   keep(run: Run): void {
     const key = runKey('run', run);
@@ -39,7 +38,7 @@ export class RecoveryCopies {
   }
 
   private keys(keyPrefix: string): string[] {
-    return keysIn(this.local)
+    return Object.keys(this.local)
       .filter((key) => key.startsWith(PREFIX + keyPrefix))
       .map((key) => key.slice(PREFIX.length));
   }

@@ -5,7 +5,7 @@ import { isSendable } from '@/core/morse/timing';
 import { isPossible } from '@/core/possibleRun';
 import { ENDINGS, type CallerResult, type Run } from '@/core/run';
 
-import type { Row } from './formats';
+import type { StoredRow } from './formats';
 import { enteredText, logRow, packLog, unpackLog } from './logRow';
 import {
   onAirRow,
@@ -128,7 +128,7 @@ export const runRow: z.ZodType<Run> = z
   })
   .refine(isPossible);
 
-export const packRun = ({ complete, entries, ...run }: Run): Row => ({
+export const packRun = ({ complete, entries, ...run }: Run): StoredRow => ({
   ...run,
   results: run.results.map(packResult),
   log: packLog({ log: run.log, entries }),
@@ -137,5 +137,5 @@ export const packRun = ({ complete, entries, ...run }: Run): Row => ({
 });
 
 /** Whether a row, read without validating its callers, is only a checkpoint. */
-export const isCheckpoint = (row: Row | undefined): boolean =>
+export const isCheckpoint = (row: StoredRow | undefined): boolean =>
   row?.ending === 'unfinished';

@@ -16,11 +16,7 @@ export function fakeBrowser(
   localTexts = new Map(),
   database = new WatchedStore(),
 ) {
-  const local = {
-    get length() {
-      return localTexts.size;
-    },
-    key: (i) => [...localTexts.keys()][i] ?? null,
+  const methods = {
     getItem: (key) => localTexts.get(key) ?? null,
     setItem: (key, text) => void localTexts.set(key, text),
     removeItem(key) {
@@ -28,6 +24,11 @@ export function fakeBrowser(
       localTexts.delete(key);
     },
   };
+  // The keys of a real `localStorage` are its own properties.
+  const local = new Proxy(methods, {
+    ownKeys: () => [...localTexts.keys()],
+    getOwnPropertyDescriptor: () => ({ enumerable: true, configurable: true }),
+  });
   const store = afterMove(local, database);
   const rows = rowsOn(store);
   const history = new History(rows, undefined, new RecoveryCopies(local));
