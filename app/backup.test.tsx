@@ -63,11 +63,11 @@ test('only a file that is saved in a picked folder counts as a backup', async ()
         : 'ERR_PICKER_CANCELLED',
   });
   await pressId('backup-export');
-  expect(screen.queryByText(/^Saved|could not be written/)).toBeNull();
+  expect(screen.queryByText(/^Made|could not be written/)).toBeNull();
   picker.mockRejectedValueOnce(new Error('No picker'));
   await pressId('backup-export');
   expect(screen.getByText(/could not be written/)).toBeOnTheScreen();
-  expect(screen.getByText(/No backup has been saved/)).toBeOnTheScreen();
+  expect(screen.getByText(/No backup yet/)).toBeOnTheScreen();
 
   const folder = new Directory(Paths.document, 'picked');
   folder.create();
@@ -154,7 +154,7 @@ describe('a damaged call list', () => {
   test('keeps a file from counting as the last backup', async () => {
     await chooseFromMenu('Backup');
     await saveBackup();
-    expect(screen.getByText(/No backup has been saved/)).toBeOnTheScreen();
+    expect(screen.getByText(/No backup yet/)).toBeOnTheScreen();
     expect(screen.getByText(/lacks 1 call list/)).toBeOnTheScreen();
   });
 
@@ -175,7 +175,7 @@ test('a file that is too large to import is not the last backup', async () => {
   spyOn(ownLists, 'copies').mockResolvedValueOnce([{ name, calls: '' }]);
   await chooseFromMenu('Backup');
   await saveBackup();
-  expect(screen.getByText(/No backup has been saved/)).toBeOnTheScreen();
+  expect(screen.getByText(/No backup yet/)).toBeOnTheScreen();
   expect(screen.getByText(/more than the app can import/)).toBeOnTheScreen();
 });
 

@@ -22,22 +22,13 @@ import { Done } from './Done';
 import { TaskCard } from './TaskCard';
 import { TaskMeter } from './TaskMeter';
 
-function MadeFile({
-  made,
-  outlet,
-}: {
-  made: Made;
-  outlet: Outlet;
-}): ReactElement {
+function MadeFile({ made }: { made: Made }): ReactElement {
   const { name, runCount, listCount, runsLeftOut, listsLeftOut, partial } =
     made;
-  const text = t(
-    HAS_SHARE_SHEET && outlet === 'save' ? 'backup.saved' : 'backup.made',
-    {
-      name,
-      what: amountText(runCount, listCount),
-    },
-  );
+  const text = t('backup.made', {
+    name,
+    what: amountText(runCount, listCount),
+  });
   return (
     <>
       {partial ? (
@@ -98,7 +89,7 @@ function ExportButtons({
           )}
         />
       )}
-      {data && <MadeFile made={data} outlet={outlet} />}
+      {data && <MadeFile made={data} />}
     </>
   );
 }
