@@ -5,7 +5,6 @@ import { compileEarly } from './compileEarly.mjs';
 import { exportWeb } from './exportWeb.mjs';
 import { TRIMMED_FONTS } from './paths.mjs';
 import { precompress } from './precompress.mjs';
-import { shortenNames } from './shortenNames.mjs';
 import { trimFonts } from './trimFonts.mjs';
 
 /**
@@ -18,7 +17,6 @@ export async function buildWeb(folder) {
   await trimFonts(TRIMMED_FONTS);
   exportWeb(folder, TRIMMED_FONTS);
   await rm(TRIMMED_FONTS, { recursive: true });
-  await shortenNames(folder);
   await compileEarly(folder);
   await bundleServiceWorker(folder, 'app/serviceWorker.ts');
   await precompress(folder);
