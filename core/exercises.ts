@@ -118,7 +118,7 @@ export const EXERCISES = {
   },
   dxPileup: { ...ON_AIR, manners: 2, callers: 5, baseWpm: 32 },
 
-  ladder: { mode: 'ladder' },
+  ladder: { mode: 'ladder', callers: 1, repeats: 1, runLengthSec: 180 },
 } satisfies Record<string, Changes>;
 
 export type ExerciseId = keyof typeof EXERCISES;

@@ -264,7 +264,7 @@ test('a Ladder shows its rung, and has no settled speed if it is stopped', async
   await app.start();
   await expect(app.id('run-aims')).toHaveText('Rung 20 WPM');
   await app.type(callNumber(0));
-  await expect(app.id('run-aims')).toHaveText('Rung 21 WPM');
+  await expect(app.id('run-aims')).toHaveText('Rung 25 WPM');
   const score = await app.id('score').innerText();
   await app.id('stop-run').click();
   await expect(app.id('review-settled')).toHaveText('–');

@@ -3,9 +3,11 @@ import { View } from 'react-native';
 
 import { Words } from '@/components/common/Words';
 import { LadderCard } from '@/components/progress/LadderCard';
+import { speedText } from '@/components/progress/speedText';
 import { Figure, Total } from '@/components/review/Figure';
 import { PointsCard } from '@/components/review/PointsCard';
 import { figureOf, runSettingsOf } from '@/core/kinds';
+import { ladderBound } from '@/core/kinds/ladder';
 import { fastestCopiedWpm } from '@/core/review/figures';
 import type { Run } from '@/core/run';
 import { t } from '@/i18n';
@@ -17,13 +19,15 @@ import type { KindView } from './view';
 
 function Headline({ run, gold }: { run: Run; gold: boolean }): ReactElement {
   const wpm = figureOf(run);
+  const bound = wpm === null && ladderBound(run);
+  const unsettled = bound ? speedText(bound) : '–';
   const { callers, repeats } = runSettingsOf(run.setup);
   const fastest = fastestCopiedWpm(run.results);
   return (
     <>
       <Figure
-        label={t('review.settled')}
-        value={wpm === null ? '–' : figureText(run.setup, wpm)}
+        label={t(bound ? 'progress.ladder.limit' : 'review.settled')}
+        value={wpm === null ? unsettled : figureText(run.setup, wpm)}
         gold={gold}
         testID="review-settled"
       />

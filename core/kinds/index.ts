@@ -93,7 +93,7 @@ export function whyUncounted(run: Run, purpose: Purpose): Uncounted | null {
   // An instructor wants to see everyone who did the exercise.
   if (purpose === 'publishing' && kind.handedIn) return null;
   if (run.total === 0) return 'noCopy';
-  return figureOf(run) === null ? 'fewCopies' : null;
+  return figureOf(run) === null ? 'unsettled' : null;
 }
 
 /** Whether a run can be a personal best, and has a rank among others. */

@@ -30,7 +30,7 @@ export type Purpose = 'bests' | 'publishing' | 'copySpeed';
 export type Uncounted =
   | 'incomplete'
   | 'noCopy'
-  | 'fewCopies'
+  | 'unsettled'
   | 'drill'
   | 'heardBefore'
   | 'ladder'

@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import * as rules from '@/constants/rules';
 import { IMPAIRMENTS } from '@/constants/settings';
 import { listOfGroups } from '@/core/calls/callList';
-import { driverOf } from '@/core/kinds';
+import { driverOf, versionOf } from '@/core/kinds';
 import { upTo } from '@/core/numbers';
 import { DEFAULT_RUN_SETTINGS } from '@/core/settings';
 import { mainsLoop } from '@/core/signal/hum';
@@ -77,10 +77,11 @@ const crashes = (level) =>
   );
 
 /** A run by a model that copies, slips by up to three letters, idles and stalls. */
-function played(changes) {
+function played(changes, algoVersion = rules.ALGO_VERSION) {
   const settings = settingsWith(changes);
   const driver = driverOf({
     settings,
+    algoVersion,
     seed: 5,
     pool: LIST.pool(5, settings),
   });
@@ -188,5 +189,16 @@ test('every level, constant, option and mode is as hard as in this version', asy
   ];
   await expect(`${lines.join('\n')}\n`).toMatchFileSnapshot(
     `pinned/difficulty${rules.ALGO_VERSION}.txt`,
+  );
+});
+
+// If this fails, give the Ladder a new version of its rules.
+test('the Ladder is as hard as in its present version', async () => {
+  const version = versionOf({ mode: 'ladder' });
+  const lines = RUNS.filter(({ mode }) => mode === 'ladder').map((changes) =>
+    line(JSON.stringify(changes), played(changes, version)),
+  );
+  await expect(`${lines.join('\n')}\n`).toMatchFileSnapshot(
+    `pinned/ladder${version}.txt`,
   );
 });

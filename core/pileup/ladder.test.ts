@@ -2,11 +2,12 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { driverOf } from '@/core/kinds';
+import { upTo } from '@/core/numbers';
 import { DEFAULT_RUN_SETTINGS } from '@/core/settings';
 import { anySeed } from '@/core/testing/arbitraries';
 import { anyRunSettings, playLive, scenarioOf } from '@/core/testing/played';
 
-import { settledWpm } from './ladder';
+import { settledWpm, shrinkingSteps } from './ladder';
 
 const ladder = (changes, seed = 1) =>
   driverOf(
@@ -31,18 +32,16 @@ function copyEveryone(driver) {
   return driver.tally().results.map(({ wpm }) => wpm);
 }
 
-test('each copy raises the next caller by one, up to 60 WPM', () => {
-  const speeds = copyEveryone(ladder({ baseWpm: 50 }));
-  expect(speeds.slice(0, 13)).toEqual([
-    50, 51, 52, 53, 54, 55, 56, 57, 58, 59, 60, 60, 60,
-  ]);
+test('each copy raises the next caller by a quarter, up to 60 WPM', () => {
+  const speeds = copyEveryone(ladder({ baseWpm: 20 }));
+  expect(speeds.slice(0, 8)).toEqual([20, 25, 31, 39, 49, 60, 60, 60]);
 });
 
-test('each miss lowers the next caller by one, down to 5 WPM', () => {
+test('each miss lowers the next caller by a quarter, down to 5 WPM', () => {
   const driver = ladder({ baseWpm: 10, runLengthSec: 300 });
   driver.advanceTo(300_000);
   const speeds = driver.tally().results.map(({ wpm }) => wpm);
-  expect(speeds.slice(0, 8)).toEqual([10, 9, 8, 7, 6, 5, 5, 5]);
+  expect(speeds.slice(0, 8)).toEqual([10, 7, 5, 5, 5, 5, 5, 5]);
 });
 
 test('a caller who sent only while another was being copied costs no rung', () => {
@@ -51,7 +50,7 @@ test('a caller who sent only while another was being copied costs no rung', () =
   driver.advanceTo(3500);
   driver.enter(copied.call);
   while (missed.state !== 'done') driver.advanceTo(driver.elapsedMs + 10);
-  expect(driver.tally().rungs.map(({ wpm }) => wpm)).toEqual([20, 21]);
+  expect(driver.tally().rungs.map(({ wpm }) => wpm)).toEqual([20, 25]);
 });
 
 test('a copy never changes a caller who joins within 50 ms of it', () => {
@@ -67,14 +66,14 @@ test('a copy never changes a caller who joins within 50 ms of it', () => {
       const { startMs } = joining();
       driver.advanceTo(startMs - earlyMs);
       driver.enter(second.call);
-      expect(joining().station.wpm).toBe(earlyMs > 50 ? 22 : 21);
+      expect(joining().station.wpm).toBe(earlyMs > 50 ? 31 : 25);
       raised += Number(earlyMs > 50);
     }
   }
   expect(raised).toBe(30);
 });
 
-test('rungs move by one within 5 to 60 WPM, and callers always give up', () => {
+test('rungs move within 5 to 60 WPM, and callers always give up', () => {
   fc.assert(
     fc.property(anyRunSettings('ladder'), anySeed, (settings, seed) => {
       const { rungs } = playLive(scenarioOf(settings, seed)).tally;
@@ -84,14 +83,23 @@ test('rungs move by one within 5 to 60 WPM, and callers always give up', () => {
       ]);
       rungs.slice(1).forEach(({ atMs, wpm }, i) => {
         expect([
-          Math.abs(wpm - rungs[i].wpm),
+          wpm !== rungs[i].wpm,
           atMs >= rungs[i].atMs,
           wpm >= 5 && wpm <= 60,
-        ]).toEqual([1, true, true]);
+        ]).toEqual([true, true, true]);
       });
     }),
     { numRuns: 15 },
   );
+});
+
+test('steps shrink with each turn, to 4% of the speed', () => {
+  const stepAfter = (turns) =>
+    shrinkingSteps(
+      upTo(turns + 1).map((n) => ({ wpm: (turns - n) % 2 ? 60 : 48 })),
+      1,
+    );
+  expect([0, 1, 2, 3, 20].map(stepAfter)).toEqual([12, 6, 4, 3, 2]);
 });
 
 test('the settled speed is the mean rung over the second half', () => {

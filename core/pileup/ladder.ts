@@ -9,20 +9,45 @@ export interface Rung {
   wpm: number;
 }
 
+/** How far a Ladder moves next, up (1) or down (-1), after these rungs. */
+export type StepRule = (rungs: readonly Rung[], direction: 1 | -1) => number;
+
+/** Whether each move was up (1) or down (-1). */
+const directionsOf = (rungs: readonly Rung[]): number[] =>
+  rungs.slice(1).map(({ wpm }, i) => Math.sign(wpm - rungs[i]!.wpm));
+
+const turnsIn = (directions: readonly number[]): number =>
+  directions.slice(1).filter((each, i) => each !== directions[i]).length;
+
+/** Whether a Ladder has both risen and fallen. */
+export const hasTurned = (rungs: readonly Rung[]): boolean =>
+  turnsIn(directionsOf(rungs)) > 0;
+
+/** The largest and the smallest step, as shares of the present speed. */
+const STEP_SHARE = { min: 0.04, max: 0.25 };
+
+/** Large steps reach any limit soon. They are a half after one turn, a third after two, and so on. */
+export const shrinkingSteps: StepRule = (rungs, direction) => {
+  const turns = turnsIn([...directionsOf(rungs), direction]);
+  const share = clamp(STEP_SHARE.max / (1 + turns), STEP_SHARE);
+  return Math.max(1, Math.round(share * rungs[rungs.length - 1]!.wpm));
+};
+
 /**
  * The Ladder's climb so far. It is never changed in place, so a forecast can
  * climb on from it without disturbing the run.
  */
 export class Ladder {
   private constructor(
+    private readonly stepWpm: StepRule,
     readonly rungs: readonly Rung[],
     private readonly busyTimes: readonly Period[],
     /** Copies that do not count yet, oldest first. */
     private readonly waiting: readonly Period[],
   ) {}
 
-  static startingAt(wpm: number): Ladder {
-    return new Ladder([{ atMs: 0, wpm }], [], []);
+  static startingAt(wpm: number, stepWpm: StepRule): Ladder {
+    return new Ladder(stepWpm, [{ atMs: 0, wpm }], [], []);
   }
 
   get wpm(): number {
@@ -34,28 +59,29 @@ export class Ladder {
    * with the audio device, and must keep the speed that it was queued at.
    */
   afterCopy(busy: Period): Ladder {
-    return new Ladder(this.rungs, this.busyTimes, [...this.waiting, busy]);
+    return new Ladder(this.stepWpm, this.rungs, this.busyTimes, [...this.waiting, busy]);
   }
 
-  /** The climb at this moment. Each copy that counts by now raises it by one. */
+  /** The climb at this moment. Each copy that counts by now raises it by a step. */
   at(nowMs: number): Ladder {
     const [busy, ...later] = this.waiting;
     if (!busy || busy.endMs + BEGUN_WITHIN_MS >= nowMs) return this;
     const rungs = this.moved(busy.endMs + BEGUN_WITHIN_MS, 1);
-    return new Ladder(rungs, [...this.busyTimes, busy], later).at(nowMs);
+    return new Ladder(this.stepWpm, rungs, [...this.busyTimes, busy], later).at(nowMs);
   }
 
-  /** A miss lowers it by one, unless the operator was busy at every send. */
+  /** A miss lowers it by a step, unless the operator was busy at every send. */
   afterMiss(sends: readonly Period[], nowMs: number): Ladder {
-    const excused = sends.every((send) =>
+    const wasBusy = sends.every((send) =>
       this.busyTimes.some((busy) => overlap(send, busy)),
     );
-    if (excused) return this;
-    return new Ladder(this.moved(nowMs, -1), this.busyTimes, this.waiting);
+    if (wasBusy) return this;
+    return new Ladder(this.stepWpm, this.moved(nowMs, -1), this.busyTimes, this.waiting);
   }
 
-  private moved(atMs: number, steps: number): readonly Rung[] {
-    const wpm = clamp(this.wpm + steps, CALLER_WPM);
+  private moved(atMs: number, direction: 1 | -1): readonly Rung[] {
+    const move = direction * this.stepWpm(this.rungs, direction);
+    const wpm = clamp(this.wpm + move, CALLER_WPM);
     return wpm === this.wpm ? this.rungs : [...this.rungs, { atMs, wpm }];
   }
 }
@@ -63,7 +89,6 @@ export class Ladder {
 /** The mean rung over the second half of a Ladder that ended at this time. */
 export function settledWpm(rungs: readonly Rung[], endedAtMs: number): number {
   const half = { min: endedAtMs / 2, max: endedAtMs };
-  if (endedAtMs === 0) return rungs[0]!.wpm;
   const areas = rungs.map(
     ({ atMs, wpm }, i) =>
       wpm * (clamp(rungs[i + 1]?.atMs ?? endedAtMs, half) - clamp(atMs, half)),

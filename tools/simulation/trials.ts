@@ -1,7 +1,8 @@
 // Single trials of the copy speed and the Ladder against a model operator.
 import { SETTINGS } from '@/constants/settings';
+import { builtIn, setupOfExercise } from '@/core/exercises';
+import { figureOf } from '@/core/kinds';
 import { clamp, upTo } from '@/core/numbers';
-import { settledWpm } from '@/core/pileup/ladder';
 import {
   copySpeedFrom,
   RUNS_IN_FIGURE,
@@ -10,6 +11,7 @@ import {
 import { evidenceIn, measuresSpeed, pooled } from '@/core/progress/evidence';
 import { Dice } from '@/core/random';
 import type { Run } from '@/core/run';
+import type { RunSettings } from '@/core/settings';
 import { dailyTape } from '@/core/tape/daily';
 import { tapeSetup, type DailySpeed } from '@/core/tape/tape';
 
@@ -53,18 +55,11 @@ export function copySpeedTrial(
   );
 }
 
-/** Where a 300 s Ladder settles. */
-export function ladderTrial(
-  limitWpm: number,
-  setup: { callers: number; baseWpm: number },
-  seed: number,
-): number {
-  const { rungs, endedAtMs } = runByModel(
-    seed,
-    { mode: 'ladder', runLengthSec: 300, ...setup },
-    modelWithLimit(limitWpm, seed),
-  );
-  return settledWpm(rungs, endedAtMs);
+/** How far from a model's limit the Ladder settles, as shipped but for the changes. With no result it is endlessly far. */
+export function ladderError(limitWpm: number, seed: number, changes: Partial<RunSettings> = {}): number {
+  const setup = { ...setupOfExercise(builtIn('ladder')), ...changes };
+  const run = runByModel(seed, setup, modelWithLimit(limitWpm, seed));
+  return Math.abs((figureOf(run) ?? Infinity) - limitWpm);
 }
 
 /** The same tape's copies, each entered so much later but before the end. */
