@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
+import { versionOf } from '@/core/kinds';
 import { DEFAULT_SETTINGS } from '@/core/settings';
 
 import { compareRun } from './comparison';
@@ -87,4 +88,16 @@ test('the list sorts and filters, with other versions and tapes apart, and a set
     ['tape'],
   ]);
   expect(names({ order: 'score', callers: 6 })).toEqual([['late'], [], []]);
+});
+
+test('kinds whose rules differ in version are still listed by recency', () => {
+  const all = ['pileup', 'ladder', 'pileup'].map((mode, day) => ({
+    algoVersion: versionOf({ mode }),
+    setup: { mode },
+    runCount: 1,
+    lastPlayedAt: `2027-01-0${day + 1}`,
+  }));
+  const { current } = arrangeBests(all, { order: 'recent' }, '2027-01-08');
+  expect(all[0].algoVersion).not.toBe(all[1].algoVersion);
+  expect(current).toEqual(all.toReversed());
 });

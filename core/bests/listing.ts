@@ -29,7 +29,7 @@ export const isComparable = ({
   algoVersion === versionOf(setup);
 
 /**
- * Sorts each version apart, so that no score is ranked against another's. Each
+ * Sorts each old version apart, so that no score is ranked against another's. Each
  * played tape is a group too, and they stand apart so as not to bury the setups.
  */
 export function arrangeBests(
@@ -42,11 +42,13 @@ export function arrangeBests(
   const shown = summaries
     .filter(isListed)
     .filter(({ setup }) => setup.callers === (view.callers ?? setup.callers))
-    .sort((a, b) => b.algoVersion - a.algoVersion || within(a, b));
+    .sort(within);
   const setups = shown.filter(({ setup }) => !kindOf(setup).handedIn);
   return {
     current: setups.filter(isComparable),
-    notComparable: setups.filter((each) => !isComparable(each)),
+    notComparable: setups
+      .filter((each) => !isComparable(each))
+      .sort((a, b) => b.algoVersion - a.algoVersion),
     tapes: shown.filter(({ setup }) => kindOf(setup).handedIn),
   };
 }

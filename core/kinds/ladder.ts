@@ -1,7 +1,13 @@
 import { CopyGame } from '@/core/pileup/copyGame';
 import { SPECIFIED } from '@/core/pileup/copyRules';
 import type { Game, Scenario } from '@/core/pileup/game';
-import { hasTurned, Ladder, settledWpm, shrinkingSteps, type StepRule } from '@/core/pileup/ladder';
+import {
+  hasTurned,
+  Ladder,
+  settledWpm,
+  shrinkingSteps,
+  type StepRule,
+} from '@/core/pileup/ladder';
 import { copyRate, fastestCopiedWpm } from '@/core/review/figures';
 import type { Run } from '@/core/run';
 
@@ -20,7 +26,11 @@ const hasSettled = ({ results, rungs, algoVersion, endedAtMs }: Run): boolean =>
   (hasTurned(rungs) || algoVersion === 2);
 
 /** What a complete Ladder that only rose, or only fell, shows of the limit. */
-export function ladderBound({ complete, rungs, results }: Run): { kind: 'above' | 'below'; wpm: number } | null {
+export function ladderBound({
+  complete,
+  rungs,
+  results,
+}: Run): { kind: 'above' | 'below'; wpm: number } | null {
   if (!complete || rungs.length < 2 || hasTurned(rungs)) return null;
   const fastest = fastestCopiedWpm(results);
   // The last rung was only reached. The one before it was missed.
@@ -29,11 +39,13 @@ export function ladderBound({ complete, rungs, results }: Run): { kind: 'above' 
     : { kind: 'above', wpm: fastest };
 }
 
-const withSteps = (stepWpm: StepRule) => (scenario: Scenario): Game =>
-  new CopyGame(scenario, {
-    ...SPECIFIED,
-    ladder: Ladder.startingAt(scenario.settings.baseWpm, stepWpm),
-  });
+const withSteps =
+  (stepWpm: StepRule) =>
+  (scenario: Scenario): Game =>
+    new CopyGame(scenario, {
+      ...SPECIFIED,
+      ladder: Ladder.startingAt(scenario.settings.baseWpm, stepWpm),
+    });
 
 /** A pileup whose speed rises with each copy and falls with each miss. */
 export const ladder: Kind = {
@@ -47,6 +59,7 @@ export const ladder: Kind = {
     const callers = Math.min(setup.callers, MOST_LADDER_CALLERS);
     return { ...setup, callers, repeats: callers };
   },
-  figure: (run) => hasSettled(run) ? Math.round(settledWpm(run.rungs, run.endedAtMs)) : null,
+  figure: (run) =>
+    hasSettled(run) ? Math.round(settledWpm(run.rungs, run.endedAtMs)) : null,
   excludes: (_, purpose) => (purpose === 'publishing' ? 'ladder' : null),
 };

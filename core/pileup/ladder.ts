@@ -59,7 +59,10 @@ export class Ladder {
    * with the audio device, and must keep the speed that it was queued at.
    */
   afterCopy(busy: Period): Ladder {
-    return new Ladder(this.stepWpm, this.rungs, this.busyTimes, [...this.waiting, busy]);
+    return new Ladder(this.stepWpm, this.rungs, this.busyTimes, [
+      ...this.waiting,
+      busy,
+    ]);
   }
 
   /** The climb at this moment. Each copy that counts by now raises it by a step. */
@@ -67,7 +70,9 @@ export class Ladder {
     const [busy, ...later] = this.waiting;
     if (!busy || busy.endMs + BEGUN_WITHIN_MS >= nowMs) return this;
     const rungs = this.moved(busy.endMs + BEGUN_WITHIN_MS, 1);
-    return new Ladder(this.stepWpm, rungs, [...this.busyTimes, busy], later).at(nowMs);
+    return new Ladder(this.stepWpm, rungs, [...this.busyTimes, busy], later).at(
+      nowMs,
+    );
   }
 
   /** A miss lowers it by a step, unless the operator was busy at every send. */
@@ -76,7 +81,12 @@ export class Ladder {
       this.busyTimes.some((busy) => overlap(send, busy)),
     );
     if (wasBusy) return this;
-    return new Ladder(this.stepWpm, this.moved(nowMs, -1), this.busyTimes, this.waiting);
+    return new Ladder(
+      this.stepWpm,
+      this.moved(nowMs, -1),
+      this.busyTimes,
+      this.waiting,
+    );
   }
 
   private moved(atMs: number, direction: 1 | -1): readonly Rung[] {

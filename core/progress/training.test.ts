@@ -29,22 +29,28 @@ test.each([1, 2, 3, 4, 8])(
   },
 );
 
-test.each([12, 20, 30, 40, 45, 50])('the Ladder as shipped finds a limit of %i WPM', (limit) => {
-  const errors = upTo(21).map((seed) => ladderError(limit, seed));
-  expect(errors.sort((a, b) => a - b)[10]).toBeLessThanOrEqual(2);
-  expect(errors[18]).toBeLessThan(Infinity);
-});
+test.each([12, 20, 30, 40, 45, 50])(
+  'the Ladder as shipped finds a limit of %i WPM',
+  (limit) => {
+    const errors = upTo(21).map((seed) => ladderError(limit, seed));
+    expect(errors.sort((a, b) => a - b)[10]).toBeLessThanOrEqual(2);
+    expect(errors[18]).toBeLessThan(Infinity);
+  },
+);
 
 test.each([
   [200, { kind: 'above', wpm: 60 }],
   [-200, { kind: 'below', wpm: 6 }],
-])('a Ladder that never turns round gives a bound and no best', (limit, bound) => {
-  const model = { ...modelWithLimit(limit, 1), ceiling: 1, typingMs: 400 };
-  const run = runByModel(1, { mode: 'ladder', callers: 1 }, model);
-  expect(ladderBound(run)).toEqual(bound);
-  expect(bestOf([summaryOf(run)])).toBeNull();
-  expect(ladderBound({ ...run, complete: false })).toBeNull();
-});
+])(
+  'a Ladder that never turns round gives a bound and no best',
+  (limit, bound) => {
+    const model = { ...modelWithLimit(limit, 1), ceiling: 1, typingMs: 400 };
+    const run = runByModel(1, { mode: 'ladder', callers: 1 }, model);
+    expect(ladderBound(run)).toEqual(bound);
+    expect(bestOf([summaryOf(run)])).toBeNull();
+    expect(ladderBound({ ...run, complete: false })).toBeNull();
+  },
+);
 
 test('a Ladder has no Farnsworth spacing, and the default one is as it was', () => {
   const ladder = { ...DEFAULT_RUN_SETTINGS, mode: 'ladder' };

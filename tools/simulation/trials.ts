@@ -56,7 +56,11 @@ export function copySpeedTrial(
 }
 
 /** How far from a model's limit the Ladder settles, as shipped but for the changes. With no result it is endlessly far. */
-export function ladderError(limitWpm: number, seed: number, changes: Partial<RunSettings> = {}): number {
+export function ladderError(
+  limitWpm: number,
+  seed: number,
+  changes: Partial<RunSettings> = {},
+): number {
   const setup = { ...setupOfExercise(builtIn('ladder')), ...changes };
   const run = runByModel(seed, setup, modelWithLimit(limitWpm, seed));
   return Math.abs((figureOf(run) ?? Infinity) - limitWpm);
