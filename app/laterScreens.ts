@@ -1,6 +1,8 @@
 // Every screen but Home, Run and the top of a tape's page. A browser fetches
 // these as one file of their own, after the first screen shows. Only later.tsx
 // may import this, and only by import().
+export { ExerciseHelp } from '@/components/exercises/ExerciseHelp';
+export { ExerciseList } from '@/components/exercises/ExerciseList';
 export { TapeStandings } from '@/components/tape/TapeStandings';
 
 export { AboutScreen } from './screens/AboutScreen';

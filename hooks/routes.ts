@@ -29,7 +29,8 @@ export type StackRoutes = {
   Setup: GroupRef;
   /** Opens at the current setup unless it is given filters. */
   Leaderboard: BoardLink | undefined;
-  Exercises: undefined;
+  /** Opens at the chosen exercise unless it is given a course. */
+  Exercises: { course: string } | undefined;
   Tapes: undefined;
   Tape: { code: string; name?: string };
   CallLists: undefined;

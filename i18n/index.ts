@@ -5,7 +5,9 @@ import account from './en/account.json';
 import backup from './en/backup.json';
 import bests from './en/bests.json';
 import common from './en/common.json';
+import courses from './en/courses.json';
 import exercises from './en/exercises.json';
+import help from './en/help.json';
 import home from './en/home.json';
 import kinds from './en/kinds.json';
 import leaderboard from './en/leaderboard.json';
@@ -26,7 +28,9 @@ const translation = {
   backup,
   bests,
   common,
+  courses,
   exercises,
+  help,
   home,
   kinds,
   leaderboard,

@@ -14,6 +14,7 @@ export const tint = {
   actionWash: '#00E5FF1A',
   gold: '#FFD700',
   goldEdge: '#FFD70066',
+  goldWash: '#FFD70014',
   deepBlue: '#0A84FF',
   deepGold: '#B8860B',
   right: '#39FF14',
@@ -28,6 +29,11 @@ export type Tint = keyof typeof tint;
 export const space = (steps: number): number => 4 * steps;
 
 export const corner = { small: 12, card: 20, pill: 999 } as const;
+
+export const glow = StyleSheet.create({
+  action: { boxShadow: '0 0 14px rgba(0, 229, 255, 0.5)' },
+  gold: { boxShadow: '0 0 14px rgba(255, 215, 0, 0.4)' },
+});
 
 /** The least height of anything that can be pressed. */
 export const THUMB = 44;

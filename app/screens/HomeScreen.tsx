@@ -1,65 +1,85 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MenuButton } from '@/components/common/MenuButton';
 import { Page } from '@/components/common/Page';
 import { RoundButton } from '@/components/common/RoundButton';
 import { Scroll } from '@/components/common/Scroll';
-import { ExerciseList } from '@/components/exercises/ExerciseList';
+import { CourseCard } from '@/components/courses/CourseCard';
+import { NewcomerCard } from '@/components/courses/NewcomerCard';
 import { ChosenExercise } from '@/components/home/ChosenExercise';
+import { CopySpeedLink } from '@/components/home/CopySpeedLink';
+import { HomeNextStep } from '@/components/home/HomeNextStep';
 import { SetupCard } from '@/components/home/SetupCard';
 import { StartRun } from '@/components/home/StartRun';
-import { HomeProgress } from '@/components/progress/HomeProgress';
 import { QueueNotice } from '@/components/publish/QueueNotice';
 import { StorageNotices } from '@/components/storage/StorageNotices';
 import { TapesLink } from '@/components/tape/TapesLink';
+import { stepOf } from '@/core/courses/courses';
 import { runSettingsOf } from '@/core/kinds';
-import { useStack } from '@/hooks/routes';
-import { useWide } from '@/hooks/useWidth';
+import { useCramped, useWide } from '@/hooks/useWidth';
 import { t } from '@/i18n';
 import { useSettings } from '@/store/useSettings';
 import { layout } from '@/theme/look';
 
+import { AwaitingScreens, useLaterScreens } from '../later';
+
 /** The chosen exercise at a glance, and one tap to start it. */
 export function HomeScreen(): ReactElement {
-  const stack = useStack();
   const wide = useWide();
-  const setup = runSettingsOf(useSettings((state) => state.settings));
+  const cramped = useCramped();
+  const later = useLaterScreens();
+  const [helping, setHelping] = useState(false);
+  const settings = useSettings((state) => state.settings);
+  const setup = runSettingsOf(settings);
+  const offCourse = stepOf(setup)?.course !== settings.course;
+  // It is known only later. Above Start it moves nothing, but a zoomed page has no room there.
+  const next = <HomeNextStep setup={setup} />;
   return (
     <Page
       tab
-      label={t('home.label')}
-      title={t('home.title')}
+      // A wide window has the app's name in its rail.
+      label={wide ? undefined : t('home.label')}
+      title={t(wide ? 'home.tab' : 'home.title')}
       left={<MenuButton />}
       right={
         <RoundButton
           icon="help"
           label={t('home.help')}
-          onPress={() => stack.navigate('About')}
+          onPress={() => setHelping(true)}
         />
       }
-      footer={<StartRun setup={setup} />}
+      footer={
+        <>
+          {!cramped && next}
+          <StartRun setup={setup} />
+        </>
+      }
     >
       <View style={styles.columns}>
         {wide && (
           <View style={layout.fill}>
-            <Scroll>
-              <ExerciseList />
-            </Scroll>
+            {later ? <later.ExerciseList /> : <AwaitingScreens />}
           </View>
         )}
         <View style={layout.fill}>
           <Scroll>
             <StorageNotices />
             <QueueNotice />
-            <ChosenExercise callers={setup.callers} />
+            {settings.course === null && <NewcomerCard />}
+            {cramped && next}
+            <ChosenExercise setup={setup} />
             <SetupCard setup={setup} />
+            {offCourse && !wide && <CourseCard />}
             <TapesLink setup={setup} />
             {/* It comes last, because it appears only once it has been read. */}
-            <HomeProgress setup={setup} />
+            <CopySpeedLink setup={setup} />
           </Scroll>
         </View>
       </View>
+      {helping && later && (
+        <later.ExerciseHelp onClose={() => setHelping(false)} />
+      )}
     </Page>
   );
 }

@@ -2,31 +2,26 @@ import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/common/Notice';
 import { Page } from '@/components/common/Page';
-import { Pill } from '@/components/common/Pill';
-import { PillRow } from '@/components/common/PillRow';
 import { Scroll } from '@/components/common/Scroll';
-import { StartButton } from '@/components/common/StartButton';
 import { Waiting } from '@/components/common/Waiting';
 import { Words } from '@/components/common/Words';
 import { viewOf } from '@/components/kinds';
 import { Outcome } from '@/components/review/Outcome';
+import { HomeButton, ReviewActions } from '@/components/review/ReviewActions';
 import { RunReview } from '@/components/review/RunReview';
 import { GroupNotices } from '@/components/storage/GroupNotices';
 import { UnsavedNotice } from '@/components/storage/UnsavedNotice';
-import { kindOf } from '@/core/kinds';
-import { useGoToTab, type ScreenProps } from '@/hooks/routes';
+import type { ScreenProps } from '@/hooks/routes';
 import { useReviewedRun } from '@/hooks/useReviewedRun';
 import { useFollowsRun } from '@/hooks/useRunLifecycle';
 import { t } from '@/i18n';
-import { kindText, momentText } from '@/i18n/format';
+import { momentText } from '@/i18n/format';
 import { useOperator } from '@/store/useAccount';
 
 export function ReviewScreen({
   route: { params },
 }: ScreenProps<'Review'>): ReactElement {
-  const goToTab = useGoToTab();
   const { run, unsaved, query } = useReviewedRun(params);
-  const again = run && kindOf(run.setup).again(run);
   const operator = useOperator();
   const hidden = run && viewOf(run.setup).whyHidden?.(run, operator);
   // After a run there is no list to go back to.
@@ -37,24 +32,7 @@ export function ReviewScreen({
       title={t('review.title')}
       label={run && momentText(run.startedAt)}
       left={afterRun ? null : undefined}
-      footer={
-        <PillRow>
-          <Pill
-            label={t('review.home')}
-            onPress={() => goToTab('Home')}
-            testID="go-home"
-            large
-          />
-          {again && (
-            <StartButton
-              plan={again}
-              label={kindText(again.setup, 'again')}
-              testID="run-again"
-              filled
-            />
-          )}
-        </PillRow>
-      }
+      footer={run ? <ReviewActions run={run} /> : <HomeButton />}
     >
       {hidden ? (
         <Scroll>

@@ -4,6 +4,7 @@ import { DrawnLater } from '@/components/common/DrawnLater';
 import { Page } from '@/components/common/Page';
 import { TwoColumns } from '@/components/common/TwoColumns';
 import { exerciseName } from '@/components/exercises/exerciseName';
+import { SaveSetupButton } from '@/components/exercises/SaveSetup';
 import { ImpairmentSettings } from '@/components/settings/ImpairmentSettings';
 import { ListeningSettings } from '@/components/settings/ListeningSettings';
 import { MoreSettings } from '@/components/settings/MoreSettings';
@@ -32,7 +33,9 @@ export function SettingsTab(): ReactElement {
       footer={
         <>
           {unsaved && <SettingsNotice />}
-          <Listen player={player} />
+          <Listen player={player}>
+            <SaveSetupButton />
+          </Listen>
         </>
       }
     >

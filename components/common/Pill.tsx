@@ -14,6 +14,8 @@ export interface PillProps extends TapProps {
   filled?: boolean;
   tone?: 'action' | 'wrong' | 'warning';
   large?: boolean;
+  /** It is only its icon over a small label, to leave room for a main button. */
+  stacked?: boolean;
   /** The screen's main button, which a keyboard's Enter presses. */
   main?: boolean;
   /** Its action is under way: it shows a spinner, and cannot be pressed. */
@@ -26,6 +28,7 @@ export function Pill({
   filled,
   tone = 'action',
   large,
+  stacked,
   main,
   busy,
   disabled,
@@ -41,6 +44,7 @@ export function Pill({
         { borderColor: tint[tone] },
         filled && { backgroundColor: tint[tone] },
         large && styles.large,
+        stacked && styles.stacked,
         style,
       ]}
       aria-busy={busy}
@@ -51,10 +55,12 @@ export function Pill({
       {busy ? (
         <ActivityIndicator color={tint[ink]} aria-hidden />
       ) : (
-        icon && <Icon name={icon} tone={ink} size={large ? 22 : 18} />
+        icon && (
+          <Icon name={icon} tone={ink} size={large || stacked ? 22 : 18} />
+        )
       )}
       <Words
-        as={large ? 'heading' : 'strong'}
+        as={stacked ? 'caption' : large ? 'heading' : 'strong'}
         tone={ink}
         centred
         style={styles.label}
@@ -74,5 +80,12 @@ const styles = StyleSheet.create({
     paddingVertical: space(2),
   },
   large: { minHeight: 56 },
+  stacked: {
+    flexDirection: 'column',
+    gap: 0,
+    minWidth: space(14),
+    borderWidth: 0,
+    paddingHorizontal: space(1),
+  },
   label: { flexShrink: 1 },
 });

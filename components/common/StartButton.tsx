@@ -17,10 +17,16 @@ const SLOW_MS = 250;
 
 interface Props extends Omit<PillProps, 'onPress'> {
   plan: Plan;
+  onStarted?: () => void;
 }
 
 /** Starts a run. Sound comes first, so that drawing Run overlaps the lead-in. */
-export function StartButton({ plan, label, ...pill }: Props): ReactElement {
+export function StartButton({
+  plan,
+  label,
+  onStarted,
+  ...pill
+}: Props): ReactElement {
   const stack = useStack();
   const onHome = useRoute().name === 'Home';
   const [slow, setSlow] = useState(false);
@@ -43,6 +49,7 @@ export function StartButton({ plan, label, ...pill }: Props): ReactElement {
     clearTimeout(patience);
     setSlow(false);
     if (!started) return;
+    onStarted?.();
     // Only a tab lies under a run.
     if (!onHome) closeScreens(stack);
     stack.navigate('Run');

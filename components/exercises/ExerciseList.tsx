@@ -1,117 +1,66 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Confirm } from '@/components/common/Confirm';
-import { Pill } from '@/components/common/Pill';
-import { RoundButton } from '@/components/common/RoundButton';
-import { SectionLabel } from '@/components/common/SectionLabel';
-import { Words } from '@/components/common/Words';
-import { choosing, stepsIn } from '@/core/courses/courses';
-import {
-  builtIn,
-  chosenExercise,
-  customChanges,
-  isCustom,
-  type Exercise,
-} from '@/core/exercises';
-import { COURSE_NAMES } from '@/core/settings';
-import { useListName } from '@/hooks/useOwnLists';
+import { COURSE_ICONS } from '@/components/courses/icons';
+import { Tile } from '@/components/courses/Tile';
+import { STEPS } from '@/core/courses/courses';
+import { chosenExercise } from '@/core/exercises';
+import { COURSE_NAMES, type CourseName, type Settings } from '@/core/settings';
 import { t } from '@/i18n';
 import { useSettings } from '@/store/useSettings';
-import { layout } from '@/theme/look';
+import { layout, space } from '@/theme/look';
 
-import { exerciseName } from './exerciseName';
-import { ExerciseRow } from './ExerciseRow';
-import { SaveExercise } from './SaveExercise';
+import { ExerciseGroup, type GroupName } from './ExerciseGroup';
 
-/** Every exercise, by purpose. The operator's own come last, so that no row ever moves. */
-export function ExerciseList({
-  onChosen,
-}: {
+const GROUP_NAMES = [...COURSE_NAMES, 'saved'] as const;
+
+/** The group that lists the chosen exercise. Every course lists the Ladder. */
+function groupOfChosen(settings: Settings): GroupName {
+  const { id } = chosenExercise(settings);
+  if (!id) return 'saved';
+  const step = STEPS.find((each) => each.id === id);
+  return step?.course ?? settings.course ?? 'callsigns';
+}
+
+interface Props {
+  /** It opens at this course, or else at the chosen exercise. */
+  course?: CourseName;
+  /** Given this, the list is a screen of its own, and takes the keyboard's focus. */
   onChosen?: () => void;
-}): ReactElement {
-  const { settings, change } = useSettings();
-  const listName = useListName(settings);
-  const [saving, setSaving] = useState(false);
-  const [doomed, setDoomed] = useState<string>();
-  const chosen = chosenExercise(settings);
-  const changes = customChanges(settings);
-  const own: Exercise[] = [
-    ...settings.savedExercises,
-    ...(changes ? [{ changes }] : []),
-  ];
+}
 
-  function row(exercise: Exercise): ReactElement {
-    const { id, name } = exercise;
-    return (
-      <ExerciseRow
-        key={exerciseName(exercise)}
-        exercise={exercise}
-        chosen={id === chosen.id && name === chosen.name}
-        onPress={() => {
-          change(choosing(exercise, settings));
-          onChosen?.();
-        }}
-      >
-        {name !== undefined && (
-          <RoundButton
-            icon="trash-outline"
-            label={t('exercises.delete', { name })}
-            onPress={() => setDoomed(name)}
-          />
-        )}
-      </ExerciseRow>
-    );
-  }
-
+/** Every exercise: a tab for each course, and one for the operator's own setups. */
+export function ExerciseList({ course, onChosen }: Props): ReactElement {
+  const ofChosen = useSettings(({ settings }) => groupOfChosen(settings));
+  const [view, setView] = useState({ ofChosen, shown: course ?? ofChosen });
+  if (view.ofChosen !== ofChosen) setView({ ofChosen, shown: ofChosen });
   return (
-    <>
-      {listName !== undefined && (
-        <Words as="small" tone="secondary">
-          {t('exercises.keepsList', { name: listName })}
-        </Words>
-      )}
-      <View
-        role="radiogroup"
-        aria-label={t('exercises.title')}
-        style={layout.stack}
-      >
-        {[...COURSE_NAMES, 'own' as const].map((group) => (
-          <View key={group} style={layout.tight}>
-            <SectionLabel>{t(`exercises.group.${group}`)}</SectionLabel>
-            {(group === 'own'
-              ? [builtIn('ladder'), ...own]
-              : stepsIn(group).map(({ id }) => builtIn(id))
-            ).map(row)}
-          </View>
+    <View style={layout.fill}>
+      <View role="tablist" style={[layout.column, styles.tabs]}>
+        {GROUP_NAMES.map((name) => (
+          <Tile
+            key={name}
+            role="tab"
+            aria-selected={name === view.shown}
+            icon={name === 'saved' ? 'bookmark' : COURSE_ICONS[name]}
+            label={t(`courses.of.${name}.name`)}
+            lit={name === view.shown}
+            onPress={() => setView({ ofChosen, shown: name })}
+          />
         ))}
       </View>
-      {isCustom(chosen) ? (
-        <Pill
-          label={t('exercises.save')}
-          icon="add"
-          onPress={() => setSaving(true)}
-        />
-      ) : (
-        <Words as="small" tone="muted">
-          {t('exercises.ownHint')}
-        </Words>
-      )}
-      {saving && <SaveExercise onClose={() => setSaving(false)} />}
-      {doomed !== undefined && (
-        <Confirm
-          title={t('exercises.deleteTitle', { name: doomed })}
-          body={t('exercises.deleteBody')}
-          onConfirm={() =>
-            change({
-              savedExercises: settings.savedExercises.filter(
-                ({ name }) => name !== doomed,
-              ),
-            })
-          }
-          onClose={() => setDoomed(undefined)}
-        />
-      )}
-    </>
+      <ExerciseGroup key={view.shown} group={view.shown} onChosen={onChosen} />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  tabs: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space(1),
+    paddingHorizontal: space(4),
+    paddingTop: space(3),
+    paddingBottom: space(1),
+  },
+});

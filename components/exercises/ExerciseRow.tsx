@@ -1,54 +1,137 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Tap } from '@/components/common/Tap';
+import { Icon } from '@/components/common/Icon';
+import { Tap, type TapProps } from '@/components/common/Tap';
 import { Words } from '@/components/common/Words';
-import type { Exercise } from '@/core/exercises';
-import { DEFAULT_RUN_SETTINGS } from '@/core/settings';
+import { Badge } from '@/components/courses/Badge';
+import { iconOf } from '@/components/courses/icons';
+import { markText } from '@/components/courses/markText';
+import { stepsIn, type CourseStep } from '@/core/courses/courses';
+import { isPassed, type BestCounts } from '@/core/courses/passes';
+import { setupOfExercise, type Exercise } from '@/core/exercises';
 import { useListName } from '@/hooks/useOwnLists';
+import { useCramped } from '@/hooks/useWidth';
 import { t } from '@/i18n';
-import { dotted, kindName, setupDetail, setupTitle } from '@/i18n/format';
+import {
+  dotted,
+  kindName,
+  listeningText,
+  setupDetail,
+  setupTitle,
+} from '@/i18n/format';
 import { corner, layout, space, tint } from '@/theme/look';
 
 import { exerciseName } from './exerciseName';
 
-interface Props {
+const BADGE_SIZE = 52;
+
+interface Props extends Omit<TapProps, 'children'> {
   exercise: Exercise;
   chosen: boolean;
-  onPress: () => void;
+  /** The step that it is, and whether that is its course's next. */
+  step?: CourseStep;
+  isNext: boolean;
+  counts: BestCounts;
+  ref?: Ref<View>;
   /** Stands at the row's end. */
   children?: ReactNode;
 }
 
-/** An exercise's name, over whom it suits or, for the operator's own, what it is. */
+/** The part of a course's path between a step's badge and a neighbour's. */
+function PathLine({
+  from,
+  to,
+  counts,
+}: {
+  from?: CourseStep;
+  to?: CourseStep;
+  counts: BestCounts;
+}): ReactElement {
+  const look = from && to && (isPassed(from, counts) ? 'walked' : 'ahead');
+  return <View style={[styles.line, look && styles[look]]} />;
+}
+
+/** One exercise of the list. A step is joined to its neighbours by its course's path. */
 export function ExerciseRow({
   exercise,
   chosen,
-  onPress,
+  step,
+  isNext,
+  counts,
   children,
+  ...tap
 }: Props): ReactElement {
-  const setup = { ...DEFAULT_RUN_SETTINGS, ...exercise.changes };
+  const cramped = useCramped();
+  const setup = setupOfExercise(exercise);
   const listName = useListName(setup);
+  const passed = !!step && isPassed(step, counts);
+  const beside = (offset: number): CourseStep | undefined =>
+    step && stepsIn(step.course)[step.index + offset];
+  const about = exercise.id
+    ? t(`exercises.of.${exercise.id}.suits`)
+    : dotted(
+        kindName(setup),
+        setupDetail(setup, listName),
+        listeningText(setup),
+      );
   return (
     <View style={layout.row}>
-      <Tap
-        role="radio"
-        aria-checked={chosen}
-        onPress={onPress}
-        style={[layout.fill, styles.row, chosen && styles.chosen]}
-      >
-        <Words as="strong" tone={chosen ? 'action' : 'text'}>
-          {exerciseName(exercise)}
-        </Words>
-        <Words as="small" tone="secondary">
-          {exercise.id
-            ? t(`exercises.of.${exercise.id}.suits`)
-            : dotted(
-                kindName(setup),
-                setupTitle(setup),
-                setupDetail(setup, listName),
-              )}
-        </Words>
+      <Tap role="radio" aria-checked={chosen} style={styles.row} {...tap}>
+        {!cramped && (
+          <View style={layout.centre}>
+            <PathLine from={beside(-1)} to={step} counts={counts} />
+            <Badge
+              icon={iconOf(exercise)}
+              size={BADGE_SIZE}
+              passed={passed}
+              lit={step ? isNext : chosen}
+              share={step && (counts[step.id] ?? 0) / step.mark}
+            />
+            <PathLine from={step} to={beside(1)} counts={counts} />
+          </View>
+        )}
+        <View
+          style={[
+            styles.card,
+            passed && styles.passed,
+            chosen && styles.chosen,
+          ]}
+        >
+          <View style={layout.spread}>
+            <Words
+              as="strong"
+              tone={passed || isNext || chosen ? 'text' : 'secondary'}
+            >
+              {exerciseName(exercise)}
+            </Words>
+            {passed && (
+              <View style={[layout.row, layout.tight]}>
+                <Icon name="checkmark-circle" tone="gold" size={16} />
+                <Words as="label" tone="gold">
+                  {t('courses.passed')}
+                </Words>
+              </View>
+            )}
+            {isNext && (
+              <Words as="label" tone="action">
+                {t('courses.next')}
+              </Words>
+            )}
+          </View>
+          <Words as="small" tone={isNext ? 'text' : 'muted'}>
+            {step ? markText('goal', step) : about}
+          </Words>
+          <Words as="caption" tone="muted">
+            {step
+              ? dotted(
+                  t('common.wpm', { wpm: step.wpm }),
+                  t('common.callers', { count: setup.callers }),
+                  kindName(setup),
+                )
+              : setupTitle(setup)}
+          </Words>
+        </View>
       </Tap>
       {children}
     </View>
@@ -57,12 +140,25 @@ export function ExerciseRow({
 
 const styles = StyleSheet.create({
   row: {
+    flex: 1,
+    flexDirection: 'row',
+    gap: space(3),
+    borderRadius: corner.card,
+  },
+  line: { flex: 1, width: 4 },
+  ahead: { backgroundColor: tint.track },
+  walked: { backgroundColor: tint.deepGold },
+  card: {
+    flex: 1,
+    gap: 2,
+    marginVertical: space(1),
     paddingHorizontal: space(3),
     paddingVertical: space(2),
-    borderWidth: 1,
+    borderWidth: 2,
     borderColor: tint.hairline,
-    borderRadius: corner.small,
+    borderRadius: corner.card,
     backgroundColor: tint.card,
   },
+  passed: { borderColor: tint.goldEdge },
   chosen: { borderColor: tint.action, backgroundColor: tint.actionWash },
 });

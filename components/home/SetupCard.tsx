@@ -5,7 +5,13 @@ import { Card } from '@/components/common/Card';
 import { Stats } from '@/components/common/Stats';
 import { Tap } from '@/components/common/Tap';
 import { Words } from '@/components/common/Words';
-import type { RunSettings } from '@/core/settings';
+import { builtInOf } from '@/core/exercises';
+import {
+  setupOf,
+  type PracticeOptions,
+  type RunSettings,
+  type Setup,
+} from '@/core/settings';
 import { useGoToTab } from '@/hooks/routes';
 import { useListName } from '@/hooks/useOwnLists';
 import { t } from '@/i18n';
@@ -20,6 +26,14 @@ import { layout, space } from '@/theme/look';
 
 import { CurrentBest } from './CurrentBest';
 import { LinkText } from './LinkText';
+import { Phrases } from './Phrases';
+
+/** The name of one of the app's exercises stands for its finer options. */
+function worthNaming(setup: RunSettings): Setup & Partial<PracticeOptions> {
+  if (!builtInOf(setup)) return setup;
+  const { manners, farnsworthWpm, callSource } = setup;
+  return { ...setupOf(setup), manners, farnsworthWpm, callSource };
+}
 
 export function SetupCard({ setup }: { setup: RunSettings }): ReactElement {
   const goToTab = useGoToTab();
@@ -48,13 +62,13 @@ export function SetupCard({ setup }: { setup: RunSettings }): ReactElement {
           { label: t('home.length'), value: clockText(setup.runLengthSec) },
         ]}
       />
-      <Words as="small" tone="secondary" centred>
-        {dotted(
+      <Phrases
+        text={dotted(
           kindName(setup),
-          setupDetail(setup, listName),
+          setupDetail(worthNaming(setup), listName),
           listeningText(setup),
         )}
-      </Words>
+      />
       <CurrentBest setup={setup} />
     </Card>
   );

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '@/components/common/Notice';
 import { StartButton } from '@/components/common/StartButton';
@@ -6,8 +7,11 @@ import type { RunSettings } from '@/core/settings';
 import { useChosenCalls } from '@/hooks/useChosenCalls';
 import { t } from '@/i18n';
 import { useSettings } from '@/store/useSettings';
+import { layout, space } from '@/theme/look';
 
-/** Start, or the reason why this setup has no calls to start with. */
+import { SpeedStepper } from './SpeedStepper';
+
+/** The speed and Start, or the reason why this setup has no calls to start with. */
 export function StartRun({ setup }: { setup: RunSettings }): ReactElement {
   const { problem, retry } = useChosenCalls();
   const change = useSettings((state) => state.change);
@@ -23,12 +27,20 @@ export function StartRun({ setup }: { setup: RunSettings }): ReactElement {
     );
   }
   return (
-    <StartButton
-      plan={{ setup }}
-      label={t('home.start')}
-      icon="play"
-      testID="start-run"
-      filled
-    />
+    <View style={[layout.wrap, styles.row]}>
+      <SpeedStepper setup={setup} />
+      <StartButton
+        plan={{ setup }}
+        label={t('home.start')}
+        icon="play"
+        style={layout.grow}
+        testID="start-run"
+        filled
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { justifyContent: 'center', columnGap: space(3) },
+});

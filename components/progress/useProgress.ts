@@ -11,13 +11,13 @@ import { isRunning, useRun } from '@/store/useRun';
 const BETWEEN_STEPS_MS = 16;
 
 /** Reads progress while its screen is in view, and never during a run. */
-export function useProgress(): UseQueryResult<Progress> {
+export function useProgress(wanted = true): UseQueryResult<Progress> {
   const running = useRun(isRunning);
   const operator = useOperator();
   return useQuery({
     queryKey: [...TOPICS.history, 'progress', operator],
     queryFn: () => readProgress(history, operator),
-    enabled: useIsFocused() && !running,
+    enabled: useIsFocused() && !running && wanted,
     refetchInterval: ({ state }) =>
       state.status === 'success' && !state.data?.overview && BETWEEN_STEPS_MS,
     structuralSharing: false,

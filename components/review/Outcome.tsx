@@ -5,6 +5,7 @@ import { Card, cardStyles } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
 import { VersionNotice } from '@/components/common/VersionNotice';
 import { Words } from '@/components/common/Words';
+import { MarkResult } from '@/components/courses/MarkResult';
 import { useSetupName } from '@/components/exercises/useSetupName';
 import { viewOf } from '@/components/kinds';
 import { whyUncounted } from '@/core/kinds';
@@ -34,6 +35,7 @@ export function Outcome({ run }: { run: Run }): ReactElement {
   const gold = comparison?.rank === 1;
   return (
     <>
+      <MarkResult run={run} />
       <Card style={[styles.card, gold && cardStyles.gold]}>
         <Words as="strong" testID="review-name">
           {name}

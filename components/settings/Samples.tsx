@@ -1,7 +1,13 @@
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 
 import { Notice } from '@/components/common/Notice';
 import { Pill } from '@/components/common/Pill';
+import { PillRow } from '@/components/common/PillRow';
 import { PlayerNotices } from '@/components/common/SoundNotices';
 import { Words } from '@/components/common/Words';
 import { runSettingsOf } from '@/core/kinds';
@@ -19,7 +25,14 @@ export type SamplePlayer = Player<'listen' | 'earCheck'>;
 const RESTART_AFTER_MS = 250;
 
 /** Plays the first seconds of a run, and starts again when a setting changes. */
-export function Listen({ player }: { player: SamplePlayer }): ReactElement {
+export function Listen({
+  player,
+  children,
+}: {
+  player: SamplePlayer;
+  /** A button that stands beside it. */
+  children: ReactNode;
+}): ReactElement {
   const settings = useSettings((state) => state.settings);
   const { list, problem } = useChosenCalls();
   const playing = player.playing === 'listen';
@@ -42,17 +55,20 @@ export function Listen({ player }: { player: SamplePlayer }): ReactElement {
     return () => clearTimeout(timer);
   }, [settings, list]);
 
-  if (problem) return <Notice text={problem} />;
   return (
     <>
+      {problem && <Notice text={problem} />}
       <PlayerNotices {...player} />
-      <Pill
-        label={t(playing ? 'settings.stop' : 'settings.listen')}
-        icon={playing ? 'stop' : 'play'}
-        onPress={playing ? player.stop : play}
-        disabled={!list}
-        filled
-      />
+      <PillRow>
+        {children}
+        <Pill
+          label={t(playing ? 'settings.stop' : 'settings.listen')}
+          icon={playing ? 'stop' : 'play'}
+          onPress={playing ? player.stop : play}
+          disabled={!list}
+          filled
+        />
+      </PillRow>
     </>
   );
 }
