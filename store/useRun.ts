@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
 
 import { kindOf } from '@/core/kinds';
 import type { Plan } from '@/core/kinds/kind';
@@ -20,6 +21,7 @@ import { history } from '@/services/storage/device';
 
 import { endRun } from './endRun';
 import { useAccount } from './useAccount';
+import { useBand } from './useBand';
 import { useSettings } from './useSettings';
 
 type Retry = () => void;
@@ -45,6 +47,10 @@ interface RunState {
   lengthSec: number;
   /** All of the run's, oldest first. */
   verdicts: NumberedVerdict[];
+  /** How many of those are copies, or on air good contacts. */
+  copies: number;
+  /** The receiver's filter, once the operator has set it. */
+  filter?: Filter;
   /**
    * What the latest entry or contact came to. With several calls it can be both
    * copied and missed. One that was refused has no verdict.
@@ -82,18 +88,20 @@ export const useRun = create<RunState>((set, get) => {
 
   /** Shows verdicts, and lets them be felt. With none, it marks a refusal. */
   function react(judged: Verdict[]): void {
-    const { verdicts, latestEntry, lengthSec, readout } = get();
+    const { verdicts, copies, latestEntry, lengthSec, readout } = get();
     const atSec = lengthSec - readout.secondsLeft;
     const numbered = judged.map((it, i) => ({
       ...it,
       atSec,
       serial: verdicts.length + i,
     }));
-    const copied = judged.some(({ kind }) => kind === 'copied');
-    const missed = !copied || judged.some(({ kind }) => kind !== 'copied');
+    const gained = judged.filter(({ kind }) => kind === 'copied').length;
+    const copied = gained > 0;
+    const missed = !copied || gained < judged.length;
     const serial = (latestEntry?.serial ?? 0) + 1;
     set({
       verdicts: [...verdicts, ...numbered],
+      copies: copies + gained,
       latestEntry: { serial, copied, missed, verdicts: judged },
     });
     (copied ? vibrateRight : vibrateWrong)();
@@ -114,6 +122,7 @@ export const useRun = create<RunState>((set, get) => {
           settled();
         },
         onVerdicts: react,
+        onBand: (marks) => useBand.setState({ marks }),
         onFinish(ended) {
           checkpoints?.stop();
           live = checkpoints = undefined;
@@ -143,6 +152,7 @@ export const useRun = create<RunState>((set, get) => {
     readout: { secondsLeft: 0, soundOver: false, score: 0, activeCount: 0 },
     lengthSec: 0,
     verdicts: [],
+    copies: 0,
 
     async start(plan) {
       if (live || get().stage.name === 'starting') return false;
@@ -153,8 +163,11 @@ export const useRun = create<RunState>((set, get) => {
         stage: starting,
         lengthSec: 0,
         verdicts: [],
+        copies: 0,
+        filter: undefined,
         latestEntry: undefined,
       });
+      useBand.setState({ marks: [] });
       try {
         const { profile } = useAccount.getState();
         const { settings } = useSettings.getState();
@@ -191,7 +204,11 @@ export const useRun = create<RunState>((set, get) => {
 
     game: () => live?.game,
 
-    setFilter: (filter) => live?.setFilter(filter),
+    setFilter(filter) {
+      if (shallow(filter, get().filter)) return;
+      live?.setFilter(filter);
+      set({ filter });
+    },
 
     stop: () => live?.stop(),
 

@@ -3,11 +3,20 @@ import type { ComponentType } from 'react';
 import type { Figures } from '@/core/pileup/game';
 import type { RunSettings } from '@/core/settings';
 
+export interface PanelProps {
+  setup: RunSettings;
+  clearField(): void;
+}
+
 /** What one kind of run adds to the Run screen. */
 export interface RunControls {
   /** It stands between the score card and the field, and needs this much height. */
-  Panel?: ComponentType<{ setup: RunSettings }>;
+  Panel?: ComponentType<PanelProps>;
   panelHeight?: number;
+  /** What is drawn over the band and takes its touches, if this setup has any. */
+  bandControl?(
+    setup: RunSettings,
+  ): ComponentType<{ setup: RunSettings }> | undefined;
   /** A line over the field, which takes the place of the hint in the score card. */
   FieldLine?: ComponentType<{ id: string; typed: string; setup: RunSettings }>;
   /** Keys that follow the digits above a soft keyboard. */

@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Tap } from '@/components/common/Tap';
 import { Words } from '@/components/common/Words';
-import { COMMANDS } from '@/core/onAir/intent';
+import type { PanelProps } from '@/components/kinds/controls';
 import { t } from '@/i18n';
 import { useRun } from '@/store/useRun';
-import { corner, layout, space, tint, type Tint } from '@/theme/look';
+import { layout, space, type Tint } from '@/theme/look';
 
-import { onAirFigures, previewOf } from './liveGame';
+import { onAirFigures } from './liveGame';
+import { Requests } from './Requests';
 
-const REQUESTS = ['askAgain', 'askSlower', 'giveUp'] as const;
 const SIZED = { maxFontSizeMultiplier: 1.3 };
 
 interface FactProps {
@@ -33,12 +32,12 @@ function Fact({ label, text, tone, testID }: FactProps): ReactElement {
   );
 }
 
-function Standing(): ReactElement {
+function Contact(): ReactElement {
   const { lastSent, working, unsent } = useRun(({ readout }) =>
     onAirFigures(readout),
   );
   return (
-    <View style={[layout.spread, styles.standing]}>
+    <View style={[layout.spread, styles.contact]}>
       <Fact
         label={t(unsent ? 'onAir.sending' : 'onAir.sent')}
         text={lastSent}
@@ -57,51 +56,18 @@ function Standing(): ReactElement {
   );
 }
 
-/** A second tap, before the first has been sent, would give up a second station. */
-function request(command: string): void {
-  const { readout, enter } = useRun.getState();
-  const { lastSent, unsent } = onAirFigures(readout);
-  const next = previewOf(command);
-  const repeated = next?.to !== 'refuse' && next?.message === lastSent;
-  if (!(repeated && unsent)) enter(command);
-}
-
-/**
- * What you last sent, whom you are working, and buttons for three requests. Each
- * button shows the word that does the same when it is typed.
- */
-export function YourStation(): ReactElement {
+/** What you last sent, whom you are working, and what you can ask of them. */
+export function YourStation(props: PanelProps): ReactElement {
   return (
     <View style={[layout.tight, styles.zone]}>
-      <Standing />
-      <View style={layout.wrap}>
-        {REQUESTS.map((name) => (
-          <Tap
-            key={name}
-            onPress={() => request(COMMANDS[name])}
-            style={[layout.centre, styles.request]}
-          >
-            <Words as="strong" tone="action" {...SIZED}>
-              {t(`onAir.ask.${name}`)}
-            </Words>
-            <Words as="caption" tone="secondary" {...SIZED}>
-              {COMMANDS[name]}
-            </Words>
-          </Tap>
-        ))}
-      </View>
+      <Contact />
+      <Requests {...props} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  zone: { paddingHorizontal: space(3), paddingBottom: space(2) },
-  standing: { paddingHorizontal: space(1) },
+  zone: { paddingHorizontal: space(3) },
+  contact: { paddingHorizontal: space(1) },
   fact: { flexShrink: 1 },
-  request: {
-    flexGrow: 1,
-    minWidth: space(20),
-    borderRadius: corner.small,
-    backgroundColor: tint.actionWash,
-  },
 });

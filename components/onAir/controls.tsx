@@ -1,31 +1,21 @@
-import type { ReactElement } from 'react';
-
 import type { RunControls } from '@/components/kinds/controls';
-import type { RunSettings } from '@/core/settings';
 
+import { BandFilter } from './BandFilter';
 import { EnterLine } from './EnterLine';
-import { enterText, standingText } from './enterText';
-import { FilterStrip } from './FilterStrip';
+import { enterText, contactText } from './enterText';
 import { onAirFigures, previewOf } from './liveGame';
+import { hasFilter } from './useFilter';
 import { YourStation } from './YourStation';
 
-function Panel({ setup }: { setup: RunSettings }): ReactElement {
-  return (
-    <>
-      <YourStation />
-      <FilterStrip tuning={setup} />
-    </>
-  );
-}
-
 export const onAirControls: RunControls = {
-  Panel,
-  panelHeight: 190,
+  Panel: YourStation,
+  panelHeight: 180,
+  bandControl: (setup) => (hasFilter(setup) ? BandFilter : undefined),
   FieldLine: EnterLine,
   extraKeys: '?',
   awaitsExchange: (figures, { exchange }) =>
     !!onAirFigures(figures).working && exchange !== 'none',
-  spokenStatus: (figures) => standingText(onAirFigures(figures)),
+  spokenStatus: (figures) => contactText(onAirFigures(figures)),
   spokenRefusal(typed, setup) {
     const refusal = previewOf(typed);
     return refusal && enterText(refusal, null, setup);

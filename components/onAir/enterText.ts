@@ -42,11 +42,8 @@ export function enterText(
 }
 
 /** Whom you are working and what you last sent, for a screen reader. */
-export const standingText = ({
-  working,
-  lastSent = '',
-}: OnAirFigures): string =>
-  t(working ? 'onAir.standing_working' : 'onAir.standing', {
+export const contactText = ({ working, lastSent = '' }: OnAirFigures): string =>
+  t(working ? 'onAir.contact_working' : 'onAir.contact', {
     working: spelled(working ?? ''),
     lastSent: spelled(lastSent),
   });

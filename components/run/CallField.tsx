@@ -1,4 +1,10 @@
-import { useRef, useState, type ReactElement } from 'react';
+import {
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import {
   Platform,
   StyleSheet,
@@ -52,12 +58,22 @@ function statusText(setup: RunSettings): string {
   return more ? `${status} ${more}` : status;
 }
 
-export function CallField({ setup }: { setup: RunSettings }): ReactElement {
+export interface FieldHandle {
+  clear(): void;
+}
+
+interface Props {
+  setup: RunSettings;
+  ref?: Ref<FieldHandle>;
+}
+
+export function CallField({ setup, ref }: Props): ReactElement {
   const enter = useRun((state) => state.enter);
   const stop = useRun((state) => state.stop);
   const input = useRef<TextInput>(null);
   const submittedAtMs = useRef(-Infinity);
   const { field, insert, take } = useTyping();
+  useImperativeHandle(ref, () => ({ clear: take }), [take]);
   const [touch] = useState(isTouchDevice);
   const { say, region } = useSpeech();
   const sayStatus = (): void => say(statusText(setup));

@@ -95,7 +95,7 @@ export function RunHeader(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  low: { paddingHorizontal: space(3), paddingVertical: space(1) },
-  lowCard: { flex: 1, minWidth: space(40), height: 54 },
-  meter: { marginHorizontal: space(4), marginTop: space(2) },
+  low: { flexShrink: 0, paddingHorizontal: space(3), paddingTop: space(1) },
+  lowCard: { flex: 1, minWidth: space(40) },
+  meter: { marginHorizontal: space(4) },
 });

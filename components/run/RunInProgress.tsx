@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -13,17 +13,17 @@ import { controlsOf } from '@/components/kinds/controlsOf';
 import type { RunStart } from '@/core/run';
 import { useKeyboardShown } from '@/hooks/useKeyboardShown';
 import { useWide } from '@/hooks/useWidth';
-import { isTouchDevice } from '@/services/device/touch';
 import { layout, space } from '@/theme/look';
 
-import { CallField } from './CallField';
+import { BandPicture } from './BandPicture';
+import { CallField, type FieldHandle } from './CallField';
 import { LowHeader, RunHeader } from './RunHeader';
 import { RunLog } from './RunLog';
 import { ScoreCard } from './ScoreCard';
 import { Shake } from './VerdictEffects';
 
 /** The height that the header, the card and the field need. */
-const NEEDED_HEIGHT = 280;
+const NEEDED_HEIGHT = 320;
 /** A low room this wide has the field beside the rest, as a phone on its side does. */
 const BESIDE_FROM = 540;
 
@@ -35,7 +35,7 @@ function roomIn({ width, height }: LayoutRectangle, panelHeight: number): Room {
 }
 
 /**
- * A run in progress: the header, the score card, and the field just under it.
+ * A run in progress: the header, the band, the score card, and the field just under it.
  * However little a keyboard leaves, the field stays in view and the rest scrolls.
  */
 export function RunInProgress({ start }: { start: RunStart }): ReactElement {
@@ -44,7 +44,10 @@ export function RunInProgress({ start }: { start: RunStart }): ReactElement {
   const [room, setRoom] = useState<Room>('ample');
   const beside = room === 'lowAndLong';
   const logShown = useWide() && !beside;
-  const card = <ScoreCard start={start} />;
+  const field = useRef<FieldHandle>(null);
+  const clearField = (): void => field.current?.clear();
+  const low = room !== 'ample';
+  const card = <ScoreCard start={start} low={low} logShown={logShown} />;
   return (
     <View style={layout.fill} {...KEEPS_FOCUS}>
       <Column clearsBottom={!useKeyboardShown()} wide={logShown || beside}>
@@ -57,25 +60,20 @@ export function RunInProgress({ start }: { start: RunStart }): ReactElement {
           <View style={beside ? styles.row : styles.main}>
             <ScrollView
               keyboardShouldPersistTaps="always"
-              style={
-                beside
-                  ? layout.fill
-                  : !isTouchDevice() && !logShown && styles.short
-              }
-              contentContainerStyle={layout.grow}
+              style={layout.fill}
+              contentContainerStyle={[styles.parts, low && styles.lowParts]}
             >
-              {room === 'ample' ? <RunHeader /> : <LowHeader>{card}</LowHeader>}
-              <View
-                style={[styles.centre, room === 'ample' && styles.withCard]}
-              >
+              {low ? <LowHeader>{card}</LowHeader> : <RunHeader />}
+              <BandPicture setup={setup} />
+              <View style={styles.cards}>
                 <MutedNotice />
-                {room === 'ample' && card}
+                {!low && card}
               </View>
-              {Panel && <Panel setup={setup} />}
+              {Panel && <Panel setup={setup} clearField={clearField} />}
             </ScrollView>
             <View style={beside && styles.side}>
               <Shake>
-                <CallField setup={setup} />
+                <CallField setup={setup} ref={field} />
               </Shake>
             </View>
           </View>
@@ -88,11 +86,10 @@ export function RunInProgress({ start }: { start: RunStart }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row' },
-  desk: { maxHeight: 700, marginVertical: 'auto' },
+  desk: { maxHeight: 760, marginVertical: 'auto' },
   main: { flex: 3 },
   side: { flex: 1, paddingTop: space(2) },
-  centre: { flexGrow: 1, gap: space(2), paddingHorizontal: space(3) },
-  withCard: { paddingVertical: space(2) },
-  /** With no soft keyboard to sit on, the field stays up beside the figures. */
-  short: { maxHeight: 520 },
+  parts: { flexGrow: 1, gap: space(2), paddingBottom: space(2) },
+  lowParts: { gap: space(1), paddingBottom: space(1) },
+  cards: { gap: space(2), paddingHorizontal: space(3) },
 });

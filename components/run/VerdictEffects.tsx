@@ -7,6 +7,7 @@ import { tint } from '@/theme/look';
 import { FadingOut, Shaking } from './Motion';
 
 const FLASH_MS = 450;
+const GOLD_MS = 2000;
 const SHAKE = { offsets: [-9, 9, -6, 6, 0], stepMs: 50 };
 
 /** Washes its card green at an entry with a copy in it, and red at any other. */
@@ -24,6 +25,13 @@ export function Flash(): ReactElement | null {
   );
 }
 
+/** Washes its card gold as it appears. */
+export function GoldFlash(): ReactElement {
+  return (
+    <FadingOut ms={GOLD_MS} style={[StyleSheet.absoluteFill, styles.gold]} />
+  );
+}
+
 /** Shakes at an entry with a miss in it, unless the system asks for reduced motion. */
 export function Shake({ children }: { children: ReactNode }): ReactElement {
   const wrongSerial = useRun(({ latestEntry }) =>
@@ -38,5 +46,6 @@ export function Shake({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   right: { backgroundColor: tint.rightWash },
+  gold: { backgroundColor: tint.goldEdge },
   wrong: { backgroundColor: tint.wrongWash },
 });

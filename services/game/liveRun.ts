@@ -1,4 +1,5 @@
 import { driverOf, kindOf, runFrom } from '@/core/kinds';
+import { Band, type BandMark } from '@/core/pileup/band';
 import type { Figures, Game, Verdict } from '@/core/pileup/game';
 import type { RunDriver } from '@/core/pileup/runDriver';
 import type { Pool } from '@/core/pileup/pool';
@@ -20,6 +21,8 @@ export interface LiveRunListener {
   onReadout(readout: Readout): void;
   /** Called for those of one entry, and for a contact that logs itself. */
   onVerdicts?(verdicts: Verdict[]): void;
+  /** Called when a send begins or ends, and after a copy. */
+  onBand?(marks: BandMark[]): void;
   onFinish(run: Run): void;
   /** It ended before any sound, so there is no run. */
   onAbort(end: PlaybackEnd): void;
@@ -29,6 +32,7 @@ export interface LiveRunListener {
 export class LiveRun {
   private readonly driver: RunDriver;
   private readonly playback: Playback;
+  private readonly band = new Band();
   private shown: Readout | undefined;
   private over = false;
 
@@ -45,7 +49,10 @@ export class LiveRun {
       liveTrack(this.driver),
       {
         onStart: () => this.show(0),
-        onTick: (nowMs) => this.show(nowMs),
+        onTick: (nowMs) => {
+          this.show(nowMs);
+          this.showBand();
+        },
         onEnd: (end) => this.finish(end),
       },
       kindOf(settings).twoWay ? wideFilter(settings) : undefined,
@@ -88,7 +95,10 @@ export class LiveRun {
   }
 
   private announce(verdicts: Verdict[]): void {
-    for (const { kind } of verdicts) {
+    for (const { kind, text } of verdicts) {
+      // On air the text goes on with the exchange.
+      const [call = ''] = text.split(' ');
+      if (kind === 'copied') this.band.light(call, this.driver.elapsedMs);
       this.playback.playTone(kind === 'copied' ? 'copy' : 'miss');
     }
     if (verdicts.length > 0) this.listener.onVerdicts?.(verdicts);
@@ -112,6 +122,16 @@ export class LiveRun {
     if (!driver.completion) return;
     this.playback.playTone('end');
     this.playback.stop();
+  }
+
+  /** Only a tick does this, so that an entry's points wait for no picture. */
+  private showBand(): void {
+    if (!this.listener.onBand || this.over) return;
+    const { driver } = this;
+    const nowMs = driver.elapsedMs;
+    const sends = nowMs < driver.soundEndMs ? driver.forecast(nowMs) : [];
+    const marks = this.band.follow(sends, nowMs);
+    if (marks) this.listener.onBand(marks);
   }
 
   private finish(end: PlaybackEnd): void {
