@@ -47,5 +47,7 @@ export function callsTyped(typed: string, candidates: Candidates): string[] {
     });
     best.push(groupings.reduce((a, b) => (b.doubt < a.doubt ? b : a)));
   }
-  return best.at(-1)!.texts.map((text) => text.slice(0, MAX_ENTRY_LENGTH));
+  return best[words.length]!.texts.map((text) =>
+    text.slice(0, MAX_ENTRY_LENGTH),
+  );
 }
