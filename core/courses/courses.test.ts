@@ -67,7 +67,7 @@ test('a pass leads to the next step that is not passed, and at the end back to t
     'onward patientHunter 10',
   );
   expect(after([passOf(park), ...stepsIn('parks').map(passOf)])).toBe(
-    'faster park 20',
+    'faster park 19',
   );
 });
 
@@ -76,8 +76,9 @@ test('a pass outside the chosen course leads back into it', () => {
 });
 
 test('the mark at a lower speed leads to the same step, no faster than it counts', () => {
-  expect(after([run('park', 10, { by: -4 })])).toBe('faster park 16');
-  expect(after([run('park', 10, { by: -1 })])).toBe('faster park 18');
+  expect(after([run('park', 10, { by: -4 })])).toBe('faster park 15');
+  expect(after([run('park', 15, { by: -4 })])).toBe('faster park 16');
+  expect(after([run('park', 15, { by: -1 })])).toBe('faster park 18');
 });
 
 test('under a third of the mark leads to a skipped step, or else to a lower speed', () => {

@@ -25,6 +25,8 @@ export interface CourseRecord {
 
 const FIRST_LESSON = STEPS[0]!;
 const CHANGE_WPM = 2;
+/** A run with less than this many times the mark earns only 1 WPM more. */
+const CLEAR_PASS = 1.5;
 /** Below this share of a step's speed, its length leaves too little time for its mark. */
 const SLOWEST_SHARE = 0.7;
 const MISSES_IN_A_ROW = 3;
@@ -70,17 +72,19 @@ function atAnotherSpeed(
 function afterTheMark(
   step: CourseStep,
   setup: RunSettings,
+  good: number,
   { course, counts }: CourseRecord,
 ): NextStep | undefined {
+  const moreWpm = good < CLEAR_PASS * step.mark ? 1 : CHANGE_WPM;
   const belowWpm = step.wpm - speedOf(setup);
   if (belowWpm > 0)
-    return atAnotherSpeed(setup, Math.min(CHANGE_WPM, belowWpm));
+    return atAnotherSpeed(setup, Math.min(moreWpm, belowWpm));
   // The run may not have been stored yet.
-  const passed = { ...counts, [step.id]: step.mark };
+  const passed = { ...counts, [step.id]: good };
   const ahead = stepAhead(course ?? step.course, passed, step);
   return ahead
     ? { move: 'onward', plan: planOf(ahead, setup) }
-    : atAnotherSpeed(setup, CHANGE_WPM);
+    : atAnotherSpeed(setup, moreWpm);
 }
 
 /** A step that was skipped comes before a lower speed, and one that was passed after it. */
@@ -110,7 +114,7 @@ function afterTries(
     return { move: 'easier', plan: planOf(FIRST_LESSON, setup) };
   if (!step) return undefined;
   if (last.complete && last.good >= step.mark)
-    return afterTheMark(step, setup, record);
+    return afterTheMark(step, setup, last.good, record);
   if (fellFarShort(last, step) || keepsMissing(tries, step))
     return somethingEasier(step, setup, record.counts);
   return undefined;
