@@ -77,8 +77,7 @@ function afterTheMark(
 ): NextStep | undefined {
   const moreWpm = good < CLEAR_PASS * step.mark ? 1 : CHANGE_WPM;
   const belowWpm = step.wpm - speedOf(setup);
-  if (belowWpm > 0)
-    return atAnotherSpeed(setup, Math.min(moreWpm, belowWpm));
+  if (belowWpm > 0) return atAnotherSpeed(setup, Math.min(moreWpm, belowWpm));
   // The run may not have been stored yet.
   const passed = { ...counts, [step.id]: good };
   const ahead = stepAhead(course ?? step.course, passed, step);

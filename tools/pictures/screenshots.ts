@@ -73,7 +73,7 @@ void whileServed(async (baseURL) => {
     const context = await browser.newContext({ baseURL, ...device });
     await fixSeed(context, SEED);
     const page = await context.newPage();
-    await openWith(page, rows);
+    await openWith(page, { ...rows, ...settingsRow({ course: 'callsigns' }) });
     await page.getByTestId('next-step').waitFor();
     return page;
   }
