@@ -13,7 +13,7 @@ import {
   MOST_CONFUSIONS,
   type ConfusionTrend,
 } from '@/core/progress/weakSpots';
-import { pairOf, type Confusion } from '@/core/review/confusions';
+import { confusionKey, type Confusion } from '@/core/review/confusions';
 import { charactersTrack } from '@/core/track/listen';
 import { usePlayer } from '@/hooks/usePlayer';
 import { t } from '@/i18n';
@@ -23,9 +23,12 @@ import { layout } from '@/theme/look';
 
 type Shown = Confusion | ConfusionTrend;
 
-function trendText({ sent, percent, earlierPercent }: ConfusionTrend): string {
+function trendText(confusion: Shown): string {
+  const where = confusion.inExchange ? 'exchanges' : 'calls';
+  if (!('percent' in confusion)) return t(`progress.confusions.in.${where}`);
+  const { sent, percent, earlierPercent } = confusion;
   return dotted(
-    t('progress.confusions.rate', { percent, sent }),
+    t(`progress.confusions.rate.${where}`, { percent, sent }),
     earlierPercent !== null &&
       t('progress.confusions.earlier', { percent: earlierPercent }),
   );
@@ -50,21 +53,21 @@ interface Props {
 }
 
 /** A tap on a confusion plays its two characters, and offers their drill. */
-export function Confusions({ title, confusions }: Props): ReactElement {
+export function Confusions({ title, confusions }: Props): ReactElement | null {
   const player = usePlayer<string>();
   const [chosen, setChosen] = useState<string>();
 
   function hear(confusion: Confusion): void {
     const { settings } = useSettings.getState();
     const { sent, typed } = confusion;
-    setChosen(pairOf(confusion));
-    player.play(pairOf(confusion), () =>
+    setChosen(confusionKey(confusion));
+    player.play(confusionKey(confusion), () =>
       charactersTrack([sent, typed], settings.baseWpm, settings),
     );
   }
 
   const row = (confusion: Shown): ReactElement => {
-    const pair = pairOf(confusion);
+    const pair = confusionKey(confusion);
     return (
       <View key={pair} style={layout.tight}>
         <Tap
@@ -91,11 +94,9 @@ export function Confusions({ title, confusions }: Props): ReactElement {
                 {t('progress.confusions.times', { count: confusion.count })}
               </Words>
             </View>
-            {'percent' in confusion && (
-              <Words as="caption" tone="muted">
-                {trendText(confusion)}
-              </Words>
-            )}
+            <Words as="caption" tone="muted">
+              {trendText(confusion)}
+            </Words>
           </View>
         </Tap>
         {pair === chosen && (
@@ -108,11 +109,12 @@ export function Confusions({ title, confusions }: Props): ReactElement {
     );
   };
 
+  if (confusions.length === 0) return null;
   return (
     <Card style={layout.tight}>
       <Words as="strong">{title}</Words>
       <Words as="small" tone="muted">
-        {t(`progress.confusions.${confusions.length > 0 ? 'hint' : 'none'}`)}
+        {t('progress.confusions.hint')}
       </Words>
       {confusions.slice(0, MOST_CONFUSIONS).map(row)}
     </Card>

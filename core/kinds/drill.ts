@@ -6,9 +6,19 @@ export const isDrill = ({
   callSource,
 }: Pick<PracticeOptions, 'callSource'>): boolean => callSource === 'weakSpots';
 
-/** A drill in these conditions: of the named list, or else of the weak spots. */
+/**
+ * A drill in these conditions: of the named list, or else of the weak spots.
+ * On air it keeps the event, and has one patient caller at a time.
+ */
 export const drillPlan = (setup: PlannedSetup, listId?: string): Plan => ({
-  setup: { ...setup, mode: 'pileup', tape: null, callSource: 'weakSpots' },
+  setup: {
+    ...setup,
+    ...(setup.mode === 'onAir'
+      ? { callers: 1, manners: 0 }
+      : { mode: 'pileup' }),
+    tape: null,
+    callSource: 'weakSpots',
+  },
   listId,
 });
 

@@ -1,4 +1,5 @@
 import { kindOf } from '@/core/kinds';
+import { contactsOf, exchangeIn } from '@/core/onAir/record';
 import type { Confusion } from '@/core/review/confusions';
 import { confusionsOfRuns } from '@/core/review/runConfusions';
 import type { CallerResult, Run } from '@/core/run';
@@ -11,6 +12,8 @@ export interface CallOutcomes {
   clean: string[];
   /** The calls that had a wrong attempt, copied in the end or not. */
   mistyped: string[];
+  /** The exchanges of the contacts that were logged, as they were sent. */
+  exchanges: string[];
   confusions: Confusion[];
 }
 
@@ -23,5 +26,8 @@ export const callOutcomesOf = (run: Run): CallOutcomes => ({
     run.results.filter((it) => it.status === 'copied' && !it.wrongAttempts),
   ),
   mistyped: callsOf(run.results.filter((it) => it.wrongAttempts > 0)),
+  exchanges: contactsOf(run)
+    .map((contact) => exchangeIn(contact, 'sent'))
+    .filter(Boolean),
   confusions: confusionsOfRuns([run]),
 });

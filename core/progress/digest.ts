@@ -1,6 +1,7 @@
 import { summaryOf, type RunSummary } from '@/core/bests/group';
 import { kindOf } from '@/core/kinds';
 import type { Share } from '@/core/numbers';
+import { contactsOf, repeatsAskedIn } from '@/core/onAir/record';
 import { copyRate } from '@/core/review/figures';
 import type { GroupRef, Run } from '@/core/run';
 import type { FullSetup } from '@/core/settings';
@@ -17,7 +18,7 @@ import {
  * Raise this with any change to what `digestOf` gives, or to which runs are
  * damaged. Every device then makes its stored digests again from its runs.
  */
-export const DIGEST_VERSION = 4;
+export const DIGEST_VERSION = 5;
 
 /** All that lists and Progress need of a run. */
 export interface Digest extends RunSummary, CallOutcomes {
@@ -27,7 +28,10 @@ export interface Digest extends RunSummary, CallOutcomes {
   evidence: Evidence | null;
   /** It had Farnsworth spacing, so its evidence is by overall speed. */
   spaced: boolean;
+  /** On air, these are the contacts that were right at the first try. */
   firstHearings: Share;
+  /** Null for a run that was not on air, and for a drill. */
+  onAir: { contacts: number; repeatsAsked: number } | null;
 }
 
 export const goodCount = (run: Run): number =>
@@ -35,6 +39,9 @@ export const goodCount = (run: Run): number =>
 
 export function digestOf(run: Run): Digest {
   const kind = kindOf(run.setup);
+  // On air, a run that is left to play by itself has no contact to count.
+  const counts =
+    !kind.excludes(run, 'bests') && (kind.twoWay || hadListener(run));
   return {
     ...summaryOf(run),
     ...callOutcomesOf(run),
@@ -43,10 +50,14 @@ export function digestOf(run: Run): Digest {
     spaced: run.results.some(
       ({ wpm, farnsworthWpm }) => (farnsworthWpm ?? wpm) < wpm,
     ),
-    firstHearings:
-      kind.excludes(run, 'bests') || !hadListener(run)
-        ? [0, 0]
-        : kind.firstHearings(run),
+    firstHearings: counts ? kind.firstHearings(run) : [0, 0],
+    onAir:
+      counts && kind.twoWay
+        ? {
+            contacts: contactsOf(run).length,
+            repeatsAsked: repeatsAskedIn(run),
+          }
+        : null,
   };
 }
 

@@ -3,11 +3,11 @@ import {
   filterGroups,
   listOfGroups,
   passesFilters,
-  type CallFilters,
   type CallList,
 } from '@/core/calls/callList';
 import { kindOf } from '@/core/kinds';
 import { sum } from '@/core/numbers';
+import { contactsByCall, exchangeIn } from '@/core/onAir/record';
 import {
   weightedPool,
   type CallGroup,
@@ -16,13 +16,14 @@ import {
 } from '@/core/pileup/pool';
 import { Dice } from '@/core/random';
 import type { Confusion } from '@/core/review/confusions';
-import type { Run } from '@/core/run';
+import type { CallerResult, Run } from '@/core/run';
 
 /*
  * A drill's list is made from its id alone, so that the record of a drill can
  * be played again after the weak spots have changed. The ids look like this:
  *
  *   misses:W2XYZ@18:K1ABC@25,DL1XY@31  mistyped calls, then others, at these speeds
+ *   misses:W2XYZ@18@3A NTX:            a station on air, with its exchange
  *   weak:3d8020ad:SH,B6:K1ABC,DL1XY    the bundled list, confusions and calls
  */
 
@@ -35,13 +36,20 @@ const MOST_SHARE = 0.15;
 /** Each bundled call of a drill is the most useful of this many. */
 const CANDIDATES = 60;
 
-export function missesId(run: Run): string {
-  const mistakes = kindOf(run.setup).mistakes(run);
-  const those = (mistyped: boolean): string[] =>
-    mistakes
-      .filter(({ wrongAttempts }) => mistyped === wrongAttempts > 0)
-      .map(({ call, wpm }) => `${call}@${wpm}`);
-  return ['misses', those(true), those(false)].join(':');
+/** The id of a drill of some of a run's callers, who are its mistakes unless given. */
+export function missesId(
+  run: Run,
+  callers: readonly CallerResult[] = kindOf(run.setup).mistakes(run),
+): string {
+  const contacts = contactsByCall(run);
+  function itemOf({ call, wpm }: CallerResult): string {
+    const contact = contacts.get(call);
+    const exchange = contact && exchangeIn(contact, 'sent');
+    return exchange ? `${call}@${wpm}@${exchange}` : `${call}@${wpm}`;
+  }
+  const mistyped = callers.filter(({ wrongAttempts }) => wrongAttempts > 0);
+  const others = callers.filter(({ wrongAttempts }) => wrongAttempts === 0);
+  return ['misses', mistyped.map(itemOf), others.map(itemOf)].join(':');
 }
 
 /** Both lists have the most pressing first. */
@@ -59,24 +67,22 @@ export const weakSpotsId = (
 const itemsIn = (field = ''): string[] => field.split(',').filter(Boolean);
 
 function entrantIn(item: string): Entrant {
-  const [call, wpm] = item.split('@');
-  return { call: call!, wpm: Number(wpm) };
+  const [call, wpm, exchange] = item.split('@');
+  return { call: call!, wpm: Number(wpm), exchange };
 }
 
-/** One run's misses. Each of the id's sets of calls is shuffled by itself. */
+/** One run's misses, which have passed its filters. Each of the id's sets is shuffled by itself. */
 export function missesList(id: string): CallList {
   const sets = id
     .split(':')
     .slice(1)
     .map((field) => itemsIn(field).map(entrantIn));
-  const passing = (filters: CallFilters): Entrant[][] =>
-    sets.map((set) => set.filter(({ call }) => passesFilters(call, filters)));
   return {
     id,
-    count: (filters) => passing(filters).flat().length,
-    pool(seed, filters) {
+    count: () => sets.flat().length,
+    pool(seed) {
       const dice = new Dice(seed, 'drill');
-      const order = passing(filters).flatMap((set) => dice.shuffled(set));
+      const order = sets.flatMap((set) => dice.shuffled(set));
       return (turn) => order[turn];
     },
   };

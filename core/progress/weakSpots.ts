@@ -2,7 +2,11 @@ import { passesFilters, type CallFilters } from '@/core/calls/callList';
 import { drillPlan, isDrill } from '@/core/kinds/drill';
 import type { Plan, PlannedSetup } from '@/core/kinds/kind';
 import { percentOf, sum } from '@/core/numbers';
-import { addUpConfusions, type Confusion } from '@/core/review/confusions';
+import {
+  addUpConfusions,
+  confusionKey,
+  type Confusion,
+} from '@/core/review/confusions';
 
 import type { OpenDigest } from './digest';
 import { weakSpotsId } from './drill';
@@ -75,30 +79,32 @@ export const weakSpotsIn = (
   filters: CallFilters,
 ): string =>
   weakSpotsId(
-    confusionsOver(runs.slice(0, LATELY_RUNS)),
+    confusionsOver(runs.slice(0, LATELY_RUNS)).filter((it) => !it.inExchange),
     dueCalls(runs, filters),
   );
 
 /**
- * The rates are in percent of the calls typed that held the character. Counts
- * would not compare, since a drill sends that character far more often.
+ * The rates are in percent of the calls typed, or of the exchanges logged, that
+ * held the character. Counts would not compare, since a drill sends it more often.
  */
 export interface ConfusionTrend extends Confusion {
   percent: number;
-  /** Null if no earlier call held the character. */
+  /** Null if nothing earlier held the character. */
   earlierPercent: number | null;
 }
 
 function percentIn(
   runs: readonly OpenDigest[],
-  { sent, typed }: Confusion,
+  confusion: Confusion,
 ): number | null {
   const chances = runs
-    .flatMap(({ clean, mistyped }) => clean.concat(mistyped))
-    .filter((call) => call.includes(sent)).length;
+    .flatMap(({ clean, mistyped, exchanges }) =>
+      confusion.inExchange ? exchanges : clean.concat(mistyped),
+    )
+    .filter((text) => text.includes(confusion.sent)).length;
   const slips = runs
     .flatMap(({ confusions }) => confusions)
-    .filter((each) => each.sent === sent && each.typed === typed);
+    .filter((each) => confusionKey(each) === confusionKey(confusion));
   return percentOf(sum(slips.map(({ count }) => count)), chances);
 }
 

@@ -59,16 +59,47 @@ export function weekSpeeds(
   return speeds;
 }
 
-/** The share of calls copied at the first hearing in the latest weeks, oldest first. */
+function firstHearingsIn(runs: readonly Digest[]): number | null {
+  const copied = sum(runs.map(({ firstHearings }) => firstHearings[0]));
+  const heard = sum(runs.map(({ firstHearings }) => firstHearings[1]));
+  return percentOf(copied, heard);
+}
+
+/** The share of calls copied at the first hearing in the latest weeks, oldest first. Runs on air are left out. */
 export const weekFirstHearings = (
   weeks: readonly Week[],
 ): { monday: string; percent: number }[] =>
   weeks
-    .slice(0, MOST_WEEKS)
     .flatMap(({ monday, runs }) => {
-      const copied = sum(runs.map((run) => run.firstHearings[0]));
-      const heard = sum(runs.map((run) => run.firstHearings[1]));
-      const percent = percentOf(copied, heard);
+      const percent = firstHearingsIn(runs.filter(({ onAir }) => !onAir));
       return percent === null ? [] : { monday, percent };
     })
+    .slice(0, MOST_WEEKS)
+    .reverse();
+
+/** A week's stations that were logged or given up. The shares are in percent. */
+export interface WeekOnAir {
+  monday: string;
+  accuracy: number;
+  firstTry: number;
+  /** The requests for a repeat, for each ten stations. */
+  repeats: number;
+}
+
+/** The latest weeks that have a contact, oldest first. */
+export const weeksOnAir = (weeks: readonly Week[]): WeekOnAir[] =>
+  weeks
+    .flatMap(({ monday, runs }) => {
+      const own = runs.filter(({ onAir }) => onAir);
+      const contacts = sum(own.map(({ onAir }) => onAir!.contacts));
+      if (contacts === 0) return [];
+      const repeats = sum(own.map(({ onAir }) => onAir!.repeatsAsked));
+      return {
+        monday,
+        accuracy: percentOf(sum(own.map(({ good }) => good)), contacts)!,
+        firstTry: firstHearingsIn(own)!,
+        repeats: Math.round((100 * repeats) / contacts) / 10,
+      };
+    })
+    .slice(0, MOST_WEEKS)
     .reverse();

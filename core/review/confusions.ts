@@ -6,6 +6,8 @@ export interface Confusion {
   sent: string;
   typed: string;
   count: number;
+  /** It was made in an exchange on air, and not in a call. */
+  inExchange?: true;
 }
 
 /**
@@ -29,35 +31,31 @@ function slipsIn(call: string, text: string): Confusion[] {
   return 3 * wrong > call.length ? [] : slips;
 }
 
-export const pairOf = ({ sent, typed }: Confusion): string => sent + typed;
+/** Confusions with the same key are the same slip, in the same sort of text. */
+export const confusionKey = ({ sent, typed, inExchange }: Confusion): string =>
+  `${sent}${typed}${inExchange ? ' in an exchange' : ''}`;
 
-/** Adds up the counts of each pair of characters, most frequent first. */
+/** Adds up the counts of each confusion, most frequent first. */
 export function addUpConfusions(all: readonly Confusion[]): Confusion[] {
-  const byPair = new Map<string, Confusion>();
+  const totals = new Map<string, Confusion>();
   for (const each of all) {
-    const { sent, typed, count } = each;
-    const pair = pairOf(each);
-    const total = byPair.get(pair);
-    if (total) total.count += count;
-    else byPair.set(pair, { sent, typed, count });
+    const key = confusionKey(each);
+    const count = each.count + (totals.get(key)?.count ?? 0);
+    totals.set(key, { ...each, count });
   }
-  return Array.from(byPair.values()).sort((a, b) => b.count - a.count);
+  return Array.from(totals.values()).sort((a, b) => b.count - a.count);
 }
+
+/** A confusion counts once for a station, however often it was typed. */
+export const onceEach = (slips: readonly Confusion[]): Confusion[] =>
+  addUpConfusions(slips).map((each) => ({ ...each, count: 1 }));
 
 type Attempts = Pick<CallerResult, 'call' | 'wrongTexts'>;
-
-/** A confusion counts once for a caller, however often it was typed. */
-function confusionsOfCaller({ call, wrongTexts }: Attempts): Confusion[] {
-  if (wrongTexts.length === 1) return slipsIn(call, wrongTexts[0]!);
-  const slips = wrongTexts.flatMap((text) => slipsIn(call, text));
-  const pairs = slips.map(pairOf);
-  return slips.filter((_, i) => pairs.indexOf(pairs[i]!) === i);
-}
 
 /** The confusions of these callers, most frequent first. */
 export const confusionsIn = (results: readonly Attempts[]): Confusion[] =>
   addUpConfusions(
-    results
-      .filter(({ wrongTexts }) => wrongTexts.length > 0)
-      .flatMap(confusionsOfCaller),
+    results.flatMap(({ call, wrongTexts }) =>
+      onceEach(wrongTexts.flatMap((text) => slipsIn(call, text))),
+    ),
   );

@@ -16,7 +16,7 @@ const confusionsOf = (...lines) =>
 
 test('one digit logged for another is a confusion', () => {
   expect(confusionsOf(['14', '15'], ['4', '5'])).toEqual([
-    { sent: '4', typed: '5', count: 2 },
+    { sent: '4', typed: '5', count: 2, inExchange: true },
   ]);
 });
 
