@@ -1,13 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
 
-import { PAGE_SIZE } from '@/core/api/scores';
-import { withoutRepeats, type Page } from '@/services/api/paging';
+import { PAGE_SIZE, type PageRange } from '@/core/api/scores';
+import { withoutRepeats } from '@/services/api/paging';
 import { queryClient, TOPICS } from '@/services/queryClient';
 
-export interface ScorePages<Row> {
+export interface ScorePages<Listed> {
   /** Undefined until there is something to show, fetched or cached. */
-  rows: Row[] | undefined;
+  rows: Listed[] | undefined;
   /** Why the rows that are shown could not be fetched afresh. */
   error: Error | null;
   /** Why the next page could not be fetched. */
@@ -25,11 +25,11 @@ export interface ScorePages<Row> {
 const limit = PAGE_SIZE.initial;
 
 /** One of the server's lists of scores, fetched a page at a time. */
-export function useScorePages<Row extends { id: string }>(
+export function useScorePages<Listed extends { id: string }>(
   queryKey: unknown[],
-  fetchPage: (page: Page) => Promise<Row[]>,
+  fetchPage: (page: PageRange) => Promise<Listed[]>,
   refetchInterval?: number,
-): ScorePages<Row> {
+): ScorePages<Listed> {
   const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam: offset }) => fetchPage({ limit, offset }),

@@ -29,11 +29,11 @@ export const useOwnScores = (client: AccountClient): ScorePages<OwnScore> =>
   );
 
 /** What the server says of the signed-in operator's place on one board. */
-export function useOwnPlace<Place>(
+export function useOwnResult<Result>(
   board: Board | string | null,
-  read: (client: AccountClient) => Promise<Place>,
+  read: (client: AccountClient) => Promise<Result>,
   timing: { staleTime?: number; refetchInterval?: number } = {},
-): Place | undefined {
+): Result | undefined {
   const client = useAccount((state) => state.client);
   const { data, isError } = useQuery({
     queryKey: [...TOPICS.ownScores, client?.userId, board],
@@ -47,13 +47,13 @@ export function useOwnPlace<Place>(
 }
 
 export const useOwnRank = (board: Board): OwnRank['own'] | undefined =>
-  useOwnPlace(board, (client) => client.ownRank(filterOf(board)));
+  useOwnResult(board, (client) => client.ownRank(filterOf(board)));
 
 /** Every row of a review may ask, and one answer serves them all for this long. */
 const OWN_TAPE_FRESH_MS = 30_000;
 
 /** The operator's row on a tape's board. Undefined unless the server has told. */
 export const useOwnTape = (code: string | null): OwnTape | undefined =>
-  useOwnPlace(code, (client) => client.ownTape(code!), {
+  useOwnResult(code, (client) => client.ownTape(code!), {
     staleTime: OWN_TAPE_FRESH_MS,
   });

@@ -11,7 +11,7 @@ import { api } from '@/services/api/server';
 import { TOPICS } from '@/services/queryClient';
 
 import { useScorePages, type ScorePages } from './useScorePages';
-import { useOwnPlace } from './useScores';
+import { useOwnResult } from './useScores';
 
 /** An instructor leaves a board open while the class hands in. */
 const REFRESH_MS = 10_000;
@@ -42,10 +42,10 @@ export function useTapeBoard(code: string): TapeBoard {
     REFRESH_MS,
   );
   const size = useRefreshed([...key, 'size'], () => api.tapeBoardSize(code));
-  const place = useOwnPlace(code, (client) => client.ownTape(code), {
+  const result = useOwnResult(code, (client) => client.ownTape(code), {
     refetchInterval: REFRESH_MS,
   });
-  return { pages, size: size.data, own: place?.own };
+  return { pages, size: size.data, own: result?.own };
 }
 
 export const useTapeCopies = (code: string): UseQueryResult<TapeCopies> =>

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { autoNeedsConfirming, confirmingAuto } from '@/core/publishing';
 import { t } from '@/i18n';
-import { useAccount, useOperator } from '@/store/useAccount';
+import { useOperator } from '@/store/useAccount';
 import { useSettings } from '@/store/useSettings';
 
 import { Confirm } from '@/components/common/Confirm';
@@ -30,10 +30,9 @@ export function ConfirmAuto({
 }
 
 export function AutoPausedNotice(): ReactElement | null {
-  const userId = useAccount(({ profile }) => profile?.userId);
+  const userId = useOperator();
   const paused = useSettings(
-    ({ settings }) =>
-      userId !== undefined && autoNeedsConfirming(settings, userId),
+    ({ settings }) => userId !== null && autoNeedsConfirming(settings, userId),
   );
   const [asking, setAsking] = useState(false);
   return (

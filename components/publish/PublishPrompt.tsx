@@ -15,12 +15,6 @@ import { usePublishing } from '@/store/usePublishing';
 
 import { useConnection, usePublishState } from './usePublishState';
 
-const question = ({ total: count, setup }: Run, callsign: string): string =>
-  kindText(setup, 'ask', {
-    amount: kindText(setup, 'amount', { count }),
-    callsign,
-  });
-
 /** It stays open until the server has answered, so that a refusal is seen. */
 function PublishSheet({
   run,
@@ -43,11 +37,14 @@ function PublishSheet({
     if (done) askAbout(null);
   }, [done, askAbout]);
 
+  const amount = kindText(run.setup, 'amount', { count: run.total });
   const problem = error ? problemText(error) : state.wrong && state.text;
   const sent = isPending || isSuccess;
   return (
     <Sheet title={t('publish.askTitle')} onClose={close}>
-      <Words tone="secondary">{question(run, callsign)}</Words>
+      <Words tone="secondary">
+        {kindText(run.setup, 'ask', { amount, callsign })}
+      </Words>
       {problem && <Notice text={problem} />}
       <PillRow>
         <Pill

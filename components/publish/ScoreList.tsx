@@ -13,14 +13,14 @@ import { WhyWaiting } from './WhyWaiting';
 
 const SLOW_MS = 700;
 
-interface Props<Row> {
-  pages: ScorePages<Row>;
+interface Props<Listed> {
+  pages: ScorePages<Listed>;
   aside: ReactNode;
   above?: ReactNode;
   emptyText: string;
   /** Follows the reason why the list could not be fetched. */
   errorHint?: string;
-  renderRow: (row: Row, index: number) => ReactElement;
+  renderRow: (row: Listed, index: number) => ReactElement;
 }
 
 /** Below the rows, so that a list with more to come never looks finished. */
@@ -43,14 +43,14 @@ function ListEnd({ pages }: { pages: ScorePages<unknown> }): ReactNode {
 }
 
 /** Scores from the server, a page at a time, with the offline notice. */
-export function ScoreList<Row extends { id: string }>({
+export function ScoreList<Listed extends { id: string }>({
   pages,
   aside,
   above,
   emptyText,
   errorHint,
   renderRow,
-}: Props<Row>): ReactElement {
+}: Props<Listed>): ReactElement {
   const { rows, error, loading, refreshing } = pages;
   const cached = rows?.length ? t('leaderboard.cached') : undefined;
   return (

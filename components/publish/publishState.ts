@@ -26,7 +26,7 @@ export interface PublishState {
 }
 
 /** What the server has said of a run. */
-interface Findings {
+interface ServerAnswers {
   /** The operator has a row on the board of the run's tape. */
   hasTapeRow?: boolean;
   /** The server does not know the other account that holds the run. */
@@ -115,7 +115,7 @@ export function publishState(
   run: Run,
   pending: PendingPublish | null,
   connection: Connection,
-  { hasTapeRow, holderUnknown }: Findings = {},
+  { hasTapeRow, holderUnknown }: ServerAnswers = {},
 ): PublishState {
   const { profile } = connection;
   const never = whyUncounted(run, 'publishing');

@@ -23,7 +23,7 @@ export const sharedResultText = (tape: Tape, name: string, run: Run): string =>
     t('tape.message.result', {
       copied: run.total,
       calls: run.results.length,
-      wrong: t('tape.message.wrong', { count: wrongEntries(run) }),
+      wrong: t('leaderboard.tape.wrong', { count: wrongEntries(run) }),
     }),
     resultSquares(run),
     ...(run.heardBefore ? [t('tape.laterHearing')] : []),

@@ -13,6 +13,9 @@ export const wpmBandOf = (baseWpm: number): WpmBand =>
 
 export const PAGE_SIZE = { initial: 50, max: 200 } as const;
 
+/** Which rows of a list are asked for. */
+export type PageRange = { limit: number; offset: number };
+
 const wholeMs = z.int().min(0);
 
 /** A run's entries and holds, in the order of their coming. */

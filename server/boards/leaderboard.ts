@@ -2,11 +2,12 @@ import {
   scoreSchema,
   wpmBandOf,
   type OwnRank,
+  type PageRange,
   type Score,
 } from '@/core/api/scores';
 
 import type { Database } from '../db/tables';
-import type { Filter, Page } from '../scores/queries';
+import type { Filter } from '../scores/queries';
 import { readPublicScores, readScores } from '../scores/rows';
 import { boardOf, nameOf, type Board } from './board';
 import { countRows } from './counting';
@@ -44,7 +45,7 @@ function listFor(db: Database, filter: Filter) {
 export async function listLeaderboard(
   db: Database,
   filter: Filter,
-  { limit, offset }: Page,
+  { limit, offset }: PageRange,
 ): Promise<Score[]> {
   const page = listFor(db, filter)
     .select('arrival')

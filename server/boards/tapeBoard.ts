@@ -8,7 +8,7 @@ import {
 } from '@/core/api/tapes';
 
 import type { Database } from '../db/tables';
-import type { TapePage } from '../scores/queries';
+import type { TapeBoardRange } from '../scores/queries';
 import { readScores, type ScoreRow } from '../scores/rows';
 import { countRows } from './counting';
 
@@ -21,7 +21,7 @@ const rankedOn = (db: Database, tape: string) =>
 export async function listTapeBoard(
   db: Database,
   tape: string,
-  { limit, offset, unranked }: TapePage,
+  { limit, offset, unranked }: TapeBoardRange,
 ): Promise<TapeScore[]> {
   const page = (unranked ? scoresOn : rankedOn)(db, tape)
     .select('arrival')

@@ -10,17 +10,17 @@ import { COLUMNS, onEachBoard } from './board';
 export const BRACKET_POINTS = 100;
 
 /** Chooses one score, or all of one user's. With neither field it chooses all. */
-interface Which {
+interface ScoreChoice {
   id?: string;
   userId?: string;
 }
 
-const scoresIn = (db: Database, which: Which) =>
-  db.selectFrom('scores').where((eb) => eb.and(which));
+const scoresIn = (db: Database, choice: ScoreChoice) =>
+  db.selectFrom('scores').where((eb) => eb.and(choice));
 
 /** Scores that are on all the same boards are summed up together first. */
-const inGroups = (db: Database, which: Which) =>
-  scoresIn(db, which)
+const inGroups = (db: Database, choice: ScoreChoice) =>
+  scoresIn(db, choice)
     .where('tape', 'is', null)
     .select(COLUMNS)
     .groupBy(COLUMNS);
@@ -32,8 +32,8 @@ const inGroups = (db: Database, which: Which) =>
 const ARRIVALS = sql.lit(2 ** 32);
 const MERIT = sql`(total + 1) * ${ARRIVALS} - arrival`;
 
-async function raiseBests(db: Database, which: Which): Promise<void> {
-  const bests = inGroups(db, which)
+async function raiseBests(db: Database, choice: ScoreChoice): Promise<void> {
+  const bests = inGroups(db, choice)
     .select(['userId', sql`max(${MERIT})`.as('merit')])
     .groupBy('userId');
   await sql`
@@ -48,12 +48,12 @@ async function raiseBests(db: Database, which: Which): Promise<void> {
 
 async function countScores(
   db: Database,
-  which: Which,
+  choice: ScoreChoice,
   step: 1 | -1,
 ): Promise<void> {
   const bracket = sql`total / ${sql.lit(BRACKET_POINTS)}`;
   const counts = onEachBoard(
-    inGroups(db, which)
+    inGroups(db, choice)
       .select([bracket.as('bracket'), sql`count(*)`.as('scores')])
       .groupBy(bracket),
   );
@@ -71,10 +71,10 @@ async function countScores(
 
 async function countCopies(
   db: Database,
-  which: Which,
+  choice: ScoreChoice,
   step: 1 | -1,
 ): Promise<void> {
-  const played = await scoresIn(db, which)
+  const played = await scoresIn(db, choice)
     .select(['tape', 'copiedCalls'])
     .where('copiedCalls', '<>', '')
     .where('heardBefore', '=', 0)
@@ -100,28 +100,31 @@ async function countCopies(
 }
 
 /** Adds scores that have just been stored to the summaries. */
-export async function enterOnBoards(db: Database, which: Which): Promise<void> {
-  await raiseBests(db, which);
-  await countScores(db, which, 1);
-  await countCopies(db, which, 1);
+export async function enterOnBoards(
+  db: Database,
+  choice: ScoreChoice,
+): Promise<void> {
+  await raiseBests(db, choice);
+  await countScores(db, choice, 1);
+  await countCopies(db, choice, 1);
 }
 
 /** Deletes one user's scores. Their next highest take the places left empty. */
 export async function deleteFromBoards(
   db: Database,
-  which: Which & { userId: string },
+  choice: ScoreChoice & { userId: string },
 ): Promise<void> {
-  const { userId } = which;
-  await countScores(db, which, -1);
-  await countCopies(db, which, -1);
+  const { userId } = choice;
+  await countScores(db, choice, -1);
+  await countCopies(db, choice, -1);
   const { numDeletedRows: bestsLost } = await db
     .deleteFrom('boardBests')
     .where('userId', '=', userId)
-    .where('arrival', 'in', scoresIn(db, which).select('arrival'))
+    .where('arrival', 'in', scoresIn(db, choice).select('arrival'))
     .executeTakeFirstOrThrow();
   await db
     .deleteFrom('scores')
-    .where((eb) => eb.and(which))
+    .where((eb) => eb.and(choice))
     .execute();
   if (bestsLost > 0) await raiseBests(db, { userId });
 }

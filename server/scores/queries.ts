@@ -26,14 +26,13 @@ const page = {
 
 /** The query string of `GET /me/scores`. */
 export const pageSchema = querySchema(page);
-export type Page = z.infer<typeof pageSchema>;
 
 /** The query string of a tape's board. */
 export const tapePageSchema = querySchema({
   ...page,
   unranked: z.stringbool().default(false),
 });
-export type TapePage = z.infer<typeof tapePageSchema>;
+export type TapeBoardRange = z.infer<typeof tapePageSchema>;
 
 /** The filters of `GET /scores` and `GET /me/rank`. */
 export const filterSchema = querySchema({

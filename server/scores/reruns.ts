@@ -18,13 +18,13 @@ import { impossibleRecord, verify, type Findings } from './verify';
 type Job = { submission: Submission } | { tape: Tape };
 
 /** An error loses its class between threads, so a refusal travels as plain data. */
-type Outcome =
+type JobResult =
   { value: unknown } | { status: number; message: string } | { error: unknown };
 
 /** Does a job. It is never given another before it has finished. */
-export type Rerunner = (job: Job) => Outcome | Promise<Outcome>;
+export type Rerunner = (job: Job) => JobResult | Promise<JobResult>;
 
-export function onThisThread(job: Job): Outcome {
+export function onThisThread(job: Job): JobResult {
   try {
     return {
       value:
@@ -74,10 +74,10 @@ export interface Reruns {
 export function rerunsBy(rerunner: Rerunner): Reruns {
   const inTurn = takingTurns(1, POST_WAIT_MS);
   async function run<Value>(request: FastifyRequest, job: Job): Promise<Value> {
-    const outcome = await inTurn(request, async () => rerunner(job));
-    if ('value' in outcome) return outcome.value as Value;
-    if ('error' in outcome) throw outcome.error;
-    throw new HttpError(outcome.status, outcome.message);
+    const result = await inTurn(request, async () => rerunner(job));
+    if ('value' in result) return result.value as Value;
+    if ('error' in result) throw result.error;
+    throw new HttpError(result.status, result.message);
   }
   return {
     verify: (request, submission) => run(request, { submission }),

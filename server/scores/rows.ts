@@ -43,9 +43,9 @@ const scoresAmong = <From, Name extends keyof From>(
     .orderBy('arrival')
     .$narrowType<{ callsign: string }>();
 
-const decoded = <Row extends Pick<Tables['scores'], 'setup' | 'replayed'>>(
-  row: Row,
-): Omit<Row, 'setup' | 'replayed'> & Pick<Score, 'setup' | 'replayed'> => ({
+const decoded = <Stored extends Pick<Tables['scores'], 'setup' | 'replayed'>>(
+  row: Stored,
+): Omit<Stored, 'setup' | 'replayed'> & Pick<Score, 'setup' | 'replayed'> => ({
   ...row,
   setup: JSON.parse(row.setup ?? 'null'),
   replayed: row.replayed === 1,

@@ -4,6 +4,7 @@ import {
   ownScoreSchema,
   wpmBandOf,
   type OwnScore,
+  type PageRange,
   type RunState,
   type Submission,
 } from '@/core/api/scores';
@@ -13,7 +14,6 @@ import { findTapeRow, hasHandedIn } from '../boards/tapeBoard';
 import { deleteFromBoards, enterOnBoards } from '../boards/upkeep';
 import type { Database } from '../db/tables';
 import { now } from '../db/timestamp';
-import type { Page } from './queries';
 import { readScores } from './rows';
 import type { Findings } from './verify';
 
@@ -101,7 +101,7 @@ export function storeScore(
 export async function listOwnScores(
   db: Database,
   userId: string,
-  { limit, offset }: Page,
+  { limit, offset }: PageRange,
 ): Promise<OwnScore[]> {
   const page = db
     .selectFrom('scores')

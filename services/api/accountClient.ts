@@ -15,6 +15,7 @@ import {
   runStateSchema,
   type OwnRank,
   type OwnScore,
+  type PageRange,
   type RunState,
   type ScoreFilter,
   type Submission,
@@ -22,7 +23,6 @@ import {
 import { ownTapeSchema, type OwnTape } from '@/core/api/tapes';
 
 import { isErrorReply } from './failure';
-import type { Page } from './paging';
 import { TIMEOUT_MS, type Transport } from './transport';
 
 const noContent = z.literal('');
@@ -30,7 +30,7 @@ const noContent = z.literal('');
 /** What a request did to the server's lists of scores. */
 export type ScoresChange = 'altered' | 'deleted';
 
-interface Link {
+interface Connection {
   send: Transport;
   onRefused(): Promise<void>;
   onChange(change: ScoresChange): void;
@@ -44,7 +44,7 @@ export class AccountClient {
   constructor(
     readonly userId: string,
     readonly token: string,
-    private readonly link: Link,
+    private readonly connection: Connection,
   ) {}
 
   async signOut(): Promise<void> {
@@ -92,7 +92,7 @@ export class AccountClient {
     }
   }
 
-  ownScores(params: Page): Promise<OwnScore[]> {
+  ownScores(params: PageRange): Promise<OwnScore[]> {
     return this.call(z.array(ownScoreSchema), { url: '/me/scores', params });
   }
 
@@ -119,13 +119,13 @@ export class AccountClient {
   ): Promise<T> {
     const headers = { Authorization: `Bearer ${this.token}` };
     try {
-      const answer = await this.link.send(reply, { ...request, headers });
-      if (change) this.link.onChange(change);
+      const answer = await this.connection.send(reply, { ...request, headers });
+      if (change) this.connection.onChange(change);
       return answer;
     } catch (error) {
-      if (isErrorReply(error, 401)) await this.link.onRefused();
+      if (isErrorReply(error, 401)) await this.connection.onRefused();
       // The server may have done it although its reply was lost.
-      else if (change) this.link.onChange('altered');
+      else if (change) this.connection.onChange('altered');
       throw error;
     }
   }

@@ -47,7 +47,7 @@ export function setbackFrom(
 }
 
 /** Makes an entry wait, for longer the more attempts it has made. */
-export const putOff = (
+export const withWait = (
   entry: PendingPublish,
   setback: Setback,
   now: number,
@@ -58,14 +58,14 @@ export const putOff = (
 });
 
 /** Ends an entry's own wait. Only the clock ends the server's pause. */
-export const hurried = (entry: PendingPublish): PendingPublish => ({
+export const withoutWait = (entry: PendingPublish): PendingPublish => ({
   ...entry,
   retryAt: 0,
 });
 
 /** Retry also gives an entry that has failed for good a fresh set of attempts. */
 export const retried = (entry: PendingPublish): PendingPublish =>
-  hurried(stageOf(entry) === 'failed' ? { ...entry, attempts: 0 } : entry);
+  withoutWait(stageOf(entry) === 'failed' ? { ...entry, attempts: 0 } : entry);
 
 /** The times at which an entry's waits end. One that has given up has none. */
 export const deadlinesOf = (entry: PendingPublish): number[] =>

@@ -9,7 +9,12 @@ import {
   type Existence,
   type SignedIn,
 } from '@/core/api/account';
-import { scoreSchema, type Score, type ScoreFilter } from '@/core/api/scores';
+import {
+  scoreSchema,
+  type PageRange,
+  type Score,
+  type ScoreFilter,
+} from '@/core/api/scores';
 import {
   tapeBoardSizeSchema,
   tapeCopiesSchema,
@@ -21,10 +26,9 @@ import {
 
 import { AccountClient, type ScoresChange } from './accountClient';
 import { isErrorReply } from './failure';
-import type { Page } from './paging';
 import { TIMEOUT_MS, transportTo, type Transport } from './transport';
 
-/** A sign-in that a busy server keeps putting off is given up after this. */
+/** A sign-in that a busy server keeps deferring is given up after this. */
 const PATIENCE_MS = 120_000;
 
 const tapePath = (code: string): string => `/tapes/${encodeURIComponent(code)}`;
@@ -76,13 +80,13 @@ export class ApiClient {
     return this.send(existenceSchema, { url });
   }
 
-  leaderboard(filter: ScoreFilter, page: Page): Promise<Score[]> {
+  leaderboard(filter: ScoreFilter, page: PageRange): Promise<Score[]> {
     const params = { ...filter, algoVersion: ALGO_VERSION, ...page };
     return this.send(z.array(scoreSchema), { url: '/scores', params });
   }
 
   /** The ranked rows come first, and the later hearings follow. */
-  tapeScores(code: string, page: Page): Promise<TapeScore[]> {
+  tapeScores(code: string, page: PageRange): Promise<TapeScore[]> {
     const params = { ...page, unranked: true };
     return this.send(z.array(tapeScoreSchema), {
       url: `${tapePath(code)}/scores`,

@@ -1,21 +1,16 @@
-import { PAGE_SIZE } from '@/core/api/scores';
-
-export interface Page {
-  limit: number;
-  offset: number;
-}
+import { PAGE_SIZE, type PageRange } from '@/core/api/scores';
 
 /** A score published between two requests pushes a row into both pages. */
-export const withoutRepeats = <Row extends { id: string }>(
-  pages: Row[][],
-): Row[] => [...new Map(pages.flat().map((row) => [row.id, row])).values()];
+export const withoutRepeats = <Listed extends { id: string }>(
+  pages: Listed[][],
+): Listed[] => [...new Map(pages.flat().map((row) => [row.id, row])).values()];
 
 /** Fetches a whole list, in the largest pages that the server gives. */
-export async function everyRow<Row extends { id: string }>(
-  fetchPage: (page: Page) => Promise<Row[]>,
-): Promise<Row[]> {
+export async function everyRow<Listed extends { id: string }>(
+  fetchPage: (page: PageRange) => Promise<Listed[]>,
+): Promise<Listed[]> {
   const limit = PAGE_SIZE.max;
-  const pages: Row[][] = [];
+  const pages: Listed[][] = [];
   do pages.push(await fetchPage({ limit, offset: pages.length * limit }));
   while (pages.at(-1)!.length === limit);
   return withoutRepeats(pages);

@@ -22,7 +22,7 @@ const runOf = (score: OwnScore): RunRef => ({ ...score, id: score.runId });
 const publicationIn = ({ score }: RunState): Publication =>
   score ? publishedAs(score.id) : REMOVED;
 
-/** Tells whether nothing has been published or removed between two readings. */
+/** Tells whether nothing has been published or removed between two loads of a run. */
 const isUnchanged = (before: Run, now: Run): boolean =>
   before.owner === now.owner &&
   before.remoteId === now.remoteId &&

@@ -14,10 +14,10 @@ import type { AccountClient } from './accountClient';
 import {
   asOf,
   deadlinesOf,
-  hurried,
+  withoutWait,
   isFinal,
   LONGEST_PAUSE_MS,
-  putOff,
+  withWait,
   retried,
   setbackFrom,
   stageOf,
@@ -70,7 +70,7 @@ export class Publisher {
       if (!client) return;
       const entries = await this.parts.queue.entriesOf(client.userId);
       const waiting = entries.filter(({ retryAt }) => retryAt > 0);
-      await this.updateAll(waiting, hurried);
+      await this.updateAll(waiting, withoutWait);
       await this.sendDue();
     });
   }
@@ -178,7 +178,7 @@ export class Publisher {
       const setback = setbackFrom(error, now);
       // Two tabs that make the same attempt count it once.
       await queue.update(ref, (entry) =>
-        putOff({ ...entry, attempts: attempts + 1 }, setback, now),
+        withWait({ ...entry, attempts: attempts + 1 }, setback, now),
       );
       await this.share(userId, setback);
       return true;
@@ -191,7 +191,7 @@ export class Publisher {
     const at = (stage: EntryStage): PendingPublish[] =>
       entries.filter((entry) => stageOf(entry) === stage);
     const now = Date.now();
-    await this.updateAll(at('due'), (entry) => putOff(entry, setback, now));
+    await this.updateAll(at('due'), (entry) => withWait(entry, setback, now));
     if (setback.notBefore === 0) return;
     await this.updateAll(at('waiting'), (entry) => ({ ...entry, ...setback }));
   }
