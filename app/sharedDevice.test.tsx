@@ -99,6 +99,18 @@ test('Home leads to a run that waits for an account that the server does not kno
   expectText('Published');
 });
 
+test("a tape's page offers a result that was published on a database that has gone", async () => {
+  const tape = newTape();
+  server.unknown = ['gone'];
+  await store(tape, { owner: 'gone', published: true, remoteId: 'lost' });
+  await store(tape, { owner: 'bob' });
+  await signIn();
+  await openRun(tape);
+  expect(screen.queryByText('Published')).toBeNull();
+  await pressButton('Yes, publish');
+  expectText('Published');
+});
+
 test("a guest's run is not called the next operator's own", async () => {
   await store(newTape(), { owner: null });
   await signIn();

@@ -6,6 +6,7 @@ import { Scroll } from '@/components/common/Scroll';
 import { Waiting } from '@/components/common/Waiting';
 import { Words } from '@/components/common/Words';
 import { viewOf } from '@/components/kinds';
+import { PublishCard } from '@/components/publish/PublishCard';
 import { Outcome } from '@/components/review/Outcome';
 import { HomeButton, ReviewActions } from '@/components/review/ReviewActions';
 import { RunReview } from '@/components/review/RunReview';
@@ -16,6 +17,7 @@ import { useReviewedRun } from '@/hooks/useReviewedRun';
 import { useFollowsRun } from '@/hooks/useRunLifecycle';
 import { t } from '@/i18n';
 import { momentText } from '@/i18n/format';
+import { hasServer } from '@/services/api/server';
 import { useOperator } from '@/store/useAccount';
 
 export function ReviewScreen({
@@ -38,6 +40,7 @@ export function ReviewScreen({
         <Scroll>
           {unsaved && <UnsavedNotice />}
           <Outcome run={run} />
+          {hasServer && run.complete && !unsaved && <PublishCard run={run} />}
           <Words tone="secondary">{hidden}</Words>
         </Scroll>
       ) : run ? (
