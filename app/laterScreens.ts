@@ -3,7 +3,7 @@
 // may import this, and only by import().
 export { ExerciseHelp } from '@/components/exercises/ExerciseHelp';
 export { ExerciseList } from '@/components/exercises/ExerciseList';
-export { TapeStandings } from '@/components/tape/TapeStandings';
+export { TapeBoard } from '@/components/tape/TapeBoard';
 
 export { AboutScreen } from './screens/AboutScreen';
 export { AccountScreen } from './screens/AccountScreen';

@@ -1,8 +1,8 @@
 import { isPublishable, isRanked } from '@/core/kinds';
 
-import type { ScoreFilter } from './api/scores';
+import { WPM_BANDS, type ScoreFilter } from './api/scores';
 import type { Publication, Run, Unlisted } from './run';
-import type { Consent } from './settings';
+import { setupSchema, type Consent } from './settings';
 
 /** The accounts that have confirmed automatic publishing since it was turned on. */
 const confirmedBy = (consent: Consent): string[] =>
@@ -86,3 +86,11 @@ export type BoardLink = Pick<
   ScoreFilter,
   'callers' | 'wpmBand' | 'runLengthSec'
 > & { view?: BoardView };
+
+/** A link's filters. An address can hold anything, so one that no run can match is Any. */
+export const filtersIn = (link: BoardLink): BoardLink => ({
+  callers: setupSchema.shape.callers.safeParse(link.callers).data,
+  wpmBand: WPM_BANDS.find((band) => band === link.wpmBand),
+  runLengthSec: setupSchema.shape.runLengthSec.safeParse(link.runLengthSec)
+    .data,
+});

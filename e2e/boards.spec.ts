@@ -80,3 +80,12 @@ test("a tape's open board fills by itself, marks a later hearing, and gives its 
     `${run.record.log[0].text}2 of 2`,
   );
 });
+
+test('a filter that no run can have is taken as Any', async ({ app, page }) => {
+  const reply = page.waitForResponse('**/scores?*');
+  await page.goto('/leaderboard?callers=99&wpmBand=fast&runLengthSec=120');
+  expect((await reply).status()).toBe(200);
+  await expect(app.button('Callers: Any')).toBeVisible();
+  await expect(app.button('Length: 2:00')).toBeVisible();
+  await expect(app.button('Retry')).toHaveCount(0);
+});

@@ -236,6 +236,21 @@ test('a made tape is kept unplayed, and can be named, taken off the list and pas
   await expect(app.id('kept-tape')).not.toContainText('1b');
 });
 
+test('on a small phone, Board on Review opens with the board in view', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await app.open(SHORT);
+  await app.signUp();
+  await app.id('open-tapes').click();
+  await app.button('New tape from my setup').click();
+  await playTape(app, []);
+  await publish(app);
+  await app.button('Board').click();
+  await expect(app.id('score-row')).toBeInViewport({ ratio: 1 });
+});
+
 test('a newcomer goes from a link to sound in one tap', async ({
   app,
   page,

@@ -32,7 +32,7 @@ export type StackRoutes = {
   /** Opens at the chosen exercise unless it is given a course. */
   Exercises: { course: string } | undefined;
   Tapes: undefined;
-  Tape: { code: string; name?: string };
+  Tape: { code: string; name?: string; show?: 'board' };
   CallLists: undefined;
   Backup: undefined;
   Account: undefined;

@@ -18,13 +18,15 @@ import { AwaitingScreens, useLaterScreens } from '../later';
 function TapePage({
   tape,
   linkedName,
+  boardFirst,
 }: {
   tape: Tape;
   linkedName?: string;
+  boardFirst: boolean;
 }): ReactElement {
   const name = useKeptName(tape, linkedName);
   const { heard = false } = useTapeHistory(tape).data ?? {};
-  const Standings = useLaterScreens()?.TapeStandings;
+  const TapeBoard = useLaterScreens()?.TapeBoard;
   const card = <TapeCard tape={tape} name={name} heard={heard} />;
   return (
     <Page
@@ -39,8 +41,8 @@ function TapePage({
         />
       }
     >
-      {Standings ? (
-        <Standings tape={tape} above={card} />
+      {TapeBoard ? (
+        <TapeBoard tape={tape} card={card} boardFirst={boardFirst} />
       ) : (
         <AwaitingScreens above={card} />
       )}
@@ -56,7 +58,12 @@ export function TapeScreen({
   const { tape, problem } = playableTape(route.params.code);
   if (tape)
     return (
-      <TapePage key={tape.code} tape={tape} linkedName={route.params.name} />
+      <TapePage
+        key={tape.code}
+        tape={tape}
+        linkedName={route.params.name}
+        boardFirst={route.params.show === 'board'}
+      />
     );
   return (
     <Page title={t('tape.title')}>

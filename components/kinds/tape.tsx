@@ -47,7 +47,12 @@ export const tape: KindView = {
   openGroup: openPage,
   GroupButton,
   deletionText: (run) => (isFirstHearing(run) ? t('tape.staysHeard') : ''),
-  openBoard: openPage,
+  openBoard: (stack, { setup }) =>
+    stack.navigate(
+      'Tape',
+      { code: setup.tape ?? '', show: 'board' },
+      { pop: true },
+    ),
   whyHidden(run, operator) {
     if (!isHearing(run))
       return t('tape.hidden.noHearing', { seconds: HEARING_SEC });

@@ -6,7 +6,12 @@ import { OwnRankCard } from '@/components/publish/OwnRankCard';
 import { scoreDetail } from '@/components/publish/scoreDetail';
 import { ScoreList } from '@/components/publish/ScoreList';
 import { ScoreRow } from '@/components/publish/ScoreRow';
-import { BOARD_VIEWS, type BoardLink, type BoardView } from '@/core/publishing';
+import {
+  BOARD_VIEWS,
+  filtersIn,
+  type BoardLink,
+  type BoardView,
+} from '@/core/publishing';
 import type { Setup } from '@/core/settings';
 import { useLeaderboard, useOwnRank, type Board } from '@/hooks/useScores';
 import { t } from '@/i18n';
@@ -30,8 +35,7 @@ interface Props {
 }
 
 export function Rankings({ link, onChange, setup }: Props): ReactElement {
-  const { callers, wpmBand, runLengthSec } = link;
-  const filter = { callers, wpmBand, runLengthSec };
+  const filter = filtersIn(link);
   const view = BOARD_VIEWS.find((each) => each === link.view) ?? 'top';
   const boards: Record<BoardView, Board> = {
     top: { ...filter, ...RANKED },

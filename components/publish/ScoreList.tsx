@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { List } from '@/components/common/List';
 import { Notice } from '@/components/common/Notice';
@@ -8,6 +9,7 @@ import { Spinner } from '@/components/common/Waiting';
 import { Words } from '@/components/common/Words';
 import type { ScorePages } from '@/hooks/useScorePages';
 import { t } from '@/i18n';
+import { layout } from '@/theme/look';
 
 import { WhyWaiting } from './WhyWaiting';
 
@@ -17,6 +19,7 @@ interface Props<Listed> {
   pages: ScorePages<Listed>;
   aside: ReactNode;
   above?: ReactNode;
+  below?: ReactNode;
   emptyText: string;
   /** Follows the reason why the list could not be fetched. */
   errorHint?: string;
@@ -47,6 +50,7 @@ export function ScoreList<Listed extends { id: string }>({
   pages,
   aside,
   above,
+  below,
   emptyText,
   errorHint,
   renderRow,
@@ -59,7 +63,12 @@ export function ScoreList<Listed extends { id: string }>({
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => renderRow(item, index)}
       onEndReached={error || pages.nextError ? undefined : pages.loadNext}
-      ListFooterComponent={<ListEnd pages={pages} />}
+      ListFooterComponent={
+        <View style={layout.stack}>
+          <ListEnd pages={pages} />
+          {below}
+        </View>
+      }
       aside={aside}
       above={
         <>

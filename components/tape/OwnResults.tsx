@@ -6,12 +6,13 @@ import { useRunRows } from '@/components/setup/useRunRows';
 import type { GroupIndex, RunSummary } from '@/core/bests/group';
 import { isAccount } from '@/core/publishing';
 import { isFirstHearing } from '@/core/tape/hearing';
+import type { Tape } from '@/core/tape/tape';
 import { useUnknownAccounts } from '@/hooks/publishQueries';
+import { useTapeHistory } from '@/hooks/useTape';
 import { t } from '@/i18n';
 import { useOperator } from '@/store/useAccount';
 
-/** The operator's runs of a tape, and then those that the operator could claim. */
-export function OwnResults({ index }: { index: GroupIndex }): ReactElement {
+function ResultLists({ index }: { index: GroupIndex }): ReactElement {
   const operator = useOperator();
   const { rowFor, confirmation } = useRunRows(index);
   // A guest's practice makes no request.
@@ -42,4 +43,10 @@ export function OwnResults({ index }: { index: GroupIndex }): ReactElement {
       {confirmation}
     </>
   );
+}
+
+/** The operator's runs of a tape, and then those that the operator could claim. */
+export function OwnResults({ tape }: { tape: Tape }): ReactNode {
+  const index = useTapeHistory(tape).data?.index;
+  return index && <ResultLists index={index} />;
 }

@@ -3,18 +3,24 @@ import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/common/Notice';
 import { Pill } from '@/components/common/Pill';
+import { PillRow } from '@/components/common/PillRow';
 import { problemText } from '@/components/common/problemText';
 import { Scroll } from '@/components/common/Scroll';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { Words } from '@/components/common/Words';
+import { OwnRankCard } from '@/components/publish/OwnRankCard';
+import { ScoreList } from '@/components/publish/ScoreList';
+import { ScoreRow } from '@/components/publish/ScoreRow';
 import {
   rankAt,
   type OwnTape,
   type TapeBoardSize,
   type TapeScore,
 } from '@/core/api/tapes';
-import { readTapeCode } from '@/core/tape/readCode';
+import type { Tape } from '@/core/tape/tape';
+import { useCallCount } from '@/hooks/useTape';
 import { useTapeBoard } from '@/hooks/useTapeBoard';
+import { useWide } from '@/hooks/useWidth';
 import { t } from '@/i18n';
 import { dotted } from '@/i18n/format';
 import { boardCsv } from '@/services/api/boardCsv';
@@ -22,16 +28,16 @@ import { api, hasServer } from '@/services/api/server';
 import { shareFile } from '@/services/device/files';
 
 import { CallCounts } from './CallCounts';
-import { OwnRankCard } from './OwnRankCard';
-import { ScoreList } from './ScoreList';
-import { ScoreRow } from './ScoreRow';
+import { OwnResults } from './OwnResults';
+import { SoundCheck } from './SoundCheck';
+import { useBoardHearing } from './useBoardHearing';
 
 interface Props {
-  code: string;
-  /** How many calls the tape has, once that is known. */
-  calls?: number;
-  /** The rest of the tape's page, which a wide window shows beside the board. */
-  above: ReactElement;
+  tape: Tape;
+  /** Says what the tape is. A wide window shows it beside the board. */
+  card: ReactElement;
+  /** A narrow window then shows the card below the board, not above it. */
+  boardFirst: boolean;
 }
 
 const copiesText = (
@@ -79,15 +85,21 @@ function ExportBoard({ code }: { code: string }): ReactElement {
   );
 }
 
-function ServedBoard({ code, calls, above }: Props): ReactElement {
+function ServedBoard({ tape, card, boardFirst }: Props): ReactElement {
+  const { code } = tape;
   const { pages, size, own } = useTapeBoard(code);
-  const isMade = !readTapeCode(code).tape?.daily;
+  const calls = useCallCount(tape);
+  const isCardLast = !useWide() && boardFirst;
+  useBoardHearing(code);
   return (
     <ScoreList
+      // A page that was already open starts again from its top.
+      key={String(isCardLast)}
       pages={pages}
       emptyText={t('leaderboard.tape.empty')}
       errorHint={t('leaderboard.tape.stillPlays')}
-      aside={above}
+      aside={!isCardLast && card}
+      below={isCardLast && card}
       above={
         <>
           <SectionLabel>{t('leaderboard.tape.title')}</SectionLabel>
@@ -104,11 +116,10 @@ function ServedBoard({ code, calls, above }: Props): ReactElement {
                   {sizeText(size)}
                 </Words>
               )}
-              {isMade && <CallCounts code={code} />}
-              <ExportBoard code={code} />
-              <Words as="caption" tone="muted">
-                {t('leaderboard.selfDeclared')}
-              </Words>
+              <PillRow>
+                {!tape.daily && <CallCounts code={code} />}
+                <ExportBoard code={code} />
+              </PillRow>
             </>
           )}
         </>
@@ -124,15 +135,18 @@ function ServedBoard({ code, calls, above }: Props): ReactElement {
   );
 }
 
-/** The list that fills a tape's page. */
-export function TapeBoard(props: Props): ReactElement {
-  if (hasServer) return <ServedBoard {...props} />;
-  return (
-    <Scroll>
-      {props.above}
-      <Words as="small" tone="muted">
-        {t('leaderboard.tape.noServer')}
-      </Words>
-    </Scroll>
+/** Fills a tape's page: its card, the operator's results, the sound check and the board. */
+export function TapeBoard({ tape, card, boardFirst }: Props): ReactElement {
+  const cards = (
+    <>
+      {card}
+      <OwnResults tape={tape} />
+      <SoundCheck />
+    </>
+  );
+  return hasServer ? (
+    <ServedBoard tape={tape} card={cards} boardFirst={boardFirst} />
+  ) : (
+    <Scroll>{cards}</Scroll>
   );
 }
