@@ -20,9 +20,9 @@ import { Catalogue, type Step } from './catalogue';
 import { improves, runIn, type IncomingRun } from './incomingRuns';
 import { prefixOf, refIn, runKey } from './keys';
 import type { Tabs } from './otherTabs';
-import { inBatches, type Loaded, type Rows } from './rows';
-import { isCheckpoint, packRun } from './runRow';
 import type { RecoveryCopies } from './recoveryCopies';
+import { inBatches, type Loaded, type Rows } from './rows';
+import { packRun } from './runRow';
 
 type Amendment = Partial<Publication & Pick<Run, 'owner' | 'heardBefore'>>;
 
@@ -40,8 +40,6 @@ const keyOf = (run: RunRef): string => runKey('run', run);
 export class History {
   private readonly catalogue: Catalogue;
   private readonly listeners = new Set<(change: HistoryChange) => void>();
-  /** The latest checkpoint of each run that is waiting for the lock. */
-  private readonly checkpoints = new Map<string, Run>();
 
   constructor(
     private readonly rows: Rows,
@@ -68,19 +66,15 @@ export class History {
     if (run.ending !== 'unfinished') this.recoveryCopies?.drop(keyOf(run));
   }
 
-  /**
-   * Updates a run in progress, but never replaces a finished or deleted one.
-   * Checkpoints that wait for the lock together become one write of the latest.
-   */
+  /** Updates a run in progress, but never replaces a finished or deleted one. */
   async checkpoint(run: Run): Promise<void> {
     this.recoveryCopies?.keep(run);
-    this.checkpoints.set(run.id, run);
-    await this.rows.exclusive(async () => {
-      const latest = this.checkpoints.get(run.id);
-      this.checkpoints.delete(run.id);
-      if (latest)
-        await this.rows.write(keyOf(run), packRun(latest), isCheckpoint);
-    });
+    await this.rows.exclusive(() =>
+      this.rows.writeMany(
+        [[keyOf(run), packRun(run)]],
+        ({ value }) => value?.ending === 'unfinished',
+      ),
+    );
   }
 
   /**
@@ -89,7 +83,6 @@ export class History {
    */
   async recoverRuns(): Promise<Run[]> {
     const copies = this.recoveryCopies?.all() ?? [];
-    if (copies.length === 0) return [];
     try {
       await this.add(copies);
     } catch {

@@ -76,22 +76,12 @@ export class Rows {
     return kept;
   }
 
-  /**
-   * Sets these fields of a row, and keeps any others that it has. Returns
-   * false, and writes nothing, if `when` rejects the present row.
-   */
-  async write(
-    key: string,
-    fields: object,
-    when: (present: StoredRow | undefined) => boolean = () => true,
-  ): Promise<boolean> {
-    const written = await this.writeMany([[key, fields]], ({ value }) =>
-      when(value),
-    );
-    return written.length > 0;
+  /** Sets these fields of a row, and keeps any others that it has. */
+  async write(key: string, fields: object): Promise<void> {
+    await this.writeMany([[key, fields]]);
   }
 
-  /** Writes as `write` does, and returns the keys of the rows written. */
+  /** Writes each row whose present state `when` accepts, and returns their keys. */
   async writeMany(
     rows: [key: string, fields: object][],
     when: (present: Loaded<StoredRow>, key: string) => boolean = () => true,

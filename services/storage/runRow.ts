@@ -137,5 +137,3 @@ export const packRun = ({ complete, entries, ...run }: Run): StoredRow => ({
 });
 
 /** Whether a row, read without validating its callers, is only a checkpoint. */
-export const isCheckpoint = (row: StoredRow | undefined): boolean =>
-  row?.ending === 'unfinished';
