@@ -75,9 +75,12 @@ test('a file is previewed before it is saved, and a bad one changes nothing', as
     'net.csv',
     'Call,Name,Guest\nN3QQ,Cy,G3YY\nW4RR,Di,F5ZZ',
   );
-  await expect(app.text('4 calls')).toBeVisible();
-  await page.getByRole('switch', { name: 'Column 3: Guest' }).click();
   await expect(app.text(/not taken: G3YY, F5ZZ/)).toBeVisible();
+  const guests = page.getByRole('switch', { name: 'Column 3: Guest' });
+  await guests.click();
+  await expect(app.text('4 calls')).toBeVisible();
+  await guests.click();
+  await expect(app.text('2 calls')).toBeVisible();
   await page.getByRole('switch', { name: 'Column 1: Call' }).click();
   await expect(app.text(/at least one column/)).toBeVisible();
   await app.button('Save list').click();

@@ -13,17 +13,14 @@ import { retrySaving } from '@/store/endRun';
 import { useHistory } from '@/store/useHistory';
 
 interface Props {
-  /** How many ended runs storage has refused, or that it is the one on screen. */
+  /** Which of the refused runs to speak of, if not all: how many, or the one on screen. */
   unsaved?: number | 'thisRun';
 }
 
-function titleFor(unsaved: number | 'thisRun'): string {
-  if (unsaved === 'thisRun') return t('storage.unsaved.thisRun');
-  return t('storage.unsaved.title', { count: unsaved });
-}
-
 /** Says that runs are not being saved, and why. It never offers to delete any. */
-export function SavingNotice({ unsaved = 0 }: Props): ReactElement | null {
+export function SavingNotice(props: Props): ReactElement | null {
+  const refusedCount = useHistory((state) => state.unsaved.length);
+  const { unsaved = refusedCount } = props;
   const { data: fault, refetch } = useStorageFault();
   const stack = useStack();
   const route = useRoute();
@@ -47,12 +44,16 @@ export function SavingNotice({ unsaved = 0 }: Props): ReactElement | null {
   if (!fault && !unsaved) return null;
   const full = isFull(fault);
   const sentences = [
-    unsaved && t('storage.unsaved.text'),
     fault && t(full ? 'storage.full.text' : 'storage.failed', { fault }),
+    unsaved && t('storage.unsaved.text'),
   ];
   return (
     <Notice
-      title={titleFor(unsaved)}
+      title={
+        unsaved === 'thisRun'
+          ? t('storage.unsaved.thisRun')
+          : t('storage.unsaved.title', { count: unsaved })
+      }
       text={sentences.filter(Boolean).join(' ')}
       onAction={retry}
       testID="storage-notice"

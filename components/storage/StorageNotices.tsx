@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import { runSettingsOf } from '@/core/kinds';
 import { useBestIsRead } from '@/hooks/historyQueries';
-import { useHistory } from '@/store/useHistory';
 import { useSettings } from '@/store/useSettings';
 
 import { ErasedNotice } from './ErasedNotice';
@@ -13,11 +12,10 @@ import { SettingsNotice } from './SettingsNotice';
 export function StorageNotices(): ReactElement {
   const settings = useSettings((state) => state.settings);
   const bestIsRead = useBestIsRead(runSettingsOf(settings));
-  const count = useHistory(({ unsaved }) => unsaved.length);
   return (
     <>
       <ErasedNotice />
-      {bestIsRead && <SavingNotice unsaved={count} />}
+      {bestIsRead && <SavingNotice />}
       <SettingsNotice />
     </>
   );
