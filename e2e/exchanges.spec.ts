@@ -41,7 +41,7 @@ test('Home says that a European roster has nobody to call a park', async ({
   app,
 }) => {
   await importHistory(app, 'state');
-  await expect(app.text(/Only stations in the US and Canada/)).toBeVisible();
+  await expect(app.text(/needs stations in the US or Canada/)).toBeVisible();
   await expect(app.id('start-run')).toHaveCount(0);
   await app.button('Use the contest calls').click();
   await app.start();

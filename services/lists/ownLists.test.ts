@@ -2,15 +2,19 @@ import { createHash } from 'node:crypto';
 import { expect, test } from 'vitest';
 
 import { addsTo, listCopySchema } from '@/core/calls/ownList';
+import { readCalls } from '@/core/calls/readCalls';
+import { atOnce } from '@/core/calls/steps';
 import { driverOf } from '@/core/kinds';
 import { upTo } from '@/core/numbers';
 import { DEFAULT_RUN_SETTINGS as settings } from '@/core/settings';
+import { directoryOf } from '@/data/exchangeList';
 import { filesIn } from '@/tools/simulation/callFiles';
 
 import { betweenFrames } from './betweenFrames';
 import { OwnLists } from './ownLists';
 import callsOnly from './testing/callsOnly.json';
 import withFacts from './testing/withFacts.json';
+import withSections from './testing/withSections.json';
 
 const sha256Of = async (text) =>
   createHash('sha256').update(text).digest('hex');
@@ -92,6 +96,7 @@ const filesOf = (sample) => new Map(Object.entries(sample.files));
 test.each([
   ['1.1', callsOnly],
   ['1.2', withFacts],
+  ['1.3', withSections],
 ])(
   'a list that release %s stored or backed up opens whole',
   async (_, sample) => {
@@ -117,6 +122,21 @@ test("a stored list keeps its id as it gains a history's facts, which go only wh
 
   await lists.remove(PINNED_ID);
   expect(texts.size).toBe(0);
+});
+
+test('a history of release 1.2 gains its classes and sections when it is chosen again', async () => {
+  const texts = filesOf(withFacts);
+  const lists = listsOn(texts);
+  const profileOf = async (call) =>
+    directoryOf((await lists.openFacts(PINNED_ID)).lines)(call);
+  expect(await profileOf('N3QQ')).toMatchObject({ name: 'CY', state: 'PA' });
+
+  const history = `!!Order!!,Call,Name,Exch1,State,CQZone,Sect
+    N3QQ,Cy,1204,PA,5,\nW4RR,,3A,,,WCF\nON4UU\nF/G3KK`;
+  const { calls, facts } = atOnce(readCalls(history));
+  await lists.add('Again', calls, facts);
+  expect(texts).toEqual(filesOf(withSections));
+  expect(await profileOf('W4RR')).toMatchObject({ class: '3A', section: 'WCF', state: 'FL' });
 });
 
 test("a backup's list is new if it has facts that the kept one lacks", () => {

@@ -6,6 +6,7 @@ import { SENDABLE_MESSAGE } from '@/core/morse/timing';
 import { upTo } from '@/core/numbers';
 import { DEFAULT_RUN_SETTINGS } from '@/core/settings';
 import { directoryOf } from '@/data/exchangeList';
+import words from '@/i18n/en/onAir.json';
 
 import { EVENTS } from '.';
 import { judge } from './judging';
@@ -288,4 +289,9 @@ test('one hunter in ten is in a park and many add two dits, unless they are pati
   };
   expect(sharesOf(1)).toEqual([0.1, 0.6]);
   expect(sharesOf(0)).toEqual([0, 0]);
+});
+
+test('every part has its words', () => {
+  const parts = Object.values(EVENTS).flatMap((event) => event.parts);
+  expect(parts.filter(({ name }) => !(name in words.part))).toEqual([]);
 });

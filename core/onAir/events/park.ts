@@ -48,18 +48,18 @@ const SHORT = {
 const CHATTY = {
   'BK GM UR {rst} {rst} {stateOrPark} {stateOrPark} BK': 5,
   'BK TU {rst} {rst} {stateOrPark} {stateOrPark} BK': 3,
-  'R TU {rst} {rst} IN {stateOrPark} 73 BK': 2,
+  'R TU {rst} {rst} IN {stateOrPark} 73 BK': 1,
   'RR {rst} {stateOrPark} {stateOrPark} TU {your.name} BK': 2,
-  'GM {your.name} UR {rst} {rst} IN {stateOrPark} {stateOrPark} BK': 2,
+  'GM {your.name} UR {rst} {rst} {stateOrPark} {stateOrPark} BK': 3,
   'BK GA UR {rst} {stateOrPark} {stateOrPark} TNX FER PARK BK': 1,
   'BK QSL {stateOrPark} {stateOrPark} UR {rst} {rst} BK': 1,
-  'R GM ES TU UR {rst} QTH {stateOrPark} {stateOrPark} 73 BK': 1,
+  'R GM ES TU UR {rst} QTH {stateOrPark} {stateOrPark} 73 K': 1,
   'BK OK FB {rst} HR IN {stateOrPark} {stateOrPark} GL BK': 1,
 };
 
 const FROM_A_PARK = {
   'BK TU UR {rst} {rst} AT {stateOrPark} {stateOrPark} BK': 3,
-  'R GM {rst} {rst} PARK {stateOrPark} {stateOrPark} BK': 2,
+  'R GM UR {rst} {rst} P2P {stateOrPark} {stateOrPark} BK': 2,
   'BK UR {rst} {stateOrPark} {stateOrPark} TNX P2P BK': 2,
 };
 

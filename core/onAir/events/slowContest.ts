@@ -4,7 +4,7 @@ import { NAME, STATE } from './parts';
 /** K1USN's slow speed test, the SST, which leaves time for a greeting. */
 export const slowContest: OnAirEvent = {
   parts: [NAME, STATE],
-  dxShare: 0.1,
+  dxShare: 0.05,
   isContest: true,
   exchangeOf: ({ name, state }) => `${name} ${state}`,
 
