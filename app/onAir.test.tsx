@@ -30,6 +30,7 @@ test('on air with result tones, only a refusal, a given-up call and the status a
     useAccount.setState({ profile: { userId: 'user-1', callsign: 'G4ABC' } });
     useSettings.getState().change({
       mode: 'onAir',
+      stationAsked: true,
       manners: 0,
       callers: 1,
       baseWpm: 50,

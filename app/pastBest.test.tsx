@@ -28,6 +28,7 @@ test('on air a fast start is not past your best until its contacts alone would b
   act(() =>
     useSettings.getState().change({
       mode: 'onAir',
+      stationAsked: true,
       manners: 0,
       callers: 1,
       baseWpm: 50,

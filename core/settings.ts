@@ -106,10 +106,11 @@ const exerciseChoicesSchema = z.object({
 });
 
 export const settingsSchema = runSettingsSchema
+  // It says whether the operator has given their station, or chosen not to.
+  .extend({ stationAsked: z.boolean() })
   .extend(consentSchema.shape)
   .extend(exerciseChoicesSchema.shape);
-export type Settings = RunSettings &
-  Consent &
+export type Settings = RunSettings & { stationAsked: boolean } & Consent &
   z.infer<typeof exerciseChoicesSchema>;
 
 const defaultsOf = <T extends Table>(table: T): ValuesOf<T> =>
@@ -120,6 +121,7 @@ export const DEFAULT_OPTIONS = defaultsOf(OPTIONS);
 export const DEFAULT_RUN_SETTINGS = defaultsOf(SETTINGS);
 export const DEFAULT_SETTINGS: Settings = {
   ...DEFAULT_RUN_SETTINGS,
+  stationAsked: false,
   publishMode: 'manual',
   autoConfirmedAt: null,
   autoConfirmedFor: null,

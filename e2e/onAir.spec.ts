@@ -43,10 +43,7 @@ test.describe('on a laptop', () => {
     app,
     page,
   }) => {
-    await app.open(BY_EAR, {}, '/settings');
-    await app.button(/Practice options/).click();
-    await page.getByLabel('Your call').fill('g4abc');
-    await app.tab('Home');
+    await app.open({ ...BY_EAR, ownCall: 'G4ABC' });
     await app.start();
 
     await app.type('K1-');

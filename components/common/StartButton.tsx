@@ -1,6 +1,8 @@
 import { useRoute } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 
+import { StationSheet } from '@/components/onAir/StationSheet';
+import { kindOf } from '@/core/kinds';
 import type { Plan } from '@/core/kinds/kind';
 import { closeScreens, useStack } from '@/hooks/routes';
 import { useSetting } from '@/hooks/useSetting';
@@ -8,6 +10,7 @@ import { t } from '@/i18n';
 import { sharedLoop } from '@/services/audio/bandNoise';
 import { deviceHost } from '@/services/audio/deviceHost';
 import { useRun } from '@/store/useRun';
+import { afterSettling } from '@/store/useSettling';
 
 import { Pill, type PillProps } from './Pill';
 
@@ -30,6 +33,8 @@ export function StartButton({
   const stack = useStack();
   const onHome = useRoute().name === 'Home';
   const [slow, setSlow] = useState(false);
+  const [stationAsked] = useSetting('stationAsked');
+  const [asking, setAsking] = useState(false);
 
   // Noise is the slowest part of a first start, so it is made beforehand.
   const noisy = plan.setup.noise > 0;
@@ -43,25 +48,36 @@ export function StartButton({
     return () => clearTimeout(timer);
   }, [noisy, toneCentreHz]);
 
-  async function start(): Promise<void> {
+  /** A browser starts sound only within a press, so only Run waits for `ready`. */
+  async function start(ready?: Promise<void>): Promise<void> {
     const patience = setTimeout(() => setSlow(true), SLOW_MS);
     const started = await useRun.getState().start(plan);
     clearTimeout(patience);
     setSlow(false);
     if (!started) return;
+    await ready;
     onStarted?.();
     // Only a tab lies under a run.
     if (!onHome) closeScreens(stack);
     stack.navigate('Run');
   }
 
+  const asksFirst = kindOf(plan.setup).twoWay && !stationAsked;
   return (
-    <Pill
-      label={slow ? t('home.starting') : label}
-      onPress={start}
-      large
-      main={pill.filled}
-      {...pill}
-    />
+    <>
+      <Pill
+        label={slow ? t('home.starting') : label}
+        onPress={() => (asksFirst ? setAsking(true) : start())}
+        large
+        main={pill.filled}
+        {...pill}
+      />
+      {asking && (
+        <StationSheet
+          onStart={() => start(new Promise(afterSettling))}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
   );
 }

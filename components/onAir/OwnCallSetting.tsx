@@ -34,7 +34,7 @@ export function OwnCallSetting(): ReactElement {
         label={settingText('ownCall', 'name')}
         hint={
           invalid
-            ? t('onAir.ownCallInvalid', { call })
+            ? t('settings.station.invalid.ownCall')
             : settingText('ownCall', 'hint')
         }
         value={draft ?? call}

@@ -1,6 +1,8 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { SectionLabel } from '@/components/common/SectionLabel';
+import { StationSheet } from '@/components/onAir/StationSheet';
+import { typedStation } from '@/core/onAir/ownStation';
 import { useStack } from '@/hooks/routes';
 import { useListName } from '@/hooks/useOwnLists';
 import { t } from '@/i18n';
@@ -27,6 +29,23 @@ function PracticeFold(): ReactElement {
   );
 }
 
+function StationCard(): ReactElement {
+  const given = useSettings(({ settings }) =>
+    dotted(...Object.values(typedStation(settings))),
+  );
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <MoreCard
+        name={t('settings.station.title')}
+        hint={given || t('settings.station.hint')}
+        onPress={() => setOpen(true)}
+      />
+      {open && <StationSheet onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
 /** All that the standard run does without. */
 export function MoreSettings(): ReactElement {
   const stack = useStack();
@@ -40,6 +59,7 @@ export function MoreSettings(): ReactElement {
       >
         <ListeningOptions />
       </Fold>
+      <StationCard />
       <MoreCard
         name={t('lists.title')}
         hint={t('settings.listsHint')}

@@ -4,7 +4,6 @@ import { Card } from '@/components/common/Card';
 import { Choices } from '@/components/common/Choices';
 import { Pill } from '@/components/common/Pill';
 import { Words } from '@/components/common/Words';
-import { viewOf } from '@/components/kinds';
 import { sourceOfList } from '@/core/calls/ownList';
 import { kindOf } from '@/core/kinds';
 import { DEFAULT_OPTIONS, isStandard, OPTION_NAMES } from '@/core/settings';
@@ -55,7 +54,6 @@ const CHOSEN_ELSEWHERE = ['mode', 'tape'];
 /** The options that make a run easier, or other, than the standard one. */
 export function PracticeOptions(): ReactElement {
   const settings = useSettings((state) => state.settings);
-  const { OwnSettings } = viewOf(settings);
   const hidden = [...CHOSEN_ELSEWHERE, ...kindOf(settings).unusedOptions];
   const shown = OPTION_NAMES.filter((name) => !hidden.includes(name));
   const change = useSettings((state) => state.change);
@@ -64,7 +62,6 @@ export function PracticeOptions(): ReactElement {
       <Words as="small" tone="secondary">
         {t('settings.ownBests')}
       </Words>
-      {OwnSettings && <OwnSettings />}
       {shown.map((name) =>
         name === 'callSource' ? (
           <SourceSetting key={name} />

@@ -9,7 +9,7 @@ export type FactName = (typeof KEPT)[number];
 const NAME = /^[A-Z]{2,12}$/;
 
 /** `Jörg (Joe)` is keyed as JORG. */
-function firstName(text: string): string | undefined {
+export function firstName(text: string): string | undefined {
   if (NAME.test(text)) return text;
   return text
     .normalize('NFD')

@@ -136,7 +136,11 @@ test('a history of release 1.2 gains its classes and sections when it is chosen 
   const { calls, facts } = atOnce(readCalls(history));
   await lists.add('Again', calls, facts);
   expect(texts).toEqual(filesOf(withSections));
-  expect(await profileOf('W4RR')).toMatchObject({ class: '3A', section: 'WCF', state: 'FL' });
+  expect(await profileOf('W4RR')).toMatchObject({
+    class: '3A',
+    section: 'WCF',
+    state: 'FL',
+  });
 });
 
 test("a backup's list is new if it has facts that the kept one lacks", () => {

@@ -57,7 +57,7 @@ export async function openWith(
 }
 
 export const settingsRow = (settings: object): Record<string, string> => ({
-  settings: JSON.stringify({ format: 1, ...settings }),
+  settings: JSON.stringify({ format: 1, stationAsked: true, ...settings }),
 });
 
 /** Every row in the app's database, by key. */
