@@ -1,17 +1,16 @@
 // Retakes the manual's screenshots, with runs by the model operator:
 //   npx tsx tools/pictures/screenshots.ts
-import { chromium, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import path from 'node:path';
 
 import { EXERCISES } from '@/core/exercises';
 import { upTo } from '@/core/numbers';
 import type { Run } from '@/core/run';
 import { bundledPool } from '@/data/bundledList';
-import { chromiumOptions } from '@/tools/simulation/chromium';
 import { modelWithLimit, runByModel } from '@/tools/simulation/modelOperator';
 import { fixSeed, openWith, settingsRow } from '@/tools/simulation/page';
 import { rowsFor } from '@/tools/simulation/practice';
-import { whileServed } from '@/tools/simulation/served';
+import { inChromium } from '@/tools/simulation/served';
 
 const FOLDER = path.resolve(__dirname, '../../docs/images');
 const SEED = 5;
@@ -66,8 +65,7 @@ async function onAir(page: Page): Promise<void> {
   await shoot(page, 'on-air');
 }
 
-void whileServed(async (baseURL) => {
-  const browser = await chromium.launch(chromiumOptions());
+void inChromium(async (browser, baseURL) => {
   const rows = await rowsFor(sixWeeks());
   async function homeOn(device: typeof LAPTOP): Promise<Page> {
     const context = await browser.newContext({ baseURL, ...device });
@@ -82,5 +80,4 @@ void whileServed(async (baseURL) => {
   const phone = await homeOn(PHONE);
   await onPhone(phone);
   await onAir(phone);
-  await browser.close();
 });

@@ -1,9 +1,12 @@
+import { chromium, type Browser } from '@playwright/test';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
+
+import { chromiumOptions } from './chromium';
 
 const START = path.resolve(__dirname, '../../scripts/start.mjs');
 
@@ -29,3 +32,12 @@ export async function whileServed<T>(
     await rm(DATA_DIR, { recursive: true });
   }
 }
+
+/** Runs a task in a Chromium of its own, while the app is served. */
+export const inChromium = <T>(
+  task: (browser: Browser, url: string) => Promise<T>,
+): Promise<T> =>
+  whileServed(async (url) => {
+    const browser = await chromium.launch(chromiumOptions());
+    return task(browser, url).finally(() => browser.close());
+  });
