@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 
 import { compareRun } from '@/core/bests/comparison';
 import { upTo } from '@/core/numbers';
+import { DELETED_ACCOUNT } from '@/core/publishing';
 import { historyOn } from '@/tools/simulation/watchedStore';
 import { CopyingStore } from '@/tools/simulation/nativeStore';
 import { simulatedRun } from '@/tools/simulation/operator';
@@ -63,7 +64,7 @@ test('a write keeps the fields that it does not know', async () => {
   });
 });
 
-test("a deleted account's runs become a guest's, and no others do", async () => {
+test("a deleted account's runs are marked as such, and no others are", async () => {
   const published = { published: true, remoteId: 'r' };
   const runs = ['gone', 'other'].map((owner, n) => ({
     ...plainRun(n, { total: 9 }),
@@ -73,7 +74,7 @@ test("a deleted account's runs become a guest's, and no others do", async () => 
   const history = historyOn(await storeWith(runs));
   await history.disown('gone');
   expect(await history.loadMany(runs)).toMatchObject([
-    { value: { owner: null, published: false, remoteId: null } },
+    { value: { owner: DELETED_ACCOUNT, published: false, remoteId: null } },
     { value: { owner: 'other', ...published } },
   ]);
 });
@@ -173,7 +174,7 @@ test("lists follow a change of a run's owner", async () => {
   await history.recordPublication(run, { owner: 'me' });
   expect(await owners()).toEqual(['me', 'me']);
   await history.disown('me');
-  expect(await owners()).toEqual([null, null]);
+  expect(await owners()).toEqual([DELETED_ACCOUNT, DELETED_ACCOUNT]);
 });
 
 test('digests of another version are made again', async () => {
