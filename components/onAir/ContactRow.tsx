@@ -6,7 +6,6 @@ import { Words } from '@/components/common/Words';
 import { Spelled } from '@/components/review/Spelled';
 import { StationRow, type RowProps } from '@/components/review/StationRow';
 import { TypedAgainst } from '@/components/review/TypedAgainst';
-import type { Part } from '@/core/onAir/exchanges/exchange';
 import type { Contact } from '@/core/onAir/record';
 import type { Transcript } from '@/core/onAir/transcript';
 import { t } from '@/i18n';
@@ -27,7 +26,7 @@ function WrongParts({
         .map(({ part, sent, typed }) => (
           <View key={part} style={styles.part}>
             <Words as="small" tone="wrong">
-              {t('onAir.wrongPart', { part: t(`onAir.part.${part as Part}`) })}
+              {t('onAir.wrongPart', { part: t(`onAir.part.${part}`, part) })}
             </Words>
             <TypedAgainst call={sent} text={typed} />
           </View>

@@ -65,7 +65,7 @@ function request(command: string): boolean {
   const { readout, enter } = useRun.getState();
   const { lastSent, unsent } = onAirFigures(readout);
   const next = previewOf(command);
-  const repeated = next?.to !== 'refuse' && next?.message === lastSent;
+  const repeated = !!next && 'message' in next && next.message === lastSent;
   return !(repeated && unsent) && enter(command);
 }
 

@@ -1,13 +1,12 @@
-import type { Part } from '@/core/onAir/exchanges/exchange';
-import { EXCHANGE_RULES } from '@/core/onAir/exchanges/exchanges';
+import { EVENTS } from '@/core/onAir/events';
 import type { Preview } from '@/core/onAir/intent';
 import type { OnAirFigures } from '@/core/onAir/onAirGame';
 import type { RunSettings } from '@/core/settings';
 import { t } from '@/i18n';
 import { spelled } from '@/i18n/format';
 
-const partsText = (parts: readonly Part[]): string =>
-  parts.map((part) => t(`onAir.part.${part}`)).join(t('onAir.and'));
+const partsText = (parts: readonly string[]): string =>
+  parts.map((part) => t(`onAir.part.${part}`, part)).join(t('onAir.and'));
 
 /** Says what Enter will do now, or why it will do nothing. */
 export function enterText(
@@ -15,7 +14,7 @@ export function enterText(
   working: string | null | undefined,
   { exchange }: Pick<RunSettings, 'exchange'>,
 ): string {
-  const { parts } = EXCHANGE_RULES[exchange];
+  const parts = EVENTS[exchange].parts.map(({ name }) => name);
   switch (preview.to) {
     case 'refuse':
       return preview.why === 'unfinished'

@@ -1,5 +1,5 @@
 import { EMPTY_DIRECTORY } from '@/core/calls/directory';
-import { EXCHANGE_RULES } from '@/core/onAir/exchanges/exchanges';
+import { EVENTS } from '@/core/onAir/events';
 import { ownCallOf } from '@/core/onAir/messages';
 import { OnAirGame } from '@/core/onAir/onAirGame';
 import { contactsByCall, firstTryOf, ratePerHour } from '@/core/onAir/record';
@@ -12,11 +12,12 @@ import { pileup } from './pileup';
 export const onAir: Kind = {
   ...pileup,
   names: ['onAir', ...pileup.names],
+  // A run on air is never re-run, so only today's rules exist.
   rules: {
-    2: (scenario) =>
+    3: (scenario) =>
       new OnAirGame({
         ...scenario,
-        rules: EXCHANGE_RULES[scenario.settings.exchange],
+        rules: EVENTS[scenario.settings.exchange],
         directory: scenario.pool.directory ?? EMPTY_DIRECTORY,
       }),
   },

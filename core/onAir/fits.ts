@@ -26,3 +26,9 @@ export function whoFits<Caller extends { call: string }>(
   const fewest = Math.min(NEAR_MISS_DISTANCE, ...edits);
   return callers.filter((_, i) => edits[i] === fewest);
 }
+
+/** However wrong a whole call is, it can only have been meant for a lone caller. */
+export const whoTakes = <Caller extends { call: string }>(
+  call: string,
+  callers: readonly Caller[],
+): Caller[] => (callers.length === 1 ? [...callers] : whoFits(call, callers));

@@ -1,18 +1,22 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { none } from './exchanges/none';
-import { serial } from './exchanges/serial';
-import { state } from './exchanges/state';
+import { DEFAULT_SETTINGS } from '@/core/settings';
+
+import { EVENTS } from './events';
 import { readEntry, tidyEntry } from './intent';
 
-const read = (typed, situation = {}) =>
-  readEntry(tidyEntry(typed), {
-    rules: none,
-    inContact: false,
+const { none, serial, state } = EVENTS;
+
+function read(typed, { inContact = false, rules = none } = {}) {
+  const situation = {
+    rules,
+    settings: DEFAULT_SETTINGS,
+    called: inContact ? 'K1ABC' : null,
     isCalling: (text) => ['RAEM', 'N2NT'].includes(text),
-    ...situation,
-  });
+  };
+  return readEntry(tidyEntry(typed, situation), situation);
+}
 
 const work = (call) => ({ to: 'work', call });
 const ask = (partial) => ({ to: 'askPartial', partial });
@@ -36,6 +40,8 @@ test.each([
   ['K1ABC 599 12', work('K1ABC')],
   ['K1ABC 5NN TU', work('K1ABC')],
   ['K1ABC K1ABC', work('K1ABC')],
+  ['de K1ABC P2P', work('K1ABC')],
+  ['p2p', ask('P2P?')],
   ['ea8/dk1ax', work('EA8/DK1AX')],
   ['raem', work('RAEM')],
   ['k1', ask('K1?')],
@@ -63,7 +69,9 @@ test.each([
   ['A4T', { to: 'log', call: null, exchange: '140' }],
   ['N2NT', work('N2NT')],
   ['RAEM 104', { to: 'log', call: 'RAEM', exchange: '104' }],
-  ['nr?', { to: 'askAgain' }],
+  ['nr?', ask('NR?')],
+  ['nr agn', { to: 'askAgain' }],
+  ['5NN, 104', { to: 'log', call: null, exchange: '104' }],
   ['k1abd', work('K1ABD')],
   ['k1?', ask('K1?')],
   ['5NN XX', { to: 'refuse', why: 'unfinished', missing: ['serial'] }],
@@ -83,7 +91,7 @@ test.each(['TU', '5NN TU', 'K1ABC TU'])('"%s" logs no state', (typed) => {
 test('an entry as it is logged means what it meant as it was typed', () => {
   fc.assert(
     fc.property(fc.string({ unit: 'grapheme' }), (typed) => {
-      expect(read(tidyEntry(typed)).to).toBe(read(typed).to);
+      expect(read(tidyEntry(typed, { called: null })).to).toBe(read(typed).to);
     }),
   );
 });

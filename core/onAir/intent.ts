@@ -3,35 +3,52 @@ import { isCall } from '@/core/calls/shape';
 import { tidyWords } from '@/core/callsign';
 import { SENDABLE_MESSAGE } from '@/core/morse/timing';
 
-import type { ExchangeRules, Part } from './exchanges/exchange';
+import type { EventScenario } from './events/phrases';
+import { readExchange, type ExchangeEntry } from './events/reading';
 
 /** Why an entry is not sent. */
 export type Refusal =
   | { why: 'unkeyable'; character: string }
-  | { why: 'unfinished'; missing: Part[] }
-  /** With `busy`, one message is being sent and another waits behind it. */
-  | { why: 'tooLong' | 'severalCalls' | 'busy' };
+  | { why: 'unfinished'; missing: string[] }
+  | { why: 'tooLong' | 'severalCalls' | 'noContact' | 'notSending' }
+  /** One message is being sent and another waits behind it. */
+  | { why: 'busy' }
+  /** An exchange that was typed ahead waits for the station's last word. */
+  | { why: 'waiting' };
+
+/** The call is given only if it was typed with the exchange. */
+export type LogOrder = { to: 'log'; call: string | null; exchange: string };
+
+/** An entry that your station sends. */
+export type Order =
+  | { to: 'askAgain' | 'askSlower' | 'callCq' | 'giveUp' }
+  /** It is a partial call, or in a contact any question. */
+  | { to: 'askPartial'; partial: string }
+  /** A logger's keys can send the call or your exchange without the other. */
+  | { to: 'work'; call: string; says?: 'call' | 'exchange' }
+  | LogOrder;
 
 /** What the operator means by an entry, which is what Enter will do. */
-export type Intent =
-  | { to: 'askAgain' | 'askSlower' | 'callCq' | 'giveUp' }
-  /** The partial call ends in `?`. */
-  | { to: 'askPartial'; partial: string }
-  | { to: 'work'; call: string }
-  /** The call is given only if it was typed before the exchange. */
-  | { to: 'log'; call: string | null; exchange: string }
-  | ({ to: 'refuse' } & Refusal);
-
-/** An entry that your station does send. */
-export type Order = Exclude<Intent, { to: 'refuse' }>;
+export type Intent = Order | { to: 'stop' } | ({ to: 'refuse' } & Refusal);
 
 /** What Enter would do now, with the message that it would send. */
 export type Preview = Exclude<Intent, Order> | (Order & { message: string });
 
+export const isQuestion = ({ to }: Order): boolean =>
+  to === 'askAgain' || to === 'askSlower' || to === 'askPartial';
+
+/** Whether it is a call or a partial, and so can be mended while it goes out. */
+export const namesSomeone = ({ to }: Order): boolean =>
+  to === 'work' || to === 'askPartial';
+
 /** What the meaning of an entry depends on. */
-export interface Situation {
-  rules: ExchangeRules;
-  inContact: boolean;
+export interface Situation extends Pick<EventScenario, 'rules' | 'settings'> {
+  /** The whole call that you are sending, awaiting an answer to, or working. */
+  called: string | null;
+  /** A station has answered it. */
+  isAnswered: boolean;
+  /** Your latest message, if that was a call sent alone. */
+  sentAlone: string | null;
   /** A special call such as RAEM is shaped like no other, yet can be worked. */
   isCalling(text: string): boolean;
 }
@@ -56,44 +73,58 @@ export const KEYED = {
 } as const;
 
 /** Operators type the commands as they would send them, too. */
-const AS_TYPED: [Command, RegExp][] = [
+const AS_TYPED: [keyof typeof COMMANDS, RegExp][] = [
   ['askAgain', /^((PSE )?AGN( PSE)?|QRZ)?[? ]*$/],
   ['askSlower', /^(PSE )?QRS( PSE)?[? ]*$/],
   ['callCq', /^CQ( (CQ|DX|TEST|POTA|DE))*( [A-Z]+\d\S+)?$/],
   ['giveUp', /^NIL$/],
+  ['stop', /^STOP$/],
 ];
 
-/** Outside a contact with an exchange, these are partial calls like any other. */
-const ASKS_FOR_EXCHANGE = /^(NR|NAME)(\?+| AGN\?*)$/;
+/** In a contact, these are questions even with no `?`. */
+const ASKS_FOR_EXCHANGE = /^(NR|NAME|QTH) AGN$/;
 
 /** These add nothing to the call that they follow. */
-const AFTER_A_CALL = /^(599|5NN|TU)$/;
+const AFTER_A_CALL = /^(599|5NN|TU|P2P)$/;
 
-/** What was typed, in capitals and with its words one space apart. */
-export const tidyEntry = (typed: string): string => tidyWords(typed).join(' ');
+const awaitsExchange = ({ called, rules }: Situation): boolean =>
+  called !== null && rules.parts.length > 0;
+
+/** What was typed, in capitals and one space apart. An exchange can be `US-1234`. */
+export const tidyEntry = (typed: string, situation: Situation): string =>
+  tidyWords(
+    awaitsExchange(situation) ? typed.replace(/[-,]/g, ' ') : typed,
+  ).join(' ');
 
 const refuse = (refusal: Refusal): Intent => ({ to: 'refuse', ...refusal });
 
+const exchangeIn = (
+  entry: string,
+  { rules, settings }: Situation,
+): ExchangeEntry => readExchange(entry, rules, settings);
+
 /** The words of an entry, less what operators type after a call out of habit. */
-function wordsOfCall(entry: string, rules: ExchangeRules): string[] {
-  const [first = '', ...rest] = entry.split(' ');
+function wordsOfCall(entry: string, situation: Situation): string[] {
+  const [first = '', ...rest] = entry.replace(/^DE (?=\S+\d)/, '').split(' ');
   const others = rest.filter((word) => !AFTER_A_CALL.test(word));
   if (!isCall(first)) return [first, ...others];
-  return rules.read(entry).is === 'exchange'
+  return situation.rules.parts.length > 0 &&
+    exchangeIn(entry, situation).is === 'exchange'
     ? [first]
     : [first, ...others.filter((word) => word !== first)];
 }
 
 /** Reads text that logs nothing, and so is a call or a part of one. */
 function readCall(entry: string, situation: Situation): Intent {
-  const words = wordsOfCall(entry, situation.rules);
+  const words = wordsOfCall(entry, situation);
   if (words.filter(isCall).length > 1) return refuse({ why: 'severalCalls' });
   const text = words.join('');
   const stem = text.replace(/\?+$/, '');
   if (stem.length > CALL_LENGTH.max) return refuse({ why: 'tooLong' });
-  const call = text.includes('?')
-    ? undefined
-    : [text, words[0]!].find((it) => isCall(it) || situation.isCalling(it));
+  const call =
+    text.includes('?') || text === 'P2P'
+      ? undefined
+      : [text, words[0]!].find((it) => isCall(it) || situation.isCalling(it));
   return call
     ? { to: 'work', call }
     : { to: 'askPartial', partial: `${stem}?` };
@@ -101,29 +132,80 @@ function readCall(entry: string, situation: Situation): Intent {
 
 /** What a tidied entry means. */
 export function readEntry(entry: string, situation: Situation): Intent {
-  const character = Array.from(entry).find(
+  const key = Object.values(KEYED).find((word) => entry.startsWith(word));
+  const text = entry.slice(key?.length).trim();
+  const character = Array.from(text).find(
     (each) => each !== ' ' && !SENDABLE_MESSAGE.test(each),
   );
   if (character) return refuse({ why: 'unkeyable', character });
+  if (key) return readKeyed(key, text, situation);
   const command = AS_TYPED.find(([, pattern]) => pattern.test(entry));
   if (command) return { to: command[0] };
 
-  return situation.inContact && situation.rules.parts.length > 0
+  return awaitsExchange(situation)
     ? readReply(entry, situation)
     : readCall(entry, situation);
+}
+
+/** Reads the entry of a logger's key, given the text that was in the field. */
+function readKeyed(
+  key: (typeof KEYED)[keyof typeof KEYED],
+  text: string,
+  situation: Situation,
+): Intent {
+  const { called, isAnswered, sentAlone, rules } = situation;
+  switch (key) {
+    case KEYED.request:
+      return isAnswered
+        ? { to: 'askPartial', partial: rules.request }
+        : { to: 'askAgain' };
+    case KEYED.exchange: {
+      const call = called ?? sentAlone;
+      return call
+        ? { to: 'work', call, says: 'exchange' }
+        : refuse({ why: 'noContact' });
+    }
+    case KEYED.log: {
+      if (!awaitsExchange(situation)) return refuse({ why: 'noContact' });
+      const intent = readReply(text, situation);
+      return intent.to === 'log' || intent.to === 'refuse'
+        ? intent
+        : refuse({
+            why: 'unfinished',
+            missing: rules.parts.map(({ name }) => name),
+          });
+    }
+    case KEYED.call:
+    case KEYED.text: {
+      const typed = text || called;
+      if (!typed) return refuse({ why: 'unfinished', missing: ['call'] });
+      const intent = readCall(typed, situation);
+      if (intent.to === 'refuse' || typed.includes('?')) return intent;
+      const call = intent.to === 'work' ? intent.call : typed.replace(/ /g, '');
+      if (key === KEYED.call) return { to: 'work', call };
+      // A station that has not had your exchange only calls again.
+      return isAnswered && intent.to === 'work'
+        ? { to: 'work', call, says: 'call' }
+        : { to: 'askPartial', partial: typed };
+    }
+  }
 }
 
 /** Reads text that was entered while an exchange was awaited. */
 function readReply(entry: string, situation: Situation): Intent {
   if (ASKS_FOR_EXCHANGE.test(entry)) return { to: 'askAgain' };
-  if (entry.includes('?')) return readCall(entry, situation);
+  if (entry.includes('?')) {
+    return entry.length > CALL_LENGTH.max
+      ? refuse({ why: 'tooLong' })
+      : { to: 'askPartial', partial: entry };
+  }
 
   // Shape alone would take N2NT for the number 9290, and BV100 for no call.
   const words = entry.split(' ');
   const named = words.slice(0, 1).find(situation.isCalling);
   const rest = words.filter((word) => word !== named).join(' ');
   if (named && !rest) return { to: 'work', call: named };
-  const reading = situation.rules.read(rest);
+  const reading = exchangeIn(rest, situation);
   switch (reading.is) {
     case 'exchange':
       return named && reading.call

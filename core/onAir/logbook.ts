@@ -1,6 +1,8 @@
 import type { Verdict } from '@/core/pileup/game';
 
-import type { ExchangeRules } from './exchanges/exchange';
+import type { OnAirEvent } from './events/event';
+import { judge } from './events/judging';
+import { isQuestion, type Order } from './intent';
 import type { OnAirCaller } from './pile';
 import { exchangeIn, type Contact, type OnAirRecord } from './record';
 
@@ -16,7 +18,7 @@ interface SentMessage {
   text: string;
   startMs: number;
   topic: Topic | null;
-  asksRepeat: boolean;
+  order: Order | null;
 }
 
 type Line = Omit<Contact, 'repeatsAsked'>;
@@ -30,32 +32,44 @@ export class Logbook {
   /** The wrong calls sent to stations not yet in the log, and whom each was taken for. */
   private tries: { text: string; meantFor: readonly OnAirCaller[] }[] = [];
 
-  constructor(private readonly rules: ExchangeRules) {}
+  constructor(
+    private readonly rules: OnAirEvent,
+    /** The number of contacts, good or busted. */
+    public logged = 0,
+  ) {}
 
-  recordTry(text: string, meantFor: readonly OnAirCaller[]): void {
-    this.tries.push({ text, meantFor });
+  /** A forecast needs only the number of contacts, which your messages depend on. */
+  fork(): Logbook {
+    return new Logbook(this.rules, this.logged);
+  }
+
+  /** A part of a station's call is a partial, and one not yet heard cannot be misheard. */
+  recordTry(text: string, takers: readonly OnAirCaller[]): void {
+    const meantFor = takers.filter(
+      ({ call, sends }) => sends.length > 0 && !call.includes(text),
+    );
+    if (meantFor.length > 0) this.tries.push({ text, meantFor });
   }
 
   log(
-    caller: OnAirCaller | undefined,
+    caller: OnAirCaller,
     typed: { call: string; exchange: string },
     atMs: number,
   ): void {
-    const call = caller?.call ?? '';
+    const { call } = caller;
     const copied = typed.call === call;
     const parts = [
       { part: 'call', sent: call, typed: typed.call, right: copied },
-      ...this.rules.judge(caller?.exchange ?? '', typed.exchange),
+      ...judge(this.rules, caller.exchange, typed.exchange),
     ];
     const good = parts.every(({ right }) => right);
-    if (caller) {
-      if (copied) caller.copiedAtMs = atMs;
-      else this.recordTry(typed.call, [caller]);
-      this.settleTries(caller);
-    }
-    const firstTry = caller?.wrongTexts.length === 0;
+    if (copied) caller.copiedAtMs = atMs;
+    else this.tries.push({ text: typed.call, meantFor: [caller] });
+    this.settleTries(caller);
+    const firstTry = caller.wrongTexts.length === 0;
     const result = good ? 'good' : 'busted';
-    this.lines.push({ atMs, call: call || null, result, parts, firstTry });
+    this.lines.push({ atMs, call, result, parts, firstTry });
+    this.logged++;
     this.total += Number(good);
     const text = `${typed.call} ${exchangeIn({ parts }, 'typed')}`.trim();
     this.verdicts.push(
@@ -79,12 +93,12 @@ export class Logbook {
   /** The log, with each of these messages of yours in the contact that it was about. */
   recordWith(messages: readonly SentMessage[]): OnAirRecord {
     const contacts = this.lines.map((line) => ({ ...line, repeatsAsked: 0 }));
-    const own = messages.map(({ text, startMs, topic, asksRepeat }) => {
+    const own = messages.map(({ text, startMs, topic, order }) => {
       const contact = topic && contacts[topic.line];
       const isPart =
         contact &&
         (topic.calls.length === 0 || topic.calls.includes(contact.call!));
-      if (isPart && asksRepeat) contact.repeatsAsked++;
+      if (contact && order && isQuestion(order)) contact.repeatsAsked++;
       return { text, startMs, contact: isPart ? topic.line : null };
     });
     return { own, contacts };
@@ -93,7 +107,7 @@ export class Logbook {
   /** A wrong call counts only now, so an unfinished contact costs nothing. */
   private settleTries(caller: OnAirCaller): void {
     const texts = this.tries
-      .filter((it) => it.meantFor.includes(caller) && it.text !== caller.call)
+      .filter((it) => it.meantFor.includes(caller))
       .map(({ text }) => text);
     caller.wrongTexts = Array.from(new Set(texts));
     this.tries = this.tries.filter((it) => !it.meantFor.includes(caller));

@@ -1,6 +1,9 @@
 import { LAST_PAUSE_MS, type Span } from '@/constants/rules';
 import type { Caller } from '@/core/pileup/caller';
+import type { SentTexts } from '@/core/pileup/send';
 import { Dice } from '@/core/random';
+
+import type { Saying } from './events/phrases';
 
 /**
  * How soon one who is asked answers, and how soon each does when all call. A
@@ -8,8 +11,13 @@ import { Dice } from '@/core/random';
  */
 const ANSWER_MS: Span = { min: 100, max: 599 };
 const BURST_MS: Span = { min: 100, max: 1199 };
+const SIGN_OFF_MS: Span = { min: 200, max: 399 };
 /** How long a caller bears silence. */
 const SILENCE_MS: Span = { min: 2500, max: 3999 };
+
+/** QRS brings a caller down to this share of its speed. */
+const QRS_SHARE = 2 / 3;
+const SLOWEST_CHARACTERS_WPM = 10;
 
 interface Manners {
   /** They call again unasked, and leave when they have had enough. */
@@ -21,6 +29,8 @@ interface Manners {
   /** The chance that a caller calls over the end of another's exchange. */
   barging: number;
 }
+
+export const PATIENT = 0;
 
 /** The levels of the `manners` option: patient, polite, eager and unruly. */
 const LEVELS: readonly Manners[] = [
@@ -41,6 +51,11 @@ export type Cue =
   /** You sent its call, or a whole call that only fits it. */
   | 'myCall'
   | 'nearlyMyCall'
+  /** You asked for something again, with its call right or wrong. */
+  | 'question'
+  | 'questionToWrongCall'
+  /** You closed its contact, and it is one who has the last word. */
+  | 'myClose'
   /** You sent a partial call that fits it, or one that does not. */
   | 'myPartial'
   | 'otherPartial'
@@ -53,14 +68,35 @@ export type Cue =
   | 'silence';
 
 /**
- * What a caller does next, and how long after its cue. It calls, confirms by
- * sending its exchange, corrects the call that you sent, or leaves.
+ * What a caller does next, and how long after its cue.
  */
 export interface Move {
-  does: 'call' | 'callTwice' | 'confirm' | 'correct' | 'leave';
+  does: Saying | 'leave' | 'ignore';
   delayMs: number;
   /** It is an answer to a message of yours. */
   answers: boolean;
+}
+
+/** The whole pile's move at a call that fits nobody. It lasts while an answer could come. */
+export const NO_ANSWER: Move = {
+  does: 'ignore',
+  delayMs: ANSWER_MS.max + 1,
+  answers: false,
+};
+
+/** A first QRS stretches a caller's gaps, and each further one slows its characters too. */
+export function slowDown(caller: Caller & SentTexts, fromMs: number): void {
+  const last = caller.slowings[caller.slowings.length - 1];
+  const now = last ?? caller;
+  const slowest = Math.min(now.wpm, SLOWEST_CHARACTERS_WPM);
+  const wpm = last
+    ? Math.max(slowest, Math.round(QRS_SHARE * last.wpm))
+    : now.wpm;
+  if (wpm === last?.wpm) return;
+  const farnsworthWpm = last
+    ? Math.min(last.farnsworthWpm, QRS_SHARE * wpm)
+    : QRS_SHARE * Math.min(wpm, caller.farnsworthWpm ?? wpm);
+  caller.slowings = [...caller.slowings, { fromMs, wpm, farnsworthWpm }];
 }
 
 /** All of a caller that its decisions depend on. */
@@ -101,6 +137,12 @@ export function decide(
       return move('confirm', ANSWER_MS);
     case 'nearlyMyCall':
       return move('correct', ANSWER_MS);
+    case 'question':
+      return move('repeat', ANSWER_MS);
+    case 'questionToWrongCall':
+      return move('correctAndRepeat', ANSWER_MS);
+    case 'myClose':
+      return move('signOff', SIGN_OFF_MS, false);
     case 'myPartial':
       return move(call, ANSWER_MS);
     case 'otherPartial':

@@ -1,68 +1,48 @@
 import { SETTINGS } from '@/constants/settings';
 
+import { yourClose, yourCq, yourExchange } from './events/phrases';
 import type { Order } from './intent';
-import type { Move } from './manners';
 import type { OnAirCaller, OnAirScenario } from './pile';
-
-const THANKS = 'TU';
-const NOT_IN_LOG = 'NIL';
 
 /** Your call is the one that you chose, or else your account's, or else the default. */
 export const ownCallOf = (chosen: string, callsign?: string | null): string =>
   chosen === SETTINGS.ownCall.initial ? (callsign ?? chosen) : chosen;
 
 /** What your message depends on, besides what you entered. */
-export interface ContactState {
-  /** The call to which a contact is open, as you sent it. */
-  working: string | null;
+interface ContactState {
+  /** The whole call that you last sent, unless you have turned from it. */
+  called: string | null;
   /** How many contacts are in your log. */
   logged: number;
+  callers: readonly OnAirCaller[];
 }
 
 /** What your station sends. */
 export function yourMessage(
   order: Order,
-  { working, logged }: ContactState,
-  { settings: { ownCall }, rules, directory }: OnAirScenario,
+  { called, logged, callers }: ContactState,
+  scenario: OnAirScenario,
 ): string {
   switch (order.to) {
     case 'askAgain':
-      return working ? 'AGN' : '?';
+      return called ? 'AGN' : '?';
     case 'askSlower':
       return 'QRS';
     case 'askPartial':
       return order.partial;
     case 'callCq':
-      return `CQ ${ownCall}`;
-    case 'work':
-      return `${order.call} ${rules.youSend(directory(ownCall), logged + 1)}`;
-    case 'log':
-      return order.call && order.call !== working
-        ? `${order.call} ${THANKS}`
-        : THANKS;
+      return yourCq(scenario);
+    case 'work': {
+      const { call, says } = order;
+      const exchange = yourExchange(call, logged, callers, scenario);
+      return says ? { call, exchange }[says] : `${call} ${exchange}`;
+    }
+    case 'log': {
+      const { call, exchange } = order;
+      const correctedCall = call === called ? null : call;
+      return yourClose({ correctedCall, exchange }, logged, scenario);
+    }
     case 'giveUp':
-      return NOT_IN_LOG;
-  }
-}
-
-/** Whether a message of yours is the last that a station gets. */
-export const isFarewell = (text: string): boolean =>
-  text === NOT_IN_LOG || text.split(' ').pop() === THANKS;
-
-/** What a caller sends. */
-export function callerMessage(
-  { call, keyedExchange }: OnAirCaller,
-  does: Exclude<Move['does'], 'leave'>,
-  { rules }: OnAirScenario,
-): string {
-  switch (does) {
-    case 'call':
-      return call;
-    case 'callTwice':
-      return `${call} ${call}`;
-    case 'confirm':
-      return keyedExchange;
-    case 'correct':
-      return rules.parts.length > 0 ? `${call} ${call} ${keyedExchange}` : call;
+      return 'NIL';
   }
 }

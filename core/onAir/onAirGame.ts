@@ -1,23 +1,33 @@
 import type { Figures, Game, Verdict } from '@/core/pileup/game';
 import type { Hold } from '@/core/pileup/holds';
-import { isOwn, type Send } from '@/core/pileup/send';
+import type { Send } from '@/core/pileup/send';
 import type { CallerResult, Entry, JudgedEntry, Outcome } from '@/core/run';
 
 import {
   COMMANDS,
+  namesSomeone,
   readEntry,
   tidyEntry,
-  type Order,
+  type Intent,
   type Preview,
+  type Refusal,
+  type Situation,
 } from './intent';
-import { yourMessage } from './messages';
 import type { OnAirCaller, OnAirScenario } from './pile';
 import { ratePerHour, type Contact } from './record';
 import { Traffic } from './traffic';
 
 export interface OnAirFigures extends Figures {
-  /** The call to which a contact is open, as you sent it. */
+  /** The call, as you sent it, to which a station has answered. */
   working: string | null;
+  /** The call that is going out, or may yet be answered. */
+  called: string | null;
+  /** The call that nobody answered, once the time for an answer has passed. */
+  unanswered: string | null;
+  /** An exchange that was typed ahead, and waits for the station's last word. */
+  waiting: string | null;
+  /** STOP would stop or drop something. */
+  canStop: boolean;
   /** Your latest message, and how many you have yet to finish. */
   lastSent: string | undefined;
   unsent: number;
@@ -31,7 +41,6 @@ export class OnAirGame implements Game {
   readonly soundEndMs: number;
   private readonly traffic: Traffic;
   private nowMs = 0;
-  private lastOrder: Order['to'] = 'callCq';
 
   constructor(private readonly scenario: OnAirScenario) {
     this.traffic = Traffic.open(scenario);
@@ -44,17 +53,23 @@ export class OnAirGame implements Game {
 
   /** Your last message is heard out, so that the last contact has its TU. */
   get exhausted(): boolean {
-    return this.active.length === 0 && this.unfinishedMessages === 0;
+    return this.active.length === 0 && this.unsent === 0;
   }
 
   get figures(): OnAirFigures {
-    const { schedule, logbook, contactState } = this.traffic;
+    const { schedule, logbook, called, isWorking, unanswered, waiting } =
+      this.traffic;
+    const { unfinished, lastEnded } = schedule.outbox;
     return {
       score: logbook.total,
       activeCount: this.active.length,
-      working: contactState.working,
-      lastSent: schedule.waiting.pop() ?? schedule.lastMessage?.text,
-      unsent: this.unfinishedMessages,
+      working: isWorking ? called : null,
+      called: isWorking ? null : called,
+      unanswered,
+      waiting: waiting && waiting.exchange,
+      canStop: this.canStop,
+      lastSent: (unfinished[unfinished.length - 1] ?? lastEnded)?.text,
+      unsent: unfinished.length,
       rate: ratePerHour(logbook.total, Math.floor(this.nowMs / 1000)),
       figureIfNoMore: ratePerHour(
         logbook.total,
@@ -72,7 +87,18 @@ export class OnAirGame implements Game {
     const fork = this.traffic.fork();
     fork.advanceTo(untilMs);
     const sounding = this.traffic.schedule.sounding(this.nowMs);
-    return [...sounding, ...fork.schedule.begun];
+    const { outbox, begun } = fork.schedule;
+    const own = outbox
+      .begunBy(untilMs)
+      .map(({ station, text, startMs, endMs }) => ({
+        station,
+        text,
+        startMs,
+        endMs,
+      }));
+    return [...sounding, ...begun, ...own].sort(
+      (a, b) => a.startMs - b.startMs,
+    );
   }
 
   hold(hold: Hold): void {
@@ -81,18 +107,12 @@ export class OnAirGame implements Game {
 
   /** What entering this would do now. */
   preview(typed: string): Preview {
-    const { scenario, active } = this;
-    const { contactState } = this.traffic;
-    const intent = readEntry(tidyEntry(typed), {
-      rules: scenario.rules,
-      inContact: contactState.working !== null,
-      isCalling: (text) => active.some(({ call }) => call === text),
-    });
-    if (intent.to === 'refuse') return intent;
-    const full = this.unfinishedMessages > 1 && !this.displaces(intent);
-    return full || active.length === 0
-      ? { to: 'refuse', why: 'busy' }
-      : { ...intent, message: yourMessage(intent, contactState, scenario) };
+    const { situation } = this;
+    const intent = readEntry(tidyEntry(typed, situation), situation);
+    const why = this.whyNotNow(intent);
+    if (why) return { to: 'refuse', why };
+    if (intent.to === 'refuse' || intent.to === 'stop') return intent;
+    return { ...intent, message: this.traffic.messageFor(intent) };
   }
 
   refuses(typed: string): boolean {
@@ -102,19 +122,12 @@ export class OnAirGame implements Game {
   /** What is not sent is not logged, so a held Enter cannot fill the log. */
   entriesIn(typed: string): string[] {
     if (this.refuses(typed)) return [];
-    return [tidyEntry(typed) || COMMANDS.askAgain];
+    return [tidyEntry(typed, this.situation) || COMMANDS.askAgain];
   }
 
   judge({ atMs, text }: Entry): { judged: JudgedEntry } {
-    const order = this.preview(text);
-    if (order.to !== 'refuse') {
-      if (this.displaces(order)) {
-        this.traffic.schedule.unsay();
-        this.traffic.topics.pop();
-      }
-      this.traffic.enter(order, atMs);
-      this.lastOrder = order.to;
-    }
+    const preview = this.preview(text);
+    if (preview.to !== 'refuse') this.traffic.enter(preview, atMs);
     return { judged: { atMs, text, match: 'sent', call: null } };
   }
 
@@ -123,11 +136,9 @@ export class OnAirGame implements Game {
   }
 
   outcome(nowMs: number): Outcome {
-    const { pile, schedule, logbook, topics } = this.traffic;
+    const { pile, schedule, logbook } = this.traffic;
     const { total } = logbook;
-    const onAir = logbook.recordWith(
-      schedule.begun.filter(isOwn).map((it, i) => ({ ...it, ...topics[i]! })),
-    );
+    const onAir = logbook.recordWith(schedule.outbox.begunBy(nowMs));
     const contacts = new Map(onAir.contacts.map((it) => [it.call, it]));
     return {
       results: pile.joined
@@ -141,18 +152,45 @@ export class OnAirGame implements Game {
     };
   }
 
-  private get unfinishedMessages(): number {
-    const { waiting, lastMessage } = this.traffic.schedule;
-    return waiting.length + Number((lastMessage?.endMs ?? 0) > this.nowMs);
+  private get unsent(): number {
+    return this.traffic.schedule.outbox.unfinished.length;
   }
 
-  /** A bare `?` that waits behind another message gives way to anything else. */
-  private displaces({ to }: Order): boolean {
-    return (
-      this.unfinishedMessages > 1 &&
-      this.lastOrder === 'askAgain' &&
-      to !== 'askAgain'
-    );
+  private get canStop(): boolean {
+    const { waiting, schedule } = this.traffic;
+    return waiting !== null || schedule.outbox.orders.length > 0;
+  }
+
+  private get situation(): Situation {
+    const { called, isAnswered, schedule } = this.traffic;
+    const last =
+      schedule.outbox.orders.pop() ?? schedule.outbox.lastEnded?.order;
+    return {
+      rules: this.scenario.rules,
+      settings: this.scenario.settings,
+      called,
+      isAnswered,
+      sentAlone:
+        last?.to === 'askPartial' && /^[^? ]+$/.test(last.partial)
+          ? last.partial
+          : null,
+      isCalling: (text) => this.active.some(({ call }) => call === text),
+    };
+  }
+
+  private whyNotNow(
+    intent: Intent,
+  ): Extract<Refusal['why'], 'notSending' | 'waiting' | 'busy'> | null {
+    const { traffic } = this;
+    if (intent.to === 'stop') return this.canStop ? null : 'notSending';
+    if (intent.to === 'refuse' || intent.to === 'log') return null;
+    if (this.active.length === 0) return 'busy';
+    const replaces = traffic.indexReplacedBy(intent) >= 0;
+    if (traffic.waiting && !(replaces && namesSomeone(intent)))
+      return 'waiting';
+    return traffic.schedule.outbox.orders.length > 1 && !replaces
+      ? 'busy'
+      : null;
   }
 }
 
@@ -162,13 +200,14 @@ function resultOf(
   contact: Contact | undefined,
   nowMs: number,
 ): CallerResult {
-  const { id, state, sendsLeft, award, exchange, keyedExchange, ...kept } =
-    caller;
+  const { id, state, sendsLeft, award, exchange, ...kept } = caller;
   const sends = caller.sends.filter((startMs) => startMs <= nowMs);
   const uncopied = contact ? 'missed' : 'notWorked';
   return {
     ...kept,
     sends,
+    // A send that was too near to cancel can have logged it a moment ahead.
+    copiedAtMs: caller.copiedAtMs && Math.min(caller.copiedAtMs, nowMs),
     texts: caller.texts.slice(0, sends.length),
     status: caller.copiedAtMs === null ? uncopied : 'copied',
     cutOff: false,

@@ -1,95 +1,128 @@
-import type { Directory } from '@/core/calls/directory';
+import { homeCallOf } from '@/core/calls/shape';
+import { upTo } from '@/core/numbers';
 import { newCaller, type Caller } from '@/core/pileup/caller';
 import type { Scenario } from '@/core/pileup/game';
 import { newcomerPitch, openingSeats, type Seat } from '@/core/pileup/seats';
 import type { SentTexts } from '@/core/pileup/send';
 import { Dice } from '@/core/random';
 
-import type { ExchangeRules } from './exchanges/exchange';
+import { exchangeOf, type EventScenario } from './events/phrases';
+import { PATIENT } from './manners';
 
 /** All that is fixed when a run goes on air. */
-export interface OnAirScenario extends Scenario {
-  rules: ExchangeRules;
-  directory: Directory;
-}
+export type OnAirScenario = Scenario & EventScenario;
 
 /** On air, `sendsLeft` is how many more calls it will make without an answer. */
 export interface OnAirCaller extends Caller, SentTexts {
-  /** What there is to copy, and how it keys that with its report. */
+  /** What there is to copy. */
   exchange: string;
-  keyedExchange: string;
 }
 
-interface Place extends Seat {
+interface TakenSeat extends Seat {
   caller: OnAirCaller | null;
 }
 
-/** Who is on the frequency. A caller who leaves is replaced at once. */
+/**
+ * How many call after a number of contacts. Every size from half of the callers
+ * to all comes once in each round, so luck does not decide a best.
+ */
+function sizeAfter(contacts: number, { settings, seed }: Scenario): number {
+  const { callers, manners } = settings;
+  if (manners === PATIENT) return callers;
+  const sizes = upTo(Math.floor(callers / 2) + 1).map((less) => callers - less);
+  const round = Math.floor((contacts - 1) / sizes.length);
+  return new Dice(seed, 'pile', round).shuffled(sizes)[
+    (contacts - 1) % sizes.length
+  ]!;
+}
+
+/** Who is on the frequency. It opens full, and changes its size after each contact. */
 export class Pile {
   /** Those who have joined since it was made or forked. */
   readonly joined: OnAirCaller[] = [];
 
   private constructor(
     private readonly scenario: OnAirScenario,
-    private readonly places: Place[],
-    private turn: number,
+    private readonly seats: TakenSeat[],
+    private turn = 0,
+    private contacts = 0,
   ) {}
 
   static open(scenario: OnAirScenario): Pile {
-    const places = openingSeats(scenario).map((it) => ({
-      ...it,
-      caller: null,
-    }));
-    const pile = new Pile(scenario, places, 0);
-    places.forEach((place) => pile.seat(place));
+    const seats = openingSeats(scenario).map((it) => ({ ...it, caller: null }));
+    const pile = new Pile(scenario, seats);
+    seats.forEach((seat) => pile.fill(seat));
     return pile;
   }
 
   fork(): Pile {
-    const places = this.places.map((place) => ({
-      ...place,
-      caller: place.caller && { ...place.caller },
+    const seats = this.seats.map((seat) => ({
+      ...seat,
+      caller: seat.caller && { ...seat.caller },
     }));
-    return new Pile(this.scenario, places, this.turn);
+    return new Pile(this.scenario, seats, this.turn, this.contacts);
   }
 
   /** The one who has waited longest comes first. */
   get callers(): OnAirCaller[] {
-    return this.places
+    return this.seats
       .flatMap(({ caller }) => caller ?? [])
       .sort((a, b) => a.id - b.id);
   }
 
-  callerAt(place: number): OnAirCaller {
-    return this.places.find((each) => each.place === place)!.caller!;
+  callerAt(place: number): OnAirCaller | null {
+    return this.seats.find((each) => each.place === place)!.caller;
   }
 
   /** Gives the caller who takes its place, unless the calls have run out. */
   replace(caller: OnAirCaller): OnAirCaller | null {
-    const { scenario, places, turn } = this;
-    const place = places.find((each) => each.caller === caller)!;
-    place.pitchHz = newcomerPitch(scenario, places, place, turn);
-    place.caller = null;
-    this.seat(place);
-    return place.caller;
+    const seat = this.vacate(caller);
+    this.refill(seat);
+    return seat.caller;
   }
 
-  private seat(place: Place): void {
-    const { settings, seed, pool, rules, directory } = this.scenario;
+  /** Those who have waited longest leave with it, or newcomers join. */
+  finishWith(caller: OnAirCaller): void {
+    const { scenario, seats } = this;
+    this.vacate(caller);
+    // The last calls of a list all stay to be worked.
+    if (!scenario.pool(this.turn)) return;
+    const size = sizeAfter(++this.contacts, scenario);
+    this.callers.slice(0, -size).forEach((each) => this.vacate(each));
+    seats
+      .filter((seat) => !seat.caller)
+      .slice(0, size - this.callers.length)
+      .forEach((seat) => this.refill(seat));
+  }
+
+  private vacate(caller: OnAirCaller): TakenSeat {
+    const seat = this.seats.find((each) => each.caller === caller)!;
+    seat.caller = null;
+    return seat;
+  }
+
+  private refill(seat: TakenSeat): void {
+    seat.pitchHz = newcomerPitch(this.scenario, this.seats, seat, this.turn);
+    this.fill(seat);
+  }
+
+  private fill(seat: TakenSeat): void {
+    const { settings, seed, pool } = this.scenario;
     const entrant = pool(this.turn);
     if (!entrant) return;
-    const caller = newCaller(seed, this.turn++, settings, entrant, place);
-    const dice = new Dice(seed, 'exchange', caller.id);
-    const exchange =
-      entrant.exchange ?? rules.draw(directory(caller.call), dice);
-    place.pitchHz = caller.pitchHz;
-    place.caller = {
+    const id = this.turn++;
+    // A member who imports the club's list is on it too.
+    if (homeCallOf(entrant.call) === homeCallOf(settings.ownCall))
+      return this.fill(seat);
+    const caller = newCaller(seed, id, settings, entrant, seat);
+    const exchange = entrant.exchange ?? exchangeOf(caller, this.scenario);
+    seat.pitchHz = caller.pitchHz;
+    seat.caller = {
       ...caller,
       exchange,
-      keyedExchange: rules.callerSends(exchange, caller.gainDb, dice),
       texts: [],
       slowings: [],
     };
-    this.joined.push(place.caller);
+    this.joined.push(seat.caller);
   }
 }

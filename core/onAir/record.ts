@@ -25,7 +25,7 @@ export interface Contact {
   parts: LoggedPart[];
   /** Its call was logged right, and no wrong call had been sent to it. */
   firstTry: boolean;
-  /** How many of its messages asked for something again, or slower. */
+  /** How often you had asked for a repeat, a partial or QRS since the last contact. */
   repeatsAsked: number;
 }
 

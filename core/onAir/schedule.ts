@@ -1,15 +1,8 @@
-import { BEGUN_WITHIN_MS } from '@/constants/rules';
-import { wordGapMs } from '@/core/morse/timing';
 import { clearOfHolds, type Hold } from '@/core/pileup/holds';
-import { OWN_PLACE, sendAt, type Send, type Station } from '@/core/pileup/send';
+import type { Send, Station } from '@/core/pileup/send';
 
 import type { Move } from './manners';
-
-/** One of your messages that has not begun. */
-interface Message {
-  text: string;
-  soonestMs: number;
-}
+import { KEYING_DELAY_MS, Outbox, type Message } from './outbox';
 
 /** A caller's move, and the moment from which its delay is counted. */
 interface PlannedMove {
@@ -20,51 +13,58 @@ interface PlannedMove {
 export type DueMove = { is: 'move'; atMs: number; place: number; move: Move };
 
 /** The next thing to happen. `silence` is the moment when all have finished. */
-export type Due = DueMove | { is: 'message' | 'silence'; atMs: number };
+export type Due = DueMove | { is: 'messageEnd' | 'silence'; atMs: number };
+
+const isSend = ({ does }: Move): boolean =>
+  does !== 'leave' && does !== 'ignore';
+
+/** Only a send that is due before your message goes ahead of it. */
+const isHeldBy = (message: Message | undefined, due: DueMove): boolean =>
+  !!message && (due.atMs >= message.soonestMs || !isSend(due.move));
 
 /**
- * Says when each station sends, and nothing of what it decides to send. Your
- * messages go in turn, and no caller begins while one is sent or waits.
+ * Says when each station sends, and nothing of what it decides to send. No
+ * caller begins once a message of yours is due, until the last has ended.
  */
 export class Schedule {
-  /** The sends begun since it was made or forked, your own among them. */
+  /** The callers' sends that have begun since it was made or forked. */
   readonly begun: Send[] = [];
 
-  constructor(
-    private readonly own: Station,
-    private readonly holds: Hold[] = [],
-    private readonly outbox: Message[] = [],
-    /** These two are by place. */
+  private constructor(
+    readonly outbox: Outbox,
+    private readonly holds: Hold[],
+    /** Each place's latest send. */
     private readonly latest = new Map<number, Send>(),
+    /** Each place's next move. */
     private readonly plans = new Map<number, PlannedMove>(),
     /** When something last happened, or null once silence has followed it. */
     private lastActivityMs: number | null = null,
   ) {}
 
+  static open(own: Station): Schedule {
+    const holds: Hold[] = [];
+    return new Schedule(new Outbox(own, holds), holds);
+  }
+
   fork(): Schedule {
-    const { own, holds, outbox, latest, plans, lastActivityMs } = this;
+    const { outbox, holds, latest, plans, lastActivityMs } = this;
     return new Schedule(
-      own,
+      outbox.fork(),
       holds,
-      [...outbox],
       new Map(latest),
       new Map(plans),
       lastActivityMs,
     );
   }
 
-  /** The texts of your messages that have not begun. */
-  get waiting(): string[] {
-    return this.outbox.map(({ text }) => text);
-  }
-
-  get lastMessage(): Send | undefined {
-    return this.latest.get(OWN_PLACE);
-  }
-
-  /** The sends that have begun, and have not ended by then. */
+  /** The callers' sends that have begun, and have not ended by then. */
   sounding(atMs: number): Send[] {
     return Array.from(this.latest.values()).filter(({ endMs }) => endMs > atMs);
+  }
+
+  /** When the last of the callers' sends ends, and no sooner than this. */
+  quietFrom(ms: number): number {
+    return Math.ceil(Math.max(ms, ...this.sounding(ms).map((it) => it.endMs)));
   }
 
   /** Lets no send begin during a hold. Each must lie after those before it. */
@@ -72,46 +72,47 @@ export class Schedule {
     this.holds.push(hold);
   }
 
-  /** Queues a message. Everyone stops to listen, and forgets their next move. */
-  say(text: string, soonestMs: number): void {
-    this.outbox.push({ text, soonestMs });
-    this.plans.clear();
-  }
-
-  /** Takes back the last of the messages that are waiting. */
-  unsay(): void {
-    this.outbox.pop();
-  }
-
   plan(place: number, move: Move, fromMs: number): void {
     this.plans.set(place, { move, fromMs });
   }
 
+  clearPlans(): void {
+    this.plans.clear();
+  }
+
   next(): Due | undefined {
-    const [message] = this.outbox;
-    if (message) return { is: 'message', atMs: this.startOf(message) };
-    const [move] = this.dueMoves();
-    if (move || this.lastActivityMs === null) return move;
-    const ends = Array.from(this.latest.keys(), (place) => this.freeMs(place));
-    return { is: 'silence', atMs: Math.max(this.lastActivityMs, ...ends) };
+    const [message] = this.outbox.unfinished;
+    const move = this.dueMoves().find((due) => !isHeldBy(message, due));
+    if (move) return move;
+    if (message) return { is: 'messageEnd', atMs: Math.ceil(message.endMs) };
+    if (this.lastActivityMs === null) return undefined;
+    return { is: 'silence', atMs: this.quietFrom(this.lastActivityMs) };
   }
 
-  /** The callers' sends that are so near as to be with the audio device. */
-  tooNearToCancel(nowMs: number): DueMove[] {
-    if (this.outbox.length > 0) return [];
-    return this.dueMoves().filter(
-      ({ atMs, move }) =>
-        move.does !== 'leave' && atMs <= nowMs + BEGUN_WITHIN_MS,
-    );
-  }
-
-  /** Takes what was due off the schedule. A message of yours begins with that. */
-  take(due: Due): void {
-    this.lastActivityMs = due.is === 'silence' ? null : due.atMs;
-    if (due.is === 'move') this.plans.delete(due.place);
-    if (due.is === 'message') {
-      this.begin(sendAt(this.own, due.atMs, this.outbox.shift()!.text));
+  /**
+   * Readies it for an entry, which may cut your message short: the moves that
+   * your message holds back are counted from now. It gives the sends that are
+   * so near as to be with the audio device, which the entry cannot cancel.
+   */
+  prepareForEntry(nowMs: number): DueMove[] {
+    const [message] = this.outbox.unfinished;
+    const near: DueMove[] = [];
+    for (const due of this.dueMoves()) {
+      const { move, fromMs } = this.plans.get(due.place)!;
+      if (isHeldBy(message, due))
+        this.plan(due.place, move, Math.max(fromMs, nowMs));
+      else if (due.atMs < nowMs + KEYING_DELAY_MS && isSend(move))
+        near.push(due);
     }
+    this.noteActivity(nowMs);
+    return near;
+  }
+
+  /** Takes what was due off the schedule. */
+  take(due: Due): void {
+    if (due.is === 'silence') this.lastActivityMs = null;
+    else this.noteActivity(due.atMs);
+    if (due.is === 'move') this.plans.delete(due.place);
   }
 
   begin(send: Send): void {
@@ -119,25 +120,16 @@ export class Schedule {
     this.begun.push(send);
   }
 
-  private freeMs(place: number): number {
-    return Math.ceil(this.latest.get(place)?.endMs ?? 0);
+  private noteActivity(ms: number): void {
+    this.lastActivityMs = Math.max(this.lastActivityMs ?? 0, ms);
   }
 
-  /** The operator is waiting for it, so it follows a hold at once. */
-  private startOf({ soonestMs }: Message): number {
-    const last = this.lastMessage;
-    const inTurnMs = last ? Math.ceil(last.endMs + wordGapMs(this.own.wpm)) : 0;
-    return this.holds.reduce(
-      (ms, { fromMs, toMs }) => (ms > fromMs && ms <= toMs ? toMs + 1 : ms),
-      Math.max(soonestMs, inTurnMs),
-    );
-  }
-
-  /** A delay runs once your message and the place's own send have both ended. */
+  /** A delay runs once your last message and the place's own send have both ended. */
   private dueMoves(): DueMove[] {
-    const heardMs = this.freeMs(OWN_PLACE);
+    const heardMs = this.outbox.lastEnded?.endMs ?? 0;
     return Array.from(this.plans, ([place, { move, fromMs }]): DueMove => {
-      const readyMs = Math.max(fromMs, heardMs, this.freeMs(place));
+      const freeMs = this.latest.get(place)?.endMs ?? 0;
+      const readyMs = Math.ceil(Math.max(fromMs, heardMs, freeMs));
       const atMs = clearOfHolds(readyMs + move.delayMs, this.holds);
       return { is: 'move', atMs, place, move };
     }).sort((a, b) => a.atMs - b.atMs || a.place - b.place);

@@ -1,216 +1,313 @@
 import { FIRST_KEY_DOWN_MS } from '@/constants/rules';
 import { wordGapMs } from '@/core/morse/timing';
-import { ownStation, sendOf } from '@/core/pileup/send';
+import { OWN_PLACE, ownStation, sendOf, type Send } from '@/core/pileup/send';
 
-import { whoFits } from './fits';
-import { Schedule, type Due, type DueMove } from './schedule';
-import type { Order } from './intent';
-import { Logbook, type Topic } from './logbook';
-import { decide, type Cue } from './manners';
-import { callerMessage, yourMessage, type ContactState } from './messages';
+import { callerMessage, signsOff, type Saying } from './events/phrases';
+import { whoFits, whoTakes } from './fits';
+import { isQuestion, namesSomeone, type LogOrder, type Order } from './intent';
+import { Logbook } from './logbook';
+import { decide, NO_ANSWER, slowDown, type Cue } from './manners';
+import { yourMessage } from './messages';
+import { KEYING_DELAY_MS, type Message } from './outbox';
 import { Pile, type OnAirCaller, type OnAirScenario } from './pile';
+import { Schedule, type Due, type DueMove } from './schedule';
 
-/** Your message begins this long after Enter. */
-const KEYING_DELAY_MS = 60;
 /** A station that is being worked and hears nothing repeats this often. */
 const REPEATS_IN_SILENCE = 3;
 /** One who calls over an exchange makes up its mind this long before the end. */
 const BARGES_WITHIN_MS = 800;
 
-/** A contact that is open. Forks share it, so it is only ever replaced. */
-interface OpenContact {
+/** A whole call that went out. Forks share it, so it is only ever replaced. */
+interface Attempt {
   typedCall: string;
   /** The calls of those who took it for theirs. It is seldom more than one. */
-  calls: readonly string[];
+  takers: readonly string[];
+  /** The calls of those who have begun to answer. The first opens the contact. */
+  answered: readonly string[];
+  /** When their latest answer ends. */
+  answerEndMs: number;
   silences: number;
-  /** When it logs itself, once an exchange with nothing to copy has begun. */
-  logsAtMs?: number;
 }
 
 /**
- * What passes between you and the callers: who hears which cue, and how a
- * contact opens and closes. A fork run forward is the forecast for the audio.
+ * What passes between you and the callers. An entry queues a message, callers
+ * act on it when it has ended, and a contact opens when one of them answers.
+ * A fork run forward is the forecast for the audio.
  */
 export class Traffic {
-  readonly logbook: Logbook;
-  /** What each of your messages was about, in order. */
-  readonly topics: { topic: Topic | null; asksRepeat: boolean }[] = [];
+  /** Your last whole call, if nobody took it and nobody has answered you since. */
+  unanswered: string | null = null;
   private lastToAnswer: OnAirCaller | undefined;
 
   private constructor(
     private readonly scenario: OnAirScenario,
     readonly pile: Pile,
     readonly schedule: Schedule,
-    private contact: OpenContact | null = null,
-  ) {
-    this.logbook = new Logbook(scenario.rules);
-  }
+    readonly logbook: Logbook,
+    private attempt: Attempt | null = null,
+    /** An exchange that was typed ahead, and waits for the station's last word. */
+    public waiting: LogOrder | null = null,
+    /** The station that was logged last, which may still sign off. */
+    private parted?: OnAirCaller,
+  ) {}
 
   static open(scenario: OnAirScenario): Traffic {
-    const schedule = new Schedule(ownStation(scenario.settings.baseWpm));
-    const traffic = new Traffic(scenario, Pile.open(scenario), schedule);
-    traffic.send({ to: 'callCq' }, FIRST_KEY_DOWN_MS - KEYING_DELAY_MS);
+    const traffic = new Traffic(
+      scenario,
+      Pile.open(scenario),
+      Schedule.open(ownStation(scenario.settings.baseWpm)),
+      new Logbook(scenario.rules),
+    );
+    traffic.say({ to: 'callCq' }, FIRST_KEY_DOWN_MS);
     return traffic;
   }
 
   fork(): Traffic {
-    const { scenario, pile, schedule, contact } = this;
-    return new Traffic(scenario, pile.fork(), schedule.fork(), contact);
+    const { scenario, pile, schedule, logbook, attempt, waiting, parted } =
+      this;
+    return new Traffic(
+      scenario,
+      pile.fork(),
+      schedule.fork(),
+      logbook.fork(),
+      attempt,
+      waiting,
+      parted && { ...parted },
+    );
   }
 
-  get contactState(): ContactState {
-    const working = this.contact?.typedCall ?? null;
-    return {
-      working,
-      logged: this.logbook.lines.filter((it) => it.parts[0]).length,
+  /** The whole call that you are sending, awaiting an answer to, or working. */
+  get called(): string | null {
+    return this.schedule.outbox.orders.reduce((call, order) => {
+      if (order.to === 'work') return order.call;
+      return order.to === 'callCq' || order.to === 'giveUp' ? null : call;
+    }, this.attempt?.typedCall ?? null);
+  }
+
+  /** Whether a station has answered the last whole call that went out. */
+  get isAnswered(): boolean {
+    return !!this.attempt?.answered.length;
+  }
+
+  /** Whether a contact is open, and you are sending nothing that would move it. */
+  get isWorking(): boolean {
+    const isCalling = this.schedule.outbox.orders.some(
+      ({ to }) => to === 'work',
+    );
+    return this.isAnswered && this.called !== null && !isCalling;
+  }
+
+  messageFor(order: Order): string {
+    const state = {
+      called: this.called,
+      logged: this.logbook.logged,
+      callers: this.pile.callers,
     };
+    return yourMessage(order, state, this.scenario);
+  }
+
+  /** The message of yours that this one would replace, or else -1. */
+  indexReplacedBy(order: Order): number {
+    const orders = this.schedule.outbox.unfinished.map((it) => it.order);
+    const isMend =
+      namesSomeone(order) && !('says' in order && order.says === 'exchange');
+    const mended = isMend
+      ? orders.findIndex((it) => it && namesSomeone(it))
+      : -1;
+    // A bare `?` that waits behind another message gives way to anything else.
+    const givesWay = orders[1]?.to === 'askAgain' && order.to !== 'askAgain';
+    return mended < 0 && givesWay ? 1 : mended;
   }
 
   advanceTo(nowMs: number): void {
     for (;;) {
       const due = this.schedule.next();
-      const logsAtMs = this.contact?.logsAtMs ?? Infinity;
-      if (due && due.atMs <= Math.min(nowMs, logsAtMs)) this.step(due);
-      else if (logsAtMs <= nowMs) this.logItself(logsAtMs);
+      const logsAtMs =
+        this.waiting && this.isWorking ? this.attempt!.answerEndMs : Infinity;
+      if (due && due.atMs <= nowMs && due.atMs < logsAtMs) this.step(due);
+      else if (logsAtMs <= nowMs)
+        this.log(this.waiting!, logsAtMs, this.gapAfter(logsAtMs));
       else return;
     }
   }
 
   /** Acts on an entry. The traffic has already been advanced to its time. */
-  enter(order: Order, atMs: number): void {
-    this.schedule.tooNearToCancel(atMs).forEach((due) => this.step(due));
-    // A quick operator turns to the next call while the last still says TU.
-    const turnsAway =
-      order.to === 'askPartial' ||
-      (order.to === 'work' && order.call !== this.contact?.typedCall);
-    if (turnsAway && this.contact?.logsAtMs) this.logItself(atMs);
-    this.send(order, atMs);
+  enter(order: Order | { to: 'stop' }, atMs: number): void {
+    this.schedule.prepareForEntry(atMs).forEach((due) => this.step(due));
+    const soonestMs = atMs + KEYING_DELAY_MS;
+    this.waiting = null;
+    if (order.to === 'stop') {
+      this.schedule.outbox.stop(atMs);
+    } else if (order.to !== 'log') {
+      this.say(order, soonestMs);
+      if (order.to === 'giveUp') this.giveUp(atMs);
+      if (order.to === 'work') this.unanswered = null;
+    } else if (this.isWorking && this.attempt!.answerEndMs <= atMs) {
+      this.log(order, atMs, soonestMs);
+    } else {
+      this.waiting = order;
+    }
+    // A message that was stopped in a gap has already ended.
+    this.advanceTo(atMs);
   }
 
-  /** The stations of the open contact. They stay for as long as it is open. */
-  private get worked(): OnAirCaller[] {
-    const calls = this.contact?.calls ?? [];
+  /** The stations that took your call. They stay until you turn from them. */
+  private get takers(): OnAirCaller[] {
+    const calls = this.attempt?.takers ?? [];
     return this.pile.callers.filter(({ call }) => calls.includes(call));
   }
 
-  /** The same, until they have repeated in vain and rejoined the pile. */
-  private get holdingTheFloor(): OnAirCaller[] {
-    return (this.contact?.silences ?? 0) > REPEATS_IN_SILENCE
-      ? []
-      : this.worked;
-  }
-
-  /** Callers decide now what they will do once the message has ended. */
-  private send(order: Order, atMs: number): void {
-    const text = yourMessage(order, this.contactState, this.scenario);
-    this.schedule.say(text, atMs + KEYING_DELAY_MS);
-    const named =
-      order.to === 'work'
-        ? order.call
-        : order.to === 'askPartial' && order.partial;
-    const calls = named
-      ? whoFits(named, this.pile.callers).map((it) => it.call)
-      : [];
-    this.topics.push({
-      topic:
-        order.to === 'callCq'
-          ? null
-          : { line: this.logbook.lines.length, calls },
-      asksRepeat: order.to.startsWith('ask'),
-    });
-    if (this.contact && this.holdingTheFloor.length > 0) {
-      this.contact = { ...this.contact, silences: 0, logsAtMs: undefined };
-    }
-    switch (order.to) {
-      case 'callCq':
-        this.contact = null;
-        return void this.askAgain(atMs);
-      case 'askAgain':
-        return void this.askAgain(atMs);
-      case 'askSlower':
-        // A send that has begun keeps its speed.
-        for (const caller of this.askAgain(atMs)) {
-          const { wpm, farnsworthWpm, slowings } = caller;
-          const slower = (2 / 3) * Math.min(wpm, farnsworthWpm ?? Infinity);
-          const fromMs = atMs + KEYING_DELAY_MS;
-          if (slowings.length === 0)
-            caller.slowings = [{ fromMs, wpm, farnsworthWpm: slower }];
-        }
-        return;
-      case 'askPartial':
-        return this.askPartial(order.partial, atMs);
-      case 'work':
-        return this.work(order.call, atMs);
-      case 'log':
-        return this.log(order.call, order.exchange, atMs);
-      case 'giveUp':
-        return this.giveUp(atMs);
-    }
-  }
-
-  /** Gives those who will answer. A station being worked has the floor again. */
-  private askAgain(atMs: number): OnAirCaller[] {
-    const { contact, worked } = this;
-    this.contact = contact && { ...contact, silences: 0 };
-    worked.forEach((caller) => this.askToReply(caller, atMs));
-    if (worked.length > 0) return worked;
-    const { callers } = this.pile;
-    callers.forEach((caller) => this.ask(caller, 'everyone', atMs));
-    return callers;
-  }
-
-  private askPartial(partial: string, atMs: number): void {
-    const { callers } = this.pile;
-    const fitting = whoFits(partial, callers);
-    for (const caller of callers) {
-      if (fitting.includes(caller)) this.ask(caller, 'myPartial', atMs);
-      else this.cue(caller, 'otherPartial', atMs);
-    }
-  }
-
-  private work(typedCall: string, atMs: number): void {
-    const { callers } = this.pile;
-    const fitting = whoFits(typedCall, callers);
-    // However wrong a call is, it can only have been meant for a lone caller.
-    this.logbook.recordTry(typedCall, callers.length === 1 ? callers : fitting);
-    const calls = fitting.map(({ call }) => call);
-    this.contact = { typedCall, calls, silences: 0 };
-    fitting.forEach((caller) => this.askToReply(caller, atMs));
-  }
-
-  private logItself(atMs: number): void {
-    this.send({ to: 'log', call: null, exchange: '' }, atMs);
-  }
-
-  private log(call: string | null, typedExchange: string, atMs: number): void {
-    const typedCall = call ?? this.contact!.typedCall;
-    const { worked } = this;
-    const caller = whoFits(typedCall, worked)[0] ?? worked[0];
-    this.logbook.log(
-      caller,
-      { call: typedCall, exchange: typedExchange },
-      atMs,
+  private get answerers(): OnAirCaller[] {
+    return this.takers.filter(({ call }) =>
+      this.attempt?.answered.includes(call),
     );
-    this.partWith(caller, atMs);
   }
 
+  /** A close that began any sooner would run into the station's last word. */
+  private gapAfter(endMs: number): number {
+    return Math.ceil(endMs + wordGapMs(this.scenario.settings.baseWpm));
+  }
+
+  private say(order: Order, soonestMs: number): void {
+    const { outbox } = this.schedule;
+    const line = this.logbook.lines.length;
+    const calls = this.addresseesOf(order).map(({ call }) => call);
+    const topic = order.to === 'callCq' ? null : { line, calls };
+    const message: Message = {
+      text: this.messageFor(order),
+      soonestMs,
+      order,
+      topic,
+    };
+    const replaced = this.indexReplacedBy(order);
+    if (replaced < 0) outbox.add(message);
+    else outbox.replace(replaced, message, soonestMs - KEYING_DELAY_MS);
+  }
+
+  /** Whom a message is for. With nobody, it is for whoever is there. */
+  private addresseesOf(order: Order): OnAirCaller[] {
+    const { takers, pile } = this;
+    if (order.to === 'work') return whoTakes(order.call, pile.callers);
+    if (order.to !== 'askPartial') return takers;
+    if (takers.length === 0) return this.whoAnswers(order.partial);
+    const chosen = whoFits(order.partial, takers);
+    return chosen.length > 0 ? chosen : takers;
+  }
+
+  /** `P2P?` is for those who add that to their calls. */
+  private whoAnswers(partial: string): OnAirCaller[] {
+    const { callers } = this.pile;
+    const { afterCall } = this.scenario.rules;
+    const asked = callers.filter(
+      ({ exchange }) => `${afterCall?.(exchange)}?` === partial,
+    );
+    return asked.length > 0 ? asked : whoFits(partial, callers);
+  }
+
+  private log(order: LogOrder, atMs: number, closeFromMs: number): void {
+    const call = order.call ?? this.attempt!.typedCall;
+    const { answerers } = this;
+    const caller = whoFits(call, answerers)[0] ?? answerers[0]!;
+    this.say(order, closeFromMs);
+    this.logbook.log(caller, { call, exchange: order.exchange }, atMs);
+    this.parted = caller;
+    this.partWith(caller);
+  }
+
+  /** After a call that has no answer, anyone who could be sent away is a bystander. */
   private giveUp(atMs: number): void {
-    const { worked, lastToAnswer } = this;
-    const among = worked.length > 0 ? worked : this.pile.callers;
-    const caller = among.find((each) => each === lastToAnswer) ?? among[0]!;
+    const { answerers, attempt, unanswered, lastToAnswer } = this;
+    const { callers } = this.pile;
+    const isCalling = this.schedule.outbox.orders.some(
+      ({ to }) => to === 'work',
+    );
+    const hasNoAnswer =
+      (isCalling || attempt || unanswered) && callers.length > 1;
+    const heard = hasNoAnswer
+      ? []
+      : callers.filter(({ sends }) => sends[0]! <= atMs);
+    const among = answerers.length > 0 ? answerers : heard;
+    const caller = among.find((each) => each === lastToAnswer) ?? among[0];
+    if (!caller) return;
     this.logbook.giveUp(caller, atMs);
-    this.partWith(caller, atMs);
+    this.partWith(caller);
   }
 
-  private partWith(caller: OnAirCaller | undefined, atMs: number): void {
-    this.contact = null;
-    if (caller) this.pile.replace(caller);
-    this.pile.callers.forEach((each) => this.cue(each, 'next', atMs));
+  private partWith(caller: OnAirCaller): void {
+    this.attempt = this.waiting = null;
+    this.schedule.clearPlans();
+    this.pile.finishWith(caller);
   }
 
-  private askToReply(caller: OnAirCaller, atMs: number): void {
-    const exact = caller.call === this.contact?.typedCall;
-    this.ask(caller, exact ? 'myCall' : 'nearlyMyCall', atMs);
+  private step(due: Due): void {
+    this.schedule.take(due);
+    if (due.is === 'move') return this.move(due);
+    if (due.is === 'silence') return this.fallSilent(due.atMs);
+    const order = this.schedule.outbox.endFirst();
+    if (order) this.hear(order, due.atMs);
+  }
+
+  /** Callers forget their next moves, and act on a message that has just ended. */
+  private hear(order: Order, atMs: number): void {
+    this.schedule.clearPlans();
+    if (order.to === 'work') return this.hearCall(order.call, atMs);
+    if (!isQuestion(order)) this.attempt = null;
+    else if (this.attempt?.takers.length === 0) this.goUnanswered();
+
+    const addressees = this.addresseesOf(order);
+    const { callers } = this.pile;
+    if (order.to === 'askSlower') {
+      (this.attempt ? addressees : callers).forEach((it) => slowDown(it, atMs));
+    }
+    if (this.attempt) {
+      const takers = addressees.map(({ call }) => call);
+      this.attempt = { ...this.attempt, takers, silences: 0 };
+      addressees.forEach((caller) => this.askToAnswer(caller, atMs));
+    } else if (order.to === 'askPartial') {
+      for (const caller of callers) {
+        if (addressees.includes(caller)) this.ask(caller, 'myPartial', atMs);
+        else this.cue(caller, 'otherPartial', atMs);
+      }
+    } else if (order.to === 'log' || order.to === 'giveUp') {
+      callers.forEach((caller) => this.cue(caller, 'next', atMs));
+      if (order.to === 'log' && signsOff(this.parted!, this.scenario))
+        this.cue(this.parted!, 'myClose', atMs);
+    } else {
+      callers.forEach((caller) => this.ask(caller, 'everyone', atMs));
+    }
+  }
+
+  private hearCall(typedCall: string, atMs: number): void {
+    const { callers, joined } = this.pile;
+    const takers = whoTakes(typedCall, callers);
+    // The right call of a station that has left is no mistake.
+    if (!joined.some(({ call }) => call === typedCall))
+      this.logbook.recordTry(typedCall, takers);
+    this.attempt = {
+      typedCall,
+      takers: takers.map(({ call }) => call),
+      answered: [],
+      answerEndMs: 0,
+      silences: 0,
+    };
+    takers.forEach((caller) => this.askToAnswer(caller, atMs));
+    if (takers.length === 0)
+      this.schedule.plan(OWN_PLACE, NO_ANSWER, this.schedule.quietFrom(atMs));
+  }
+
+  private goUnanswered(): void {
+    this.unanswered = this.attempt!.typedCall;
+    this.attempt = null;
+    // An exchange that was typed after a later call still waits for that one.
+    if (this.called === null) this.waiting = null;
+  }
+
+  private askToAnswer(caller: OnAirCaller, atMs: number): void {
+    const { typedCall, answered } = this.attempt!;
+    const exact = caller.call === typedCall;
+    if (answered.includes(caller.call))
+      this.ask(caller, exact ? 'question' : 'questionToWrongCall', atMs);
+    else this.ask(caller, exact ? 'myCall' : 'nearlyMyCall', atMs);
   }
 
   /** One who is asked for has all its patience again. */
@@ -224,58 +321,73 @@ export class Traffic {
     if (move) this.schedule.plan(caller.place, move, atMs);
   }
 
-  private step(due: Due): void {
-    this.schedule.take(due);
-    if (due.is === 'move') this.move(due);
-    if (due.is === 'silence') this.fallSilent(due.atMs);
-  }
-
   private move({ place, move: { does, answers }, atMs }: DueMove): void {
-    const caller = this.pile.callerAt(place);
+    if (does === 'ignore') return this.goUnanswered();
+    const caller = this.pile.callerAt(place)!;
+    if (does === 'signOff') {
+      this.begin(this.parted!, does, atMs);
+      // Whoever has taken its place calls after it.
+      if (caller) this.cue(caller, 'next', atMs);
+      return;
+    }
     if (does === 'leave') {
       const newcomer = this.pile.replace(caller);
       if (newcomer) this.cue(newcomer, 'arrival', atMs);
       return;
     }
+    const send = this.begin(caller, does, atMs);
+    if (answers) {
+      this.lastToAnswer = caller;
+      this.unanswered = null;
+    }
+    if (caller.sendsLeft && !this.takers.includes(caller)) caller.sendsLeft--;
+    if (does !== 'call' && does !== 'callTwice') this.answer(send, does);
+  }
+
+  private begin(caller: OnAirCaller, does: Saying, atMs: number): Send {
     const text = callerMessage(caller, does, this.scenario);
     const send = sendOf(caller, atMs, text);
     this.schedule.begin(send);
     caller.sends = [...caller.sends, atMs];
     caller.texts = [...caller.texts, text];
-    if (answers) this.lastToAnswer = caller;
-    if (caller.sendsLeft && !this.contact?.calls.includes(caller.call)) {
-      caller.sendsLeft--;
-    }
-    if (does === 'confirm') this.hearExchange(atMs, Math.ceil(send.endMs));
+    return send;
   }
 
-  private hearExchange(startMs: number, endMs: number): void {
-    const contact = this.contact!;
-    if (this.scenario.rules.parts.length === 0) {
-      // Your TU begins a word gap after theirs, or the two would run together.
-      const gapMs = Math.ceil(wordGapMs(this.scenario.settings.baseWpm));
-      this.contact = { ...contact, logsAtMs: endMs + gapMs - KEYING_DELAY_MS };
-    }
+  private answer({ station, startMs, endMs }: Send, does: Saying): void {
+    const attempt = this.attempt!;
+    this.attempt = {
+      ...attempt,
+      answered: Array.from(new Set([...attempt.answered, station.call])),
+      answerEndMs: Math.max(attempt.answerEndMs, Math.ceil(endMs)),
+    };
+    if (does !== 'confirm') return;
+    if (this.scenario.rules.parts.length === 0)
+      this.log(
+        { to: 'log', call: null, exchange: '' },
+        startMs,
+        this.gapAfter(endMs),
+      );
     const sending = this.schedule
       .sounding(startMs)
       .map((it) => it.station.place);
-    const fromMs = Math.max(startMs, endMs - BARGES_WITHIN_MS);
+    const fromMs = Math.max(startMs, Math.ceil(endMs) - BARGES_WITHIN_MS);
     for (const caller of this.pile.callers) {
       if (!sending.includes(caller.place))
         this.cue(caller, 'otherExchange', fromMs);
     }
   }
 
-  /** The others keep quiet for as long as a station is being worked. */
+  /** The others keep quiet until a station being worked has repeated in vain. */
   private fallSilent(atMs: number): void {
-    const { contact } = this;
-    this.contact = contact && { ...contact, silences: contact.silences + 1 };
-    const floor = this.holdingTheFloor;
-    for (const caller of floor) {
-      const exact = caller.call === contact?.typedCall;
-      this.cue(caller, exact ? 'unconfirmed' : 'uncorrected', atMs);
+    const { attempt } = this;
+    this.attempt = attempt && { ...attempt, silences: attempt.silences + 1 };
+    if (attempt && attempt.silences < REPEATS_IN_SILENCE) {
+      for (const caller of this.takers) {
+        const exact = caller.call === attempt.typedCall;
+        this.cue(caller, exact ? 'unconfirmed' : 'uncorrected', atMs);
+      }
+    } else {
+      this.pile.callers.forEach((caller) => this.cue(caller, 'silence', atMs));
     }
-    if (floor.length > 0) return;
-    this.pile.callers.forEach((caller) => this.cue(caller, 'silence', atMs));
   }
 }

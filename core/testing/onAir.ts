@@ -40,3 +40,19 @@ export function operate(calls, changes = {}, seed = 1) {
 
   return { driver, run, listen, enter };
 }
+
+/** The same, once everyone has answered the opening CQ. */
+export function afterCq(calls, changes, seed) {
+  const operator = operate(calls, changes, seed);
+  operator.listen();
+  return operator;
+}
+
+export const exchangeOf = (driver, call) =>
+  driver.active.find((it) => it.call === call).exchange;
+
+/** The next send that this station begins if nothing is entered. Yours has no call. */
+export const nextSendOf = (driver, call = '') =>
+  driver
+    .forecast(driver.elapsedMs + 60_000)
+    .find((it) => it.station.call === call && it.startMs > driver.elapsedMs);

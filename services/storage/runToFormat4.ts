@@ -100,7 +100,7 @@ export function runToFormat4<Row extends object>(run: Row): Row {
     const line = lines[index];
     const contact =
       line && isPartOf(line.call ?? '', text, calls) ? index : null;
-    if (contact !== null && REQUEST.test(text)) requests[contact]!++;
+    if (line && REQUEST.test(text)) requests[index]!++;
     if (FAREWELL.test(text)) index++;
     return [startMs, text, contact];
   });

@@ -11,7 +11,8 @@ import { tidyCall } from '@/core/callsign';
 import { kindOf, runSettingsOf } from '@/core/kinds';
 import type { Plan } from '@/core/kinds/kind';
 import { isSendable } from '@/core/morse/timing';
-import { EXCHANGE_RULES } from '@/core/onAir/exchanges/exchanges';
+import { EVENTS } from '@/core/onAir/events';
+import { readExchange } from '@/core/onAir/events/reading';
 import type { Entrant } from '@/core/pileup/pool';
 import {
   DEFAULT_SETTINGS,
@@ -117,12 +118,11 @@ function tapeOf(written: Written): Tape | undefined {
 /** Reads a caller's exchange as an entry is read, so that it can be logged as good. */
 function withPlainExchange(caller: Entrant, settings: RunSettings): Entrant {
   if (!caller.exchange || settings.exchange === 'none') return caller;
-  const { read } = EXCHANGE_RULES[settings.exchange];
+  const event = EVENTS[settings.exchange];
   // By itself, a serial number of 599 would be taken for the report.
-  for (const reading of [caller.exchange, `5NN ${caller.exchange}`].map(read)) {
-    if (reading.is === 'exchange')
-      return { ...caller, exchange: reading.exchange };
-  }
+  const report = event.parts.length === 1 ? '5NN ' : '';
+  const reading = readExchange(report + caller.exchange, event, settings);
+  if (reading.is === 'exchange') return { ...caller, exchange: reading.exchange };
   refuse(
     `"${caller.exchange}" of ${caller.call} is not a "${settings.exchange}" exchange.`,
   );
