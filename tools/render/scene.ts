@@ -122,7 +122,8 @@ function withPlainExchange(caller: Entrant, settings: RunSettings): Entrant {
   // By itself, a serial number of 599 would be taken for the report.
   const report = event.parts.length === 1 ? '5NN ' : '';
   const reading = readExchange(report + caller.exchange, event, settings);
-  if (reading.is === 'exchange') return { ...caller, exchange: reading.exchange };
+  if (reading.is === 'exchange')
+    return { ...caller, exchange: reading.exchange };
   refuse(
     `"${caller.exchange}" of ${caller.call} is not a "${settings.exchange}" exchange.`,
   );
