@@ -30,6 +30,8 @@ test('acceptance 7: after 200 and then 250, Bests shows 250, also after a reload
   await expect(app.id('home-best')).toHaveText('250');
   await app.tab('Bests');
   await expect(app.id('bests-row')).toContainText('250');
+  // One setup leaves nothing to sort or filter.
+  await expect(page.getByRole('radio', { name: 'Score' })).toHaveCount(0);
   await page.reload();
   await expect(app.id('bests-row')).toContainText(
     /250.*2 runs.*1 caller · 50 WPM · 1 min/,

@@ -5,6 +5,7 @@ import { rowsFor } from '@/tools/simulation/practice';
 
 import { expect, test } from './support/app';
 import { centreOf, fingerOn, TOUCH_SCREEN } from './support/touch';
+import { ZOOMED_PHONE } from './support/windows';
 
 const addressOf = ({ algoVersion, setupSignature, id }) =>
   `/review/${algoVersion}/${setupSignature}/${id}`;
@@ -38,7 +39,7 @@ test('every entry is listed, and each miss says what the record shows', async ({
   ).toHaveAccessibleName(
     new RegExp(`1 callers? copied, ${missed.length} missed and [1-9] cut off`),
   );
-  await expect(app.text('Points lost to wrong attempts')).toBeVisible();
+  await expect(app.text(/^Wrong attempts/)).toBeVisible();
   await expect(app.id('review-deductions')).toHaveText('−2');
   await expect(
     app.button(new RegExp(`^${spelled(copied)} Copied`)),
@@ -90,8 +91,7 @@ test('an old Review does not call a beaten score your best', async ({
   );
   await review(app, poor, [good, best]);
   await expect(app.id('review-comparison')).toHaveText(
-    `${best.total - poor.total} points short of your best` +
-      'Rank 3 of 3 comparable runs',
+    `${best.total - poor.total} points short of your best` + 'Rank 3 of 3',
   );
 });
 
@@ -163,9 +163,43 @@ test('the rate and the picture are in view above a hundred callers, and a tap on
     (await picture.boundingBox()).width,
   )[60];
   await picture.click({ position: { x: (left + right) / 2, y } });
-  await expect(app.id('run-picture')).toContainText(caller.call);
+  await expect(
+    app
+      .id('review-row')
+      .filter({ hasText: caller.call })
+      .getByRole('button', { name: /^(Play|Stop)$/ }),
+  ).toBeInViewport({ ratio: 1 });
   const heard = await app.listenFor(1.2);
   expect(heard.left.some((sample) => sample > 0.005)).toBe(true);
+});
+
+test('a mistyped call has a mark and a filter, and the picture shows the row that is chosen', async ({
+  app,
+  page,
+}) => {
+  await review(app, LATE);
+  await expect(app.id('run-picture')).toContainText('Mistyped');
+  await page.getByRole('radio', { name: 'Mistyped 1' }).click();
+  await expect(app.id('review-row')).toHaveCount(1);
+  await expect(app.id('chosen-mark')).toHaveCount(0);
+  await app.id('review-row').getByRole('button').click();
+  await expect(app.id('chosen-mark')).toHaveCount(1);
+});
+
+test("a small phone's first screen shows a callsign, and a zoomed one keeps the total on one line", async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  const run = simulatedRun(2);
+  await review(app, run);
+  await expect
+    .soft(app.id('review-row').first().getByText(run.results[0].call))
+    .toBeInViewport({ ratio: 1 });
+  await page.setViewportSize(ZOOMED_PHONE.viewport);
+  await expect
+    .poll(async () => (await app.id('review-total').boundingBox()).height)
+    .toBeLessThan(70);
 });
 
 test("a setup's best opens its Review, and its pitch spread comes with the setup", async ({
@@ -199,6 +233,6 @@ test.describe('on a touch screen', () => {
     }
     expect(await page.evaluate(() => window.probe.contexts.length)).toBe(0);
     await finger.tap(await centreOf(picture));
-    await expect(app.id('run-picture').getByTestId('review-row')).toBeVisible();
+    await expect(page.getByRole('radio', { name: 'Alone' })).toBeInViewport();
   });
 });

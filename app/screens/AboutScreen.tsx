@@ -15,7 +15,6 @@ export function AboutScreen(): ReactElement {
         left={
           <>
             <Topic name="play" />
-            <Topic name="ways" />
             <Topic name="scoring" />
           </>
         }

@@ -8,7 +8,7 @@ import { t } from '@/i18n';
 export function Topic({
   name,
 }: {
-  name: 'play' | 'ways' | 'scoring' | 'audio' | 'credits';
+  name: 'play' | 'scoring' | 'audio' | 'credits';
 }): ReactElement {
   return (
     <>

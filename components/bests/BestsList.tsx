@@ -94,7 +94,9 @@ export function BestsList({
     ...under('notComparable', notComparable),
   ];
   const columns = useWide() && rows.length > 1 ? 2 : 1;
-  const any = summaries.some(isListed);
+  const listed = summaries.filter(isListed);
+  const any = listed.length > 0;
+  const filtered = listed.length > 1 || callers !== undefined;
   return (
     <List
       data={rows}
@@ -120,7 +122,8 @@ export function BestsList({
         <>
           <UnreadableNotices groups={summaries} />
           <BackupReminder />
-          {any ? (
+          {!any && <NoRuns />}
+          {filtered && (
             <View style={layout.wrap}>
               <View style={styles.order}>
                 <Choices
@@ -137,8 +140,6 @@ export function BestsList({
                 onChange={setCallers}
               />
             </View>
-          ) : (
-            <NoRuns />
           )}
           {tapes.length > 0 && (
             <Pill

@@ -5,11 +5,10 @@ import { cardStyles } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { Tap } from '@/components/common/Tap';
 import { Words } from '@/components/common/Words';
-import { useSetupName } from '@/components/exercises/useSetupName';
 import { viewOf } from '@/components/kinds';
+import { SetupLines } from '@/components/setup/SetupLines';
 import { isComparable, type Listed } from '@/core/bests/listing';
 import { useStack } from '@/hooks/routes';
-import { useListName } from '@/hooks/useOwnLists';
 import { t } from '@/i18n';
 import {
   dayText,
@@ -17,8 +16,6 @@ import {
   figureText,
   kindText,
   listeningText,
-  setupDetail,
-  setupTitle,
 } from '@/i18n/format';
 import { layout } from '@/theme/look';
 
@@ -27,8 +24,6 @@ export function GroupRow({ summary }: { summary: Listed }): ReactElement {
   const stack = useStack();
   const { setup, best, runCount, lastPlayedAt } = summary;
   const view = viewOf(setup);
-  const name = useSetupName(setup);
-  const listName = useListName(setup);
   const comparable = isComparable(summary);
   const beside = dotted(
     !!best && listeningText(best),
@@ -55,13 +50,7 @@ export function GroupRow({ summary }: { summary: Listed }): ReactElement {
             })}
           </Words>
         </View>
-        <Words as="strong">{name}</Words>
-        <Words as="small" tone="secondary">
-          {setupTitle(setup)}
-        </Words>
-        <Words as="small" tone="muted">
-          {setupDetail(setup, listName)}
-        </Words>
+        <SetupLines setup={setup} />
         {beside !== '' && (
           <Words as="small" tone="muted">
             {beside}

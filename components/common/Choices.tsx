@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { corner, layout, space, THUMB, tint } from '@/theme/look';
+import { corner, layout, lettering, space, THUMB, tint } from '@/theme/look';
 
 import { Tap } from './Tap';
 import { Words } from './Words';
@@ -18,7 +18,7 @@ export interface ChoicesProps<Value> {
   options: readonly Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
-  /** Outlines the choice, where a filled one would rival the main button. */
+  /** Outlines the choice and sets it smaller, where a filled one would rival the main button. */
   quiet?: boolean;
 }
 
@@ -44,7 +44,11 @@ export function Choices<Value>({
             onPress={() => onChange(option.value)}
             style={[layout.centre, styles.option, chosen && marked]}
           >
-            <Words as="strong" tone={chosen ? ink : 'secondary'}>
+            <Words
+              as="strong"
+              style={quiet && styles.small}
+              tone={chosen ? ink : 'secondary'}
+            >
               {option.label}
             </Words>
           </Tap>
@@ -66,6 +70,7 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
     backgroundColor: tint.hairline,
   },
+  small: { fontSize: lettering.small.fontSize },
   filled: { backgroundColor: tint.action },
   outlined: { backgroundColor: tint.actionWash, borderColor: tint.action },
 });

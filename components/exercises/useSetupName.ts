@@ -1,19 +1,31 @@
 import { useTapeTitles } from '@/components/tape/useTapeTitles';
-import { exerciseOf } from '@/core/exercises';
+import { exerciseOf, type Exercise } from '@/core/exercises';
 import type { FullSetup } from '@/core/settings';
+import { useListName } from '@/hooks/useOwnLists';
 import { t } from '@/i18n';
-import { dotted, kindName } from '@/i18n/format';
+import { kindName, optionsText, setupDetail } from '@/i18n/format';
 import { useSettings } from '@/store/useSettings';
 
 import { exerciseName } from './exerciseName';
 
-/** What the operator knows a setup's runs as: their tape, or their exercise and its kind. */
+function useExerciseOf(setup: FullSetup): Exercise | undefined {
+  const saved = useSettings(({ settings }) => settings.savedExercises);
+  return exerciseOf(setup, saved);
+}
+
+/** What the operator knows a setup's runs as: their exercise, their tape, or else their kind. */
 export function useSetupName(setup: FullSetup): string {
   const tapeTitleOf = useTapeTitles();
-  const saved = useSettings(({ settings }) => settings.savedExercises);
-  const exercise = exerciseOf(setup, saved);
-  const kind = kindName(setup);
-  if (!exercise) return tapeTitleOf(setup) ?? (kind || t('exercises.custom'));
-  const name = exerciseName(exercise);
-  return dotted(name, kind !== name && kind);
+  const exercise = useExerciseOf(setup);
+  if (exercise) return exerciseName(exercise);
+  return tapeTitleOf(setup) ?? (kindName(setup) || t('exercises.custom'));
+}
+
+/** What that name leaves unsaid. An exercise's name says all but an own call list. */
+export function useSetupDetail(setup: FullSetup): string {
+  const listName = useListName(setup);
+  const named = !!useExerciseOf(setup) || setup.tape !== null;
+  return named
+    ? optionsText({ callSource: setup.callSource }, listName)
+    : setupDetail(setup, listName);
 }

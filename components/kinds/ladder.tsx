@@ -5,7 +5,6 @@ import { Words } from '@/components/common/Words';
 import { LadderCard } from '@/components/progress/LadderCard';
 import { speedText } from '@/components/progress/speedText';
 import { Figure, Total } from '@/components/review/Figure';
-import { PointsCard } from '@/components/review/PointsCard';
 import { figureOf, runSettingsOf } from '@/core/kinds';
 import { ladderBound } from '@/core/kinds/ladder';
 import { fastestCopiedWpm } from '@/core/review/figures';
@@ -50,13 +49,4 @@ function Headline({ run, gold }: { run: Run; gold: boolean }): ReactElement {
   );
 }
 
-function Cards({ run }: { run: Run }): ReactElement {
-  return (
-    <>
-      <LadderCard run={run} />
-      <PointsCard run={run} />
-    </>
-  );
-}
-
-export const ladder: KindView = { ...pileup, Headline, Cards };
+export const ladder: KindView = { ...pileup, Headline, Cards: LadderCard };

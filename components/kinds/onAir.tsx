@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ContactRow } from '@/components/onAir/ContactRow';
-import { OwnCallSetting } from '@/components/onAir/OwnCallSetting';
 import { callerRows } from '@/components/review/CallerRow';
 import { Figure, Total } from '@/components/review/Figure';
 import { accuracyOf, firstTryOf, ratePerHour } from '@/core/onAir/record';
@@ -44,6 +43,7 @@ function Headline({ run, gold }: { run: Run; gold: boolean }): ReactElement {
 
 const contactRow = (transcript: Transcript): ReviewRow => ({
   call: transcript.caller?.call,
+  passage: transcript.sends,
   draw: (props) => <ContactRow {...props} transcript={transcript} />,
 });
 
@@ -51,8 +51,7 @@ export const onAir: KindView = {
   ...pileup,
   Headline,
   ringPercent: (run) => accuracyOf(run).percent,
-  Cards: undefined,
-  OwnSettings: OwnCallSetting,
+  Points: undefined,
   listsOf(run) {
     const contacts = transcriptsOf(run);
     return {

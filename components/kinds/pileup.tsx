@@ -2,11 +2,11 @@ import { callerRows, type CallerLines } from '@/components/review/CallerRow';
 import { entryRow } from '@/components/review/EntryRow';
 import { Total } from '@/components/review/Figure';
 import { MissFacts } from '@/components/review/MissFacts';
-import { PointsCard } from '@/components/review/PointsCard';
+import { PointsLine } from '@/components/review/PointsLine';
 import { Ranking } from '@/components/review/Ranking';
 import { UseSetupButton } from '@/components/setup/UseSetupButton';
 import { filterFor } from '@/core/api/scores';
-import { copyRate, wasMissed } from '@/core/review/figures';
+import { copyRate, wasMissed, wasMistyped } from '@/core/review/figures';
 
 import type { KindView } from './view';
 
@@ -16,6 +16,9 @@ export const listsWith =
   ({ results, log, entries }) => ({
     callers: callerRows(results, Lines),
     missed: callerRows(results.filter(wasMissed), Lines),
+    ...(results.some(wasMistyped) && {
+      mistyped: callerRows(results.filter(wasMistyped), Lines),
+    }),
     // A run from before logs were kept has no entries to list.
     ...(log && { entries: entries.map(entryRow) }),
   });
@@ -25,7 +28,7 @@ export const pileup: KindView = {
   Ranking,
   ringPercent: ({ results }) => copyRate(results).percent,
   listsOf: listsWith(MissFacts),
-  Cards: PointsCard,
+  Points: PointsLine,
   rowTestID: 'bests-row',
   openGroup: (stack, { algoVersion, setupSignature }) =>
     stack.navigate('Setup', { algoVersion, setupSignature }),

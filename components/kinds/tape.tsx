@@ -40,7 +40,7 @@ const TapeLines: CallerLines = ({ run, caller }) => (
 export const tape: KindView = {
   ...pileup,
   Ranking: undefined,
-  Cards: undefined,
+  Points: undefined,
   Actions: TapeResult,
   listsOf: listsWith(TapeLines),
   rowTestID: 'tape-row',

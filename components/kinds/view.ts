@@ -4,6 +4,7 @@ import type { RowProps } from '@/components/review/StationRow';
 import type { Comparison } from '@/core/bests/comparison';
 import type { RunSummary } from '@/core/bests/group';
 import type { Listed } from '@/core/bests/listing';
+import type { Send } from '@/core/pileup/send';
 import type { GroupRef, Run } from '@/core/run';
 import type { FullSetup } from '@/core/settings';
 import type { useStack } from '@/hooks/routes';
@@ -14,16 +15,26 @@ type Stack = ReturnType<typeof useStack>;
 export interface ReviewRow {
   /** The station that it is about, if there is one. */
   call?: string;
+  /** What it plays, if not the station's sends one at a time. */
+  passage?: Send[];
   draw(props: RowProps): ReactElement;
 }
 
 export type ListName =
-  'callers' | 'missed' | 'entries' | 'contacts' | 'mistakes' | 'notWorked';
+  | 'callers'
+  | 'missed'
+  | 'mistyped'
+  | 'entries'
+  | 'contacts'
+  | 'mistakes'
+  | 'notWorked';
 
 /** How one kind of run is shown. Its words are in i18n/en/kinds.json. */
 export interface KindView {
   /** Review's figures, beside the ring. */
   Headline: ComponentType<{ run: Run; gold: boolean }>;
+  /** The line under them that says how the total adds up. */
+  Points?: ComponentType<{ run: Run }>;
   /** Where Review says that a run stands among its group's. */
   Ranking?: ComponentType<{ run: Run; comparison: Comparison; gold: boolean }>;
   /** The share that the ring shows; null if there is none yet. */
@@ -34,8 +45,6 @@ export interface KindView {
   Actions?: ComponentType<{ run: Run }>;
   /** Review's cards of details. */
   Cards?: ComponentType<{ run: Run }>;
-  /** The card in Settings that only this kind needs. */
-  OwnSettings?: ComponentType;
   /** The test id of the row that stands for a group of its runs. */
   rowTestID: string;
   /** Opens the page of such a group. */

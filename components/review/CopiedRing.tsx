@@ -6,8 +6,8 @@ import { Words } from '@/components/common/Words';
 import { percentText } from '@/i18n/format';
 import { layout, tint } from '@/theme/look';
 
-const SIZE = 92;
-const STROKE = 8;
+const SIZE = 80;
+const STROKE = 6;
 const RING = {
   cx: SIZE / 2,
   cy: SIZE / 2,

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Words } from '@/components/common/Words';
 import type { Run } from '@/core/run';
+import { useCramped } from '@/hooks/useWidth';
 import { kindText } from '@/i18n/format';
+import { space } from '@/theme/look';
 
 interface Props {
   label: string;
@@ -21,9 +23,9 @@ export function Figure({
   gold,
   testID,
 }: Props): ReactElement {
-  const size = String(value).length < 5 ? 'hero' : 'display';
+  const size = useCramped() || String(value).length > 4 ? 'display' : 'hero';
   return (
-    <View accessible>
+    <View accessible style={!small && styles.large}>
       <Words as={small ? 'caption' : 'label'} tone="muted">
         {label}
       </Words>
@@ -51,3 +53,14 @@ export function Total({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // The label is read first, but drawn after the figure, so that they share a line.
+  large: {
+    flexDirection: 'row-reverse',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'baseline',
+    columnGap: space(2),
+  },
+});

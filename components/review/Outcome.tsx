@@ -6,15 +6,14 @@ import { Notice } from '@/components/common/Notice';
 import { VersionNotice } from '@/components/common/VersionNotice';
 import { Words } from '@/components/common/Words';
 import { MarkResult } from '@/components/courses/MarkResult';
-import { useSetupName } from '@/components/exercises/useSetupName';
 import { viewOf } from '@/components/kinds';
+import { SetupLines } from '@/components/setup/SetupLines';
 import { whyUncounted } from '@/core/kinds';
 import { callsPerMinute, copyRate } from '@/core/review/figures';
 import { isCompletion, type Run } from '@/core/run';
 import { useComparison } from '@/hooks/historyQueries';
-import { useListName } from '@/hooks/useOwnLists';
 import { t } from '@/i18n';
-import { dotted, kindText, setupDetail, setupTitle } from '@/i18n/format';
+import { kindText } from '@/i18n/format';
 import { layout, space } from '@/theme/look';
 
 import { CopiedRing } from './CopiedRing';
@@ -23,25 +22,22 @@ import { CopiedRing } from './CopiedRing';
 export function Outcome({ run }: { run: Run }): ReactElement {
   const { setup, ending } = run;
   const comparison = useComparison(run).data;
-  const name = useSetupName(setup);
-  const listName = useListName(setup);
-  const { Headline, Ranking, ringPercent } = viewOf(setup);
+  const { Headline, Points, Ranking, ringPercent } = viewOf(setup);
   const unranked = whyUncounted(run, 'bests');
   const rate = copyRate(run.results);
   const pace = kindText(setup, 'pace', {
     ...rate,
     perMinute: callsPerMinute(run).toFixed(1),
   });
-  const gold = comparison?.rank === 1;
+  // A first run is a best too, but has beaten nothing.
+  const gold = comparison?.rank === 1 && comparison.outOf > 1;
   return (
     <>
       <MarkResult run={run} />
       <Card style={[styles.card, gold && cardStyles.gold]}>
-        <Words as="strong" testID="review-name">
-          {name}
-        </Words>
-        <View style={layout.row}>
-          <View style={layout.fill}>
+        <View style={layout.spread}>
+          <View style={styles.headline}>
+            <SetupLines setup={setup} />
             <Headline run={run} gold={gold} />
           </View>
           <CopiedRing
@@ -50,6 +46,7 @@ export function Outcome({ run }: { run: Run }): ReactElement {
             gold={gold}
           />
         </View>
+        {Points && <Points run={run} />}
         {pace !== '' && <Words as="small">{pace}</Words>}
         {comparison && Ranking && <Ranking {...{ run, comparison, gold }} />}
         {run.complete && unranked && (
@@ -62,9 +59,6 @@ export function Outcome({ run }: { run: Run }): ReactElement {
             {t('review.usedUp')}
           </Words>
         )}
-        <Words as="caption" tone="muted" testID="review-setup">
-          {dotted(setupTitle(setup), setupDetail(setup, listName))}
-        </Words>
       </Card>
       {!run.complete && !isCompletion(ending) && (
         <Notice
@@ -79,5 +73,6 @@ export function Outcome({ run }: { run: Run }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space(1), paddingVertical: space(3) },
+  card: { gap: space(1), paddingVertical: space(2) },
+  headline: { flexGrow: 1, flexBasis: space(32) },
 });

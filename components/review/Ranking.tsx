@@ -7,6 +7,7 @@ import type { Run } from '@/core/run';
 import { t } from '@/i18n';
 import { kindText } from '@/i18n/format';
 import { useRun } from '@/store/useRun';
+import { layout } from '@/theme/look';
 
 interface Props {
   run: Run;
@@ -22,7 +23,7 @@ export function Ranking({ run, comparison, gold }: Props): ReactElement {
   );
   const amount = kindText(run.setup, 'amount', { count: margin });
   return (
-    <View accessible testID="review-comparison">
+    <View accessible style={layout.spread} testID="review-comparison">
       <Words as="strong" tone={gold ? 'gold' : 'text'}>
         {t(
           `review.outcome.${isNew && outcome === 'best' ? 'newBest' : outcome}`,
@@ -30,7 +31,7 @@ export function Ranking({ run, comparison, gold }: Props): ReactElement {
         )}
       </Words>
       {outOf > 1 && (
-        <Words as="small" tone="secondary">
+        <Words as="caption" tone="muted">
           {t('review.rank', { rank, outOf })}
         </Words>
       )}

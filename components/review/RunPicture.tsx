@@ -1,30 +1,34 @@
 import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Line, Path } from 'react-native-svg';
+import { Line, Path, Rect } from 'react-native-svg';
 
 import { Card } from '@/components/common/Card';
 import { Plot } from '@/components/common/Plot';
 import { Words } from '@/components/common/Words';
-import { viewOf } from '@/components/kinds';
-import type { ReviewRow } from '@/components/kinds/view';
 import { kindOf } from '@/core/kinds';
 import { pitchBand } from '@/core/pileup/pitch';
-import type { Fate } from '@/core/review/figures';
+import { wasMistyped, type Fate } from '@/core/review/figures';
 import type { CallerResult, Run } from '@/core/run';
 import { heardHz } from '@/core/signal/toneCentre';
-import { useReplay } from '@/hooks/useReplay';
+import { useWide } from '@/hooks/useWidth';
 import { t } from '@/i18n';
 import { clockText, kindText } from '@/i18n/format';
 import { layout, space, tint } from '@/theme/look';
 
-import { marksOf, nearestMark, PICTURE_EDGE, PICTURE_HEIGHT } from './marks';
+import {
+  marksOf,
+  nearestMark,
+  PICTURE_EDGE,
+  PICTURE_HEIGHT,
+  type Mark,
+} from './marks';
 
 /** Each fate has a line of its own, so that colour is not the only sign. */
 const LINES = [
   {
     status: 'copied',
     tone: 'right',
-    thickness: 6,
+    thickness: 5,
     dashes: undefined,
     sign: '▬',
   },
@@ -53,41 +57,47 @@ const LINES = [
   },
 ] as const;
 
-/** A caller has the same row under the picture as in Review's lists. */
-const rowOf = (run: Run, { call }: CallerResult): ReviewRow | undefined =>
-  Object.values(viewOf(run.setup).listsOf(run))
-    .flat()
-    .find((row) => row.call === call);
+const CROSS = 4;
 
-/** The callers by time and pitch. A tap on one plays it, and shows its row. */
-export function RunPicture({ run }: { run: Run }): ReactElement {
+/** A cross at the end of a mark, for a caller who drew a wrong attempt. */
+const crossOn = ({ right, y }: Mark): string =>
+  `M${right - 2 * CROSS} ${y - CROSS}L${right} ${y + CROSS}M${right} ${y - CROSS}L${right - 2 * CROSS} ${y + CROSS}`;
+
+interface Props {
+  run: Run;
+  /** The caller whose row is open. */
+  chosen: CallerResult | undefined;
+  onChoose: (caller: CallerResult) => void;
+}
+
+/** The callers by time and pitch. */
+export function RunPicture({ run, chosen, onChoose }: Props): ReactElement {
   const { min, max } = pitchBand(run.setup.pitchSpreadHz);
-  const replay = useReplay(run);
+  const height = PICTURE_HEIGHT[useWide() ? 'wide' : 'narrow'];
   const fateOf = kindOf(run.setup).fatesIn(run);
   const having = (status: Fate): CallerResult[] =>
     run.results.filter((each) => fateOf(each) === status);
 
-  function play(x: number, y: number, width: number): void {
-    const mark = nearestMark(marksOf(run, width), x, y);
-    if (mark) replay.toggle(mark.caller);
+  function choose(x: number, y: number, width: number): void {
+    const mark = nearestMark(marksOf(run, width, height), x, y);
+    if (mark) onChoose(mark.caller);
   }
 
   function draw(width: number): ReactElement {
-    const marks = marksOf(run, width);
+    const marks = marksOf(run, width, height);
+    const ringed = marks.find(({ caller }) => caller.call === chosen?.call);
     return (
       <>
-        {[PICTURE_EDGE, PICTURE_HEIGHT / 2, PICTURE_HEIGHT - PICTURE_EDGE].map(
-          (y) => (
-            <Line
-              key={y}
-              x1={0}
-              x2={width}
-              y1={y}
-              y2={y}
-              stroke={tint.hairline}
-            />
-          ),
-        )}
+        {[PICTURE_EDGE, height / 2, height - PICTURE_EDGE].map((y) => (
+          <Line
+            key={y}
+            x1={0}
+            x2={width}
+            y1={y}
+            y2={y}
+            stroke={tint.hairline}
+          />
+        ))}
         {LINES.map(({ status, tone, thickness, dashes }) => (
           <Path
             key={status}
@@ -103,6 +113,27 @@ export function RunPicture({ run }: { run: Run }): ReactElement {
             strokeDasharray={dashes}
           />
         ))}
+        <Path
+          d={marks
+            .filter(({ caller }) => wasMistyped(caller))
+            .map(crossOn)
+            .join('')}
+          stroke={tint.warning}
+          strokeWidth={2}
+        />
+        {ringed && (
+          <Rect
+            x={ringed.left - 2}
+            y={ringed.y - PICTURE_EDGE}
+            width={ringed.right - ringed.left + 4}
+            height={2 * PICTURE_EDGE}
+            rx={PICTURE_EDGE}
+            stroke={tint.action}
+            strokeWidth={2}
+            fill="none"
+            testID="chosen-mark"
+          />
+        )}
       </>
     );
   }
@@ -119,42 +150,45 @@ export function RunPicture({ run }: { run: Run }): ReactElement {
     highest,
   });
   return (
-    <View style={layout.stack} testID="run-picture">
-      <Card style={styles.card}>
-        <View style={layout.spread} aria-hidden>
-          <Words as="caption" tone="muted">
-            {t('common.hz', { hz: highest })}
-          </Words>
-          <View style={layout.wrap}>
-            {LINES.filter(({ status }) => having(status).length > 0).map(
-              ({ status, tone, sign }) => (
-                <Words key={status} as="caption" tone={tone}>
-                  {`${sign} ${kindText(run.setup, 'mark', { context: status })}`}
-                </Words>
-              ),
-            )}
-          </View>
+    <Card style={styles.card} testID="run-picture">
+      <View style={layout.spread} aria-hidden>
+        <Words as="caption" tone="muted">
+          {t('common.hz', { hz: highest })}
+        </Words>
+        <View style={layout.wrap}>
+          {LINES.filter(({ status }) => having(status).length > 0).map(
+            ({ status, tone, sign }) => (
+              <Words key={status} as="caption" tone={tone}>
+                {`${sign} ${kindText(run.setup, 'mark', { context: status })}`}
+              </Words>
+            ),
+          )}
+          {run.results.some(wasMistyped) && (
+            <Words
+              as="caption"
+              tone="warning"
+            >{`× ${t('review.mistyped')}`}</Words>
+          )}
         </View>
-        <Plot height={PICTURE_HEIGHT} description={description} onPress={play}>
-          {draw}
-        </Plot>
-        <View style={layout.spread} aria-hidden>
-          <Words as="caption" tone="muted">
-            {t('common.hz', { hz: lowest })}
-          </Words>
-          <Words as="caption" tone="action">
-            {t('review.pictureHint')}
-          </Words>
-          <Words as="caption" tone="muted">
-            {clockText(run.durationSec)}
-          </Words>
-        </View>
-      </Card>
-      {replay.choice && rowOf(run, replay.choice.caller)?.draw({ run, replay })}
-    </View>
+      </View>
+      <Plot height={height} description={description} onPress={choose}>
+        {draw}
+      </Plot>
+      <View style={layout.spread} aria-hidden>
+        <Words as="caption" tone="muted">
+          {t('common.hz', { hz: lowest })}
+        </Words>
+        <Words as="caption" tone="action">
+          {t('review.pictureHint')}
+        </Words>
+        <Words as="caption" tone="muted">
+          {clockText(run.durationSec)}
+        </Words>
+      </View>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingVertical: space(2) },
+  card: { gap: 0, paddingVertical: space(1) },
 });

@@ -1,4 +1,11 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useState,
+  type ReactElement,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Choices } from '@/components/common/Choices';
 import { List } from '@/components/common/List';
@@ -11,11 +18,13 @@ import { PublishPrompt } from '@/components/publish/PublishPrompt';
 import { GroupNotices } from '@/components/storage/GroupNotices';
 import { UnsavedNotice } from '@/components/storage/UnsavedNotice';
 import { isPublishable, kindOf } from '@/core/kinds';
-import type { Run } from '@/core/run';
+import type { CallerResult, Run } from '@/core/run';
 import { useReplay } from '@/hooks/useReplay';
+import { useWide } from '@/hooks/useWidth';
 import { t } from '@/i18n';
 import { hasServer } from '@/services/api/server';
 import { useAccount } from '@/store/useAccount';
+import { layout, space } from '@/theme/look';
 
 import { Outcome } from './Outcome';
 import { RunPicture } from './RunPicture';
@@ -29,13 +38,33 @@ interface Props {
 /** A run at a glance, and after it or beside it the callers or the entries. */
 export function RunReview({ run, unsaved }: Props): ReactElement {
   const replay = useReplay(run);
-  const { list, reveal } = useReveal<ReviewRow>();
+  const { list, approach, reveal } = useReveal<ReviewRow>();
   const { Actions, Cards, listsOf } = viewOf(run.setup);
   const lists = useMemo(() => listsOf(run), [listsOf, run]);
   const names = Object.keys(lists) as ListName[];
   const [shown, setShown] = useState(names[0]!);
   const signedIn = useAccount(({ profile }) => profile !== null);
 
+  const chosen = replay.choice?.caller;
+  const chosenIndex = lists[shown]!.findIndex(
+    ({ call }) => !!call && call === chosen?.call,
+  );
+  const showChosen = useEffectEvent(approach);
+  useEffect(() => {
+    if (chosenIndex >= 0) showChosen(chosenIndex);
+  }, [chosenIndex]);
+
+  /** Opens a caller's row, in another list if the one that is shown lacks it. */
+  function choose(caller: CallerResult): void {
+    const rowIn = (name: ListName): ReviewRow | undefined =>
+      lists[name]!.find(({ call }) => call === caller.call);
+    const name = [shown, ...names].find(rowIn) ?? shown;
+    setShown(name);
+    replay.toggle(caller, rowIn(name)?.passage);
+  }
+
+  // A phone's first screen has room for the button or for a callsign.
+  const practiseFirst = useWide() || shown !== names[0];
   const publishFirst = signedIn || kindOf(run.setup).handedIn;
   const publishing = hasServer && run.complete && !unsaved && (
     <PublishCard run={run} />
@@ -61,10 +90,11 @@ export function RunReview({ run, unsaved }: Props): ReactElement {
             <Outcome run={run} />
             <GroupNotices group={run} />
             {publishFirst && publishing}
-            {run.results.length > 0 && <RunPicture run={run} />}
+            {run.results.length > 0 && (
+              <RunPicture run={run} chosen={chosen} onChoose={choose} />
+            )}
             {Cards && <Cards run={run} />}
             {Actions && <Actions run={run} />}
-            <PractiseThese run={run} />
           </>
         }
         above={
@@ -84,16 +114,22 @@ export function RunReview({ run, unsaved }: Props): ReactElement {
                 setShown(name);
               }}
             />
+            {practiseFirst && <PractiseThese run={run} />}
             {lists[shown]?.length === 0 && (
               <Words tone="muted">{t(`review.empty.${shown}`)}</Words>
             )}
           </>
         }
         ListFooterComponent={
-          <>{!publishFirst && isPublishable(run) && publishing}</>
+          <View style={[layout.stack, styles.after]}>
+            {!practiseFirst && <PractiseThese run={run} />}
+            {!publishFirst && isPublishable(run) && publishing}
+          </View>
         }
       />
       <PublishPrompt run={run} unsaved={unsaved} />
     </>
   );
 }
+
+const styles = StyleSheet.create({ after: { paddingTop: space(2) } });

@@ -3,7 +3,7 @@ import { pitchBand } from '@/core/pileup/pitch';
 import { sendsOf } from '@/core/pileup/send';
 import type { CallerResult, Run } from '@/core/run';
 
-export const PICTURE_HEIGHT = 96;
+export const PICTURE_HEIGHT = { narrow: 64, wide: 176 };
 export const PICTURE_EDGE = 5;
 
 /** A caller in the picture of a run: a bar from its first send to its last, at its pitch. */
@@ -14,7 +14,11 @@ export interface Mark {
   y: number;
 }
 
-export function marksOf(run: Run, width: number): Mark[] {
+export function marksOf(
+  run: Run,
+  width: number,
+  height = PICTURE_HEIGHT.narrow,
+): Mark[] {
   const { min, max } = pitchBand(run.setup.pitchSpreadHz);
   const xOf = (ms: number): number => Math.min(1, ms / run.endedAtMs) * width;
   return run.results
@@ -25,8 +29,7 @@ export function marksOf(run: Run, width: number): Mark[] {
       right: xOf(sendsOf(caller).pop()!.endMs),
       y:
         PICTURE_EDGE +
-        ((max - caller.pitchHz) / (max - min)) *
-          (PICTURE_HEIGHT - 2 * PICTURE_EDGE),
+        ((max - caller.pitchHz) / (max - min)) * (height - 2 * PICTURE_EDGE),
     }));
 }
 

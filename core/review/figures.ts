@@ -43,3 +43,6 @@ export function fastestCopiedWpm(
   );
   return speeds.length > 0 ? Math.max(...speeds) : null;
 }
+
+export const wasMistyped = ({ wrongAttempts }: CallerResult): boolean =>
+  wrongAttempts > 0;
