@@ -11,7 +11,7 @@ import { Outcome } from '@/components/review/Outcome';
 import { HomeButton, ReviewActions } from '@/components/review/ReviewActions';
 import { RunReview } from '@/components/review/RunReview';
 import { GroupNotices } from '@/components/storage/GroupNotices';
-import { UnsavedNotice } from '@/components/storage/UnsavedNotice';
+import { SavingNotice } from '@/components/storage/SavingNotice';
 import type { ScreenProps } from '@/hooks/routes';
 import { useReviewedRun } from '@/hooks/useReviewedRun';
 import { useFollowsRun } from '@/hooks/useRunLifecycle';
@@ -38,7 +38,7 @@ export function ReviewScreen({
     >
       {hidden ? (
         <Scroll>
-          {unsaved && <UnsavedNotice />}
+          {unsaved && <SavingNotice unsaved="thisRun" />}
           <Outcome run={run} />
           {hasServer && run.complete && !unsaved && <PublishCard run={run} />}
           <Words tone="secondary">{hidden}</Words>

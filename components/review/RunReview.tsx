@@ -16,7 +16,7 @@ import { PractiseThese } from '@/components/progress/PractiseThese';
 import { PublishCard } from '@/components/publish/PublishCard';
 import { PublishPrompt } from '@/components/publish/PublishPrompt';
 import { GroupNotices } from '@/components/storage/GroupNotices';
-import { UnsavedNotice } from '@/components/storage/UnsavedNotice';
+import { SavingNotice } from '@/components/storage/SavingNotice';
 import { isPublishable, kindOf } from '@/core/kinds';
 import type { CallerResult, Run } from '@/core/run';
 import { useReplay } from '@/hooks/useReplay';
@@ -86,7 +86,7 @@ export function RunReview({ run, unsaved }: Props): ReactElement {
         }
         aside={
           <>
-            {unsaved && <UnsavedNotice />}
+            {unsaved && <SavingNotice unsaved="thisRun" />}
             <Outcome run={run} />
             <GroupNotices group={run} />
             {publishFirst && publishing}
