@@ -16,7 +16,7 @@ async function tour(app, inspect) {
   await app.open({ qsb: 1 }, {}, '/bests');
   await at('Bests, empty', app.text('No runs yet'));
   await app.tab('Progress');
-  await at('Progress, empty', app.id('copy-speed'));
+  await at('Progress, empty', app.id('progress-empty'));
   await app.page.goto('/tape/2026-01-01-slow');
   await at('a tape', app.text('No scores yet'));
   await app.page.goto('/tape/2027-01');

@@ -5,34 +5,23 @@ import { DrawnLater } from '@/components/common/DrawnLater';
 import { Page } from '@/components/common/Page';
 import { Scroll } from '@/components/common/Scroll';
 import { SectionLabel } from '@/components/common/SectionLabel';
-import { StartButton } from '@/components/common/StartButton';
 import { TwoColumns } from '@/components/common/TwoColumns';
 import { Waiting } from '@/components/common/Waiting';
+import { CourseCard } from '@/components/courses/CourseCard';
 import { Confusions } from '@/components/progress/Confusions';
 import { DueCard } from '@/components/progress/DueCard';
+import { NoProgress } from '@/components/progress/NoProgress';
 import { ReadingCard } from '@/components/progress/ReadingCard';
 import { RecentRun } from '@/components/progress/RecentRun';
 import { SpeedCard } from '@/components/progress/SpeedCard';
 import { TimeCard } from '@/components/progress/TimeCard';
 import { useProgress } from '@/components/progress/useProgress';
-import { WeekCharts } from '@/components/progress/WeekCharts';
+import { CopyingByWeek, OnAirByWeek } from '@/components/progress/WeekCharts';
 import type { Overview } from '@/core/progress/overview';
 import { confusionTrends } from '@/core/progress/weakSpots';
 import { t } from '@/i18n';
-import { useSettings } from '@/store/useSettings';
 
 const LISTED_RUNS = 10;
-
-function FirstStart(): ReactElement {
-  const settings = useSettings((state) => state.settings);
-  return (
-    <StartButton
-      plan={{ setup: settings }}
-      label={t('progress.start')}
-      icon="play"
-    />
-  );
-}
 
 function Cards({
   overview,
@@ -41,12 +30,12 @@ function Cards({
   overview: Overview;
   nowMs: number;
 }): ReactElement {
-  const { recent } = overview;
+  const { recent, playsOnAir } = overview;
   if (recent.length === 0) {
     return (
       <Scroll>
-        <SpeedCard overview={overview} />
-        <FirstStart />
+        <CourseCard />
+        <NoProgress />
       </Scroll>
     );
   }
@@ -54,9 +43,12 @@ function Cards({
     <TwoColumns
       left={
         <>
+          <CourseCard />
+          {playsOnAir && <OnAirByWeek overview={overview} />}
           <SpeedCard overview={overview} />
           <DrawnLater>
-            <WeekCharts overview={overview} />
+            <CopyingByWeek overview={overview} />
+            {!playsOnAir && <OnAirByWeek overview={overview} />}
             <TimeCard overview={overview} nowMs={nowMs} />
           </DrawnLater>
         </>

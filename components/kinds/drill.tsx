@@ -2,25 +2,31 @@ import type { ReactElement } from 'react';
 
 import { Words } from '@/components/common/Words';
 import { useProgress } from '@/components/progress/useProgress';
-import { owedCopies } from '@/core/progress/weakSpots';
+import { callStatesOf } from '@/core/progress/weakSpots';
 import type { Run } from '@/core/run';
 import { t } from '@/i18n';
 
 import type { KindView } from './view';
 
-/** Says how many of a drill's calls are now one clean copy from being retired. */
-function NearlyRetired({ run }: { run: Run }): ReactElement | null {
-  const owed = owedCopies(useProgress().data?.overview?.recent ?? []);
-  const count = run.results.filter(({ call }) => owed.get(call) === 1).length;
-  if (count === 0) return null;
+/** Names the calls of a drill that have left the weak spots. */
+function RetiredCalls({ run }: { run: Run }): ReactElement | null {
+  const recent = useProgress().data?.overview?.recent;
+  if (!recent) return null;
+  const { retired, waiting } = callStatesOf(run, recent);
+  if (retired.length + waiting.length === 0) return null;
+  const calls = retired.map(({ call }) => call).join(', ');
   return (
-    <Words as="small" tone="secondary" testID="nearly-retired">
-      {t('progress.due.onceMore', { count })}
+    <Words
+      as="small"
+      tone={calls ? 'gold' : 'secondary'}
+      testID="retired-calls"
+    >
+      {calls ? t('progress.due.retired', { calls }) : t('progress.due.rule')}
     </Words>
   );
 }
 
 export const drill = (view: KindView): KindView => ({
   ...view,
-  Actions: NearlyRetired,
+  Actions: RetiredCalls,
 });

@@ -17,7 +17,7 @@ export interface Point {
 }
 
 /** Places a value at a share, from 0 to 1, of the chart's width. */
-export type Place = (share: number, value: number) => Point;
+export type PointAt = (share: number, value: number) => Point;
 
 interface Props {
   /** The scale is made to hold all of these. */
@@ -26,7 +26,7 @@ interface Props {
   ends: [string, string];
   /** The same in words, for those who cannot see it. */
   description: string;
-  children: (place: Place) => ReactNode;
+  children: (pointAt: PointAt) => ReactNode;
 }
 
 /** A drawing over a labelled scale. */
@@ -85,7 +85,7 @@ export function Chart({
 }
 
 /** A line of a chart, through these points. */
-export function Course({
+export function ChartLine({
   through,
   ...look
 }: { through: Point[] } & PolylineProps): ReactElement {

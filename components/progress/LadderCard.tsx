@@ -8,7 +8,7 @@ import { t } from '@/i18n';
 import { clockText } from '@/i18n/format';
 import { layout, tint } from '@/theme/look';
 
-import { Chart, Course } from './Chart';
+import { Chart, ChartLine } from './Chart';
 
 /** A Ladder's rungs over its run, with the settled speed across the second half. */
 export function LadderCard({ run }: { run: Run }): ReactElement | null {
@@ -30,17 +30,17 @@ export function LadderCard({ run }: { run: Run }): ReactElement | null {
         ends={[clockText(0), clockText(run.durationSec)]}
         description={description}
       >
-        {(place) => (
+        {(pointAt) => (
           <>
-            <Course
+            <ChartLine
               through={rungs.flatMap(({ atMs, wpm }, i) => [
-                place(atMs / endedAtMs, wpm),
-                place((rungs[i + 1]?.atMs ?? endedAtMs) / endedAtMs, wpm),
+                pointAt(atMs / endedAtMs, wpm),
+                pointAt((rungs[i + 1]?.atMs ?? endedAtMs) / endedAtMs, wpm),
               ])}
             />
             {settled !== null && (
-              <Course
-                through={[place(0.5, settled), place(1, settled)]}
+              <ChartLine
+                through={[pointAt(0.5, settled), pointAt(1, settled)]}
                 stroke={tint.gold}
                 strokeDasharray={[5, 4]}
               />

@@ -10,15 +10,14 @@ import { layout } from '@/theme/look';
 
 import { marginText, speedName, speedText } from './speedText';
 
-function footnote({ speed, speedRuns }: Overview): string {
-  if (speed.kind === 'tooFew') return t('progress.speed.counting');
-  if (speed.kind !== 'measured') return t(`progress.speed.${speed.kind}Hint`);
-  return t('progress.speed.basis', { count: speedRuns });
-}
-
-/** Today's copy speed, or what is still needed for one. */
-export function SpeedCard({ overview }: { overview: Overview }): ReactElement {
-  const { speed, spaced, recent } = overview;
+/** Today's copy speed, or how near one is if the operator's usual runs can give it. */
+export function SpeedCard({
+  overview,
+}: {
+  overview: Overview;
+}): ReactElement | null {
+  const { speed, spaced, speedRuns, playsOnAir } = overview;
+  if (speed.kind === 'tooFew' && (playsOnAir || speedRuns === 0)) return null;
   const measured = speed.kind === 'measured';
   return (
     <Card style={[layout.tight, measured && cardStyles.gold]}>
@@ -30,18 +29,17 @@ export function SpeedCard({ overview }: { overview: Overview }): ReactElement {
         tone={measured ? 'gold' : 'text'}
         testID="copy-speed"
       >
-        {recent.length > 0 ? speedText(speed) : t('progress.speed.none')}
+        {speedText(speed)}
         <Words as="heading" tone="secondary">
           {marginText(speed)}
         </Words>
       </Words>
-      <Words as="small">
-        {t(spaced ? 'progress.speed.spacedMeaning' : 'progress.speed.meaning')}
+      <Words as="small" tone="secondary">
+        {speed.kind === 'above' || speed.kind === 'below'
+          ? t(`progress.speed.${speed.kind}Hint`)
+          : t(`progress.speed.${spaced ? 'spacedMeaning' : 'meaning'}`)}
       </Words>
-      <Words as="small" tone="muted">
-        {footnote(overview)}
-      </Words>
-      {speed.kind === 'tooFew' && speed.sends > 0 && (
+      {speed.kind === 'tooFew' && (
         <>
           <Meter share={speed.sends / FEWEST_SENDS} />
           <Words as="caption" tone="muted">

@@ -8,35 +8,29 @@ import { t } from '@/i18n';
 import { dateText } from '@/i18n/format';
 import { layout, tint } from '@/theme/look';
 
-import { Chart, Course, type Place } from './Chart';
+import { Chart, ChartLine, type PointAt } from './Chart';
 
 interface Props {
   title: string;
-  unit: string;
   /** Oldest first. A value that is only a bound is drawn hollow. */
   weeks: { monday: string; value: number; text: string; bound?: boolean }[];
   /** The scale holds these, so that luck does not look large. */
   scale: number[];
 }
 
-/** One figure, week by week. */
-export function WeeksCard({
-  title,
-  unit,
-  weeks,
-  scale,
-}: Props): ReactElement | null {
+/** One figure for the latest week that has it, and its chart if more weeks do. */
+export function WeeksCard({ title, weeks, scale }: Props): ReactElement | null {
   const [first, last] = [weeks[0], weeks[weeks.length - 1]];
   if (!first || !last) return null;
 
-  function draw(place: Place): ReactElement {
+  function draw(pointAt: PointAt): ReactElement {
     const [fromMs, toMs] = [first!, last!].map((it) => Date.parse(it.monday));
     const dots = weeks.map(({ monday, value }) =>
-      place((Date.parse(monday) - fromMs!) / (toMs! - fromMs!), value),
+      pointAt((Date.parse(monday) - fromMs!) / (toMs! - fromMs!), value),
     );
     return (
       <>
-        <Course through={dots} />
+        <ChartLine through={dots} />
         {weeks.map(({ monday, bound }, i) => (
           <Circle
             key={monday}
@@ -57,18 +51,17 @@ export function WeeksCard({
     )
     .join(' ');
   return (
-    <Card style={layout.tight}>
-      <View style={layout.spread}>
-        <Words as="strong">{title}</Words>
-        <Words as="caption" tone="muted">
-          {unit}
-        </Words>
+    <Card style={layout.tight} testID="weekly-figure">
+      <View style={layout.row}>
+        <View style={layout.fill}>
+          <Words as="strong">{title}</Words>
+          <Words as="caption" tone="muted">
+            {t('progress.weeks.of', { day: dateText(last.monday) })}
+          </Words>
+        </View>
+        <Words as="title">{last.text}</Words>
       </View>
-      {first === last ? (
-        <Words as="small" tone="muted">
-          {`${spoken} ${t('progress.weeks.waiting')}`}
-        </Words>
-      ) : (
+      {first !== last && (
         <Chart
           values={scale}
           ends={[dateText(first.monday), dateText(last.monday)]}

@@ -4,7 +4,7 @@ import { Circle } from 'react-native-svg';
 
 import { Card } from '@/components/common/Card';
 import { Words } from '@/components/common/Words';
-import { Chart, Course, type Place } from '@/components/progress/Chart';
+import { Chart, ChartLine, type PointAt } from '@/components/progress/Chart';
 import type { Scored } from '@/core/bests/group';
 import { movingAverage } from '@/core/progress/chart';
 import { t } from '@/i18n';
@@ -52,14 +52,14 @@ export function FiguresChart({ runs, best, textOf }: Props): ReactElement {
   const averages = movingAverage(figures, AVERAGED_RUNS);
   const average = averages.at(-1);
 
-  function draw(place: Place): ReactElement {
-    const at = (run: number, figure: number): ReturnType<Place> =>
-      place(run / (runs.length - 1), figure);
+  function draw(pointAt: PointAt): ReactElement {
+    const at = (run: number, figure: number): ReturnType<PointAt> =>
+      pointAt(run / (runs.length - 1), figure);
     const dots = figures.map((figure, run) => at(run, figure));
     const few = runs.length <= MOST_DOTS;
     return (
       <>
-        <Course
+        <ChartLine
           through={dots}
           stroke={tint.muted}
           strokeWidth={few ? 1 : 0.5}
@@ -68,7 +68,7 @@ export function FiguresChart({ runs, best, textOf }: Props): ReactElement {
           dots.map((dot, i) => (
             <Circle key={i} {...dot} r={2.5} fill={tint.secondary} />
           ))}
-        <Course
+        <ChartLine
           through={averages.map((each, i) => at(i + AVERAGED_RUNS - 1, each))}
           strokeWidth={few ? 3 : 1.5}
         />

@@ -18,7 +18,13 @@ import {
   weakSpotsId,
   weakSpotsListOf,
 } from './drill';
-import { confusionTrends, dueCalls, dueDrill, weakSpotsIn } from './weakSpots';
+import {
+  confusionTrends,
+  callStatesOf,
+  dueCalls,
+  dueDrill,
+  weakSpotsIn,
+} from './weakSpots';
 
 const drawn = (list, seed, turns, filters = DEFAULT_OPTIONS) => {
   const pool = list.pool(seed, filters);
@@ -84,6 +90,30 @@ describe('missed calls', () => {
     expect(dueDrill([run, run], setup)).toBeNull();
     expect(dueDrill([fewer, fewer, fewer], setup)).toBeNull();
     expect(dueDrill([run, run, drilled], setup)).toBeNull();
+  });
+
+  test("a run's calls wait, and retire, as later drills copy them", () => {
+    const run = simulatedRun(2, {}, 0.3);
+    const [first, second, ...others] = listenedMisses(run);
+    const copied = { status: 'copied', wrongAttempts: 0, wrongTexts: [] };
+    const drill = {
+      ...run,
+      ...drillPlan(run.setup),
+      results: [first, second].map((caller) => ({ ...caller, ...copied })),
+    };
+    const recent = [
+      digestOf(drill),
+      digest({ clean: [first.call] }),
+      digestOf(run),
+    ];
+    expect(callStatesOf(run, recent)).toEqual({
+      retired: [first],
+      waiting: [second, ...others],
+    });
+    expect(callStatesOf(drill, recent)).toMatchObject({
+      retired: [{ call: first.call }],
+      waiting: [{ call: second.call }],
+    });
   });
 
   test('a caller whom the end cut off was not missed', () => {

@@ -21,6 +21,8 @@ export interface Overview {
   spaced: boolean;
   /** How many runs that speed comes from. */
   speedRuns: number;
+  /** Most of the latest runs, drills apart, were on air. */
+  playsOnAir: boolean;
   /** The time practised in all. */
   seconds: number;
   /** Each week with a run, up to the present and newest first. */
@@ -62,18 +64,23 @@ export function overviewOf(
   const measuring = counted
     .filter((run) => run.spaced === spaced)
     .slice(0, RUNS_IN_FIGURE);
+  const recent = latest
+    .slice(0, RECENT_RUNS)
+    .map((run) => recentDigestOf(run, groups, operator));
+  const played = recent
+    .filter(({ setup }) => !isDrill(setup))
+    .slice(0, RUNS_IN_FIGURE);
   return {
     speed: speedOver(measuring, spaced),
     spaced,
     speedRuns: measuring.length,
+    playsOnAir: 2 * played.filter(({ onAir }) => onAir).length > played.length,
     seconds: sum(all.map(({ seconds }) => seconds)),
     weeks: weeksOf(
       latest.filter(({ startedAt }) => startedAt <= now),
       weekStart,
     ),
-    recent: latest
-      .slice(0, RECENT_RUNS)
-      .map((run) => recentDigestOf(run, groups, operator)),
+    recent,
     groups,
   };
 }

@@ -1,4 +1,5 @@
 import { passesFilters, type CallFilters } from '@/core/calls/callList';
+import { kindOf } from '@/core/kinds';
 import { drillPlan, isDrill } from '@/core/kinds/drill';
 import type { Plan, PlannedSetup } from '@/core/kinds/kind';
 import { percentOf, sum } from '@/core/numbers';
@@ -7,6 +8,7 @@ import {
   confusionKey,
   type Confusion,
 } from '@/core/review/confusions';
+import type { CallerResult, Run } from '@/core/run';
 
 import type { OpenDigest } from './digest';
 import { weakSpotsId } from './drill';
@@ -20,7 +22,7 @@ export const MOST_DUE = 40;
 export const MOST_CONFUSIONS = 6;
 
 /** How many clean copies each missed call still needs. All runs here are newest first. */
-export function owedCopies(runs: readonly OpenDigest[]): Map<string, number> {
+function owedCopies(runs: readonly OpenDigest[]): Map<string, number> {
   const cleanSince = new Map<string, number>();
   const owed = new Map<string, number>();
   for (const { clean, missed } of runs) {
@@ -50,6 +52,24 @@ export function dueCalls(
     .map(([call]) => call)
     .filter((call) => passesFilters(call, filters))
     .slice(0, MOST_DUE);
+}
+
+/** How the calls of one run stand today, given the latest runs. */
+export function callStatesOf(
+  run: Run,
+  runs: readonly OpenDigest[],
+): { retired: CallerResult[]; waiting: CallerResult[] } {
+  const owed = owedCopies(runs);
+  const mistakes = kindOf(run.setup).mistakes(run);
+  // A drill also goes on with the calls that it has brought halfway.
+  const practised = isDrill(run.setup)
+    ? run.results.filter((it) => mistakes.includes(it) || owed.has(it.call))
+    : mistakes;
+  const waits = ({ call }: CallerResult): boolean => (owed.get(call) ?? 1) > 0;
+  return {
+    retired: practised.filter((caller) => !waits(caller)),
+    waiting: practised.filter(waits),
+  };
 }
 
 /** A drill is due after this many other runs, once this many calls wait. */
