@@ -1,5 +1,5 @@
 // Every exercise on air, as it is shipped, against three very different operators.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { CALLER_HEADER, callerRows } from '@/core/backup/callerTable';
