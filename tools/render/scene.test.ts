@@ -24,10 +24,38 @@ test('beside a tape, the settings give only the listener’s part', () => {
   });
 });
 
-test('your own call is tidied as a caller’s is', () => {
-  const settings = { mode: 'onAir', ownCall: 'gØabc' };
-  expect(readScene({ seconds: 1, settings }).settings.ownCall).toBe('G0ABC');
+test('your station is read as its form reads it', () => {
+  const settings = {
+    ownCall: 'gØabc',
+    ownName: 'Sam',
+    ownState: 'il',
+    ownNumber: 2999,
+  };
+  expect(readScene({ seconds: 1, settings }).settings).toMatchObject({
+    ownCall: 'G0ABC',
+    ownName: 'SAM',
+    ownState: 'IL',
+    ownNumber: '2999',
+  });
 });
+
+test.each([
+  ['serial', '599', '599'],
+  ['name', '0238 jo', 'JO 238'],
+  ['nameState', 'Al GA', 'AL GA'],
+  ['classSection', '3a ntx', '3A NTX'],
+  ['state', 'de', 'DE'],
+  ['state', 'US-1234', 'US 1234'],
+])(
+  'a caller’s "%s" exchange "%s" is judged as %s',
+  (event, exchange, judged) => {
+    const settings = { mode: 'onAir', exchange: event };
+    const callers = [{ call: 'K1A', exchange }];
+    expect(
+      readScene({ seconds: 1, settings, callers }).callers[0].exchange,
+    ).toBe(judged);
+  },
+);
 
 test('a scene’s own callers pass through the call filters', () => {
   const callers = ['K1A', 'DL1ABC', 'F/K1A', 'G4BP'].map((call) => ({ call }));
@@ -44,6 +72,7 @@ test.each([
   [{ tape: code, callers: [{ call: 'K1A' }] }, 'A tape has its own callers'],
   [{ seconds: undefined }, 'needs "seconds"'],
   [{ settings: { runLengthSec: 900 } }, 'Only a run on air can last'],
+  [{ settings: { ownState: 'Illinois' } }, 'settings.ownState'],
   [{ settings: { farnsworth: 10 } }, 'farnsworth'],
   [{ settings: { callSource: 'weakSpots' } }, 'exists only in the app'],
   [

@@ -13,6 +13,12 @@ import type { Plan } from '@/core/kinds/kind';
 import { isSendable } from '@/core/morse/timing';
 import { EVENTS } from '@/core/onAir/events';
 import { readExchange } from '@/core/onAir/events/reading';
+import {
+  readStation,
+  STATION_FIELDS,
+  typedStation,
+  type StationField,
+} from '@/core/onAir/ownStation';
 import type { Entrant } from '@/core/pileup/pool';
 import {
   DEFAULT_SETTINGS,
@@ -41,6 +47,7 @@ const callerSchema = z.strictObject({
     .string()
     .trim()
     .toUpperCase()
+    .overwrite((text) => text.replace(/[\s-]+/g, ' '))
     .regex(
       /^[A-Z0-9]+( [A-Z0-9]+)*$/,
       'An exchange holds only words of A-Z and 0-9',
@@ -58,6 +65,18 @@ const filterSchema = z
     'The filter would reach below 0 Hz',
   );
 
+/** A field of your station is read as the app's form reads it. */
+const stationField = (field: StationField): z.ZodType =>
+  z
+    .union([z.string(), z.int()])
+    .transform(
+      (typed) =>
+        readStation({ ...typedStation(DEFAULT_SETTINGS), [field]: `${typed}` })[
+          field
+        ],
+    )
+    .refine((keyed) => keyed !== undefined, 'Your station cannot send this');
+
 const writtenSchema = z.strictObject({
   seconds: z.number().positive().max(MAX_SECONDS).optional(),
   seed: z.int().default(1),
@@ -65,10 +84,7 @@ const writtenSchema = z.strictObject({
   settings: z
     .strictObject({
       ...settingsSchema.shape,
-      ownCall: z
-        .string()
-        .overwrite(tidyCall)
-        .pipe(settingsSchema.shape.ownCall),
+      ...Object.fromEntries(STATION_FIELDS.map((it) => [it, stationField(it)])),
     })
     .partial()
     .default({})
