@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { upTo } from '@/core/numbers';
-import { allSendsOf, operate } from '@/core/testing/onAir';
+import { allSendsOf, exchangeOf, operate } from '@/core/testing/onAir';
 
 import { decide } from './manners';
 
@@ -101,4 +101,43 @@ test('only unruly callers call over an exchange, and then over its end', () => {
   const unruly = beforeItsEndMs(UNRULY);
   expect(unruly.length).toBeGreaterThan(0);
   expect(Math.max(...unruly)).toBeLessThanOrEqual(700);
+});
+
+test.each([
+  ['myCall', 100, 599],
+  ['question', 100, 599],
+  ['everyone', 100, 1199],
+  ['myClose', 200, 399],
+  ['silence', 2500, 3999],
+])('a caller acts on %s after %i to %i ms', (cue, least, most) => {
+  const delays = upTo(10_000).map(
+    (seed) => decide({ seed, sends: [], sendsLeft: 3 }, cue, POLITE).delayMs,
+  );
+  expect([Math.min(...delays), Math.max(...delays)]).toEqual([least, most]);
+});
+
+test("a hunter's last EE follows your close, and its replacement calls after it", () => {
+  const changes = { manners: POLITE, exchange: 'state', callers: 1 };
+  const endings = upTo(12).map((seed) => {
+    const { enter, driver } = operate(['K7AA', 'W1NEW'], changes, seed);
+    enter('K7AA', 0);
+    return enter(exchangeOf(driver, 'K7AA'), 60_000)
+      .slice(3, 6)
+      .map((it) => it.replace(/^(you|W1NEW).*/, '$1'))
+      .join();
+  });
+  expect(new Set(endings)).toEqual(
+    new Set(['you,K7AA: EE,W1NEW', 'you,W1NEW,W1NEW']),
+  );
+});
+
+test('P2P? brings only those who call from a park', () => {
+  const calls = upTo(10).map((i) => `K${i}AD`);
+  const { listen, enter } = operate(calls, {
+    manners: POLITE,
+    exchange: 'state',
+  });
+  const activators = listen(12_000).filter((it) => it.endsWith('P2P'));
+  expect(activators).not.toEqual([]);
+  expect(enter('P2P', 8000).slice(1).sort()).toEqual(activators.sort());
 });

@@ -185,7 +185,7 @@ export class OnAirGame implements Game {
     if (intent.to === 'stop') return this.canStop ? null : 'notSending';
     if (intent.to === 'refuse' || intent.to === 'log') return null;
     if (this.active.length === 0) return 'busy';
-    const replaces = traffic.indexReplacedBy(intent) >= 0;
+    const replaces = traffic.schedule.outbox.indexReplacedBy(intent) >= 0;
     if (traffic.waiting && !(replaces && namesSomeone(intent)))
       return 'waiting';
     return traffic.schedule.outbox.orders.length > 1 && !replaces

@@ -7,7 +7,7 @@ import {
   type Station,
 } from '@/core/pileup/send';
 
-import type { Order } from './intent';
+import { namesSomeone, type Order } from './intent';
 import type { Topic } from './logbook';
 
 /**
@@ -54,16 +54,46 @@ export class Outbox {
     });
   }
 
-  /** What callers have yet to hear. */
+  /** The orders that callers have yet to hear. */
   get orders(): Order[] {
     return this.queue.flatMap(({ order }) => order ?? []);
+  }
+
+  /** Whether callers have yet to hear a whole call. */
+  get isCalling(): boolean {
+    return this.orders.some(({ to }) => to === 'work');
   }
 
   begunBy(ms: number): TimedMessage[] {
     return [...this.ended, ...this.unfinished].filter((it) => it.startMs <= ms);
   }
 
-  add(message: Message): void {
+  /** The index of the message that this one would replace, or else -1. */
+  indexReplacedBy(order: Order): number {
+    const orders = this.queue.map((it) => it.order);
+    const addsToCall = order.to === 'work' && order.says === 'exchange';
+    const mended = orders.findIndex((it) => it && namesSomeone(it));
+    if (mended >= 0 && namesSomeone(order) && !addsToCall) return mended;
+    // A bare `?` that waits behind another message gives way to anything else.
+    return orders[1]?.to === 'askAgain' && order.to !== 'askAgain' ? 1 : -1;
+  }
+
+  /**
+   * Queues a message. One that mends another goes on from it if the characters
+   * already sent begin both, and otherwise stops it and starts again.
+   */
+  send(message: Message & { order: Order }): void {
+    const index = this.indexReplacedBy(message.order);
+    const old = this.unfinished[index];
+    if (old) {
+      const { soonestMs, text } = message;
+      const sent = textBegunBy(old, soonestMs);
+      if (sent && sent === textBegunBy({ ...old, text }, soonestMs)) {
+        this.queue.length = index;
+        return void this.queue.push({ ...message, soonestMs: old.soonestMs });
+      }
+      this.stop(soonestMs, index);
+    }
     this.queue.push(message);
   }
 
@@ -74,29 +104,14 @@ export class Outbox {
     return this.queue.shift()!.order;
   }
 
-  /** Stops at the end of a character, and drops what waits. Earlier messages stay. */
-  stop(atMs: number, from = 0): void {
-    const send = this.unfinished[from];
+  /** Lets no character begin after this time. Messages before `index` stay. */
+  stop(afterMs: number, index = 0): void {
+    const send = this.unfinished[index];
     if (!send) return;
-    const message = this.queue.splice(from)[0]!;
-    const text = textBegunBy(send, atMs + KEYING_DELAY_MS);
-    if (text === message.text) this.add(message);
-    else if (text) this.add({ ...message, text, order: null });
-  }
-
-  /** Goes on into the new message if what has been sent begins it, or else starts again. */
-  replace(index: number, message: Message, atMs: number): void {
-    const old = this.unfinished[index]!;
-    const [sent, wanted] = [old, { ...old, text: message.text }].map((send) =>
-      textBegunBy(send, atMs + KEYING_DELAY_MS),
-    );
-    if (sent && sent === wanted) {
-      this.queue.length = index;
-      this.add({ ...message, soonestMs: old.soonestMs });
-    } else {
-      this.stop(atMs, index);
-      this.add(message);
-    }
+    const message = this.queue.splice(index)[0]!;
+    const text = textBegunBy(send, afterMs);
+    if (text === message.text) this.queue.push(message);
+    else if (text) this.queue.push({ ...message, text, order: null });
   }
 
   /** The operator is waiting for it, so it follows a hold at once. */

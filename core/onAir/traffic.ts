@@ -4,11 +4,11 @@ import { OWN_PLACE, ownStation, sendOf, type Send } from '@/core/pileup/send';
 
 import { callerMessage, signsOff, type Saying } from './events/phrases';
 import { whoFits, whoTakes } from './fits';
-import { isQuestion, namesSomeone, type LogOrder, type Order } from './intent';
+import { isQuestion, type LogOrder, type Order } from './intent';
 import { Logbook } from './logbook';
 import { decide, NO_ANSWER, slowDown, type Cue } from './manners';
 import { yourMessage } from './messages';
-import { KEYING_DELAY_MS, type Message } from './outbox';
+import { KEYING_DELAY_MS } from './outbox';
 import { Pile, type OnAirCaller, type OnAirScenario } from './pile';
 import { Schedule, type Due, type DueMove } from './schedule';
 
@@ -91,9 +91,7 @@ export class Traffic {
 
   /** Whether a contact is open, and you are sending nothing that would move it. */
   get isWorking(): boolean {
-    const isCalling = this.schedule.outbox.orders.some(
-      ({ to }) => to === 'work',
-    );
+    const { isCalling } = this.schedule.outbox;
     return this.isAnswered && this.called !== null && !isCalling;
   }
 
@@ -104,19 +102,6 @@ export class Traffic {
       callers: this.pile.callers,
     };
     return yourMessage(order, state, this.scenario);
-  }
-
-  /** The message of yours that this one would replace, or else -1. */
-  indexReplacedBy(order: Order): number {
-    const orders = this.schedule.outbox.unfinished.map((it) => it.order);
-    const isMend =
-      namesSomeone(order) && !('says' in order && order.says === 'exchange');
-    const mended = isMend
-      ? orders.findIndex((it) => it && namesSomeone(it))
-      : -1;
-    // A bare `?` that waits behind another message gives way to anything else.
-    const givesWay = orders[1]?.to === 'askAgain' && order.to !== 'askAgain';
-    return mended < 0 && givesWay ? 1 : mended;
   }
 
   advanceTo(nowMs: number): void {
@@ -137,7 +122,7 @@ export class Traffic {
     const soonestMs = atMs + KEYING_DELAY_MS;
     this.waiting = null;
     if (order.to === 'stop') {
-      this.schedule.outbox.stop(atMs);
+      this.schedule.outbox.stop(soonestMs);
     } else if (order.to !== 'log') {
       this.say(order, soonestMs);
       if (order.to === 'giveUp') this.giveUp(atMs);
@@ -169,19 +154,11 @@ export class Traffic {
   }
 
   private say(order: Order, soonestMs: number): void {
-    const { outbox } = this.schedule;
     const line = this.logbook.lines.length;
     const calls = this.addresseesOf(order).map(({ call }) => call);
     const topic = order.to === 'callCq' ? null : { line, calls };
-    const message: Message = {
-      text: this.messageFor(order),
-      soonestMs,
-      order,
-      topic,
-    };
-    const replaced = this.indexReplacedBy(order);
-    if (replaced < 0) outbox.add(message);
-    else outbox.replace(replaced, message, soonestMs - KEYING_DELAY_MS);
+    const text = this.messageFor(order);
+    this.schedule.outbox.send({ text, soonestMs, order, topic });
   }
 
   /** Whom a message is for. With nobody, it is for whoever is there. */
@@ -218,9 +195,7 @@ export class Traffic {
   private giveUp(atMs: number): void {
     const { answerers, attempt, unanswered, lastToAnswer } = this;
     const { callers } = this.pile;
-    const isCalling = this.schedule.outbox.orders.some(
-      ({ to }) => to === 'work',
-    );
+    const { isCalling } = this.schedule.outbox;
     const hasNoAnswer =
       (isCalling || attempt || unanswered) && callers.length > 1;
     const heard = hasNoAnswer
