@@ -210,3 +210,9 @@ test("a contact's transcript has none of another's messages", () => {
   expect(sends.map(({ text }) => text).join()).not.toContain('UA9CTT');
   expect(sends).toHaveLength(4);
 });
+
+test('a best is passed only by the rate that the whole run is sure of', () => {
+  const { enter, driver } = afterCq(CALLS);
+  enter('K7AA');
+  expect(driver.figures).toMatchObject({ rate: 90, figureIfNoMore: 6 });
+});
