@@ -5,7 +5,9 @@ import { expect, test, vi } from 'vitest';
 import format3 from './testing/format3.json';
 import format4 from './testing/onAirFormat4.json';
 
-const ROWS = Object.entries({ ...format3.rows, ...format4 }).filter(([, row]) => row.onAir);
+const ROWS = Object.entries({ ...format3.rows, ...format4 }).filter(
+  ([, row]) => row.onAir,
+);
 
 /** Every phrase, delay and share of On air lives in one of these. */
 const RULES = readdirSync('core/onAir', { recursive: true })
