@@ -20,8 +20,6 @@ export function AccountScreen(): ReactElement {
       <SignInForm key={profile?.userId} />
     );
   return (
-    <Page label={t('account.label')} title={t('account.title')}>
-      {hasServer ? account : <NoServer />}
-    </Page>
+    <Page title={t('account.title')}>{hasServer ? account : <NoServer />}</Page>
   );
 }

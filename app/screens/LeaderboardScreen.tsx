@@ -16,7 +16,7 @@ export function LeaderboardScreen({
 }: ScreenProps<'Leaderboard'>): ReactElement {
   const settings = useSettings((state) => state.settings);
   return (
-    <Page label={t('leaderboard.label')} title={t('leaderboard.title')}>
+    <Page title={t('leaderboard.title')}>
       {hasServer ? (
         <Rankings
           link={route.params ?? filterFor(settings)}

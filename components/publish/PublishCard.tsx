@@ -8,7 +8,7 @@ import { useStored } from '@/hooks/historyQueries';
 import { useRunCheck, useSignInCheck } from '@/hooks/publishQueries';
 import { useStack } from '@/hooks/routes';
 import { t } from '@/i18n';
-import { kindText, momentText } from '@/i18n/format';
+import { kindText } from '@/i18n/format';
 import { hearings, publishQueue } from '@/services/storage/device';
 import { usePublishing } from '@/store/usePublishing';
 import { layout } from '@/theme/look';
@@ -70,10 +70,7 @@ function LaterHearing({ run }: { run: Run }): ReactElement | null {
   return (
     <RunPublishing
       run={first}
-      title={t('publish.firstHearing', {
-        count: first.total,
-        time: momentText(first.startedAt),
-      })}
+      title={t('publish.firstHearing', { count: first.total })}
       onDisclaim={() => setDisclaimed(true)}
     />
   );

@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
   card: {
     paddingVertical: space(2),
     paddingHorizontal: space(3),
-    rowGap: space(1),
+    rowGap: space(2),
   },
   wrong: { borderColor: tint.warning },
   // The button keeps its size beside the text, and fills a line of its own.

@@ -5,14 +5,14 @@ import { Card, cardStyles } from '@/components/common/Card';
 import { Words } from '@/components/common/Words';
 import type { Score } from '@/core/api/scores';
 import { t } from '@/i18n';
-import { dayText, dotted } from '@/i18n/format';
+import { dayText } from '@/i18n/format';
 import { useAccount } from '@/store/useAccount';
 import { layout, space } from '@/theme/look';
 
 interface Props {
   score: Pick<Score, 'userId' | 'callsign' | 'total' | 'createdAt'> &
     Partial<Pick<Score, 'replayed'>>;
-  /** Lines below the callsign. The date follows the first. */
+  /** Lines below the callsign. The date follows them. */
   detail: string[];
   /** Its place on a board, where own rows are marked; null for a later hearing. */
   rank?: number | null;
@@ -23,7 +23,6 @@ export function ScoreRow({ score, detail, rank, after }: Props): ReactElement {
   const own = useAccount(
     ({ profile }) => rank !== undefined && profile?.userId === score.userId,
   );
-  const [first = '', ...rest] = detail;
   return (
     <Card
       style={[cardStyles.listed, layout.row, own && cardStyles.gold]}
@@ -49,7 +48,7 @@ export function ScoreRow({ score, detail, rank, after }: Props): ReactElement {
           </Words>
         </View>
         <Words as="caption" tone="muted">
-          {[dotted(first, dayText(score.createdAt)), ...rest].join('\n')}
+          {[...detail, dayText(score.createdAt)].join('\n')}
         </Words>
         {score.replayed === false && (
           <Words as="label" tone="warning">

@@ -39,9 +39,7 @@ export function MakeTape(): ReactElement {
     <Card>
       <CardLabel
         label={t('tape.makeTitle')}
-        detail={t('tape.madeFrom', {
-          setup: dotted(setupTitle(recipe), setupDetail(recipe)),
-        })}
+        detail={dotted(setupTitle(recipe), setupDetail(recipe))}
       />
       {(kindName(settings) !== '' || settings.callSource !== 'bundled') && (
         <Words as="small" tone="muted">

@@ -75,7 +75,6 @@ function ExportBoard({ code }: { code: string }): ReactElement {
     <>
       <Pill
         label={t('leaderboard.tape.export')}
-        icon="download-outline"
         onPress={mutate}
         busy={isPending}
         testID="board-export"

@@ -52,9 +52,11 @@ export function TapeCard({ tape, name, heard }: Props): ReactElement {
           })}
         </Words>
       </View>
-      <Words as="small" tone="secondary">
-        {t('tape.how')}
-      </Words>
+      {!heard && (
+        <Words as="small" tone="secondary">
+          {t('tape.how')}
+        </Words>
+      )}
       <View>
         <ShareButton
           label={t('tape.share')}
