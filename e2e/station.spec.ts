@@ -15,8 +15,8 @@ test('the first Start on air asks for your station, by the keyboard alone', asyn
   await expect(call).toBeFocused();
 
   await call.fill('w9xx');
-  await page.keyboard.press('Tab');
-  await app.type('Sam');
+  await page.keyboard.press('Enter');
+  for (const text of ['Sam', 'il', '2999']) await app.type(text);
   await expect(app.id('call-input')).toBeFocused();
   await expect(app.id('last-sent')).toHaveText('CQ W9XX');
 });

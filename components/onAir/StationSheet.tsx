@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { CALLSIGN_INPUT } from '@/components/common/callsignInput';
 import { Field } from '@/components/common/Field';
@@ -13,11 +13,12 @@ import {
   STATION_FIELDS,
   typedStation,
   type OwnStation,
+  type StationField,
 } from '@/core/onAir/ownStation';
 import { t } from '@/i18n';
 import { useAccount } from '@/store/useAccount';
 import { useSettings } from '@/store/useSettings';
-import { CALL_FONT } from '@/theme/look';
+import { CALL_FONT, layout } from '@/theme/look';
 
 interface Props {
   /** With it, the sheet stands before a run, and both of its buttons go on to that. */
@@ -28,9 +29,12 @@ interface Props {
 /** Asks for what your station sends on air. */
 export function StationSheet({ onStart, onClose }: Props): ReactElement {
   const { settings, change } = useSettings();
-  const accountCall = useAccount(({ profile }) => profile?.callsign);
+  const call = useAccount(
+    ({ profile }) => profile?.callsign ?? SETTINGS.ownCall.initial,
+  );
   const [typed, setTyped] = useState(() => typedStation(settings));
-  const [wasRefused, setWasRefused] = useState(false);
+  const [checked, setChecked] = useState<readonly StationField[]>([]);
+  const inputs = useRef<(TextInput | null)[]>([]);
   const valid = readStation(typed);
 
   function finish(station: Partial<OwnStation>): void {
@@ -41,7 +45,14 @@ export function StationSheet({ onStart, onClose }: Props): ReactElement {
 
   function save(): void {
     if (STATION_FIELDS.every((field) => field in valid)) finish(valid);
-    else setWasRefused(true);
+    else setChecked(STATION_FIELDS);
+  }
+
+  function goOnFrom(field: StationField, index: number): void {
+    const next = inputs.current[index + 1];
+    if (!next) save();
+    else if (field in valid) next.focus();
+    else setChecked([...checked, field]);
   }
 
   /** A tap beside the sheet starts nothing, and keeps what was rightly typed. */
@@ -56,33 +67,33 @@ export function StationSheet({ onStart, onClose }: Props): ReactElement {
         {t('settings.station.about')}
         {onStart && ` ${t('settings.station.later')}`}
       </Words>
-      {STATION_FIELDS.map((field) => (
-        <Field
-          key={field}
-          {...CALLSIGN_INPUT}
-          {...(field === 'ownNumber' && { keyboardType: 'number-pad' })}
-          autoFocus={field === 'ownCall'}
-          label={t(`settings.station.${field}`)}
-          hint={
-            field === 'ownCall' && !typed.ownCall
-              ? t('settings.station.withoutCall', {
-                  call: accountCall ?? SETTINGS.ownCall.initial,
-                })
-              : undefined
-          }
-          error={
-            wasRefused && !(field in valid)
-              ? t(`settings.station.invalid.${field}`)
-              : undefined
-          }
-          value={typed[field]}
-          onChangeText={(text) => setTyped({ ...typed, [field]: text })}
-          onSubmitEditing={save}
-          submitBehavior="submit"
-          returnKeyType="done"
-          style={styles.keyed}
-        />
-      ))}
+      {/* Two fields to a row leave the buttons above a small phone's keyboard. */}
+      <View style={[layout.wrap, styles.fields]}>
+        {STATION_FIELDS.map((field, i) => (
+          <View key={field} style={styles.half}>
+            <Field
+              {...CALLSIGN_INPUT}
+              {...(field === 'ownNumber' && { keyboardType: 'number-pad' })}
+              ref={(input) => void (inputs.current[i] = input)}
+              autoFocus={i === 0}
+              label={t(`settings.station.${field}`)}
+              hint={t(`settings.station.hints.${field}`, { call })}
+              error={
+                checked.includes(field) && !(field in valid)
+                  ? t(`settings.station.invalid.${field}`)
+                  : undefined
+              }
+              value={typed[field]}
+              onChangeText={(text) => setTyped({ ...typed, [field]: text })}
+              onSubmitEditing={() => goOnFrom(field, i)}
+              submitBehavior="submit"
+              blurOnSubmit={false}
+              returnKeyType={field === 'ownNumber' ? 'done' : 'next'}
+              style={styles.keyed}
+            />
+          </View>
+        ))}
+      </View>
       <PillRow>
         {onStart ? (
           <Pill label={t('settings.station.skip')} onPress={() => finish({})} />
@@ -95,4 +106,8 @@ export function StationSheet({ onStart, onClose }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ keyed: { fontFamily: CALL_FONT } });
+const styles = StyleSheet.create({
+  fields: { alignItems: 'flex-start' },
+  half: { flexGrow: 1, flexBasis: '45%', minWidth: 120 },
+  keyed: { fontFamily: CALL_FONT },
+});
