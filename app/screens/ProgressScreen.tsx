@@ -55,11 +55,11 @@ function Cards({
       }
       right={
         <DrawnLater>
+          <DueCard recent={recent} />
           <Confusions
             title={t('progress.confusions.lately')}
             confusions={confusionTrends(recent)}
           />
-          <DueCard recent={recent} />
           <SectionLabel>{t('progress.runs')}</SectionLabel>
           <View>
             {recent.slice(0, LISTED_RUNS).map((digest) => (

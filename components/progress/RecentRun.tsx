@@ -4,13 +4,16 @@ import { View } from 'react-native';
 import { cardStyles } from '@/components/common/Card';
 import { Tap } from '@/components/common/Tap';
 import { Words } from '@/components/common/Words';
-import { useSetupName } from '@/components/exercises/useSetupName';
+import {
+  useSetupDetail,
+  useSetupName,
+} from '@/components/exercises/useSetupName';
 import { summaryOf } from '@/core/bests/group';
 import type { OpenDigest } from '@/core/progress/digest';
 import { refOf } from '@/core/run';
 import { useStack } from '@/hooks/routes';
 import { t } from '@/i18n';
-import { dotted, momentText, resultText, setupTitle } from '@/i18n/format';
+import { dotted, momentText, resultText } from '@/i18n/format';
 import { useUnsavedIn } from '@/store/useHistory';
 import { layout } from '@/theme/look';
 
@@ -18,6 +21,7 @@ export function RecentRun({ digest }: { digest: OpenDigest }): ReactElement {
   const stack = useStack();
   const { setup, startedAt } = digest;
   const name = useSetupName(setup);
+  const detail = useSetupDetail(setup);
   const unsaved = useUnsavedIn(digest).find(({ id }) => id === digest.id);
   const run = unsaved ? summaryOf(unsaved) : digest;
   return (
@@ -36,7 +40,7 @@ export function RecentRun({ digest }: { digest: OpenDigest }): ReactElement {
         {dotted(
           !!unsaved && t('storage.unsaved.mark'),
           momentText(startedAt),
-          setupTitle(setup),
+          detail,
         )}
       </Words>
     </Tap>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Circle } from 'react-native-svg';
 
 import { Card } from '@/components/common/Card';
@@ -52,8 +52,8 @@ export function WeeksCard({ title, weeks, scale }: Props): ReactElement | null {
     .join(' ');
   return (
     <Card style={layout.tight} testID="weekly-figure">
-      <View style={layout.row}>
-        <View style={layout.fill}>
+      <View style={layout.spread}>
+        <View style={styles.name}>
           <Words as="strong">{title}</Words>
           <Words as="caption" tone="muted">
             {t('progress.weeks.of', { day: dateText(last.monday) })}
@@ -78,3 +78,6 @@ export function WeeksCard({ title, weeks, scale }: Props): ReactElement | null {
     </Card>
   );
 }
+
+/** With less room than this for the name, the figure goes under it. */
+const styles = StyleSheet.create({ name: { flex: 1, minWidth: 120 } });
