@@ -4,7 +4,7 @@ import { Card } from '@/components/common/Card';
 import { StartButton } from '@/components/common/StartButton';
 import { Words } from '@/components/common/Words';
 import { drillPlan } from '@/core/kinds/drill';
-import type { OpenDigest } from '@/core/progress/digest';
+import type { RecentDigest } from '@/core/progress/digest';
 import { dueCalls, MOST_DUE } from '@/core/progress/weakSpots';
 import { t } from '@/i18n';
 import { useSettings } from '@/store/useSettings';
@@ -13,7 +13,7 @@ import { useSettings } from '@/store/useSettings';
 export function DueCard({
   recent,
 }: {
-  recent: OpenDigest[];
+  recent: RecentDigest[];
 }): ReactElement | null {
   const settings = useSettings((state) => state.settings);
   const count = dueCalls(recent, settings).length;

@@ -9,7 +9,7 @@ import {
   useSetupName,
 } from '@/components/exercises/useSetupName';
 import { summaryOf } from '@/core/bests/group';
-import type { OpenDigest } from '@/core/progress/digest';
+import type { RecentDigest } from '@/core/progress/digest';
 import { refOf } from '@/core/run';
 import { useStack } from '@/hooks/routes';
 import { t } from '@/i18n';
@@ -17,7 +17,7 @@ import { dotted, momentText, resultText } from '@/i18n/format';
 import { useUnsavedIn } from '@/store/useHistory';
 import { layout } from '@/theme/look';
 
-export function RecentRun({ digest }: { digest: OpenDigest }): ReactElement {
+export function RecentRun({ digest }: { digest: RecentDigest }): ReactElement {
   const stack = useStack();
   const { setup, startedAt } = digest;
   const name = useSetupName(setup);

@@ -2,7 +2,7 @@ import { signatureText } from '@/core/bests/signature';
 import { builtIn, withExercise } from '@/core/exercises';
 import { isDrill } from '@/core/kinds/drill';
 import type { Plan } from '@/core/kinds/kind';
-import type { OpenDigest } from '@/core/progress/digest';
+import type { RecentDigest } from '@/core/progress/digest';
 import { dueDrill } from '@/core/progress/weakSpots';
 import type { CourseName, RunSettings } from '@/core/settings';
 import { speedOf, speedsMovedBy } from '@/core/speed';
@@ -20,7 +20,7 @@ export interface CourseRecord {
   course: CourseName | null;
   counts: BestCounts;
   /** The latest runs, newest first. */
-  recent: readonly OpenDigest[];
+  recent: readonly RecentDigest[];
 }
 
 const FIRST_LESSON = STEPS[0]!;
@@ -36,8 +36,8 @@ const TELLING_SEC = 30;
 /** The latest runs for as long as they are of this setup. Drills between them are skipped. */
 function triesAt(
   setup: RunSettings,
-  recent: readonly OpenDigest[],
-): OpenDigest[] {
+  recent: readonly RecentDigest[],
+): RecentDigest[] {
   const text = signatureText(setup);
   const runs = recent.filter((run) => !isDrill(run.setup));
   const end = runs.findIndex((run) => signatureText(run.setup) !== text);
@@ -45,11 +45,14 @@ function triesAt(
 }
 
 /** Whether a run had under a third of the mark, for the time that it lasted. */
-const fellFarShort = (run: OpenDigest, { mark, setup }: CourseStep): boolean =>
+const fellFarShort = (
+  run: RecentDigest,
+  { mark, setup }: CourseStep,
+): boolean =>
   (run.complete || run.seconds >= TELLING_SEC) &&
   3 * run.good < (mark * run.seconds) / setup.runLengthSec;
 
-const keepsMissing = (tries: OpenDigest[], { mark }: CourseStep): boolean =>
+const keepsMissing = (tries: RecentDigest[], { mark }: CourseStep): boolean =>
   tries.length >= MISSES_IN_A_ROW &&
   tries
     .slice(0, MISSES_IN_A_ROW)

@@ -62,6 +62,6 @@ export function digestOf(run: Run): Digest {
 }
 
 /** One of the latest runs, with what its group says of it. */
-export interface OpenDigest extends Digest, GroupRef {
+export interface RecentDigest extends Digest, GroupRef {
   setup: FullSetup;
 }

@@ -7,7 +7,7 @@ import { isDrill } from '@/core/kinds/drill';
 import { sum } from '@/core/numbers';
 
 import { RUNS_IN_FIGURE, type CopySpeed } from './copySpeed';
-import type { Digest, OpenDigest } from './digest';
+import type { Digest, RecentDigest } from './digest';
 import { LATELY_RUNS } from './weakSpots';
 import { speedOver, weeksOf, type Week, type WeekStart } from './week';
 
@@ -28,7 +28,7 @@ export interface Overview {
   /** Each week with a run, up to the present and newest first. */
   weeks: Week[];
   /** The latest runs, newest first. */
-  recent: OpenDigest[];
+  recent: RecentDigest[];
   /** The whole history. */
   groups: readonly GroupIndex<Digest>[];
 }
@@ -41,7 +41,7 @@ function recentDigestOf(
   run: Digest,
   groups: readonly GroupIndex<Digest>[],
   operator: string | null,
-): OpenDigest {
+): RecentDigest {
   const group = groups.find(({ runs }) => runs.includes(run))!;
   const { algoVersion, setupSignature } = group;
   const setup = group.setup!;

@@ -10,7 +10,7 @@ import {
 } from '@/core/review/confusions';
 import type { CallerResult, Run } from '@/core/run';
 
-import type { OpenDigest } from './digest';
+import type { RecentDigest } from './digest';
 import { weakSpotsId } from './drill';
 
 /** "Lately" is this many runs, and "earlier" is as many before them. */
@@ -22,7 +22,7 @@ export const MOST_DUE = 40;
 export const MOST_CONFUSIONS = 6;
 
 /** How many clean copies each missed call still needs. All runs here are newest first. */
-function owedCopies(runs: readonly OpenDigest[]): Map<string, number> {
+function owedCopies(runs: readonly RecentDigest[]): Map<string, number> {
   const cleanSince = new Map<string, number>();
   const owed = new Map<string, number>();
   for (const { clean, missed } of runs) {
@@ -41,7 +41,7 @@ function owedCopies(runs: readonly OpenDigest[]): Map<string, number> {
  * need one more copy come first, so that new misses cannot keep a call from retiring.
  */
 export function dueCalls(
-  runs: readonly OpenDigest[],
+  runs: readonly RecentDigest[],
   filters: CallFilters,
 ): string[] {
   const owed = Array.from(owedCopies(runs));
@@ -57,7 +57,7 @@ export function dueCalls(
 /** How the calls of one run stand today, given the latest runs. */
 export function callStatesOf(
   run: Run,
-  runs: readonly OpenDigest[],
+  runs: readonly RecentDigest[],
 ): { retired: CallerResult[]; waiting: CallerResult[] } {
   const owed = owedCopies(runs);
   const mistakes = kindOf(run.setup).mistakes(run);
@@ -78,7 +78,7 @@ const FEWEST_DUE = 3;
 
 /** The drill of weak spots in this setup, if one is due. */
 export function dueDrill(
-  runs: readonly OpenDigest[],
+  runs: readonly RecentDigest[],
   settings: PlannedSetup,
 ): Plan | null {
   const latest = runs.slice(0, RUNS_BETWEEN_DRILLS);
@@ -90,12 +90,12 @@ export function dueDrill(
 }
 
 /** The confusions of these runs together, most frequent first. */
-const confusionsOver = (runs: readonly OpenDigest[]): Confusion[] =>
+const confusionsOver = (runs: readonly RecentDigest[]): Confusion[] =>
   addUpConfusions(runs.flatMap(({ confusions }) => confusions));
 
 /** The id of the drill that these runs call for. */
 export const weakSpotsIn = (
-  runs: readonly OpenDigest[],
+  runs: readonly RecentDigest[],
   filters: CallFilters,
 ): string =>
   weakSpotsId(
@@ -114,7 +114,7 @@ export interface ConfusionTrend extends Confusion {
 }
 
 function percentIn(
-  runs: readonly OpenDigest[],
+  runs: readonly RecentDigest[],
   confusion: Confusion,
 ): number | null {
   const chances = runs
@@ -129,7 +129,9 @@ function percentIn(
 }
 
 /** The most frequent confusions of late, each against the runs before. */
-export function confusionTrends(runs: readonly OpenDigest[]): ConfusionTrend[] {
+export function confusionTrends(
+  runs: readonly RecentDigest[],
+): ConfusionTrend[] {
   // A short history is halved, so that it too has something to compare with.
   const half = Math.max(LATELY_RUNS / 2, Math.ceil(runs.length / 2));
   const split = Math.min(LATELY_RUNS, half);

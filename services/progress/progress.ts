@@ -1,4 +1,4 @@
-import type { OpenDigest } from '@/core/progress/digest';
+import type { RecentDigest } from '@/core/progress/digest';
 import { overviewOf, type Overview } from '@/core/progress/overview';
 import type { Step } from '@/services/storage/catalogue';
 import type { History } from '@/services/storage/history';
@@ -30,4 +30,4 @@ export async function readProgress(
 export const recentDigests = async (
   history: History,
   operator: string | null = null,
-): Promise<OpenDigest[]> => overviewAt(await history.step(), operator).recent;
+): Promise<RecentDigest[]> => overviewAt(await history.step(), operator).recent;

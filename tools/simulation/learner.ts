@@ -4,7 +4,11 @@ import { stepOf, stepsIn } from '@/core/courses/courses';
 import { nextStep } from '@/core/courses/nextStep';
 import { bestCountsIn, stepAhead } from '@/core/courses/passes';
 import { kindOf } from '@/core/kinds';
-import { digestOf, type Digest, type OpenDigest } from '@/core/progress/digest';
+import {
+  digestOf,
+  type Digest,
+  type RecentDigest,
+} from '@/core/progress/digest';
 import { Dice } from '@/core/random';
 import type { Run } from '@/core/run';
 import type { CourseName, RunSettings } from '@/core/settings';
@@ -42,7 +46,7 @@ export function journeyThrough(course: CourseName, seed: number): Journey {
   const dice = new Dice(seed, 'trial');
   const first = stepsIn(course)[0]!;
   const groups: GroupIndex<Digest>[] = [];
-  let recent: OpenDigest[] = [];
+  let recent: RecentDigest[] = [];
   let onHome = first.setup;
   let marksReached = 0;
 
