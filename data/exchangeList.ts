@@ -1,10 +1,7 @@
-import {
-  ID_JOINT,
-  type CallFilters,
-  type CallList,
-} from '@/core/calls/callList';
+import { type CallFilters, type CallList } from '@/core/calls/callList';
+import { factsOfCountries } from '@/core/calls/countries';
 import type { Directory } from '@/core/calls/directory';
-import { factsOfLines, type KeptFacts } from '@/core/calls/facts';
+import { factsOfLines } from '@/core/calls/facts';
 import { profileOf } from '@/core/calls/madeUp';
 import { callsIn } from '@/core/calls/ownList';
 import { upTo } from '@/core/numbers';
@@ -12,7 +9,9 @@ import { EVENTS } from '@/core/onAir/events';
 import type { CallGroup } from '@/core/pileup/pool';
 import type { PracticeOptions } from '@/core/settings';
 
-import { COUNTRY_TABLE_ID, countryFacts } from './countryTable';
+import countries from './countries.json';
+
+export const countryFacts = factsOfCountries(countries.table);
 
 /** Only such a call can have a district, and this is quicker than the table. */
 const MAY_HAVE_DISTRICT = /^[4AKNWCVX]|\//;
@@ -51,17 +50,14 @@ export function directoryOf(historyLines = ''): Directory {
     profileOf(call, { ...countryFacts(call), ...historyFacts(call), ...given });
 }
 
-/**
- * A list as a run with an exchange draws from it: only those who take part, and
- * with what is known of them. Its id names the calls, the table and the history.
- */
+/** A list as an event draws from it: those who take part, and what is known of them. */
 export function exchangeList(
   list: CallList,
   exchange: PracticeOptions['exchange'],
-  kept: KeptFacts | null = null,
+  historyLines?: string,
 ): CallList {
   const { dxShare } = EVENTS[exchange];
-  const directory = directoryOf(kept?.lines);
+  const directory = directoryOf(historyLines);
   function takingPart(filters: CallFilters): CallFilters {
     if (dxShare === undefined) return filters;
     // Patient callers are for beginners, who have enough to do with the states.
@@ -69,7 +65,7 @@ export function exchangeList(
     return { ...filters, narrow: (group) => withDxUpTo(share, group) };
   }
   return {
-    id: [list.id, COUNTRY_TABLE_ID, kept?.id].filter(Boolean).join(ID_JOINT),
+    id: list.id,
     count: (filters) => list.count(takingPart(filters)),
     pool: (seed, filters) =>
       Object.assign(list.pool(seed, takingPart(filters)), { directory }),

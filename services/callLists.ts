@@ -1,8 +1,4 @@
-import {
-  callsIdOf,
-  type CallFilters,
-  type CallList,
-} from '@/core/calls/callList';
+import { type CallFilters, type CallList } from '@/core/calls/callList';
 import { listIdOf } from '@/core/calls/ownList';
 import { drillListNamed } from '@/core/progress/drill';
 import type { PracticeOptions } from '@/core/settings';
@@ -26,7 +22,9 @@ type CallChoice = CallFilters &
   Pick<PracticeOptions, 'callSource' | 'exchange'>;
 
 /** The bundled list or the drill that a plan names. */
-async function listNamed(id: string): Promise<CallList | undefined> {
+async function listNamed(listId: string): Promise<CallList | undefined> {
+  // Release 1.2 went on, after a plus, to name the sources of a list's facts.
+  const id = listId.replace(/\+.*/, '');
   const { bundledListNamed, BUNDLED_GROUPS } = await loadBundledList();
   return bundledListNamed(id) ?? drillListNamed(id, BUNDLED_GROUPS);
 }
@@ -53,7 +51,7 @@ async function withFacts(
   return exchangeList(
     list,
     exchange,
-    id ? await ownLists.openFacts(id).catch(unreadable) : null,
+    id ? await ownLists.factsOf(id).catch(unreadable) : '',
   );
 }
 
@@ -76,7 +74,7 @@ export async function openCallList(
   operator: string | null = null,
 ): Promise<CallList> {
   const list = await (
-    listId ? listNamed(callsIdOf(listId)) : listFor(choice, operator)
+    listId ? listNamed(listId) : listFor(choice, operator)
   ).catch(unloaded);
   if (!list) throw new NoCalls(t('lists.noCalls.missing'));
   if (list.count(choice) === 0) throw new NoCalls(t('lists.noCalls.filtered'));

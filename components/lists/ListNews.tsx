@@ -2,7 +2,6 @@ import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { Words } from '@/components/common/Words';
-import { callsIdOf } from '@/core/calls/callList';
 import { useChosenCalls } from '@/hooks/useChosenCalls';
 import { t } from '@/i18n';
 import { callsText, countText } from '@/i18n/format';
@@ -14,8 +13,7 @@ function savedText(
   { list, count: passing = 0, problem = '' }: ReturnType<typeof useChosenCalls>,
 ): string {
   const saved = t(wasKept ? 'lists.wasKept' : 'lists.isSaved', { name });
-  if (callsIdOf(list?.id ?? '') !== id)
-    return t('lists.nextRun.other', { saved, problem });
+  if (list?.id !== id) return t('lists.nextRun.other', { saved, problem });
   return t(passing < count ? 'lists.nextRun.some' : 'lists.nextRun.all', {
     saved,
     passing: countText(passing),

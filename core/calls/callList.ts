@@ -17,12 +17,6 @@ export interface CallFilters extends Pick<
   narrow?: (group: CallGroup) => CallGroup;
 }
 
-/** With an exchange, a list's id goes on to name the sources of its facts. */
-export const ID_JOINT = '+';
-
-/** The part of a list's id that names its calls. */
-export const callsIdOf = (listId: string): string => listId.split(ID_JOINT)[0]!;
-
 /** Where a run's calls come from: the bundled list, an own list or a drill. */
 export interface CallList {
   /** Names its content, so that a run's record can say what it drew from. */

@@ -56,12 +56,6 @@ export function factsIn(
 export const factsLine = (call: string, facts: Facts): string =>
   `${call},${KEPT.map((fact) => facts[fact]).join()}`;
 
-/** A list's lines, with the hash that names them. */
-export interface KeptFacts {
-  id: string;
-  lines: string;
-}
-
 /** A run meets few of a list's calls, so each is searched for when first needed. */
 export function factsOfLines(lines: string): FactSource {
   const text = `\n${lines}\n`;

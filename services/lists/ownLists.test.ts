@@ -118,7 +118,7 @@ test("a stored list keeps its id as it gains a history's facts, which go only wh
   expect((await lists.add('New', CLUB, 'W4RR,DI,,,')).id).toBe(PINNED_ID);
   await lists.add('Calls alone', CLUB, '');
   await lists.restore(withFacts.copies[0]);
-  expect((await lists.openFacts(PINNED_ID)).lines).toBe('W4RR,DI,,,');
+  expect(await lists.factsOf(PINNED_ID)).toBe('W4RR,DI,,,');
 
   await lists.remove(PINNED_ID);
   expect(texts.size).toBe(0);
@@ -128,7 +128,7 @@ test('a history of release 1.2 gains its classes and sections when it is chosen 
   const texts = filesOf(withFacts);
   const lists = listsOn(texts);
   const profileOf = async (call) =>
-    directoryOf((await lists.openFacts(PINNED_ID)).lines)(call);
+    directoryOf(await lists.factsOf(PINNED_ID))(call);
   expect(await profileOf('N3QQ')).toMatchObject({ name: 'CY', state: 'PA' });
 
   const history = `!!Order!!,Call,Name,Exch1,State,CQZone,Sect

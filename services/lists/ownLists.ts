@@ -1,7 +1,6 @@
 import * as z from 'zod';
 
 import { listOfGroups, type CallList } from '@/core/calls/callList';
-import type { KeptFacts } from '@/core/calls/facts';
 import {
   callsIn,
   groupCalls,
@@ -75,9 +74,8 @@ export class OwnLists {
   }
 
   /** What the call history that a list was read from says of its calls. */
-  async openFacts(id: string): Promise<KeptFacts | null> {
-    const lines = await this.factsOf(id);
-    return lines ? { id: await this.idOf(lines), lines } : null;
+  factsOf(id: string): Promise<string | undefined> {
+    return this.files.read(id + FACTS);
   }
 
   /** Calls that are here already keep their list's name, and take the new facts. */
@@ -140,10 +138,6 @@ export class OwnLists {
     await this.files.write(id + CALLS, text);
     this.changed();
     return { ...list, wasKept: kept !== undefined };
-  }
-
-  private factsOf(id: string): Promise<string | undefined> {
-    return this.files.read(id + FACTS);
   }
 
   private async idOf(text: string): Promise<string> {

@@ -1,5 +1,4 @@
-// Makes data/countries.json from AD1C's country file, and prints the table's id.
-import { createHash } from 'node:crypto';
+// Makes data/countries.json from AD1C's country file.
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -81,6 +80,3 @@ const exceptions = callsIn(bundledGroups)
 const table = tableOf([...prefixes, ...new Set(exceptions)]);
 const credit = `From cty.dat ${/=VER(\d{8})/.exec(text)?.[1]} (country-files.com), copyright Jim Reisert AD1C, under the MIT License`;
 writeFileSync(TARGET, `${JSON.stringify({ credit, table }, null, 2)}\n`);
-console.log(
-  createHash('sha256').update(JSON.stringify(table)).digest('hex').slice(0, 8),
-);

@@ -6,7 +6,7 @@ import type { Part } from './event';
 // These are the parts that more than one event has.
 
 /** A report is often typed with no space after it, as in `59914`. */
-export const withoutReport = (word: string): string =>
+const withoutReport = (word: string): string =>
   word.replace(/^(?:5NN|599)(?=.)/, '');
 
 /** The `paddingShare` of callers fill it out with zeros to `paddedTo` digits. */
