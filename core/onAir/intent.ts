@@ -4,7 +4,7 @@ import { tidyWords } from '@/core/callsign';
 import { SENDABLE_MESSAGE } from '@/core/morse/timing';
 
 import type { EventScenario } from './events/phrases';
-import { readExchange, type ExchangeEntry } from './events/reading';
+import { readExchange } from './events/reading';
 
 /** Why an entry is not sent. */
 export type Refusal =
@@ -61,7 +61,6 @@ export const COMMANDS = {
   giveUp: 'NIL',
   stop: 'STOP',
 } as const;
-export type Command = Exclude<keyof typeof COMMANDS, 'stop'>;
 
 /** The words that begin the entries of a logger's keys. No call has a colon. */
 export const KEYED = {
@@ -98,18 +97,14 @@ export const tidyEntry = (typed: string, situation: Situation): string =>
 
 const refuse = (refusal: Refusal): Intent => ({ to: 'refuse', ...refusal });
 
-const exchangeIn = (
-  entry: string,
-  { rules, settings }: Situation,
-): ExchangeEntry => readExchange(entry, rules, settings);
-
 /** The words of an entry, less what operators type after a call out of habit. */
 function wordsOfCall(entry: string, situation: Situation): string[] {
   const [first = '', ...rest] = entry.replace(/^DE (?=\S+\d)/, '').split(' ');
   const others = rest.filter((word) => !AFTER_A_CALL.test(word));
   if (!isCall(first)) return [first, ...others];
-  return situation.rules.parts.length > 0 &&
-    exchangeIn(entry, situation).is === 'exchange'
+  const { rules, settings } = situation;
+  return rules.parts.length > 0 &&
+    readExchange(entry, rules, settings).is === 'exchange'
     ? [first]
     : [first, ...others.filter((word) => word !== first)];
 }
@@ -205,7 +200,7 @@ function readReply(entry: string, situation: Situation): Intent {
   const named = words.slice(0, 1).find(situation.isCalling);
   const rest = words.filter((word) => word !== named).join(' ');
   if (named && !rest) return { to: 'work', call: named };
-  const reading = exchangeIn(rest, situation);
+  const reading = readExchange(rest, situation.rules, situation.settings);
   switch (reading.is) {
     case 'exchange':
       return named && reading.call

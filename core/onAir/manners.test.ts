@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { upTo } from '@/core/numbers';
 import { allSendsOf, exchangeOf, operate } from '@/core/testing/onAir';
@@ -140,4 +140,37 @@ test('P2P? brings only those who call from a park', () => {
   const activators = listen(12_000).filter((it) => it.endsWith('P2P'));
   expect(activators).not.toEqual([]);
   expect(enter('P2P', 8000).slice(1).sort()).toEqual(activators.sort());
+});
+
+describe('a caller that has made its last call', () => {
+  const callsAfter = (typed) => {
+    const changes = { manners: POLITE, repeats: 2 };
+    const { driver, enter, listen } = operate(['K7AA', 'DL1XYZ'], changes);
+    while (driver.active[0].sendsLeft > 0) listen(100);
+    return enter(typed, 60_000).filter((it) => it === 'K7AA: K7AA').length;
+  };
+
+  test('has all its repeats again if you ask for everyone', () => {
+    expect(callsAfter('CQ')).toBe(2);
+  });
+
+  test('leaves if you work another', () => {
+    expect(callsAfter('DL1XYZ')).toBe(0);
+  });
+});
+
+test('a station that is asked again has the floor for three more silences', () => {
+  const { enter } = operate(['K7AA', 'DL1XYZ'], {
+    manners: POLITE,
+    repeats: null,
+  });
+  enter('K7AB', 60_000);
+  expect(enter('?', 30_000).slice(1, 5).join()).not.toContain('DL1XYZ');
+});
+
+test('an unruly caller calls over 15% of exchanges', () => {
+  const barging = upTo(2000).filter((seed) =>
+    decide({ seed, sends: [], sendsLeft: 3 }, 'otherExchange', UNRULY),
+  );
+  expect(barging.length / 2000).toBeCloseTo(0.15, 1);
 });

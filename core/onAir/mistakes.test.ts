@@ -216,3 +216,31 @@ test('a best is passed only by the rate that the whole run is sure of', () => {
   enter('K7AA');
   expect(driver.figures).toMatchObject({ rate: 90, figureIfNoMore: 6 });
 });
+
+test('a station can be given up again once one has answered', () => {
+  const { enter, run } = afterCq(CALLS);
+  ['W9ZZZ', 'UA', 'NIL'].forEach((typed) => enter(typed));
+  expect(run().onAir.contacts).toMatchObject([{ call: 'UA9CTT' }]);
+});
+
+test('of two stations that took a call, the one that you log is judged', () => {
+  const { enter, run, driver } = afterCq(CALLS, ZONE);
+  ['K7AC', `K7AB ${exchangeOf(driver, 'K7AB')}`].forEach((it) => enter(it));
+  expect(run().onAir.contacts).toMatchObject([
+    { call: 'K7AB', result: 'good' },
+  ]);
+});
+
+test('a call is no wrong attempt on a station that has not yet sent', () => {
+  const { enter, run } = operate(['K7AA']);
+  ['W9ZZZ', 'K7AA'].forEach((typed) => enter(typed));
+  expect(firstTryOf(run()).percent).toBe(100);
+});
+
+test('a run that ends just before a reply that an entry made certain can still be stored', () => {
+  const { enter, run, driver } = afterCq(CALLS);
+  enter('K7AA', 0);
+  driver.advanceTo(nextSendOf(driver, 'K7AA').startMs - 30);
+  enter('K7AB', 0);
+  expect(run().results[0].copiedAtMs).toBe(run().endedAtMs);
+});

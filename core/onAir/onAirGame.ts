@@ -10,7 +10,6 @@ import {
   tidyEntry,
   type Intent,
   type Preview,
-  type Refusal,
   type Situation,
 } from './intent';
 import type { OnAirCaller, OnAirScenario } from './pile';
@@ -53,7 +52,8 @@ export class OnAirGame implements Game {
 
   /** Your last message is heard out, so that the last contact has its TU. */
   get exhausted(): boolean {
-    return this.active.length === 0 && this.unsent === 0;
+    const { outbox } = this.traffic.schedule;
+    return this.active.length === 0 && outbox.unfinished.length === 0;
   }
 
   get figures(): OnAirFigures {
@@ -88,14 +88,7 @@ export class OnAirGame implements Game {
     fork.advanceTo(untilMs);
     const sounding = this.traffic.schedule.sounding(this.nowMs);
     const { outbox, begun } = fork.schedule;
-    const own = outbox
-      .begunBy(untilMs)
-      .map(({ station, text, startMs, endMs }) => ({
-        station,
-        text,
-        startMs,
-        endMs,
-      }));
+    const own = outbox.begunBy(untilMs);
     return [...sounding, ...begun, ...own].sort(
       (a, b) => a.startMs - b.startMs,
     );
@@ -152,10 +145,6 @@ export class OnAirGame implements Game {
     };
   }
 
-  private get unsent(): number {
-    return this.traffic.schedule.outbox.unfinished.length;
-  }
-
   private get canStop(): boolean {
     const { waiting, schedule } = this.traffic;
     return waiting !== null || schedule.outbox.orders.length > 0;
@@ -178,9 +167,7 @@ export class OnAirGame implements Game {
     };
   }
 
-  private whyNotNow(
-    intent: Intent,
-  ): Extract<Refusal['why'], 'notSending' | 'waiting' | 'busy'> | null {
+  private whyNotNow(intent: Intent): 'notSending' | 'waiting' | 'busy' | null {
     const { traffic } = this;
     if (intent.to === 'stop') return this.canStop ? null : 'notSending';
     if (intent.to === 'refuse' || intent.to === 'log') return null;

@@ -44,3 +44,15 @@ test('no CQ goes unanswered, however long the silence before it', () => {
     expect(enter('CQ', 9000).at(-1)).not.toMatch(/^you/);
   }
 });
+
+test('those who have waited longest leave first, unless the list has no more', () => {
+  const callersAfter = (count) => {
+    const changes = { callers: 10, manners: 1, repeats: null };
+    const { driver, enter } = operate(CALLS.slice(0, count), changes, 2);
+    enter('K0AA');
+    return driver.active.map(({ call }) => call);
+  };
+  expect(callersAfter(20)).not.toContain('K1AA');
+  expect(callersAfter(20)).toContain('K9AA');
+  expect(callersAfter(10)).toHaveLength(9);
+});

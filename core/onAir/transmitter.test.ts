@@ -93,6 +93,21 @@ describe('STOP', () => {
     expect(run().total).toBe(1);
   });
 
+  test('in the last character leaves a complete message, which is answered', () => {
+    const { enter } = afterCq(CALLS);
+    enter('K7AA', during('K7AA 5NN'));
+    expect(enter('STOP')[0]).toMatch(/^K7AA: /);
+  });
+
+  test('in a word gap brings no answer sooner than a caller could begin', () => {
+    const { enter, driver, run } = afterCq(CALLS);
+    enter('DL', during('DL?') + 100);
+    enter('K7AA', during('K7AA') + 400);
+    const stoppedMs = driver.elapsedMs;
+    enter('STOP');
+    expect(run().results[0].sends[1]).toBeGreaterThanOrEqual(stoppedMs + 100);
+  });
+
   test('is refused, and not logged, when nothing is being sent', () => {
     const { enter, run } = afterCq(CALLS);
     enter('STOP');
@@ -123,6 +138,13 @@ describe("a logger's keys", () => {
     expect(driver.figures.working).toBeNull();
     expect(press('exchange')[0]).toMatch(/^you: 5NN/);
     expect(driver.figures.working).toBe('K7AA');
+  });
+
+  test('your exchange waits behind the call, and does not replace it', () => {
+    const { press, run } = withKeys();
+    press('text', 'K7AA', 100);
+    press('exchange');
+    expect(textsIn(run())).toEqual(['K7AA', expect.stringMatching(/^5NN/)]);
   });
 
   test('they work a station from a part of its call to the log', () => {
