@@ -93,11 +93,34 @@ export const EXERCISES = {
     noise: 2,
   },
 
-  patientHunter: { ...ONE_PATIENT_CALLER, exchange: 'state' },
-  smallTalk: { ...GENTLY_ON_AIR, exchange: 'state', callers: 1, baseWpm: 14 },
-  twoHunters: { ...GENTLY_ON_AIR, exchange: 'state', callers: 2, baseWpm: 16 },
-  park: { ...PARK, runLengthSec: 600 },
-  busyPark: { ...PARK, callers: 5, manners: 2, baseWpm: 20, qsb: 2 },
+  patientHunter: {
+    ...ONE_PATIENT_CALLER,
+    exchange: 'state',
+    runLengthSec: 360,
+  },
+  smallTalk: {
+    ...GENTLY_ON_AIR,
+    exchange: 'state',
+    callers: 1,
+    baseWpm: 14,
+    runLengthSec: 360,
+  },
+  twoHunters: {
+    ...GENTLY_ON_AIR,
+    exchange: 'state',
+    callers: 2,
+    baseWpm: 16,
+    runLengthSec: 360,
+  },
+  park: { ...PARK, runLengthSec: 900 },
+  busyPark: {
+    ...PARK,
+    runLengthSec: 600,
+    callers: 5,
+    manners: 2,
+    baseWpm: 20,
+    qsb: 2,
+  },
 
   slowContest: {
     ...GENTLY_ON_AIR,

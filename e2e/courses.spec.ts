@@ -3,6 +3,7 @@ import { modelRun } from '@/tools/simulation/learner';
 import { modelWithLimit } from '@/tools/simulation/modelOperator';
 
 import { expect, SEED, test } from './support/app';
+import { windOn } from './support/tape';
 import { centreOf, fingerOn, TOUCH_SCREEN } from './support/touch';
 import { LAPTOP } from './support/windows';
 
@@ -14,8 +15,7 @@ async function reachTheMark(app, course) {
   let lastMs = 0;
   for (const { atMs, text } of log) {
     if (/reached/i.test(await app.id('run-mark').innerText())) break;
-    await app.skip((atMs - lastMs) / 1000);
-    await app.page.waitForTimeout(200);
+    await windOn(app, (atMs - lastMs) / 1000);
     await app.type(text);
     lastMs = atMs;
   }

@@ -36,19 +36,19 @@ const MARKS: Record<CourseName, Partial<Record<StepId, number>>> = {
     dxpedition: 30,
   },
   parks: {
-    patientHunter: 5,
-    smallTalk: 5,
-    twoHunters: 6,
+    patientHunter: 4,
+    smallTalk: 4,
+    twoHunters: 5,
     park: 10,
-    busyPark: 6,
+    busyPark: 10,
   },
   contests: {
-    slowContest: 5,
-    fieldDay: 7,
-    serialContest: 8,
+    slowContest: 4,
+    fieldDay: 6,
+    serialContest: 7,
     clubSprint: 8,
-    zoneContest: 10,
-    dxPileup: 15,
+    zoneContest: 9,
+    dxPileup: 14,
   },
 };
 
