@@ -99,13 +99,16 @@ describe('STOP', () => {
     expect(enter('STOP')[0]).toMatch(/^K7AA: /);
   });
 
-  test('in a word gap brings no answer sooner than a caller could begin', () => {
-    const { enter, driver, run } = afterCq(CALLS);
-    enter('DL', during('DL?') + 100);
-    enter('K7AA', during('K7AA') + 400);
-    const stoppedMs = driver.elapsedMs;
-    enter('STOP');
-    expect(run().results[0].sends[1]).toBeGreaterThanOrEqual(stoppedMs + 100);
+  test('in a word gap starts the delay of an answer that your message held back', () => {
+    const delayAfter = (ms) => {
+      const { enter, driver, run } = afterCq(CALLS);
+      enter('DL', during('DL?') + 100);
+      enter('K7AA', during('K7AA') + ms);
+      const stoppedMs = driver.elapsedMs;
+      enter('STOP');
+      return run().results[0].sends[1] - stoppedMs;
+    };
+    expect(delayAfter(400)).toBe(delayAfter(600));
   });
 
   test('is refused, and not logged, when nothing is being sent', () => {
