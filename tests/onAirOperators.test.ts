@@ -15,7 +15,7 @@ import {
 import { transcriptsOf } from '@/core/onAir/transcript';
 import { isOwn } from '@/core/pileup/send';
 import { digestOf } from '@/core/progress/digest';
-import { weeksOnAir } from '@/core/progress/week';
+import * as week from '@/core/progress/week';
 import { Dice } from '@/core/random';
 import {
   comingSends,
@@ -205,14 +205,12 @@ function expectOneSetOfFigures({ run, verdicts, figures }) {
   expect([figures.rate, summaryOf(run).figure]).toEqual([rate, rate]);
   expect(accuracy.outOf).toBe(verdicts.length);
   if (verdicts.length === 0) return;
-  expect(weeksOnAir([{ monday: '', runs: [digest] }])).toEqual([
-    {
-      monday: '',
-      accuracy: accuracy.percent,
-      firstTry: firstTry.percent,
-      repeats: expect.closeTo((10 * repeatsAskedIn(run)) / accuracy.outOf, 0),
-    },
-  ]);
+  expect(week.accuracy([digest])).toBe(accuracy.percent);
+  expect(week.firstTry([digest])).toBe(firstTry.percent);
+  expect(week.repeatsAsked([digest])).toBeCloseTo(
+    (10 * repeatsAskedIn(run)) / accuracy.outOf,
+    0,
+  );
   for (const { percent } of [accuracy, firstTry])
     expect(percent).toSatisfy((it) => it >= 0 && it <= 100);
 }

@@ -44,11 +44,11 @@ function Cards({
       left={
         <>
           <CourseCard />
-          {playsOnAir && <OnAirByWeek overview={overview} />}
+          {playsOnAir && <OnAirByWeek {...overview} />}
           <SpeedCard overview={overview} />
           <DrawnLater>
-            <CopyingByWeek overview={overview} />
-            {!playsOnAir && <OnAirByWeek overview={overview} />}
+            <CopyingByWeek {...overview} />
+            {!playsOnAir && <OnAirByWeek {...overview} />}
             <TimeCard overview={overview} nowMs={nowMs} />
           </DrawnLater>
         </>

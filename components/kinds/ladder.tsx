@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Words } from '@/components/common/Words';
 import { LadderCard } from '@/components/progress/LadderCard';
 import { speedText } from '@/components/progress/speedText';
 import { Figure, Total } from '@/components/review/Figure';
-import { figureOf, runSettingsOf } from '@/core/kinds';
+import { figureOf } from '@/core/kinds';
 import { ladderBound } from '@/core/kinds/ladder';
 import { fastestCopiedWpm } from '@/core/review/figures';
 import type { Run } from '@/core/run';
@@ -20,7 +19,6 @@ function Headline({ run, gold }: { run: Run; gold: boolean }): ReactElement {
   const wpm = figureOf(run);
   const bound = wpm === null && ladderBound(run);
   const unsettled = bound ? speedText(bound) : '–';
-  const { callers, repeats } = runSettingsOf(run.setup);
   const fastest = fastestCopiedWpm(run.results);
   return (
     <>
@@ -39,12 +37,6 @@ function Headline({ run, gold }: { run: Run; gold: boolean }): ReactElement {
         />
         <Total run={run} small />
       </View>
-      {wpm !== null &&
-        (callers !== run.setup.callers || repeats !== run.setup.repeats) && (
-          <Words as="caption" tone="warning">
-            {t('progress.ladder.unsound')}
-          </Words>
-        )}
     </>
   );
 }

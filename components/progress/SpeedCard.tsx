@@ -16,8 +16,8 @@ export function SpeedCard({
 }: {
   overview: Overview;
 }): ReactElement | null {
-  const { speed, spaced, speedRuns, playsOnAir } = overview;
-  if (speed.kind === 'tooFew' && (playsOnAir || speedRuns === 0)) return null;
+  const { speed, spaced, playsOnAir } = overview;
+  if (speed.kind === 'tooFew' && (playsOnAir || speed.sends === 0)) return null;
   const measured = speed.kind === 'measured';
   return (
     <Card style={[layout.tight, measured && cardStyles.gold]}>

@@ -2,46 +2,24 @@ import type { ReactElement } from 'react';
 
 import type { Overview } from '@/core/progress/overview';
 import {
-  weekFirstHearings,
-  weeksOnAir,
-  weekSpeeds,
+  accuracy,
+  byWeek,
+  firstHearing,
+  firstTry,
+  measuredWpm,
+  repeatsAsked,
 } from '@/core/progress/week';
 import { t } from '@/i18n';
-import { percentText } from '@/i18n/format';
 
-import { speedName, speedText } from './speedText';
+import { speedName } from './speedText';
 import { WeeksCard } from './WeeksCard';
 
 /** The scale of speeds reaches this far past the figures. */
 const ROOM_WPM = 2;
 
-function SharesCard({
-  title,
-  weeks,
-}: {
-  title: string;
-  weeks: { monday: string; percent: number }[];
-}): ReactElement {
-  const shares = weeks.map(({ monday, percent }) => ({
-    monday,
-    value: percent,
-    text: percentText(percent),
-  }));
-  return <WeeksCard title={title} weeks={shares} scale={[0, 100]} />;
-}
-
 /** The copy speed and the share copied at the first hearing, each by week. */
-export function CopyingByWeek({
-  overview: { weeks, spaced },
-}: {
-  overview: Overview;
-}): ReactElement {
-  const speeds = weekSpeeds(weeks, spaced).map(({ monday, speed }) => ({
-    monday,
-    value: speed.wpm,
-    text: speedText(speed),
-    bound: speed.kind !== 'measured',
-  }));
+export function CopyingByWeek({ weeks, spaced }: Overview): ReactElement {
+  const speeds = byWeek(weeks, measuredWpm(spaced));
   return (
     <>
       {/* One week would only repeat today's copy speed. */}
@@ -53,43 +31,33 @@ export function CopyingByWeek({
             value - ROOM_WPM,
             value + ROOM_WPM,
           ])}
+          textOf={(wpm) => t('common.wpm', { wpm })}
         />
       )}
-      <SharesCard
+      <WeeksCard
         title={t('progress.weeks.firstHearing')}
-        weeks={weekFirstHearings(weeks)}
+        weeks={byWeek(weeks, firstHearing)}
       />
     </>
   );
 }
 
 /** The accuracy, the requests for a repeat and the first tries on air, each by week. */
-export function OnAirByWeek({
-  overview,
-}: {
-  overview: Overview;
-}): ReactElement {
-  const weeks = weeksOnAir(overview.weeks);
-  const repeats = weeks.map(({ monday, repeats: value }) => ({
-    monday,
-    value,
-    text: String(value),
-  }));
+export function OnAirByWeek({ weeks }: Overview): ReactElement {
+  const repeats = byWeek(weeks, repeatsAsked);
   return (
     <>
-      <SharesCard
+      <WeeksCard
         title={t('progress.weeks.accuracy')}
-        weeks={weeks.map((week) => ({ ...week, percent: week.accuracy }))}
+        weeks={byWeek(weeks, accuracy)}
       />
       <WeeksCard
         title={t('progress.weeks.repeats')}
         weeks={repeats}
         scale={[0, 1, ...repeats.map(({ value }) => value)]}
+        textOf={String}
       />
-      <SharesCard
-        title={t('onAir.firstTry')}
-        weeks={weeks.map((week) => ({ ...week, percent: week.firstTry }))}
-      />
+      <WeeksCard title={t('onAir.firstTry')} weeks={byWeek(weeks, firstTry)} />
     </>
   );
 }

@@ -4,22 +4,29 @@ import { Circle } from 'react-native-svg';
 
 import { Card } from '@/components/common/Card';
 import { Words } from '@/components/common/Words';
+import type { WeekFigure } from '@/core/progress/week';
 import { t } from '@/i18n';
-import { dateText } from '@/i18n/format';
+import { dateText, percentText } from '@/i18n/format';
 import { layout, tint } from '@/theme/look';
 
 import { Chart, ChartLine, type PointAt } from './Chart';
 
 interface Props {
   title: string;
-  /** Oldest first. A value that is only a bound is drawn hollow. */
-  weeks: { monday: string; value: number; text: string; bound?: boolean }[];
-  /** The scale holds these, so that luck does not look large. */
-  scale: number[];
+  /** Oldest first. */
+  weeks: WeekFigure[];
+  /** The scale holds these, so that luck does not look large. It is percent unless given. */
+  scale?: number[];
+  textOf?: (value: number) => string;
 }
 
 /** One figure for the latest week that has it, and its chart if more weeks do. */
-export function WeeksCard({ title, weeks, scale }: Props): ReactElement | null {
+export function WeeksCard({
+  title,
+  weeks,
+  scale = [0, 100],
+  textOf = percentText,
+}: Props): ReactElement | null {
   const [first, last] = [weeks[0], weeks[weeks.length - 1]];
   if (!first || !last) return null;
 
@@ -31,23 +38,16 @@ export function WeeksCard({ title, weeks, scale }: Props): ReactElement | null {
     return (
       <>
         <ChartLine through={dots} />
-        {weeks.map(({ monday, bound }, i) => (
-          <Circle
-            key={monday}
-            {...dots[i]}
-            r={3}
-            fill={bound ? tint.card : tint.action}
-            stroke={tint.action}
-            strokeWidth={1.5}
-          />
+        {dots.map((dot) => (
+          <Circle key={dot.cx} {...dot} r={3.5} fill={tint.action} />
         ))}
       </>
     );
   }
 
   const spoken = weeks
-    .map(({ monday, text }) =>
-      t('progress.weeks.week', { day: dateText(monday), text }),
+    .map(({ monday, value }) =>
+      t('progress.weeks.week', { day: dateText(monday), text: textOf(value) }),
     )
     .join(' ');
   return (
@@ -59,7 +59,7 @@ export function WeeksCard({ title, weeks, scale }: Props): ReactElement | null {
             {t('progress.weeks.of', { day: dateText(last.monday) })}
           </Words>
         </View>
-        <Words as="title">{last.text}</Words>
+        <Words as="title">{textOf(last.value)}</Words>
       </View>
       {first !== last && (
         <Chart
@@ -69,11 +69,6 @@ export function WeeksCard({ title, weeks, scale }: Props): ReactElement | null {
         >
           {draw}
         </Chart>
-      )}
-      {first !== last && weeks.some(({ bound }) => bound) && (
-        <Words as="caption" tone="muted">
-          {t('progress.weeks.bounds')}
-        </Words>
       )}
     </Card>
   );

@@ -19,7 +19,7 @@ import { digestOf } from './digest';
 import { missesId, missesList } from './drill';
 import { overviewOf } from './overview';
 import { confusionTrends, dueCalls } from './weakSpots';
-import { weekFirstHearings, weeksOnAir } from './week';
+import { accuracy, firstHearing, firstTry } from './week';
 
 const SERIAL = { mode: 'onAir', exchange: 'serial', runLengthSec: 600 };
 const PATIENT = { ...SERIAL, callers: 1, manners: 0 };
@@ -102,20 +102,13 @@ test("Progress shows Review's accuracy and first try, and no share beyond 100", 
   fc.assert(
     fc.property(anySeed, anyExchange, (seed, exchange) => {
       const setup = { ...SERIAL, exchange, runLengthSec: 300 };
-      const played = runOnAirByModel(seed, setup, modelWithLimit(20, seed));
-      const run = { ...played, startedAt: pileup.startedAt };
-      const { weeks, recent } = overviewOver(run, pileup);
-      expect(weekFirstHearings(weeks)).toEqual(
-        weekFirstHearings(overviewOver(pileup).weeks),
-      );
+      const run = runOnAirByModel(seed, setup, modelWithLimit(20, seed));
+      const { recent } = overviewOver(run, pileup);
+      expect(firstHearing(recent)).toBe(firstHearing([digestOf(pileup)]));
       for (const { percent } of confusionTrends(recent))
         expect(percent > 0 && percent <= 100).toBe(true);
-      expect(weeksOnAir(weeks)).toMatchObject([
-        {
-          accuracy: accuracyOf(run).percent,
-          firstTry: firstTryOf(run).percent,
-        },
-      ]);
+      expect(accuracy(recent)).toBe(accuracyOf(run).percent);
+      expect(firstTry(recent)).toBe(firstTryOf(run).percent);
     }),
     { numRuns: 20 },
   );

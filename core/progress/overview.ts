@@ -19,8 +19,6 @@ export interface Overview {
   speed: CopySpeed;
   /** Most of the latest runs had Farnsworth spacing, so speeds are overall ones. */
   spaced: boolean;
-  /** How many runs that speed comes from. */
-  speedRuns: number;
   /** Most of the latest runs, drills apart, were on air. */
   playsOnAir: boolean;
   /** The time practised in all. */
@@ -73,7 +71,6 @@ export function overviewOf(
   return {
     speed: speedOver(measuring, spaced),
     spaced,
-    speedRuns: measuring.length,
     playsOnAir: 2 * played.filter(({ onAir }) => onAir).length > played.length,
     seconds: sum(all.map(({ seconds }) => seconds)),
     weeks: weeksOf(

@@ -17,7 +17,7 @@ import { digestOf } from './digest';
 import { missesId, missesList } from './drill';
 import { overviewOf } from './overview';
 import { dueCalls } from './weakSpots';
-import { weekFirstHearings, weekSpeeds } from './week';
+import { byWeek, firstHearing, measuredWpm } from './week';
 
 test.each([1, 2, 3, 4, 8])(
   'a Ladder started with %i callers settles within 2 WPM of the limit',
@@ -110,8 +110,8 @@ test('a learner who goes from 8 to 13 WPM in 48 first lessons sees that rise', (
   });
   const index = { ...runs[0], runs: runs.map(digestOf) };
   const { speed, spaced, weeks } = overviewOf([index], '2027', weekStart, null);
-  const speeds = weekSpeeds(weeks, spaced).map((week) => week.speed.wpm);
-  const shares = weekFirstHearings(weeks).map(({ percent }) => percent);
+  const speeds = byWeek(weeks, measuredWpm(spaced)).map(({ value }) => value);
+  const shares = byWeek(weeks, firstHearing).map(({ value }) => value);
   expect([spaced, speed.kind, speeds.length]).toEqual([true, 'measured', 8]);
   expect(Math.abs(speeds[0] - 8)).toBeLessThanOrEqual(2);
   expect(Math.abs(speeds[7] - 13)).toBeLessThanOrEqual(2);

@@ -1,4 +1,4 @@
-import { percentOf, sum } from '@/core/numbers';
+import { percentOf, sum, type Share } from '@/core/numbers';
 
 import { copySpeedFrom, type CopySpeed } from './copySpeed';
 import type { Digest } from './digest';
@@ -29,77 +29,67 @@ export function weeksOf(runs: readonly Digest[], startOf: WeekStart): Week[] {
   return weeks;
 }
 
-interface WeekSpeed {
-  monday: string;
-  speed: Exclude<CopySpeed, { kind: 'tooFew' }>;
-}
-
-const MOST_WEEKS = 26;
-
 export const speedOver = (
   runs: readonly Digest[],
   spaced: boolean,
 ): CopySpeed =>
   copySpeedFrom(pooled(runs.flatMap((run) => run.evidence ?? [])), spaced);
 
-/** The copy speeds of the latest weeks that have one, oldest first. */
-export function weekSpeeds(
-  weeks: readonly Week[],
-  spaced = false,
-): WeekSpeed[] {
-  const speeds: WeekSpeed[] = [];
+/** A figure of some runs together; null if they do not give one. */
+export type Measure = (runs: readonly Digest[]) => number | null;
+
+export interface WeekFigure {
+  monday: string;
+  value: number;
+}
+
+const MOST_WEEKS = 26;
+
+/** A figure for each of the latest weeks that has one, oldest first. */
+export function byWeek(weeks: readonly Week[], measure: Measure): WeekFigure[] {
+  const figures: WeekFigure[] = [];
   for (const { monday, runs } of weeks) {
-    if (speeds.length === MOST_WEEKS) break;
+    if (figures.length === MOST_WEEKS) break;
+    const value = measure(runs);
+    if (value !== null) figures.unshift({ monday, value });
+  }
+  return figures;
+}
+
+/** The copy speed, where it is more than a bound. */
+export const measuredWpm =
+  (spaced: boolean): Measure =>
+  (runs) => {
     const speed = speedOver(
       runs.filter((run) => run.spaced === spaced),
       spaced,
     );
-    if (speed.kind !== 'tooFew') speeds.unshift({ monday, speed });
-  }
-  return speeds;
-}
+    return speed.kind === 'measured' ? speed.wpm : null;
+  };
 
-function firstHearingsIn(runs: readonly Digest[]): number | null {
-  const copied = sum(runs.map(({ firstHearings }) => firstHearings[0]));
-  const heard = sum(runs.map(({ firstHearings }) => firstHearings[1]));
-  return percentOf(copied, heard);
-}
+/** Adds up each run's share, and gives the whole in percent. */
+const inPercent =
+  (shareOf: (run: Digest) => Share | null): Measure =>
+  (runs) => {
+    const shares = runs.map(shareOf).filter((share) => share !== null);
+    return percentOf(
+      sum(shares.map(([some]) => some)),
+      sum(shares.map(([, outOf]) => outOf)),
+    );
+  };
 
-/** The share of calls copied at the first hearing in the latest weeks, oldest first. Runs on air are left out. */
-export const weekFirstHearings = (
-  weeks: readonly Week[],
-): { monday: string; percent: number }[] =>
-  weeks
-    .flatMap(({ monday, runs }) => {
-      const percent = firstHearingsIn(runs.filter(({ onAir }) => !onAir));
-      return percent === null ? [] : { monday, percent };
-    })
-    .slice(0, MOST_WEEKS)
-    .reverse();
+export const firstHearing = inPercent((run) =>
+  run.onAir ? null : run.firstHearings,
+);
+export const firstTry = inPercent((run) => run.onAir && run.firstHearings);
+export const accuracy = inPercent(
+  ({ onAir, good }) => onAir && [good, onAir.contacts],
+);
 
-/** A week's stations that were logged or given up. The shares are in percent. */
-export interface WeekOnAir {
-  monday: string;
-  accuracy: number;
-  firstTry: number;
-  /** The requests for a repeat, for each ten stations. */
-  repeats: number;
-}
-
-/** The latest weeks that have a contact, oldest first. */
-export const weeksOnAir = (weeks: readonly Week[]): WeekOnAir[] =>
-  weeks
-    .flatMap(({ monday, runs }) => {
-      const own = runs.filter(({ onAir }) => onAir);
-      const contacts = sum(own.map(({ onAir }) => onAir!.contacts));
-      if (contacts === 0) return [];
-      const repeats = sum(own.map(({ onAir }) => onAir!.repeatsAsked));
-      return {
-        monday,
-        accuracy: percentOf(sum(own.map(({ good }) => good)), contacts)!,
-        firstTry: firstHearingsIn(own)!,
-        repeats: Math.round((100 * repeats) / contacts) / 10,
-      };
-    })
-    .slice(0, MOST_WEEKS)
-    .reverse();
+/** The requests for a repeat, for each ten stations. */
+export const repeatsAsked: Measure = (runs) => {
+  const perHundred = inPercent(
+    ({ onAir }) => onAir && [onAir.repeatsAsked, onAir.contacts],
+  )(runs);
+  return perHundred && perHundred / 10;
+};

@@ -4,7 +4,7 @@ import { afterEach, expect, test, vi } from 'vitest';
 import { sum, upTo } from '@/core/numbers';
 import { copySpeedFrom } from '@/core/progress/copySpeed';
 import { evidenceIn, measuresSpeed, pooled } from '@/core/progress/evidence';
-import { weekSpeeds } from '@/core/progress/week';
+import { byWeek, measuredWpm } from '@/core/progress/week';
 import { dueCalls } from '@/core/progress/weakSpots';
 import { DEFAULT_OPTIONS } from '@/core/settings';
 import { dailyTape } from '@/core/tape/daily';
@@ -59,14 +59,14 @@ function expected(runs) {
       .map(({ id, durationSec }) => ({ id, seconds: durationSec })),
     weeks: weeks.map(({ speed, ...week }) => week).reverse(),
     speeds: weeks
-      .filter(({ speed }) => speed.kind !== 'tooFew')
-      .map(({ seconds, ...week }) => week),
+      .filter(({ speed }) => speed.kind === 'measured')
+      .map(({ monday, speed }) => ({ monday, value: speed.wpm })),
   };
 }
 
 async function shown(history) {
   const overview = await readToEnd(history);
-  return { ...overview, speeds: weekSpeeds(overview.weeks) };
+  return { ...overview, speeds: byWeek(overview.weeks, measuredWpm(false)) };
 }
 
 function runRowsRead(store) {
@@ -217,11 +217,11 @@ test('nothing of deleted runs stays behind', async () => {
 
 test('runs of format 1 count', async () => {
   const history = historyOn(new WatchedStore(format1Texts()));
-  const { recent, speedRuns } = await shown(history);
+  const { recent } = await shown(history);
   expect(recent.map(({ id }) => id).sort()).toEqual(
     sample.runs.map(({ id }) => id).sort(),
   );
-  expect(speedRuns).toBeGreaterThan(0);
+  expect(recent.some(({ evidence }) => evidence)).toBe(true);
 });
 
 test('a week runs from Monday to Sunday, in local time', () => {
