@@ -73,7 +73,7 @@ export function RecentEntries({ setup, low, logShown }: Props): ReactElement {
   const hint = soundOver ? 'tapeOver' : untold && firstHint;
   const earlier = !hint && !low && !logShown && verdicts.at(-2);
   return (
-    <View style={styles.entries}>
+    <View style={[layout.fill, !low && styles.entries]}>
       {hint && (
         <Words
           as="caption"
@@ -96,7 +96,8 @@ export function RecentEntries({ setup, low, logShown }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  entries: { flex: 1 },
+  // On a page that is zoomed in, they go under the score.
+  entries: { minWidth: 136 },
   hint: { textAlign: 'right' },
   call: { flexShrink: 1, fontSize: 16, letterSpacing: 0 },
   line: { maxHeight: LINE, justifyContent: 'flex-end' },

@@ -1,4 +1,8 @@
 import { PITCH_HZ } from '@/constants/rules';
+import { space } from '@/theme/look';
+
+/** With Run's own margin, this keeps a drag clear of Android's Back gesture. */
+export const INSET = space(7);
 
 const BAND_HZ = PITCH_HZ.max - PITCH_HZ.min;
 
