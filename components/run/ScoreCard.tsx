@@ -60,10 +60,10 @@ function WayToMark({
       <Icon
         name={reached ? 'star' : 'star-outline'}
         tone={reached ? 'gold' : 'muted'}
-        size={14}
+        size={16}
       />
       <Words
-        as="caption"
+        as="small"
         tone={reached ? 'gold' : 'text'}
         testID="run-mark"
         {...SIZED}
@@ -104,7 +104,7 @@ export function ScoreCard({ start, low, logShown }: Props): ReactElement {
     <Card style={[styles.card, low && styles.low, reached && styles.reached]}>
       <Flash />
       {reached && <GoldFlash />}
-      <View style={layout.row}>
+      <View style={low ? layout.row : layout.spread}>
         <View accessible style={styles.score}>
           {!low && (
             <Words as="label" tone="muted" {...SIZED}>
