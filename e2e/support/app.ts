@@ -5,12 +5,11 @@ import path from 'node:path';
 import { driverOf } from '@/core/kinds';
 import { DEFAULT_SETTINGS } from '@/core/settings';
 import { bundledPool } from '@/data/bundledList';
-import { historyOn, WatchedStore } from '@/tools/simulation/watchedStore';
 import {
   fixSeed,
   openWith,
   settingsRow,
-  storedRows,
+  storedRuns,
 } from '@/tools/simulation/page';
 
 /** Its first three callers are far enough apart for a plain decoder. */
@@ -139,14 +138,7 @@ export class App {
   }
 
   /** The runs in this browser's storage, read as the app reads them. */
-  async storedRuns() {
-    const store = new WatchedStore();
-    for (const [key, text] of Object.entries(await storedRows(this.page)))
-      store.texts.set(key, text);
-    const history = historyOn(store);
-    const readings = await history.loadMany(await history.refs());
-    return readings.map(({ value }) => value);
-  }
+  storedRuns = () => storedRuns(this.page);
 
   /** What the latest context has played so far. */
   async heard() {

@@ -1,7 +1,10 @@
 import type { BrowserContext, Page } from '@playwright/test';
 
+import type { Run } from '@/core/run';
 import { DATABASE } from '@/services/storage/database';
 import { inBatches } from '@/services/storage/rows';
+
+import { historyOn, WatchedStore } from './watchedStore';
 
 /** Makes every run in this browser draw from one seed. */
 export async function fixSeed(
@@ -68,3 +71,13 @@ export const storedRows = (page: Page): Promise<Record<string, string>> =>
       [table.getAllKeys(), table.getAll()].map(done));
     return Object.fromEntries(keys.map((key, i) => [key, texts[i]]));`)})()`,
   );
+
+/** The runs in this browser's storage, read as the app reads them. */
+export async function storedRuns(page: Page): Promise<Run[]> {
+  const store = new WatchedStore();
+  for (const [key, text] of Object.entries(await storedRows(page)))
+    store.texts.set(key, text);
+  const history = historyOn(store);
+  const loaded = await history.loadMany(await history.refs());
+  return loaded.flatMap((each) => (each.state === 'ok' ? each.value : []));
+}
