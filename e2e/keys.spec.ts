@@ -41,6 +41,23 @@ test("a run's keys work wherever Tab has left the focus", async ({
   await expect(app.id('review-incomplete')).toBeVisible();
 });
 
+test('no function key reaches the browser during a run', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await app.start();
+  await page.evaluate(() => {
+    window.reached = [];
+    const note = (event) => event.defaultPrevented || reached.push(event.key);
+    document.addEventListener('keydown', note, true);
+  });
+  for (const number of [1, 2, 3, 4, 5, 6, 7, 8, 9, 11, 12])
+    await page.keyboard.press(`F${number}`);
+  await page.keyboard.press('End');
+  expect(await page.evaluate(() => window.reached)).toEqual(['End']);
+});
+
 test('a run whose tab was hidden during its start is neither played nor stored', async ({
   app,
   page,

@@ -7,17 +7,24 @@ interface Field {
   insert(character: string): void;
 }
 
+const FUNCTION_KEY = /^F\d+$/;
+const doNothing = (): void => undefined;
+
 /**
- * In a browser, gives a run its keys wherever the focus is. The named keys act,
- * and any character goes into the field.
+ * In a browser, gives a run its keys wherever the focus is. A key with an action
+ * acts once however long it is held, and any other character goes into the field.
+ * No function key reaches the browser, since F5 would reload the page.
  */
 export function useRunKeys(
   field: Field,
-  actions: Record<string, () => void>,
+  actionOf: (key: string) => (() => void) | undefined,
 ): void {
   useAnyWebKey((event) => {
     if (/^(\S|Backspace)$/.test(event.key)) field.focus();
     const character = characterByPlace(event);
-    return character ? () => field.insert(character) : actions[event.key];
+    if (character) return () => field.insert(character);
+    const action = actionOf(event.key);
+    if (action) return event.repeat ? doNothing : action;
+    return FUNCTION_KEY.test(event.key) ? doNothing : undefined;
   });
 }

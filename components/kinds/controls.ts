@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 
 import type { Figures } from '@/core/pileup/game';
 import type { RunSettings } from '@/core/settings';
@@ -8,23 +8,37 @@ export interface PanelProps {
   clearField(): void;
 }
 
+export interface FieldLineProps {
+  id: string;
+  typed: string;
+  setup: RunSettings;
+  /** Why a key that was just pressed sent nothing. */
+  refusal: string | undefined;
+}
+
+/** What a key enters, and whether the field is emptied once that is taken. */
+export interface KeyEntry {
+  text: string;
+  clearsField: boolean;
+}
+
 /** What one kind of run adds to the Run screen. */
 export interface RunControls {
   /** It stands between the score card and the field, and needs this much height. */
   Panel?: ComponentType<PanelProps>;
   panelHeight?: number;
   /** What is drawn over the band and takes its touches, if this setup has any. */
-  bandControl?(
-    setup: RunSettings,
-  ): ComponentType<{ setup: RunSettings }> | undefined;
+  bandControl?(setup: RunSettings): ReactElement | false;
   /** A line over the field, which takes the place of the hint in the score card. */
-  FieldLine?: ComponentType<{ id: string; typed: string; setup: RunSettings }>;
+  FieldLine?: ComponentType<FieldLineProps>;
+  /** What a key of a browser enters now, given the text in the field. */
+  keyEntry?(key: string, typed: string): KeyEntry | undefined;
   /** Keys that follow the digits above a soft keyboard. */
   extraKeys?: string;
   /** Whether the field is for an exchange now, and not for a call. */
   awaitsExchange?(figures: Figures, setup: RunSettings): boolean;
   /** What a screen reader says after the time and the score. */
   spokenStatus?(figures: Figures): string;
-  /** What it says of an entry that was refused. */
-  spokenRefusal?(typed: string, setup: RunSettings): string | undefined;
+  /** Why an entry was refused. */
+  refusalText?(typed: string, setup: RunSettings): string | undefined;
 }

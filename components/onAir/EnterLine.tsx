@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Words } from '@/components/common/Words';
+import type { FieldLineProps } from '@/components/kinds/controls';
 import type { Preview } from '@/core/onAir/intent';
-import type { RunSettings } from '@/core/settings';
 import { useRun } from '@/store/useRun';
 import { space, type Tint } from '@/theme/look';
 
@@ -13,12 +13,6 @@ import { onAirFigures, previewOf } from './liveGame';
 /** In a narrower window the line is set smaller, so that it seldom wraps. */
 const FULL_SIZE_FROM = 360;
 
-interface Props {
-  id: string;
-  typed: string;
-  setup: RunSettings;
-}
-
 /** Every exchange is unfinished while it is being typed, so that is no warning. */
 function toneOf(preview: Preview | undefined): Tint {
   if (preview?.to !== 'refuse') return 'action';
@@ -26,23 +20,28 @@ function toneOf(preview: Preview | undefined): Tint {
 }
 
 /** The line over the field that says what Enter will do with what is in it. */
-export function EnterLine({ id, typed, setup }: Props): ReactElement {
+export function EnterLine({
+  id,
+  typed,
+  setup,
+  refusal,
+}: FieldLineProps): ReactElement {
   const text = useRun(({ readout }) => {
     const next = previewOf(typed);
-    return next && enterText(next, onAirFigures(readout).working, setup);
+    return next && enterText(next, onAirFigures(readout), setup);
   });
   const tone = useRun(() => (typed ? toneOf(previewOf(typed)) : 'secondary'));
   return (
     <Words
       as={useWindowDimensions().width < FULL_SIZE_FROM ? 'caption' : 'small'}
-      tone={tone}
+      tone={refusal ? 'warning' : tone}
       centred
       maxFontSizeMultiplier={1.3}
       style={styles.line}
       id={id}
       testID="enter-line"
     >
-      {text}
+      {refusal ?? text}
     </Words>
   );
 }

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { RoundButton } from '@/components/common/RoundButton';
 import { Words } from '@/components/common/Words';
 import type { PanelProps } from '@/components/kinds/controls';
+import { COMMANDS } from '@/core/onAir/intent';
 import { t } from '@/i18n';
 import { useRun } from '@/store/useRun';
 import { layout, space, type Tint } from '@/theme/look';
@@ -17,15 +19,22 @@ interface FactProps {
   text: string | undefined;
   tone: Tint;
   testID: string;
+  style?: ViewStyle;
 }
 
-function Fact({ label, text, tone, testID }: FactProps): ReactElement {
+function Fact({ label, text, tone, testID, style }: FactProps): ReactElement {
   return (
-    <View accessible style={styles.fact}>
+    <View accessible style={style}>
       <Words as="caption" tone="muted" {...SIZED}>
         {label}
       </Words>
-      <Words as="call" tone={tone} testID={testID} {...SIZED}>
+      <Words
+        as="call"
+        tone={tone}
+        style={styles.text}
+        testID={testID}
+        {...SIZED}
+      >
         {text}
       </Words>
     </View>
@@ -33,16 +42,24 @@ function Fact({ label, text, tone, testID }: FactProps): ReactElement {
 }
 
 function Contact(): ReactElement {
-  const { lastSent, working, unsent } = useRun(({ readout }) =>
+  const { lastSent, working, unsent, canStop } = useRun(({ readout }) =>
     onAirFigures(readout),
   );
+  const enter = useRun((state) => state.enter);
   return (
-    <View style={[layout.spread, styles.contact]}>
+    <View style={layout.row}>
+      <RoundButton
+        icon="hand-left"
+        label={t('onAir.stop')}
+        disabled={!canStop}
+        onPress={() => enter(COMMANDS.stop)}
+      />
       <Fact
         label={t(unsent ? 'onAir.sending' : 'onAir.sent')}
         text={lastSent}
         tone={unsent ? 'action' : 'secondary'}
         testID="last-sent"
+        style={layout.fill}
       />
       {!!working && (
         <Fact
@@ -68,6 +85,5 @@ export function YourStation(props: PanelProps): ReactElement {
 
 const styles = StyleSheet.create({
   zone: { paddingHorizontal: space(3) },
-  contact: { paddingHorizontal: space(1) },
-  fact: { flexShrink: 1 },
+  text: { fontSize: 16, letterSpacing: 0 },
 });

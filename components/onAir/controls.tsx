@@ -1,23 +1,29 @@
 import type { RunControls } from '@/components/kinds/controls';
+import { useRun } from '@/store/useRun';
 
 import { BandFilter } from './BandFilter';
 import { EnterLine } from './EnterLine';
 import { enterText, contactText } from './enterText';
 import { onAirFigures, previewOf } from './liveGame';
+import { keyEntry } from './loggerKeys';
 import { hasFilter } from './useFilter';
 import { YourStation } from './YourStation';
 
 export const onAirControls: RunControls = {
   Panel: YourStation,
   panelHeight: 180,
-  bandControl: (setup) => (hasFilter(setup) ? BandFilter : undefined),
+  bandControl: (setup) => hasFilter(setup) && <BandFilter setup={setup} />,
   FieldLine: EnterLine,
+  keyEntry,
   extraKeys: '?',
-  awaitsExchange: (figures, { exchange }) =>
-    !!onAirFigures(figures).working && exchange !== 'none',
+  awaitsExchange(figures, { exchange }) {
+    const { working, called } = onAirFigures(figures);
+    return !!(working ?? called) && exchange !== 'none';
+  },
   spokenStatus: (figures) => contactText(onAirFigures(figures)),
-  spokenRefusal(typed, setup) {
+  refusalText(typed, setup) {
     const refusal = previewOf(typed);
-    return refusal && enterText(refusal, null, setup);
+    const figures = onAirFigures(useRun.getState().readout);
+    return refusal && enterText(refusal, figures, setup);
   },
 };

@@ -11,17 +11,22 @@ const partsText = (parts: readonly string[]): string =>
 /** Says what Enter will do now, or why it will do nothing. */
 export function enterText(
   preview: Preview,
-  working: string | null | undefined,
+  figures: OnAirFigures,
   { exchange }: Pick<RunSettings, 'exchange'>,
 ): string {
   const parts = EVENTS[exchange].parts.map(({ name }) => name);
+  const { unanswered, waiting } = figures;
+  const call = figures.working ?? figures.called;
   switch (preview.to) {
     case 'refuse':
+      if (preview.why === 'waiting')
+        return t('onAir.enter.waiting', { waiting });
       return preview.why === 'unfinished'
         ? t('onAir.enter.unfinished', { parts: partsText(preview.missing) })
         : t(`onAir.enter.${preview.why}`, preview);
     case 'askAgain':
-      if (!working) return t('onAir.enter.askAgain');
+      if (unanswered) return t('onAir.enter.unanswered', { unanswered });
+      if (!call) return t('onAir.enter.askAgain');
       return parts.length > 0
         ? t('onAir.enter.awaitExchange', {
             parts: partsText(parts),
@@ -29,11 +34,13 @@ export function enterText(
           })
         : t('onAir.enter.awaitCall');
     case 'callCq':
-      return t(working ? 'onAir.enter.dropContact' : 'onAir.enter.callCq');
+      return t(
+        figures.working ? 'onAir.enter.dropContact' : 'onAir.enter.callCq',
+      );
     case 'log':
       return t('onAir.enter.log', {
         ...preview,
-        call: preview.call ?? working,
+        call: preview.call ?? call,
       });
     default:
       return t(`onAir.enter.${preview.to}`, preview);

@@ -1,4 +1,5 @@
 import {
+  useEffect,
   useImperativeHandle,
   useRef,
   useState,
@@ -16,6 +17,7 @@ import {
 import { CALLSIGN_INPUT } from '@/components/common/callsignInput';
 import { RoundButton } from '@/components/common/RoundButton';
 import { Words } from '@/components/common/Words';
+import type { KeyEntry } from '@/components/kinds/controls';
 import { controlsOf } from '@/components/kinds/controlsOf';
 import type { RunSettings } from '@/core/settings';
 import { MAX_TYPED_LENGTH } from '@/core/typing/draft';
@@ -43,6 +45,9 @@ const NO_SUGGESTIONS: TextInputProps =
  * the second would transmit. A key that is held for longer than this repeats.
  */
 const KEY_UP_WITHIN_MS = 500;
+
+/** How long the line over the field says why a key was refused. */
+const REFUSAL_MS = 2500;
 
 const LINE_ID = 'enter-line';
 const STATUS_ACTION = [{ name: 'status', label: t('run.statusAction') }];
@@ -78,13 +83,37 @@ export function CallField({ setup, ref }: Props): ReactElement {
   const { say, region } = useSpeech();
   const sayStatus = (): void => say(statusText(setup));
   useSpokenVerdicts(setup, say);
-  const { FieldLine, extraKeys, spokenRefusal } = controlsOf(setup);
+  const { FieldLine, extraKeys, keyEntry, refusalText } = controlsOf(setup);
   const awaitsExchange = useRun(({ readout }) =>
     controlsOf(setup).awaitsExchange?.(readout, setup),
   );
 
   const focus = (): void => input.current?.focus();
-  useRunKeys({ focus, insert }, { Escape: take, F2: sayStatus, F10: stop });
+  const [keyRefusal, setKeyRefusal] = useState<string>();
+  useEffect(() => {
+    if (!keyRefusal) return;
+    const timer = setTimeout(() => setKeyRefusal(undefined), REFUSAL_MS);
+    return () => clearTimeout(timer);
+  }, [keyRefusal]);
+
+  /** Has a screen reader say why an entry was refused, and gives those words. */
+  function explain(text: string): string | undefined {
+    const refusal = refusalText?.(text, setup);
+    if (refusal) say(refusal);
+    return refusal;
+  }
+
+  function enterByKey({ text, clearsField }: KeyEntry): void {
+    const taken = enter(text);
+    if (taken && clearsField) take();
+    setKeyRefusal(taken ? undefined : explain(text));
+  }
+
+  useRunKeys({ focus, insert }, (key) => {
+    const entry = keyEntry?.(key, field.value ?? '');
+    if (entry) return () => enterByKey(entry);
+    return { Escape: take, F9: sayStatus, F10: stop }[key];
+  });
 
   function onKey(key: string): void {
     insert(key);
@@ -96,10 +125,10 @@ export function CallField({ setup, ref }: Props): ReactElement {
     const soon = Date.now() - submittedAtMs.current < KEY_UP_WITHIN_MS;
     submittedAtMs.current = Date.now();
     if (Platform.OS === 'android' && soon && !typed) return;
+    setKeyRefusal(undefined);
     if (!enter(typed) && typed.trim()) {
       insert(typed);
-      const refusal = spokenRefusal?.(typed, setup);
-      if (refusal) say(refusal);
+      explain(typed);
     }
     focus();
   }
@@ -107,7 +136,12 @@ export function CallField({ setup, ref }: Props): ReactElement {
   return (
     <View style={styles.zone} onMagicTap={sayStatus}>
       {FieldLine && (
-        <FieldLine id={LINE_ID} typed={field.value ?? ''} setup={setup} />
+        <FieldLine
+          id={LINE_ID}
+          typed={field.value ?? ''}
+          setup={setup}
+          refusal={keyRefusal}
+        />
       )}
       <View style={[layout.row, styles.entry]}>
         <TextInput
@@ -147,7 +181,7 @@ export function CallField({ setup, ref }: Props): ReactElement {
         <DigitRow onKey={onKey} extraKeys={extraKeys} />
       ) : (
         <Words as="caption" tone="muted" centred id="run-keys">
-          {t('run.keys')}
+          {t('run.keys', { context: setup.mode })}
         </Words>
       )}
       {region}
