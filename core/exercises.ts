@@ -50,6 +50,7 @@ const PARK = {
   ...ON_AIR,
   exchange: 'state',
   baseWpm: 18,
+  runLengthSec: 900,
   speedSpread: 4,
   fist: 1,
 } as const;
@@ -103,24 +104,17 @@ export const EXERCISES = {
     exchange: 'state',
     callers: 1,
     baseWpm: 14,
-    runLengthSec: 360,
+    runLengthSec: 480,
   },
   twoHunters: {
     ...GENTLY_ON_AIR,
     exchange: 'state',
     callers: 2,
     baseWpm: 16,
-    runLengthSec: 360,
+    runLengthSec: 480,
   },
-  park: { ...PARK, runLengthSec: 900 },
-  busyPark: {
-    ...PARK,
-    runLengthSec: 600,
-    callers: 5,
-    manners: 2,
-    baseWpm: 20,
-    qsb: 2,
-  },
+  park: PARK,
+  busyPark: { ...PARK, callers: 5, manners: 2, baseWpm: 20, qsb: 2 },
 
   slowContest: {
     ...GENTLY_ON_AIR,

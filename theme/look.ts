@@ -30,7 +30,7 @@ export const space = (steps: number): number => 4 * steps;
 
 export const corner = { small: 12, card: 20, pill: 999 } as const;
 
-export const glow = StyleSheet.create({
+export const halo = StyleSheet.create({
   action: { boxShadow: '0 0 14px rgba(0, 229, 255, 0.5)' },
   gold: { boxShadow: '0 0 14px rgba(255, 215, 0, 0.4)' },
 });

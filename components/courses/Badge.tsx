@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
 
 import { Icon, type IconName } from '@/components/common/Icon';
-import { corner, glow, layout, tint } from '@/theme/look';
+import { Ring } from '@/components/common/Ring';
+import { corner, halo, layout, tint } from '@/theme/look';
 
 interface Props {
   icon: IconName;
@@ -13,29 +13,6 @@ interface Props {
   lit?: boolean;
   /** How much of its mark has been reached, from 0 to 1. */
   share?: number;
-}
-
-function Arc({ size, share }: { size: number; share: number }): ReactElement {
-  const [centre, stroke] = [size / 2, 4];
-  const radius = centre - stroke / 2;
-  const round = 2 * Math.PI * radius;
-  return (
-    <View style={StyleSheet.absoluteFill}>
-      <Svg width={size} height={size}>
-        <Circle
-          cx={centre}
-          cy={centre}
-          r={radius}
-          fill="none"
-          stroke={tint.gold}
-          strokeWidth={stroke}
-          strokeLinecap="round"
-          strokeDasharray={[round * share, round]}
-          transform={`rotate(-90 ${centre} ${centre})`}
-        />
-      </Svg>
-    </View>
-  );
 }
 
 /** A step as a disc: solid gold when passed, ringed in cyan when next, and otherwise grey. */
@@ -56,7 +33,7 @@ export function Badge({
           styles.disc,
           lit && styles.lit,
           passed && styles.passed,
-          lit && (passed ? glow.gold : glow.action),
+          lit && (passed ? halo.gold : halo.action),
         ]}
       >
         <Icon
@@ -65,7 +42,7 @@ export function Badge({
           size={Math.round(size / 2)}
         />
       </View>
-      {!passed && share > 0 && <Arc size={size} share={Math.min(1, share)} />}
+      {!passed && <Ring size={size} share={share} gold />}
     </View>
   );
 }

@@ -9,7 +9,7 @@ import { useCramped } from '@/hooks/useWidth';
 import { tint } from '@/theme/look';
 
 import { Badge } from './Badge';
-import { iconOf } from './icons';
+import { iconOf } from './exerciseIcons';
 
 const SIZE = { lit: 40, other: 26 };
 

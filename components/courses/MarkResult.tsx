@@ -13,10 +13,10 @@ import { speedOf } from '@/core/speed';
 import { useCramped } from '@/hooks/useWidth';
 import { t } from '@/i18n';
 import { useHistory } from '@/store/useHistory';
-import { corner, glow, layout, space, tint } from '@/theme/look';
+import { corner, halo, layout, space, tint } from '@/theme/look';
 
 import { Badge } from './Badge';
-import { iconOf } from './icons';
+import { iconOf } from './exerciseIcons';
 import { markText } from './markText';
 import { useCourseRecord } from './useCourseRecord';
 
@@ -53,7 +53,7 @@ export function MarkResult({ run }: { run: Run }): ReactElement | null {
         layout.row,
         styles.card,
         reached && cardStyles.gold,
-        passed && [styles.passed, glow.gold],
+        passed && [styles.passed, halo.gold],
       ]}
       testID="review-mark"
     >

@@ -14,7 +14,7 @@ import { t } from '@/i18n';
 import { useSettings } from '@/store/useSettings';
 import { layout, space, THUMB } from '@/theme/look';
 
-import { COURSE_ICONS } from './icons';
+import { COURSE_ICONS } from './exerciseIcons';
 import { Tile } from './Tile';
 import { useCourseRecord } from './useCourseRecord';
 

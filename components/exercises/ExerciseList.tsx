@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { COURSE_ICONS } from '@/components/courses/icons';
+import { COURSE_ICONS } from '@/components/courses/exerciseIcons';
 import { Tile } from '@/components/courses/Tile';
 import { STEPS } from '@/core/courses/courses';
 import { chosenExercise } from '@/core/exercises';

@@ -5,7 +5,7 @@ import { Icon } from '@/components/common/Icon';
 import { Tap, type TapProps } from '@/components/common/Tap';
 import { Words } from '@/components/common/Words';
 import { Badge } from '@/components/courses/Badge';
-import { iconOf } from '@/components/courses/icons';
+import { iconOf } from '@/components/courses/exerciseIcons';
 import { markText } from '@/components/courses/markText';
 import { stepsIn, type CourseStep } from '@/core/courses/courses';
 import { isPassed, type BestCounts } from '@/core/courses/passes';
@@ -38,20 +38,6 @@ interface Props extends Omit<TapProps, 'children'> {
   children?: ReactNode;
 }
 
-/** The part of a course's path between a step's badge and a neighbour's. */
-function PathLine({
-  from,
-  to,
-  counts,
-}: {
-  from?: CourseStep;
-  to?: CourseStep;
-  counts: BestCounts;
-}): ReactElement {
-  const look = from && to && (isPassed(from, counts) ? 'walked' : 'ahead');
-  return <View style={[styles.line, look && styles[look]]} />;
-}
-
 /** One exercise of the list. A step is joined to its neighbours by its course's path. */
 export function ExerciseRow({
   exercise,
@@ -66,8 +52,12 @@ export function ExerciseRow({
   const setup = setupOfExercise(exercise);
   const listName = useListName(setup);
   const passed = !!step && isPassed(step, counts);
-  const beside = (offset: number): CourseStep | undefined =>
-    step && stepsIn(step.course)[step.index + offset];
+  /** Half of the path that leaves this step, or the one before. It is gold from a passed step. */
+  function pathFrom(offset: 0 | -1): ReactElement {
+    const from = step && stepsIn(step.course).slice(0, -1)[step.index + offset];
+    const look = from && (isPassed(from, counts) ? 'walked' : 'ahead');
+    return <View style={[styles.line, look && styles[look]]} />;
+  }
   const about = exercise.id
     ? t(`exercises.of.${exercise.id}.suits`)
     : dotted(
@@ -80,7 +70,7 @@ export function ExerciseRow({
       <Tap role="radio" aria-checked={chosen} style={styles.row} {...tap}>
         {!cramped && (
           <View style={layout.centre}>
-            <PathLine from={beside(-1)} to={step} counts={counts} />
+            {pathFrom(-1)}
             <Badge
               icon={iconOf(exercise)}
               size={BADGE_SIZE}
@@ -88,7 +78,7 @@ export function ExerciseRow({
               lit={step ? isNext : chosen}
               share={step && (counts[step.id] ?? 0) / step.mark}
             />
-            <PathLine from={step} to={beside(1)} counts={counts} />
+            {pathFrom(0)}
           </View>
         )}
         <View

@@ -1,21 +1,12 @@
-import { useId, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Defs, LinearGradient, Stop } from 'react-native-svg';
 
+import { Ring, ringWidth } from '@/components/common/Ring';
 import { Words } from '@/components/common/Words';
 import { percentText } from '@/i18n/format';
-import { layout, tint } from '@/theme/look';
+import { corner, layout, tint } from '@/theme/look';
 
 const SIZE = 80;
-const STROKE = 6;
-const RING = {
-  cx: SIZE / 2,
-  cy: SIZE / 2,
-  r: (SIZE - STROKE) / 2,
-  strokeWidth: STROKE,
-  fill: 'none',
-};
-const ROUND = 2 * Math.PI * RING.r;
 
 interface Props {
   percent: number | null;
@@ -25,33 +16,10 @@ interface Props {
 
 /** The share of the callers that were copied, as a ring round that figure. */
 export function CopiedRing({ percent, label, gold }: Props): ReactElement {
-  const share = (percent ?? 0) / 100;
-  const id = useId();
   return (
     <View style={[layout.centre, styles.ring]}>
-      <View style={StyleSheet.absoluteFill} aria-hidden>
-        <Svg width={SIZE} height={SIZE}>
-          <Defs>
-            <LinearGradient id={id} x1="0" y1="0" x2="1" y2="1">
-              <Stop
-                offset="0"
-                stopColor={gold ? tint.deepGold : tint.deepBlue}
-              />
-              <Stop offset="1" stopColor={gold ? tint.gold : tint.action} />
-            </LinearGradient>
-          </Defs>
-          <Circle {...RING} stroke={tint.hairline} />
-          {share > 0 && (
-            <Circle
-              {...RING}
-              stroke={`url(#${id})`}
-              strokeLinecap="round"
-              strokeDasharray={[ROUND * share, ROUND]}
-              transform={`rotate(-90 ${RING.cx} ${RING.cy})`}
-            />
-          )}
-        </Svg>
-      </View>
+      <View style={styles.track} />
+      <Ring size={SIZE} share={(percent ?? 0) / 100} gold={gold} />
       <View accessible style={layout.centre}>
         <Words as="heading" maxFontSizeMultiplier={1.2} testID="review-share">
           {percentText(percent)}
@@ -66,4 +34,10 @@ export function CopiedRing({ percent, label, gold }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   ring: { width: SIZE, height: SIZE },
+  track: {
+    ...StyleSheet.absoluteFill,
+    borderRadius: corner.pill,
+    borderWidth: ringWidth(SIZE),
+    borderColor: tint.hairline,
+  },
 });

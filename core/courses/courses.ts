@@ -37,7 +37,7 @@ const MARKS: Record<CourseName, Partial<Record<StepId, number>>> = {
   },
   parks: {
     patientHunter: 4,
-    smallTalk: 4,
+    smallTalk: 5,
     twoHunters: 5,
     park: 10,
     busyPark: 10,
@@ -46,7 +46,7 @@ const MARKS: Record<CourseName, Partial<Record<StepId, number>>> = {
     slowContest: 4,
     fieldDay: 6,
     serialContest: 7,
-    clubSprint: 8,
+    clubSprint: 7,
     zoneContest: 9,
     dxPileup: 14,
   },

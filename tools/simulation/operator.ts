@@ -6,6 +6,7 @@ import { Dice } from '@/core/random';
 import type { Run } from '@/core/run';
 import { DEFAULT_RUN_SETTINGS, type RunSettings } from '@/core/settings';
 import { bundledList } from '@/data/bundledList';
+import { exchangeList } from '@/data/exchangeList';
 
 import { runStartFor } from './runStart';
 
@@ -32,7 +33,10 @@ export function playedRun(
   givenPool?: Pool,
 ): Run {
   const settings = runSettingsOf({ ...DEFAULT_RUN_SETTINGS, ...changes });
-  const pool = givenPool ?? bundledList.pool(seed, settings);
+  const { exchange } = settings;
+  const list =
+    exchange === 'none' ? bundledList : exchangeList(bundledList, exchange);
+  const pool = givenPool ?? list.pool(seed, settings);
   const driver = driverOf({ settings, seed, pool });
   while (!driver.completion) act(driver);
   return runFrom(
