@@ -39,11 +39,11 @@ function expectHeardAsRecorded({ left, right, sampleRate, run }) {
 
 describe.each(ENGINES)('on the %s engine', (engine) => {
   test.each([
-    [900, 22],
-    [300, 22],
-    [70, 22],
-    [45, 21],
-    [20, 21],
+    [900, 31],
+    [300, 31],
+    [70, 31],
+    [45, 25],
+    [20, 25],
   ])(
     'in a Ladder, a caller who joins %i ms after a second copy sounds at its %i WPM',
     async (afterMs, wpm) => {
