@@ -76,12 +76,11 @@ export function listenedMisses({ results, entries }: Tally): CallerResult[] {
 
 /** How many callers were copied cleanly from their first send, and out of how many. */
 export function firstHearings({ results }: Tally): Share {
-  const { caught } = followed(results);
   const atOnce = results.filter(
-    ({ wrongAttempts, status, sends }, i) =>
-      wrongAttempts === 0 &&
-      status === 'copied' &&
-      caught[i]?.startMs === sends[0],
+    (caller) =>
+      caller.status === 'copied' &&
+      caller.wrongAttempts === 0 &&
+      attentionTo(caller)?.send.startMs === caller.sends[0],
   );
   return [atOnce.length, copyRate(results).heard];
 }

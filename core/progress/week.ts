@@ -45,16 +45,18 @@ export interface WeekFigure {
 
 const MOST_WEEKS = 26;
 
-/** A figure for each of the latest weeks that has one, oldest first. */
-export function byWeek(weeks: readonly Week[], measure: Measure): WeekFigure[] {
-  const figures: WeekFigure[] = [];
-  for (const { monday, runs } of weeks) {
-    if (figures.length === MOST_WEEKS) break;
-    const value = measure(runs);
-    if (value !== null) figures.unshift({ monday, value });
-  }
-  return figures;
-}
+/** A figure for each of the latest weeks, where it has one, oldest first. */
+export const byWeek = (
+  weeks: readonly Week[],
+  measure: Measure,
+): WeekFigure[] =>
+  weeks
+    .slice(0, MOST_WEEKS)
+    .flatMap(({ monday, runs }) => {
+      const value = measure(runs);
+      return value === null ? [] : { monday, value };
+    })
+    .reverse();
 
 /** The copy speed, where it is more than a bound. */
 export const measuredWpm =
