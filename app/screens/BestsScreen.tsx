@@ -1,7 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { BestsList } from '@/components/bests/BestsList';
-import { Confirm } from '@/components/common/Confirm';
+import { DeleteButton } from '@/components/common/Confirm';
 import { Page } from '@/components/common/Page';
 import { RoundButton } from '@/components/common/RoundButton';
 import { Waiting } from '@/components/common/Waiting';
@@ -17,7 +17,6 @@ export function BestsScreen(): ReactElement {
   const stack = useStack();
   const query = useGroupSummaries();
   const othersQueued = useOthersQueuedText(() => true);
-  const [clearing, setClearing] = useState(false);
   const unsaved = useHistory((state) => state.unsaved.length);
   const count = sum(
     (query.data ?? []).map((each) => each.runCount + each.damaged),
@@ -36,10 +35,15 @@ export function BestsScreen(): ReactElement {
       }
       right={
         (count > 0 || unsaved > 0) && (
-          <RoundButton
-            icon="trash-outline"
+          <DeleteButton
             label={t('bests.clear')}
-            onPress={() => setClearing(true)}
+            title={t('bests.clearTitle')}
+            body={
+              t('bests.clearBody', { runs: t('common.runs', { count }) }) +
+              t('storage.unsaved.goToo', { count: unsaved }) +
+              othersQueued
+            }
+            onConfirm={() => history.deleteAll()}
           />
         )
       }
@@ -51,18 +55,6 @@ export function BestsScreen(): ReactElement {
         />
       ) : (
         <Waiting query={query} />
-      )}
-      {clearing && (
-        <Confirm
-          title={t('bests.clearTitle')}
-          body={
-            t('bests.clearBody', { runs: t('common.runs', { count }) }) +
-            t('storage.unsaved.goToo', { count: unsaved }) +
-            othersQueued
-          }
-          onConfirm={() => history.deleteAll()}
-          onClose={() => setClearing(false)}
-        />
       )}
     </Page>
   );

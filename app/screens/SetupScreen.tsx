@@ -1,10 +1,9 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { Card } from '@/components/common/Card';
-import { Confirm } from '@/components/common/Confirm';
+import { DeleteButton } from '@/components/common/Confirm';
 import { Page } from '@/components/common/Page';
 import { Pill } from '@/components/common/Pill';
-import { RoundButton } from '@/components/common/RoundButton';
 import { Scroll } from '@/components/common/Scroll';
 import { UnreadableNotices } from '@/components/common/UnreadableNotices';
 import { Waiting } from '@/components/common/Waiting';
@@ -54,7 +53,6 @@ export function SetupScreen({
   const unsaved = useUnsavedIn(params).length;
   const query = useGroupIndex(params);
   const othersQueued = useOthersQueuedText((run) => isSameGroup(run, params));
-  const [deleting, setDeleting] = useState(false);
 
   const index = query.data;
   const summary = index && summariseGroup(index);
@@ -84,22 +82,8 @@ export function SetupScreen({
     <Page
       title={t('setup.title')}
       right={
-        <RoundButton
-          icon="trash-outline"
+        <DeleteButton
           label={t('setup.delete')}
-          onPress={() => setDeleting(true)}
-        />
-      }
-      footer={
-        <GroupButton
-          group={summary}
-          pitchSpreadHz={(summary.best ?? index.runs.at(-1)!).pitchSpreadHz}
-        />
-      }
-    >
-      <SetupHistory summary={summary} index={index} />
-      {deleting && (
-        <Confirm
           title={t('setup.deleteTitle')}
           body={
             t('setup.deleteBody', {
@@ -114,9 +98,16 @@ export function SetupScreen({
             othersQueued
           }
           onConfirm={() => history.deleteGroup(params)}
-          onClose={() => setDeleting(false)}
         />
-      )}
+      }
+      footer={
+        <GroupButton
+          group={summary}
+          pitchSpreadHz={(summary.best ?? index.runs.at(-1)!).pitchSpreadHz}
+        />
+      }
+    >
+      <SetupHistory summary={summary} index={index} />
     </Page>
   );
 }

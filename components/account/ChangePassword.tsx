@@ -1,9 +1,9 @@
 import { useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 
+import { FormButtons } from '@/components/common/FormButtons';
 import { Notice } from '@/components/common/Notice';
 import { Pill } from '@/components/common/Pill';
-import { PillRow } from '@/components/common/PillRow';
 import { problemText } from '@/components/common/problemText';
 import { Sheet } from '@/components/common/Sheet';
 import { Words } from '@/components/common/Words';
@@ -75,19 +75,12 @@ function PasswordSheet({
             onSubmitEditing={send}
           />
           {problem && <Notice text={problem} />}
-          <PillRow>
-            <Pill
-              label={t('common.cancel')}
-              onPress={close}
-              disabled={form.busy}
-            />
-            <Pill
-              label={t('account.change.confirm')}
-              onPress={send}
-              busy={form.busy}
-              filled
-            />
-          </PillRow>
+          <FormButtons
+            label={t('account.change.confirm')}
+            onPress={send}
+            onCancel={onClose}
+            busy={form.busy}
+          />
         </>
       )}
     </Sheet>

@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Pill } from '@/components/common/Pill';
-import { PillRow } from '@/components/common/PillRow';
+import { FormButtons } from '@/components/common/FormButtons';
 import { Words } from '@/components/common/Words';
 import { Toggle } from '@/components/settings/Toggle';
 import { t } from '@/i18n';
@@ -79,16 +78,13 @@ export function ImportPreview({
           onChange={setReplaceSettings}
         />
       )}
-      <PillRow>
-        <Pill label={t('common.cancel')} onPress={onCancel} disabled={busy} />
-        <Pill
-          label={t('backup.import.confirm')}
-          onPress={() => onConfirm(replaceSettings)}
-          busy={busy}
-          testID="backup-confirm"
-          filled
-        />
-      </PillRow>
+      <FormButtons
+        label={t('backup.import.confirm')}
+        onPress={() => onConfirm(replaceSettings)}
+        onCancel={onCancel}
+        busy={busy}
+        testID="backup-confirm"
+      />
     </>
   );
 }

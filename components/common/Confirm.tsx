@@ -1,13 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { t } from '@/i18n';
-import { afterSettling } from '@/store/useSettling';
 
-import { Notice } from './Notice';
-import { Pill } from './Pill';
-import { PillRow } from './PillRow';
-import { problemText } from './problemText';
+import { FormButtons } from './FormButtons';
+import { RoundButton } from './RoundButton';
 import { Sheet } from './Sheet';
 import { Words } from './Words';
 
@@ -16,29 +13,21 @@ interface Props {
   body: string;
   /** Without it, the action is a deletion. */
   confirmLabel?: string;
-  cancelLabel?: string;
   /** The sheet stays open, and says why, if this fails. */
   onConfirm: () => Promise<void> | void;
   onClose: () => void;
-  /** Follows a success once the sheet has gone. Leave the screen only here. */
-  afterClose?: () => void;
 }
 
 export function Confirm({
   title,
   body,
   confirmLabel,
-  cancelLabel = t('common.cancel'),
   onConfirm,
   onClose,
-  afterClose,
 }: Props): ReactElement {
   const { mutate, isPending, error } = useMutation({
     mutationFn: async () => onConfirm(),
-    onSuccess() {
-      onClose();
-      if (afterClose) afterSettling(afterClose);
-    },
+    onSuccess: onClose,
   });
   // What has begun cannot be called back, so nothing offers to cancel it.
   function cancel(): void {
@@ -47,17 +36,32 @@ export function Confirm({
   return (
     <Sheet title={title} onClose={cancel}>
       <Words tone="secondary">{body}</Words>
-      {error && <Notice text={problemText(error)} />}
-      <PillRow>
-        <Pill label={cancelLabel} onPress={cancel} disabled={isPending} />
-        <Pill
-          label={confirmLabel ?? t('common.delete')}
-          tone={confirmLabel ? 'action' : 'wrong'}
-          onPress={mutate}
-          busy={isPending}
-          filled
-        />
-      </PillRow>
+      <FormButtons
+        label={confirmLabel ?? t('common.delete')}
+        tone={confirmLabel ? 'action' : 'wrong'}
+        onPress={mutate}
+        onCancel={onClose}
+        busy={isPending}
+        error={error}
+      />
     </Sheet>
+  );
+}
+
+/** A bin that asks before it deletes. It must not stand in a List's row, which is reused. */
+export function DeleteButton({
+  label,
+  ...question
+}: Omit<Props, 'onClose'> & { label: string }): ReactElement {
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <RoundButton
+        icon="trash-outline"
+        label={label}
+        onPress={() => setAsking(true)}
+      />
+      {asking && <Confirm {...question} onClose={() => setAsking(false)} />}
+    </>
   );
 }

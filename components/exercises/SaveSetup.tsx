@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 
 import { Choices } from '@/components/common/Choices';
 import { Field } from '@/components/common/Field';
+import { FormButtons } from '@/components/common/FormButtons';
 import { Pill } from '@/components/common/Pill';
-import { PillRow } from '@/components/common/PillRow';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { Sheet } from '@/components/common/Sheet';
 import { BUILT_IN, savingAs, unchangedExercise } from '@/core/exercises';
@@ -61,14 +61,11 @@ function SaveSetup({ onClose }: { onClose: () => void }): ReactElement {
         returnKeyType="done"
         autoFocus
       />
-      <PillRow>
-        <Pill label={t('common.cancel')} onPress={onClose} />
-        <Pill
-          label={t(replaced ? 'exercises.replace' : 'exercises.saveIt')}
-          onPress={save}
-          filled
-        />
-      </PillRow>
+      <FormButtons
+        label={t(replaced ? 'exercises.replace' : 'exercises.saveIt')}
+        onPress={save}
+        onCancel={onClose}
+      />
       {names.length > 0 && (
         <>
           <SectionLabel>{t('exercises.saveOver')}</SectionLabel>

@@ -2,10 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
 import { Field } from '@/components/common/Field';
-import { Notice } from '@/components/common/Notice';
-import { Pill } from '@/components/common/Pill';
-import { PillRow } from '@/components/common/PillRow';
-import { problemText } from '@/components/common/problemText';
+import { FormButtons } from '@/components/common/FormButtons';
 import { listNameSchema, MAX_LIST_NAME_LENGTH } from '@/core/calls/ownList';
 import { t } from '@/i18n';
 
@@ -43,15 +40,13 @@ export function NameForm({
         returnKeyType="done"
         selectTextOnFocus
       />
-      {error && <Notice text={problemText(error)} />}
-      <PillRow>
-        <Pill
-          label={t('common.cancel')}
-          onPress={onCancel}
-          disabled={isPending}
-        />
-        <Pill label={saveLabel} onPress={save} busy={isPending} filled />
-      </PillRow>
+      <FormButtons
+        label={saveLabel}
+        onPress={save}
+        onCancel={onCancel}
+        busy={isPending}
+        error={error}
+      />
     </>
   );
 }

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card, cardStyles } from '@/components/common/Card';
-import { Confirm } from '@/components/common/Confirm';
+import { DeleteButton } from '@/components/common/Confirm';
 import { Pill } from '@/components/common/Pill';
 import { RoundButton } from '@/components/common/RoundButton';
 import { Words } from '@/components/common/Words';
@@ -27,8 +27,7 @@ interface Props {
 export function SavedList({ list, onNews }: Props): ReactElement {
   const { id, name, count } = list;
   const [source, setSource] = useSetting('callSource');
-  const [doing, setDoing] = useState<'rename' | 'delete'>();
-  const close = (): void => setDoing(undefined);
+  const [renaming, setRenaming] = useState(false);
   const inUse = source === sourceOfList(id);
   const damaged = useIsDamaged(id);
 
@@ -40,7 +39,7 @@ export function SavedList({ list, onNews }: Props): ReactElement {
   async function rename(next: string): Promise<void> {
     await ownLists.rename(list, next);
     onNews(undefined);
-    close();
+    setRenaming(false);
   }
 
   async function remove(): Promise<void> {
@@ -60,12 +59,12 @@ export function SavedList({ list, onNews }: Props): ReactElement {
           {t('lists.damaged')}
         </Words>
       )}
-      {doing === 'rename' ? (
+      {renaming ? (
         <NameForm
           initialName={name}
           saveLabel={t('lists.saveName')}
           onSave={rename}
-          onCancel={close}
+          onCancel={() => setRenaming(false)}
         />
       ) : (
         <View style={layout.row}>
@@ -79,22 +78,15 @@ export function SavedList({ list, onNews }: Props): ReactElement {
           <RoundButton
             icon="pencil"
             label={t('lists.rename', { name })}
-            onPress={() => setDoing('rename')}
+            onPress={() => setRenaming(true)}
           />
-          <RoundButton
-            icon="trash-outline"
+          <DeleteButton
             label={t('lists.delete', { name })}
-            onPress={() => setDoing('delete')}
+            title={t('lists.deleteTitle', { name })}
+            body={t(inUse ? 'lists.deleteInUse' : 'lists.deleteBody')}
+            onConfirm={remove}
           />
         </View>
-      )}
-      {doing === 'delete' && (
-        <Confirm
-          title={t('lists.deleteTitle', { name })}
-          body={t(inUse ? 'lists.deleteInUse' : 'lists.deleteBody')}
-          onConfirm={remove}
-          onClose={close}
-        />
       )}
     </Card>
   );

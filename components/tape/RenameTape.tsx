@@ -1,8 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
-import { Pill } from '@/components/common/Pill';
-import { PillRow } from '@/components/common/PillRow';
+import { FormButtons } from '@/components/common/FormButtons';
 import { problemText } from '@/components/common/problemText';
 import { RoundButton } from '@/components/common/RoundButton';
 import { Sheet } from '@/components/common/Sheet';
@@ -48,10 +47,11 @@ export function RenameTape({
             onSubmitEditing={() => mutate()}
             error={error ? problemText(error) : undefined}
           />
-          <PillRow>
-            <Pill label={t('common.cancel')} onPress={close} />
-            <Pill label={t('tape.saveName')} onPress={mutate} filled />
-          </PillRow>
+          <FormButtons
+            label={t('tape.saveName')}
+            onPress={mutate}
+            onCancel={close}
+          />
         </Sheet>
       )}
     </>
