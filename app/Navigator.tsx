@@ -15,7 +15,7 @@ import { TRANSITION_LISTENERS } from '@/store/useSettling';
 import { tint } from '@/theme/look';
 
 import { Frame } from './Frame';
-import { later, loadLaterScreens } from './later';
+import { LaterScreen, loadLaterScreens } from './later';
 import { linking } from './linking';
 import { Menu } from './Menu';
 import { RunScreen } from './screens/RunScreen';
@@ -25,15 +25,15 @@ import { TITLES, type ScreenName } from './titles';
 const Stack = createNativeStackNavigator<StackRoutes>();
 
 const LATER_SCREENS = [
-  { name: 'Review', screen: later('ReviewScreen') },
-  { name: 'Setup', screen: later('SetupScreen') },
-  { name: 'Leaderboard', screen: later('LeaderboardScreen') },
-  { name: 'Exercises', screen: later('ExercisesScreen') },
-  { name: 'Tapes', screen: later('TapesScreen') },
-  { name: 'CallLists', screen: later('CallListsScreen') },
-  { name: 'Backup', screen: later('BackupScreen') },
-  { name: 'Account', screen: later('AccountScreen') },
-  { name: 'About', screen: later('AboutScreen') },
+  'Review',
+  'Setup',
+  'Leaderboard',
+  'Exercises',
+  'Tapes',
+  'CallLists',
+  'Backup',
+  'Account',
+  'About',
 ] as const;
 
 const NEON: Theme = {
@@ -83,8 +83,8 @@ export function Navigator(): ReactElement {
           options={{ gestureEnabled: false }}
         />
         <Stack.Screen name="Tape" component={TapeScreen} />
-        {LATER_SCREENS.map(({ name, screen }) => (
-          <Stack.Screen key={name} name={name} component={screen} />
+        {LATER_SCREENS.map((name) => (
+          <Stack.Screen key={name} name={name} component={LaterScreen} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

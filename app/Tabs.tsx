@@ -10,7 +10,7 @@ import { useCramped, useWide } from '@/hooks/useWidth';
 import { tint } from '@/theme/look';
 
 import { TABS } from './destinations';
-import { later } from './later';
+import { LaterScreen } from './later';
 import { HomeScreen } from './screens/HomeScreen';
 import { TITLES } from './titles';
 
@@ -19,14 +19,6 @@ import { TITLES } from './titles';
 if (Platform.OS === 'web') enableScreens();
 
 const Tab = createBottomTabNavigator<TabRoutes>();
-
-const TAB = { tab: true };
-const SCREENS = {
-  Home: HomeScreen,
-  Bests: later('BestsScreen', TAB),
-  Progress: later('ProgressScreen', TAB),
-  Settings: later('SettingsTab', TAB),
-};
 
 export interface TabsProps {
   /** Back then leads to that Review, and not to Home. */
@@ -57,7 +49,7 @@ export function Tabs({ overReview }: TabsProps): ReactElement {
         <Tab.Screen
           key={name}
           name={name}
-          component={SCREENS[name]}
+          component={name === 'Home' ? HomeScreen : LaterScreen}
           options={{
             title: TITLES[name],
             tabBarAccessibilityLabel: cramped ? TITLES[name] : undefined,

@@ -9,6 +9,7 @@ import { Spinner } from '@/components/common/Waiting';
 import { t } from '@/i18n';
 import { afterPaint } from '@/services/device/afterPaint';
 
+import { TABS } from './destinations';
 import { TITLES, type ScreenName } from './titles';
 
 type Screens = typeof import('./laterScreens');
@@ -55,25 +56,17 @@ export function AwaitingScreens({
   );
 }
 
-function Loading({ tab }: { tab: boolean }): ReactElement {
-  const { name } = useRoute();
+/**
+ * Stands for the later screen of its route's name. React.lazy is not used, because
+ * it shows its fallback for 300 ms at a first opening even when the code has arrived.
+ */
+export function LaterScreen(props: object): ReactElement {
+  const name = useRoute().name as ScreenName & keyof Screens;
+  const Screen = useLaterScreens()?.[name] as ComponentType | undefined;
+  if (Screen) return <Screen {...props} />;
   return (
-    <Page tab={tab} title={TITLES[name as ScreenName]}>
+    <Page tab={TABS.some(({ screen }) => screen === name)} title={TITLES[name]}>
       <AwaitingScreens />
     </Page>
   );
-}
-
-/**
- * Stands for one of the later screens. React.lazy is not used, because it shows
- * its fallback for 300 ms at a first opening even when the code has arrived.
- */
-export function later(
-  name: keyof Screens,
-  { tab = false } = {},
-): ComponentType {
-  return function LaterScreen(props) {
-    const Screen = useLaterScreens()?.[name] as ComponentType | undefined;
-    return Screen ? <Screen {...props} /> : <Loading tab={tab} />;
-  };
 }

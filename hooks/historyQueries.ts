@@ -6,7 +6,7 @@ import { compareRun, type Comparison } from '@/core/bests/comparison';
 import type { GroupIndex, GroupSummary } from '@/core/bests/group';
 import { insightsFrom, type Insights } from '@/core/bests/insights';
 import { signatureOf } from '@/core/bests/signature';
-import { versionOf } from '@/core/kinds';
+import { runSettingsOf, versionOf } from '@/core/kinds';
 import type { GroupRef, Run, RunRef } from '@/core/run';
 import type { FullSetup } from '@/core/settings';
 import { isRecent, lastBackupAt } from '@/services/backup/lastBackup';
@@ -15,6 +15,7 @@ import { deviceRows, history } from '@/services/storage/device';
 import { deviceStore, type Risk } from '@/services/storage/deviceStore';
 import { tryStorage } from '@/services/storage/room';
 import type { Loaded } from '@/services/storage/rows';
+import { useSettings } from '@/store/useSettings';
 
 /** What to practise depends on recent runs, and reading them stays quick. */
 export const STUDIED_RUNS = 100;
@@ -42,7 +43,8 @@ export const useGroupSummary = (
   );
 
 /** Whether Home has its best. Home's other readings wait, so as not to delay it. */
-export function useBestIsRead(setup: FullSetup): boolean {
+export function useBestIsRead(): boolean {
+  const setup = runSettingsOf(useSettings((state) => state.settings));
   const { isPending } = useGroupSummary(setup);
   const [read, setRead] = useState(false);
   if (!isPending && !read) setRead(true);

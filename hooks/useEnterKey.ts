@@ -1,7 +1,6 @@
-import { useEffect } from 'react';
-import { Platform } from 'react-native';
-
 import { isSettled, STILL_MS, useSettling } from '@/store/useSettling';
+
+import { useAnyWebKey } from './useAnyWebKey';
 
 /** Marks a screen's main button. */
 export const PRESSED_BY_ENTER: object = { 'aria-keyshortcuts': 'Enter' };
@@ -13,13 +12,11 @@ const CONTROL =
 /** The keys that an operator who has not seen the run end goes on pressing. */
 const TYPING = /^(.|Backspace|Enter)$/;
 
-function press(event: KeyboardEvent): void {
+/** The press of the main button, if there is one and it may be pressed now. */
+function mainAction(): (() => void) | undefined {
   if (document.querySelector('[aria-modal=true]')) return;
   const button = document.querySelector<HTMLElement>(MAIN_BUTTON);
-  if (!button || !isSettled(useSettling.getState())) return;
-  event.preventDefault();
-  event.stopPropagation();
-  button.click();
+  if (button && isSettled(useSettling.getState())) return () => button.click();
 }
 
 let typedAtMs = -Infinity;
@@ -29,19 +26,12 @@ export function awaitStillKeyboard(): void {
   typedAtMs = performance.now();
 }
 
-function listen(): () => void {
-  function onKey(event: KeyboardEvent): void {
-    if ((event.target as Element).matches(CONTROL)) return;
-    const still = event.timeStamp - typedAtMs >= STILL_MS;
-    if (event.key === 'Enter' && still && !event.repeat) press(event);
-    else if (TYPING.test(event.key)) typedAtMs = event.timeStamp;
-  }
-
-  document.addEventListener('keydown', onKey, true);
-  return () => document.removeEventListener('keydown', onKey, true);
-}
-
 /** In a browser, lets Enter press the main button of whichever screen is open. */
 export function useEnterKey(): void {
-  useEffect(() => (Platform.OS === 'web' ? listen() : undefined), []);
+  useAnyWebKey(({ key, target, timeStamp, repeat }) => {
+    if ((target as Element).matches(CONTROL)) return;
+    const still = timeStamp - typedAtMs >= STILL_MS;
+    if (key === 'Enter' && still && !repeat) return mainAction();
+    if (TYPING.test(key)) typedAtMs = timeStamp;
+  });
 }

@@ -1,7 +1,7 @@
+import { DrawerActions } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MenuButton } from '@/components/common/MenuButton';
 import { Page } from '@/components/common/Page';
 import { RoundButton } from '@/components/common/RoundButton';
 import { Scroll } from '@/components/common/Scroll';
@@ -13,10 +13,14 @@ import { HomeNextStep } from '@/components/home/HomeNextStep';
 import { SetupCard } from '@/components/home/SetupCard';
 import { StartRun } from '@/components/home/StartRun';
 import { QueueNotice } from '@/components/publish/QueueNotice';
-import { StorageNotices } from '@/components/storage/StorageNotices';
+import { ErasedNotice } from '@/components/storage/ErasedNotice';
+import { SavingNotice } from '@/components/storage/SavingNotice';
+import { SettingsNotice } from '@/components/storage/SettingsNotice';
 import { TapesLink } from '@/components/tape/TapesLink';
 import { stepOf } from '@/core/courses/courses';
 import { runSettingsOf } from '@/core/kinds';
+import { useBestIsRead } from '@/hooks/historyQueries';
+import { useStack } from '@/hooks/routes';
 import { useCramped, useWide } from '@/hooks/useWidth';
 import { t } from '@/i18n';
 import { useSettings } from '@/store/useSettings';
@@ -26,8 +30,10 @@ import { AwaitingScreens, useLaterScreens } from '../later';
 
 /** The chosen exercise at a glance, and one tap to start it. */
 export function HomeScreen(): ReactElement {
+  const stack = useStack();
   const wide = useWide();
   const cramped = useCramped();
+  const bestIsRead = useBestIsRead();
   const later = useLaterScreens();
   const [helping, setHelping] = useState(false);
   const settings = useSettings((state) => state.settings);
@@ -41,7 +47,16 @@ export function HomeScreen(): ReactElement {
       // A wide window has the app's name in its rail.
       label={wide ? undefined : t('home.label')}
       title={t(wide ? 'home.tab' : 'home.title')}
-      left={<MenuButton />}
+      left={
+        !wide && (
+          <RoundButton
+            icon="menu"
+            label={t('home.menu')}
+            onPress={() => stack.dispatch(DrawerActions.openDrawer())}
+            filled
+          />
+        )
+      }
       right={
         <RoundButton
           icon="help"
@@ -64,16 +79,18 @@ export function HomeScreen(): ReactElement {
         )}
         <View style={layout.fill}>
           <Scroll>
-            <StorageNotices />
+            <ErasedNotice />
+            {bestIsRead && <SavingNotice />}
+            <SettingsNotice />
             <QueueNotice />
             {settings.course === null && <NewcomerCard />}
             {cramped && next}
             <ChosenExercise setup={setup} />
             <SetupCard setup={setup} />
             {offCourse && !wide && <CourseCard />}
-            <TapesLink setup={setup} />
+            <TapesLink />
             {/* It comes last, because it appears only once it has been read. */}
-            <CopySpeedLink setup={setup} />
+            <CopySpeedLink />
           </Scroll>
         </View>
       </View>

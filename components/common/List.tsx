@@ -1,9 +1,16 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   FlashList,
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import {
+  Suspense,
+  use,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 
 import { SCROLLS_THE_PAGE } from '@/hooks/useScrollKeys';
@@ -11,7 +18,6 @@ import { useWide } from '@/hooks/useWidth';
 import { layout, space } from '@/theme/look';
 
 import { OrderedCell } from './OrderedCell';
-import { RestsWhileHidden } from './RestsWhileHidden';
 
 interface Props<Row> extends FlashListProps<Row> {
   /** Cards that have the left column of a wide window, and otherwise come first. */
@@ -19,6 +25,17 @@ interface Props<Row> extends FlashListProps<Row> {
   /** Cards that scroll away above the rows. */
   above?: ReactNode;
   ref?: Ref<FlashListRef<Row>>;
+}
+
+const NEVER = new Promise<never>(() => undefined);
+
+/**
+ * Suspends a list while its screen is hidden in a browser. Its rows would
+ * measure no height there, and so it would draw every one of them.
+ */
+function VisibleList<Row>(props: Props<Row>): ReactElement {
+  if (!useIsFocused() && Platform.OS === 'web') use(NEVER);
+  return <FlashList {...props} />;
 }
 
 /** A page of rows, of which only those near the view are drawn. */
@@ -43,8 +60,8 @@ export function List<Row>({ aside, above, ...rest }: Props<Row>): ReactElement {
         </ScrollView>
       )}
       <View style={layout.fill}>
-        <RestsWhileHidden>
-          <FlashList
+        <Suspense>
+          <VisibleList
             {...SCROLLS_THE_PAGE}
             drawDistance={1000}
             keyboardShouldPersistTaps="handled"
@@ -60,7 +77,7 @@ export function List<Row>({ aside, above, ...rest }: Props<Row>): ReactElement {
             }
             {...rest}
           />
-        </RestsWhileHidden>
+        </Suspense>
       </View>
     </View>
   );

@@ -12,19 +12,14 @@ import {
   speedText,
 } from '@/components/progress/speedText';
 import { useProgress } from '@/components/progress/useProgress';
-import type { FullSetup } from '@/core/settings';
 import { useBestIsRead } from '@/hooks/historyQueries';
 import { useGoToTab } from '@/hooks/routes';
 import { layout, space } from '@/theme/look';
 
 /** The copy speed, once there is one. It opens Progress. */
-export function CopySpeedLink({
-  setup,
-}: {
-  setup: FullSetup;
-}): ReactElement | null {
+export function CopySpeedLink(): ReactElement | null {
   const goToTab = useGoToTab();
-  const progress = useProgress(useBestIsRead(setup)).data;
+  const progress = useProgress(useBestIsRead()).data;
   if (!progress) return null;
   if (!progress.overview) return <ReadingCard {...progress} />;
   const { speed, spaced } = progress.overview;

@@ -5,7 +5,6 @@ import { cardStyles } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { Tap } from '@/components/common/Tap';
 import { Words } from '@/components/common/Words';
-import type { FullSetup } from '@/core/settings';
 import { useBestIsRead } from '@/hooks/historyQueries';
 import { useStack } from '@/hooks/routes';
 import { useNotHandedIn } from '@/hooks/useTape';
@@ -24,9 +23,9 @@ function Reminder(): ReactElement | null {
 }
 
 /** Home's way to the tapes. Its reminder waits for the best of Home's setup. */
-export function TapesLink({ setup }: { setup: FullSetup }): ReactElement {
+export function TapesLink(): ReactElement {
   const stack = useStack();
-  const bestIsRead = useBestIsRead(setup);
+  const bestIsRead = useBestIsRead();
   return (
     <Tap
       onPress={() => stack.navigate('Tapes')}
