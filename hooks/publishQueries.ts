@@ -12,21 +12,15 @@ import type { PendingPublish } from '@/services/storage/publishQueue';
 import { useAccount, useOperator } from '@/store/useAccount';
 import { usePublishing } from '@/store/usePublishing';
 
+import { useStored } from './historyQueries';
+
 /** A run's entry in the queue, or null. It is undefined until it is read. */
 export const usePending = (run: RunRef): PendingPublish | null | undefined =>
-  useQuery({
-    queryKey: [...TOPICS.queue, run.id],
-    queryFn: () => publishQueue.find(run),
-    enabled: useIsFocused(),
-  }).data;
+  useStored(['queue', run.id], () => publishQueue.find(run)).data;
 
 /** The entries of every account. */
 export const useQueue = (): PendingPublish[] | undefined =>
-  useQuery({
-    queryKey: TOPICS.queue,
-    queryFn: () => publishQueue.entries(),
-    enabled: useIsFocused(),
-  }).data;
+  useStored(['queue'], () => publishQueue.entries()).data;
 
 /** The entries that the operator's account has queued. */
 export function useOwnQueue(): PendingPublish[] {

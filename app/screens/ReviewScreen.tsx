@@ -12,18 +12,34 @@ import { HomeButton, ReviewActions } from '@/components/review/ReviewActions';
 import { RunReview } from '@/components/review/RunReview';
 import { GroupNotices } from '@/components/storage/GroupNotices';
 import { SavingNotice } from '@/components/storage/SavingNotice';
+import type { Run } from '@/core/run';
+import { useStoredRun } from '@/hooks/historyQueries';
 import type { ScreenProps } from '@/hooks/routes';
-import { useReviewedRun } from '@/hooks/useReviewedRun';
 import { useFollowsRun } from '@/hooks/useRunLifecycle';
 import { t } from '@/i18n';
 import { momentText } from '@/i18n/format';
 import { hasServer } from '@/services/api/server';
 import { useOperator } from '@/store/useAccount';
+import { useHistory, useUnsavedIn } from '@/store/useHistory';
+
+/** The run as it is stored, or as it is in memory until storage has taken it whole. */
+function useRunOf(id: string, stored: Run | undefined): Run | undefined {
+  const refused = useHistory(({ unsaved }) =>
+    unsaved.find((run) => run.id === id),
+  );
+  const justEnded = useHistory(({ latest }) =>
+    latest?.id === id ? latest : undefined,
+  );
+  const whole = stored?.ending === 'unfinished' ? undefined : stored;
+  return refused ?? whole ?? justEnded ?? stored;
+}
 
 export function ReviewScreen({
   route: { params },
 }: ScreenProps<'Review'>): ReactElement {
-  const { run, unsaved, query } = useReviewedRun(params);
+  const query = useStoredRun(params);
+  const run = useRunOf(params.id, query.data?.value);
+  const unsaved = useUnsavedIn(params).some(({ id }) => id === params.id);
   const operator = useOperator();
   const hidden = run && viewOf(run.setup).whyHidden?.(run, operator);
   // After a run there is no list to go back to.

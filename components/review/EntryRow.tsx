@@ -48,15 +48,9 @@ function EntryRow({ entry, run }: Props): ReactElement {
         </Words>
         <Spelled as="call">{text}</Spelled>
       </View>
-      {call ? (
-        <Spelled as="small" tone={TONES[match]} calls={[call]}>
-          {result}
-        </Spelled>
-      ) : (
-        <Words as="small" tone={TONES[match]}>
-          {result}
-        </Words>
-      )}
+      <Spelled as="small" tone={TONES[match]} calls={call ? [call] : []}>
+        {result}
+      </Spelled>
     </Card>
   );
 }

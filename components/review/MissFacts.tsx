@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { Words } from '@/components/common/Words';
-import { wasMissed } from '@/core/review/figures';
 import { missFacts, type MissFact } from '@/core/review/misses';
 import type { CallerResult, Run } from '@/core/run';
 import { t } from '@/i18n';
@@ -41,27 +39,13 @@ export function MissFacts({
 }: {
   caller: CallerResult;
   run: Run;
-}): ReactElement {
-  return (
-    <>
-      {wasMissed(caller) &&
-        missFacts(caller, run).map((fact) => {
-          const [text, calls] = wordsFor(fact, caller.sends.length);
-          return calls ? (
-            <Spelled
-              key={fact.kind}
-              as="caption"
-              tone="secondary"
-              calls={calls}
-            >
-              {text}
-            </Spelled>
-          ) : (
-            <Words key={fact.kind} as="caption" tone="secondary">
-              {text}
-            </Words>
-          );
-        })}
-    </>
-  );
+}): ReactElement[] {
+  return missFacts(caller, run).map((fact) => {
+    const [text, calls = []] = wordsFor(fact, caller.sends.length);
+    return (
+      <Spelled key={fact.kind} as="caption" tone="secondary" calls={calls}>
+        {text}
+      </Spelled>
+    );
+  });
 }

@@ -13,7 +13,7 @@ import { heardHz } from '@/core/signal/toneCentre';
 import { useWide } from '@/hooks/useWidth';
 import { t } from '@/i18n';
 import { clockText, kindText } from '@/i18n/format';
-import { layout, space, tint } from '@/theme/look';
+import { layout, space, tint, type Tint } from '@/theme/look';
 
 import {
   marksOf,
@@ -23,39 +23,24 @@ import {
   type Mark,
 } from './marks';
 
+interface FateLine {
+  status: Fate;
+  tone: Tint;
+  /** It stands for the line in the legend. */
+  sign: string;
+  thickness?: number;
+  dashes?: string;
+}
+
 /** Each fate has a line of its own, so that colour is not the only sign. */
-const LINES = [
-  {
-    status: 'copied',
-    tone: 'right',
-    thickness: 5,
-    dashes: undefined,
-    sign: '▬',
-  },
-  {
-    status: 'missed',
-    tone: 'wrong',
-    thickness: 2,
-    dashes: undefined,
-    sign: '―',
-  },
-  {
-    status: 'busted',
-    tone: 'wrong',
-    thickness: 2,
-    dashes: undefined,
-    sign: '―',
-  },
-  { status: 'givenUp', tone: 'wrong', thickness: 2, dashes: '6 3', sign: '╌' },
-  { status: 'cutOff', tone: 'muted', thickness: 2, dashes: '2 2', sign: '┄' },
-  {
-    status: 'notWorked',
-    tone: 'muted',
-    thickness: 2,
-    dashes: '2 2',
-    sign: '┄',
-  },
-] as const;
+const LINES: FateLine[] = [
+  { status: 'copied', tone: 'right', sign: '▬', thickness: 5 },
+  { status: 'missed', tone: 'wrong', sign: '―' },
+  { status: 'busted', tone: 'wrong', sign: '―' },
+  { status: 'givenUp', tone: 'wrong', sign: '╌', dashes: '6 3' },
+  { status: 'cutOff', tone: 'muted', sign: '┄', dashes: '2 2' },
+  { status: 'notWorked', tone: 'muted', sign: '┄', dashes: '2 2' },
+];
 
 const CROSS = 4;
 
@@ -98,7 +83,7 @@ export function RunPicture({ run, chosen, onChoose }: Props): ReactElement {
             stroke={tint.hairline}
           />
         ))}
-        {LINES.map(({ status, tone, thickness, dashes }) => (
+        {LINES.map(({ status, tone, thickness = 2, dashes }) => (
           <Path
             key={status}
             d={marks

@@ -19,6 +19,7 @@ export function Spelled({
   calls = [children],
   ...rest
 }: Props): ReactElement {
+  if (calls.length === 0) return <Words {...rest}>{children}</Words>;
   const label = children.replace(/[^\s,]*[^\s,.]/g, (word) =>
     calls.includes(word) ? spelled(word) : word,
   );

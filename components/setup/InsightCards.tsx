@@ -11,20 +11,22 @@ import { signedText } from '@/i18n/format';
 import { layout } from '@/theme/look';
 
 interface RatesProps {
-  title: string;
+  by: 'Speed' | 'Strength';
   rates: BandRate[];
-  bandKey: 'setup.speedBand' | 'setup.strengthBand';
 }
 
-function Rates({ title, rates, bandKey }: RatesProps): ReactElement {
+function Rates({ by, rates }: RatesProps): ReactElement {
   return (
     <Card>
-      <Words as="strong">{title}</Words>
+      <Words as="strong">{t(`setup.by${by}`)}</Words>
       {rates.map(({ min, max, percent, copied, heard }) => (
         <View key={min} accessible style={layout.tight}>
           <View style={layout.spread}>
             <Words as="small" tone="secondary">
-              {t(bandKey, { min: signedText(min), max: signedText(max) })}
+              {t(`setup.band${by}`, {
+                min: signedText(min),
+                max: signedText(max),
+              })}
             </Words>
             <Words as="small">{t('setup.rate', { percent, heard })}</Words>
           </View>
@@ -43,16 +45,8 @@ export function InsightCards({
   if (bySpeed.length === 0) return null;
   return (
     <>
-      <Rates
-        title={t('setup.bySpeed')}
-        rates={bySpeed}
-        bandKey="setup.speedBand"
-      />
-      <Rates
-        title={t('setup.byStrength')}
-        rates={byStrength}
-        bandKey="setup.strengthBand"
-      />
+      <Rates by="Speed" rates={bySpeed} />
+      <Rates by="Strength" rates={byStrength} />
       <Confusions
         title={t('progress.confusions.inSetup')}
         confusions={confusions}

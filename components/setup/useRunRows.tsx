@@ -1,12 +1,25 @@
 import { useState, type ReactElement } from 'react';
 
-import { withRun, type RunSummary } from '@/core/bests/group';
-import { refOf } from '@/core/run';
+import { Confirm } from '@/components/common/Confirm';
+import { viewOf } from '@/components/kinds';
+import {
+  bestOf,
+  withoutRun,
+  withRun,
+  type GroupIndex,
+  type RunSummary,
+} from '@/core/bests/group';
+import { refOf, type GroupRef } from '@/core/run';
+import { useOthersQueuedText } from '@/hooks/publishQueries';
 import { useStack } from '@/hooks/routes';
+import { t } from '@/i18n';
+import { figureText, momentText } from '@/i18n/format';
+import { history } from '@/services/storage/device';
 import { useUnsavedIn } from '@/store/useHistory';
 
-import { ConfirmDeleteRun, type GroupRuns } from './ConfirmDeleteRun';
 import { RunRow } from './RunRow';
+
+type GroupRuns = GroupRef & Pick<GroupIndex, 'runs' | 'setup'>;
 
 interface RunRows {
   /** A row that opens the run's Review, and offers to delete the run. */
@@ -15,14 +28,35 @@ interface RunRows {
   confirmation: ReactElement | null;
 }
 
+function changeOfBest({ runs, setup }: GroupRuns, run: RunSummary): string {
+  if (bestOf(runs)?.id !== run.id) return '';
+  const next = bestOf(withoutRun(runs, run.id));
+  return next
+    ? t('setup.nextBest', { total: figureText(setup!, next.figure) })
+    : t('setup.lastBest');
+}
+
 export function useRunRows(group: GroupRuns): RunRows {
   const stack = useStack();
   const [doomed, setDoomed] = useState<RunSummary | null>(null);
+  const othersQueued = useOthersQueuedText(({ id }) => id === doomed?.id);
   // Storage has at most a checkpoint of a run that it refused.
   const refused = useUnsavedIn(group);
   const runs = refused.reduce(withRun, group.runs);
   const isUnsaved = (run: RunSummary): boolean =>
     refused.some(({ id }) => id === run.id);
+
+  function warningOf(run: RunSummary): string {
+    const what = t(
+      isUnsaved(run) ? 'storage.unsaved.deleteBody' : 'setup.deleteRunBody',
+      { date: momentText(run.startedAt) },
+    );
+    const consequence =
+      viewOf(group.setup!).deletionText?.(run) ??
+      changeOfBest({ ...group, runs }, run);
+    return `${what}${othersQueued} ${consequence}`;
+  }
+
   return {
     rowFor: (run, mark) => (
       <RunRow
@@ -35,10 +69,10 @@ export function useRunRows(group: GroupRuns): RunRows {
       />
     ),
     confirmation: doomed && (
-      <ConfirmDeleteRun
-        group={{ ...group, runs }}
-        unsaved={isUnsaved(doomed)}
-        run={doomed}
+      <Confirm
+        title={t('setup.deleteRunTitle')}
+        body={warningOf(doomed)}
+        onConfirm={() => history.deleteRun({ ...group, id: doomed.id })}
         onClose={() => setDoomed(null)}
       />
     ),

@@ -47,9 +47,9 @@ export function missFacts(
   caller: CallerResult,
   { results, entries }: Pick<Tally, 'results' | 'entries'>,
 ): MissFact[] {
-  const own = sendsOf(caller);
+  const own = wasMissed(caller) ? sendsOf(caller) : [];
   const lastMs = own[own.length - 1]?.endMs;
-  if (!wasMissed(caller) || !lastMs) return [];
+  if (!lastMs) return [];
 
   const meetings = (periodsOf: (other: CallerResult) => Period[]): Meeting[] =>
     results

@@ -135,5 +135,3 @@ export const packRun = ({ complete, entries, ...run }: Run): StoredRow => ({
   rungs: run.rungs.map(({ atMs, wpm }) => [atMs, wpm]),
   ...(run.onAir && { onAir: packOnAir(run.onAir) }),
 });
-
-/** Whether a row, read without validating its callers, is only a checkpoint. */
