@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { Choices } from '@/components/common/Choices';
-import { CALLER_OPTIONS, Filter } from '@/components/common/Filter';
+import { Filter } from '@/components/common/Filter';
 import { Icon } from '@/components/common/Icon';
 import { List } from '@/components/common/List';
 import { Pill } from '@/components/common/Pill';
@@ -11,6 +11,7 @@ import { SectionLabel } from '@/components/common/SectionLabel';
 import { UnreadableNotices } from '@/components/common/UnreadableNotices';
 import { Words } from '@/components/common/Words';
 import { BackupReminder } from '@/components/storage/BackupReminder';
+import { SETTINGS } from '@/constants/settings';
 import type { GroupSummary } from '@/core/bests/group';
 import {
   arrangeBests,
@@ -19,17 +20,13 @@ import {
   type BestsOrder,
   type Listed,
 } from '@/core/bests/listing';
+import { valuesIn } from '@/core/numbers';
 import { useStack } from '@/hooks/routes';
 import { useWide } from '@/hooks/useWidth';
 import { t } from '@/i18n';
 import { layout, space } from '@/theme/look';
 
 import { GroupRow } from './GroupRow';
-
-const ORDERS = BESTS_ORDERS.map((value) => ({
-  value,
-  label: t(`bests.order.${value}`),
-}));
 
 function NoRuns(): ReactElement {
   const stack = useStack();
@@ -128,14 +125,15 @@ export function BestsList({
               <View style={styles.order}>
                 <Choices
                   name={t('bests.sort')}
-                  options={ORDERS}
+                  options={BESTS_ORDERS}
+                  labelOf={(each) => t(`bests.order.${each}`)}
                   value={order}
                   onChange={setOrder}
                 />
               </View>
               <Filter
                 name={t('bests.callers')}
-                options={CALLER_OPTIONS}
+                options={valuesIn(SETTINGS.callers)}
                 value={callers}
                 onChange={setCallers}
               />

@@ -6,16 +6,12 @@ import { corner, layout, lettering, space, THUMB, tint } from '@/theme/look';
 import { Tap } from './Tap';
 import { Words } from './Words';
 
-export interface Option<Value> {
-  value: Value;
-  label: string;
-  /** For a label that is only a symbol. */
-  spoken?: string;
-}
-
 export interface ChoicesProps<Value> {
   name: string;
-  options: readonly Option<Value>[];
+  options: readonly Value[];
+  labelOf?: (option: Value) => string;
+  /** Gives the words for a label that is only a symbol. */
+  spokenOf?: (option: Value) => string | undefined;
   value: Value;
   onChange: (value: Value) => void;
   /** Outlines the choice and sets it smaller, where a filled one would rival the main button. */
@@ -25,6 +21,8 @@ export interface ChoicesProps<Value> {
 export function Choices<Value>({
   name,
   options,
+  labelOf = String,
+  spokenOf,
   value,
   onChange,
   quiet,
@@ -33,27 +31,24 @@ export function Choices<Value>({
   const ink = quiet ? 'action' : 'ground';
   return (
     <View role="radiogroup" aria-label={name} style={styles.group}>
-      {options.map((option) => {
-        const chosen = option.value === value;
-        return (
-          <Tap
-            key={String(option.value)}
-            role="radio"
-            aria-checked={chosen}
-            aria-label={option.spoken}
-            onPress={() => onChange(option.value)}
-            style={[layout.centre, styles.option, chosen && marked]}
+      {options.map((option) => (
+        <Tap
+          key={String(option)}
+          role="radio"
+          aria-checked={option === value}
+          aria-label={spokenOf?.(option)}
+          onPress={() => onChange(option)}
+          style={[layout.centre, styles.option, option === value && marked]}
+        >
+          <Words
+            as="strong"
+            style={quiet && styles.small}
+            tone={option === value ? ink : 'secondary'}
           >
-            <Words
-              as="strong"
-              style={quiet && styles.small}
-              tone={chosen ? ink : 'secondary'}
-            >
-              {option.label}
-            </Words>
-          </Tap>
-        );
-      })}
+            {labelOf(option)}
+          </Words>
+        </Tap>
+      ))}
     </View>
   );
 }

@@ -1,44 +1,39 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SETTINGS } from '@/constants/settings';
-import type { Range } from '@/constants/settingTypes';
-import { upTo } from '@/core/numbers';
 import { t } from '@/i18n';
 import { corner, layout, space, tint } from '@/theme/look';
 
-import { Choices, type ChoicesProps, type Option } from './Choices';
+import { Choices, type ChoicesProps } from './Choices';
 import { Icon } from './Icon';
 import { Pill } from './Pill';
 import { Sheet } from './Sheet';
 import { Tap } from './Tap';
 import { Words } from './Words';
 
-export const optionsIn = (
-  { min, max, step }: Range,
-  label: (value: number) => string,
-): Option<number>[] =>
-  upTo((max - min) / step + 1)
-    .map((i) => min + i * step)
-    .map((value) => ({ value, label: label(value) }));
-
-export const CALLER_OPTIONS = optionsIn(SETTINGS.callers, String);
+interface Props<Value> extends Omit<
+  ChoicesProps<Value | undefined>,
+  'labelOf'
+> {
+  labelOf?: (option: Value) => string;
+}
 
 /** Picks one value, or Any, from a sheet. */
 export function Filter<Value>({
   name,
   options,
+  labelOf = String,
   value,
   onChange,
-}: ChoicesProps<Value | undefined>): ReactElement {
+}: Props<Value>): ReactElement {
   const [open, setOpen] = useState(false);
   const close = (): void => setOpen(false);
-  const all = [{ value: undefined, label: t('common.any') }, ...options];
-  const shown = all.find((option) => option.value === value)?.label;
+  const textOf = (option: Value | undefined): string =>
+    option === undefined ? t('common.any') : labelOf(option);
   return (
     <>
       <Tap
-        aria-label={`${name}: ${shown}`}
+        aria-label={`${name}: ${textOf(value)}`}
         onPress={() => setOpen(true)}
         style={[layout.row, layout.grow, styles.filter]}
       >
@@ -46,7 +41,7 @@ export function Filter<Value>({
           <Words as="caption" tone="muted">
             {name}
           </Words>
-          <Words as="strong">{shown}</Words>
+          <Words as="strong">{textOf(value)}</Words>
         </View>
         <Icon name="chevron-down" size={16} />
       </Tap>
@@ -54,7 +49,8 @@ export function Filter<Value>({
         <Sheet title={name} onClose={close}>
           <Choices
             name={name}
-            options={all}
+            options={[undefined, ...options]}
+            labelOf={textOf}
             value={value}
             onChange={(chosen) => {
               onChange(chosen);

@@ -71,7 +71,7 @@ function SaveSetup({ onClose }: { onClose: () => void }): ReactElement {
           <SectionLabel>{t('exercises.saveOver')}</SectionLabel>
           <Choices
             name={t('exercises.saveOver')}
-            options={names.map((name) => ({ value: name, label: name }))}
+            options={names}
             value={replaced ?? ''}
             onChange={type}
             quiet

@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { CALLER_OPTIONS, Filter, optionsIn } from '@/components/common/Filter';
+import { Filter } from '@/components/common/Filter';
 import { SETTINGS } from '@/constants/settings';
 import { WPM_BANDS, type ScoreFilter } from '@/core/api/scores';
+import { valuesIn } from '@/core/numbers';
 import { t } from '@/i18n';
 import { clockText } from '@/i18n/format';
 import { layout } from '@/theme/look';
-
-const BANDS = WPM_BANDS.map((value) => ({ value, label: value }));
-const LENGTHS = optionsIn(SETTINGS.runLengthSec, clockText);
 
 interface Props {
   filter: ScoreFilter;
@@ -21,19 +19,20 @@ export function BoardFilters({ filter, onChange }: Props): ReactElement {
     <View style={layout.wrap}>
       <Filter
         name={t('leaderboard.callers')}
-        options={CALLER_OPTIONS}
+        options={valuesIn(SETTINGS.callers)}
         value={filter.callers}
         onChange={(callers) => onChange({ ...filter, callers })}
       />
       <Filter
         name={t('leaderboard.band')}
-        options={BANDS}
+        options={WPM_BANDS}
         value={filter.wpmBand}
         onChange={(wpmBand) => onChange({ ...filter, wpmBand })}
       />
       <Filter
         name={t('leaderboard.length')}
-        options={LENGTHS}
+        options={valuesIn(SETTINGS.runLengthSec)}
+        labelOf={clockText}
         value={filter.runLengthSec}
         onChange={(runLengthSec) => onChange({ ...filter, runLengthSec })}
       />

@@ -19,11 +19,6 @@ import { dotted, setupDetail, setupTitle } from '@/i18n/format';
 
 import { BoardFilters } from './BoardFilters';
 
-const VIEWS = BOARD_VIEWS.map((value) => ({
-  value,
-  label: t(`leaderboard.view.${value}`),
-}));
-
 const RANKED = { replayed: true, best: true };
 
 interface Props {
@@ -51,7 +46,8 @@ export function Rankings({ link, onChange, setup }: Props): ReactElement {
         <>
           <Choices
             name={t('leaderboard.show')}
-            options={VIEWS}
+            options={BOARD_VIEWS}
+            labelOf={(each) => t(`leaderboard.view.${each}`)}
             value={view}
             onChange={(next) => onChange({ ...filter, view: next })}
           />

@@ -11,11 +11,6 @@ import { t } from '@/i18n';
 
 import { momentInRun } from './momentInRun';
 
-const MODES = REPLAY_MODES.map((value) => ({
-  value,
-  label: t(`review.mode.${value}`),
-}));
-
 export function ReplayPanel({
   choice,
   player,
@@ -29,7 +24,8 @@ export function ReplayPanel({
     <>
       <Choices
         name={t('review.replayMode')}
-        options={MODES}
+        options={REPLAY_MODES}
+        labelOf={(mode) => t(`review.mode.${mode}`)}
         value={choice.mode}
         quiet
         onChange={(mode) => play({ ...choice, mode })}

@@ -101,12 +101,10 @@ export function RunReview({ run, unsaved }: Props): ReactElement {
           <>
             <Choices
               name={t('review.show')}
-              options={names.map((value) => ({
-                value,
-                label: t(`review.list.${value}`, {
-                  size: lists[value]?.length,
-                }),
-              }))}
+              options={names}
+              labelOf={(name) =>
+                t(`review.list.${name}`, { size: lists[name]?.length })
+              }
               value={shown}
               quiet
               onChange={(name) => {

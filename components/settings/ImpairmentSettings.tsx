@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 
 import { Card } from '@/components/common/Card';
 import { Choices } from '@/components/common/Choices';
-import { optionsIn } from '@/components/common/Filter';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { IMPAIRMENTS, LEVEL, type Impairment } from '@/constants/settings';
+import { valuesIn } from '@/core/numbers';
 import { useSetting } from '@/hooks/useSetting';
 import { t } from '@/i18n';
 import { space } from '@/theme/look';
@@ -12,9 +12,7 @@ import { space } from '@/theme/look';
 import { Toggle } from './Toggle';
 
 /** Level 0 is the switch turned off. */
-const LEVELS = optionsIn({ ...LEVEL, min: 1 }, (level) =>
-  t('settings.level', { level }),
-);
+const LEVELS = valuesIn({ ...LEVEL, min: 1 });
 
 function ImpairmentSetting({ field }: { field: Impairment }): ReactElement {
   const [level, setLevel] = useSetting(field);
@@ -38,6 +36,7 @@ function ImpairmentSetting({ field }: { field: Impairment }): ReactElement {
         <Choices
           name={t('settings.levelOf', { name })}
           options={LEVELS}
+          labelOf={(each) => t('settings.level', { level: each })}
           value={level}
           onChange={setLevel}
         />

@@ -3,12 +3,11 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/common/Card';
 import { Choices } from '@/components/common/Choices';
 import { DrawnLater } from '@/components/common/DrawnLater';
-import { optionsIn } from '@/components/common/Filter';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { CALLER_WPM } from '@/constants/rules';
 import { LONG_RUNS_SEC, SETTINGS } from '@/constants/settings';
 import { runSettingsOf } from '@/core/kinds';
-import { clamp } from '@/core/numbers';
+import { clamp, valuesIn } from '@/core/numbers';
 import { useSetting } from '@/hooks/useSetting';
 import { t } from '@/i18n';
 import { kindText, lengthText, settingText } from '@/i18n/format';
@@ -35,10 +34,7 @@ function SpeedSetting(): ReactElement {
   return <SettingCard field="baseWpm" hint={hint} />;
 }
 
-const LENGTHS_SEC = [
-  ...optionsIn(SETTINGS.runLengthSec, String).map(({ value }) => value),
-  ...LONG_RUNS_SEC,
-];
+const LENGTHS_SEC = [...valuesIn(SETTINGS.runLengthSec), ...LONG_RUNS_SEC];
 
 /** The lengths are not evenly spaced, so the slider moves through their list. */
 function LengthSetting(): ReactElement {
@@ -64,11 +60,6 @@ function LengthSetting(): ReactElement {
   );
 }
 
-const REPEATS = [
-  ...optionsIn(SETTINGS.repeats, String),
-  { value: null, label: '∞', spoken: t('settings.unlimited') },
-];
-
 function RepeatsSetting(): ReactElement {
   const [value, onChange] = useSetting('repeats');
   const name = t('settings.repeats');
@@ -81,7 +72,12 @@ function RepeatsSetting(): ReactElement {
     <Card>
       <Caption name={name} hint={hint} />
       {!setByKind && (
-        <Choices options={REPEATS} {...{ name, value, onChange }} />
+        <Choices
+          options={[...valuesIn(SETTINGS.repeats), null]}
+          labelOf={(count) => String(count ?? '∞')}
+          spokenOf={(count) => (count ? undefined : t('settings.unlimited'))}
+          {...{ name, value, onChange }}
+        />
       )}
     </Card>
   );

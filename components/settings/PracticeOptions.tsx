@@ -4,6 +4,7 @@ import { Card } from '@/components/common/Card';
 import { Choices } from '@/components/common/Choices';
 import { Pill } from '@/components/common/Pill';
 import { Words } from '@/components/common/Words';
+import type { CallSource } from '@/constants/settings';
 import { sourceOfList } from '@/core/calls/ownList';
 import { kindOf } from '@/core/kinds';
 import { DEFAULT_OPTIONS, isStandard, OPTION_NAMES } from '@/core/settings';
@@ -17,11 +18,6 @@ import { useSettings } from '@/store/useSettings';
 import { Caption } from './Caption';
 import { SettingCard } from './SettingCard';
 
-const BUILT_IN_SOURCES = (['bundled', 'weakSpots'] as const).map((value) => ({
-  value,
-  label: t(`settings.source.${value}`),
-}));
-
 function SourceSetting(): ReactElement {
   const [value, onChange] = useSetting('callSource');
   const { data: lists = [] } = useOwnLists();
@@ -34,17 +30,19 @@ function SourceSetting(): ReactElement {
           t(value === 'bundled' ? 'settings.bundledHint' : 'lists.label'),
           count !== undefined && callsText(count),
         );
-  const options = [
-    ...BUILT_IN_SOURCES,
-    ...lists.map((list) => ({
-      value: sourceOfList(list.id),
-      label: list.name,
-    })),
-  ];
+  const labels = new Map<CallSource, string>([
+    ['bundled', t('settings.source.bundled')],
+    ['weakSpots', t('settings.source.weakSpots')],
+  ]);
+  for (const list of lists) labels.set(sourceOfList(list.id), list.name);
   return (
     <Card>
       <Caption name={name} hint={hint} />
-      <Choices {...{ name, options, value, onChange }} />
+      <Choices
+        options={[...labels.keys()]}
+        labelOf={(source) => labels.get(source)!}
+        {...{ name, value, onChange }}
+      />
     </Card>
   );
 }

@@ -14,11 +14,6 @@ import { useSettings } from '@/store/useSettings';
 
 import { Caption } from './Caption';
 
-const MODES = PUBLISH_MODES.map((value) => ({
-  value,
-  label: t(`settings.mode.${value}`),
-}));
-
 export function PublishSettings(): ReactElement {
   const mode = useSettings(({ settings }) => settings.publishMode);
   const change = useSettings((state) => state.change);
@@ -36,7 +31,13 @@ export function PublishSettings(): ReactElement {
       <SectionLabel>{t('settings.publishing')}</SectionLabel>
       <Card>
         <Caption name={name} hint={t(`settings.modeHint.${mode}`)} />
-        <Choices name={name} options={MODES} value={mode} onChange={choose} />
+        <Choices
+          name={name}
+          options={PUBLISH_MODES}
+          labelOf={(each) => t(`settings.mode.${each}`)}
+          value={mode}
+          onChange={choose}
+        />
       </Card>
       <AutoPausedNotice />
       {asking && <ConfirmAuto onClose={() => setAsking(false)} />}

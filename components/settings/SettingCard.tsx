@@ -32,7 +32,7 @@ export function SettingCard({
   const [stored, onChange] = useSetting(field);
   const value = typeof stored === 'number' ? Math.min(stored, max) : stored;
   const name = settingText(field, 'name');
-  const textOf = (count: number): string => settingText(field, 'value', count);
+  const textOf = (each: unknown): string => settingText(field, 'value', each);
   const caption = {
     name,
     hint,
@@ -65,10 +65,8 @@ export function SettingCard({
       )}
       {setting.type === 'choice' && (
         <Choices
-          options={setting.choices.map((each) => ({
-            value: each,
-            label: settingText(field, 'value', each),
-          }))}
+          options={setting.choices}
+          labelOf={textOf}
           {...{ name, value, onChange }}
         />
       )}
