@@ -1,24 +1,33 @@
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import type { TextInputProps } from 'react-native';
 import { flattenError, ZodError, type ZodType } from 'zod';
 
 interface Validated<Values> {
   busy: boolean;
   done: boolean;
-  /** The first broken rule of each field. */
-  fieldError(name: keyof Values & string): string | undefined;
+  /** What a Field needs. Its error is the first rule that it broke. */
+  field(name: keyof Values & string): TextInputProps & { error?: string };
   /** A failure of the action itself. */
   error: Error | null;
   submit(
     schema: ZodType<Values>,
-    typed: Values,
     action: (values: Values) => Promise<void>,
   ): void;
 }
 
-/** Checks a form by the schema that the server uses, and only then acts. */
-export function useValidated<Values>(): Validated<Values> {
+/**
+ * Checks a form by the schema that the server uses, and only then acts.
+ * A field shows its `given` text until it is edited.
+ */
+export function useValidated<Values extends Record<string, string>>(
+  given: Values,
+): Validated<Values> {
+  const [edits, setEdits] = useState<Partial<Values>>({});
+  const typed = { ...given, ...edits };
   const { error, isPending, isSuccess, mutate } = useMutation({
     mutationFn: (task: () => Promise<void>) => task(),
+    onSuccess: () => setEdits({}),
     // The task holds a password.
     gcTime: 0,
   });
@@ -27,9 +36,13 @@ export function useValidated<Values>(): Validated<Values> {
   return {
     busy: isPending,
     done: isSuccess,
-    fieldError: (name) => fields?.[name]?.[0],
+    field: (name) => ({
+      value: typed[name],
+      onChangeText: (text) => setEdits((was) => ({ ...was, [name]: text })),
+      error: fields?.[name]?.[0],
+    }),
     error: fields ? null : error,
-    submit(schema, typed, action) {
+    submit(schema, action) {
       if (!isPending) mutate(async () => action(schema.parse(typed)));
     },
   };

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { CALLSIGN_INPUT } from '@/components/common/callsignInput';
 import { Card } from '@/components/common/Card';
@@ -22,14 +22,9 @@ export function CallsignForm({
 }): ReactElement {
   const setCallsign = useAccount((state) => state.setCallsign);
   // Until it is edited, the field follows a change made on another device.
-  const [draft, setDraft] = useState<string | null>(null);
-  const typed = draft ?? saved ?? '';
-  const form = useValidated<{ callsign: string }>();
+  const form = useValidated({ callsign: saved ?? '' });
   const save = (): void =>
-    form.submit(profileSchema, { callsign: typed }, async ({ callsign }) => {
-      await setCallsign(client, callsign);
-      setDraft(null);
-    });
+    form.submit(profileSchema, ({ callsign }) => setCallsign(client, callsign));
 
   return (
     <Card>
@@ -41,9 +36,7 @@ export function CallsignForm({
             ? t('account.saved', { callsign: saved })
             : t('account.callsignHint')
         }
-        error={form.fieldError('callsign')}
-        value={typed}
-        onChangeText={setDraft}
+        {...form.field('callsign')}
         onSubmitEditing={save}
         returnKeyType="done"
         style={{ fontFamily: CALL_FONT }}

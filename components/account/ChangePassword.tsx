@@ -7,7 +7,7 @@ import { Pill } from '@/components/common/Pill';
 import { problemText } from '@/components/common/problemText';
 import { Sheet } from '@/components/common/Sheet';
 import { Words } from '@/components/common/Words';
-import { passwordChangeSchema, type PasswordChange } from '@/core/api/account';
+import { passwordChangeSchema } from '@/core/api/account';
 import { useValidated } from '@/hooks/useValidated';
 import { t } from '@/i18n';
 import type { AccountClient } from '@/services/api/accountClient';
@@ -23,12 +23,10 @@ function PasswordSheet({
   client,
   onClose,
 }: Props & { onClose: () => void }): ReactElement {
-  const [password, setPassword] = useState('');
-  const [newPassword, setNewPassword] = useState('');
   const newInput = useRef<TextInput>(null);
-  const form = useValidated<PasswordChange>();
+  const form = useValidated({ password: '', newPassword: '' });
   const send = (): void =>
-    form.submit(passwordChangeSchema, { password, newPassword }, (change) =>
+    form.submit(passwordChangeSchema, (change) =>
       client.changePassword(change),
     );
   // What has been sent cannot be called back, so nothing offers to cancel it.
@@ -54,9 +52,7 @@ function PasswordSheet({
           <PasswordField
             label={t('account.change.current')}
             autoFocus
-            value={password}
-            onChangeText={setPassword}
-            error={form.fieldError('password')}
+            {...form.field('password')}
             autoComplete="current-password"
             returnKeyType="next"
             submitBehavior="submit"
@@ -67,9 +63,7 @@ function PasswordSheet({
             ref={newInput}
             label={t('account.change.new')}
             hint={t('account.change.hint')}
-            value={newPassword}
-            onChangeText={setNewPassword}
-            error={form.fieldError('newPassword')}
+            {...form.field('newPassword')}
             autoComplete="new-password"
             returnKeyType="go"
             onSubmitEditing={send}

@@ -10,11 +10,7 @@ import { problemText } from '@/components/common/problemText';
 import { Scroll } from '@/components/common/Scroll';
 import { Words } from '@/components/common/Words';
 import { WhyWaiting } from '@/components/publish/WhyWaiting';
-import {
-  signInSchema,
-  signUpSchema,
-  type Credentials,
-} from '@/core/api/account';
+import { signInSchema, signUpSchema } from '@/core/api/account';
 import { useValidated } from '@/hooks/useValidated';
 import { t } from '@/i18n';
 import { isErrorReply } from '@/services/api/failure';
@@ -31,17 +27,13 @@ const SLOW_MS = 3000;
 /** It also asks for the password of an account whose sign-in has lapsed. */
 export function SignInForm(): ReactElement {
   const { profile: lapsed, unknown, deletion, signIn } = useAccount();
-  const [username, setUsername] = useState(lapsed?.username ?? '');
-  const [password, setPassword] = useState('');
   const passwordInput = useRef<TextInput>(null);
-  const form = useValidated<Credentials>();
+  const form = useValidated({ username: lapsed?.username ?? '', password: '' });
   const [sent, setSent] = useState<Route | null>(null);
   function send(route: Route): void {
     if (form.busy) return;
     setSent(route);
-    form.submit(SCHEMAS[route], { username, password }, (values) =>
-      signIn(route, values),
-    );
+    form.submit(SCHEMAS[route], (values) => signIn(route, values));
   }
   // The password may be right for the database that the server had before.
   const problem =
@@ -64,9 +56,7 @@ export function SignInForm(): ReactElement {
       <Card>
         <Field
           label={t('account.username')}
-          value={username}
-          onChangeText={setUsername}
-          error={form.fieldError('username')}
+          {...form.field('username')}
           autoComplete="username"
           returnKeyType="next"
           submitBehavior="submit"
@@ -77,9 +67,7 @@ export function SignInForm(): ReactElement {
           ref={passwordInput}
           label={t('account.password')}
           hint={t('account.passwordHint')}
-          value={password}
-          onChangeText={setPassword}
-          error={form.fieldError('password')}
+          {...form.field('password')}
           autoComplete="current-password"
           returnKeyType="go"
           onSubmitEditing={() => send('signin')}

@@ -9,6 +9,7 @@ import { Spinner } from '@/components/common/Waiting';
 import { Words } from '@/components/common/Words';
 import type { ScorePages } from '@/hooks/useScorePages';
 import { t } from '@/i18n';
+import { queryClient, TOPICS } from '@/services/queryClient';
 import { layout } from '@/theme/look';
 
 import { WhyWaiting } from './WhyWaiting';
@@ -26,20 +27,24 @@ interface Props<Listed> {
   renderRow: (row: Listed, index: number) => ReactElement;
 }
 
+function loadNext(pages: ScorePages<unknown>): void {
+  if (pages.hasNextPage && !pages.isFetching) void pages.fetchNextPage();
+}
+
 /** Below the rows, so that a list with more to come never looks finished. */
 function ListEnd({ pages }: { pages: ScorePages<unknown> }): ReactNode {
-  if (pages.loading) return <Spinner />;
-  if (pages.nextError) {
-    const problem = problemText(pages.nextError);
+  if (pages.isFetching && !pages.isRefetching) return <Spinner />;
+  if (pages.isFetchNextPageError) {
+    const problem = problemText(pages.error);
     const text = t('leaderboard.moreFailed', { problem });
-    return <Notice text={text} onAction={pages.loadNext} />;
+    return <Notice text={text} onAction={() => loadNext(pages)} />;
   }
   return (
-    pages.hasNext && (
+    pages.hasNextPage && (
       <Pill
         label={t('leaderboard.more')}
-        onPress={pages.loadNext}
-        busy={pages.refreshing}
+        onPress={() => loadNext(pages)}
+        busy={pages.isRefetching}
       />
     )
   );
@@ -55,14 +60,15 @@ export function ScoreList<Listed extends { id: string }>({
   errorHint,
   renderRow,
 }: Props<Listed>): ReactElement {
-  const { rows, error, loading, refreshing } = pages;
+  const { data: rows, isFetching, isRefetching } = pages;
+  const error = !pages.isFetchNextPageError && pages.error;
   const cached = rows?.length ? t('leaderboard.cached') : undefined;
   return (
     <List
       data={rows ?? []}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => renderRow(item, index)}
-      onEndReached={error || pages.nextError ? undefined : pages.loadNext}
+      onEndReached={pages.error ? undefined : () => loadNext(pages)}
       ListFooterComponent={
         <View style={layout.stack}>
           <ListEnd pages={pages} />
@@ -78,11 +84,14 @@ export function ScoreList<Listed extends { id: string }>({
               text={[problemText(error), cached, errorHint]
                 .filter(Boolean)
                 .join(' ')}
-              onAction={pages.retry}
-              busy={loading || refreshing}
+              // This also fetches what is shown with the list, such as the operator's rank.
+              onAction={() =>
+                void queryClient.invalidateQueries({ queryKey: TOPICS.scores })
+              }
+              busy={isFetching}
             />
           )}
-          {!error && refreshing && (
+          {!error && isRefetching && (
             <WhyWaiting afterMs={SLOW_MS} text={t('leaderboard.refreshing')} />
           )}
           {!error && rows?.length === 0 && (

@@ -108,7 +108,7 @@ function ServedBoard({ tape, card, boardFirst }: Props): ReactElement {
               result={copiesText(own.score, calls)}
             />
           )}
-          {!!pages.rows?.length && (
+          {!!pages.data?.length && (
             <>
               {size && (
                 <Words tone="secondary" testID="board-size">
