@@ -8,20 +8,16 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useGuardedOverlay } from '@/components/common/PressGuard';
-import {
-  onWebKeys,
-  OUT_OF_REACH,
-  TAKES_FOCUS,
-} from '@/components/common/webProps';
+import { onWebKeys, TAKES_FOCUS } from '@/components/common/webProps';
 import { Words } from '@/components/common/Words';
 import type { DrawerRoutes, ScreenProps } from '@/hooks/routes';
 import { useWide } from '@/hooks/useWidth';
 import { t } from '@/i18n';
-import { layout, space, tint } from '@/theme/look';
+import { space, tint } from '@/theme/look';
 
 import { goTo } from './destinations';
 import { MenuItems } from './MenuItems';
-import { Tabs, type TabsProps } from './Tabs';
+import { Tabs } from './Tabs';
 
 const Drawer = createDrawerNavigator<DrawerRoutes>();
 
@@ -55,19 +51,9 @@ function OpenMenu({ navigation }: DrawerContentComponentProps): ReactElement {
   );
 }
 
-// Of the drawer and the tabs, only one is within the keyboard's reach at a time.
-
+/** A closed drawer holds nothing that the keyboard could reach. */
 function MenuIfOpen(props: DrawerContentComponentProps): ReactElement | null {
   return useDrawerStatus() === 'open' ? <OpenMenu {...props} /> : null;
-}
-
-function TabsBehind(props: TabsProps): ReactElement {
-  const covered = useDrawerStatus() === 'open';
-  return (
-    <View style={layout.fill} {...(covered && OUT_OF_REACH)}>
-      <Tabs {...props} />
-    </View>
-  );
 }
 
 /** The drawer behind Home's menu button, around the tabs. */
@@ -86,7 +72,7 @@ export function Menu({ route }: ScreenProps<'Main'>): ReactElement {
       }}
     >
       <Drawer.Screen name="Tabs">
-        {() => <TabsBehind overReview={!!route.params?.over} />}
+        {() => <Tabs overReview={!!route.params?.over} />}
       </Drawer.Screen>
     </Drawer.Navigator>
   );

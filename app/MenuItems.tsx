@@ -16,22 +16,25 @@ interface Props {
 
 /** The buttons of the drawer and of the rail. */
 export function MenuItems({ open, onChoose }: Props): ReactElement {
-  function button(destination: Destination): ReactElement {
-    const current = destination.screen === open;
+  function button({
+    screen,
+    icon,
+  }: (typeof TABS | typeof PAGES)[number]): ReactElement {
+    const current = screen === open;
     return (
       <Tap
-        key={destination.screen}
+        key={screen}
         aria-current={current ? 'page' : undefined}
         style={[layout.row, styles.item, current && styles.current]}
-        onPress={() => onChoose(destination)}
+        onPress={() => onChoose(screen)}
       >
-        <Icon name={destination.icon} tone={current ? 'action' : 'secondary'} />
+        <Icon name={icon} tone={current ? 'action' : 'secondary'} />
         <Words
           as="strong"
           tone={current ? 'action' : 'text'}
           style={layout.fill}
         >
-          {TITLES[destination.screen]}
+          {TITLES[screen]}
         </Words>
       </Tap>
     );

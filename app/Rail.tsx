@@ -21,9 +21,9 @@ interface Props {
 /** Takes the place of the tab bar and the drawer in a wide window. */
 export function Rail({ open, topKey, navigation }: Props): ReactElement {
   function choose(chosen: Destination): void {
-    if (open === 'Review' && chosen.screen !== 'Home')
+    if (open === 'Review' && chosen !== 'Home')
       openOver(topKey, navigation, chosen);
-    else if (chosen.screen !== open) goTo(navigation, chosen);
+    else if (chosen !== open) goTo(navigation, chosen);
   }
   return (
     <SafeAreaView

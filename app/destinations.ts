@@ -1,41 +1,37 @@
 import { StackActions } from '@react-navigation/native';
 
-import { atTab, closeScreens, goToTab, type Dispatcher } from '@/hooks/routes';
+import {
+  atTab,
+  closeScreens,
+  goToTab,
+  type Dispatcher,
+  type TabRoutes,
+} from '@/hooks/routes';
 
 /** A tab's icon is filled while it is open. */
 export const TABS = [
-  { screen: 'Home', tab: true, icon: 'radio-outline', filled: 'radio' },
-  { screen: 'Bests', tab: true, icon: 'trophy-outline', filled: 'trophy' },
-  {
-    screen: 'Progress',
-    tab: true,
-    icon: 'stats-chart-outline',
-    filled: 'stats-chart',
-  },
-  {
-    screen: 'Settings',
-    tab: true,
-    icon: 'settings-outline',
-    filled: 'settings',
-  },
+  { screen: 'Home', icon: 'radio-outline', filled: 'radio' },
+  { screen: 'Bests', icon: 'trophy-outline', filled: 'trophy' },
+  { screen: 'Progress', icon: 'stats-chart-outline', filled: 'stats-chart' },
+  { screen: 'Settings', icon: 'settings-outline', filled: 'settings' },
 ] as const;
 
 export const PAGES = [
-  { screen: 'Tapes', tab: false, icon: 'recording-outline' },
-  { screen: 'Leaderboard', tab: false, icon: 'podium-outline' },
-  { screen: 'Backup', tab: false, icon: 'archive-outline' },
-  { screen: 'Account', tab: false, icon: 'person-outline' },
-  { screen: 'About', tab: false, icon: 'information-circle-outline' },
+  { screen: 'Tapes', icon: 'recording-outline' },
+  { screen: 'Leaderboard', icon: 'podium-outline' },
+  { screen: 'Backup', icon: 'archive-outline' },
+  { screen: 'Account', icon: 'person-outline' },
+  { screen: 'About', icon: 'information-circle-outline' },
 ] as const;
 
-export type Destination = (typeof TABS | typeof PAGES)[number];
+export type Destination = (typeof TABS | typeof PAGES)[number]['screen'];
+
+export const isTab = (screen: string): screen is keyof TabRoutes =>
+  TABS.some((tab) => tab.screen === screen);
 
 /** Opens a destination instead of whatever lies above the tabs. */
-export function goTo(
-  navigation: Dispatcher,
-  { screen, tab }: Destination,
-): void {
-  if (tab) return goToTab(navigation, screen);
+export function goTo(navigation: Dispatcher, screen: Destination): void {
+  if (isTab(screen)) return goToTab(navigation, screen);
   closeScreens(navigation);
   navigation.dispatch(StackActions.push(screen));
 }
@@ -44,10 +40,10 @@ export function goTo(
 export function openOver(
   review: string,
   navigation: Dispatcher,
-  { screen, tab }: Destination,
+  screen: Destination,
 ): void {
   navigation.dispatch(
-    tab
+    isTab(screen)
       ? StackActions.push('Main', { ...atTab(screen), over: review })
       : StackActions.push(screen),
   );

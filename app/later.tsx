@@ -9,7 +9,7 @@ import { Spinner } from '@/components/common/Waiting';
 import { t } from '@/i18n';
 import { afterPaint } from '@/services/device/afterPaint';
 
-import { TABS } from './destinations';
+import { isTab } from './destinations';
 import { TITLES, type ScreenName } from './titles';
 
 type Screens = typeof import('./laterScreens');
@@ -65,7 +65,7 @@ export function LaterScreen(props: object): ReactElement {
   const Screen = useLaterScreens()?.[name] as ComponentType | undefined;
   if (Screen) return <Screen {...props} />;
   return (
-    <Page tab={TABS.some(({ screen }) => screen === name)} title={TITLES[name]}>
+    <Page tab={isTab(name)} title={TITLES[name]}>
       <AwaitingScreens />
     </Page>
   );

@@ -1,13 +1,15 @@
 import { type CallFilters, type CallList } from '@/core/calls/callList';
 import { listIdOf } from '@/core/calls/ownList';
-import { drillListNamed } from '@/core/progress/drill';
+import { drillListNamed, weakSpotsListOf } from '@/core/progress/drill';
+import { weakSpotsIn } from '@/core/progress/weakSpots';
 import type { PracticeOptions } from '@/core/settings';
 import { t } from '@/i18n';
+import { recentDigests } from '@/services/progress/progress';
+import { history } from '@/services/storage/device';
 
 import { sha256Of } from './identity';
 import { listFiles } from './lists/listFiles';
 import { OwnLists } from './lists/ownLists';
-import { weakSpotsList } from './progress/device';
 
 /** These options give no calls to send. The message says why, for the user. */
 export class NoCalls extends Error {}
@@ -36,9 +38,10 @@ async function listFor(
   const id = listIdOf(callSource);
   if (id !== null) return ownLists.open(id).catch(unreadable);
   const { bundledList, bundledGroups } = await loadBundledList();
-  return callSource === 'weakSpots'
-    ? weakSpotsList(bundledGroups, filters, operator)
-    : bundledList;
+  if (callSource !== 'weakSpots') return bundledList;
+  // With no history, or one that cannot be read, these are simply bundled calls.
+  const recent = await recentDigests(history, operator).catch(() => []);
+  return weakSpotsListOf(weakSpotsIn(recent, filters), bundledGroups);
 }
 
 /** The country table is fetched only for a run with an exchange. */

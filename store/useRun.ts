@@ -9,7 +9,7 @@ import { refOf, type RunRef, type RunStart } from '@/core/run';
 import type { Filter } from '@/core/signal/filter';
 import { deviceHost } from '@/services/audio/deviceHost';
 import { NoCalls } from '@/services/callLists';
-import { vibrateRight, vibrateWrong } from '@/services/device/haptics';
+import { vibrate } from '@/services/device/haptics';
 import { prepareKeyboard } from '@/services/device/keyboard';
 import { LiveRun, type Readout } from '@/services/game/liveRun';
 import { prepareRun } from '@/services/game/prepareRun';
@@ -104,7 +104,7 @@ export const useRun = create<RunState>((set, get) => {
       copies: copies + gained,
       latestEntry: { serial, copied, missed, verdicts: judged },
     });
-    (copied ? vibrateRight : vibrateWrong)();
+    vibrate(copied);
   }
 
   /** Resolves once sound has started, or has failed to. */

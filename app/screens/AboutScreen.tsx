@@ -2,10 +2,31 @@ import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 
 import { Links } from '@/components/about/Links';
-import { Topic } from '@/components/about/Topic';
+import { Card } from '@/components/common/Card';
 import { Page } from '@/components/common/Page';
+import { SectionLabel } from '@/components/common/SectionLabel';
 import { TwoColumns } from '@/components/common/TwoColumns';
+import { Words } from '@/components/common/Words';
 import { t } from '@/i18n';
+
+function Topic({
+  name,
+}: {
+  name: 'play' | 'scoring' | 'audio' | 'credits';
+}): ReactElement {
+  return (
+    <>
+      <SectionLabel>{t(`about.${name}.title`)}</SectionLabel>
+      <Card>
+        {t(`about.${name}.text`, { returnObjects: true }).map((paragraph) => (
+          <Words key={paragraph} tone="secondary">
+            {paragraph}
+          </Words>
+        ))}
+      </Card>
+    </>
+  );
+}
 
 export function AboutScreen(): ReactElement {
   const version = Constants.expoConfig?.version;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { Stats } from '@/components/common/Stats';
@@ -22,11 +22,10 @@ import {
   listeningText,
   setupDetail,
 } from '@/i18n/format';
-import { layout, space } from '@/theme/look';
+import { corner, layout, space, tint } from '@/theme/look';
 
 import { CurrentBest } from './CurrentBest';
 import { LinkText } from './LinkText';
-import { Phrases } from './Phrases';
 
 /** The name of one of the app's exercises stands for its finer options. */
 function worthNaming(setup: RunSettings): Setup & Partial<PracticeOptions> {
@@ -38,6 +37,11 @@ function worthNaming(setup: RunSettings): Setup & Partial<PracticeOptions> {
 export function SetupCard({ setup }: { setup: RunSettings }): ReactElement {
   const goToTab = useGoToTab();
   const listName = useListName(setup);
+  const summary = dotted(
+    kindName(setup),
+    setupDetail(worthNaming(setup), listName),
+    listeningText(setup),
+  );
   return (
     <Card
       style={{ paddingTop: space(1), paddingBottom: space(2), gap: space(2) }}
@@ -62,14 +66,30 @@ export function SetupCard({ setup }: { setup: RunSettings }): ReactElement {
           { label: t('home.length'), value: clockText(setup.runLengthSec) },
         ]}
       />
-      <Phrases
-        text={dotted(
-          kindName(setup),
-          setupDetail(worthNaming(setup), listName),
-          listeningText(setup),
-        )}
-      />
+      {/* Each phrase is a chip, so that lines break only between phrases. */}
+      <View accessible style={styles.chips} testID="home-summary">
+        {summary.split(' · ').map((phrase, i) => (
+          <Words key={i} as="caption" tone="secondary" style={styles.chip}>
+            {phrase}
+          </Words>
+        ))}
+      </View>
       <CurrentBest setup={setup} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: space(1),
+  },
+  chip: {
+    paddingHorizontal: space(2),
+    paddingVertical: space(1),
+    borderRadius: corner.small,
+    backgroundColor: tint.hairline,
+  },
+});

@@ -1,7 +1,7 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
 import { notificationAsync } from 'expo-haptics';
 
-import { vibrateRight, vibrateWrong } from './haptics';
+import { vibrate } from './haptics';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual<object>('expo-haptics'),
@@ -13,8 +13,8 @@ beforeEach(() => void notify.mockReset());
 
 test('right and wrong feel different', () => {
   notify.mockResolvedValue();
-  vibrateRight();
-  vibrateWrong();
+  vibrate(true);
+  vibrate(false);
   expect(notify.mock.calls).toEqual([['success'], ['error']]);
 });
 
@@ -23,6 +23,6 @@ test('a phone that cannot vibrate leaves no unhandled rejection', () => {
   const handle = jest.spyOn(refusal, 'catch');
   notify.mockReturnValue(refusal);
 
-  vibrateWrong();
+  vibrate(false);
   return expect(handle.mock.results[0]?.value).resolves.toBeUndefined();
 });

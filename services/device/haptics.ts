@@ -1,14 +1,7 @@
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 
-function vibrate(type: NotificationFeedbackType): void {
+export function vibrate(forCopy: boolean): void {
+  const { Success, Error } = NotificationFeedbackType;
   // The screen shows the same news, so a phone that cannot vibrate loses nothing.
-  notificationAsync(type).catch(() => {});
-}
-
-export function vibrateRight(): void {
-  vibrate(NotificationFeedbackType.Success);
-}
-
-export function vibrateWrong(): void {
-  vibrate(NotificationFeedbackType.Error);
+  notificationAsync(forCopy ? Success : Error).catch(() => {});
 }

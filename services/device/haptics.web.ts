@@ -1,5 +1,2 @@
-// The web app does not vibrate.
-
-export function vibrateRight(): void {}
-
-export function vibrateWrong(): void {}
+/** The web app does not vibrate. */
+export function vibrate(_forCopy: boolean): void {}
