@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { Links } from '@/components/about/Links';
 import { Card } from '@/components/common/Card';
 import { Page } from '@/components/common/Page';
+import { Scroll } from '@/components/common/Scroll';
 import { SectionLabel } from '@/components/common/SectionLabel';
-import { TwoColumns } from '@/components/common/TwoColumns';
 import { Words } from '@/components/common/Words';
 import { t } from '@/i18n';
 
@@ -32,21 +32,18 @@ export function AboutScreen(): ReactElement {
   const version = Constants.expoConfig?.version;
   return (
     <Page label={t('about.version', { version })} title={t('about.title')}>
-      <TwoColumns
-        left={
+      <Scroll
+        aside={
           <>
             <Topic name="play" />
             <Topic name="scoring" />
           </>
         }
-        right={
-          <>
-            <Topic name="audio" />
-            <Links />
-            <Topic name="credits" />
-          </>
-        }
-      />
+      >
+        <Topic name="audio" />
+        <Links />
+        <Topic name="credits" />
+      </Scroll>
     </Page>
   );
 }

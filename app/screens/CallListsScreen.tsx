@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 
 import { Notice } from '@/components/common/Notice';
 import { Page } from '@/components/common/Page';
+import { Scroll } from '@/components/common/Scroll';
 import { SectionLabel } from '@/components/common/SectionLabel';
-import { TwoColumns } from '@/components/common/TwoColumns';
 import { AddList } from '@/components/lists/AddList';
 import { ListNews } from '@/components/lists/ListNews';
 import { SavedList } from '@/components/lists/SavedList';
@@ -21,8 +21,8 @@ export function CallListsScreen(): ReactElement {
       title={t('lists.title')}
       footer={news && <ListNews news={news} />}
     >
-      <TwoColumns
-        left={
+      <Scroll
+        aside={
           (isError || lists.length > 0) && (
             <>
               {isError && (
@@ -37,8 +37,9 @@ export function CallListsScreen(): ReactElement {
             </>
           )
         }
-        right={<AddList onSaved={setNews} />}
-      />
+      >
+        <AddList onSaved={setNews} />
+      </Scroll>
     </Page>
   );
 }

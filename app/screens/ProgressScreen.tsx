@@ -5,7 +5,6 @@ import { DrawnLater } from '@/components/common/DrawnLater';
 import { Page } from '@/components/common/Page';
 import { Scroll } from '@/components/common/Scroll';
 import { SectionLabel } from '@/components/common/SectionLabel';
-import { TwoColumns } from '@/components/common/TwoColumns';
 import { Waiting } from '@/components/common/Waiting';
 import { CourseCard } from '@/components/courses/CourseCard';
 import { Confusions } from '@/components/progress/Confusions';
@@ -40,8 +39,8 @@ function Cards({
     );
   }
   return (
-    <TwoColumns
-      left={
+    <Scroll
+      aside={
         <>
           <CourseCard />
           {playsOnAir && <OnAirByWeek {...overview} />}
@@ -53,22 +52,21 @@ function Cards({
           </DrawnLater>
         </>
       }
-      right={
-        <DrawnLater>
-          <DueCard recent={recent} />
-          <Confusions
-            title={t('progress.confusions.lately')}
-            confusions={confusionTrends(recent)}
-          />
-          <SectionLabel>{t('progress.runs')}</SectionLabel>
-          <View>
-            {recent.slice(0, LISTED_RUNS).map((digest) => (
-              <RecentRun key={digest.id} digest={digest} />
-            ))}
-          </View>
-        </DrawnLater>
-      }
-    />
+    >
+      <DrawnLater>
+        <DueCard recent={recent} />
+        <Confusions
+          title={t('progress.confusions.lately')}
+          confusions={confusionTrends(recent)}
+        />
+        <SectionLabel>{t('progress.runs')}</SectionLabel>
+        <View>
+          {recent.slice(0, LISTED_RUNS).map((digest) => (
+            <RecentRun key={digest.id} digest={digest} />
+          ))}
+        </View>
+      </DrawnLater>
+    </Scroll>
   );
 }
 

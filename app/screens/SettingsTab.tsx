@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { DrawnLater } from '@/components/common/DrawnLater';
 import { Page } from '@/components/common/Page';
-import { TwoColumns } from '@/components/common/TwoColumns';
+import { Scroll } from '@/components/common/Scroll';
 import { exerciseName } from '@/components/exercises/exerciseName';
 import { SaveSetupButton } from '@/components/exercises/SaveSetup';
 import { ImpairmentSettings } from '@/components/settings/ImpairmentSettings';
@@ -39,8 +39,8 @@ export function SettingsTab(): ReactElement {
         </>
       }
     >
-      <TwoColumns
-        left={
+      <Scroll
+        aside={
           <>
             {!unsaved && <SettingsNotice />}
             <PileupSettings />
@@ -49,14 +49,13 @@ export function SettingsTab(): ReactElement {
             </DrawnLater>
           </>
         }
-        right={
-          <DrawnLater>
-            <ImpairmentSettings />
-            <PublishSettings />
-            <MoreSettings />
-          </DrawnLater>
-        }
-      />
+      >
+        <DrawnLater>
+          <ImpairmentSettings />
+          <PublishSettings />
+          <MoreSettings />
+        </DrawnLater>
+      </Scroll>
     </Page>
   );
 }
