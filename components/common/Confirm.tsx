@@ -13,6 +13,7 @@ interface Props {
   body: string;
   /** Without it, the action is a deletion. */
   confirmLabel?: string;
+  cancelLabel?: string;
   /** The sheet stays open, and says why, if this fails. */
   onConfirm: () => Promise<void> | void;
   onClose: () => void;
@@ -22,6 +23,7 @@ export function Confirm({
   title,
   body,
   confirmLabel,
+  cancelLabel,
   onConfirm,
   onClose,
 }: Props): ReactElement {
@@ -41,6 +43,7 @@ export function Confirm({
         tone={confirmLabel ? 'action' : 'wrong'}
         onPress={mutate}
         onCancel={onClose}
+        cancelLabel={cancelLabel}
         busy={isPending}
         error={error}
       />
