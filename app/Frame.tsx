@@ -16,6 +16,7 @@ import { useEnterKey } from '@/hooks/useEnterKey';
 import { useScrollKeys } from '@/hooks/useScrollKeys';
 import { useWide } from '@/hooks/useWidth';
 import { letSettle } from '@/store/useSettling';
+import { layout } from '@/theme/look';
 
 import { Rail } from './Rail';
 import { TITLES, type ScreenName } from './titles';
@@ -51,7 +52,7 @@ export function Frame({ state, navigation, children }: Props): ReactElement {
   }, [top]);
 
   return (
-    <View style={styles.frame}>
+    <View style={layout.columns}>
       {wide && screen !== 'Run' && (
         <Rail open={screen} topKey={topKey} navigation={navigation} />
       )}
@@ -62,7 +63,6 @@ export function Frame({ state, navigation, children }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, flexDirection: 'row' },
   // The shut drawer lies to the left, where it would cover the rail.
   screens: { flex: 1, overflow: 'hidden' },
 });

@@ -13,6 +13,7 @@ import { isRecent, lastBackupAt } from '@/services/backup/lastBackup';
 import { TOPICS } from '@/services/queryClient';
 import { deviceRows, history } from '@/services/storage/device';
 import { deviceStore, type Risk } from '@/services/storage/deviceStore';
+import { prefixOf } from '@/services/storage/keys';
 import { tryStorage } from '@/services/storage/room';
 import type { Loaded } from '@/services/storage/rows';
 import { useSettings } from '@/store/useSettings';
@@ -54,20 +55,13 @@ export function useBestIsRead(): boolean {
 export const useGroupSummaries = (): UseQueryResult<GroupSummary[]> =>
   useStored(['summaries'], () => history.summaries());
 
-const indexKey = (group: GroupRef): unknown[] => [
-  'index',
-  group.algoVersion,
-  group.setupSignature,
-];
-
 export const useGroupIndex = (group: GroupRef): UseQueryResult<GroupIndex> =>
-  useStored(indexKey(group), () => history.index(group));
+  useStored([prefixOf('run', group)], () => history.index(group));
 
 export const useInsights = (group: GroupRef): UseQueryResult<Insights> =>
-  useStored(['insights', indexKey(group)], async () => {
-    const runs = await history.latestRuns(group, STUDIED_RUNS);
-    return insightsFrom(runs);
-  });
+  useStored(['insights', prefixOf('run', group)], () =>
+    history.latestRuns(group, STUDIED_RUNS).then(insightsFrom),
+  );
 
 export const useStoredRun = (run: RunRef): UseQueryResult<Loaded<Run>> =>
   useStored(['run', run.id], () => history.load(run));

@@ -67,6 +67,7 @@ export const lettering = StyleSheet.create({
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
+  columns: { flex: 1, flexDirection: 'row' },
   row: { flexDirection: 'row', alignItems: 'center', gap: space(2) },
   /** Wraps rather than clips when text is large. */
   spread: {

@@ -1,6 +1,6 @@
 import { DrawerActions } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Page } from '@/components/common/Page';
 import { RoundButton } from '@/components/common/RoundButton';
@@ -71,7 +71,7 @@ export function HomeScreen(): ReactElement {
         </>
       }
     >
-      <View style={styles.columns}>
+      <View style={layout.columns}>
         {wide && (
           <View style={layout.fill}>
             {later ? <later.ExerciseList /> : <AwaitingScreens />}
@@ -100,7 +100,3 @@ export function HomeScreen(): ReactElement {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  columns: { flex: 1, flexDirection: 'row' },
-});

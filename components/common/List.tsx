@@ -44,7 +44,7 @@ export function List<Row>({ aside, above, ...rest }: Props<Row>): ReactElement {
   return (
     <View
       style={[
-        styles.columns,
+        layout.columns,
         !split && (rest.numColumns ?? 1) === 1 && layout.column,
       ]}
     >
@@ -84,6 +84,5 @@ export function List<Row>({ aside, above, ...rest }: Props<Row>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  columns: { flex: 1, flexDirection: 'row' },
   above: { paddingBottom: space(3) },
 });

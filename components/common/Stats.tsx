@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { space } from '@/theme/look';
+import { layout } from '@/theme/look';
 
 import { Words } from './Words';
 
@@ -12,7 +12,7 @@ interface Props {
 /** A few large figures in a row, each over its label. */
 export function Stats({ stats }: Props): ReactElement {
   return (
-    <View style={styles.row}>
+    <View style={layout.wrap}>
       {stats.map(({ label, value }) => (
         <View key={label} accessible style={styles.stat}>
           <Words as="title">{value}</Words>
@@ -26,6 +26,5 @@ export function Stats({ stats }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space(2) },
   stat: { flexGrow: 1, alignItems: 'center' },
 });

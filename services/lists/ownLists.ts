@@ -78,15 +78,6 @@ export class OwnLists {
     return this.files.read(id + FACTS);
   }
 
-  /** Calls that are here already keep their list's name, and take the new facts. */
-  add(
-    name: string,
-    calls: readonly string[],
-    facts?: string,
-  ): Promise<AddedList> {
-    return this.store(name, calls, async () => facts);
-  }
-
   async rename(list: OwnList, name: string): Promise<void> {
     await this.label({ ...list, name });
     this.changed();
@@ -114,17 +105,15 @@ export class OwnLists {
 
   /** Brings a list back from a backup, and replaces nothing that is here. */
   restore({ name, calls, facts }: ListCopy): Promise<AddedList> {
-    return this.store(
-      name,
-      calls.split(' '),
-      async (id) => (await this.factsOf(id)) ?? facts,
-    );
+    return this.add(name, calls.split(' '), facts, { keepFacts: true });
   }
 
-  private async store(
+  /** Calls that are here already keep their list's name, and usually take the new facts. */
+  async add(
     name: string,
     calls: readonly string[],
-    factsFor: (id: string) => Promise<string | undefined>,
+    facts?: string,
+    { keepFacts = false } = {},
   ): Promise<AddedList> {
     const groups = await betweenFrames(groupCalls(calls));
     const text = JSON.stringify(groups);
@@ -132,8 +121,8 @@ export class OwnLists {
     const count = listOfGroups(id, groups).count(DEFAULT_OPTIONS);
     const kept = (await this.all()).find((list) => list.id === id);
     const list = await this.label({ id, name: kept?.name ?? name, count });
-    const facts = await factsFor(id);
-    if (facts) await this.files.write(id + FACTS, facts);
+    if (facts && !(keepFacts && (await this.factsOf(id))))
+      await this.files.write(id + FACTS, facts);
     // A list appears with its calls, so they are written last.
     await this.files.write(id + CALLS, text);
     this.changed();

@@ -1,18 +1,12 @@
-import type { OnAirEvent } from './event';
+import type { LoggedPart } from '@/core/onAir/record';
 
-/** Both texts are in digits where they are numbers, however they were cut. */
-export interface JudgedPart {
-  part: string;
-  sent: string;
-  typed: string;
-  right: boolean;
-}
+import type { OnAirEvent } from './event';
 
 /** Each part's value in an exchange. A part by itself may hold a space. */
 export const valuesIn = (exchange: string, { parts }: OnAirEvent): string[] =>
   parts.length === 1 ? [exchange] : exchange.split(' ');
 
-const rightIn = (judged: JudgedPart[]): number =>
+const rightIn = (judged: LoggedPart[]): number =>
   judged.filter(({ right }) => right).length;
 
 /** Compares a caller's exchange with the one that `readExchange` found. */
@@ -20,9 +14,9 @@ export function judge(
   event: OnAirEvent,
   sentExchange: string,
   typedExchange: string,
-): JudgedPart[] {
+): LoggedPart[] {
   const sentValues = valuesIn(sentExchange, event);
-  const against = (typedValues: string[]): JudgedPart[] =>
+  const against = (typedValues: string[]): LoggedPart[] =>
     event.parts.map((part, i) => {
       const [given = '', value = ''] = [sentValues[i], typedValues[i]];
       const sent = part.valueOf(given) ?? given;
