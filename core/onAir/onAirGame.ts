@@ -187,11 +187,22 @@ function resultOf(
   contact: Contact | undefined,
   nowMs: number,
 ): CallerResult {
-  const { id, state, sendsLeft, award, exchange, ...kept } = caller;
+  // Each checkpoint does this for every caller, and a rest pattern is far slower.
+  const { call, wpm, farnsworthWpm, pitchHz, gainDb, pan, place, seed } =
+    caller;
   const sends = caller.sends.filter((startMs) => startMs <= nowMs);
   const uncopied = contact ? 'missed' : 'notWorked';
   return {
-    ...kept,
+    call,
+    wpm,
+    farnsworthWpm,
+    pitchHz,
+    gainDb,
+    pan,
+    place,
+    seed,
+    slowings: caller.slowings,
+    wrongTexts: caller.wrongTexts,
     sends,
     // A send that was too near to cancel can have logged it a moment ahead.
     copiedAtMs: caller.copiedAtMs && Math.min(caller.copiedAtMs, nowMs),

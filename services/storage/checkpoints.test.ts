@@ -22,7 +22,7 @@ test('a run in which nothing is typed is stored every 3 s, until it stops', asyn
   expect(stored).toEqual([0, 0, 3, 3, 3, 6, 6, 6, 6, 6]);
 });
 
-test('late in an hour, a run is stored twice a minute however much is typed', async () => {
+test('late in an hour, a run is still stored after every entry', async () => {
   vi.useFakeTimers({ now: 3_000_000 });
   const soFar = vi.fn(() =>
     plainRun(1, { ending: 'unfinished', durationSec: Date.now() / 1000 }),
@@ -33,5 +33,5 @@ test('late in an hour, a run is stored twice a minute however much is typed', as
     await vi.advanceTimersByTimeAsync(1000);
   }
   checkpoints.stop();
-  expect(soFar).toHaveBeenCalledTimes(2);
+  expect(soFar).toHaveBeenCalledTimes(1 + 59);
 });

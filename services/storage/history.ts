@@ -21,7 +21,7 @@ import { improves, runIn, type IncomingRun } from './incomingRuns';
 import { prefixOf, refIn, runKey } from './keys';
 import type { Tabs } from './otherTabs';
 import type { RecoveryCopies } from './recoveryCopies';
-import { inBatches, type Loaded, type Rows } from './rows';
+import { inBatches, openRow, rowText, type Loaded, type Rows } from './rows';
 import { packRun } from './runRow';
 
 type Amendment = Partial<Publication & Pick<Run, 'owner' | 'heardBefore'>>;
@@ -40,6 +40,8 @@ const keyOf = (run: RunRef): string => runKey('run', run);
 export class History {
   private readonly catalogue: Catalogue;
   private readonly listeners = new Set<(change: HistoryChange) => void>();
+  /** The row last written as a checkpoint, which is known without being parsed. */
+  private lastCheckpoint: string | undefined;
 
   constructor(
     private readonly rows: Rows,
@@ -61,20 +63,24 @@ export class History {
 
   /** Stores a run as it starts, and again as it ends. */
   async save(run: Run): Promise<void> {
-    this.recoveryCopies?.keep(run);
-    await this.change(() => this.write([{ run, row: packRun(run) }]));
-    if (run.ending !== 'unfinished') this.recoveryCopies?.drop(keyOf(run));
+    const [key, row] = [keyOf(run), packRun(run)];
+    this.recoveryCopies?.keep(key, rowText(key, row));
+    await this.change(() => this.write([{ run, row }]));
+    if (run.ending !== 'unfinished') this.recoveryCopies?.drop(key);
   }
 
   /** Updates a run in progress, but never replaces a finished or deleted one. */
   async checkpoint(run: Run): Promise<void> {
-    this.recoveryCopies?.keep(run);
-    await this.rows.exclusive(() =>
-      this.rows.writeMany(
-        [[keyOf(run), packRun(run)]],
-        ({ value }) => value?.ending === 'unfinished',
-      ),
-    );
+    const key = keyOf(run);
+    const text = rowText(key, packRun(run));
+    this.recoveryCopies?.keep(key, text);
+    const isCheckpoint = (present: string | null): boolean =>
+      present === this.lastCheckpoint ||
+      openRow(key, present).value?.ending === 'unfinished';
+    await this.rows.exclusive(async () => {
+      if (await this.rows.replaceText(key, text, isCheckpoint))
+        this.lastCheckpoint = text;
+    });
   }
 
   /**

@@ -1,9 +1,5 @@
-import type { Run } from '@/core/run';
-
 import { incomingRunIn, type IncomingRun } from './incomingRuns';
-import { runKey } from './keys';
-import { openRow, rowText } from './rows';
-import { packRun } from './runRow';
+import { openRow } from './rows';
 
 const PREFIX = 'spare:';
 
@@ -15,10 +11,9 @@ const PREFIX = 'spare:';
 export class RecoveryCopies {
   constructor(private readonly local: Storage) {}
 
-  keep(run: Run): void {
-    const key = runKey('run', run);
+  keep(key: string, rowText: string): void {
     try {
-      this.local.setItem(PREFIX + key, rowText(key, packRun(run)));
+      this.local.setItem(PREFIX + key, rowText);
     } catch {
       // There is no room for a copy, but the database may still take the run.
     }

@@ -98,6 +98,18 @@ export class Rows {
     return texts.map(([key]) => key);
   }
 
+  /** Replaces a row whole if `when` accepts its present text, and says whether it did. */
+  async replaceText(
+    key: string,
+    text: string,
+    when: (present: string | null) => boolean,
+  ): Promise<boolean> {
+    const [present] = await this.store.multiGet([key]);
+    if (!when(present?.[1] ?? null)) return false;
+    await this.store.multiSet([[key, text]]);
+    return true;
+  }
+
   async remove(keys: string[]): Promise<void> {
     const states = await this.scan(keys, ({ state }) => state);
     const ours = keys.filter(
