@@ -6,7 +6,6 @@ import { FULL_COST, type Cost } from './accounts/passwords';
 import { addAccountRoutes } from './accounts/routes';
 import { addBoardRoutes } from './boards/routes';
 import type { Config } from './config';
-import { engineOf } from './db/open';
 import type { Database } from './db/tables';
 import { addHealthRoute } from './health';
 import { keepHouse } from './housekeeping';
@@ -19,10 +18,22 @@ import { replyNotFound, replyWithError } from './http/errors';
 import { addHeaders } from './http/headers';
 import { loggerOptions } from './http/logging';
 import { serveWebApp } from './http/webApp';
-import { createLimits } from './limits/limits';
 import { addPrivacyPage } from './privacy';
-import { onThisThread, rerunsBy, type Rerunner } from './scores/reruns';
+import {
+  onThisThread,
+  rerunsBy,
+  type Rerunner,
+  type Reruns,
+} from './scores/reruns';
 import { addScoreRoutes } from './scores/routes';
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    db: Database;
+    config: Config;
+    reruns: Reruns;
+  }
+}
 
 export interface AppOptions {
   /** Stays open when the app closes. */
@@ -52,18 +63,19 @@ export async function buildApp({
     logger: loggerOptions(config.LOG_LEVEL, logStream),
     frameworkErrors: replyWithError,
   });
+  app.decorate('db', db);
+  app.decorate('config', config);
+  app.decorate('reruns', rerunsBy(rerunner));
   app.setErrorHandler(replyWithError);
   acceptOnlyJson(app);
-  await addHeaders(app, config.CORS_ORIGIN);
+  await addHeaders(app);
 
-  const limits = await createLimits(app, db, config);
-  addHealthRoute(app, db, engineOf(config), webDir);
-  addPrivacyPage(app, config);
-  addAccountRoutes(app, db, limits, passwordCost);
-  const reruns = rerunsBy(rerunner);
-  addScoreRoutes(app, db, limits, reruns);
-  addBoardRoutes(app, db, reruns);
-  keepHouse(app, db);
+  addHealthRoute(app, webDir);
+  addPrivacyPage(app);
+  addAccountRoutes(app, passwordCost);
+  addScoreRoutes(app);
+  addBoardRoutes(app);
+  keepHouse(app);
 
   if (webDir) await serveWebApp(app, webDir);
   else app.setNotFoundHandler(replyNotFound);

@@ -8,7 +8,6 @@ import type { FastifyInstance } from 'fastify';
 import { findUserByToken } from './accounts/sessions';
 import { listLeaderboard } from './boards/leaderboard';
 import { expectMigrated } from './db/migrate';
-import type { Engine } from './db/migrations/engine';
 import type { Database } from './db/tables';
 import { HttpError } from './http/httpError';
 import { filterSchema } from './scores/queries';
@@ -21,32 +20,18 @@ const HEALTH_WAIT_MS = 2000;
  */
 const PROBE_BYTES = { usual: 8, afterFailure: 256 * 1024 };
 
-async function writeProbe(db: Database, bytes: number): Promise<void> {
+/** It makes the queries that most requests begin with, and then a write. */
+async function tryDatabase(db: Database, bytes: number): Promise<void> {
+  await expectMigrated(db);
+  await findUserByToken(db, '');
+  const bests = filterSchema.parse({ best: 'true' });
+  await listLeaderboard(db, bests, { limit: 1, offset: 0 });
   const filler = randomBytes(bytes).toString('base64');
   await db
     .insertInto('healthProbe')
     .values({ id: 1, filler })
-    .onConflict((conflict) =>
-      conflict
-        .column('id')
-        .doUpdateSet((eb) => ({ filler: eb.ref('excluded.filler') })),
-    )
+    .onConflict((conflict) => conflict.column('id').doUpdateSet({ filler }))
     .execute();
-}
-
-/** It makes the queries that most requests begin with, and then a write. */
-async function tryDatabase(
-  db: Database,
-  engine: Engine,
-  bytes: number,
-): Promise<void> {
-  await expectMigrated(db, engine);
-  await findUserByToken(db, '');
-  await listLeaderboard(db, filterSchema.parse({ best: 'true' }), {
-    limit: 1,
-    offset: 0,
-  });
-  await writeProbe(db, bytes);
 }
 
 async function giveUp(): Promise<never> {
@@ -55,12 +40,7 @@ async function giveUp(): Promise<never> {
 }
 
 /** The server is healthy if its database works, and soon, and it has its page. */
-export function addHealthRoute(
-  app: FastifyInstance,
-  db: Database,
-  engine: Engine,
-  webDir: string | undefined,
-): void {
+export function addHealthRoute(app: FastifyInstance, webDir?: string): void {
   let probeBytes = PROBE_BYTES.usual;
 
   app.addHook('onSend', async (_request, reply) => {
@@ -74,7 +54,7 @@ export function addHealthRoute(
         request.log.error({ err }, 'health check failed');
         throw new HttpError(503, message);
       };
-    await Promise.race([tryDatabase(db, engine, probeBytes), giveUp()]).catch(
+    await Promise.race([tryDatabase(app.db, probeBytes), giveUp()]).catch(
       failWith('The database is unavailable.'),
     );
     probeBytes = PROBE_BYTES.usual;

@@ -45,8 +45,8 @@ const pageFor = (config: Config): string => `<!doctype html>
 </html>
 `;
 
-export function addPrivacyPage(app: FastifyInstance, config: Config): void {
-  const page = pageFor(config);
+export function addPrivacyPage(app: FastifyInstance): void {
+  const page = pageFor(app.config);
   app.get('/privacy', (_request, reply) =>
     reply.type('text/html; charset=utf-8').send(page),
   );

@@ -19,13 +19,9 @@ export async function serve(
   bundle: URL,
 ): Promise<void> {
   const db = await openDatabase(config);
-  const app = await buildApp({
-    db,
-    config,
-    webDir,
-    rerunner: onOwnThread(bundle),
-  });
-  shutDownOnSignal(app, db);
+  const rerunner = onOwnThread(bundle);
+  const app = await buildApp({ db, config, webDir, rerunner });
+  shutDownOnSignal(app);
 
   await app.listen({ host: config.HOST, port: config.PORT });
   const address = addressToOpen(app.server.address() as AddressInfo);

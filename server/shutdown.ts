@@ -1,14 +1,12 @@
 import closeWithGrace from 'close-with-grace';
 import type { FastifyInstance } from 'fastify';
 
-import type { Database } from './db/tables';
-
 const FINISH_REQUESTS_MS = 5000;
 const GIVE_UP_MS = 10_000;
 
 /** Stops listening, finishes the requests under way, and closes the database. */
-export function shutDownOnSignal(app: FastifyInstance, db: Database): void {
-  const { server } = app;
+export function shutDownOnSignal(app: FastifyInstance): void {
+  const { server, db } = app;
 
   // Node keeps alive a connection that was busy when the server closed.
   app.addHook('onResponse', async () => {

@@ -1,6 +1,5 @@
 import type { FastifyRequest } from 'fastify';
 
-import type { Database } from '../db/tables';
 import { HttpError } from '../http/httpError';
 import { findUserByToken } from './sessions';
 import type { User } from './users';
@@ -15,11 +14,8 @@ export function bearerTokenOf(request: FastifyRequest): string {
 }
 
 /** The user who sent the request. Refuses anyone who is not signed in. */
-export async function authenticate(
-  db: Database,
-  request: FastifyRequest,
-): Promise<User> {
-  const user = await findUserByToken(db, bearerTokenOf(request));
+export async function authenticate(request: FastifyRequest): Promise<User> {
+  const user = await findUserByToken(request.server.db, bearerTokenOf(request));
   if (!user) throw unauthorised('You have been signed out. Sign in again.');
   return user;
 }

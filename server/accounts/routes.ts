@@ -13,21 +13,19 @@ import {
   type SignedIn,
 } from '@/core/api/account';
 
-import type { Database } from '../db/tables';
 import { parseOrRefuse, HttpError } from '../http/httpError';
-import type { Limits } from '../limits/limits';
+import { countSignUp, limitGuess } from '../limits/limits';
 import { takingTurns } from '../limits/turns';
 import { authenticate, bearerTokenOf, unauthorised } from './authenticate';
 import type { Cost } from './passwords';
 import { endSession, startSession } from './sessions';
 import {
   createUser,
-  findUser,
+  existenceOf,
   findUserByCredentials,
   removeUser,
   setCallsign,
   setPassword,
-  wasDeleted,
   type User,
 } from './users';
 
@@ -44,12 +42,8 @@ const accountOf = ({ id, callsign }: User): Account => ({
   callsign,
 });
 
-export function addAccountRoutes(
-  app: FastifyInstance,
-  db: Database,
-  limits: Limits,
-  cost: Cost,
-): void {
+export function addAccountRoutes(app: FastifyInstance, cost: Cost): void {
+  const { db } = app;
   const inTurn = takingTurns(HASHES_AT_ONCE, PASSWORD_WAIT_MS);
   const signIn = async (user: User): Promise<SignedIn> => ({
     token: await startSession(db, user.id),
@@ -57,25 +51,14 @@ export function addAccountRoutes(
   });
 
   /** The user whose password this is. A wrong one counts against the limits. */
-  async function judgeGuess(
-    request: FastifyRequest,
-    credentials: Credentials,
-  ): Promise<User | undefined> {
-    await limits.countSignIn(request, credentials.username);
-    const user = await inTurn(request, () =>
-      findUserByCredentials(db, credentials, cost),
-    ).catch(async (error: unknown) => {
-      // The password was never judged, so this was no guess.
-      await limits.forgiveGuess(request, credentials.username);
-      throw error;
-    });
-    if (user) await limits.forgiveGuess(request, credentials.username);
-    return user;
-  }
+  const judgeGuess = (request: FastifyRequest, credentials: Credentials) =>
+    limitGuess(request, credentials.username, () =>
+      inTurn(request, () => findUserByCredentials(db, credentials, cost)),
+    );
 
   app.post('/auth/signup', async (request) => {
     const credentials = parseOrRefuse(signUpSchema, request.body);
-    await limits.countSignUp(request);
+    await countSignUp(request);
     const user = await inTurn(request, () => createUser(db, credentials, cost));
     if (!user) throw new HttpError(409, USERNAME_TAKEN);
     return signIn(user);
@@ -89,29 +72,27 @@ export function addAccountRoutes(
   });
 
   app.post('/auth/signout', async (request, reply) => {
-    await authenticate(db, request);
+    await authenticate(request);
     await endSession(db, bearerTokenOf(request));
     return reply.code(204).send();
   });
 
-  app.get('/me', async (request) => accountOf(await authenticate(db, request)));
+  app.get('/me', async (request) => accountOf(await authenticate(request)));
 
   app.get('/accounts/:userId', async (request): Promise<Existence> => {
     const userId = accountPathSchema.safeParse(request.params).data?.userId;
-    if (!userId) return { exists: false, deleted: false };
-    const exists = (await findUser(db, 'id', userId)) !== undefined;
-    return { exists, deleted: !exists && (await wasDeleted(db, userId)) };
+    return userId ? existenceOf(db, userId) : { exists: false, deleted: false };
   });
 
   app.put('/profile', async (request) => {
-    const user = await authenticate(db, request);
+    const user = await authenticate(request);
     const { callsign } = parseOrRefuse(profileSchema, request.body);
     await setCallsign(db, user.id, callsign);
     return { callsign };
   });
 
   app.put('/me/password', async (request, reply) => {
-    const { id, username } = await authenticate(db, request);
+    const { id, username } = await authenticate(request);
     const { password, newPassword } = parseOrRefuse(
       passwordChangeSchema,
       request.body,
@@ -126,7 +107,7 @@ export function addAccountRoutes(
   });
 
   app.delete('/me', async (request, reply) => {
-    const user = await authenticate(db, request);
+    const user = await authenticate(request);
     await removeUser(db, user.id);
     return reply.code(204).send();
   });

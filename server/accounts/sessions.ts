@@ -28,14 +28,6 @@ export async function startSession(
   return token;
 }
 
-async function renew(db: Database, token: string): Promise<void> {
-  await db
-    .updateTable('sessions')
-    .set({ expiresAt: fromNow(SESSION_LIFETIME_MS) })
-    .where('tokenHash', '=', sha256(token))
-    .execute();
-}
-
 /** Using a token renews it, which costs a write at most once a day. */
 export async function findUserByToken(
   db: Database,
@@ -52,7 +44,12 @@ export async function findUserByToken(
   const { expiresAt, ...user } = found;
   if (expiresAt < fromNow(SESSION_LIFETIME_MS - DAY_MS)) {
     // A full disk must not stop a read, and the next request tries again.
-    await renew(db, token).catch(() => undefined);
+    await db
+      .updateTable('sessions')
+      .set({ expiresAt: fromNow(SESSION_LIFETIME_MS) })
+      .where('tokenHash', '=', sha256(token))
+      .execute()
+      .catch(() => undefined);
   }
   return user;
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Credentials } from '@/core/api/account';
+import type { Credentials, Existence } from '@/core/api/account';
 
 import { deleteFromBoards } from '../boards/upkeep';
 import { emptySqliteLog } from '../db/sqlite';
@@ -123,14 +123,15 @@ export async function removeUser(db: Database, userId: string): Promise<void> {
   await emptySqliteLog(db);
 }
 
-export async function wasDeleted(
+export async function existenceOf(
   db: Database,
   userId: string,
-): Promise<boolean> {
+): Promise<Existence> {
+  if (await findUser(db, 'id', userId)) return { exists: true, deleted: false };
   const record = await db
     .selectFrom('deletedAccounts')
     .select('userId')
     .where('userId', '=', userId)
     .executeTakeFirst();
-  return record !== undefined;
+  return { exists: false, deleted: record !== undefined };
 }

@@ -3,7 +3,8 @@ import { signInSchema, signUpSchema } from '@/core/api/account';
 import { FULL_COST } from '../accounts/passwords';
 import { findUser, removeUser, setPassword } from '../accounts/users';
 import type { Config } from '../config';
-import { withExistingDatabase } from '../db/open';
+import { expectMigrated } from '../db/migrate';
+import { connectExisting } from '../db/open';
 import type { Database } from '../db/tables';
 import { parseOrRefuse } from '../http/httpError';
 import { removeScoreOfAnyone } from '../scores/scores';
@@ -52,8 +53,12 @@ const removeAnyScore: DatabaseCommand = async (db, id) => {
 
 const onDatabase =
   (command: DatabaseCommand): Command =>
-  (config, target) =>
-    withExistingDatabase(config, (db) => command(db, target));
+  async (config, target) => {
+    const db = connectExisting(config);
+    return expectMigrated(db)
+      .then(() => command(db, target))
+      .finally(() => db.destroy());
+  };
 
 const COMMANDS = new Map<string, Command>([
   ['reset-password', onDatabase(resetAccountPassword)],

@@ -4,10 +4,8 @@ import * as z from 'zod';
 import type { Tape } from '@/core/tape/tape';
 
 import { authenticate } from '../accounts/authenticate';
-import type { Database } from '../db/tables';
 import { HttpError, parseOrRefuse } from '../http/httpError';
 import { filterSchema, pageSchema, tapePageSchema } from '../scores/queries';
-import type { Reruns } from '../scores/reruns';
 import { tapeOrRefuse } from '../scores/tapeCode';
 import { findOwnRank, listLeaderboard } from './leaderboard';
 import {
@@ -22,11 +20,8 @@ const tapePathSchema = z.object({ code: z.string() });
 const tapeIn = ({ params }: FastifyRequest): Tape =>
   tapeOrRefuse(parseOrRefuse(tapePathSchema, params).code, 400);
 
-export function addBoardRoutes(
-  app: FastifyInstance,
-  db: Database,
-  reruns: Reruns,
-): void {
+export function addBoardRoutes(app: FastifyInstance): void {
+  const { db, reruns } = app;
   app.get('/scores', async ({ query }) =>
     listLeaderboard(
       db,
@@ -36,7 +31,7 @@ export function addBoardRoutes(
   );
 
   app.get('/me/rank', async (request) => {
-    const user = await authenticate(db, request);
+    const user = await authenticate(request);
     return findOwnRank(db, parseOrRefuse(filterSchema, request.query), user.id);
   });
 
@@ -60,7 +55,7 @@ export function addBoardRoutes(
   });
 
   app.get('/me/tapes/:code', async (request) => {
-    const user = await authenticate(db, request);
+    const user = await authenticate(request);
     return findOwnTape(db, tapeIn(request).code, user.id);
   });
 }

@@ -4,6 +4,7 @@ import { boardTables } from './migrations/boardTables';
 import { deletionsAndHearings } from './migrations/deletionsAndHearings';
 import type { Engine } from './migrations/engine';
 import { firstTables } from './migrations/firstTables';
+import { isSqlite } from './sqlite';
 import type { Database } from './tables';
 
 /** They run in the order of their names. A released one is never changed. */
@@ -13,8 +14,11 @@ export const migrationsFor = (engine: Engine): Record<string, Migration> => ({
   '003-deletions-and-hearings': deletionsAndHearings,
 });
 
+export const MIGRATION_NAMES = Object.keys(migrationsFor('sqlite'));
+
 /** Brings the tables up to date, under a lock and in one transaction. */
-export async function migrate(db: Database, engine: Engine): Promise<void> {
+export async function migrate(db: Database): Promise<void> {
+  const engine = isSqlite(db) ? 'sqlite' : 'postgres';
   // On SQLite, Kysely's migrator neither locks nor opens a transaction.
   if (engine === 'sqlite') await sql`begin immediate`.execute(db);
   const { error } = await new Migrator({
@@ -26,17 +30,14 @@ export async function migrate(db: Database, engine: Engine): Promise<void> {
 }
 
 /** Fails unless the database has exactly this version's migrations. */
-export async function expectMigrated(
-  db: Database,
-  engine: Engine,
-): Promise<void> {
+export async function expectMigrated(db: Database): Promise<void> {
   const tables = await db.introspection.getTables({
     withInternalKyselyTables: true,
   });
   const done = tables.some(({ name }) => name === 'kysely_migration')
     ? (await sql`select name from kysely_migration`.execute(db)).rows.length
     : 0;
-  const known = Object.keys(migrationsFor(engine)).length;
+  const known = MIGRATION_NAMES.length;
   if (done === 0)
     throw new Error('No server has been started on this database.');
   if (done > known)

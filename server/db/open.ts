@@ -3,8 +3,7 @@ import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import type { Config } from '../config';
-import { expectMigrated, migrate } from './migrate';
-import type { Engine } from './migrations/engine';
+import { migrate } from './migrate';
 import { connectPostgres } from './postgres';
 import { connectSqlite } from './sqlite';
 import type { Database } from './tables';
@@ -16,9 +15,6 @@ export async function makeDataDir({ DATA_DIR }: Config): Promise<void> {
   await mkdir(DATA_DIR, { recursive: true, mode: 0o700 });
 }
 
-export const engineOf = ({ DATABASE_URL }: Config): Engine =>
-  DATABASE_URL ? 'postgres' : 'sqlite';
-
 export const connect = (config: Config): Database =>
   config.DATABASE_URL
     ? connectPostgres(config.DATABASE_URL)
@@ -28,25 +24,13 @@ export const connect = (config: Config): Database =>
 export async function openDatabase(config: Config): Promise<Database> {
   if (!config.DATABASE_URL) await makeDataDir(config);
   const db = connect(config);
-  await migrate(db, engineOf(config));
+  await migrate(db);
   return db;
 }
 
-/**
- * Runs a task on a database that is up to date already. It migrates nothing,
- * because an older server may be running on it.
- */
-export async function withExistingDatabase<T>(
-  config: Config,
-  task: (db: Database) => Promise<T>,
-): Promise<T> {
+/** The database as it is. An older server may be running on it, so nothing is migrated. */
+export function connectExisting(config: Config): Database {
   if (!config.DATABASE_URL && !existsSync(sqliteFileOf(config)))
     throw new Error(`There is no file ${sqliteFileOf(config)}.`);
-  const db = connect(config);
-  try {
-    await expectMigrated(db, engineOf(config));
-    return await task(db);
-  } finally {
-    await db.destroy();
-  }
+  return connect(config);
 }

@@ -20,8 +20,10 @@ export function connectSqlite(file: string): Database {
   });
 }
 
+export const isSqlite = (db: Database): boolean =>
+  db.introspection instanceof SqliteIntrospector;
+
 /** SQLite's log holds earlier copies of deleted rows until it is emptied. */
 export async function emptySqliteLog(db: Database): Promise<void> {
-  if (db.introspection instanceof SqliteIntrospector)
-    await sql`pragma wal_checkpoint(truncate)`.execute(db);
+  if (isSqlite(db)) await sql`pragma wal_checkpoint(truncate)`.execute(db);
 }

@@ -4,10 +4,12 @@ import { rm, writeFile } from 'node:fs/promises';
 
 import Sqlite from 'better-sqlite3';
 
-import { migrationsFor } from './migrate';
+import { MIGRATION_NAMES } from './migrate';
 
 /** A copy holds password hashes, so only its owner may read it. */
 export const PRIVATE = 0o600;
+
+const OUR_TABLES = ['kysely_migration', 'users', 'scores'];
 
 /** Opens a database file for one task, without creating or migrating it. */
 export function withSqliteFile(
@@ -29,15 +31,11 @@ function check(connection: Sqlite.Database): void {
   const namesIn = (table: string) =>
     connection.prepare<[], string>(`select name from ${table}`).pluck().all();
   const tables = namesIn('sqlite_schema');
-  if (
-    !['kysely_migration', 'users', 'scores'].every((name) =>
-      tables.includes(name),
-    )
-  ) {
+  if (!OUR_TABLES.every((name) => tables.includes(name))) {
     throw new Error('it is not a database of this server');
   }
-  const known = migrationsFor('sqlite');
-  if (!namesIn('kysely_migration').every((name) => name in known)) {
+  const done = namesIn('kysely_migration');
+  if (!done.every((name) => MIGRATION_NAMES.includes(name))) {
     throw new Error('it was written by a newer version of this server');
   }
 }

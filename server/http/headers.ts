@@ -20,17 +20,14 @@ const CONTENT_POLICY = {
 };
 
 /** The headers of every reply: security, cross-origin access and caching. */
-export async function addHeaders(
-  app: FastifyInstance,
-  corsOrigin: string | undefined,
-): Promise<void> {
+export async function addHeaders(app: FastifyInstance): Promise<void> {
   await app.register(fastifyHelmet, {
     contentSecurityPolicy: { directives: CONTENT_POLICY },
     strictTransportSecurity: { includeSubDomains: false },
   });
-  if (corsOrigin) {
+  if (app.config.CORS_ORIGIN) {
     await app.register(fastifyCors, {
-      origin: [corsOrigin],
+      origin: [app.config.CORS_ORIGIN],
       methods: ['GET', 'POST', 'PUT', 'DELETE'],
       exposedHeaders: ['Retry-After'],
     });

@@ -2,7 +2,7 @@
 // many changes as its argument gives. It ends normally if there are fewer.
 import { readConfig } from '../config';
 import { migrate } from '../db/migrate';
-import { connect, engineOf } from '../db/open';
+import { connect } from '../db/open';
 
 const config = readConfig(process.env);
 let changesLeft = Number(process.argv[2]);
@@ -18,4 +18,4 @@ const db = connect(config).withPlugin({
   },
 });
 
-void migrate(db, engineOf(config)).then(() => db.destroy());
+void migrate(db).then(() => db.destroy());

@@ -49,7 +49,7 @@ const routeOf = ({ method, routeOptions, url }: FastifyRequest): string =>
 
 async function emptyDatabase(): Promise<Database> {
   const db = connectSqlite(':memory:');
-  await migrate(db, 'sqlite');
+  await migrate(db);
   return db;
 }
 
