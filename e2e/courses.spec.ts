@@ -67,7 +67,7 @@ for (const [size, device, course, second] of [
       await tap(app.id('review-next'));
       await expect(app.id('active-count')).toHaveText('1');
       await app.id('stop-run').click();
-      await expect(app.id('review-name')).toHaveText('First lesson');
+      await expect(app.id('setup-name')).toHaveText('First lesson');
       await app.id('go-home').click();
       await expect(app.id('home-exercise')).toHaveText('First lesson');
     });

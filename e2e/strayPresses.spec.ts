@@ -188,7 +188,11 @@ test('a double tap on any button that changes the screen changes no setting', as
         page
           .waitForFunction(`${VIEW} !== '${view}'`, null, { timeout: 700 })
           .then(
-            async () => (afterOneTap = await state()),
+            async () => {
+              // The next step's own change of settings takes a moment to store.
+              await page.waitForTimeout(200);
+              afterOneTap = await state();
+            },
             () => 'This button leaves the screen as it is.',
           );
       await inOneMoment(page, tap, noteChange, () => afterOneTap && tap());
