@@ -1,6 +1,6 @@
 import { CUT_OFF_WITHIN_MS } from '@/constants/rules';
 import { sum } from '@/core/numbers';
-import type { CallerResult, Entry, Outcome } from '@/core/run';
+import type { CallerResult, Entry, MatchKind, Outcome } from '@/core/run';
 import { impairmentSum } from '@/core/settings';
 import { callsTyped } from '@/core/typing/callsTyped';
 
@@ -9,7 +9,6 @@ import { liveCandidates, tapeCandidates, type Candidates } from './candidates';
 import type { CopyRules } from './copyRules';
 import type { Figures, Game, Scenario, Verdict } from './game';
 import type { Hold } from './holds';
-import { matchEntry, type Match } from './matching';
 import { sendAt, type Send } from './send';
 import { Timeline } from './timeline';
 
@@ -70,11 +69,23 @@ export class CopyGame implements Game {
   }
 
   judge(entry: Entry): ReturnType<Game['judge']> {
-    const match = matchEntry(entry.text, this.candidates);
-    return {
-      judged: { ...entry, match: match.kind, call: match.caller?.call ?? null },
-      verdict: this.actOn(match, entry),
-    };
+    const { text, atMs } = entry;
+    const named = this.candidates.named(text);
+    const caller = named ?? this.candidates.near(text);
+    const answer = (match: MatchKind, verdict: Verdict) => ({
+      judged: { ...entry, match, call: caller?.call ?? null },
+      verdict,
+    });
+    if (!named) {
+      if (caller) caller.wrongTexts = [...caller.wrongTexts, text];
+      return answer(caller ? 'near' : 'unknown', { text, kind: 'noMatch' });
+    }
+    if (named.award || !this.candidates.canBeCopied(named)) {
+      const kind = named.award ? 'alreadyCopied' : 'tooLate';
+      return answer(kind, { text, kind });
+    }
+    const points = this.copy(named, atMs);
+    return answer('copied', { text, kind: 'copied', points });
   }
 
   outcome(nowMs: number): Outcome {
@@ -96,20 +107,6 @@ export class CopyGame implements Game {
   private heardAfterSound(laterMs: number): number {
     const soundMs = this.scenario.settings.runLengthSec * 1000;
     return this.timeline.heardAt(soundMs + laterMs);
-  }
-
-  private actOn({ kind, caller }: Match, { atMs, text }: Entry): Verdict {
-    switch (kind) {
-      case 'copied':
-        return { text, kind, points: this.copy(caller, atMs) };
-      case 'near':
-        caller.wrongTexts = [...caller.wrongTexts, text];
-        return { text, kind: 'noMatch' };
-      case 'unknown':
-        return { text, kind: 'noMatch' };
-      default:
-        return { text, kind };
-    }
   }
 
   private copy(caller: Caller, atMs: number): number {

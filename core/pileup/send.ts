@@ -80,17 +80,7 @@ export function textBegunBy(send: Send, ms: number): string {
 export const isOwn = ({ station }: Send): boolean =>
   station.place === OWN_PLACE;
 
-/** Typed so that a field added to a station cannot be left out here. */
-const STATION_FIELDS = Object.keys({
-  call: true,
-  wpm: true,
-  farnsworthWpm: true,
-  pitchHz: true,
-  gainDb: true,
-  pan: true,
-  place: true,
-  seed: true,
-} satisfies Record<keyof Station, true>) as (keyof Station)[];
+const STATION_FIELDS = Object.keys(ownStation(0)) as (keyof Station)[];
 
 /** An entry can change any of a queued send, such as its speed in a Ladder. */
 export const isSameSend = (a: Send, b: Send): boolean =>
