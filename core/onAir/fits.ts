@@ -2,6 +2,9 @@ import { distance } from 'fastest-levenshtein';
 
 import { NEAR_MISS_DISTANCE } from '@/constants/rules';
 
+import type { Order } from './intent';
+import type { OnAirCaller, OnAirScenario } from './pile';
+
 /**
  * The callers who take a whole or partial call to be meant for them. An exact
  * call fits its owner alone. Otherwise it fits every call that contains it,
@@ -32,3 +35,23 @@ export const whoTakes = <Caller extends { call: string }>(
   call: string,
   callers: readonly Caller[],
 ): Caller[] => (callers.length === 1 ? [...callers] : whoFits(call, callers));
+
+/** Whom a message is for, given those who took your call. With nobody, it is for anyone. */
+export function addresseesOf(
+  order: Order,
+  takers: OnAirCaller[],
+  callers: OnAirCaller[],
+  { rules }: OnAirScenario,
+): OnAirCaller[] {
+  if (order.to === 'work') return whoTakes(order.call, callers);
+  if (order.to !== 'askPartial') return takers;
+  if (takers.length > 0) {
+    const chosen = whoFits(order.partial, takers);
+    return chosen.length > 0 ? chosen : takers;
+  }
+  // `P2P?` is for those who add that to their calls.
+  const asked = callers.filter(
+    ({ exchange }) => `${rules.afterCall?.(exchange)}?` === order.partial,
+  );
+  return asked.length > 0 ? asked : whoFits(order.partial, callers);
+}

@@ -2,24 +2,10 @@ import type { Verdict } from '@/core/pileup/game';
 
 import type { OnAirEvent } from './events/event';
 import { judge } from './events/judging';
-import { isQuestion, type Order } from './intent';
+import { isQuestion } from './intent';
+import type { TimedMessage } from './outbox';
 import type { OnAirCaller } from './pile';
 import { exchangeIn, type Contact, type OnAirRecord } from './record';
-
-/** What one of your messages was about. A CQ is about no contact. */
-export interface Topic {
-  /** The line of the log that was next to be written. */
-  line: number;
-  /** The stations that it was meant for. With none, it was meant for anyone. */
-  calls: readonly string[];
-}
-
-interface SentMessage {
-  text: string;
-  startMs: number;
-  topic: Topic | null;
-  order: Order | null;
-}
 
 type Line = Omit<Contact, 'repeatsAsked'>;
 
@@ -91,7 +77,7 @@ export class Logbook {
   }
 
   /** The log, with each of these messages of yours in the contact that it was about. */
-  recordWith(messages: readonly SentMessage[]): OnAirRecord {
+  recordWith(messages: readonly TimedMessage[]): OnAirRecord {
     const contacts = this.lines.map((line) => ({ ...line, repeatsAsked: 0 }));
     const own = messages.map(({ text, startMs, topic, order }) => {
       const contact = topic && contacts[topic.line];

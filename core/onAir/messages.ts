@@ -8,19 +8,12 @@ import type { OnAirCaller, OnAirScenario } from './pile';
 export const ownCallOf = (chosen: string, callsign?: string | null): string =>
   chosen === SETTINGS.ownCall.initial ? (callsign ?? chosen) : chosen;
 
-/** What your message depends on, besides what you entered. */
-interface ContactState {
-  /** The whole call that you last sent, unless you have turned from it. */
-  called: string | null;
-  /** How many contacts are in your log. */
-  logged: number;
-  callers: readonly OnAirCaller[];
-}
-
-/** What your station sends. */
+/** What your station sends, with `logged` contacts in your log and `called` as the call in hand. */
 export function yourMessage(
   order: Order,
-  { called, logged, callers }: ContactState,
+  called: string | null,
+  logged: number,
+  callers: readonly OnAirCaller[],
   scenario: OnAirScenario,
 ): string {
   switch (order.to) {

@@ -8,7 +8,6 @@ import {
 } from '@/core/pileup/send';
 
 import { namesSomeone, type Order } from './intent';
-import type { Topic } from './logbook';
 
 /**
  * Your message begins this long after Enter. A character that begins sooner is
@@ -21,10 +20,16 @@ export interface Message {
   soonestMs: number;
   /** What callers act on when it ends. One that was cut short has none. */
   order: Order | null;
-  topic: Topic | null;
+  /** What it was about. A CQ is about no contact. */
+  topic: {
+    /** The line of the log that was next to be written. */
+    line: number;
+    /** The stations that it was meant for. With none, it was meant for anyone. */
+    calls: readonly string[];
+  } | null;
 }
 
-type TimedMessage = Message & Send;
+export type TimedMessage = Message & Send;
 
 /** Your transmitter. Its messages go in turn, a word gap apart. */
 export class Outbox {

@@ -3,7 +3,7 @@ import { wordGapMs } from '@/core/morse/timing';
 import { OWN_PLACE, ownStation, sendOf, type Send } from '@/core/pileup/send';
 
 import { callerMessage, signsOff, type Saying } from './events/phrases';
-import { whoFits, whoTakes } from './fits';
+import { addresseesOf, whoFits, whoTakes } from './fits';
 import { isQuestion, type LogOrder, type Order } from './intent';
 import { Logbook } from './logbook';
 import { decide, NO_ANSWER, slowDown, type Cue } from './manners';
@@ -16,8 +16,10 @@ import { Schedule, type Due, type DueMove } from './schedule';
 const REPEATS_IN_SILENCE = 3;
 /** One who calls over an exchange makes up its mind this long before the end. */
 const BARGES_WITHIN_MS = 800;
+/** With nothing to type, a contact logs itself as this. */
+const CALL_ONLY: LogOrder = { to: 'log', call: null, exchange: '' };
 
-/** A whole call that went out. Forks share it, so it is only ever replaced. */
+/** A whole call that went out. Forks share its lists, so those are only ever replaced. */
 interface Attempt {
   typedCall: string;
   /** The calls of those who took it for theirs. It is seldom more than one. */
@@ -70,7 +72,7 @@ export class Traffic {
       pile.fork(),
       schedule.fork(),
       logbook.fork(),
-      attempt,
+      attempt && { ...attempt },
       waiting,
       parted && { ...parted },
     );
@@ -96,12 +98,8 @@ export class Traffic {
   }
 
   messageFor(order: Order): string {
-    const state = {
-      called: this.called,
-      logged: this.logbook.logged,
-      callers: this.pile.callers,
-    };
-    return yourMessage(order, state, this.scenario);
+    const { called, logbook, pile, scenario } = this;
+    return yourMessage(order, called, logbook.logged, pile.callers, scenario);
   }
 
   advanceTo(nowMs: number): void {
@@ -154,31 +152,13 @@ export class Traffic {
   }
 
   private say(order: Order, soonestMs: number): void {
+    const { takers, pile, scenario } = this;
     const line = this.logbook.lines.length;
-    const calls = this.addresseesOf(order).map(({ call }) => call);
+    const addressees = addresseesOf(order, takers, pile.callers, scenario);
+    const calls = addressees.map(({ call }) => call);
     const topic = order.to === 'callCq' ? null : { line, calls };
     const text = this.messageFor(order);
     this.schedule.outbox.send({ text, soonestMs, order, topic });
-  }
-
-  /** Whom a message is for. With nobody, it is for whoever is there. */
-  private addresseesOf(order: Order): OnAirCaller[] {
-    const { takers, pile } = this;
-    if (order.to === 'work') return whoTakes(order.call, pile.callers);
-    if (order.to !== 'askPartial') return takers;
-    if (takers.length === 0) return this.whoAnswers(order.partial);
-    const chosen = whoFits(order.partial, takers);
-    return chosen.length > 0 ? chosen : takers;
-  }
-
-  /** `P2P?` is for those who add that to their calls. */
-  private whoAnswers(partial: string): OnAirCaller[] {
-    const { callers } = this.pile;
-    const { afterCall } = this.scenario.rules;
-    const asked = callers.filter(
-      ({ exchange }) => `${afterCall?.(exchange)}?` === partial,
-    );
-    return asked.length > 0 ? asked : whoFits(partial, callers);
   }
 
   private log(order: LogOrder, atMs: number, closeFromMs: number): void {
@@ -229,14 +209,14 @@ export class Traffic {
     if (!isQuestion(order)) this.attempt = null;
     else if (this.attempt?.takers.length === 0) this.goUnanswered();
 
-    const addressees = this.addresseesOf(order);
     const { callers } = this.pile;
+    const addressees = addresseesOf(order, this.takers, callers, this.scenario);
     if (order.to === 'askSlower') {
       (this.attempt ? addressees : callers).forEach((it) => slowDown(it, atMs));
     }
     if (this.attempt) {
-      const takers = addressees.map(({ call }) => call);
-      this.attempt = { ...this.attempt, takers, silences: 0 };
+      this.attempt.takers = addressees.map(({ call }) => call);
+      this.attempt.silences = 0;
       addressees.forEach((caller) => this.askToAnswer(caller, atMs));
     } else if (order.to === 'askPartial') {
       for (const caller of callers) {
@@ -330,18 +310,11 @@ export class Traffic {
 
   private answer({ station, startMs, endMs }: Send, does: Saying): void {
     const attempt = this.attempt!;
-    this.attempt = {
-      ...attempt,
-      answered: Array.from(new Set([...attempt.answered, station.call])),
-      answerEndMs: Math.max(attempt.answerEndMs, Math.ceil(endMs)),
-    };
+    attempt.answered = [...attempt.answered, station.call];
+    attempt.answerEndMs = Math.max(attempt.answerEndMs, Math.ceil(endMs));
     if (does !== 'confirm') return;
     if (this.scenario.rules.parts.length === 0)
-      this.log(
-        { to: 'log', call: null, exchange: '' },
-        startMs,
-        this.gapAfter(endMs),
-      );
+      this.log(CALL_ONLY, startMs, this.gapAfter(endMs));
     const sending = this.schedule
       .sounding(startMs)
       .map((it) => it.station.place);
@@ -355,8 +328,7 @@ export class Traffic {
   /** The others keep quiet until a station being worked has repeated in vain. */
   private fallSilent(atMs: number): void {
     const { attempt } = this;
-    this.attempt = attempt && { ...attempt, silences: attempt.silences + 1 };
-    if (attempt && attempt.silences < REPEATS_IN_SILENCE) {
+    if (attempt && attempt.silences++ < REPEATS_IN_SILENCE) {
       for (const caller of this.takers) {
         const exact = caller.call === attempt.typedCall;
         this.cue(caller, exact ? 'unconfirmed' : 'uncorrected', atMs);
