@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { controlsOf } from '@/components/kinds/controlsOf';
@@ -9,6 +9,7 @@ import { space, THUMB, tint } from '@/theme/look';
 import { BandLabels, PITCH_LABELS, Rulings } from './BandGrid';
 import { BandMarks } from './BandMarks';
 import { INSET } from './bandScale';
+import { SELF_CONTAINED } from './selfContained';
 
 /** A lower picture has no room for words, and has smaller marks. */
 const LABELLED_FROM = 140;
@@ -54,12 +55,10 @@ const styles = StyleSheet.create({
   room: { flex: 1, marginHorizontal: space(3) },
   pressable: { minHeight: THUMB + 2 },
   card: {
-    ...StyleSheet.absoluteFill,
+    ...SELF_CONTAINED,
     padding: 0,
     overflow: 'hidden',
     backgroundColor: tint.sunken,
-    // A browser then lays out nothing else when a mark comes or goes.
-    ...Platform.select<object>({ web: { contain: 'strict' } }),
   },
   band: { ...StyleSheet.absoluteFill, left: INSET, right: INSET },
   sides: { flex: 1, marginVertical: space(2) },

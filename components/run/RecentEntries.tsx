@@ -9,6 +9,8 @@ import { kindText } from '@/i18n/format';
 import { useRun, type NumberedVerdict } from '@/store/useRun';
 import { layout } from '@/theme/look';
 
+import { useRunLater } from './useRunLater';
+
 const LINE = 26;
 const SIZED = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
 
@@ -71,7 +73,8 @@ export function RecentEntries({ setup, low, logShown }: Props): ReactElement {
   const untold = verdicts.length === 0 && !controlsOf(setup).FieldLine;
   const firstHint = setup.callers > 1 && !low ? 'pickOne' : 'hint';
   const hint = soundOver ? 'tapeOver' : untold && firstHint;
-  const earlier = !hint && !low && !logShown && verdicts.at(-2);
+  const before = useRunLater((state) => state.verdicts.at(-2));
+  const earlier = !hint && !low && !logShown && before;
   return (
     <View style={[layout.fill, !low && styles.entries]}>
       {hint && (
@@ -97,7 +100,7 @@ export function RecentEntries({ setup, low, logShown }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   // On a page that is zoomed in, they go under the score.
-  entries: { minWidth: 136 },
+  entries: { minWidth: 136, minHeight: 2 * LINE, justifyContent: 'flex-end' },
   hint: { textAlign: 'right' },
   call: { flexShrink: 1, fontSize: 16, letterSpacing: 0 },
   line: { maxHeight: LINE, justifyContent: 'flex-end' },

@@ -20,6 +20,7 @@ import { CallField, type FieldHandle } from './CallField';
 import { LowHeader, RunHeader } from './RunHeader';
 import { RunLog } from './RunLog';
 import { ScoreCard } from './ScoreCard';
+import { SELF_CONTAINED } from './selfContained';
 import { Shake } from './VerdictEffects';
 
 /** The height that the header, the card and the field need. */
@@ -49,7 +50,7 @@ export function RunInProgress({ start }: { start: RunStart }): ReactElement {
   const low = room !== 'ample';
   const card = <ScoreCard start={start} low={low} logShown={logShown} />;
   return (
-    <View style={layout.fill} {...KEEPS_FOCUS}>
+    <View style={SELF_CONTAINED} {...KEEPS_FOCUS}>
       <Column clearsBottom={!useKeyboardShown()} wide={logShown || beside}>
         <View
           style={[styles.row, logShown && styles.desk]}

@@ -6,8 +6,10 @@ import { Words } from '@/components/common/Words';
 import type { RunSettings } from '@/core/settings';
 import { t } from '@/i18n';
 import { clockText, kindText } from '@/i18n/format';
-import { useRun, type NumberedVerdict } from '@/store/useRun';
+import type { NumberedVerdict } from '@/store/useRun';
 import { layout, space, tint } from '@/theme/look';
+
+import { useRunLater } from './useRunLater';
 
 interface LineProps {
   verdict: NumberedVerdict;
@@ -32,7 +34,7 @@ const Line = memo(function Line({ verdict, setup }: LineProps): ReactElement {
 
 /** The run's log, the latest line first, for a window with room beside the field. */
 export function RunLog({ setup }: { setup: RunSettings }): ReactElement {
-  const verdicts = useRun((state) => state.verdicts);
+  const verdicts = useRunLater((state) => state.verdicts);
   return (
     <Card style={styles.card}>
       <Words as="label" tone="muted">

@@ -15,6 +15,7 @@ import { useRun } from '@/store/useRun';
 import { layout, space, tint } from '@/theme/look';
 
 import { RecentEntries } from './RecentEntries';
+import { useRunLater } from './useRunLater';
 import { Flash, GoldFlash } from './VerdictEffects';
 
 const SIZED = { maxFontSizeMultiplier: 1.3 };
@@ -37,10 +38,10 @@ function Aims({
   setup: RunSettings;
   best: string;
 }): ReactElement {
-  const aim = useRun(({ readout }) => kindText(setup, 'aim', readout));
+  const readout = useRunLater((state) => state.readout);
   return (
     <Words as="caption" tone="secondary" testID="run-aims" {...SIZED}>
-      {dotted(aim, best)}
+      {dotted(kindText(setup, 'aim', readout), best)}
     </Words>
   );
 }
@@ -53,7 +54,7 @@ function WayToMark({
   setup: RunSettings;
   mark: number;
 }): ReactElement {
-  const count = useRun((state) => state.copies);
+  const count = useRunLater((state) => state.copies);
   const reached = count >= mark;
   return (
     <View style={[layout.row, styles.mark]}>

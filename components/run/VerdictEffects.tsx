@@ -5,6 +5,7 @@ import { useRun } from '@/store/useRun';
 import { tint } from '@/theme/look';
 
 import { FadingOut, Shaking } from './Motion';
+import { useRunLater } from './useRunLater';
 
 const FLASH_MS = 450;
 const GOLD_MS = 2000;
@@ -12,7 +13,7 @@ const SHAKE = { offsets: [-9, 9, -6, 6, 0], stepMs: 50 };
 
 /** Washes its card green at an entry with a copy in it, and red at any other. */
 export function Flash(): ReactElement | null {
-  const entry = useRun((state) => state.latestEntry);
+  const entry = useRunLater((state) => state.latestEntry);
   if (!entry) return null;
   const wash = entry.copied ? styles.right : styles.wrong;
   return (
@@ -20,16 +21,14 @@ export function Flash(): ReactElement | null {
       key={entry.serial}
       ms={FLASH_MS}
       testID="flash"
-      style={[StyleSheet.absoluteFill, wash]}
+      style={[styles.cover, wash]}
     />
   );
 }
 
 /** Washes its card gold as it appears. */
 export function GoldFlash(): ReactElement {
-  return (
-    <FadingOut ms={GOLD_MS} style={[StyleSheet.absoluteFill, styles.gold]} />
-  );
+  return <FadingOut ms={GOLD_MS} style={[styles.cover, styles.gold]} />;
 }
 
 /** Shakes at an entry with a miss in it, unless the system asks for reduced motion. */
@@ -45,6 +44,7 @@ export function Shake({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  cover: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   right: { backgroundColor: tint.rightWash },
   gold: { backgroundColor: tint.goldEdge },
   wrong: { backgroundColor: tint.wrongWash },
