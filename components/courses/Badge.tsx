@@ -1,8 +1,7 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/common/Icon';
-import { Ring } from '@/components/common/Ring';
 import { corner, halo, layout, tint } from '@/theme/look';
 
 interface Props {
@@ -11,8 +10,8 @@ interface Props {
   passed?: boolean;
   /** It is the one to play now. */
   lit?: boolean;
-  /** How much of its mark has been reached, from 0 to 1. */
-  share?: number;
+  /** A ring for the way to its mark. It is passed in, to keep SVG out of Home's first load. */
+  children?: ReactNode;
 }
 
 /** A step as a disc: solid gold when passed, ringed in cyan when next, and otherwise grey. */
@@ -21,7 +20,7 @@ export function Badge({
   size,
   passed,
   lit,
-  share = 0,
+  children,
 }: Props): ReactElement {
   const box = { width: size, height: size };
   return (
@@ -42,7 +41,7 @@ export function Badge({
           size={Math.round(size / 2)}
         />
       </View>
-      {!passed && <Ring size={size} share={share} gold />}
+      {!passed && children}
     </View>
   );
 }

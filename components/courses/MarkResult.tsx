@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, cardStyles } from '@/components/common/Card';
+import { Ring } from '@/components/common/Ring';
 import { Words } from '@/components/common/Words';
 import { FadingOut } from '@/components/run/Motion';
 import { stepOf } from '@/core/courses/courses';
@@ -20,6 +21,7 @@ import { iconOf } from './exerciseIcons';
 import { markText } from './markText';
 import { useCourseRecord } from './useCourseRecord';
 
+const BADGE_SIZE = 48;
 const FLASH_MS = 1400;
 
 /** Whether a run of a step reached its mark. A run that was cut short is not judged. */
@@ -61,11 +63,12 @@ export function MarkResult({ run }: { run: Run }): ReactElement | null {
       {!cramped && (
         <Badge
           icon={passed ? 'checkmark' : iconOf(builtIn(step.id))}
-          size={48}
+          size={BADGE_SIZE}
           passed={passed}
           lit={passed}
-          share={good / step.mark}
-        />
+        >
+          <Ring size={BADGE_SIZE} share={good / step.mark} gold />
+        </Badge>
       )}
       <View accessible style={layout.fill}>
         <Words as="heading" tone={reached ? 'gold' : 'text'}>

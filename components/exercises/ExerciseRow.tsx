@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
+import { Ring } from '@/components/common/Ring';
 import { Tap, type TapProps } from '@/components/common/Tap';
 import { Words } from '@/components/common/Words';
 import { Badge } from '@/components/courses/Badge';
@@ -76,8 +77,13 @@ export function ExerciseRow({
               size={BADGE_SIZE}
               passed={passed}
               lit={step ? isNext : chosen}
-              share={step && (counts[step.id] ?? 0) / step.mark}
-            />
+            >
+              <Ring
+                size={BADGE_SIZE}
+                share={step ? (counts[step.id] ?? 0) / step.mark : 0}
+                gold
+              />
+            </Badge>
             {pathFrom(0)}
           </View>
         )}
