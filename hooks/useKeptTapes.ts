@@ -7,11 +7,11 @@ import { readAgain, TOPICS } from '@/services/queryClient';
 import { deviceRows } from '@/services/storage/device';
 import { KeptTapes, type KeptTape } from '@/services/storage/keptTapes';
 
-const keptTapes = new KeptTapes(deviceRows);
+export const keptTapes = new KeptTapes(deviceRows, () =>
+  readAgain(TOPICS.keptTapes),
+);
 
 const ALL = { queryKey: TOPICS.keptTapes, queryFn: () => keptTapes.all() };
-
-const showChange = (): Promise<void> => readAgain(TOPICS.keptTapes);
 
 export const useKeptTapes = (): KeptTape[] | undefined => useQuery(ALL).data;
 
@@ -30,18 +30,7 @@ export function useKeptName({ code, daily }: Tape, linked?: string): string {
     // Today's tapes have a list of their own.
     if (day === dayOf(new Date())) return;
     // The tape plays all the same, and Home tells of storage's faults.
-    keptTapes.keep(code, name).then(showChange, () => undefined);
+    keptTapes.keep(code, name).catch(() => undefined);
   }, [code, day, name]);
   return useGivenNames()(code) || name;
 }
-
-export const renameTape = (code: string, name: string): Promise<void> =>
-  keptTapes.rename(code, name).then(showChange);
-
-export const unlistTape = (code: string): Promise<void> =>
-  keptTapes.unlist(code).then(showChange);
-
-export const dismissReminder = (
-  code: string,
-  operator: string | null,
-): Promise<void> => keptTapes.dismissReminder(code, operator).then(showChange);

@@ -1,7 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { CODE_PROBLEMS, readTapeCode } from '@/core/tape/readCode';
-import { isFutureTape, type Tape } from '@/core/tape/tape';
+import type { Tape } from '@/core/tape/tape';
 import { hasServer } from '@/services/api/server';
 import { notHandedIn, type NotHandedIn } from '@/services/game/notHandedIn';
 import { countCalls, historyOf, type TapeHistory } from '@/services/game/tapes';
@@ -11,16 +10,6 @@ import { useOperator } from '@/store/useAccount';
 
 import { useStored } from './historyQueries';
 import { useKeptTapes } from './useKeptTapes';
-
-/** The tape behind a code or link, or why it cannot be played today. */
-export function playableTape(
-  pasted: string,
-): { tape: Tape; problem?: undefined } | { tape?: undefined; problem: string } {
-  const { tape, problem } = readTapeCode(pasted);
-  if (!tape) return { problem: CODE_PROBLEMS[problem] };
-  if (isFutureTape(tape, new Date())) return { problem: CODE_PROBLEMS.future };
-  return { tape };
-}
 
 export function useTapeHistory(tape: Tape): UseQueryResult<TapeHistory> {
   const operator = useOperator();

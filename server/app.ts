@@ -14,7 +14,7 @@ import {
   MAX_BODY_BYTES,
   REQUEST_TIMEOUT_MS,
 } from './http/bodies';
-import { replyNotFound, replyWithError } from './http/errors';
+import { refuseAsNotFound, replyWithError } from './http/errors';
 import { addHeaders } from './http/headers';
 import { loggerOptions } from './http/logging';
 import { serveWebApp } from './http/webApp';
@@ -78,6 +78,6 @@ export async function buildApp({
   keepHouse(app);
 
   if (webDir) await serveWebApp(app, webDir);
-  else app.setNotFoundHandler(replyNotFound);
+  else app.setNotFoundHandler(refuseAsNotFound);
   return app;
 }

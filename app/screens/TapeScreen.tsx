@@ -7,10 +7,11 @@ import { StartButton } from '@/components/common/StartButton';
 import { CodeForm } from '@/components/tape/CodeForm';
 import { TapeCard } from '@/components/tape/TapeCard';
 import { tapePlan } from '@/core/kinds/tape';
+import { playableTape } from '@/core/tape/readCode';
 import type { Tape } from '@/core/tape/tape';
 import type { ScreenProps } from '@/hooks/routes';
 import { useKeptName } from '@/hooks/useKeptTapes';
-import { playableTape, useTapeHistory } from '@/hooks/useTape';
+import { useTapeHistory } from '@/hooks/useTape';
 import { t } from '@/i18n';
 
 import { AwaitingScreens, useLaterScreens } from '../later';
@@ -55,7 +56,7 @@ export function TapeScreen({
   route,
   navigation,
 }: ScreenProps<'Tape'>): ReactElement {
-  const { tape, problem } = playableTape(route.params.code);
+  const { tape, problem } = playableTape(route.params.code, new Date());
   if (tape)
     return (
       <TapePage

@@ -17,7 +17,7 @@ import { TodaysTapes } from '@/components/tape/TodaysTapes';
 import { readTapeCode } from '@/core/tape/readCode';
 import type { Tape } from '@/core/tape/tape';
 import { useStack } from '@/hooks/routes';
-import { unlistTape, useKeptTapes } from '@/hooks/useKeptTapes';
+import { keptTapes, useKeptTapes } from '@/hooks/useKeptTapes';
 import { t } from '@/i18n';
 import { layout } from '@/theme/look';
 
@@ -76,7 +76,7 @@ export function TapesScreen(): ReactElement {
           title={removeText(doomed)}
           body={t('tape.kept.removeBody')}
           confirmLabel={t('tape.kept.removeIt')}
-          onConfirm={() => unlistTape(doomed.tape.code)}
+          onConfirm={() => keptTapes.unlist(doomed.tape.code)}
           onClose={() => setDoomed(null)}
         />
       )}

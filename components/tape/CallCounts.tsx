@@ -9,7 +9,7 @@ import { Sheet } from '@/components/common/Sheet';
 import { Spinner } from '@/components/common/Waiting';
 import { Words } from '@/components/common/Words';
 import { FEWEST_TO_COUNT } from '@/core/api/tapes';
-import { useTapeCopies } from '@/hooks/useTapeBoard';
+import { useTapeCopies } from '@/hooks/useScores';
 import { t } from '@/i18n';
 import { layout } from '@/theme/look';
 

@@ -4,7 +4,7 @@ import { Card } from '@/components/common/Card';
 import { Field } from '@/components/common/Field';
 import { Pill } from '@/components/common/Pill';
 import { nameIn } from '@/core/tape/name';
-import { playableTape } from '@/hooks/useTape';
+import { playableTape } from '@/core/tape/readCode';
 import { t } from '@/i18n';
 
 import { tapeLink, type TapeLink } from './tapeLink';
@@ -20,7 +20,7 @@ export function CodeForm({ initial = '', onOpen }: Props): ReactElement {
   const [error, setError] = useState<string>();
 
   function open(): void {
-    const { tape, problem } = playableTape(typed);
+    const { tape, problem } = playableTape(typed, new Date());
     setError(typed.trim() === '' ? t('tape.empty') : problem);
     if (tape) onOpen(tapeLink(tape.code, nameIn(typed)));
   }

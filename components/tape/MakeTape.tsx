@@ -8,7 +8,7 @@ import { runSettingsOf } from '@/core/kinds';
 import { makeTape } from '@/core/tape/madeCode';
 import { tidyName } from '@/core/tape/name';
 import { useStack } from '@/hooks/routes';
-import { dismissReminder } from '@/hooks/useKeptTapes';
+import { keptTapes } from '@/hooks/useKeptTapes';
 import { t } from '@/i18n';
 import { dotted, kindName, setupDetail, setupTitle } from '@/i18n/format';
 import { newSeed } from '@/services/identity';
@@ -30,7 +30,7 @@ export function MakeTape(): ReactElement {
   function make(): void {
     const { code } = makeTape(settings, newSeed());
     // Its maker may listen to it, but has nobody to hand it in to.
-    dismissReminder(code, operator).catch(() => undefined);
+    keptTapes.dismissReminder(code, operator).catch(() => undefined);
     stack.navigate('Tape', tapeLink(code, tidyName(typed)));
     setTyped('');
   }

@@ -10,7 +10,7 @@ import { Tap } from '@/components/common/Tap';
 import { Words } from '@/components/common/Words';
 import { usePending } from '@/hooks/publishQueries';
 import { useStack } from '@/hooks/routes';
-import { dismissReminder, useGivenNames } from '@/hooks/useKeptTapes';
+import { keptTapes, useGivenNames } from '@/hooks/useKeptTapes';
 import { useNotHandedIn } from '@/hooks/useTape';
 import { t } from '@/i18n';
 import type { NotHandedIn } from '@/services/game/notHandedIn';
@@ -26,7 +26,7 @@ function Reminder({ tape, run, owner }: NotHandedIn): ReactElement {
   const queued = usePending(run);
   const whose = owner ? 'own' : 'guest';
   const { mutate, error } = useMutation({
-    mutationFn: () => dismissReminder(tape.code, operator),
+    mutationFn: () => keptTapes.dismissReminder(tape.code, operator),
   });
   return (
     <>

@@ -7,7 +7,7 @@ import { RoundButton } from '@/components/common/RoundButton';
 import { Sheet } from '@/components/common/Sheet';
 import { tidyName } from '@/core/tape/name';
 import { useStack } from '@/hooks/routes';
-import { renameTape } from '@/hooks/useKeptTapes';
+import { keptTapes } from '@/hooks/useKeptTapes';
 import { t } from '@/i18n';
 
 import { NameField } from './NameField';
@@ -24,7 +24,7 @@ export function RenameTape({
   const [typed, setTyped] = useState<string | null>(null);
   const close = (): void => setTyped(null);
   const { mutate, error } = useMutation({
-    mutationFn: () => renameTape(code, tidyName(typed)),
+    mutationFn: () => keptTapes.rename(code, tidyName(typed)),
     onSuccess() {
       stack.setParams({ name: tidyName(typed) });
       close();

@@ -18,8 +18,12 @@ import {
   type TapeScore,
 } from '@/core/api/tapes';
 import type { Tape } from '@/core/tape/tape';
+import {
+  useBoardHearing,
+  useTapeBoardSize,
+  useTapeScores,
+} from '@/hooks/useScores';
 import { useCallCount } from '@/hooks/useTape';
-import { useTapeBoard } from '@/hooks/useTapeBoard';
 import { useWide } from '@/hooks/useWidth';
 import { t } from '@/i18n';
 import { dotted } from '@/i18n/format';
@@ -30,7 +34,6 @@ import { shareFile } from '@/services/device/files';
 import { CallCounts } from './CallCounts';
 import { OwnResults } from './OwnResults';
 import { SoundCheck } from './SoundCheck';
-import { useBoardHearing } from './useBoardHearing';
 
 interface Props {
   tape: Tape;
@@ -86,10 +89,11 @@ function ExportBoard({ code }: { code: string }): ReactElement {
 
 function ServedBoard({ tape, card, boardFirst }: Props): ReactElement {
   const { code } = tape;
-  const { pages, size, own } = useTapeBoard(code);
+  const pages = useTapeScores(code);
+  const size = useTapeBoardSize(code);
+  const own = useBoardHearing(code, true);
   const calls = useCallCount(tape);
   const isCardLast = !useWide() && boardFirst;
-  useBoardHearing(code);
   return (
     <ScoreList
       // A page that was already open starts again from its top.

@@ -5,19 +5,17 @@ import { Words } from '@/components/common/Words';
 import type { Run } from '@/core/run';
 import { readTapeCode } from '@/core/tape/readCode';
 import { useGivenNames } from '@/hooks/useKeptTapes';
-import { useOwnTape } from '@/hooks/useScores';
+import { useBoardHearing } from '@/hooks/useScores';
 import { t } from '@/i18n';
 import { hasServer } from '@/services/api/server';
 
 import { ShareButton } from './ShareButton';
 import { sharedResultText } from './tapeText';
-import { useBoardHearing } from './useBoardHearing';
 
 /** On a tape's Review: shares the result, or says what can follow an interruption. */
 export function TapeResult({ run }: { run: Run }): ReactElement | null {
   const nameOf = useGivenNames();
-  useBoardHearing(run.setup.tape);
-  const hasRow = !!useOwnTape(run.setup.tape)?.own;
+  const hasRow = !!useBoardHearing(run.setup.tape);
   const { tape } = readTapeCode(run.setup.tape ?? '');
   if (!tape) return null;
   if (run.complete) {

@@ -1,10 +1,9 @@
 import { dailyTape } from './daily';
 import { readMadeCode, type CodeProblem } from './madeCode';
-import { DAILY_SPEEDS, dayOf, type Tape } from './tape';
+import { DAILY_SPEEDS, dayOf, isFutureTape, type Tape } from './tape';
 
-export type CodeReading =
-  | { tape: Tape; problem?: undefined }
-  | { tape?: undefined; problem: CodeProblem };
+export type CodeReading<Problem = CodeProblem> =
+  { tape: Tape; problem?: undefined } | { tape?: undefined; problem: Problem };
 
 /** What the app, the server and `render` say of a code that they cannot play. */
 export const CODE_PROBLEMS: Record<CodeProblem | 'future', string> = {
@@ -50,4 +49,15 @@ export function readTapeCode(pasted: string): CodeReading {
   // A made code starts with a letter, and a daily one with its year.
   const read = /^[A-Z]/.test(code) ? readMadeCode(code) : readDailyCode(code);
   return typeof read === 'string' ? { problem: read } : { tape: read };
+}
+
+/** The tape behind a code or link, or in these words why it cannot be played now. */
+export function playableTape(
+  pasted: string,
+  now: Date,
+  words = CODE_PROBLEMS,
+): CodeReading<string> {
+  const { tape, problem } = readTapeCode(pasted);
+  if (!tape) return { problem: words[problem] };
+  return isFutureTape(tape, now) ? { problem: words.future } : { tape };
 }

@@ -82,23 +82,18 @@ function withoutOwn(
   );
 }
 
-/** This stays true after the score has been deleted. */
-export const hasHandedIn = async (
-  db: Database,
-  tape: string,
-  userId: string,
-): Promise<boolean> =>
-  (await countRows(
-    db.selectFrom('publishedRuns').where((eb) => eb.and({ userId, tape })),
-  )) > 0;
-
+/** A user's row on a tape's board. One that was deleted is still known of. */
 export async function findTapeRow(
   db: Database,
   tape: string,
   userId: string,
-): Promise<ScoreRow | undefined> {
+): Promise<ScoreRow | 'removed' | undefined> {
+  const runs = db
+    .selectFrom('publishedRuns')
+    .where((eb) => eb.and({ userId, tape }));
+  if ((await countRows(runs)) === 0) return undefined;
   const own = scoresOn(db, tape).select('arrival').where('userId', '=', userId);
-  return (await readScores(db, own))[0];
+  return (await readScores(db, own))[0] ?? 'removed';
 }
 
 /** The rows above and below are counted apart, so that each is read only once. */
@@ -130,9 +125,9 @@ export async function findOwnTape(
   tape: string,
   userId: string,
 ): Promise<OwnTape> {
-  if (!(await hasHandedIn(db, tape, userId))) return { own: null };
   const row = await findTapeRow(db, tape, userId);
-  if (!row) return { own: null, removed: true };
+  if (!row) return { own: null };
+  if (row === 'removed') return { own: null, removed: true };
   return {
     own: {
       ...(await placeOf(db, tape, row)),

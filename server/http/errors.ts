@@ -3,7 +3,6 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { HttpError } from './httpError';
 
 const UNREADABLE = 'The server could not read the request.';
-const NOT_FOUND = 'There is nothing at this address.';
 const FAILED = 'Something went wrong on the server. Try again later.';
 
 /** Fastify's own messages are for programmers, and some quote the request. */
@@ -30,9 +29,6 @@ export function replyWithError(
   }
 }
 
-export function replyNotFound(
-  _request: FastifyRequest,
-  reply: FastifyReply,
-): FastifyReply {
-  return reply.code(404).send({ message: NOT_FOUND });
+export function refuseAsNotFound(): never {
+  throw new HttpError(404, 'There is nothing at this address.');
 }

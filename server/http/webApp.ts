@@ -3,7 +3,7 @@ import { basename } from 'node:path';
 import { fastifyStatic } from '@fastify/static';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
-import { replyNotFound } from './errors';
+import { refuseAsNotFound } from './errors';
 
 /** Expo puts a hash of the content in the names of bundles and assets. */
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
@@ -31,8 +31,6 @@ export async function serveWebApp(
     },
   });
   app.setNotFoundHandler((request, reply) =>
-    isNavigation(request)
-      ? reply.sendFile('index.html')
-      : replyNotFound(request, reply),
+    isNavigation(request) ? reply.sendFile('index.html') : refuseAsNotFound(),
   );
 }

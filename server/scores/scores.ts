@@ -10,7 +10,7 @@ import {
 } from '@/core/api/scores';
 
 import { changeScoresOf } from '../accounts/users';
-import { findTapeRow, hasHandedIn } from '../boards/tapeBoard';
+import { findTapeRow } from '../boards/tapeBoard';
 import { deleteFromBoards, enterOnBoards } from '../boards/upkeep';
 import type { Database } from '../db/tables';
 import { now } from '../db/timestamp';
@@ -40,21 +40,6 @@ export async function findRunStates(
   }));
 }
 
-/** How a tape's board takes one more run of this user's. */
-async function placeOnTape(
-  db: Database,
-  userId: string,
-  tape: string,
-  { heardBefore }: Submission,
-): Promise<'ranked' | 'unranked' | 'refused'> {
-  if (!(await hasHandedIn(db, tape, userId)))
-    return heardBefore ? 'unranked' : 'ranked';
-  // A client that says nothing of hearings would take its score for a ranked one.
-  const refused =
-    heardBefore === undefined || (await findTapeRow(db, tape, userId));
-  return refused ? 'refused' : 'unranked';
-}
-
 /**
  * Stores a run's score once, however often and however concurrently it is
  * posted. It stores nothing if its tape's board refuses it.
@@ -67,14 +52,17 @@ export function storeScore(
 ): Promise<void> {
   const { runId, setupSignature, algoVersion, callers, baseWpm, total, setup } =
     submission;
+  const { heardBefore } = submission;
+  const { tape } = findings;
   return changeScoresOf(db, userId, async (trx) => {
-    const place =
-      findings.tape &&
-      (await placeOnTape(trx, userId, findings.tape, submission));
-    if (place === 'refused') return;
+    const earlier = tape && (await findTapeRow(trx, tape, userId));
+    // Only a deleted row can be followed, and then without a rank. A client that
+    // says nothing of hearings would take its score for a ranked one.
+    const mayFollow = earlier === 'removed' && heardBefore !== undefined;
+    if (earlier && !mayFollow) return;
     const isFirst = await trx
       .insertInto('publishedRuns')
-      .values({ userId, runId, tape: findings.tape })
+      .values({ userId, runId, tape })
       .onConflict((conflict) => conflict.doNothing())
       .returning('runId')
       .executeTakeFirst();
@@ -87,7 +75,7 @@ export function storeScore(
         ...{ id, userId, runId, setupSignature, algoVersion, callers, baseWpm },
         ...findings,
         total,
-        heardBefore: place === 'unranked' ? 1 : 0,
+        heardBefore: tape && (earlier || heardBefore) ? 1 : 0,
         wpmBand: wpmBandOf(baseWpm),
         runLengthSec: setup?.runLengthSec,
         setup: setup && JSON.stringify(setup),

@@ -1,5 +1,5 @@
-import { CODE_PROBLEMS, readTapeCode } from '@/core/tape/readCode';
-import { isFutureTape, type Tape } from '@/core/tape/tape';
+import { CODE_PROBLEMS, playableTape } from '@/core/tape/readCode';
+import type { Tape } from '@/core/tape/tape';
 
 import { HttpError } from '../http/httpError';
 
@@ -11,9 +11,7 @@ const PROBLEMS = {
 
 /** Reads a tape's code, or refuses the request with the given status. */
 export function tapeOrRefuse(code: string, status: number): Tape {
-  const { tape, problem } = readTapeCode(code);
-  if (!tape) throw new HttpError(status, PROBLEMS[problem]);
-  if (isFutureTape(tape, new Date()))
-    throw new HttpError(status, PROBLEMS.future);
+  const { tape, problem } = playableTape(code, new Date(), PROBLEMS);
+  if (!tape) throw new HttpError(status, problem);
   return tape;
 }

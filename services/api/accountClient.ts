@@ -22,19 +22,11 @@ import {
 } from '@/core/api/scores';
 import { ownTapeSchema, type OwnTape } from '@/core/api/tapes';
 
+import type { ApiClient, ScoresChange } from './client';
 import { isErrorReply } from './failure';
-import { TIMEOUT_MS, type Transport } from './transport';
+import { TIMEOUT_MS } from './transport';
 
 const noContent = z.literal('');
-
-/** What a request did to the server's lists of scores. */
-export type ScoresChange = 'altered' | 'deleted';
-
-interface Connection {
-  send: Transport;
-  onRefused(): Promise<void>;
-  onChange(change: ScoresChange): void;
-}
 
 /**
  * The routes of one sign-in. Its token never changes, so work that began for
@@ -42,9 +34,10 @@ interface Connection {
  */
 export class AccountClient {
   constructor(
+    private readonly api: ApiClient,
     readonly userId: string,
     readonly token: string,
-    private readonly connection: Connection,
+    private readonly onRefused: () => Promise<void>,
   ) {}
 
   async signOut(): Promise<void> {
@@ -64,12 +57,8 @@ export class AccountClient {
   /** This signs the account out on its other devices. */
   async changePassword(data: PasswordChange): Promise<void> {
     const timeout = PASSWORD_WAIT_MS + TIMEOUT_MS;
-    await this.call(noContent, {
-      method: 'put',
-      url: '/me/password',
-      data,
-      timeout,
-    });
+    const request = { method: 'put', url: '/me/password', data, timeout };
+    await this.call(noContent, request);
   }
 
   async deleteAccount(): Promise<void> {
@@ -119,13 +108,13 @@ export class AccountClient {
   ): Promise<T> {
     const headers = { Authorization: `Bearer ${this.token}` };
     try {
-      const answer = await this.connection.send(reply, { ...request, headers });
-      if (change) this.connection.onChange(change);
+      const answer = await this.api.send(reply, { ...request, headers });
+      if (change) this.api.onChange(change);
       return answer;
     } catch (error) {
-      if (isErrorReply(error, 401)) await this.connection.onRefused();
+      if (isErrorReply(error, 401)) await this.onRefused();
       // The server may have done it although its reply was lost.
-      else if (change) this.connection.onChange('altered');
+      else if (change) this.api.onChange('altered');
       throw error;
     }
   }

@@ -7,7 +7,7 @@ import type {
   SignInRecord,
 } from '@/services/storage/signInRecord';
 
-import type { AccountClient } from './accountClient';
+import { AccountClient } from './accountClient';
 import type { ApiClient } from './client';
 import type { PublicationSync } from './publicationSync';
 
@@ -55,8 +55,10 @@ export const accountState =
     const isHeld = ({ token }: AccountClient): boolean => held?.token === token;
 
     function become({ profile, token }: SignIn): void {
-      const client: AccountClient = api.clientFor(
-        { userId: profile.userId, token },
+      const client: AccountClient = new AccountClient(
+        api,
+        profile.userId,
+        token,
         () => onRefused(client),
       );
       held = client;

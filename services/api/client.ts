@@ -24,12 +24,14 @@ import {
   type TapeScore,
 } from '@/core/api/tapes';
 
-import { AccountClient, type ScoresChange } from './accountClient';
 import { isErrorReply } from './failure';
 import { TIMEOUT_MS, transportTo, type Transport } from './transport';
 
 /** A sign-in that a busy server keeps deferring is given up after this. */
 const PATIENCE_MS = 120_000;
+
+/** What a request did to the server's lists of scores. */
+export type ScoresChange = 'altered' | 'deleted';
 
 const tapePath = (code: string): string => `/tapes/${encodeURIComponent(code)}`;
 
@@ -37,23 +39,10 @@ const tapePath = (code: string): string => `/tapes/${encodeURIComponent(code)}`;
 export class ApiClient {
   /** Called after an account may have changed what the server lists. */
   onChange: (change: ScoresChange) => void = () => undefined;
-  private readonly send: Transport;
+  readonly send: Transport;
 
   constructor(baseURL: string, timeout = TIMEOUT_MS) {
     this.send = transportTo(baseURL, timeout);
-  }
-
-  /** The routes of one sign-in. `onRefused` runs if its token is refused. */
-  clientFor(
-    { userId, token }: Pick<SignedIn, 'userId' | 'token'>,
-    onRefused: () => Promise<void>,
-  ): AccountClient {
-    const onChange = (change: ScoresChange): void => this.onChange(change);
-    return new AccountClient(userId, token, {
-      send: this.send,
-      onRefused,
-      onChange,
-    });
   }
 
   /** A busy server hashes a few passwords at a time, so this waits its turn. */
@@ -87,11 +76,9 @@ export class ApiClient {
 
   /** The ranked rows come first, and the later hearings follow. */
   tapeScores(code: string, page: PageRange): Promise<TapeScore[]> {
+    const url = `${tapePath(code)}/scores`;
     const params = { ...page, unranked: true };
-    return this.send(z.array(tapeScoreSchema), {
-      url: `${tapePath(code)}/scores`,
-      params,
-    });
+    return this.send(z.array(tapeScoreSchema), { url, params });
   }
 
   tapeBoardSize(code: string): Promise<TapeBoardSize> {

@@ -36,12 +36,8 @@ export function failureOf(error: AxiosError): ErrorReply | Unreachable {
   if (!reply) return new Unreachable();
   const retryAfterMs = waitIn(reply.headers['retry-after']);
   const { data } = errorBodySchema.safeParse(reply.data);
+  if (data) return new ErrorReply(data.message, reply.status, retryAfterMs);
   // A proxy before our server may ask us to wait in words of its own.
-  if (!data && retryAfterMs === null) return new Unreachable();
-  const status = data ? reply.status : 503;
-  return new ErrorReply(
-    data?.message ?? reply.statusText,
-    status,
-    retryAfterMs,
-  );
+  if (retryAfterMs === null) return new Unreachable();
+  return new ErrorReply(reply.statusText, 503, retryAfterMs);
 }

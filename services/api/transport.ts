@@ -1,4 +1,4 @@
-import type { AxiosError, AxiosInstance, AxiosRequestConfig } from 'axios';
+import type { AxiosError, AxiosRequestConfig } from 'axios';
 import type * as z from 'zod';
 
 import { failureOf, Unreachable } from './failure';
@@ -11,21 +11,15 @@ export type Transport = <T>(
   request: AxiosRequestConfig,
 ) => Promise<T>;
 
-export function transportTo(baseURL: string, timeout: number): Transport {
-  let http: AxiosInstance | undefined;
-
-  async function send(request: AxiosRequestConfig): Promise<unknown> {
-    const { create } = await import('./httpLibrary');
-    http ??= create({ baseURL, timeout });
-    return (await http.request(request)).data;
-  }
-
-  return async (reply, request) => {
-    const data = await send(request).catch((error: AxiosError) => {
-      throw failureOf(error);
-    });
+export const transportTo =
+  (baseURL: string, timeout: number): Transport =>
+  async (reply, request) => {
+    const { data } = await import('./httpLibrary')
+      .then(({ create }) => create({ baseURL, timeout }).request(request))
+      .catch((error: AxiosError) => {
+        throw failureOf(error);
+      });
     const parsed = reply.safeParse(data);
     if (!parsed.success) throw new Unreachable();
     return parsed.data;
   };
-}

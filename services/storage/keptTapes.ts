@@ -19,7 +19,10 @@ export type KeptTape = TapeFields & { code: string };
 
 /** The tapes that were made or opened on this device, with their names. */
 export class KeptTapes {
-  constructor(private readonly rows: Rows) {}
+  constructor(
+    private readonly rows: Rows,
+    private readonly onChange?: () => Promise<void>,
+  ) {}
 
   /** The one that was opened last comes first. */
   async all(): Promise<KeptTape[]> {
@@ -55,14 +58,15 @@ export class KeptTapes {
     }));
   }
 
-  private change(
+  private async change(
     code: string,
     changed: (present: TapeFields) => Partial<TapeFields>,
   ): Promise<void> {
     const key = PREFIX + code;
-    return this.rows.exclusive(async () => {
+    await this.rows.exclusive(async () => {
       const { value = tapeRow.parse({}) } = await this.rows.read(key, tapeRow);
       await this.rows.write(key, changed(value));
     });
+    await this.onChange?.();
   }
 }
