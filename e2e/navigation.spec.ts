@@ -148,8 +148,10 @@ test.describe('with one run stored, on a laptop', () => {
     await page.keyboard.press('F10');
     await expect(app.id('review-incomplete')).toBeVisible();
     await settled(page);
-    await page.goBack();
-    await expect(app.id('bests-row')).toBeVisible();
+    for (const shown of ['setup-overview', 'bests-row']) {
+      await page.goBack();
+      await expect(app.id(shown)).toBeVisible();
+    }
     await expectBackToLeadHome(app);
   });
 
@@ -192,4 +194,18 @@ test('a sheet with a field focuses it', async ({ app, page }) => {
   await app.menu('Account');
   await app.button('Change password').click();
   await expect(page.getByRole('dialog').locator('input').first()).toBeFocused();
+});
+
+test('Back stops a run that was started from a link, or from a reloaded Review', async ({
+  app,
+  page,
+}) => {
+  await app.open({}, {}, '/tape/2027-01-01-slow');
+  for (const button of ['start-tape', 'run-again']) {
+    await app.start(button);
+    await page.goBack();
+    await expect(app.id('review-incomplete')).toBeVisible();
+    await expect(page).toHaveURL(/\/review\//);
+    await page.reload();
+  }
 });

@@ -12,6 +12,9 @@ import { awaitStillKeyboard } from './useEnterKey';
 /** An operator who is not looking goes on typing for a moment after the end. */
 const TYPING_ON_MS = 1000;
 
+/** After a reload, the navigator cannot send the browser forward at all. */
+const RETURNS_WITHIN_MS = 500;
+
 /** Ties the Run screen to the run: leaving is Stop, and the end is Review. */
 export function useRunLifecycle(): void {
   const stack = useStack();
@@ -25,6 +28,7 @@ export function useRunLifecycle(): void {
     // The browser has gone back already, and the navigator now sends it forward
     // again. Until it has arrived, Review would take Home's place in its history.
     window.addEventListener('popstate', stop, { once: true });
+    setTimeout(stop, RETURNS_WITHIN_MS);
   });
   useEffect(() => leave, [leave]);
   useEffect(() => (playing ? keepScreenAwake() : undefined), [playing]);

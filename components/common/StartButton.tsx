@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StationSheet } from '@/components/onAir/StationSheet';
 import { kindOf } from '@/core/kinds';
 import type { Plan } from '@/core/kinds/kind';
-import { closeScreens, useStack } from '@/hooks/routes';
+import { useStack } from '@/hooks/routes';
 import { useSetting } from '@/hooks/useSetting';
 import { t } from '@/i18n';
 import { sharedLoop } from '@/services/audio/bandNoise';
@@ -31,7 +31,7 @@ export function StartButton({
   ...pill
 }: Props): ReactElement {
   const stack = useStack();
-  const onHome = useRoute().name === 'Home';
+  const onReview = useRoute().name === 'Review';
   const [slow, setSlow] = useState(false);
   const [stationAsked] = useSetting('stationAsked');
   const [asking, setAsking] = useState(false);
@@ -57,9 +57,9 @@ export function StartButton({
     if (!started) return;
     await ready;
     onStarted?.();
-    // Only a tab lies under a run.
-    if (!onHome) closeScreens(stack);
-    stack.navigate('Run');
+    // Otherwise each Run again would leave one more Review to go back through.
+    if (onReview) stack.replace('Run');
+    else stack.navigate('Run');
   }
 
   const asksFirst = kindOf(plan.setup).twoWay && !stationAsked;

@@ -10,6 +10,7 @@ import { useCallCount } from '@/hooks/useTape';
 import { t } from '@/i18n';
 import { callsText, dotted, setupDetail, setupTitle } from '@/i18n/format';
 import { hasServer } from '@/services/api/server';
+import { useOperator } from '@/store/useAccount';
 import { layout } from '@/theme/look';
 
 import { PlayingAs } from './PlayingAs';
@@ -27,6 +28,7 @@ interface Props {
 /** What a tape is, how it is played, and the way to pass it on. */
 export function TapeCard({ tape, name, heard }: Props): ReactElement {
   const calls = useCallCount(tape);
+  const isGuest = useOperator() === null;
   return (
     <Card>
       <View>
@@ -49,6 +51,7 @@ export function TapeCard({ tape, name, heard }: Props): ReactElement {
         <Words as="small" style={layout.fill} testID="tape-hearing">
           {t(heard ? 'tape.hearing.later' : 'tape.hearing.first', {
             seconds: HEARING_SEC,
+            context: hasServer && isGuest ? 'guest' : undefined,
           })}
         </Words>
       </View>
