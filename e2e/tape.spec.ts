@@ -188,7 +188,7 @@ test('a class of four hands in one tape, and the open board and its CSV mark eac
       `^2${bob.callsign}2`,
       `^3${di.callsign}0`,
       `^–${cy.callsign}4.*Later hearing`,
-    ].map((pattern) => new RegExp(pattern)),
+    ].map((pattern) => new RegExp(pattern, 's')),
     { timeout: 25_000 },
   );
   const lines = (await boardCsv(app)).trim().split(/\r?\n/).slice(1);
