@@ -7,6 +7,7 @@ const { join } = require('node:path');
 const UNUSED = ['zod/v4/locales/index.'];
 
 const RNW = 'react-native-web/dist';
+const QUERY = '@tanstack/react-query/build/modern';
 const AUDIO = 'react-native-audio-api/lib/module';
 
 const UNUSED_ON_THE_WEB = [
@@ -18,6 +19,18 @@ const UNUSED_ON_THE_WEB = [
   'zod/v4/core/json-schema',
   'zod/v4/core/to-json-schema.',
   'zod/v4/classic/from-json-schema.',
+  // Deriving one schema from another by walking it.
+  'zod/v4/core/visit.',
+  'zod/v4/classic/deserialize.',
+  // Queries in parallel or as streams, and rendering on a server.
+  '@tanstack/query-core/build/modern/queriesObserver.',
+  '@tanstack/query-core/build/modern/streamedQuery.',
+  '@tanstack/query-persist-client-core/build/modern/createPersister.',
+  `${QUERY}/useQueries.`,
+  `${QUERY}/useSuspense`,
+  `${QUERY}/HydrationBoundary.`,
+  // The icons' own button.
+  `${RNW}/exports/TouchableHighlight/`,
   // The app's lists are FlashLists.
   `${RNW}/vendor/react-native/Animated/components/AnimatedFlatList.`,
   `${RNW}/vendor/react-native/Animated/components/AnimatedSectionList.`,
@@ -27,11 +40,14 @@ const UNUSED_ON_THE_WEB = [
   // The file player and the hooks, which bring the phones' classes with them.
   `${AUDIO}/Audio/`,
   `${AUDIO}/hooks/`,
-  // Pitch correction.
+  // Pitch correction, decoding and offline rendering.
   `${AUDIO}/web-core/custom/`,
-  // Drawing from SVG text, and the phones' parser of transforms.
+  `${AUDIO}/web-core/AudioDecoder.`,
+  `${AUDIO}/web-core/OfflineAudioContext.`,
+  // Drawing from SVG text, pressing a shape, and the phones' parsers of transforms.
   'react-native-svg/lib/module/xml.',
-  'react-native-svg/lib/module/lib/extract/transformToRn.',
+  'react-native-svg/lib/module/lib/SvgTouchableMixin.',
+  'react-native-svg/lib/module/lib/extract/transform',
   // Encryption.
   'expo-crypto/build/aes/',
   // A header's search field.
