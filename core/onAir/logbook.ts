@@ -78,7 +78,7 @@ export class Logbook {
 
   /** The log, with each of these messages of yours in the contact that it was about. */
   recordWith(messages: readonly TimedMessage[]): OnAirRecord {
-    const contacts = this.lines.map((line) => ({ ...line, repeatsAsked: 0 }));
+    const contacts = this.lines.map((line) => ({ repeatsAsked: 0, ...line }));
     const own = messages.map(({ text, startMs, topic, order }) => {
       const contact = topic && contacts[topic.line];
       const isPart =

@@ -52,10 +52,8 @@ export class Outbox {
     let last = this.lastEnded;
     return this.queue.map((message) => {
       const startMs = this.startOf(message, last);
-      return (last = {
-        ...message,
-        ...sendAt(this.own, startMs, message.text),
-      });
+      const send = sendAt(this.own, startMs, message.text);
+      return (last = Object.assign(send, message));
     });
   }
 

@@ -117,12 +117,7 @@ export class Pile {
     const caller = newCaller(seed, id, settings, entrant, seat);
     const exchange = entrant.exchange ?? exchangeOf(caller, this.scenario);
     seat.pitchHz = caller.pitchHz;
-    seat.caller = {
-      ...caller,
-      exchange,
-      texts: [],
-      slowings: [],
-    };
+    seat.caller = Object.assign(caller, { exchange, texts: [], slowings: [] });
     this.joined.push(seat.caller);
   }
 }
