@@ -16,6 +16,7 @@ export const HEAVIEST: Settings = {
   callers: 10,
   baseWpm: 50,
   runLengthSec: 600,
+  stationAsked: true,
 };
 
 export const UNRULY: Partial<Settings> = { mode: 'onAir', manners: 3 };
