@@ -8,7 +8,6 @@ import { problemText } from '@/components/common/problemText';
 import { Sheet } from '@/components/common/Sheet';
 import { Spinner } from '@/components/common/Waiting';
 import { Words } from '@/components/common/Words';
-import { FEWEST_TO_COUNT } from '@/core/api/tapes';
 import { useTapeCopies } from '@/hooks/useScores';
 import { t } from '@/i18n';
 import { layout } from '@/theme/look';
@@ -18,17 +17,10 @@ function HardestFirst({ code }: { code: string }): ReactNode {
   if (error) return <Notice text={problemText(error)} onAction={refetch} />;
   if (!data) return <Spinner />;
   const { ranked, calls } = data;
-  if (!calls) {
-    return (
-      <Words tone="secondary">
-        {t('leaderboard.counts.tooFew', { fewest: FEWEST_TO_COUNT })}
-      </Words>
-    );
-  }
   return (
     <>
       <Words tone="secondary">{t('leaderboard.counts.about')}</Words>
-      {[...calls]
+      {[...(calls ?? [])]
         .sort((a, b) => a.copies - b.copies)
         .map(({ call, copies }) => (
           <View key={call} accessible style={layout.spread} testID="call-count">

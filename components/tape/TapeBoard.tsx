@@ -12,6 +12,7 @@ import { OwnRankCard } from '@/components/publish/OwnRankCard';
 import { ScoreList } from '@/components/publish/ScoreList';
 import { ScoreRow } from '@/components/publish/ScoreRow';
 import {
+  FEWEST_TO_COUNT,
   rankAt,
   type OwnTape,
   type TapeBoardSize,
@@ -93,6 +94,7 @@ function ServedBoard({ tape, card, boardFirst }: Props): ReactElement {
   const size = useTapeBoardSize(code);
   const own = useBoardHearing(code, true);
   const calls = useCallCount(tape);
+  const hasCounts = !tape.daily && !!size && size.ranked >= FEWEST_TO_COUNT;
   const isCardLast = !useWide() && boardFirst;
   return (
     <ScoreList
@@ -120,7 +122,7 @@ function ServedBoard({ tape, card, boardFirst }: Props): ReactElement {
                 </Words>
               )}
               <PillRow>
-                {!tape.daily && <CallCounts code={code} />}
+                {hasCounts && <CallCounts code={code} />}
                 <ExportBoard code={code} />
               </PillRow>
             </>
