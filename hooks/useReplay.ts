@@ -1,11 +1,7 @@
 import { useState } from 'react';
 
-import type { Send } from '@/core/pileup/send';
-import {
-  passageTrack,
-  replayTrack,
-  type ReplayMode,
-} from '@/core/track/replay';
+import { sendsOf, type Send } from '@/core/pileup/send';
+import { passageTrack, type ReplayMode } from '@/core/track/replay';
 import type { CallerResult, Run } from '@/core/run';
 import { useSettings } from '@/store/useSettings';
 
@@ -38,15 +34,11 @@ export function useReplay(run: Run): Replay {
   function play(next: Choice): void {
     setChoice(next);
     setMode(next.mode);
-    const { caller, passage, mode } = next;
-    const startMs = passage ? passage[0]?.startMs : caller.sends[next.send];
-    if (startMs === undefined) return player.stop();
-    player.play('replay', () => {
-      const listener = useSettings.getState().settings;
-      return passage
-        ? passageTrack(run, passage, mode, listener)
-        : replayTrack(run, caller, startMs, mode, listener);
-    });
+    const { caller, passage, mode, send } = next;
+    const sends = passage ?? sendsOf(caller).slice(send, send + 1);
+    if (sends.length === 0) return player.stop();
+    const listener = useSettings.getState().settings;
+    player.play('replay', () => passageTrack(run, sends, mode, listener));
   }
 
   function close(): void {

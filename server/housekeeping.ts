@@ -1,7 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 
-import { removeExpiredSessions } from './accounts/sessions';
-import { removeExpiredCounters } from './limits/counters';
+import { now } from './db/timestamp';
 
 const EVERY_MS = 60 * 60 * 1000;
 
@@ -9,8 +8,11 @@ const EVERY_MS = 60 * 60 * 1000;
 export function keepHouse(app: FastifyInstance): void {
   async function sweep(): Promise<void> {
     try {
-      await removeExpiredSessions(app.db);
-      await removeExpiredCounters(app.db);
+      for (const table of ['sessions', 'rateCounters'] as const)
+        await app.db
+          .deleteFrom(table)
+          .where('expiresAt', '<=', now())
+          .execute();
     } catch (err) {
       app.log.error({ err }, 'could not clear expired rows');
     }

@@ -9,7 +9,8 @@ import { drillListNamed, missesId, weakSpotsId } from '@/core/progress/drill';
 import { DEFAULT_RUN_SETTINGS } from '@/core/settings';
 import { LAYOUTS, makeTape } from '@/core/tape/madeCode';
 import { playLive } from '@/core/testing/played';
-import { replayTrack } from '@/core/track/replay';
+import { sendsOf } from '@/core/pileup/send';
+import { passageTrack } from '@/core/track/replay';
 import { BUNDLED_GROUPS, bundledListNamed } from '@/data/bundledList';
 import { storeWith } from '@/services/storage/testing/runs';
 import { simulatedRun } from '@/tools/simulation/operator';
@@ -75,13 +76,7 @@ describe.each(Object.entries(PLANS))('a %s', (_, plan) => {
       [station.call, station.pitchHz, text, startMs, endMs].join();
     const live = queued.map(heard);
     for (const caller of run.results.filter(({ sends }) => sends.length > 0)) {
-      const track = replayTrack(
-        run,
-        caller,
-        caller.sends[0],
-        'alone',
-        run.setup,
-      );
+      const track = passageTrack(run, [sendsOf(caller)[0]], 'alone', run.setup);
       const [send] = track.sendsDue(0, Infinity);
       expect(send.station.call).toBe(caller.call);
       expect(live).toContain(heard(send));

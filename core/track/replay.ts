@@ -1,7 +1,7 @@
 import { LEAD_IN_MS } from '@/constants/rules';
 import { ownSendsOf } from '@/core/onAir/transcript';
 import { isOwn, sendsOf, type Send } from '@/core/pileup/send';
-import type { CallerResult, Run } from '@/core/run';
+import type { Run } from '@/core/run';
 import {
   listenerSettingsOf,
   NO_IMPAIRMENTS,
@@ -63,18 +63,3 @@ export function passageTrack(
     ),
   };
 }
-
-/** The send of a caller that began at this time. */
-export const replayTrack = (
-  run: Run,
-  caller: CallerResult,
-  startMs: number,
-  mode: ReplayMode,
-  listener: ListenerSettings,
-): Track =>
-  passageTrack(
-    run,
-    sendsOf(caller).filter((send) => send.startMs === startMs),
-    mode,
-    listener,
-  );

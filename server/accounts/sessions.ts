@@ -73,7 +73,3 @@ export async function endSession(db: Database, token: string): Promise<void> {
     .where('tokenHash', '=', sha256(token))
     .execute();
 }
-
-export async function removeExpiredSessions(db: Database): Promise<void> {
-  await db.deleteFrom('sessions').where('expiresAt', '<=', now()).execute();
-}

@@ -32,7 +32,3 @@ export async function removeHit(db: Database, key: string): Promise<void> {
     .where('hits', '>', 0)
     .execute();
 }
-
-export async function removeExpiredCounters(db: Database): Promise<void> {
-  await db.deleteFrom('rateCounters').where('expiresAt', '<=', now()).execute();
-}

@@ -8,7 +8,8 @@ import { missFacts } from '@/core/review/misses';
 import { dailyTape } from '@/core/tape/daily';
 import { resultSquares } from '@/core/tape/result';
 import { tapeSettings } from '@/core/tape/tape';
-import { replayTrack } from '@/core/track/replay';
+import { sendsOf } from '@/core/pileup/send';
+import { passageTrack } from '@/core/track/replay';
 import { runKey } from '@/services/storage/keys';
 import { rowText } from '@/services/storage/rows';
 import { packRun } from '@/services/storage/runRow';
@@ -170,9 +171,8 @@ test('with any one field changed, a run is skipped or does no harm', async () =>
         resultSquares(run),
         run.results.map((caller) => [
           missFacts(caller, run),
-          caller.sends.map(
-            (startMs) =>
-              replayTrack(run, caller, startMs, 'alone', run.setup).toMs,
+          sendsOf(caller).map(
+            (send) => passageTrack(run, [send], 'alone', run.setup).toMs,
           ),
         ]),
       ]);

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { replayTrack } from '@/core/track/replay';
+import { sendsOf } from '@/core/pileup/send';
+import { passageTrack } from '@/core/track/replay';
 import {
   historyOn,
   WatchedStore,
@@ -30,10 +31,9 @@ test('a device that holds format 1 opens whole', async () => {
     expect(value).toMatchObject({ ...run, setup });
     expect(value.setup).not.toHaveProperty('publishMode');
     const [caller] = value.results;
-    const replay = replayTrack(
+    const replay = passageTrack(
       value,
-      caller,
-      caller.sends[0],
+      [sendsOf(caller)[0]],
       'alone',
       value.setup,
     );

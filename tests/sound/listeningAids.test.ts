@@ -3,7 +3,8 @@ import { describe, expect, test } from 'vitest';
 import { upTo } from '@/core/numbers';
 import { DEFAULT_SETTINGS } from '@/core/settings';
 import { sampleTrack } from '@/core/track/listen';
-import { replayTrack } from '@/core/track/replay';
+import { sendsOf } from '@/core/pileup/send';
+import { passageTrack } from '@/core/track/replay';
 import { ENGINES } from '@/tools/render/engines';
 
 import { demodulate, peak, spectrumOf } from './measure';
@@ -86,7 +87,7 @@ describe.each(ENGINES)('on the %s engine', (engine) => {
     const [caller] = live.run.results;
     const replay = await playTrack(
       engine,
-      replayTrack(live.run, caller, caller.sends[0], 'clean', live.run.setup),
+      passageTrack(live.run, [sendsOf(caller)[0]], 'clean', live.run.setup),
     );
     for (const { left, right, sampleRate } of [live, replay]) {
       expect(peak(left.subarray(0, 0.15 * sampleRate))).toBe(0);

@@ -3,7 +3,8 @@ import { describe, expect, test } from 'vitest';
 import { upTo } from '@/core/numbers';
 import { DEFAULT_SETTINGS } from '@/core/settings';
 import { charactersTrack, sampleTrack } from '@/core/track/listen';
-import { replayTrack } from '@/core/track/replay';
+import { sendsOf } from '@/core/pileup/send';
+import { passageTrack } from '@/core/track/replay';
 import { ENGINES } from '@/tools/render/engines';
 
 import {
@@ -35,7 +36,7 @@ function worstErrorMs(take, ideal) {
 const replayOf = (engine, { run }, mode, listener) =>
   playTrack(
     engine,
-    replayTrack(run, run.results[0], run.results[0].sends[0], mode, {
+    passageTrack(run, [sendsOf(run.results[0])[0]], mode, {
       ...DEFAULT_SETTINGS,
       ...listener,
     }),

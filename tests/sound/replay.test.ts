@@ -1,7 +1,8 @@
 import { describe, expect, test } from 'vitest';
 
 import { upTo } from '@/core/numbers';
-import { replayTrack } from '@/core/track/replay';
+import { sendsOf } from '@/core/pileup/send';
+import { passageTrack } from '@/core/track/replay';
 import { ENGINES } from '@/tools/render/engines';
 import { historyOn, WatchedStore } from '@/tools/simulation/watchedStore';
 
@@ -13,10 +14,9 @@ async function replay(engine, played, mode) {
   const history = historyOn(new WatchedStore());
   await history.save(played);
   const { value: run } = await history.load(played);
-  const track = replayTrack(
+  const track = passageTrack(
     run,
-    run.results[0],
-    run.results[0].sends[1],
+    [sendsOf(run.results[0])[1]],
     mode,
     run.setup,
   );
