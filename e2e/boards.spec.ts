@@ -63,6 +63,9 @@ test("a tape's open board fills by itself, marks a later hearing, and gives its 
   ]) {
     await (await signUp(baseURL, randomUUID())).publish(other);
   }
+  await page.reload();
+  await expect(app.id('board-size')).toHaveText(/1 ranked/);
+  await expect(app.id('board-counts')).toHaveCount(0);
   await (await apiOf(page, baseURL)).post('/scores', run);
   await expect(app.id('score-row')).toHaveText(
     [/^1/, /^2.*You/, /^–.*Later hearing/s],
