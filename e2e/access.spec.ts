@@ -27,7 +27,7 @@ async function tour(app, inspect) {
   await app.open({ mode: 'onAir', baseWpm: 50 });
   await app.start();
   await app.type(callNumber(0));
-  await at('Run on air', app.id('working'));
+  await at('Run on air', app.id('last-sent'));
   await expect(app.id('score')).toHaveText('1');
   await app.runOutTheClock();
   await app.id('review-row').first().getByRole('button').click();
