@@ -55,6 +55,9 @@ export function useBestIsRead(): boolean {
 export const useGroupSummaries = (): UseQueryResult<GroupSummary[]> =>
   useStored(['summaries'], () => history.summaries());
 
+export const useBestCheck = (summary: GroupSummary): UseQueryResult<boolean> =>
+  useStored(['whole', summary.best?.id], () => history.checkBest(summary));
+
 export const useGroupIndex = (group: GroupRef): UseQueryResult<GroupIndex> =>
   useStored([prefixOf('run', group)], () => history.index(group));
 
@@ -83,7 +86,7 @@ const RUNS_WORTH_KEEPING = 10;
 /** What to warn of. A recent backup answers any risk but Safari's, which is routine. */
 export const useRisk = (): UseQueryResult<Risk | null> =>
   useStored(['risk'], async () => {
-    if ((await history.refs()).length < RUNS_WORTH_KEEPING) return null;
+    if ((await history.step()).runCount < RUNS_WORTH_KEEPING) return null;
     const risk = await deviceStore.risk();
     const backedUp = isRecent(await lastBackupAt(deviceRows), new Date());
     return backedUp && risk !== 'unvisited' ? null : risk;

@@ -8,6 +8,7 @@ import { Words } from '@/components/common/Words';
 import { viewOf } from '@/components/kinds';
 import { SetupLines } from '@/components/setup/SetupLines';
 import { isComparable, type Listed } from '@/core/bests/listing';
+import { useBestCheck } from '@/hooks/historyQueries';
 import { useStack } from '@/hooks/routes';
 import { t } from '@/i18n';
 import {
@@ -22,6 +23,7 @@ import { layout } from '@/theme/look';
 /** One group in Bests. The date is the one by which Recent sorts the list. */
 export function GroupRow({ summary }: { summary: Listed }): ReactElement {
   const stack = useStack();
+  useBestCheck(summary);
   const { setup, best, runCount, lastPlayedAt } = summary;
   const view = viewOf(setup);
   const comparable = isComparable(summary);

@@ -122,7 +122,13 @@ test('with storage full, refused saves never cause the runs to be read again', a
 
 test.each([
   ['Home', (history, run) => history.summary(run)],
-  ['Bests', async (history) => (await history.summaries())[0]],
+  [
+    'Bests',
+    async (history) => {
+      await history.checkBest((await history.summaries())[0]);
+      return (await history.summaries())[0];
+    },
+  ],
   ['a comparison', (history, run) => history.index(run)],
 ])(
   'a best that is cut short is reported on %s, and is removed alone',

@@ -1,5 +1,4 @@
 import {
-  bestOf,
   compareText,
   misdatedFirst,
   summariseGroup,
@@ -167,36 +166,36 @@ export class History {
     return step;
   }
 
+  /** A group's index, whose best has been checked. */
   async index(group: GroupRef): Promise<GroupIndex> {
-    return (await this.indexes(group))[0]!;
+    const index = (await this.indexes(group))[0]!;
+    const whole = await this.checkBest(summariseGroup(index));
+    return whole ? index : this.index(group);
   }
 
-  /** Reads to the end, and sees that no best has been cut short. */
-  async indexes(only?: GroupRef): Promise<GroupIndex[]> {
+  private async indexes(only?: GroupRef): Promise<GroupIndex[]> {
     const step = await this.lastStep(only);
     const now = new Date().toISOString();
-    const indexes = step
+    return step
       .indexes()
       .map((index) => ({ ...index, runs: misdatedFirst(index.runs, now) }));
-    const bests = indexes.flatMap((index) => {
-      const best = bestOf(index.runs);
-      // Each tape is a group, so a list of all groups could have thousands.
-      return best && (only || !index.setup?.tape)
-        ? { ...index, id: best.id }
-        : [];
-    });
-    const cut = await this.rows.scan(bests.map(keyOf), ({ value }, key) =>
-      Array.isArray(value?.results) ? [] : refIn(key),
-    );
-    if (cut.flat().length === 0) return indexes;
-    await this.loadMany(cut.flat());
-    return this.indexes(only);
+  }
+
+  /** Takes a best that has been cut short off the lists, and says whether it was whole. */
+  async checkBest({ best, ...group }: GroupSummary): Promise<boolean> {
+    if (!best) return true;
+    const ref = { ...group, id: best.id };
+    const [row] = await this.rows.scan([keyOf(ref)], ({ value }) => value);
+    if (Array.isArray(row?.results)) return true;
+    await this.load(ref);
+    return false;
   }
 
   async summary(group: GroupRef): Promise<GroupSummary> {
     return summariseGroup(await this.index(group));
   }
 
+  /** Every group, with its best unchecked, since reading them all is slow. */
   async summaries(): Promise<GroupSummary[]> {
     return (await this.indexes())
       .filter(({ runs, damaged, newer }) => runs.length + damaged + newer > 0)
