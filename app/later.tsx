@@ -23,7 +23,7 @@ const useLater = create<{ screens: Screens | null; failed: boolean }>(() => ({
 export async function loadLaterScreens(): Promise<void> {
   useLater.setState({ failed: false });
   // What is on the screen comes first.
-  await new Promise<void>(afterPaint);
+  await afterPaint();
   try {
     useLater.setState({ screens: await import('./laterScreens') });
   } catch (error) {

@@ -3,6 +3,8 @@
 // may import this, and only by import().
 export { ExerciseHelp } from '@/components/exercises/ExerciseHelp';
 export { ExerciseList } from '@/components/exercises/ExerciseList';
+export { CopySpeedLink } from '@/components/home/CopySpeedLink';
+export { QueueNotice } from '@/components/publish/QueueNotice';
 export { TapeBoard } from '@/components/tape/TapeBoard';
 
 export { AboutScreen as About } from './screens/AboutScreen';

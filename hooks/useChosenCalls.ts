@@ -4,6 +4,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { CallList } from '@/core/calls/callList';
 import { runSettingsOf } from '@/core/kinds';
 import { openCallList } from '@/services/callLists';
+import { afterPaint } from '@/services/device/afterPaint';
 import { TOPICS } from '@/services/queryClient';
 import { useSettings } from '@/store/useSettings';
 
@@ -35,7 +36,7 @@ export function useChosenCalls(): ChosenCalls {
     refetch: retry,
   } = useQuery({
     queryKey: [...TOPICS.calls, 'chosen', choice],
-    queryFn: () => openCallList(choice),
+    queryFn: () => afterPaint().then(() => openCallList(choice)),
     placeholderData: keepPreviousData,
     enabled: useIsFocused(),
     gcTime: 0,

@@ -2,6 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { Tape } from '@/core/tape/tape';
 import { hasServer } from '@/services/api/server';
+import { afterPaint } from '@/services/device/afterPaint';
 import { notHandedIn, type NotHandedIn } from '@/services/game/notHandedIn';
 import { countCalls, historyOf, type TapeHistory } from '@/services/game/tapes';
 import { TOPICS } from '@/services/queryClient';
@@ -37,6 +38,6 @@ export function useNotHandedIn(): NotHandedIn[] {
 export const useCallCount = (tape: Tape): number | undefined =>
   useQuery({
     queryKey: [...TOPICS.calls, 'tape', tape.code],
-    queryFn: () => countCalls(tape),
+    queryFn: () => afterPaint().then(() => countCalls(tape)),
     staleTime: Infinity,
   }).data;

@@ -8,11 +8,9 @@ import { Scroll } from '@/components/common/Scroll';
 import { CourseCard } from '@/components/courses/CourseCard';
 import { NewcomerCard } from '@/components/courses/NewcomerCard';
 import { ChosenExercise } from '@/components/home/ChosenExercise';
-import { CopySpeedLink } from '@/components/home/CopySpeedLink';
 import { HomeNextStep } from '@/components/home/HomeNextStep';
 import { SetupCard } from '@/components/home/SetupCard';
 import { StartRun } from '@/components/home/StartRun';
-import { QueueNotice } from '@/components/publish/QueueNotice';
 import { ErasedNotice } from '@/components/storage/ErasedNotice';
 import { SavingNotice } from '@/components/storage/SavingNotice';
 import { SettingsNotice } from '@/components/storage/SettingsNotice';
@@ -82,7 +80,7 @@ export function HomeScreen(): ReactElement {
             <ErasedNotice />
             {bestIsRead && <SavingNotice />}
             <SettingsNotice />
-            <QueueNotice />
+            {later && <later.QueueNotice />}
             {settings.course === null && <NewcomerCard />}
             {cramped && next}
             <ChosenExercise setup={setup} />
@@ -90,7 +88,7 @@ export function HomeScreen(): ReactElement {
             {offCourse && !wide && <CourseCard />}
             <TapesLink />
             {/* It comes last, because it appears only once it has been read. */}
-            <CopySpeedLink />
+            {later && <later.CopySpeedLink />}
           </Scroll>
         </View>
       </View>

@@ -8,6 +8,8 @@ import { afterPaint } from '@/services/device/afterPaint';
  */
 export function DrawnLater({ children }: { children: ReactNode }): ReactNode {
   const [due, setDue] = useState(false);
-  useEffect(() => afterPaint(() => startTransition(() => setDue(true))), []);
+  useEffect(() => {
+    void afterPaint().then(() => startTransition(() => setDue(true)));
+  }, []);
   return due && children;
 }

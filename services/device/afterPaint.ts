@@ -1,4 +1,3 @@
-/** Does something once the frame that is being prepared has been painted. */
-export function afterPaint(act: () => void): void {
-  requestAnimationFrame(() => setTimeout(act));
-}
+/** Resolves once the frame that is being prepared has been painted. */
+export const afterPaint = (): Promise<void> =>
+  new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
