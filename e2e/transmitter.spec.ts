@@ -82,8 +82,23 @@ test.describe('on a laptop', () => {
     await app.type('W9ZZZ');
     await expect(line).toContainText('Nobody answered W9ZZZ');
     await app.type(callNumber(0));
-    await app.type('1T4');
+    await expect.soft(line).toContainText('whole call to mend it');
+    await keyboard.type('5NN');
+    await keyboard.press('Tab');
+    await keyboard.type('1T4');
+    await expect.soft(field).toHaveValue('5NN 1T4');
+    await keyboard.press('Insert');
+    await expect.soft(field).toHaveValue('5NN 1T4');
+    await keyboard.press('Enter');
     await expect(line).toContainText('104 is logged when they finish');
+
+    await app.type('ZS9QQQ');
+    await expect.soft(field).toHaveValue('ZS9QQQ');
+    await keyboard.type('G3');
+    await expect(field).toHaveValue('G3');
+    await keyboard.press('Tab');
+    await keyboard.press('Tab');
+    await expect(field).not.toBeFocused();
   });
 });
 

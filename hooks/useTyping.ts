@@ -16,6 +16,7 @@ interface Typing {
   insert(key: string): void;
   /** Empties the field, and returns what it held. */
   take(): string;
+  selectAll(): void;
 }
 
 const ON_PHONE = Platform.OS !== 'web';
@@ -61,6 +62,13 @@ function editsOf(
       const taken = draft.take(Date.now());
       show();
       return taken;
+    },
+    selectAll() {
+      draft.selectAll();
+      setShown({
+        value: draft.text,
+        selection: { start: 0, end: draft.caret },
+      });
     },
   };
 }

@@ -12,8 +12,8 @@ export interface FieldLineProps {
   id: string;
   typed: string;
   setup: RunSettings;
-  /** Why a key that was just pressed sent nothing. */
-  refusal: string | undefined;
+  /** The entry of a key that was just pressed and sent nothing. */
+  refused: string | undefined;
 }
 
 /** What a key enters, and whether the field is emptied once that is taken. */
@@ -39,6 +39,9 @@ export interface RunControls {
   awaitsExchange?(figures: Figures, setup: RunSettings): boolean;
   /** What a screen reader says after the time and the score. */
   spokenStatus?(figures: Figures): string;
-  /** Why an entry was refused. */
-  refusalText?(typed: string, setup: RunSettings): string | undefined;
+  /** Why an entry was refused, and whether it will be taken in a moment. */
+  refusalOf?(
+    typed: string,
+    setup: RunSettings,
+  ): { text: string; isTooSoon: boolean } | undefined;
 }

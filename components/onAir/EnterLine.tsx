@@ -24,24 +24,28 @@ export function EnterLine({
   id,
   typed,
   setup,
-  refusal,
+  refused,
 }: FieldLineProps): ReactElement {
+  // A key's refusal is shown only while it still holds.
+  const entry = useRun(() =>
+    refused && previewOf(refused)?.to === 'refuse' ? refused : typed,
+  );
   const text = useRun(({ readout }) => {
-    const next = previewOf(typed);
+    const next = previewOf(entry);
     return next && enterText(next, onAirFigures(readout), setup);
   });
   const tone = useRun(() => (typed ? toneOf(previewOf(typed)) : 'secondary'));
   return (
     <Words
       as={useWindowDimensions().width < FULL_SIZE_FROM ? 'caption' : 'small'}
-      tone={refusal ? 'warning' : tone}
+      tone={entry === refused ? 'warning' : tone}
       centred
       maxFontSizeMultiplier={1.3}
       style={styles.line}
       id={id}
       testID="enter-line"
     >
-      {refusal ?? text}
+      {text}
     </Words>
   );
 }

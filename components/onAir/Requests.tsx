@@ -11,7 +11,6 @@ import { t } from '@/i18n';
 import { useRun } from '@/store/useRun';
 import { corner, layout, space, tint } from '@/theme/look';
 
-import { onAirFigures, previewOf } from './liveGame';
 import { hasFilter, useFilter } from './useFilter';
 
 const REQUESTS = ['askAgain', 'askSlower', 'giveUp'] as const;
@@ -60,17 +59,9 @@ function FilterWidth({ setup }: { setup: RunSettings }): ReactElement {
   );
 }
 
-/** A second tap, before the first has been sent, would give up a second station. */
-function request(command: string): boolean {
-  const { readout, enter } = useRun.getState();
-  const { lastSent, unsent } = onAirFigures(readout);
-  const next = previewOf(command);
-  const repeated = !!next && 'message' in next && next.message === lastSent;
-  return !(repeated && unsent) && enter(command);
-}
-
 /** Buttons for three requests, each with the word that does the same when typed. */
 export function Requests({ setup, clearField }: PanelProps): ReactElement {
+  const enter = useRun((state) => state.enter);
   return (
     <View style={[layout.wrap, styles.row]}>
       {REQUESTS.map((name) => (
@@ -79,7 +70,7 @@ export function Requests({ setup, clearField }: PanelProps): ReactElement {
           label={t(`onAir.ask.${name}`)}
           detail={COMMANDS[name]}
           onPress={() => {
-            if (request(COMMANDS[name]) && name === 'giveUp') clearField();
+            if (enter(COMMANDS[name]) && name === 'giveUp') clearField();
           }}
         />
       ))}

@@ -21,9 +21,11 @@ export const onAirControls: RunControls = {
     return !!(working ?? called) && exchange !== 'none';
   },
   spokenStatus: (figures) => contactText(onAirFigures(figures)),
-  refusalText(typed, setup) {
-    const refusal = previewOf(typed);
+  refusalOf(typed, setup) {
+    const preview = previewOf(typed);
+    if (preview?.to !== 'refuse') return undefined;
     const figures = onAirFigures(useRun.getState().readout);
-    return refusal && enterText(refusal, figures, setup);
+    const isTooSoon = preview.why === 'busy' || preview.why === 'waiting';
+    return { text: enterText(preview, figures, setup), isTooSoon };
   },
 };

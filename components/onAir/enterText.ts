@@ -17,16 +17,23 @@ export function enterText(
   const parts = EVENTS[exchange].parts.map(({ name }) => name);
   const { unanswered, waiting } = figures;
   const call = figures.working ?? figures.called;
+  const isCalling = figures.called !== null && figures.unsent > 0;
+  const mend = t('onAir.enter.mend', {
+    parts: partsText(parts),
+    context: exchange,
+  });
   switch (preview.to) {
     case 'refuse':
       if (preview.why === 'waiting')
         return t('onAir.enter.waiting', { waiting });
+      if (preview.why === 'unfinished' && isCalling) return mend;
       return preview.why === 'unfinished'
         ? t('onAir.enter.unfinished', { parts: partsText(preview.missing) })
         : t(`onAir.enter.${preview.why}`, preview);
     case 'askAgain':
       if (unanswered) return t('onAir.enter.unanswered', { unanswered });
       if (!call) return t('onAir.enter.askAgain');
+      if (isCalling) return mend;
       return parts.length > 0
         ? t('onAir.enter.awaitExchange', {
             parts: partsText(parts),
@@ -41,6 +48,11 @@ export function enterText(
       return t('onAir.enter.log', {
         ...preview,
         call: preview.call ?? call,
+      });
+    case 'work':
+      return t('onAir.enter.work', {
+        ...preview,
+        context: preview.exchange && 'ahead',
       });
     default:
       return t(`onAir.enter.${preview.to}`, preview);

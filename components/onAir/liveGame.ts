@@ -7,8 +7,12 @@ import { useRun } from '@/store/useRun';
 export const onAirFigures = (readout: Figures): OnAirFigures =>
   readout as OnAirFigures;
 
-/** What entering this would do now. There is no answer once the run has ended. */
-export function previewOf(typed: string): Preview | undefined {
+/** There is none once the run has ended. */
+export function liveGame(): OnAirGame | undefined {
   const game = useRun.getState().game();
-  return game instanceof OnAirGame ? game.preview(typed) : undefined;
+  return game instanceof OnAirGame ? game : undefined;
 }
+
+/** What entering this would do now. */
+export const previewOf = (typed: string): Preview | undefined =>
+  liveGame()?.preview(typed);

@@ -1,7 +1,7 @@
 import type { KeyEntry } from '@/components/kinds/controls';
-import { CLEARS_FIELD, entryOfKey, type LoggerKey } from '@/core/onAir/keys';
+import { clearsField, entryOfKey, type LoggerKey } from '@/core/onAir/keys';
 
-import { previewOf } from './liveGame';
+import { liveGame, previewOf } from './liveGame';
 
 /** The keys of Morse Runner and N1MM, by the names that a browser gives them. */
 const LOGGER_KEYS: Partial<Record<string, LoggerKey>> = {
@@ -24,5 +24,6 @@ export function keyEntry(key: string, typed: string): KeyEntry | undefined {
   const text = entryOfKey(name, typed);
   // With nothing to stop, Escape clears the field as in any run.
   if (name === 'stop' && previewOf(text)?.to === 'refuse') return undefined;
-  return { text, clearsField: CLEARS_FIELD.includes(name) };
+  const holdsCopy = !!liveGame()?.holdsCopy(typed);
+  return { text, clearsField: clearsField(name, holdsCopy) };
 }

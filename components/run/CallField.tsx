@@ -77,41 +77,43 @@ export function CallField({ setup, ref }: Props): ReactElement {
   const stop = useRun((state) => state.stop);
   const input = useRef<TextInput>(null);
   const submittedAtMs = useRef(-Infinity);
-  const { field, insert, take } = useTyping();
+  const { field, insert, take, selectAll } = useTyping();
   useImperativeHandle(ref, () => ({ clear: take }), [take]);
   const [touch] = useState(isTouchDevice);
   const { say, region } = useSpeech();
   const sayStatus = (): void => say(statusText(setup));
   useSpokenVerdicts(setup, say);
-  const { FieldLine, extraKeys, keyEntry, refusalText } = controlsOf(setup);
+  const { FieldLine, extraKeys, keyEntry, refusalOf } = controlsOf(setup);
   const awaitsExchange = useRun(({ readout }) =>
     controlsOf(setup).awaitsExchange?.(readout, setup),
   );
 
   const focus = (): void => input.current?.focus();
-  const [keyRefusal, setKeyRefusal] = useState<string>();
+  const [refused, setRefused] = useState<string>();
   useEffect(() => {
-    if (!keyRefusal) return;
-    const timer = setTimeout(() => setKeyRefusal(undefined), REFUSAL_MS);
+    if (!refused) return;
+    const timer = setTimeout(() => setRefused(undefined), REFUSAL_MS);
     return () => clearTimeout(timer);
-  }, [keyRefusal]);
+  }, [refused]);
 
-  /** Has a screen reader say why an entry was refused, and gives those words. */
-  function explain(text: string): string | undefined {
-    const refusal = refusalText?.(text, setup);
-    if (refusal) say(refusal);
-    return refusal;
+  /** Says why. Text that only came too soon can be entered again, or typed over. */
+  function showRefusal({ text, clearsField }: KeyEntry): void {
+    const refusal = refusalOf?.(text, setup);
+    if (refusal) say(refusal.text);
+    if (refusal?.isTooSoon && clearsField) selectAll();
   }
 
-  function enterByKey({ text, clearsField }: KeyEntry): void {
-    const taken = enter(text);
-    if (taken && clearsField) take();
-    setKeyRefusal(taken ? undefined : explain(text));
+  function enterByKey(entry: KeyEntry): void {
+    const taken = enter(entry.text);
+    if (!taken) showRefusal(entry);
+    else if (entry.clearsField) take();
+    setRefused(taken ? undefined : entry.text);
   }
 
   useRunKeys({ focus, insert }, (key) => {
     const entry = keyEntry?.(key, field.value ?? '');
     if (entry) return () => enterByKey(entry);
+    if (key === 'Tab' && awaitsExchange) return () => insert(' ');
     return { Escape: take, F9: sayStatus, F10: stop }[key];
   });
 
@@ -125,10 +127,10 @@ export function CallField({ setup, ref }: Props): ReactElement {
     const soon = Date.now() - submittedAtMs.current < KEY_UP_WITHIN_MS;
     submittedAtMs.current = Date.now();
     if (Platform.OS === 'android' && soon && !typed) return;
-    setKeyRefusal(undefined);
+    setRefused(undefined);
     if (!enter(typed) && typed.trim()) {
       insert(typed);
-      explain(typed);
+      showRefusal({ text: typed, clearsField: true });
     }
     focus();
   }
@@ -140,7 +142,7 @@ export function CallField({ setup, ref }: Props): ReactElement {
           id={LINE_ID}
           typed={field.value ?? ''}
           setup={setup}
-          refusal={keyRefusal}
+          refused={refused}
         />
       )}
       <View style={[layout.row, styles.entry]}>

@@ -30,6 +30,10 @@ export function whoFits<Caller extends { call: string }>(
   return callers.filter((_, i) => edits[i] === fewest);
 }
 
+/** Whether one call could be meant to put the other right. */
+export const areAlike = (a: string, b: string): boolean =>
+  a.includes(b) || whoFits(a, [{ call: b }]).length > 0;
+
 /** However wrong a whole call is, it can only have been meant for a lone caller. */
 export const whoTakes = <Caller extends { call: string }>(
   call: string,

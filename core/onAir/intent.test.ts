@@ -80,8 +80,13 @@ test.each([
 });
 
 test('a state typed with the call that opens a contact is no part of that call', () => {
-  expect(read('K1ABC OH', { rules: state })).toEqual(work('K1ABC'));
-  expect(read('K1ABC 579 OH', { rules: state })).toEqual(work('K1ABC'));
+  const both = { ...work('K1ABC'), exchange: 'OH' };
+  expect(read('K1ABC OH', { rules: state })).toEqual(both);
+  expect(read('K1ABC 579 OH', { rules: state })).toEqual(both);
+});
+
+test.each(['N2NT', 'N2NT 5NN'])('"%s" types no number ahead', (typed) => {
+  expect(read(typed, { rules: serial })).toEqual(work('N2NT'));
 });
 
 test.each(['TU', '5NN TU', 'K1ABC TU'])('"%s" logs no state', (typed) => {

@@ -11,7 +11,7 @@ export type Refusal =
   | { why: 'unkeyable'; character: string }
   | { why: 'unfinished'; missing: string[] }
   | { why: 'tooLong' | 'severalCalls' | 'noContact' | 'notSending' }
-  /** One message is being sent and another waits behind it. */
+  /** A message already waits its turn, or this same request is unsent. */
   | { why: 'busy' }
   /** An exchange that was typed ahead waits for the station's last word. */
   | { why: 'waiting' };
@@ -24,8 +24,8 @@ export type Order =
   | { to: 'askAgain' | 'askSlower' | 'callCq' | 'giveUp' }
   /** It is a partial call, or in a contact any question. */
   | { to: 'askPartial'; partial: string }
-  /** A logger's keys can send the call or your exchange without the other. */
-  | { to: 'work'; call: string; says?: 'call' | 'exchange' }
+  /** A logger's keys can say one half alone. `exchange` is theirs, typed ahead. */
+  | { to: 'work'; call: string; says?: 'call' | 'exchange'; exchange?: string }
   | LogOrder;
 
 /** What the operator means by an entry, which is what Enter will do. */
@@ -98,20 +98,22 @@ export const tidyEntry = (typed: string, situation: Situation): string =>
 const refuse = (refusal: Refusal): Intent => ({ to: 'refuse', ...refusal });
 
 /** The words of an entry, less what operators type after a call out of habit. */
-function wordsOfCall(entry: string, situation: Situation): string[] {
+function wordsOfCall(entry: string): string[] {
   const [first = '', ...rest] = entry.replace(/^DE (?=\S+\d)/, '').split(' ');
-  const others = rest.filter((word) => !AFTER_A_CALL.test(word));
-  if (!isCall(first)) return [first, ...others];
-  const { rules, settings } = situation;
-  return rules.parts.length > 0 &&
-    readExchange(entry, rules, settings).is === 'exchange'
-    ? [first]
-    : [first, ...others.filter((word) => word !== first)];
+  const isRepeat = (word: string): boolean => word === first && isCall(word);
+  return [
+    first,
+    ...rest.filter((it) => !AFTER_A_CALL.test(it) && !isRepeat(it)),
+  ];
 }
 
-/** Reads text that logs nothing, and so is a call or a part of one. */
+/** Reads a call, a part of one, or a call with its exchange typed ahead. */
 function readCall(entry: string, situation: Situation): Intent {
-  const words = wordsOfCall(entry, situation);
+  const words = wordsOfCall(entry);
+  const { rules, settings } = situation;
+  const ahead = rules.parts.length > 0 && readExchange(entry, rules, settings);
+  if (ahead && ahead.is === 'exchange' && ahead.call === words[0])
+    return { to: 'work', call: ahead.call, exchange: ahead.exchange };
   if (words.filter(isCall).length > 1) return refuse({ why: 'severalCalls' });
   const text = words.join('');
   const stem = text.replace(/\?+$/, '');
@@ -135,11 +137,24 @@ export function readEntry(entry: string, situation: Situation): Intent {
   if (character) return refuse({ why: 'unkeyable', character });
   if (key) return readKeyed(key, text, situation);
   const command = AS_TYPED.find(([, pattern]) => pattern.test(entry));
-  if (command) return { to: command[0] };
+  return command ? { to: command[0] } : readText(entry, situation);
+}
 
-  return awaitsExchange(situation)
-    ? readReply(entry, situation)
-    : readCall(entry, situation);
+const readText = (text: string, situation: Situation): Intent =>
+  (awaitsExchange(situation) ? readReply : readCall)(text, situation);
+
+/** Whether a tidied text holds their exchange, or as much as is typed of it. */
+export function holdsCopy(text: string, situation: Situation): boolean {
+  const intent = readText(text, situation);
+  return 'exchange' in intent || 'missing' in intent;
+}
+
+/** The call that was typed with an exchange. The number A2NT is only shaped like one. */
+function callBesideCopy(text: string, situation: Situation): string | null {
+  const intent = readText(text, situation);
+  return 'call' in intent
+    ? intent.call
+    : (text.split(' ').find(isCall) ?? null);
 }
 
 /** Reads the entry of a logger's key, given the text that was in the field. */
@@ -172,7 +187,9 @@ function readKeyed(
     }
     case KEYED.call:
     case KEYED.text: {
-      const typed = text || called;
+      const typed =
+        (holdsCopy(text, situation) ? callBesideCopy(text, situation) : text) ||
+        called;
       if (!typed) return refuse({ why: 'unfinished', missing: ['call'] });
       const intent = readCall(typed, situation);
       if (intent.to === 'refuse' || typed.includes('?')) return intent;

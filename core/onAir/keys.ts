@@ -15,13 +15,11 @@ const ENTRIES = {
 
 export type LoggerKey = keyof typeof ENTRIES;
 
-/** The field is emptied once the entry of one of these keys has been taken. */
-export const CLEARS_FIELD: readonly LoggerKey[] = [
-  'log',
-  'text',
-  'nil',
-  'call',
-];
+/** Whether the field is emptied once a key's entry is taken. Sending a call spares the copy. */
+export const clearsField = (key: LoggerKey, holdsCopy: boolean): boolean =>
+  key === 'text' || key === 'call'
+    ? !holdsCopy
+    : key === 'log' || key === 'nil';
 
 /** A key is an ordinary entry, so the log holds it and a scene can give it. */
 export const entryOfKey = (key: LoggerKey, typed: string): string =>

@@ -43,6 +43,30 @@ describe('an exchange that is typed ahead', () => {
     expect(driver.figures.waiting).toBeNull();
   });
 
+  test.each(['UA9CTT', 'UA9CTT 17', 'UA?'])(
+    'is not lost to the next call, "%s", which is refused for now',
+    (next) => {
+      const { driver, run, enter } = typedAhead();
+      expect(driver.game.preview(next).to).toBe('refuse');
+      enter(next);
+      expect(run().onAir.contacts).toMatchObject([
+        { call: 'K7AA', result: 'good' },
+      ]);
+    },
+  );
+
+  test.each(['K7AX', 'K7A'])('still waits when %s is mended', (call) => {
+    const { run, enter } = typedAhead(call);
+    enter('K7AA');
+    expect(resultsIn(run())).toEqual(['good']);
+  });
+
+  test('may come in one entry with the call', () => {
+    const { driver, run, enter } = afterCq(CALLS, { exchange: 'name' });
+    enter(`k7aa ${exchangeOf(driver, 'K7AA')}`, 30_000);
+    expect(resultsIn(run())).toEqual(['good']);
+  });
+
   test('can be put right while it waits, and a stray Enter does not lose it', () => {
     const { driver, run, enter } = afterCq(CALLS, ZONE);
     enter('K7AA', 0);
@@ -119,6 +143,24 @@ test('a station that has not sent cannot be given up', () => {
   enter('NIL');
   expect(resultsIn(run())).toEqual([]);
 });
+
+test.each(['NIL', 'QRS'])('%s entered twice at once acts once', (typed) => {
+  const { enter, run } = afterCq(CALLS);
+  enter(typed, 150);
+  enter(typed);
+  expect(run().log).toHaveLength(1);
+});
+
+test.each([0, 3000])(
+  'NIL %i ms after a call that was stopped gives up no bystander',
+  (afterMs) => {
+    const { enter, run } = afterCq(CALLS);
+    enter('UA9CTT', 500);
+    enter('STOP', afterMs);
+    enter('NIL');
+    expect(resultsIn(run())).toEqual([]);
+  },
+);
 
 test('a call that is a part of theirs is corrected, and is no wrong attempt', () => {
   const { enter, run } = afterCq(CALLS);

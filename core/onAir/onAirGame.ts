@@ -3,9 +3,10 @@ import type { Hold } from '@/core/pileup/holds';
 import type { Send } from '@/core/pileup/send';
 import type { CallerResult, Entry, JudgedEntry, Outcome } from '@/core/run';
 
+import { areAlike } from './fits';
 import {
   COMMANDS,
-  namesSomeone,
+  holdsCopy,
   readEntry,
   tidyEntry,
   type Intent,
@@ -15,6 +16,9 @@ import {
 import type { OnAirCaller, OnAirScenario } from './pile';
 import { ratePerHour, type Contact } from './record';
 import { Traffic } from './traffic';
+
+/** A key that is pressed twice must not give up two stations, or slow one twice. */
+const ONE_AT_A_TIME: readonly Intent['to'][] = ['giveUp', 'askSlower'];
 
 export interface OnAirFigures extends Figures {
   /** The call, as you sent it, to which a station has answered. */
@@ -108,6 +112,10 @@ export class OnAirGame implements Game {
     return { ...intent, message: this.traffic.messageFor(intent) };
   }
 
+  holdsCopy(typed: string): boolean {
+    return holdsCopy(tidyEntry(typed, this.situation), this.situation);
+  }
+
   refuses(typed: string): boolean {
     return this.preview(typed).to === 'refuse';
   }
@@ -168,16 +176,21 @@ export class OnAirGame implements Game {
   }
 
   private whyNotNow(intent: Intent): 'notSending' | 'waiting' | 'busy' | null {
-    const { traffic } = this;
+    const { waiting, called, schedule } = this.traffic;
     if (intent.to === 'stop') return this.canStop ? null : 'notSending';
-    if (intent.to === 'refuse' || intent.to === 'log') return null;
+    if (intent.to === 'refuse') return null;
+    // A call that is unlike the one in hand is the next station's.
+    const call = 'call' in intent && intent.call;
+    if (waiting && call && !areAlike(call, called ?? call)) return 'waiting';
+    if (intent.to === 'log') return null;
     if (this.active.length === 0) return 'busy';
-    const replaces = traffic.schedule.outbox.indexReplacedBy(intent) >= 0;
-    if (traffic.waiting && !(replaces && namesSomeone(intent)))
-      return 'waiting';
-    return traffic.schedule.outbox.orders.length > 1 && !replaces
-      ? 'busy'
-      : null;
+    const replaces = schedule.outbox.indexReplacedBy(intent) >= 0;
+    if (waiting && !(replaces && call)) return 'waiting';
+    const { orders } = schedule.outbox;
+    const isDoubled =
+      ONE_AT_A_TIME.includes(intent.to) &&
+      orders.some(({ to }) => to === intent.to);
+    return isDoubled || (orders.length > 1 && !replaces) ? 'busy' : null;
   }
 }
 

@@ -67,6 +67,11 @@ export class Outbox {
     return this.orders.some(({ to }) => to === 'work');
   }
 
+  /** Whether the message that ended last, or one since, was stopped. */
+  get wasStopped(): boolean {
+    return [this.lastEnded, ...this.queue].some((it) => it?.order === null);
+  }
+
   begunBy(ms: number): TimedMessage[] {
     return [...this.ended, ...this.unfinished].filter((it) => it.startMs <= ms);
   }

@@ -118,7 +118,10 @@ export class Traffic {
   enter(order: Order | { to: 'stop' }, atMs: number): void {
     this.schedule.prepareForEntry(atMs).forEach((due) => this.step(due));
     const soonestMs = atMs + KEYING_DELAY_MS;
-    this.waiting = null;
+    // An exchange that was typed ahead outlasts the mending of its call.
+    const exchange =
+      order.to === 'work' && (order.exchange ?? this.waiting?.exchange);
+    this.waiting = exchange ? { to: 'log', call: null, exchange } : null;
     if (order.to === 'stop') {
       this.schedule.outbox.stop(soonestMs);
     } else if (order.to !== 'log') {
@@ -175,9 +178,9 @@ export class Traffic {
   private giveUp(atMs: number): void {
     const { answerers, attempt, unanswered, lastToAnswer } = this;
     const { callers } = this.pile;
-    const { isCalling } = this.schedule.outbox;
+    const { isCalling, wasStopped } = this.schedule.outbox;
     const hasNoAnswer =
-      (isCalling || attempt || unanswered) && callers.length > 1;
+      (isCalling || wasStopped || attempt || unanswered) && callers.length > 1;
     const heard = hasNoAnswer
       ? []
       : callers.filter(({ sends }) => sends[0]! <= atMs);

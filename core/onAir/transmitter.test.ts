@@ -165,6 +165,20 @@ describe("a logger's keys", () => {
   });
 
   test.each([
+    ['text', '14', /^you: K7AA$/],
+    ['call', '5', /^you: K7AA 5NN/],
+    ['call', '5NN', /^you: K7AA 5NN/],
+    ['text', 'K7AB 14', /^you: K7AB$/],
+    ['text', 'K7AB 5NN', /^you: K7AB$/],
+  ])('%s sends the call, and not the copy "%s"', (key, typed, sent) => {
+    const { press, enter, driver } = withKeys();
+    enter('K7AA');
+    expect(press(key, typed)[0]).toMatch(sent);
+    expect(driver.game.holdsCopy(typed)).toBe(true);
+    expect(driver.game.holdsCopy('K7AB')).toBe(false);
+  });
+
+  test.each([
     ['exchange', ''],
     ['log', 'K7AA'],
     ['call', ''],

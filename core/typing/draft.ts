@@ -76,6 +76,12 @@ export class Draft {
     return text;
   }
 
+  /** Selects the text, which the field holds already, so that a key replaces it. */
+  selectAll(): void {
+    this.earlier = [];
+    this.selection = { tail: 0, length: this.text.length };
+  }
+
   /** The field reports that the keyboard has changed its text to this. */
   typed(reported: string, nowMs: number): void {
     const editOf = (text: string): Edit =>
