@@ -41,7 +41,7 @@ test('a pasted list is played to its end, and its run outlives it', async ({
   await expect(app.text(/New runs use the contest/)).toBeVisible();
   await app.button('Back').click();
   await expect(app.id('home-summary')).toHaveText(
-    /^3 repeats\s*No impairments$/,
+    /^Sends 3 times\s*No impairments$/,
   );
 
   await page.goto(review);

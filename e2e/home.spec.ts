@@ -28,7 +28,7 @@ test.describe('by touch', () => {
       await finger.tap(await centreOf(target));
     }
     const help = page.getByRole('dialog');
-    await expect(help).toContainText(/Patient hunter.*tap Send.*state/);
+    await expect(help).toContainText(/Patient hunter.*tap Enter.*state/);
     const { left } = await app.listenFor(1);
     expect(left.some((sample) => Math.abs(sample) > 0.02)).toBe(true);
     await app.confirm('Close');
@@ -42,7 +42,7 @@ test('a custom setup outlasts another exercise and a restart, and can be saved a
 }) => {
   await app.open({ callers: 7, binaural: false });
   await choose(app, 'Callsigns', 'First lesson');
-  await expect(app.id('home-summary')).toHaveText(/Farnsworth 10 WPM.*Mono/);
+  await expect(app.id('home-summary')).toHaveText(/slow calls to 10 WPM.*Mono/);
   await page.reload();
   await choose(app, 'Saved', 'Custom');
   await expect(app.text(/^7$/)).toBeVisible();

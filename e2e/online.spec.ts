@@ -249,7 +249,9 @@ test('the Leaderboard has one replayed row an operator, My setup, the own rank, 
   await app.button('Leaderboard').click();
   for (const view of ['Top', 'My setup']) {
     await page.getByRole('radio', { name: view }).click();
-    await expect(rowOf(app, callsign)).toHaveText([/Unlimited repeats.*Hum 2/]);
+    await expect(rowOf(app, callsign)).toHaveText([
+      /Sends until copied.*Hum 2/,
+    ]);
     await expect(rowOf(app, 'W9FIB')).toHaveCount(0);
     await expect(app.id('own-rank')).toContainText('Your rank: 1');
   }

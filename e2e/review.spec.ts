@@ -39,7 +39,7 @@ test('every entry is listed, and each miss says what the record shows', async ({
   ).toHaveAccessibleName(
     new RegExp(`1 callers? copied, ${missed.length} missed and [1-9] cut off`),
   );
-  await expect(app.text(/^Wrong attempts/)).toBeVisible();
+  await expect(app.text(/^Penalty/)).toBeVisible();
   await expect(app.id('review-deductions')).toHaveText('−2');
   await expect(
     app.button(new RegExp(`^${spelled(copied)} Copied`)),

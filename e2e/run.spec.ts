@@ -269,7 +269,7 @@ test('a Ladder shows its rung, and has no settled speed if it is stopped', async
   await expect(app.id('run-aims')).toHaveText('Rung 25 WPM');
   const score = await app.id('score').innerText();
   await app.id('stop-run').click();
-  await expect(app.id('review-settled')).toHaveText('–');
+  await expect(app.id('review-settled')).toHaveText('Incomplete');
   await expect(app.id('review-fastest')).toHaveText('20 WPM');
   await expect(app.id('review-total')).toHaveText(score);
 });
@@ -311,7 +311,7 @@ test('damaged settings fall back field by field', async ({ app }) => {
   await app.start();
   await app.id('stop-run').click();
   await expect(
-    app.text(/3 callers · 33 WPM · 2 min · 3 repeats · QSB 2$/),
+    app.text(/3 callers · 33 WPM · 2 min · Sends 3 times · QSB 2$/),
   ).toBeVisible();
 });
 

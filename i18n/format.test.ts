@@ -3,17 +3,33 @@ import { expect, test } from 'vitest';
 import { EXERCISES } from '@/core/exercises';
 import { DEFAULT_SETTINGS, DEFAULT_SETUP } from '@/core/settings';
 
-import { kindName, listeningText, optionsText, setupDetail } from './format';
+import {
+  kindName,
+  listeningText,
+  optionsText,
+  setupDetail,
+  setupTitle,
+} from './format';
+
+test.each([
+  [{ baseWpm: 18, farnsworthWpm: 10 }, '10 WPM, spaced out from 18'],
+  [{ baseWpm: 12, farnsworthWpm: 15 }, '12 WPM'],
+  [{ baseWpm: 18 }, '18 WPM'],
+])('a title gives the speed that a course gives: %j', (speeds, text) => {
+  expect(setupTitle({ ...DEFAULT_SETUP, ...speeds })).toBe(
+    `3 callers · ${text} · 2 min`,
+  );
+});
 
 test('a standard setup names no option', () => {
-  expect(setupDetail(DEFAULT_SETTINGS)).toBe('3 repeats · No impairments');
-  expect(setupDetail(DEFAULT_SETUP)).toBe('3 repeats · No impairments');
+  expect(setupDetail(DEFAULT_SETTINGS)).toBe('Sends 3 times · No impairments');
+  expect(setupDetail(DEFAULT_SETUP)).toBe('Sends 3 times · No impairments');
 });
 
 test.each([
   [
     EXERCISES.firstLesson,
-    'One speed · Equal strength · Farnsworth 10 WPM · Calls up to 4 characters · No portables',
+    'One speed · Equal strength · Gaps slow calls to 10 WPM · Calls up to 4 characters · No portables',
   ],
   [
     { speedSpread: 3, strengthSpreadDb: 8 },

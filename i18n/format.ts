@@ -16,6 +16,7 @@ import {
   type RunSettings,
   type Setup,
 } from '@/core/settings';
+import { speedOf } from '@/core/speed';
 
 import { t } from '.';
 import type kinds from './en/kinds.json';
@@ -89,12 +90,15 @@ export const settingText = (
     defaultValue: '',
   });
 
-export const setupTitle = (setup: Setup): string =>
-  dotted(
+export function setupTitle(setup: Setup & Partial<PracticeOptions>): string {
+  const { baseWpm, farnsworthWpm = null } = setup;
+  const wpm = speedOf({ baseWpm, farnsworthWpm });
+  return dotted(
     t('common.callers', { count: setup.callers }),
-    t('common.wpm', { wpm: setup.baseWpm }),
+    t(wpm < baseWpm ? 'common.spacedWpm' : 'common.wpm', { wpm, baseWpm }),
     lengthText(setup.runLengthSec),
   );
+}
 
 const impairmentsText = (levels: Levels): string =>
   IMPAIRMENTS.filter((name) => levels[name] > 0)

@@ -26,7 +26,7 @@ export function Field({
   return (
     <View style={layout.tight}>
       <Words as="strong">{label}</Words>
-      <View style={layout.row}>
+      <View style={layout.wrap}>
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? hint}
@@ -57,7 +57,7 @@ export function Field({
 const styles = StyleSheet.create({
   input: {
     flex: 1,
-    minWidth: 0,
+    minWidth: space(28),
     minHeight: 48,
     paddingHorizontal: space(3),
     borderWidth: 1,

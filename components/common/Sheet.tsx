@@ -23,6 +23,8 @@ interface Props {
   title: string;
   onClose: () => void;
   children: ReactNode;
+  /** It stays in view while the rest scrolls. */
+  footer?: ReactNode;
 }
 
 /**
@@ -43,7 +45,7 @@ export function Sheet(props: Props): ReactElement | null {
   return open && !left ? <OpenSheet {...props} /> : null;
 }
 
-function OpenSheet({ title, onClose, children }: Props): ReactElement {
+function OpenSheet({ title, onClose, children, footer }: Props): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   useGuardedOverlay();
   return (
@@ -80,6 +82,7 @@ function OpenSheet({ title, onClose, children }: Props): ReactElement {
               </Words>
               {children}
             </ScrollView>
+            {footer}
           </Card>
           <Pressable
             aria-hidden

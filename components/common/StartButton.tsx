@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StationSheet } from '@/components/onAir/StationSheet';
 import { kindOf } from '@/core/kinds';
 import type { Plan } from '@/core/kinds/kind';
+import { EVENTS } from '@/core/onAir/events';
 import { useStack } from '@/hooks/routes';
 import { useSetting } from '@/hooks/useSetting';
 import { t } from '@/i18n';
@@ -74,6 +75,7 @@ export function StartButton({
       />
       {asking && (
         <StationSheet
+          event={EVENTS[plan.setup.exchange]}
           onStart={() => start(new Promise(afterSettling))}
           onClose={() => setAsking(false)}
         />

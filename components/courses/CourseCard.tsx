@@ -6,14 +6,12 @@ import { Tap } from '@/components/common/Tap';
 import { Words } from '@/components/common/Words';
 import { exerciseName } from '@/components/exercises/exerciseName';
 import { LinkText } from '@/components/home/LinkText';
-import { stepOf, stepsIn } from '@/core/courses/courses';
+import { stepsIn } from '@/core/courses/courses';
 import { isPassed, stepAhead } from '@/core/courses/passes';
 import { builtIn } from '@/core/exercises';
-import { runSettingsOf } from '@/core/kinds';
 import { useStack } from '@/hooks/routes';
 import { t } from '@/i18n';
 import { dotted } from '@/i18n/format';
-import { useSettings } from '@/store/useSettings';
 import { layout } from '@/theme/look';
 
 import { CourseStrip } from './CourseStrip';
@@ -23,10 +21,10 @@ import { useCourseRecord } from './useCourseRecord';
 export function CourseCard(): ReactElement | null {
   const stack = useStack();
   const { course, counts } = useCourseRecord();
-  const chosen = useSettings(({ settings }) => stepOf(runSettingsOf(settings)));
   if (!course) return null;
   const steps = stepsIn(course);
-  const ahead = stepAhead(course, counts, chosen);
+  const passed = steps.filter((step) => isPassed(step, counts));
+  const ahead = stepAhead(course, counts);
   return (
     <Tap
       onPress={() => stack.navigate('Exercises', { course })}
@@ -43,7 +41,7 @@ export function CourseCard(): ReactElement | null {
       <Words as="small" tone={ahead ? 'secondary' : 'gold'}>
         {dotted(
           t('courses.passedSteps', {
-            passed: steps.filter((step) => isPassed(step, counts)).length,
+            passed: passed.length,
             all: steps.length,
           }),
           !!ahead &&

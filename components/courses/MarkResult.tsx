@@ -44,11 +44,9 @@ export function MarkResult({ run }: { run: Run }): ReactElement | null {
     ? t(finished ? 'courses.coursePassed' : 'courses.stepPassed')
     : t('courses.reached');
   const detail = [
-    reached
-      ? markText('made', step, good)
-      : t('courses.toGo', { count: step.mark - good }),
+    reached && markText('made', step, good),
     slower && t('courses.practice', { wpm: step.wpm }),
-  ];
+  ].filter(Boolean);
   return (
     <Card
       style={[
@@ -74,9 +72,11 @@ export function MarkResult({ run }: { run: Run }): ReactElement | null {
         <Words as="heading" tone={reached ? 'gold' : 'text'}>
           {reached ? title : markText('short', step, good)}
         </Words>
-        <Words as="small" tone="secondary">
-          {detail.filter(Boolean).join(' ')}
-        </Words>
+        {detail.length > 0 && (
+          <Words as="small" tone="secondary">
+            {detail.join(' ')}
+          </Words>
+        )}
       </View>
     </Card>
   );

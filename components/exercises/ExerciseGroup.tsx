@@ -57,9 +57,7 @@ export function ExerciseGroup({ group, onChosen }: Props): ReactElement {
     ({ id, name }) => id === chosen.id && name === chosen.name,
   );
   const steps = group === 'saved' ? [] : stepsIn(group);
-  // Until a course is chosen, Standard pileup is only the default and no place on the path.
-  const from = course ? steps[chosenAt] : undefined;
-  const next = group === 'saved' ? undefined : stepAhead(group, counts, from);
+  const next = group === 'saved' ? undefined : stepAhead(group, counts);
 
   const [opensAt] = useState(chosenAt);
   const [focusFollows, setFocusFollows] = useState(onChosen !== undefined);

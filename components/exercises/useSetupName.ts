@@ -1,5 +1,6 @@
 import { useTapeTitles } from '@/components/tape/useTapeTitles';
 import { exerciseOf, type Exercise } from '@/core/exercises';
+import { isDrill } from '@/core/kinds/drill';
 import type { FullSetup } from '@/core/settings';
 import { useListName } from '@/hooks/useOwnLists';
 import { t } from '@/i18n';
@@ -21,10 +22,10 @@ export function useSetupName(setup: FullSetup): string {
   return tapeTitleOf(setup) ?? (kindName(setup) || t('exercises.custom'));
 }
 
-/** What that name leaves unsaid. An exercise's name says all but an own call list. */
+/** What that name leaves unsaid. An exercise's name says all but an own call list, and a drill only borrows its conditions. */
 export function useSetupDetail(setup: FullSetup): string {
   const listName = useListName(setup);
-  const named = !!useExerciseOf(setup) || setup.tape !== null;
+  const named = !!useExerciseOf(setup) || setup.tape !== null || isDrill(setup);
   return named
     ? optionsText({ callSource: setup.callSource }, listName)
     : setupDetail(setup, listName);

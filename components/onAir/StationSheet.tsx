@@ -8,7 +8,9 @@ import { PillRow } from '@/components/common/PillRow';
 import { Sheet } from '@/components/common/Sheet';
 import { Words } from '@/components/common/Words';
 import { SETTINGS } from '@/constants/settings';
+import type { OnAirEvent } from '@/core/onAir/events/event';
 import {
+  fieldsSentIn,
   readStation,
   STATION_FIELDS,
   typedStation,
@@ -23,11 +25,21 @@ import { CALL_FONT, layout } from '@/theme/look';
 interface Props {
   /** With it, the sheet stands before a run, and both of its buttons go on to that. */
   onStart?: () => void;
+  /** That run's event, whose contact is explained and whose fields alone are asked for. */
+  event?: OnAirEvent;
   onClose: () => void;
 }
 
+const contactText = ({ parts }: OnAirEvent): string =>
+  t('settings.station.contact', {
+    count: parts.length,
+    parts: parts
+      .map(({ name }) => t(`onAir.part.${name}`, name))
+      .join(t('onAir.and')),
+  });
+
 /** Asks for what your station sends on air. */
-export function StationSheet({ onStart, onClose }: Props): ReactElement {
+export function StationSheet({ onStart, event, onClose }: Props): ReactElement {
   const { settings, change } = useSettings();
   const call = useAccount(
     ({ profile }) => profile?.callsign ?? SETTINGS.ownCall.initial,
@@ -36,6 +48,7 @@ export function StationSheet({ onStart, onClose }: Props): ReactElement {
   const [checked, setChecked] = useState<readonly StationField[]>([]);
   const inputs = useRef<(TextInput | null)[]>([]);
   const valid = readStation(typed);
+  const fields = event ? fieldsSentIn(event) : STATION_FIELDS;
 
   function finish(station: Partial<OwnStation>): void {
     change({ ...station, stationAsked: true });
@@ -44,8 +57,8 @@ export function StationSheet({ onStart, onClose }: Props): ReactElement {
   }
 
   function save(): void {
-    if (STATION_FIELDS.every((field) => field in valid)) finish(valid);
-    else setChecked(STATION_FIELDS);
+    if (fields.every((field) => field in valid)) finish(valid);
+    else setChecked(fields);
   }
 
   function goOnFrom(field: StationField, index: number): void {
@@ -62,14 +75,29 @@ export function StationSheet({ onStart, onClose }: Props): ReactElement {
   }
 
   return (
-    <Sheet title={t('settings.station.title')} onClose={dismiss}>
+    <Sheet
+      title={t('settings.station.title')}
+      onClose={dismiss}
+      footer={
+        <PillRow>
+          {onStart ? (
+            <Pill
+              label={t('settings.station.skip')}
+              onPress={() => finish({})}
+            />
+          ) : (
+            <Pill label={t('common.cancel')} onPress={onClose} />
+          )}
+          <Pill label={t('settings.station.save')} onPress={save} filled />
+        </PillRow>
+      }
+    >
       <Words as="small" tone="secondary">
-        {t('settings.station.about')}
-        {onStart && ` ${t('settings.station.later')}`}
+        {event ? contactText(event) : t('settings.station.about')}
       </Words>
       {/* Two fields to a row leave the buttons above a small phone's keyboard. */}
       <View style={[layout.wrap, styles.fields]}>
-        {STATION_FIELDS.map((field, i) => (
+        {fields.map((field, i) => (
           <View key={field} style={styles.half}>
             <Field
               {...CALLSIGN_INPUT}
@@ -88,20 +116,12 @@ export function StationSheet({ onStart, onClose }: Props): ReactElement {
               onSubmitEditing={() => goOnFrom(field, i)}
               submitBehavior="submit"
               blurOnSubmit={false}
-              returnKeyType={field === 'ownNumber' ? 'done' : 'next'}
+              returnKeyType={fields[i + 1] ? 'next' : 'done'}
               style={styles.keyed}
             />
           </View>
         ))}
       </View>
-      <PillRow>
-        {onStart ? (
-          <Pill label={t('settings.station.skip')} onPress={() => finish({})} />
-        ) : (
-          <Pill label={t('common.cancel')} onPress={onClose} />
-        )}
-        <Pill label={t('settings.station.save')} onPress={save} filled />
-      </PillRow>
     </Sheet>
   );
 }

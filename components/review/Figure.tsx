@@ -25,16 +25,16 @@ export function Figure({
 }: Props): ReactElement {
   const size = useCramped() || String(value).length > 4 ? 'display' : 'hero';
   return (
-    <View accessible style={!small && styles.large}>
-      <Words as={small ? 'caption' : 'label'} tone="muted">
-        {label}
-      </Words>
+    <View accessible style={small ? styles.small : styles.large}>
       <Words
         as={small ? 'strong' : size}
         tone={gold ? 'gold' : small ? 'text' : 'action'}
         testID={testID}
       >
         {value}
+      </Words>
+      <Words as={small ? 'caption' : 'label'} tone="muted">
+        {label}
       </Words>
     </View>
   );
@@ -55,11 +55,10 @@ export function Total({
 }
 
 const styles = StyleSheet.create({
-  // The label is read first, but drawn after the figure, so that they share a line.
+  small: { flexDirection: 'column-reverse' },
   large: {
-    flexDirection: 'row-reverse',
+    flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'flex-end',
     alignItems: 'baseline',
     columnGap: space(2),
   },

@@ -40,7 +40,10 @@ export function MissFacts({
   caller: CallerResult;
   run: Run;
 }): ReactElement[] {
-  return missFacts(caller, run).map((fact) => {
+  const facts = missFacts(caller, run).filter(
+    ({ kind }) => kind !== 'clear' || run.setup.callers > 1,
+  );
+  return facts.map((fact) => {
     const [text, calls = []] = wordsFor(fact, caller.sends.length);
     return (
       <Spelled key={fact.kind} as="caption" tone="secondary" calls={calls}>

@@ -42,11 +42,11 @@ const LINES: FateLine[] = [
   { status: 'notWorked', tone: 'muted', sign: '┄', dashes: '2 2' },
 ];
 
-const CROSS = 4;
+const BOX = PICTURE_EDGE - 1;
 
-/** A cross at the end of a mark, for a caller who drew a wrong attempt. */
-const crossOn = ({ right, y }: Mark): string =>
-  `M${right - 2 * CROSS} ${y - CROSS}L${right} ${y + CROSS}M${right} ${y - CROSS}L${right - 2 * CROSS} ${y + CROSS}`;
+/** A caller who drew a wrong attempt is boxed whole, so that no moment is implied. */
+const boxAround = ({ left, right, y }: Mark): string =>
+  `M${left} ${y - BOX}H${right}V${y + BOX}H${left}Z`;
 
 interface Props {
   run: Run;
@@ -101,10 +101,10 @@ export function RunPicture({ run, chosen, onChoose }: Props): ReactElement {
         <Path
           d={marks
             .filter(({ caller }) => wasMistyped(caller))
-            .map(crossOn)
+            .map(boxAround)
             .join('')}
           stroke={tint.warning}
-          strokeWidth={2}
+          fill="none"
         />
         {ringed && (
           <Rect
@@ -152,7 +152,7 @@ export function RunPicture({ run, chosen, onChoose }: Props): ReactElement {
             <Words
               as="caption"
               tone="warning"
-            >{`× ${t('review.mistyped')}`}</Words>
+            >{`□ ${t('review.mistyped')}`}</Words>
           )}
         </View>
       </View>

@@ -33,7 +33,7 @@ export function Dial({
   valueText,
   onChange,
 }: Props): ReactElement {
-  // On a zoomed page the track is too short to aim at, so touches use the buttons.
+  // On a zoomed page the track is above the buttons, which leave it no room.
   const cramped = useCramped();
   const { min, max, step } = range;
   function set(wanted: number): void {
@@ -46,17 +46,14 @@ export function Dial({
     set(min + share * (max - min)),
   );
   return (
-    <View style={layout.row}>
+    <View style={[layout.row, cramped && styles.underTrack]}>
       <RoundButton
         icon="remove"
         label={t('common.less', { name })}
         onPress={less}
         tabIndex={-1}
       />
-      <View
-        style={[styles.surface, cramped && styles.untouchable]}
-        {...surface}
-      >
+      <View style={[styles.surface, cramped && styles.above]} {...surface}>
         <Pressable
           onPress={onTap}
           {...adjustable({ name, range, value, valueText, less, more })}
@@ -102,5 +99,7 @@ const styles = StyleSheet.create({
       web: { touchAction: 'pan-y pinch-zoom', userSelect: 'none' },
     }),
   },
+  underTrack: { paddingTop: THUMB, justifyContent: 'space-between' },
+  above: { position: 'absolute', top: 0, left: 0, right: 0 },
   untouchable: { pointerEvents: 'none' },
 });

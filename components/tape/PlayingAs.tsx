@@ -15,8 +15,8 @@ export function PlayingAs(): ReactElement {
   const context = profile ? undefined : 'guest';
   const name = profile?.callsign ?? profile?.username;
   return (
-    <View style={layout.row}>
-      <Words as="strong" style={layout.fill} testID="tape-operator">
+    <View style={layout.spread}>
+      <Words as="strong" style={{ flexShrink: 1 }} testID="tape-operator">
         {t('tape.playingAs', { name, context })}
       </Words>
       <Pill

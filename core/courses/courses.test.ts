@@ -7,7 +7,7 @@ import { journeyThrough } from '@/tools/simulation/learner';
 
 import { stepOf, STEPS, stepsIn } from './courses';
 import { nextStep } from './nextStep';
-import { bestCountsIn, isPassed } from './passes';
+import { bestCountsIn, isPassed, stepAhead } from './passes';
 
 const step = (id) => STEPS.find((each) => each.id === id);
 const park = step('park');
@@ -71,6 +71,12 @@ test('a pass leads to the next step that is not passed, and at the end back to t
   );
 });
 
+test("a course's next step follows its furthest pass, and no mere try", () => {
+  const aheadOf = (runs) => stepAhead('parks', countsOf(runs)).id;
+  expect(aheadOf([run('busyPark', 1)])).toBe('patientHunter');
+  expect(aheadOf([passOf(step('twoHunters'))])).toBe('park');
+});
+
 test('a pass outside the chosen course leads back into it', () => {
   expect(after([passOf(STEPS[0])], 'parks')).toBe('onward patientHunter 10');
 });
@@ -96,6 +102,12 @@ test('three misses in a row lead to something easier, whatever drills lie betwee
   const drill = { ...miss, setup: drillPlan(miss.setup).setup };
   expect(after([miss, miss])).toBe('again park 18');
   expect(after([miss, drill, miss, miss])).toBe('easier twoHunters 16');
+});
+
+test('a drill leads back to the same step, however the run before it went', () => {
+  const poor = run('park', 1);
+  const drill = { ...poor, setup: drillPlan(poor.setup).setup };
+  expect(after([drill, poor], null, poor.setup)).toBe('again park 18');
 });
 
 test('a first run with no copy leads to First lesson, even if it was stopped or was no step', () => {

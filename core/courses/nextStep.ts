@@ -117,6 +117,8 @@ function afterTries(
   if (!step) return undefined;
   if (last.complete && last.good >= step.mark)
     return afterTheMark(step, setup, last.good, record);
+  // A drill was the answer to those tries, so the same step follows it.
+  if (isDrill(record.recent[0]!.setup)) return undefined;
   if (fellFarShort(last, step) || keepsMissing(tries, step))
     return somethingEasier(step, setup, record.counts);
   return undefined;

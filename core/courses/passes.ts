@@ -27,13 +27,15 @@ export const isPassed = (step: CourseStep, counts: BestCounts): boolean =>
   (counts[step.id] ?? 0) >= step.mark;
 
 /**
- * A course's first step that is not passed. Given a step of that course, it
- * looks from there on before it looks back. A finished course has none.
+ * A course's next step that is not passed. It looks on from the given step, or
+ * else from the furthest pass, before it looks back. A finished course has none.
  */
 export function stepAhead(
   course: CourseName,
   counts: BestCounts,
-  from?: CourseStep,
+  from = stepsIn(course)
+    .filter((step) => isPassed(step, counts))
+    .pop(),
 ): CourseStep | undefined {
   const open = stepsIn(course).filter((step) => !isPassed(step, counts));
   const start = from?.course === course ? from.index : 0;

@@ -1,3 +1,4 @@
+import { SETTINGS } from '@/constants/settings';
 import type { PracticeOptions } from '@/core/settings';
 
 import type { Kind, Plan, PlannedSetup } from './kind';
@@ -16,6 +17,8 @@ export const drillPlan = (setup: PlannedSetup, listId?: string): Plan => ({
     ...(setup.mode === 'onAir'
       ? { callers: 1, manners: 0 }
       : { mode: 'pileup' }),
+    // A Ladder's few sends are there to measure, and are too few to learn from.
+    ...(setup.mode === 'ladder' && { repeats: SETTINGS.repeats.initial }),
     tape: null,
     callSource: 'weakSpots',
   },

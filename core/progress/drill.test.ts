@@ -92,6 +92,15 @@ describe('missed calls', () => {
     expect(dueDrill([run, run, drilled], setup)).toBeNull();
   });
 
+  test('no drill follows a Ladder, and none takes its single send', () => {
+    const setup = DEFAULT_RUN_SETTINGS;
+    const ladder = { ...setup, mode: 'ladder', callers: 1, repeats: 1 };
+    const run = digest({ setup, missed: ['K1A', 'K2A', 'K3A'] });
+    expect(dueDrill([run, run, run], ladder)).toBeNull();
+    expect(dueDrill([{ ...run, setup: ladder }, run, run], setup)).toBeNull();
+    expect(drillPlan(ladder).setup.repeats).toBe(3);
+  });
+
   test("a run's calls wait, and retire, as later drills copy them", () => {
     const run = simulatedRun(2, {}, 0.3);
     const [first, second, ...others] = listenedMisses(run);
@@ -217,20 +226,28 @@ describe('the weak spots', () => {
   });
 
   test('a confusion is set against earlier runs by rate, not by count', () => {
-    const withCalls = (clean) =>
+    const withCalls = (clean, startedAt = '2027-01-11T20:00:00Z') =>
       digest({
+        startedAt,
         clean: [...Array(clean).fill('K1SS'), 'W1AW'],
         mistyped: ['G4S'],
         confusions: [{ sent: 'S', typed: 'H', count: 1 }],
       });
     const lately = Array(20).fill(withCalls(9));
     expect(
-      confusionTrends([...lately, ...Array(20).fill(withCalls(1))]),
+      confusionTrends([
+        ...lately,
+        ...Array(20).fill(withCalls(1, '2027-01-10T20:00:00Z')),
+      ]),
     ).toEqual([
       { sent: 'S', typed: 'H', count: 20, percent: 10, earlierPercent: 50 },
     ]);
     expect(confusionTrends(lately.slice(0, 3))).toMatchObject([
       { count: 3, earlierPercent: null },
+    ]);
+    const sameEvening = Array(20).fill(withCalls(1, '2027-01-11T18:00:00Z'));
+    expect(confusionTrends([...lately, ...sameEvening])).toMatchObject([
+      { earlierPercent: null },
     ]);
   });
 });

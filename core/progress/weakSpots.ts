@@ -15,6 +15,8 @@ import { weakSpotsId } from './drill';
 
 /** "Lately" is this many runs, and "earlier" is as many before them. */
 export const LATELY_RUNS = 20;
+/** Runs this near to the latest are of the same sitting, and so are not "earlier". */
+const SITTING_MS = 8 * 3600_000;
 const CLEAN_COPIES_TO_RETIRE = 2;
 /** No more missed calls than this wait at one time. */
 export const MOST_DUE = 40;
@@ -76,7 +78,7 @@ export function callStatesOf(
 const RUNS_BETWEEN_DRILLS = 3;
 const FEWEST_DUE = 3;
 
-/** The drill of weak spots in this setup, if one is due. */
+/** The drill of weak spots in this setup, if one is due. None follows a Ladder, which misses calls by design. */
 export function dueDrill(
   runs: readonly RecentDigest[],
   settings: PlannedSetup,
@@ -84,6 +86,7 @@ export function dueDrill(
   const latest = runs.slice(0, RUNS_BETWEEN_DRILLS);
   const isDue =
     latest.length === RUNS_BETWEEN_DRILLS &&
+    ![settings, latest[0]!.setup].some(({ mode }) => mode === 'ladder') &&
     ![settings, ...latest.map(({ setup }) => setup)].some(isDrill) &&
     dueCalls(runs, settings).length >= FEWEST_DUE;
   return isDue ? drillPlan(settings) : null;
@@ -135,7 +138,10 @@ export function confusionTrends(
   // A short history is halved, so that it too has something to compare with.
   const half = Math.max(LATELY_RUNS / 2, Math.ceil(runs.length / 2));
   const split = Math.min(LATELY_RUNS, half);
-  const [lately, earlier] = [runs.slice(0, split), runs.slice(split)];
+  const lately = runs.slice(0, split);
+  const ageMs = ({ startedAt }: RecentDigest): number =>
+    Date.parse(runs[0]!.startedAt) - Date.parse(startedAt);
+  const earlier = runs.slice(split).filter((run) => ageMs(run) > SITTING_MS);
   return confusionsOver(lately)
     .slice(0, MOST_CONFUSIONS)
     .map((confusion) => ({
