@@ -12,7 +12,7 @@ import {
 } from './format';
 
 test.each([
-  [{ baseWpm: 18, farnsworthWpm: 10 }, '10 WPM, spaced out from 18'],
+  [{ baseWpm: 18, farnsworthWpm: 10 }, '10 WPM spaced from 18'],
   [{ baseWpm: 12, farnsworthWpm: 15 }, '12 WPM'],
   [{ baseWpm: 18 }, '18 WPM'],
 ])('a title gives the speed that a course gives: %j', (speeds, text) => {

@@ -33,7 +33,11 @@ export function Figure({
       >
         {value}
       </Words>
-      <Words as={small ? 'caption' : 'label'} tone="muted">
+      <Words
+        as={small ? 'caption' : 'label'}
+        tone="muted"
+        style={!small && styles.label}
+      >
         {label}
       </Words>
     </View>
@@ -56,6 +60,7 @@ export function Total({
 
 const styles = StyleSheet.create({
   small: { flexDirection: 'column-reverse' },
+  label: { paddingBottom: space(1) },
   large: {
     flexDirection: 'row',
     flexWrap: 'wrap',

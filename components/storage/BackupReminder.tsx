@@ -6,7 +6,7 @@ import { Words } from '@/components/common/Words';
 import { useRisk } from '@/hooks/historyQueries';
 import { useStack } from '@/hooks/routes';
 import { t } from '@/i18n';
-import { layout } from '@/theme/look';
+import { layout, space } from '@/theme/look';
 
 /** Few devices promise to keep the runs, so this is a quiet reminder. */
 export function BackupReminder(): ReactElement | null {
@@ -14,9 +14,13 @@ export function BackupReminder(): ReactElement | null {
   const { data: risk } = useRisk();
   if (!risk) return null;
   return (
-    <Tap onPress={() => stack.navigate('Backup')} style={layout.row}>
+    <Tap onPress={() => stack.navigate('Backup')} style={layout.wrap}>
       <Icon name="warning-outline" tone="warning" />
-      <Words as="small" tone="secondary" style={layout.fill}>
+      <Words
+        as="small"
+        tone="secondary"
+        style={[layout.fill, { minWidth: space(30) }]}
+      >
         {t(`storage.risk.${risk}`)}
       </Words>
       <Words as="strong" tone="action">
