@@ -63,13 +63,15 @@ function editsOf(
       show();
       return taken;
     },
-    selectAll() {
-      draft.selectAll();
-      setShown({
-        value: draft.text,
-        selection: { start: 0, end: draft.caret },
-      });
-    },
+    // React can report the last key's caret later in the event of an Enter.
+    selectAll: () =>
+      queueMicrotask(() => {
+        draft.selectAll();
+        setShown({
+          value: draft.text,
+          selection: { start: 0, end: draft.caret },
+        });
+      }),
   };
 }
 

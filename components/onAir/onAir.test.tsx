@@ -34,7 +34,11 @@ function openField() {
     field,
     type,
     line: screen.getByTestId('enter-line'),
-    submit: (text) => [type(text), fireEvent(field, 'submitEditing')],
+    submit(text) {
+      type(text);
+      fireEvent(field, 'submitEditing');
+      act(() => jest.runAllTicks());
+    },
     press: (key) => act(() => useRunKeys.mock.lastCall[1](key)?.()),
     wait: (ms) => act(() => void [listen(ms), show()]),
   };
