@@ -23,6 +23,7 @@ import type { RunSettings } from '@/core/settings';
 import { MAX_TYPED_LENGTH } from '@/core/typing/draft';
 import { useRunKeys } from '@/hooks/useRunKeys';
 import { useTyping } from '@/hooks/useTyping';
+import { useCramped } from '@/hooks/useWidth';
 import { t } from '@/i18n';
 import { kindText } from '@/i18n/format';
 import { isTouchDevice } from '@/services/device/touch';
@@ -80,6 +81,7 @@ export function CallField({ setup, ref }: Props): ReactElement {
   const { field, insert, take, selectAll } = useTyping();
   useImperativeHandle(ref, () => ({ clear: take }), [take]);
   const [touch] = useState(isTouchDevice);
+  const cramped = useCramped();
   const { say, region } = useSpeech();
   const sayStatus = (): void => say(statusText(setup));
   useSpokenVerdicts(setup, say);
@@ -169,7 +171,7 @@ export function CallField({ setup, ref }: Props): ReactElement {
           placeholderTextColor={tint.muted}
           selectionColor={tint.action}
           maxFontSizeMultiplier={1.3}
-          style={styles.field}
+          style={[styles.field, cramped && styles.cramped]}
           testID="call-input"
         />
         <RoundButton
@@ -194,6 +196,7 @@ export function CallField({ setup, ref }: Props): ReactElement {
 const styles = StyleSheet.create({
   zone: { gap: space(2), paddingBottom: space(2) },
   entry: { paddingHorizontal: space(3) },
+  cramped: { paddingHorizontal: space(2), fontSize: 16, letterSpacing: 0 },
   field: {
     flex: 1,
     minWidth: 0,
