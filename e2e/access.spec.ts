@@ -157,9 +157,14 @@ test.describe('on a small phone', () => {
         const sizes = texts.map((it) =>
           parseFloat(getComputedStyle(it).fontSize),
         );
+        // Run's score and latest entries have a lower limit (see ScoreCard).
+        const growth = (it, size) =>
+          it.closest(':has(> * > [data-testid=recent-entry])')
+            ? 1.3
+            : ({ 18: 1.6, 24: 1.5, 30: 1.4, 48: 1.2 }[size] ?? 2);
         texts.forEach(
           (it, i) =>
-            (it.style.fontSize = `${sizes[i] * ({ 18: 1.6, 24: 1.5, 30: 1.4, 48: 1.2 }[sizes[i]] ?? 2)}px`),
+            (it.style.fontSize = `${sizes[i] * growth(it, sizes[i])}px`),
         );
         window.shrink = () => texts.forEach((it) => (it.style.fontSize = ''));
         return texts
