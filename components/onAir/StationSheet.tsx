@@ -10,7 +10,6 @@ import { Words } from '@/components/common/Words';
 import { SETTINGS } from '@/constants/settings';
 import type { OnAirEvent } from '@/core/onAir/events/event';
 import {
-  fieldsSentIn,
   readStation,
   STATION_FIELDS,
   typedStation,
@@ -25,7 +24,7 @@ import { CALL_FONT, layout } from '@/theme/look';
 interface Props {
   /** With it, the sheet stands before a run, and both of its buttons go on to that. */
   onStart?: () => void;
-  /** That run's event, whose contact is explained and whose fields alone are asked for. */
+  /** That run's event, whose contact is explained. */
   event?: OnAirEvent;
   onClose: () => void;
 }
@@ -48,7 +47,6 @@ export function StationSheet({ onStart, event, onClose }: Props): ReactElement {
   const [checked, setChecked] = useState<readonly StationField[]>([]);
   const inputs = useRef<(TextInput | null)[]>([]);
   const valid = readStation(typed);
-  const fields = event ? fieldsSentIn(event) : STATION_FIELDS;
 
   function finish(station: Partial<OwnStation>): void {
     change({ ...station, stationAsked: true });
@@ -57,8 +55,8 @@ export function StationSheet({ onStart, event, onClose }: Props): ReactElement {
   }
 
   function save(): void {
-    if (fields.every((field) => field in valid)) finish(valid);
-    else setChecked(fields);
+    if (STATION_FIELDS.every((field) => field in valid)) finish(valid);
+    else setChecked(STATION_FIELDS);
   }
 
   function goOnFrom(field: StationField, index: number): void {
@@ -97,7 +95,7 @@ export function StationSheet({ onStart, event, onClose }: Props): ReactElement {
       </Words>
       {/* Two fields to a row leave the buttons above a small phone's keyboard. */}
       <View style={[layout.wrap, styles.fields]}>
-        {fields.map((field, i) => (
+        {STATION_FIELDS.map((field, i) => (
           <View key={field} style={styles.half}>
             <Field
               {...CALLSIGN_INPUT}
@@ -116,7 +114,7 @@ export function StationSheet({ onStart, event, onClose }: Props): ReactElement {
               onSubmitEditing={() => goOnFrom(field, i)}
               submitBehavior="submit"
               blurOnSubmit={false}
-              returnKeyType={fields[i + 1] ? 'next' : 'done'}
+              returnKeyType={STATION_FIELDS[i + 1] ? 'next' : 'done'}
               style={styles.keyed}
             />
           </View>

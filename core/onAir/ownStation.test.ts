@@ -2,22 +2,9 @@ import { expect, test } from 'vitest';
 
 import { DEFAULT_SETTINGS } from '@/core/settings';
 
-import { EVENTS } from './events';
-import { fieldsSentIn, readStation, typedStation } from './ownStation';
+import { readStation, typedStation } from './ownStation';
 
 const EMPTY = typedStation(DEFAULT_SETTINGS);
-
-test.each([
-  ['none', ['ownCall']],
-  ['serial', ['ownCall']],
-  ['state', ['ownCall']],
-  ['zone', ['ownCall', 'ownState']],
-  ['classSection', ['ownCall', 'ownState']],
-  ['nameState', ['ownCall', 'ownName', 'ownState']],
-  ['name', ['ownCall', 'ownName', 'ownState', 'ownNumber']],
-])('with the exchange %s, your station sends %j', (exchange, fields) => {
-  expect(fieldsSentIn(EVENTS[exchange])).toEqual(fields);
-});
 
 test.each([
   ['ownCall', ' ea8/dkøqq ', 'EA8/DK0QQ'],

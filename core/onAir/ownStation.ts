@@ -5,8 +5,6 @@ import { isCall } from '@/core/calls/shape';
 import { tidyCall } from '@/core/callsign';
 import type { ListenerSettings } from '@/core/settings';
 
-import type { OnAirEvent } from './events/event';
-
 export const STATION_FIELDS = [
   'ownCall',
   'ownName',
@@ -15,21 +13,6 @@ export const STATION_FIELDS = [
 ] as const;
 export type StationField = (typeof STATION_FIELDS)[number];
 export type OwnStation = Pick<ListenerSettings, StationField>;
-
-/** The blanks of an event's phrasings that each field helps to fill. */
-const FILLS: Record<StationField, RegExp> = {
-  ownCall: /your\.call/,
-  ownName: /your\.name/,
-  ownState: /your\.(state|section|zone|member)/,
-  ownNumber: /your\.member/,
-};
-
-/** The fields on which your station's messages in an event depend. */
-export const fieldsSentIn = ({
-  cq,
-  yourExchange,
-}: OnAirEvent): StationField[] =>
-  STATION_FIELDS.filter((field) => FILLS[field].test(cq + yourExchange));
 
 /** Each gives what your station would key for a text, if it can key anything. */
 const KEYED: Record<StationField, (typed: string) => string | undefined> = {
