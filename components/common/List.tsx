@@ -64,6 +64,8 @@ export function List<Row>({ aside, above, ...rest }: Props<Row>): ReactElement {
           <VisibleList
             {...SCROLLS_THE_PAGE}
             drawDistance={1000}
+            // By default it draws two rows, measures them, and so on.
+            overrideProps={{ initialDrawBatchSize: 8 }}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={layout.content}
             // Rows are re-sorted and deleted here, never streamed in above.
