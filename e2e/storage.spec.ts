@@ -122,6 +122,17 @@ test('a best that is cut short is reported on Home, and can be removed alone', a
   expect(await app.storedRuns()).toMatchObject([{ id: LOW.id }]);
 });
 
+test('a best that is cut short is reported on Bests, when Home has another setup', async ({
+  app,
+}) => {
+  const rows = await rowsFor([LOW, BEST]);
+  const key = runKey('run', BEST);
+  await app.open({ callers: 7 }, { ...rows, [key]: rows[key].slice(0, -20) });
+  await app.tab('Bests');
+  await expect(app.id('bests-row')).toContainText('200');
+  await expect(app.text('1 stored run is damaged')).toBeVisible();
+});
+
 /** Runs in the page: fills the site's quota, from a database of its own. */
 async function fillQuota() {
   const opening = indexedDB.open('filler');
