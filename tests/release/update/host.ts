@@ -26,7 +26,8 @@ export async function startHost() {
         met.push(url);
         return fault(reply);
       });
-      await addHeaders(app, undefined);
+      app.decorate('config', {});
+      await addHeaders(app);
       await serveWebApp(app, build);
       await app.ready();
       answer = app.routing;
