@@ -118,7 +118,7 @@ test('"Use this setup" applies the practice options, and never the listener’s 
     await rowsFor([run]),
     '/bests',
   );
-  await expect(app.id('bests-row')).toContainText('Farnsworth');
+  await expect(app.id('bests-row')).toContainText('spaced from 20');
   await app.id('bests-row').click();
   await app.button('Use this setup').click();
   await expect(app.id('home-best')).toHaveText(String(run.total));
