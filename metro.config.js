@@ -2,11 +2,13 @@ const { getDefaultConfig } = require('expo/metro-config');
 const { existsSync } = require('node:fs');
 const path = require('node:path');
 
+const { version } = require('./package.json');
 const { isUnused } = require('./scripts/lib/unusedModules');
 
 const config = getDefaultConfig(__dirname);
 
-// These addresses are compiled into the app, and Metro's cache would keep old ones.
+// These are compiled into the app, and Metro's cache would keep old ones.
+config.cacheVersion += version;
 config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? '';
 config.cacheVersion += process.env.EXPO_PUBLIC_PRIVACY_URL ?? '';
 

@@ -1,3 +1,4 @@
+import { version } from '@/package.json';
 import { plainRun } from '@/services/storage/testing/runs';
 import { rowsFor } from '@/tools/simulation/practice';
 
@@ -172,6 +173,7 @@ test('keys scroll About as soon as it opens', async ({ app, page }) => {
   await app.open();
   await app.menu('About');
   await expect(page).toHaveURL('/about');
+  await expect(app.text(`Version ${version}`)).toBeVisible();
   await settled(page);
   await page.keyboard.press('End');
   await expect(page.getByRole('heading', { name: 'Credits' })).toBeInViewport();
