@@ -21,6 +21,8 @@ import { useAccount } from '@/store/useAccount';
 import { useSettings } from '@/store/useSettings';
 import { CALL_FONT, layout } from '@/theme/look';
 
+import { partsText } from './enterText';
+
 interface Props {
   /** With it, the sheet stands before a run, and both of its buttons go on to that. */
   onStart?: () => void;
@@ -29,12 +31,10 @@ interface Props {
   onClose: () => void;
 }
 
-const contactText = ({ parts }: OnAirEvent): string =>
+const howItGoesText = ({ parts }: OnAirEvent): string =>
   t('settings.station.contact', {
     count: parts.length,
-    parts: parts
-      .map(({ name }) => t(`onAir.part.${name}`, name))
-      .join(t('onAir.and')),
+    parts: partsText(parts.map(({ name }) => name)),
   });
 
 /** Asks for what your station sends on air. */
@@ -91,7 +91,7 @@ export function StationSheet({ onStart, event, onClose }: Props): ReactElement {
       }
     >
       <Words as="small" tone="secondary">
-        {event ? contactText(event) : t('settings.station.about')}
+        {event ? howItGoesText(event) : t('settings.station.about')}
       </Words>
       {/* Two fields to a row leave the buttons above a small phone's keyboard. */}
       <View style={[layout.wrap, styles.fields]}>

@@ -5,7 +5,7 @@ import type { RunSettings } from '@/core/settings';
 import { t } from '@/i18n';
 import { spelled } from '@/i18n/format';
 
-const partsText = (parts: readonly string[]): string =>
+export const partsText = (parts: readonly string[]): string =>
   parts.map((part) => t(`onAir.part.${part}`, part)).join(t('onAir.and'));
 
 /** Says what Enter will do now, or why it will do nothing. */
